@@ -1,0 +1,20 @@
+import { isPipeRow, isSectionBreak, matchListItem } from './markup';
+import { splitPair } from './parse-pair';
+import { matchQuestionLine } from './question-line';
+import { matchReference, matchVerseNumber } from './verse-line';
+
+/** Returns whether `line` would start a card of any format. */
+export function isCardStart(line: string): boolean {
+  return !isTitleLine(line) || (!isSectionBreak(line) && splitPair(line) !== null);
+}
+
+/** Returns whether `line` can be a title. Pairs can: "Spanish: week 3". */
+export function isTitleLine(line: string): boolean {
+  return !(
+    isPipeRow(line) ||
+    matchQuestionLine(line) ||
+    matchListItem(line)?.text ||
+    matchReference(line)?.text ||
+    matchVerseNumber(line)?.isExplicit
+  );
+}
