@@ -10,10 +10,16 @@ function hasNulRun(bytes: Uint8Array): boolean {
   return false;
 }
 
+/** A PDF file can be free of NUL bytes. */
+function isPdf(bytes: Uint8Array): boolean {
+  return String.fromCharCode(...bytes.subarray(0, 5)) === '%PDF-';
+}
+
 /** Decodes `bytes` as UTF-8 without a BOM. Any other `status` than `ok` names the cause. */
 export function decodeNotesFile(bytes: Uint8Array): DecodeResult {
   if (bytes.length > MAX_NOTES_BYTES) return { status: 'tooLarge' };
-  if (bytes.includes(0)) return { status: hasNulRun(bytes) ? 'binary' : 'notUtf8' };
+  if (isPdf(bytes) || hasNulRun(bytes)) return { status: 'binary' };
+  if (bytes.includes(0)) return { status: 'notUtf8' };
   try {
     return { status: 'ok', text: new TextDecoder('utf-8', { fatal: true }).decode(bytes) };
   } catch {

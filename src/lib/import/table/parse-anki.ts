@@ -28,8 +28,10 @@ const LINE_BREAK_TAGS = /<br\b[^<>]*>|(?:<\/?(?:div|p|li|ul|ol|tr|h[1-6])\b[^<>]
 const HTML_TAG = /<[/!]?[a-z-][^<>]*>/gi;
 
 function convertHtmlToText(html: string): string {
-  if (!/[<&]/.test(html)) return html;
-  return normalizeText(decode(html.replace(LINE_BREAK_TAGS, '\n').replace(HTML_TAG, '')));
+  const text = html.includes('<')
+    ? html.replace(LINE_BREAK_TAGS, '\n').replace(HTML_TAG, '')
+    : html;
+  return text.includes('&') ? normalizeText(decode(text)) : text;
 }
 
 /** Prefers the declared `separator`, which is outdated if a spreadsheet saved the file again. */
@@ -57,10 +59,12 @@ export function parseAnki(lines: string[]): Segment[] | null {
   const delimiter = selectDelimiter(headers.get('separator') ?? '', body);
   const metadataIndexes = METADATA_COLUMN_KEYS.map((key) => Number(headers.get(key)) - 1);
   const isHtml = headers.get('html') === 'true';
-  const rows = readRows(body, delimiter, { firstLineIndex: bodyIndex }).map((row) => {
-    const cells = row.cells.filter((_cell, index) => !metadataIndexes.includes(index));
-    return { ...row, cells: isHtml ? cells.map(convertHtmlToText) : cells };
-  });
+  const rows = readRows(body, delimiter, { firstLineIndex: bodyIndex }).map(
+    ({ cells, startIndex, endIndex }) => {
+      const fields = cells.filter((_cell, index) => !metadataIndexes.includes(index));
+      return { cells: isHtml ? fields.map(convertHtmlToText) : fields, startIndex, endIndex };
+    },
+  );
   const headerSegment: Segment = { startIndex: 0, endIndex: bodyIndex, card: null };
   // A note without text, such as an image, gets no segment and is reported as skipped.
   const textRows = rows.filter(({ cells }) => cells.some(hasText));

@@ -1,13 +1,8 @@
-import { isPipeRow, removeBold } from '../text/markup';
+import { isAlignmentRow, isPipeRow, removeBold } from '../text/markup';
 import type { Segment } from '../types';
 import { convertCellsToCard, hasText, isHeaderRow } from './rows';
 
 const UNESCAPED_PIPE = /(?<!\\)\|/;
-const ALIGNMENT_CHARACTERS = /^[|:\- ]+$/;
-
-function isAlignmentRow(line = ''): boolean {
-  return line.includes('|') && line.includes('-') && ALIGNMENT_CHARACTERS.test(line);
-}
 
 function splitCells(line: string): string[] {
   const text = removeBold(line).replace(/<br ?\/?>/gi, '\n');
@@ -20,7 +15,7 @@ function splitCells(line: string): string[] {
 /** Parses the Markdown table that starts at `startIndex`, or returns null. */
 export function parseMarkdownTable(lines: string[], startIndex: number): Segment[] | null {
   const firstLine = lines[startIndex] ?? '';
-  const hasAlignmentRow = firstLine.includes('|') && isAlignmentRow(lines[startIndex + 1]);
+  const hasAlignmentRow = firstLine.includes('|') && isAlignmentRow(lines[startIndex + 1] ?? '');
   if (!hasAlignmentRow && !isPipeRow(firstLine)) return null;
 
   const segments: Segment[] = [];

@@ -1,20 +1,15 @@
+import { offsetSegments } from '../offset-segments';
+import { isTitleLine } from '../text/classify-line';
+import { parseText } from '../text/parse-text';
 import type { NoteFormat, Segment } from '../types';
 import { parseAnki } from './parse-anki';
-import { parseCsv } from './parse-csv';
+import { parseCsv, parseDeclaredCsv } from './parse-csv';
 import { parseTsv } from './parse-tsv';
 import { isHeaderRow } from './rows';
+import { MAX_TITLE_ROW_COUNT } from './titles';
 
 const HEADER_SEARCH_LINE_COUNT = 12;
-const EXCEL_SEPARATOR_LINE = /^"?sep=([,;|\t])[",;\s]*$/i;
-
-/** Parses a table whose first line declares the delimiter, as in Excel's `sep=;`. */
-function parseDeclaredCsv(text: string, firstLine: string): Segment[] | null {
-  const delimiter = EXCEL_SEPARATOR_LINE.exec(firstLine)?.[1];
-  if (!delimiter) return null;
-  const declaration: Segment = { startIndex: 0, endIndex: 1, card: null };
-  const segments = parseCsv(text.slice(firstLine.length + 1), delimiter, 1);
-  return segments && [declaration].concat(segments);
-}
+const CODE_FENCE = /^```(?:csv|tsv|te?xt|plaintext)? *$/i;
 
 /** Parses a CSV table by its header's delimiter, so that cells can contain the other ones. */
 function parseCsvWithHeader(text: string, lines: string[]): Segment[] | null {
@@ -27,14 +22,39 @@ function parseCsvWithHeader(text: string, lines: string[]): Segment[] | null {
   return null;
 }
 
-/** Parses `text` as a delimited table, or returns null. `lines` are the lines of `text`. */
-export function parseTable(text: string, lines: string[], format: NoteFormat): Segment[] | null {
+function parseUnfencedTable(text: string, lines: string[], format: NoteFormat): Segment[] | null {
   return (
     parseAnki(lines) ??
-    parseDeclaredCsv(text, lines[0] ?? '') ??
+    parseDeclaredCsv(text) ??
     parseCsvWithHeader(text, lines) ??
     parseTsv(text, lines, format) ??
     parseCsv(text, ';') ??
     parseCsv(text, ',')
   );
+}
+
+/** Parses a table inside a Markdown code fence that only titles precede. */
+function parseFencedTable(lines: string[], format: NoteFormat): Segment[] | null {
+  const startIndex =
+    lines.slice(0, MAX_TITLE_ROW_COUNT).findIndex((line) => CODE_FENCE.test(line)) + 1;
+  // After a quotation mark or a tab, the fence can be part of a cell.
+  const isAfterTitles = lines
+    .slice(0, startIndex)
+    .every((line) => isTitleLine(line) && !/["\t]/.test(line));
+  if (startIndex === 0 || !isAfterTitles) return null;
+  const endIndex = lines.findIndex((line, index) => index >= startIndex && CODE_FENCE.test(line));
+  if (endIndex === -1) return null;
+
+  const tableLines = lines.slice(startIndex, endIndex);
+  const tableSegments = parseUnfencedTable(tableLines.join('\n'), tableLines, format);
+  if (!tableSegments) return null;
+  const trailingSegments = parseText(lines.slice(endIndex), format);
+  return offsetSegments(tableSegments, startIndex).concat(
+    offsetSegments(trailingSegments, endIndex),
+  );
+}
+
+/** Parses `text` as a delimited table, or returns null. `lines` are the lines of `text`. */
+export function parseTable(text: string, lines: string[], format: NoteFormat): Segment[] | null {
+  return parseFencedTable(lines, format) ?? parseUnfencedTable(text, lines, format);
 }

@@ -1,3 +1,4 @@
+import { offsetSegments } from '../offset-segments';
 import { isTitleLine } from '../text/classify-line';
 import { parseText } from '../text/parse-text';
 import type { NoteFormat, Segment } from '../types';
@@ -8,9 +9,11 @@ const MAX_TITLE_LINE_COUNT = 3;
 const LIST_MARKER_WITH_TAB = /^([ \t]*(?:\d+[.)]|[-*•◦▪‣●○·\uF0B7]))\t(?=[^\t\n])/gm;
 // Word processors also put a tab after "a.", "iv)" and "Q:".
 const OUTLINE_LABEL = /^(?:\(?(?:[a-z]|[ivx]+)[.)]|(?:q|a|question|answer) ?\d*[:.])$/i;
+const TAB_IN_QUOTED_CSV_CELL = /^[^\t]*[,;]"[^"\t]*\t|^"[^"\t]*\t[^"]*"[,;]/;
 
 function isTabRow(line: string): boolean {
-  if (!line.includes('\t') || line.startsWith('|')) return false;
+  if (!line.includes('\t') || line.startsWith('|') || TAB_IN_QUOTED_CSV_CELL.test(line))
+    return false;
   const cells = line.split('\t').filter(hasText);
   return cells.length > (OUTLINE_LABEL.test(cells[0]?.trim() ?? '') ? 2 : 1);
 }
@@ -40,14 +43,6 @@ function parseGap(lines: string[], startIndex: number, format: NoteFormat): Segm
   const isTitle =
     textLines.length <= MAX_TITLE_LINE_COUNT && textLines.every((line) => isTitleLine(line.trim()));
   return isTitle ? [] : offsetSegments(parseText(lines, format), startIndex);
-}
-
-function offsetSegments(segments: Segment[], offset: number): Segment[] {
-  return segments.map(({ startIndex, endIndex, card }) => ({
-    startIndex: startIndex + offset,
-    endIndex: endIndex + offset,
-    card,
-  }));
 }
 
 /** Parses a tab-separated table and the notes around it, or returns null if there is no row. */

@@ -10,10 +10,11 @@ const HEADER_CELL = /^(?:front|back|question|answer|term|definition|word|meaning
 const FORMULA_GUARD = /^'(?='*[=+\-@])/;
 
 /**
- * Escapes each cell that starts with a quotation mark but is not a quoted cell, such as
- * `"Hi" she said`. Papa Parse would otherwise merge the following rows into that cell.
+ * Papa Parse reads a cell as quoted only if its first character is a quotation mark. Removes the
+ * spaces before quoted cells, and adds one before cells such as `"Hi" she said`, which would
+ * otherwise extend over the following rows.
  */
-function escapeStrayQuotes(text: string, delimiter: string): string {
+function normalizeQuotedCells(text: string, delimiter: string): string {
   if (!text.includes('"')) return text;
   const quotedCell = `"[^"]*(?:""[^"]*)*"`;
   const cellPattern = new RegExp(
@@ -23,7 +24,7 @@ function escapeStrayQuotes(text: string, delimiter: string): string {
   return text.replace(
     cellPattern,
     (_match, boundary: string, quoted: string | undefined, literal: string) =>
-      boundary + (quoted ?? `"${literal.replaceAll('"', '""')}"`),
+      boundary + (quoted ?? ` ${literal}`),
   );
 }
 
@@ -41,7 +42,7 @@ export function readRows(
   delimiter: string,
   { firstLineIndex = 0, maxRowCount = 0 }: { firstLineIndex?: number; maxRowCount?: number } = {},
 ): Row[] {
-  const { data } = Papa.parse<string[]>(escapeStrayQuotes(text, delimiter), {
+  const { data } = Papa.parse<string[]>(normalizeQuotedCells(text, delimiter), {
     delimiter,
     newline: '\n',
     preview: maxRowCount,

@@ -1,6 +1,6 @@
-import { isPipeRow, isSectionBreak, matchListItem } from './markup';
+import { isAlignmentRow, isPipeRow, isSectionBreak, matchListItem } from './markup';
 import { splitPair } from './parse-pair';
-import { matchQuestionLine } from './question-line';
+import { isQuestionLine } from './question-line';
 import { matchReference, matchVerseNumber } from './verse-line';
 
 /** Returns whether `line` would start a card of any format. */
@@ -12,7 +12,8 @@ export function isCardStart(line: string): boolean {
 export function isTitleLine(line: string): boolean {
   return !(
     isPipeRow(line) ||
-    matchQuestionLine(line) ||
+    isAlignmentRow(line) ||
+    isQuestionLine(line) ||
     matchListItem(line)?.text ||
     matchReference(line)?.text ||
     matchVerseNumber(line)?.isExplicit

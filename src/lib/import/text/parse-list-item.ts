@@ -1,10 +1,12 @@
 import type { NoteFormat, Segment } from '../types';
-import { findBlockEnd, isSectionBreak, matchListItem, startsInLowerCase, isBullet } from './markup';
-import { matchQuestionLine } from './question-line';
+import { findBlockEnd, joinLines } from './lines';
+import { isBullet, isSectionBreak, matchListItem, startsInLowerCase } from './markup';
+import { isQuestionLine } from './question-line';
+import { matchReference } from './verse-line';
 
 /** A bullet or a wrapped sentence belongs to the item above it, even with a question mark. */
 function isNewQuestion(line: string): boolean {
-  return matchQuestionLine(line) !== null && !isBullet(line) && !startsInLowerCase(line);
+  return isQuestionLine(line) && !isBullet(line) && !startsInLowerCase(line);
 }
 
 export function parseListItem(
@@ -20,8 +22,8 @@ export function parseListItem(
     (line) =>
       matchListItem(line) !== null ||
       isSectionBreak(line) ||
-      (format === 'auto' && isNewQuestion(line)),
+      (format === 'auto' && (isNewQuestion(line) || Boolean(matchReference(line)?.text))),
   );
-  const back = [item.text, ...lines.slice(startIndex + 1, endIndex)].join('\n').trim();
+  const back = joinLines(item.text, lines.slice(startIndex + 1, endIndex), '\n');
   return back ? [{ startIndex, endIndex, card: { front: `Item ${item.number}`, back } }] : null;
 }

@@ -13,7 +13,7 @@ function isBetweenNumbers(text: string, { index }: RegExpExecArray): boolean {
   return /\d/.test(text.charAt(index - 1)) && /\d/.test(text.charAt(index + 3));
 }
 
-/** Returns the first separator, except that a dash beats ": " and a numeric range comes last. */
+/** Returns the first separator, except that a dash beats a colon and a numeric range comes last. */
 function findSeparator(text: string): RegExpExecArray | null {
   let colon: RegExpExecArray | null = null;
   let rangeDash: RegExpExecArray | null = null;
@@ -22,13 +22,17 @@ function findSeparator(text: string): RegExpExecArray | null {
     if (isDash(match)) {
       if (!isBetweenNumbers(text, match)) return match;
       rangeDash ??= match;
-    } else if (match[0] === ': ' || match[0] === '：') {
+    } else if (!match[0].includes('=')) {
       colon ??= match;
     } else if (!colon) {
       return match;
     }
   }
   return colon ?? rangeDash;
+}
+
+export function startsWithSeparator(text: string): boolean {
+  return LEADING_SEPARATOR.test(text.trimStart());
 }
 
 export function removeLeadingSeparator(text: string): string {

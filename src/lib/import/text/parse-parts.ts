@@ -1,5 +1,6 @@
 import type { Segment } from '../types';
-import { findBlockEnd, isSectionBreak } from './markup';
+import { findBlockEnd } from './lines';
+import { isSectionBreak } from './markup';
 
 /** Converts each block of unnumbered text to a "Part n" card that keeps its line breaks. */
 export function parseParts(lines: string[]): Segment[] {

@@ -1,33 +1,27 @@
 import type { NoteFormat, Segment } from '../types';
 import { isCardStart } from './classify-line';
+import { findBlockEnd, joinLines, skipBlankLines } from './lines';
+import { matchListItem, startsInLowerCase } from './markup';
 import {
-  findBlockEnd,
-  isBullet,
-  isHeading,
-  isSectionBreak,
-  matchListItem,
-  skipBlankLines,
-  startsInLowerCase,
-} from './markup';
-import { parseNumberedVerses } from './parse-numbered-verses';
-import {
+  isQuestionLine,
   matchAnswerLabel,
   matchQuestionLine,
   readQuestionLine,
   type QuestionLine,
 } from './question-line';
-import { matchReference } from './verse-line';
+import { readAnswer } from './read-answer';
 
-const DASH_BEFORE_QUESTION_MARK = /^[^?？؟]*?\D( [-–—=] |::)/;
+// Requires a word before the separator, which excludes arithmetic such as "5 - 3" and "2x = 6".
+const SEPARATOR_BEFORE_QUESTION_MARK = /^[^?？؟]*?[^\d\s?？؟]{2}( [-–—=] |::)/;
+const BRACKETED_TEXT = /^[([][^()[\]]+[)\]]$/;
 const ANSWER_WORD_LABEL = /^[-* ]{0,4}(?:answer|back|definition)\*{0,2}:/i;
-const SECOND_CHOICE = /^B[.:] /i;
 
 /** Returns whether the line is an entry of a vocabulary list: "ça va - how are you?". */
 function isPairAmongPairs(lines: string[], index: number): boolean {
-  const separator = DASH_BEFORE_QUESTION_MARK.exec(lines[index] ?? '')?.[1];
+  const separator = SEPARATOR_BEFORE_QUESTION_MARK.exec(lines[index] ?? '')?.[1];
   if (!separator) return false;
   const [previousLine, nextLine] = [lines[index - 1], lines[index + 1]];
-  // "If 2x = 6, what is x?" above "x = 3" is a question, so "=" needs a pair above it.
+  // "If pH = 3, what is pOH?" above "pOH = 11" is a question, so "=" needs a pair above it.
   if (separator === ' = ' && !previousLine?.includes(separator)) return false;
   return (nextLine || previousLine)?.includes(separator) ?? false;
 }
@@ -45,92 +39,34 @@ function matchQuestion(lines: string[], index: number): QuestionLine | null {
 }
 
 /** Returns the end of a labelled front, which wraps over the lines before the answer label. */
-function findLabelledFrontEnd(lines: string[], startIndex: number, question: QuestionLine): number {
+function findLabelledFrontEnd(lines: string[], wrapIndex: number, question: QuestionLine): number {
+  if (matchAnswerLabel(lines[wrapIndex] ?? '') !== null) return wrapIndex;
   const endIndex = findBlockEnd(
     lines,
-    startIndex + 1,
+    wrapIndex,
     (line) => matchAnswerLabel(line) !== null || matchQuestionLine(line)?.hasLabel === true,
   );
   if (matchAnswerLabel(lines[skipBlankLines(lines, endIndex)] ?? '') !== null) return endIndex;
-  return question.front === '' ? Math.min(startIndex + 2, endIndex) : startIndex + 1;
+  return question.front === '' ? Math.min(wrapIndex + 1, endIndex) : wrapIndex;
 }
 
-/** Returns whether the block at `index` answers a question that is alone in the block above. */
-function isAnswerBlock(lines: string[], index: number, questionLine: string): boolean {
-  const line = lines[index];
-  if (!line || isSectionBreak(line)) return false;
-  if (matchAnswerLabel(line) !== null) return true;
-  if (isHeading(questionLine)) return !matchQuestionLine(line);
-  const isVerseStart =
-    (matchReference(line) && lines[index + 1]) || parseNumberedVerses(lines, index, 'auto');
-  return !isCardStart(line) && !isVerseStart;
+/** Returns whether the text after the question mark is an instruction, such as "(2 marks)". */
+function hasInstruction({ inlineAnswer }: QuestionLine, nextLine: string): boolean {
+  if (!inlineAnswer || !nextLine) return false;
+  return (
+    matchAnswerLabel(nextLine) !== null ||
+    (BRACKETED_TEXT.test(inlineAnswer) && !isCardStart(nextLine))
+  );
 }
 
-function findAnswerEnd(lines: string[], startIndex: number, question: QuestionLine): number {
-  let previousItemNumber = 0;
-  return findBlockEnd(lines, startIndex, (line, index) => {
-    if (isSectionBreak(line)) return true;
-    if (question.inlineAnswer) return isCardStart(line);
-
-    const itemNumber = question.listNumber === null ? undefined : matchListItem(line)?.number;
-    if (itemNumber !== undefined) {
-      const isNestedItem = itemNumber === previousItemNumber + 1;
-      if (itemNumber - 1 === question.listNumber && !isNestedItem && /\D{2}/.test(line))
-        return true;
-      previousItemNumber = itemNumber;
-    }
-    const nextQuestion = matchQuestionLine(line);
-    if (!nextQuestion || matchAnswerLabel(line) !== null) return false;
-    // A first line such as "condition ? a : b" is the answer.
-    return index > startIndex || !startsInLowerCase(nextQuestion.inlineAnswer);
-  });
-}
-
-/** Extends a bulleted answer that ends at `answerEndIndex` over bullets after blank lines. */
-function findBulletedAnswerEnd(
-  lines: string[],
-  answerEndIndex: number,
-  question: QuestionLine,
-): number {
-  let endIndex = answerEndIndex;
-  while (lines[endIndex] === '') {
-    const nextIndex = skipBlankLines(lines, endIndex);
-    const line = lines[nextIndex] ?? '';
-    const isSpacedList = lines[endIndex - 2] === '';
-    if (!isBullet(line) || matchQuestionLine(line) || (!isSpacedList && isCardStart(line))) break;
-    endIndex = findAnswerEnd(lines, nextIndex, question);
-  }
-  return endIndex;
-}
-
-function joinAnswerLines(answerLines: string[]): string {
-  // "A." is the first choice, not a label, when "B." follows.
-  const isMultipleChoice = SECOND_CHOICE.test(answerLines[1] ?? '');
-  return answerLines
-    .map((line, index) => (index > 0 || isMultipleChoice ? line : (matchAnswerLabel(line) ?? line)))
-    .filter((line) => line !== '')
-    .join('\n');
-}
-
-/** Reads the answer below a front that ends at `frontEndIndex`. */
-function readAnswer(
-  lines: string[],
-  frontEndIndex: number,
-  question: QuestionLine,
-): { text: string; endIndex: number } {
-  let startIndex = skipBlankLines(lines, frontEndIndex);
-  const isAnswer =
-    startIndex === frontEndIndex ||
-    (!question.inlineAnswer && isAnswerBlock(lines, startIndex, lines[frontEndIndex - 1] ?? ''));
-  if (!isAnswer) return { text: '', endIndex: frontEndIndex };
-
-  const isLabelOnly = matchAnswerLabel(lines[startIndex] ?? '') === '';
-  if (isLabelOnly) startIndex = skipBlankLines(lines, startIndex + 1);
-  let endIndex = findAnswerEnd(lines, startIndex, question);
-  if (lines.slice(startIndex, endIndex).some(isBullet)) {
-    endIndex = findBulletedAnswerEnd(lines, endIndex, question);
-  }
-  return { text: joinAnswerLines(lines.slice(startIndex, endIndex)), endIndex };
+/** Matches a numbered question whose question mark is on the following, wrapped line. */
+function matchWrappedQuestion(line: string, nextLine: string): QuestionLine | null {
+  const isWrapped =
+    nextLine.endsWith('?') &&
+    startsInLowerCase(nextLine) &&
+    !isQuestionLine(line) &&
+    matchListItem(line);
+  return isWrapped ? readQuestionLine(`${line} ${nextLine}`) : null;
 }
 
 export function parseQuestion(
@@ -138,19 +74,24 @@ export function parseQuestion(
   startIndex: number,
   format: NoteFormat,
 ): Segment[] | null {
-  let question = matchQuestion(lines, startIndex);
+  const nextLine = lines[startIndex + 1] ?? '';
+  const wrappedQuestion = matchWrappedQuestion(lines[startIndex] ?? '', nextLine);
+  let question = wrappedQuestion ?? matchQuestion(lines, startIndex);
   if (!question) return null;
-  if (question.inlineAnswer && matchAnswerLabel(lines[startIndex + 1] ?? '') !== null) {
-    // The text after the question mark is an instruction: "Why? Give two reasons."
-    const front = `${question.front} ${question.inlineAnswer}`;
-    question = { ...question, front, inlineAnswer: '' };
+  if (hasInstruction(question, nextLine)) {
+    question = {
+      ...question,
+      front: `${question.front} ${question.inlineAnswer}`,
+      inlineAnswer: '',
+    };
   }
 
+  const wrapIndex = startIndex + (wrappedQuestion ? 2 : 1);
   const frontEndIndex =
     question.hasLabel && !question.inlineAnswer
-      ? findLabelledFrontEnd(lines, startIndex, question)
-      : startIndex + 1;
-  const front = [question.front, ...lines.slice(startIndex + 1, frontEndIndex)].join(' ').trim();
+      ? findLabelledFrontEnd(lines, wrapIndex, question)
+      : wrapIndex;
+  const front = joinLines(question.front, lines.slice(wrapIndex, frontEndIndex), ' ');
   const answer = readAnswer(lines, frontEndIndex, question);
   const back = question.inlineAnswer
     ? `${question.inlineAnswer}\n${answer.text}`.trim()

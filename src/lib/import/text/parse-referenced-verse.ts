@@ -1,6 +1,7 @@
 import type { ParsedCard, Segment } from '../types';
-import { endsInPunctuation, findBlockEnd, skipBlankLines } from './markup';
-import { isVerseBreak, matchChapterHeading, matchReference, type Reference } from './verse-line';
+import { findBlockEnd, joinLines, skipBlankLines } from './lines';
+import { endsInPunctuation } from './markup';
+import { isVerseBreak, matchReference, type Reference } from './verse-line';
 
 type Position = Pick<Reference, 'chapter' | 'verse'>;
 
@@ -14,13 +15,13 @@ function isNextVerse(current: Position, next: Position): boolean {
 
 function isVerseEnd(line: string, current: Reference): boolean {
   const next = matchReference(line);
-  if (!next) return isVerseBreak(line) || /^\p{Lu}\S* \d+$/u.test(matchChapterHeading(line) ?? '');
+  if (!next) return isVerseBreak(line);
   // In the wrapped line "earth. 121:3 He will", "earth." is not a book name.
+  const isSameOrNextChapter = [0, 1].includes(next.chapter - current.chapter);
   const isWrappedLine =
     current.bookPrefix === '' &&
     next.bookPrefix !== '' &&
-    (isNextVerse(current, next) ||
-      (endsInPunctuation(next.bookPrefix) && next.chapter === current.chapter));
+    (isNextVerse(current, next) || (endsInPunctuation(next.bookPrefix) && isSameOrNextChapter));
   return !isWrappedLine;
 }
 
@@ -54,7 +55,7 @@ export function parseReferencedVerse(lines: string[], startIndex: number): Segme
   if (!reference) return null;
   const wrapIndex = reference.text ? startIndex + 1 : skipBlankLines(lines, startIndex + 1);
   const endIndex = findBlockEnd(lines, wrapIndex, (line) => isVerseEnd(line, reference));
-  const text = [reference.text, ...lines.slice(wrapIndex, endIndex)].join(' ').trim();
+  const text = joinLines(reference.text, lines.slice(wrapIndex, endIndex), ' ');
   if (text === '') return null;
   return splitAtInlineReferences(reference, text).map((card) => ({ startIndex, endIndex, card }));
 }

@@ -1,5 +1,5 @@
-import { matchListItem, removeBold, removeBullet, removeHeadingMark } from './markup';
-import { removeLeadingSeparator } from './parse-pair';
+import { matchListItem, removeBold, removeBullet, removeMarkup } from './markup';
+import { removeLeadingSeparator, startsWithSeparator } from './parse-pair';
 
 export type QuestionLine = {
   front: string;
@@ -10,35 +10,44 @@ export type QuestionLine = {
   hasQuestionMark: boolean;
 };
 
-const QUESTION_HINT = /[?？؟]|^[^a-z]{0,16}q/i;
+// The two hints reject most lines before their markup is removed.
+const QUESTION_LABEL_HINT = /^[^a-z]{0,16}q/i;
+const ANSWER_LABEL_HINT = /^[^a-z]{0,8}[abd]/i;
+
 const QUESTION_LABEL = /^(?:q|question) ?#?\d* ?(?:[:：](?!:)|[.)](?![a-z]\.)) */i;
 const FRONT_LABEL = /^(?:front|term): +/i;
-const ANSWER_LABEL = /^(?:(?:a|ans|answer) ?\d* ?(?:[:：]|\.(?= |$))|(?:back|definition):) */i;
+const ANSWER_LABEL = /^(?:(?:a|ans|answer) ?\d* ?(?:[:：]|[.)](?= |$))|(?:back|definition):) */i;
 const INLINE_ANSWER_LABEL = / (?:A|Answer): /;
-// The last question mark that ends the line or precedes an answer. URL queries do not match.
-const QUESTION = /^.*(?:[?؟](?=$| |::|: )|？(?![」』”）]))/;
-const QUESTION_BEFORE_SEPARATOR = /[?？؟](?= [-–—=] |::|: )/;
+// A question mark that ends the line or precedes an answer. URL queries do not match.
+const QUESTION_MARK = /[?؟](?=$| |::|: )|？(?![」』”）])/g;
 
 /** Returns the text after an answer label such as "A:", or null if `line` has no such label. */
 export function matchAnswerLabel(line: string): string | null {
+  if (!ANSWER_LABEL_HINT.test(line)) return null;
   const text = removeBold(removeBullet(line));
   const match = ANSWER_LABEL.exec(text);
   return match && text.slice(match[0].length);
 }
 
-/** Returns the index after the question mark that ends the question in `text`, or 0. */
+/** Returns the index after the first question mark before a separator, else the last, else 0. */
 function findQuestionEnd(text: string): number {
-  const pairIndex = text.search(QUESTION_BEFORE_SEPARATOR);
-  return pairIndex === -1 ? (QUESTION.exec(text)?.[0].length ?? 0) : pairIndex + 1;
+  let endIndex = 0;
+  QUESTION_MARK.lastIndex = 0;
+  while (endIndex < text.length && QUESTION_MARK.test(text)) {
+    endIndex = QUESTION_MARK.lastIndex;
+    if (startsWithSeparator(text.slice(endIndex, endIndex + 3))) break;
+  }
+  return endIndex;
 }
 
 /** Removes the markup, number and label of `line`, and splits off an answer on the same line. */
 export function readQuestionLine(line: string): QuestionLine {
-  const plainLine = removeBold(removeBullet(removeHeadingMark(line)));
+  const plainLine = removeMarkup(line);
   const listItem = matchListItem(plainLine);
   const labelledText = listItem?.text ?? plainLine;
-  const hasLabel = QUESTION_LABEL.test(labelledText);
-  const text = labelledText.replace(hasLabel ? QUESTION_LABEL : FRONT_LABEL, '');
+  const questionLabel = QUESTION_LABEL.exec(labelledText);
+  const hasLabel = questionLabel !== null;
+  const text = labelledText.slice((questionLabel ?? FRONT_LABEL.exec(labelledText))?.[0].length);
 
   const questionEnd = findQuestionEnd(text);
   const answerLabelIndex = hasLabel ? text.search(INLINE_ANSWER_LABEL) : -1;
@@ -55,7 +64,12 @@ export function readQuestionLine(line: string): QuestionLine {
 
 /** Returns the question on `line`, or null if it has neither a question mark nor a label. */
 export function matchQuestionLine(line: string): QuestionLine | null {
-  if (!QUESTION_HINT.test(line)) return null;
+  const hasMark = line.includes('?') || line.includes('？') || line.includes('؟');
+  if (!hasMark && !QUESTION_LABEL_HINT.test(line)) return null;
   const question = readQuestionLine(line);
   return question.hasLabel || question.hasQuestionMark ? question : null;
+}
+
+export function isQuestionLine(line: string): boolean {
+  return line.endsWith('?') || line.includes('? ') || matchQuestionLine(line) !== null;
 }

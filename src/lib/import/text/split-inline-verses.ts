@@ -3,6 +3,7 @@ import { getMatchedNumber, VERSE_NUMBER_SOURCE } from './verse-line';
 
 export type Verse = { number: number; text: string; startIndex: number; endIndex: number };
 
+const NUMBER_BEFORE_TEXT = /[\d¹²³⁰⁴-⁹][^\d.,;:]/;
 const INLINE_VERSE_NUMBER = new RegExp(
   `(?<=[ —。！？；」]|\\D[.,;:!?”’])${VERSE_NUMBER_SOURCE}`,
   'gu',
@@ -14,8 +15,8 @@ const INLINE_VERSE_NUMBER = new RegExp(
  * the number after it continues the sequence.
  */
 export function splitInlineVerses(paragraph: Verse, followingNumber?: number): Verse[] {
-  const { text } = paragraph;
-  if (!/[\d¹²³⁴-⁹]/.test(text)) return [paragraph];
+  const { text, startIndex, endIndex } = paragraph;
+  if (!NUMBER_BEFORE_TEXT.test(text)) return [paragraph];
   const matches = [...text.matchAll(INLINE_VERSE_NUMBER)];
   const verses: Verse[] = [];
   let { number } = paragraph;
@@ -31,10 +32,10 @@ export function splitInlineVerses(paragraph: Verse, followingNumber?: number): V
     const nextMatch = matches[matchIndex + 1];
     const nextNumber = nextMatch ? getMatchedNumber(nextMatch) : followingNumber;
     if (isMidSentence && nextNumber !== number + 2) continue;
-    verses.push({ ...paragraph, number, text: precedingText });
+    verses.push({ startIndex, endIndex, number, text: precedingText });
     number++;
     offset = textOffset;
   }
-  verses.push({ ...paragraph, number, text: text.slice(offset) });
+  verses.push({ startIndex, endIndex, number, text: text.slice(offset) });
   return verses;
 }

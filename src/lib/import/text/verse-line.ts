@@ -2,9 +2,9 @@ import {
   isSectionBreak,
   matchListItem,
   removeBold,
-  removeBullet,
-  removeHeadingMark,
+  removeMarkup,
   startsInLowerCase,
+  startsWithNumber,
 } from './markup';
 import { removeLeadingSeparator } from './parse-pair';
 import { matchQuestionLine } from './question-line';
@@ -38,6 +38,7 @@ const CHAPTER_HEADING = new RegExp(
   String.raw`^(${BOOK_PREFIX}\d{1,3})(?::\d{1,3}(?:[-–]\d{1,3})?)?(?: (?:${VERSION}))?:?$`,
   'u',
 );
+const CHAPTER_HEADING_END = /[\dA-Z):*]/;
 const CLOCK_TIME = /^\D*\d{1,2}:(?:0\d\b|\d\d ?(?:[ap]\.?m|[AP]\.?M)\b|\d\d ?[-–] ?\d{1,2}:\d[05])/;
 const SENTENCE_WORD =
   /^(?:at|in|see|read|what|which|who|how) |\b(?:at|is|by|to|from|until|of|ratio) $/i;
@@ -45,23 +46,20 @@ const SENTENCE_WORD =
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 /** Captures a bracketed, superscript or bare verse number, in that order. */
 export const VERSE_NUMBER_SOURCE =
-  String.raw`(?:\[(\d{1,3})\]|([${SUPERSCRIPT_DIGITS}]{1,3})|(\d{1,3})(?= |\p{Lu}\p{Ll}|[IOA] |[“‘]))` +
+  String.raw`(?:\[(\d{1,5})\]|([${SUPERSCRIPT_DIGITS}]{1,5})|(\d{1,5})(?= |\p{Lu}\p{Ll}|[IOA] |[“‘]))` +
   String.raw` {0,4}(?=[\p{L}"'“‘„«¿¡(\[¶「])`;
+const ISOTOPE_PAIR = /^[¹²³⁴-⁹]\S{1,5} [-–—=] /;
 const VERSE_NUMBER = new RegExp(`^${VERSE_NUMBER_SOURCE}`, 'u');
-
-function removeMarkup(line: string): string {
-  return removeBold(removeBullet(removeHeadingMark(line)));
-}
 
 /** Distinguishes "Song of Solomon 2:1 I am" from "The exam starts at 9:30 in room 4". */
 function isBookName(bookPrefix: string, text: string): boolean {
   if (SENTENCE_WORD.test(bookPrefix)) return bookPrefix === 'Is ';
-  return !(/ \p{Ll}/u.test(bookPrefix) && startsInLowerCase(text));
+  return !(/\p{L} \p{Ll}/u.test(bookPrefix) && startsInLowerCase(text));
 }
 
 /** Matches a line that starts with "3:16" or "John 3:16". */
 export function matchReference(line: string): Reference | null {
-  if (!/\d:\d/.test(line)) return null;
+  if (!line.includes(':') || !/\d:\d/.test(line)) return null;
   const plainLine = removeMarkup(line);
   const match = REFERENCE.exec(plainLine);
   if (!match || CLOCK_TIME.test(plainLine)) return null;
@@ -77,8 +75,13 @@ export function matchReference(line: string): Reference | null {
 
 /** Returns "Psalm 23" for a heading such as "Psalm 23" or "Psalm 23:1-6 (KJV)". */
 export function matchChapterHeading(line: string): string | null {
-  if (!/\d/.test(line)) return null;
+  if (!CHAPTER_HEADING_END.test(line.slice(-1))) return null;
   return CHAPTER_HEADING.exec(removeMarkup(line))?.[1] ?? null;
+}
+
+/** Returns whether `line` is a heading with a one-word book name, which no wrapped line resembles. */
+export function isShortHeading(line: string): boolean {
+  return /^(?:\d )?\P{Ll}\S* \d+$/u.test(matchChapterHeading(line) ?? '');
 }
 
 /** Returns the number that a match of `VERSE_NUMBER_SOURCE` captured. */
@@ -89,17 +92,19 @@ export function getMatchedNumber([, bracketed, superscript, bare]: RegExpMatchAr
 
 /** Matches a line that starts with "1 ", "[1]" or "¹". */
 export function matchVerseNumber(line: string): VerseNumber | null {
+  if (!startsWithNumber(line)) return null;
   const plainLine = removeBold(line);
   const match = VERSE_NUMBER.exec(plainLine);
-  if (!match) return null;
+  if (!match || ISOTOPE_PAIR.test(plainLine)) return null;
   const text = plainLine.slice(match[0].length);
   return { number: getMatchedNumber(match), text, isExplicit: match[3] === undefined };
 }
 
-/** Returns whether `line` has the markup of another format, and so cannot continue a verse. */
+/** Returns whether `line` is a heading or starts another format, and so ends a verse. */
 export function isVerseBreak(line: string): boolean {
   return (
     isSectionBreak(line) ||
+    isShortHeading(line) ||
     matchListItem(line) !== null ||
     matchQuestionLine(line)?.hasLabel === true
   );
