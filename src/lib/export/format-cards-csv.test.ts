@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { parseNotes } from '../import/parse-notes';
 import { formatCardsCsv } from './format-cards-csv';
+import { parseNotes } from '../import/parse-notes';
 
 test('writes a CRLF-separated table after a BOM', () => {
   expect(formatCardsCsv([{ front: 'uno', back: 'one' }])).toBe('\uFEFFFront,Back\r\nuno,one\r\n');

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import noteCases from '../../../test/fixtures/import-cases/notes.json';
-import variationCases from '../../../test/fixtures/import-cases/variations.json';
 import { parseNotes } from './parse-notes';
 import { NOTE_FORMATS } from './types';
+import noteCases from '../../../test/fixtures/import-cases/notes.json';
+import variationCases from '../../../test/fixtures/import-cases/variations.json';
 
 describe.each([
   ['unchanged', (text) => text],

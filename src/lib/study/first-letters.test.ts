@@ -1,5 +1,5 @@
-import firstLetterCases from '../../../test/fixtures/import-cases/first-letters.json';
 import { extractFirstLetters } from './first-letters';
+import firstLetterCases from '../../../test/fixtures/import-cases/first-letters.json';
 
 describe.each([
   ['unchanged', (text) => text],

@@ -5,7 +5,7 @@ import type { NoteFormat, Segment } from '../types';
 import { parseAnki } from './parse-anki';
 import { parseCsv, parseDeclaredCsv } from './parse-csv';
 import { parseTsv } from './parse-tsv';
-import { isHeaderRow } from './rows';
+import { hasText, isHeaderRow } from './rows';
 import { MAX_TITLE_ROW_COUNT } from './titles';
 
 const HEADER_SEARCH_LINE_COUNT = 12;
@@ -22,14 +22,25 @@ function parseCsvWithHeader(text: string, lines: string[]): Segment[] | null {
   return null;
 }
 
+/** Tab beats semicolon and comma, unless so few lines have one that it can be a cell's text. */
+function parseByDelimiterPrecedence(
+  text: string,
+  lines: string[],
+  format: NoteFormat,
+): Segment[] | null {
+  const tabLineCount = lines.filter((line) => line.includes('\t')).length;
+  const isTabRare = tabLineCount === 0 || tabLineCount < lines.filter(hasText).length / 3;
+  return isTabRare
+    ? (parseCsv(text, ';') ?? parseCsv(text, ',') ?? parseTsv(text, lines, format))
+    : (parseTsv(text, lines, format) ?? parseCsv(text, ';') ?? parseCsv(text, ','));
+}
+
 function parseUnfencedTable(text: string, lines: string[], format: NoteFormat): Segment[] | null {
   return (
     parseAnki(lines) ??
     parseDeclaredCsv(text) ??
     parseCsvWithHeader(text, lines) ??
-    parseTsv(text, lines, format) ??
-    parseCsv(text, ';') ??
-    parseCsv(text, ',')
+    parseByDelimiterPrecedence(text, lines, format)
   );
 }
 

@@ -21,11 +21,16 @@ function normalizeQuotedCells(text: string, delimiter: string): string {
     `(^|[${delimiter}\\n]) {0,8}(?:(${quotedCell}) *(?=[${delimiter}\\n]|$)|("[^${delimiter}\\n]*))`,
     'g',
   );
-  return text.replace(
-    cellPattern,
-    (_match, boundary: string, quoted: string | undefined, literal: string) =>
-      boundary + (quoted ?? ` ${literal}`),
-  );
+  const pieces: string[] = [];
+  let offset = 0;
+  for (const match of text.matchAll(cellPattern)) {
+    const [matchedText, boundary = '', quoted, literal] = match;
+    const isUnchanged = quoted?.length === matchedText.length - boundary.length;
+    if (isUnchanged) continue;
+    pieces.push(text.slice(offset, match.index), boundary, quoted ?? ` ${literal}`);
+    offset = match.index + matchedText.length;
+  }
+  return pieces.join('') + text.slice(offset);
 }
 
 function countLines(cells: string[]): number {
@@ -72,10 +77,12 @@ function cleanCell(cell: string): string {
 }
 
 export function convertCellsToCard(cells: string[]): ParsedCard {
-  return {
-    front: cleanCell(cells[0] ?? ''),
-    back: cells.slice(1).filter(hasText).map(cleanCell).join('\n'),
-  };
+  let back = '';
+  for (let index = 1; index < cells.length; index++) {
+    const text = cleanCell(cells[index] ?? '');
+    if (text) back = back ? `${back}\n${text}` : text;
+  }
+  return { front: cleanCell(cells[0] ?? ''), back };
 }
 
 /** Returns the number of unused columns to the left of a table with two or more columns. */

@@ -47,7 +47,7 @@ function isMostlyUnparsed(lines: string[], segments: Segment[]): boolean {
 /** Parses notes that are not a delimited table. */
 export function parseText(rawLines: string[], format: NoteFormat): Segment[] {
   const lines = rawLines.map((line) =>
-    (line.includes('\t') ? line.replace(/\t/g, ' ') : line).trim(),
+    (line.includes('\t') ? line.split('\t').join(' ') : line).trim(),
   );
   const segments: Segment[] = [];
   let endIndex = 0;
