@@ -1,0 +1,94 @@
+import { count, eq, max, sql } from 'drizzle-orm';
+
+import { FREE_CARD_LIMIT } from '@/lib/limits';
+import { buildCardSearchText } from '@/lib/search/normalize-search-text';
+
+import { CardLimitError } from './card-limit-error';
+import type { Database, Transaction } from './database';
+import { cards, type Card } from './schema/library';
+
+export type CardText = Pick<Card, 'front' | 'back'>;
+
+export function countAllCards(database: Database): number {
+  return database.select({ cardCount: count() }).from(cards).get()?.cardCount ?? 0;
+}
+
+export function countSetCards(database: Database, setId: string): number {
+  const row = database
+    .select({ cardCount: count() })
+    .from(cards)
+    .where(eq(cards.setId, setId))
+    .get();
+  return row?.cardCount ?? 0;
+}
+
+export function findCard(database: Database, cardId: string): Card | undefined {
+  return database.select().from(cards).where(eq(cards.id, cardId)).get();
+}
+
+/** Returns up to `limit` cards of `setId` in position order, after skipping `offset` cards. */
+export function listCards(
+  database: Database,
+  setId: string,
+  limit: number,
+  offset: number = 0,
+): Card[] {
+  return database
+    .select()
+    .from(cards)
+    .where(eq(cards.setId, setId))
+    .orderBy(cards.position)
+    .limit(limit)
+    .offset(offset)
+    .all();
+}
+
+export function getNextPosition(database: Database, setId: string): number {
+  const lastRow = database
+    .select({ position: max(cards.position) })
+    .from(cards)
+    .where(eq(cards.setId, setId))
+    .get();
+  return (lastRow?.position ?? -1) + 1;
+}
+
+/**
+ * Appends `cardTexts` to `setId`.
+ * @throws CardLimitError when the total would exceed `FREE_CARD_LIMIT` without Pro.
+ */
+export function insertCards(
+  transaction: Transaction,
+  setId: string,
+  cardTexts: readonly CardText[],
+): void {
+  const { database, now, isPro, generateId } = transaction;
+  if (!isPro) {
+    const cardTotal = countAllCards(database) + cardTexts.length;
+    if (cardTotal > FREE_CARD_LIMIT) throw new CardLimitError(cardTotal, FREE_CARD_LIMIT);
+  }
+
+  const firstPosition = getNextPosition(database, setId);
+  const statement = database
+    .insert(cards)
+    .values({
+      id: sql.placeholder('id'),
+      position: sql.placeholder('position'),
+      front: sql.placeholder('front'),
+      back: sql.placeholder('back'),
+      searchText: sql.placeholder('searchText'),
+      setId,
+      stage: 'unstudied',
+      createdAt: now,
+      updatedAt: now,
+    })
+    .prepare();
+  cardTexts.forEach((card, index) => {
+    statement.run({
+      id: generateId(),
+      position: firstPosition + index,
+      front: card.front,
+      back: card.back,
+      searchText: buildCardSearchText(card),
+    });
+  });
+}

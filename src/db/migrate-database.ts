@@ -1,0 +1,26 @@
+import { sql } from 'drizzle-orm';
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+
+import type { Database } from './database';
+import migrations from './migrations/migrations';
+
+/**
+ * Applies pending migrations and enables foreign keys. Keys stay off during a migration, because
+ * rebuilding a parent table would otherwise cascade to its children.
+ */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrationCount = migrations.journal.entries.length;
+  const [versionRow] = database.all<{ user_version: number }>(sql`PRAGMA user_version`);
+
+  // `foreign_key_check` reads every row, so an up-to-date database skips it at start-up.
+  if (versionRow?.user_version !== migrationCount) {
+    database.run(sql`PRAGMA foreign_keys = OFF`);
+    await migrate(database as Parameters<typeof migrate>[0], migrations);
+    const violationCount = database.all(sql`PRAGMA foreign_key_check`).length;
+    if (violationCount > 0) {
+      throw new Error(`foreign_key_check reported ${violationCount} violations after migration`);
+    }
+    database.run(sql.raw(`PRAGMA user_version = ${migrationCount}`));
+  }
+  database.run(sql`PRAGMA foreign_keys = ON`);
+}

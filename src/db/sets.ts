@@ -1,0 +1,46 @@
+import { eq } from 'drizzle-orm';
+
+import { DEFAULT_CHUNK_SIZE } from '@/lib/study/chunks';
+
+import type { Database, Transaction } from './database';
+import { sets, type CardSet } from './schema/library';
+
+type SetChanges = Partial<Omit<CardSet, 'id' | 'createdAt' | 'updatedAt'>>;
+
+export function findSet(database: Database, setId: string): CardSet | undefined {
+  return database.select().from(sets).where(eq(sets.id, setId)).get();
+}
+
+/** Creates an empty set in `folderId` and returns its identifier. */
+export function createSet(
+  { database, now, generateId }: Transaction,
+  folderId: string,
+  name: string,
+): string {
+  const id = generateId();
+  database
+    .insert(sets)
+    .values({
+      id,
+      folderId,
+      name,
+      defaultFormat: 'auto',
+      flockSize: DEFAULT_CHUNK_SIZE,
+      createdAt: now,
+      updatedAt: now,
+    })
+    .run();
+  return id;
+}
+
+export function updateSet(
+  { database, now }: Transaction,
+  setId: string,
+  changes: SetChanges,
+): void {
+  database
+    .update(sets)
+    .set({ ...changes, updatedAt: now })
+    .where(eq(sets.id, setId))
+    .run();
+}

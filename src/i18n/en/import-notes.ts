@@ -1,0 +1,1 @@
+export const importNotes = {} as const;

@@ -1,0 +1,1 @@
+export const pacer = {} as const;

@@ -1,0 +1,1 @@
+export const sounds = {} as const;

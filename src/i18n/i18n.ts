@@ -1,0 +1,59 @@
+import { createInstance } from 'i18next';
+
+import { ambience } from './en/ambience';
+import { backup } from './en/backup';
+import { brew } from './en/brew';
+import { common } from './en/common';
+import { focus } from './en/focus';
+import { home } from './en/home';
+import { importNotes } from './en/import-notes';
+import { library } from './en/library';
+import { memorize } from './en/memorize';
+import { pacer } from './en/pacer';
+import { paywall } from './en/paywall';
+import { review } from './en/review';
+import { search } from './en/search';
+import { setDetail } from './en/set-detail';
+import { settings } from './en/settings';
+import { sounds } from './en/sounds';
+import { stats } from './en/stats';
+import { study } from './en/study';
+import { trash } from './en/trash';
+
+const translation = {
+  ambience,
+  backup,
+  brew,
+  common,
+  focus,
+  home,
+  importNotes,
+  library,
+  memorize,
+  pacer,
+  paywall,
+  review,
+  search,
+  setDetail,
+  settings,
+  sounds,
+  stats,
+  study,
+  trash,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation } },
+  initAsync: false,
+  // React Native renders strings as text, so HTML escaping would corrupt users' names.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,2 @@
+export const TASTES = ['sour', 'bitter', 'weak', 'strong', 'balanced'] as const;
+export type Taste = (typeof TASTES)[number];

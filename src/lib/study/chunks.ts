@@ -1,0 +1,28 @@
+export const MIN_CHUNK_SIZE = 5;
+export const MAX_CHUNK_SIZE = 50;
+export const DEFAULT_CHUNK_SIZE = 20;
+
+/** Zero-based card indexes in position order. `endIndex` is exclusive. */
+type ChunkRange = { startIndex: number; endIndex: number };
+
+export function getChunkCount(cardCount: number, chunkSize: number): number {
+  return Math.ceil(cardCount / chunkSize);
+}
+
+export function getChunkRange(
+  chunkIndex: number,
+  cardCount: number,
+  chunkSize: number,
+): ChunkRange {
+  const startIndex = chunkIndex * chunkSize;
+  return { startIndex, endIndex: Math.min(startIndex + chunkSize, cardCount) };
+}
+
+/** Returns the index of the chunk that contains `resumeCardIndex`, or 0 past the last card. */
+export function getResumeChunkIndex(
+  resumeCardIndex: number,
+  cardCount: number,
+  chunkSize: number,
+): number {
+  return resumeCardIndex < cardCount ? Math.floor(resumeCardIndex / chunkSize) : 0;
+}

@@ -1,0 +1,17 @@
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns the `YYYY-MM-DD` key of the day that contains `time` in the device's time zone. */
+export function getDayKey(time: number | Date): string {
+  return formatISO(time, { representation: 'date' });
+}
+
+/** Returns the local start of the day `dayKey`. */
+export function parseDayKey(dayKey: string): Date {
+  return parseISO(dayKey);
+}
+
+export function shiftDayKey(dayKey: string, dayCount: number): string {
+  return getDayKey(addDays(parseDayKey(dayKey), dayCount));
+}

@@ -1,0 +1,37 @@
+import * as v from 'valibot';
+
+export const stopwatchSchema = v.object({
+  startedAt: v.number(),
+  /** Completed periods of unpaused time, oldest first. */
+  intervals: v.array(v.object({ startedAt: v.number(), endedAt: v.number() })),
+  /** Start of the current period of unpaused time, or `null` while paused. */
+  resumedAt: v.nullable(v.number()),
+});
+
+/** The timestamps from which every timer derives its elapsed time. */
+export type Stopwatch = v.InferOutput<typeof stopwatchSchema>;
+
+export function startStopwatch(now: number): Stopwatch {
+  return { startedAt: now, intervals: [], resumedAt: now };
+}
+
+export function isStopwatchRunning(stopwatch: Stopwatch): boolean {
+  return stopwatch.resumedAt !== null;
+}
+
+/** Closes the current interval. Its length is 0 if the clock was set back past `resumedAt`. */
+export function pauseStopwatch(stopwatch: Stopwatch, now: number): Stopwatch {
+  const { resumedAt, intervals } = stopwatch;
+  if (resumedAt === null) return stopwatch;
+  const interval = { startedAt: resumedAt, endedAt: Math.max(resumedAt, now) };
+  return { ...stopwatch, intervals: [...intervals, interval], resumedAt: null };
+}
+
+export function resumeStopwatch(stopwatch: Stopwatch, now: number): Stopwatch {
+  return isStopwatchRunning(stopwatch) ? stopwatch : { ...stopwatch, resumedAt: now };
+}
+
+export function getElapsedMs(stopwatch: Stopwatch, now: number): number {
+  const { intervals } = pauseStopwatch(stopwatch, now);
+  return intervals.reduce((totalMs, { startedAt, endedAt }) => totalMs + endedAt - startedAt, 0);
+}

@@ -1,0 +1,6 @@
+import type { BackupStorage } from './backup-storage';
+
+// SKELETON
+export function createExpoBackupStorage(): BackupStorage {
+  return {};
+}

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import { createExpoAudioService } from './audio/expo-audio-service';
+import { expoDevice } from './device/expo-device';
+import { expoHaptics } from './haptics/expo-haptics';
+import type { Services } from './services';
+
+type CommonServices = Pick<
+  Services,
+  'audio' | 'clock' | 'device' | 'generateId' | 'haptics' | 'keyValueStorage' | 'logError'
+>;
+
+/** Creates the services that need no file system, notification centre or store. */
+export function createCommonServices(): CommonServices {
+  return {
+    audio: createExpoAudioService(),
+    clock: { now: () => Date.now() },
+    device: expoDevice,
+    generateId: randomUUID,
+    haptics: expoHaptics,
+    keyValueStorage: AsyncStorage,
+    logError: console.warn,
+  };
+}

@@ -1,0 +1,20 @@
+import { createExpoBackupStorage } from './backup-storage/expo-backup-storage';
+import { unavailableBilling } from './billing/unavailable-billing';
+import { createCommonServices } from './create-common-services';
+import { createExpoDatabaseFile } from './database/expo-database-file';
+import { expoFiles } from './files/expo-files';
+import { expoNotificationTaps } from './notifications/expo-notification-taps';
+import { createExpoNotifier } from './notifications/expo-notifier';
+import type { Services } from './services';
+
+export function createPhoneServices(): Services {
+  return {
+    ...createCommonServices(),
+    backupStorage: createExpoBackupStorage(),
+    billing: unavailableBilling,
+    databaseFile: createExpoDatabaseFile(),
+    files: expoFiles,
+    notificationTaps: expoNotificationTaps,
+    notifier: createExpoNotifier(),
+  };
+}

@@ -1,0 +1,43 @@
+import Constants from 'expo-constants';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openSettings } from 'expo-linking';
+import { getCalendars, getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
+
+import type { Device, DeviceLocale } from './device';
+
+/** iOS reports `inactive` under a system prompt, while the app is still visible and running. */
+function isForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
+function getLocale(): DeviceLocale {
+  const [calendar] = getCalendars();
+  return {
+    languageTag: getLocales()[0].languageTag,
+    // expo-localization numbers weekdays from 1 (Sunday) to 7.
+    weekStartsOn: ((calendar.firstWeekday ?? 1) - 1) as DeviceLocale['weekStartsOn'],
+    is24HourClock: calendar.uses24hourClock ?? false,
+  };
+}
+
+function subscribeToForeground(listener: (isForeground: boolean) => void): () => void {
+  let wasForeground = isForeground();
+  const subscription = AppState.addEventListener('change', (state) => {
+    const isNowForeground = state !== 'background';
+    if (isNowForeground === wasForeground) return;
+    wasForeground = isNowForeground;
+    listener(isNowForeground);
+  });
+  return () => subscription.remove();
+}
+
+export const expoDevice: Device = {
+  appVersion: Constants.expoConfig?.version ?? '',
+  getLocale,
+  isForeground,
+  subscribeToForeground,
+  setKeepAwake: (tag, isEnabled) =>
+    isEnabled ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag),
+  openSystemSettings: openSettings,
+};

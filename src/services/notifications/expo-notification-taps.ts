@@ -1,0 +1,4 @@
+import type { NotificationTaps } from './notifier';
+
+// SKELETON
+export const expoNotificationTaps: NotificationTaps = { subscribe: () => () => {} };

@@ -1,0 +1,6 @@
+import type { Notifier } from './notifier';
+
+// SKELETON
+export function createExpoNotifier(): Notifier {
+  throw new Error('SKELETON');
+}

@@ -1,0 +1,29 @@
+import type { AudioService } from './audio/audio-service';
+import type { BackupStorage } from './backup-storage/backup-storage';
+import type { Billing } from './billing/billing';
+import type { DatabaseFile } from './database/database-file';
+import type { Device } from './device/device';
+import type { Files } from './files/files';
+import type { Haptics } from './haptics/haptics';
+import type { NotificationTaps, Notifier } from './notifications/notifier';
+
+/** Every device capability that the app uses. Each entry point hands in its own implementations. */
+export type Services = {
+  audio: AudioService;
+  backupStorage: BackupStorage;
+  billing: Billing;
+  clock: { now: () => number };
+  databaseFile: DatabaseFile;
+  device: Device;
+  files: Files;
+  generateId: () => string;
+  haptics: Haptics;
+  keyValueStorage: {
+    getItem: (key: string) => Promise<string | null>;
+    setItem: (key: string, value: string) => Promise<void>;
+  };
+  /** Records an error that the app has handled. Nothing leaves the device. */
+  logError: (error: unknown) => void;
+  notificationTaps: NotificationTaps;
+  notifier: Notifier;
+};

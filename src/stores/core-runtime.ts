@@ -1,0 +1,56 @@
+import type { Database } from '@/db/database';
+import type { Entitlement } from '@/lib/pro/entitlement';
+import type { Services } from '@/services/services';
+
+import { createCommit, type Commit } from './commit';
+import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
+import { createLifecycle, type Lifecycle } from './lifecycle';
+import { createNotificationStore, type NotificationStore } from './notification-store';
+import { createRevisionStore, type RevisionStore } from './revision-store';
+import { createSettingsStore, type SettingsStore } from './settings-store';
+import { createToastStore, type Toast, type ToastStore } from './toast-store';
+
+/** The services and stores on which every feature depends. */
+export type CoreRuntime = {
+  services: Services;
+  database: Database;
+  commit: Commit;
+  showToast: (toast: Toast) => void;
+  lifecycle: Lifecycle;
+  entitlementStore: EntitlementStore;
+  notificationStore: NotificationStore;
+  revisionStore: RevisionStore;
+  settingsStore: SettingsStore;
+  toastStore: ToastStore;
+};
+
+export function createCoreRuntime(
+  services: Services,
+  database: Database,
+  cachedEntitlement: Entitlement | null,
+): CoreRuntime {
+  const entitlementStore = createEntitlementStore(services, cachedEntitlement);
+  const notificationStore = createNotificationStore(services);
+  const revisionStore = createRevisionStore(services);
+  const toastStore = createToastStore();
+  const { showToast } = toastStore.getState();
+  const commit = createCommit({ services, database, entitlementStore, revisionStore, showToast });
+  const settingsStore = createSettingsStore(database, commit);
+
+  const lifecycle = createLifecycle(services);
+  lifecycle.onTimeChange(entitlementStore.getState().checkExpiry);
+  lifecycle.onTimeChange(revisionStore.getState().refreshTime);
+
+  return {
+    services,
+    database,
+    commit,
+    showToast,
+    lifecycle,
+    entitlementStore,
+    notificationStore,
+    revisionStore,
+    settingsStore,
+    toastStore,
+  };
+}

@@ -1,0 +1,4 @@
+import type { CoreRuntime } from '../core-runtime';
+
+// SKELETON
+export function startDailyReminder(core: CoreRuntime): void {}

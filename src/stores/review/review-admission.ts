@@ -1,0 +1,4 @@
+import type { CoreRuntime } from '../core-runtime';
+
+// SKELETON
+export function startReviewAdmission(core: CoreRuntime): void {}

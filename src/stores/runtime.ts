@@ -1,0 +1,44 @@
+import { migrateDatabase } from '@/db/migrate-database';
+import type { Services } from '@/services/services';
+
+import { startAutomaticBackups } from './backup/automatic-backups';
+import { createBrewStores, type BrewStores } from './brew/brew-stores';
+import { createCoreRuntime, type CoreRuntime } from './core-runtime';
+import { readCachedEntitlement } from './entitlement-store';
+import { startTrashExpiry } from './library/trash-expiry';
+import { startDailyReminder } from './reminders/daily-reminder';
+import { startReviewAdmission } from './review/review-admission';
+import { createTimerStores, type TimerStores } from './timers/timer-stores';
+
+/** One running instance of the app, outside React. */
+export type Runtime = CoreRuntime & TimerStores & BrewStores;
+
+/** Refreshes the state that other processes own. Start-up does not wait for it. */
+function refreshExternalState({ entitlementStore, notificationStore }: CoreRuntime): void {
+  void entitlementStore.getState().verifyEntitlement();
+  void notificationStore.getState().syncNotifications();
+}
+
+/** Opens and migrates the database, then creates the stores. Rejects if the database fails. */
+export async function startRuntime(services: Services): Promise<Runtime> {
+  const [database, cachedEntitlement] = await Promise.all([
+    services.databaseFile.open(),
+    readCachedEntitlement(services),
+  ]);
+  await migrateDatabase(database);
+
+  const core = createCoreRuntime(services, database, cachedEntitlement);
+  try {
+    const runtime = { ...core, ...createTimerStores(core), ...createBrewStores(core) };
+    startReviewAdmission(core);
+    startTrashExpiry(core);
+    startDailyReminder(core);
+    startAutomaticBackups(core);
+    refreshExternalState(core);
+    core.lifecycle.onForeground(() => refreshExternalState(core));
+    return runtime;
+  } catch (error) {
+    core.lifecycle.dispose();
+    throw error;
+  }
+}

@@ -1,0 +1,78 @@
+import { cards, folders, sets, srsStates } from '@/db/schema/library';
+import { buildCardSearchText } from '@/lib/search/normalize-search-text';
+
+/** Returns `cardCount` cards from "Question 1" / "Answer 1" upward, each with `overrides`. */
+export function buildCards(cardCount, overrides = {}) {
+  return Array.from({ length: cardCount }, (_, index) => ({
+    front: `Question ${index + 1}`,
+    back: `Answer ${index + 1}`,
+    ...overrides,
+  }));
+}
+
+export function buildSrsState(overrides = {}) {
+  return {
+    cardId: 'card-1',
+    ease: 2.5,
+    intervalDays: 0,
+    reps: 0,
+    lapses: 0,
+    dueAt: 0,
+    lastGrade: null,
+    state: 'new',
+    ...overrides,
+  };
+}
+
+/**
+ * Inserts a set, its folder if absent, and its cards, whose identifiers are `<id>-card-<n>` from 1.
+ * A card with an `srs` object is in review and due now, unless `srs` overrides `dueAt`.
+ */
+export function seedSet({ database, now }, options = {}) {
+  const {
+    id = 'set-1',
+    name = 'Cell structure',
+    folderId = 'folder-1',
+    folderName = 'Biology',
+    cards: cardOptions = [],
+    ...setOverrides
+  } = options;
+  const timestamps = { createdAt: now, updatedAt: now };
+  const sortIndex = database.select().from(folders).all().length;
+  database
+    .insert(folders)
+    .values({ id: folderId, name: folderName, sortIndex, createdAt: now })
+    .onConflictDoNothing()
+    .run();
+  database
+    .insert(sets)
+    .values({
+      id,
+      folderId,
+      name,
+      defaultFormat: 'auto',
+      flockSize: 20,
+      ...timestamps,
+      ...setOverrides,
+    })
+    .run();
+
+  cardOptions.forEach(({ srs, ...card }, position) => {
+    const row = {
+      id: `${id}-card-${position + 1}`,
+      setId: id,
+      position,
+      stage: srs ? 'scheduled' : 'unstudied',
+      searchText: buildCardSearchText(card),
+      ...timestamps,
+      ...card,
+    };
+    database.insert(cards).values(row).run();
+    if (srs) {
+      database
+        .insert(srsStates)
+        .values(buildSrsState({ cardId: row.id, setId: id, dueAt: now, ...srs }))
+        .run();
+    }
+  });
+}
