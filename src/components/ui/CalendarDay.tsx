@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+import { Text } from './Text';
+
+type Props = {
+  dayOfMonth: number;
+  label: string;
+  isToday: boolean;
+  isSelected: boolean;
+  marker: ReactNode;
+  onPress: () => void;
+};
+
+export function CalendarDay({
+  dayOfMonth,
+  label,
+  isToday,
+  isSelected,
+  marker,
+  onPress,
+}: Props): ReactNode {
+  const { accent } = useTheme();
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={({ pressed }) => [styles.day, pressed && styles.pressed]}
+    >
+      <View
+        style={[
+          styles.circle,
+          isToday && { borderColor: accent },
+          isSelected && { backgroundColor: accent },
+        ]}
+      >
+        <Text
+          variant={isToday || isSelected ? 'button' : 'secondary'}
+          color={isSelected ? colors.onAccent : colors.text}
+          maxFontSizeMultiplier={1.2}
+        >
+          {dayOfMonth}
+        </Text>
+      </View>
+      <View style={styles.marker}>{marker}</View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { alignItems: 'center', paddingTop: spacing.xxs, borderRadius: radii.control },
+  pressed: { backgroundColor: colors.fill },
+  circle: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  marker: { flexDirection: 'row', alignItems: 'center', height: 16, gap: spacing.xxs },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+
+type Props = {
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  /** Names the action, such as "Delete set". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+export function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onConfirm,
+  onCancel,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={title} message={message} onClose={onCancel}>
+      <View style={styles.buttons}>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={onConfirm}
+        />
+        <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onCancel} />
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { gap: spacing.xs, marginBottom: -spacing.sm } });

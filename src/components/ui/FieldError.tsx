@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { icons } from '@/constants/icons';
+import { colors, spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+type Props = { message: string };
+
+export function FieldError({ message }: Props): ReactNode {
+  return (
+    <View style={styles.error}>
+      <Icon symbol={icons.error} size={18} color={colors.dangerText} />
+      <Text role="alert" variant="caption" color={colors.dangerText} style={styles.message}>
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { flexDirection: 'row', gap: 6, marginHorizontal: spacing.xs },
+  message: { flexShrink: 1 },
+});

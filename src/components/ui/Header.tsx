@@ -1,0 +1,61 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { icons } from '@/constants/icons';
+import { sizes, spacing } from '@/constants/theme';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useViewport } from '@/hooks/use-viewport';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const MAX_LARGE_TITLE_LENGTH = 16;
+
+type Props = {
+  title: string;
+  /** Where Back leads when a deep link opened the screen. */
+  fallbackHref?: Href;
+  /** The actions on the right. */
+  children?: ReactNode;
+};
+
+export function Header({ title, fallbackHref, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack(fallbackHref);
+  const { isCompact } = useViewport();
+  const isTitleSmall = isCompact || title.length > MAX_LARGE_TITLE_LENGTH;
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        symbol={icons.chevronLeft}
+        iconSize={16}
+        label={t('common.back')}
+        onPress={goBack}
+      />
+      <Text
+        role="heading"
+        variant={isTitleSmall ? 'heading' : 'title'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: sizes.screenMargin,
+    paddingVertical: spacing.md,
+  },
+  title: { flex: 1, marginLeft: spacing.xs },
+});

@@ -1,0 +1,45 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
+import { BlurSurface } from './BlurSurface';
+import { Divider } from './Divider';
+import { SectionCaption } from './SectionCaption';
+import { Text } from './Text';
+
+type Props = { title?: string; footnote?: string; children: ReactNode };
+
+/** A glass group of rows with dividers, under an optional uppercase caption. */
+export function ListSection({ title, footnote, children }: Props): ReactNode {
+  return (
+    <View>
+      {title && <SectionCaption title={title} />}
+      <BlurSurface>
+        <View style={styles.rows}>
+          {Children.map(
+            children,
+            (row) =>
+              row && (
+                <>
+                  <Divider />
+                  {row}
+                </>
+              ),
+          )}
+        </View>
+      </BlurSurface>
+      {footnote && (
+        <Text variant="footnote" style={styles.footnote}>
+          {footnote}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The surface clips the divider above the first row.
+  rows: { marginTop: -1 },
+  footnote: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/constants/theme';
+import { useViewport } from '@/hooks/use-viewport';
+
+import { BlurSurface } from './BlurSurface';
+import { Text } from './Text';
+
+type Props = { metrics: { label: string; value: string }[] };
+
+/** Two or three labelled figures side by side. */
+export function MetricPanel({ metrics }: Props): ReactNode {
+  const { isCompact, isLargeText } = useViewport();
+  return (
+    <BlurSurface style={[styles.panel, isLargeText ? styles.stack : styles.row]}>
+      {metrics.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={!isLargeText && [styles.cell, index > 0 && styles.dividedCell]}
+        >
+          <Text variant={isCompact ? 'bodyStrong' : 'heading'} isCentered style={styles.value}>
+            {value}
+          </Text>
+          <Text variant="caption" isCentered>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </BlurSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: spacing.lg, paddingHorizontal: spacing.xs },
+  row: { flexDirection: 'row' },
+  stack: { gap: spacing.md },
+  cell: { flex: 1, paddingHorizontal: spacing.xs },
+  dividedCell: { borderLeftWidth: 1, borderColor: colors.border },
+  value: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { icons } from '@/constants/icons';
+import { spacing } from '@/constants/theme';
+import { useLocale } from '@/hooks/use-locale';
+import { parseDayKey } from '@/lib/time/day-key';
+import { buildMonthGrid, getMonthKey, shiftMonthKey } from '@/lib/time/month-grid';
+
+import { BlurSurface } from './BlurSurface';
+import { CalendarDay } from './CalendarDay';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+type Props = {
+  monthKey: string;
+  minMonthKey?: string;
+  maxMonthKey?: string;
+  onChangeMonth: (monthKey: string) => void;
+  todayKey: string;
+  selectedDayKey: string;
+  onSelectDay: (dayKey: string) => void;
+  /** Returns the dots or the count under a day's number, at most 16 points high. */
+  renderMarker: (dayKey: string) => ReactNode;
+  /** Returns the text alternative of a day's marker. */
+  describeDay: (dayKey: string) => string;
+};
+
+export function MonthCalendar({
+  monthKey,
+  minMonthKey,
+  maxMonthKey,
+  onChangeMonth,
+  todayKey,
+  selectedDayKey,
+  onSelectDay,
+  renderMarker,
+  describeDay,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { weekStartsOn, formatDate } = useLocale();
+  const weeks = buildMonthGrid(monthKey, weekStartsOn);
+
+  return (
+    <BlurSurface style={styles.panel}>
+      <View style={styles.row}>
+        <Text role="heading" variant="bodyStrong" style={styles.title}>
+          {formatDate(parseDayKey(`${monthKey}-01`), 'monthYear')}
+        </Text>
+        <IconButton
+          variant="plain"
+          symbol={icons.chevronLeft}
+          iconSize={16}
+          label={t('common.previousMonth')}
+          isDisabled={minMonthKey !== undefined && monthKey <= minMonthKey}
+          onPress={() => onChangeMonth(shiftMonthKey(monthKey, -1))}
+        />
+        <IconButton
+          variant="plain"
+          symbol={icons.chevronRight}
+          iconSize={16}
+          label={t('common.nextMonth')}
+          isDisabled={maxMonthKey !== undefined && monthKey >= maxMonthKey}
+          onPress={() => onChangeMonth(shiftMonthKey(monthKey, 1))}
+        />
+      </View>
+      <View aria-hidden style={styles.row}>
+        {weeks[0]?.map((dayKey) => (
+          <Text key={dayKey} variant="label" isCentered style={[styles.cell, styles.weekday]}>
+            {formatDate(parseDayKey(dayKey), 'weekdayInitial')}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((dayKeys) => (
+        <View key={dayKeys[0]} style={styles.row}>
+          {dayKeys.map((dayKey) => (
+            <View key={dayKey} style={styles.cell}>
+              {getMonthKey(dayKey) === monthKey && (
+                <CalendarDay
+                  dayOfMonth={parseDayKey(dayKey).getDate()}
+                  label={`${formatDate(parseDayKey(dayKey), 'monthDay')}, ${describeDay(dayKey)}`}
+                  isToday={dayKey === todayKey}
+                  isSelected={dayKey === selectedDayKey}
+                  marker={renderMarker(dayKey)}
+                  onPress={() => onSelectDay(dayKey)}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </BlurSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, marginLeft: spacing.md },
+  cell: { flex: 1 },
+  weekday: { marginVertical: spacing.sm },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { icons, type IconSymbol } from '@/constants/icons';
+import { applyOpacity, colors, spacing } from '@/constants/theme';
+
+import { BlurSurface } from './BlurSurface';
+import { Chip } from './Chip';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TONE_COLORS = {
+  info: colors.textSecondary,
+  warning: colors.warning,
+  error: colors.dangerText,
+};
+
+type Props = {
+  message: string;
+  title?: string;
+  tone?: keyof typeof TONE_COLORS;
+  symbol?: IconSymbol;
+  action?: { label: string; onPress: () => void };
+};
+
+/** An inline message that stays until its cause is resolved. */
+export function Notice({ message, title, tone = 'info', symbol, action }: Props): ReactNode {
+  const color = TONE_COLORS[tone];
+  return (
+    <BlurSurface
+      isPadded
+      style={[styles.notice, tone !== 'info' && { borderColor: applyOpacity(color, 0.4) }]}
+    >
+      <Icon symbol={symbol ?? icons[tone]} color={color} />
+      <View style={styles.content}>
+        {title && <Text variant="bodyStrong">{title}</Text>}
+        <Text
+          role={tone === 'info' ? undefined : 'alert'}
+          variant="secondary"
+          color={title ? undefined : colors.text}
+        >
+          {message}
+        </Text>
+        {action && (
+          <View style={styles.action}>
+            <Chip {...action} />
+          </View>
+        )}
+      </View>
+    </BlurSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row' },
+  content: { flex: 1, gap: spacing.xs },
+  action: { flexDirection: 'row', marginBottom: -spacing.xs },
+});

@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import type { IconSymbol } from '@/constants/icons';
+
+import { Button } from './Button';
+import { ListRow } from './ListRow';
+import { OptionPicker, type OptionPickerProps } from './OptionPicker';
+import { Sheet } from './Sheet';
+
+type Props<Value> = OptionPickerProps<Value> & { symbol?: IconSymbol };
+
+/**
+ * A row that shows the selected option. A tap opens the wheel in a sheet on iOS, and the system
+ * dialog on Android. `onChange` fires once, as the picker closes.
+ */
+export function PickerRow<Value>({ symbol, ...pickerProps }: Props<Value>): ReactNode {
+  const { t } = useTranslation();
+  const { label, options, value, onChange } = pickerProps;
+  const [wheelSelection, setWheelSelection] = useState<{ value: Value } | null>(null);
+  const valueLabel = options.find((option) => option.value === value)?.label;
+
+  function closeWheel(): void {
+    setWheelSelection(null);
+    if (wheelSelection && wheelSelection.value !== value) onChange(wheelSelection.value);
+  }
+
+  if (Platform.OS !== 'ios') {
+    return (
+      <View>
+        <View aria-hidden>
+          <ListRow title={label} symbol={symbol} value={valueLabel} hasChevron />
+        </View>
+        <OptionPicker {...pickerProps} style={styles.transparentPicker} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <ListRow
+        title={label}
+        symbol={symbol}
+        value={valueLabel}
+        onPress={() => setWheelSelection({ value })}
+      />
+      {wheelSelection && (
+        <Sheet title={label} onClose={closeWheel}>
+          <OptionPicker
+            {...pickerProps}
+            value={wheelSelection.value}
+            onChange={(nextValue) => setWheelSelection({ value: nextValue })}
+          />
+          <Button label={t('common.done')} onPress={closeWheel} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  transparentPicker: { ...StyleSheet.absoluteFill, width: '100%', height: '100%', opacity: 0 },
+});

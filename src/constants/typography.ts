@@ -1,0 +1,57 @@
+import { Inter_300Light } from '@expo-google-fonts/inter/300Light';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import type { TextStyle } from 'react-native';
+
+export const fontSources = {
+  Inter_300Light,
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  Inter_800ExtraBold,
+};
+
+/** Android selects the weight of a loaded font by family name and ignores `fontWeight`. */
+export const fonts = {
+  light: 'Inter_300Light',
+  regular: 'Inter_400Regular',
+  semiBold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+  extraBold: 'Inter_800ExtraBold',
+} satisfies Record<string, keyof typeof fontSources>;
+
+export const textVariants = {
+  numeral: {
+    fontFamily: fonts.light,
+    fontSize: 64,
+    lineHeight: 76,
+    letterSpacing: -2,
+    fontVariant: ['tabular-nums'],
+  },
+  title: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
+  heading: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  lead: { fontFamily: fonts.regular, fontSize: 22, lineHeight: 31, letterSpacing: -0.3 },
+  body: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 24, letterSpacing: -0.2 },
+  bodyStrong: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.25 },
+  secondary: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22, letterSpacing: -0.15 },
+  button: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 20, letterSpacing: -0.15 },
+  caption: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18, letterSpacing: -0.1 },
+  footnote: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18, letterSpacing: -0.05 },
+  label: {
+    fontFamily: fonts.bold,
+    fontSize: 11,
+    lineHeight: 15,
+    letterSpacing: 0.7,
+    textTransform: 'uppercase',
+  },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof textVariants;
+
+/** Returns the largest system text scale for `fontSize`. Large text scales less, as on iOS. */
+export function getMaxFontScale(fontSize: number): number {
+  if (fontSize > textVariants.title.fontSize) return 1;
+  return fontSize >= textVariants.heading.fontSize ? 1.5 : 2;
+}

@@ -1,0 +1,47 @@
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { Database } from '@/db/database';
+import { getDayKey } from '@/lib/time/day-key';
+
+import { useRuntime } from './use-runtime';
+
+type QueryParameter = string | number | boolean | null | undefined;
+
+/** Follows the revision store while the screen is focused, and keeps the last value otherwise. */
+function useFocusedSelection<Value extends string | number>(
+  selectValue: (state: { revision: number; now: number }) => Value,
+): Value {
+  const { revisionStore } = useRuntime();
+  const isFocused = useIsFocused();
+  const [lastValue, setLastValue] = useState(() => selectValue(revisionStore.getState()));
+  const value = useStore(revisionStore, (state) => (isFocused ? selectValue(state) : lastValue));
+  if (value !== lastValue) setLastValue(value);
+  return value;
+}
+
+/**
+ * Returns `query(database, ...parameters)`. The query reruns after each commit while the screen is
+ * focused, and once when a screen that missed commits regains focus. `query` must be a module-level
+ * function.
+ */
+export function useQuery<Parameters extends QueryParameter[], Result>(
+  query: (database: Database, ...parameters: Parameters) => Result,
+  ...parameters: Parameters
+): Result {
+  const { database } = useRuntime();
+  const revision = useFocusedSelection((state) => state.revision);
+  // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- `parameters` are compared by value, and `revision` invalidates the result.
+  return useMemo(() => query(database, ...parameters), [query, database, revision, ...parameters]);
+}
+
+/** Returns the current time, refreshed each minute, on resume and after each commit. */
+export function useNow(): number {
+  return useFocusedSelection((state) => state.now);
+}
+
+/** Returns today's day key, refreshed at midnight and on resume. */
+export function useTodayKey(): string {
+  return useFocusedSelection((state) => getDayKey(state.now));
+}
