@@ -1,0 +1,69 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { colors, spacing } from '@/constants/theme';
+import { DAY_MS } from '@/lib/time/units';
+import type { LaunchStore } from '@/stores/launch-store';
+
+import { BILLING_OUTCOMES, type BillingOutcome } from '../billing.fake';
+import type { DevServices } from '../dev-services';
+import { insertSampleData } from '../sample-data/insert-sample-data';
+import { DevButton } from './DevButton';
+
+export type DevMenuProps = { services: DevServices; launchStore: LaunchStore };
+
+export function DevMenu({ services, launchStore }: DevMenuProps): ReactNode {
+  const { billing, clock, databaseFile } = services;
+  const { runtime, launchApp } = useStore(launchStore);
+  const [selectedOutcome, setSelectedOutcome] = useState(billing.getOutcome);
+
+  function selectOutcome(outcome: BillingOutcome): void {
+    billing.setOutcome(outcome);
+    setSelectedOutcome(outcome);
+  }
+
+  async function setOwnership(isOwned: boolean): Promise<void> {
+    billing.setOwnership(isOwned);
+    await runtime?.entitlementStore.getState().verifyEntitlement();
+  }
+
+  function advanceOneDay(): void {
+    clock.advance(DAY_MS);
+    runtime?.lifecycle.emitTimeChange();
+  }
+
+  async function resetApp(): Promise<void> {
+    clock.reset();
+    billing.setOwnership(false);
+    selectOutcome('succeed');
+    await Promise.all([databaseFile.archive(), AsyncStorage.clear()]);
+    await launchApp();
+  }
+
+  return (
+    <View style={styles.menu}>
+      <DevButton label="Load sample data" onPress={() => runtime?.commit(insertSampleData)} />
+      <DevButton label="Reset app" onPress={resetApp} />
+      <DevButton label="Advance clock 1 day" onPress={advanceOneDay} />
+      <Text style={styles.caption}>Store account</Text>
+      <DevButton label="Grant Pro" onPress={() => setOwnership(true)} />
+      <DevButton label="Lapse Pro" onPress={() => setOwnership(false)} />
+      <Text style={styles.caption}>Billing outcome</Text>
+      {BILLING_OUTCOMES.map((outcome) => (
+        <DevButton
+          key={outcome}
+          label={outcome}
+          isSelected={outcome === selectedOutcome}
+          onPress={() => selectOutcome(outcome)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.sm },
+  caption: { width: '100%', fontSize: 11, color: colors.textTertiary },
+});

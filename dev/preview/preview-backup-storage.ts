@@ -1,0 +1,6 @@
+import type { BackupStorage } from '@/services/backup-storage/backup-storage';
+
+// SKELETON
+export function createPreviewBackupStorage(): BackupStorage {
+  return {};
+}

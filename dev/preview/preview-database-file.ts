@@ -1,0 +1,28 @@
+import { Asset } from 'expo-asset';
+import * as indexedDb from 'idb-keyval';
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
+
+import type { DatabaseFile } from '@/services/database/database-file';
+
+import { wrapSqlJsConnection } from '../sql-js-database';
+import { DATABASE_KEY } from './storage-keys';
+
+/** SQLite compiled to WebAssembly, saved to IndexedDB after each commit. */
+export const previewDatabaseFile: DatabaseFile = {
+  async open() {
+    const wasmUri = Asset.fromModule(require('sql.js/dist/sql-wasm-browser.wasm')).uri;
+    const [sqlJs, bytes] = await Promise.all([
+      initSqlJs({ locateFile: () => wasmUri }),
+      indexedDb.get<Uint8Array>(DATABASE_KEY),
+    ]);
+    const { database, exportBytes } = wrapSqlJsConnection(new sqlJs.Database(bytes), (source) => {
+      // The timeout defers the export until the transaction has ended.
+      if (/^commit$/i.test(source)) setTimeout(() => indexedDb.set(DATABASE_KEY, exportBytes()));
+    });
+    return database;
+  },
+  async archive() {
+    await indexedDb.set(`${DATABASE_KEY}.archived`, await indexedDb.get(DATABASE_KEY));
+    await indexedDb.del(DATABASE_KEY);
+  },
+};

@@ -1,0 +1,24 @@
+import { createCommonServices } from '@/services/create-common-services';
+import type { Services } from '@/services/services';
+
+import { createPreviewBackupStorage } from './preview-backup-storage';
+import { previewDatabaseFile } from './preview-database-file';
+import { previewFiles } from './preview-files';
+import { createPreviewNotifier } from './preview-notifier';
+
+export function createPreviewServices(): Omit<Services, 'billing'> {
+  const commonServices = createCommonServices();
+  return {
+    ...commonServices,
+    backupStorage: createPreviewBackupStorage(),
+    databaseFile: previewDatabaseFile,
+    device: {
+      ...commonServices.device,
+      openSystemSettings: async () => console.info('A phone opens its system settings here.'),
+    },
+    files: previewFiles,
+    haptics: { play: () => {} },
+    notificationTaps: { subscribe: () => () => {} },
+    notifier: createPreviewNotifier(),
+  };
+}

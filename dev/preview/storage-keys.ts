@@ -1,0 +1,5 @@
+/** The IndexedDB key of the SQLite file. */
+export const DATABASE_KEY = 'nuthatch.db';
+
+/** The `localStorage` key of the simulated notification permission. */
+export const NOTIFICATION_PERMISSION_KEY = 'notificationPermission';

@@ -1,0 +1,73 @@
+import { eq } from 'drizzle-orm';
+
+import { insertCards, listCards } from '@/db/cards';
+import type { Transaction } from '@/db/database';
+import { createFolder } from '@/db/folders';
+import { cards, srsStates } from '@/db/schema/library';
+import { createSet, updateSet } from '@/db/sets';
+import { DAY_MS, HOUR_MS } from '@/lib/time/units';
+
+import { insertSampleHistory } from './insert-sample-history';
+import { SAMPLE_LIBRARY, type SampleSet } from './sample-library';
+
+const HISTORY_DAY_COUNT = 60;
+
+/** Puts the first `cardCount` cards of `setId` in review, with every second card due. */
+function scheduleCards({ database, now }: Transaction, setId: string, cardCount: number): void {
+  listCards(database, setId, cardCount).forEach(({ id: cardId }, index) => {
+    const dueAt = index % 2 === 0 ? now - (index + 1) * HOUR_MS : now + index * DAY_MS;
+    database
+      .update(cards)
+      .set({ stage: 'scheduled', studiedAt: now - 5 * DAY_MS })
+      .where(eq(cards.id, cardId))
+      .run();
+    database
+      .insert(srsStates)
+      .values({
+        cardId,
+        setId,
+        ease: 2.5,
+        intervalDays: 4,
+        reps: 2,
+        lapses: 0,
+        dueAt,
+        lastGrade: 'good',
+        state: 'review',
+      })
+      .run();
+  });
+}
+
+function insertSampleSet(
+  transaction: Transaction,
+  folderId: string,
+  sampleSet: SampleSet,
+  studiedAt: number,
+): void {
+  const { name, lines, flockSize, studiedCount } = sampleSet;
+  const setId = createSet(transaction, folderId, name);
+  const cardTexts = lines.split('\n').map((line) => {
+    const [front = '', back = ''] = line.split(' | ');
+    return { front, back };
+  });
+  insertCards(transaction, setId, cardTexts);
+  scheduleCards(transaction, setId, studiedCount);
+  updateSet(transaction, setId, {
+    flockSize,
+    resumeCardIndex: studiedCount,
+    lastStudiedAt: studiedCount > 0 ? studiedAt : null,
+  });
+}
+
+/** Inserts three folders of cards, their review state and two months of activity. */
+export function insertSampleData(transaction: Transaction): void {
+  let studiedAt = transaction.now;
+  for (const [folderName, sampleSets] of Object.entries(SAMPLE_LIBRARY)) {
+    const folderId = createFolder(transaction, folderName);
+    for (const sampleSet of sampleSets) {
+      studiedAt -= HOUR_MS;
+      insertSampleSet(transaction, folderId, sampleSet, studiedAt);
+    }
+  }
+  insertSampleHistory(transaction, HISTORY_DAY_COUNT);
+}

@@ -1,0 +1,108 @@
+import type { Transaction } from '@/db/database';
+import { incrementDayCounts } from '@/db/day-activities';
+import { focusSessions, readingSessions } from '@/db/schema/activity';
+import { brewLogs } from '@/db/schema/brew';
+import { saveStudySession } from '@/db/study-sessions';
+import { getDayKey } from '@/lib/time/day-key';
+import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
+
+import { createRandom, sampleUniform, type Random } from '../../scripts/seeded-random';
+
+const RANDOM_SEED = 7;
+const INACTIVE_DAY_OFFSETS = [12, 13, 45];
+
+const SAMPLE_BREWS = [
+  {
+    methodId: 'v60',
+    coffeeG: 20,
+    waterMl: 320,
+    yieldMl: 280,
+    ratio: 16,
+    rating: 5,
+    taste: 'balanced',
+    note: 'Washed Ethiopian, 22 clicks',
+  },
+  {
+    methodId: 'aeropress',
+    coffeeG: 11,
+    waterMl: 200,
+    yieldMl: 178,
+    ratio: 18.2,
+    rating: 3,
+    taste: 'sour',
+  },
+  { methodId: 'espresso', coffeeG: 18, waterMl: 36, yieldMl: 36, ratio: 2, rating: 4 },
+] as const;
+
+function insertStudySession(transaction: Transaction, random: Random): void {
+  const { now, generateId } = transaction;
+  const cardsSeen = Math.round(sampleUniform(random, 12, 66));
+  const correct = Math.round(cardsSeen * sampleUniform(random, 0.75, 0.98));
+  saveStudySession(transaction, {
+    id: generateId(),
+    setId: null,
+    kind: 'srs',
+    startedAt: now - 10 * MINUTE_MS,
+    cardsSeen,
+    answerCount: cardsSeen,
+    correct,
+  });
+  incrementDayCounts(transaction, getDayKey(now), { cardsStudied: cardsSeen });
+}
+
+function insertReadingSession(transaction: Transaction, random: Random): void {
+  const { database, now, generateId } = transaction;
+  const cues = Math.round(sampleUniform(random, 8, 22));
+  const durationSec = cues * 120;
+  const startPage = Math.round(sampleUniform(random, 1, 200));
+  const expectedPage = startPage + cues;
+  database
+    .insert(readingSessions)
+    .values({
+      id: generateId(),
+      pagesPerCue: 1,
+      minutesPerCue: 2,
+      startedAt: now,
+      durationSec,
+      cues,
+      startPage,
+      expectedPage,
+      actualPage: expectedPage,
+    })
+    .run();
+  incrementDayCounts(transaction, getDayKey(now), { readingSec: durationSec });
+}
+
+function insertFocusSession(transaction: Transaction, random: Random): void {
+  const { database, now, generateId } = transaction;
+  const plannedMin = random() < 0.5 ? 25 : 50;
+  const actualSec = plannedMin * 60;
+  database
+    .insert(focusSessions)
+    .values({ id: generateId(), plannedMin, actualSec, completed: true, startedAt: now })
+    .run();
+  incrementDayCounts(transaction, getDayKey(now), { focusSec: actualSec });
+}
+
+/** Cycles through `SAMPLE_BREWS`, followed by one day without a brew. */
+function insertBrewLog({ database, now, generateId }: Transaction, dayOffset: number): void {
+  const brew = SAMPLE_BREWS[dayOffset % (SAMPLE_BREWS.length + 1)];
+  if (!brew) return;
+  database
+    .insert(brewLogs)
+    .values({ ...brew, id: generateId(), brewedAt: now, dayKey: getDayKey(now) })
+    .run();
+}
+
+/** Inserts seeded sessions and brews for the `dayCount` days that end today. */
+export function insertSampleHistory(transaction: Transaction, dayCount: number): void {
+  const random = createRandom(RANDOM_SEED);
+  for (let dayOffset = 0; dayOffset < dayCount; dayOffset++) {
+    if (INACTIVE_DAY_OFFSETS.includes(dayOffset)) continue;
+    const dayTransaction = { ...transaction, now: transaction.now - dayOffset * DAY_MS };
+    insertStudySession(dayTransaction, random);
+    if (random() < 0.65) insertReadingSession(dayTransaction, random);
+    if (random() < 0.5) insertFocusSession(dayTransaction, random);
+    insertBrewLog(dayTransaction, dayOffset);
+  }
+}

@@ -1,0 +1,34 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { captureScreen, emulateDevice } from './capture-screen';
+import { openApp } from './open-app';
+import { test } from './test';
+
+const ANIMATION_TIMEOUT_MS = 500;
+
+async function listSeriousViolations(page) {
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude('[data-testid="developer-menu"]')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+}
+
+/**
+ * Declares one state of one screen. `options` go to `openApp`, and `prepare(page)` reaches the
+ * state. `npm run screenshots` captures it; `npm run test:e2e` scans it with axe.
+ */
+export function defineScreen(name, options, prepare?) {
+  test(name, async ({ page }, testInfo) => {
+    await openApp(page, options);
+    await emulateDevice(page);
+    await prepare?.(page);
+
+    if (testInfo.project.name === 'screenshots') await captureScreen(page, name);
+    else expect(await listSeriousViolations(page)).toEqual([]);
+  });
+}

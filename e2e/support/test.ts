@@ -1,0 +1,25 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+/** Fails a test on a console error, an uncaught exception or a request that leaves localhost. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const failures = [];
+    page.on('console', (message) => {
+      if (message.type() === 'error') failures.push(`Console error: ${message.text()}`);
+    });
+    page.on('pageerror', (error) => failures.push(`Uncaught error: ${error.stack}`));
+    await page.route(
+      (url) => url.protocol.startsWith('http') && url.hostname !== 'localhost',
+      (route) => {
+        failures.push(`External request: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    // Under PREVIEW_URL, a saved file must not trigger Fast Refresh during a test.
+    await page.routeWebSocket(/.*/, () => {});
+
+    await runTest(page);
+
+    expect(failures).toEqual([]);
+  },
+});

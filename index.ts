@@ -1,0 +1,4 @@
+import { registerApp } from '@/register-app';
+import { createPhoneServices } from '@/services/create-phone-services';
+
+registerApp(createPhoneServices);

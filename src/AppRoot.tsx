@@ -1,0 +1,44 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { DatabaseErrorScreen } from '@/components/backup/DatabaseErrorScreen';
+import { OverlayProvider } from '@/components/ui/OverlayProvider';
+import { fontSources } from '@/constants/typography';
+import { RuntimeContext } from '@/hooks/use-runtime';
+import { i18n } from '@/i18n/i18n';
+import type { Services } from '@/services/services';
+import type { LaunchStore } from '@/stores/launch-store';
+
+type Props = { services: Services; launchStore: LaunchStore; children: ReactNode };
+
+/** Keeps the splash screen until the fonts and the runtime are ready, then renders `children`. */
+export function AppRoot({ services, launchStore, children }: Props): ReactNode {
+  const { runtime, hasFailed, launchApp } = useStore(launchStore);
+  const [hasLoadedFonts, fontError] = useFonts(fontSources);
+  const isReady = (hasLoadedFonts || fontError !== null) && (runtime !== null || hasFailed);
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <I18nextProvider i18n={i18n}>
+      <StatusBar style="light" />
+      {runtime ? (
+        <RuntimeContext value={runtime}>{children}</RuntimeContext>
+      ) : (
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <OverlayProvider>
+            <DatabaseErrorScreen services={services} onRetry={launchApp} />
+          </OverlayProvider>
+        </SafeAreaProvider>
+      )}
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,9 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+const routeContext = require.context('./app');
+
+/** Kept apart from the entry's side effects, so that Fast Refresh can update the route context. */
+export function AppRoutes(): ReactNode {
+  return <ExpoRoot context={routeContext} />;
+}

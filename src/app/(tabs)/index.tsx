@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Greeting } from '@/components/home/Greeting';
+import { ModuleGrid } from '@/components/home/ModuleGrid';
+import { ReviewBanner } from '@/components/home/ReviewBanner';
+import { RunningBrewRows } from '@/components/home/RunningBrewRows';
+import { RunningTimerRows } from '@/components/home/RunningTimerRows';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { TopTabBar } from '@/components/ui/TopTabBar';
+import { useSetting } from '@/hooks/use-settings';
+
+export default function HomeScreen(): ReactNode {
+  const enabledModules = useSetting('enabledModules');
+  return (
+    <Screen header={<TopTabBar activeTab="index" />} isSceneProminent>
+      <ScrollContent contentStyle={styles.content}>
+        <Greeting />
+        <RunningTimerRows />
+        <RunningBrewRows />
+        {enabledModules.includes('study') && <ReviewBanner />}
+        <ModuleGrid enabledModules={enabledModules} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { justifyContent: 'flex-end' } });

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// SKELETON
+export function ReviewBanner(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// SKELETON
+export function StreakChip(): ReactNode {
+  return null;
+}

@@ -1,0 +1,36 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { OverlayProvider } from '@/components/ui/OverlayProvider';
+import { ToastLayer } from '@/components/ui/ToastLayer';
+import { colors } from '@/constants/theme';
+import { useSetting } from '@/hooks/use-settings';
+import { buildTheme, ThemeContext } from '@/hooks/use-theme';
+import { ViewportContext, type ViewportSize } from '@/hooks/use-viewport';
+
+type Props = { children: ReactNode };
+
+/** Provides the theme, the viewport size, gestures, overlays and toasts to every route. */
+export function AppProviders({ children }: Props): ReactNode {
+  const sceneId = useSetting('themeId');
+  const paletteId = useSetting('paletteId');
+  const theme = useMemo(() => buildTheme(sceneId, paletteId), [sceneId, paletteId]);
+  const [viewportSize, setViewportSize] = useState<ViewportSize | null>(null);
+
+  return (
+    <GestureHandlerRootView
+      style={styles.root}
+      onLayout={(event) => setViewportSize(event.nativeEvent.layout)}
+    >
+      <ThemeContext value={theme}>
+        <ViewportContext value={viewportSize}>
+          <OverlayProvider>{children}</OverlayProvider>
+          <ToastLayer />
+        </ViewportContext>
+      </ThemeContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.background } });

@@ -1,0 +1,19 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen footer={<Button label={t('common.retry')} onPress={retry} />}>
+      <ScrollContent>
+        <EmptyState title={t('common.crash.title')} message={t('common.crash.message')} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+
+/** Shown for an unknown route, and by a route whose parameter names a missing record. */
+export function NotFoundScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      footer={<Button label={t('common.notFound.action')} onPress={() => router.dismissTo('/')} />}
+    >
+      <ScrollContent>
+        <EmptyState title={t('common.notFound.title')} message={t('common.notFound.message')} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { act } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppRoot } from '@/AppRoot';
+import { createLaunchStore } from '@/stores/launch-store';
+
+import { flushPromises, prepareDevice } from './test-runtime';
+
+/** Launches the app on `services` and renders the real routes at `path`. */
+export async function renderOnDevice(services, path = '/') {
+  const launchStore = createLaunchStore(services);
+  renderRouter('src/app', {
+    initialUrl: path,
+    wrapper: ({ children }) => (
+      <AppRoot services={services} launchStore={launchStore}>
+        {children}
+      </AppRoot>
+    ),
+  });
+  // `renderRouter` installs new fake timers, so the runtime starts its own timers after it.
+  await act(launchStore.getState().launchApp);
+  await act(flushPromises);
+  return launchStore.getState().runtime;
+}
+
+/** Renders a fresh app and returns its runtime. Takes `path` and the options of `prepareDevice`. */
+export async function renderApp({ path, ...deviceOptions } = {}) {
+  const { services } = await prepareDevice(deviceOptions);
+  return renderOnDevice(services, path);
+}

@@ -1,0 +1,18 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../render-app';
+import { pressControl } from '../user-actions';
+
+test('explains an unknown route', async () => {
+  await renderApp({ path: '/unknown' });
+
+  expect(screen.getByRole('heading', { name: 'This page has flown' })).toBeOnTheScreen();
+});
+
+test('leads from an unknown route to Home', async () => {
+  await renderApp({ path: '/unknown' });
+
+  await pressControl('Go to Home');
+
+  expect(screen).toHavePathname('/');
+});
