@@ -1,7 +1,30 @@
 import * as v from 'valibot';
 
-export const brewPreferencesSchema = v.object({ isCueEnabled: v.boolean() });
+import { BREW_METHOD_IDS, TEA_IDS } from './catalog';
+import { COFFEE_RANGE_G, createRangeSchema, RATIO_RANGE, WATER_RANGE_ML } from './ranges';
+
+const calculatorInputSchema = v.object({
+  /** The quantity that the user enters. For espresso, `water` is the yield. */
+  basis: v.picklist(['coffee', 'water']),
+  /** Grams of coffee or milliliters of water, according to `basis`. */
+  amount: createRangeSchema({ min: COFFEE_RANGE_G.min, max: WATER_RANGE_ML.max }),
+  ratio: createRangeSchema(RATIO_RANGE),
+});
+
+export type CalculatorInput = v.InferOutput<typeof calculatorInputSchema>;
+
+export const brewPreferencesSchema = v.object({
+  isCueEnabled: v.boolean(),
+  lastInputs: v.record(v.picklist(BREW_METHOD_IDS), calculatorInputSchema),
+  teaId: v.picklist(TEA_IDS),
+  teaVolumeMl: createRangeSchema(WATER_RANGE_ML),
+});
 
 export type BrewPreferences = v.InferOutput<typeof brewPreferencesSchema>;
 
-export const DEFAULT_BREW_PREFERENCES: BrewPreferences = { isCueEnabled: true };
+export const DEFAULT_BREW_PREFERENCES: BrewPreferences = {
+  isCueEnabled: true,
+  lastInputs: {},
+  teaId: 'green',
+  teaVolumeMl: 250,
+};

@@ -1,0 +1,87 @@
+import * as v from 'valibot';
+
+import { clampNumber } from '../number/clamp-number';
+import type { CalculatorInput } from './brew-preferences';
+import { BREW_METHOD_IDS, type BrewMethodId } from './catalog';
+import type { BrewMethod } from './methods';
+import {
+  COFFEE_RANGE_G,
+  createRangeSchema,
+  RATIO_RANGE,
+  WATER_RANGE_ML,
+  YIELD_RANGE_ML,
+  type Range,
+} from './ranges';
+import { roundToTenth } from './round-to-tenth';
+import { getVolumeUnit, type Unit, type UnitSystem } from './units';
+
+const RETAINED_ML_PER_GRAM = 2;
+
+export const coffeeRecipeSchema = v.object({
+  methodId: v.picklist(BREW_METHOD_IDS),
+  coffeeG: createRangeSchema(COFFEE_RANGE_G),
+  waterMl: createRangeSchema(WATER_RANGE_ML),
+  yieldMl: createRangeSchema(YIELD_RANGE_ML),
+  ratio: createRangeSchema(RATIO_RANGE),
+});
+
+export type CoffeeRecipe = v.InferOutput<typeof coffeeRecipeSchema>;
+
+/** The ratio of espresso relates the dose to the yield, not to the water. */
+export function isEspresso(methodId: string): boolean {
+  return methodId === 'espresso';
+}
+
+/** Returns the unit of the water and the yield. Espresso is weighed in either `unitSystem`. */
+export function getLiquidUnit(methodId: string, unitSystem: UnitSystem): Unit {
+  return isEspresso(methodId) ? 'g' : getVolumeUnit(unitSystem);
+}
+
+/** Returns the metric amounts of `basis` that keep both coffee and water in range at `ratio`. */
+export function getAmountRange(basis: CalculatorInput['basis'], ratio: number): Range {
+  if (basis === 'coffee') {
+    return {
+      min: Math.max(COFFEE_RANGE_G.min, WATER_RANGE_ML.min / ratio),
+      max: Math.min(COFFEE_RANGE_G.max, WATER_RANGE_ML.max / ratio),
+    };
+  }
+  return {
+    min: Math.max(WATER_RANGE_ML.min, COFFEE_RANGE_G.min * ratio),
+    max: Math.min(WATER_RANGE_ML.max, COFFEE_RANGE_G.max * ratio),
+  };
+}
+
+/** `amount` must lie within `getAmountRange(basis, ratio)`. */
+export function calculateRecipe(
+  methodId: BrewMethodId,
+  { basis, amount, ratio }: CalculatorInput,
+): CoffeeRecipe {
+  const coffeeG = roundToTenth(basis === 'coffee' ? amount : amount / ratio);
+  const liquidMl = roundToTenth(basis === 'water' ? amount : amount * ratio);
+  if (isEspresso(methodId))
+    return { methodId, coffeeG, waterMl: liquidMl, yieldMl: liquidMl, ratio };
+
+  const waterMl = Math.round(liquidMl);
+  const yieldMl = Math.round(waterMl - coffeeG * RETAINED_ML_PER_GRAM);
+  return { methodId, coffeeG, waterMl, yieldMl, ratio };
+}
+
+/** Returns the input that reproduces a logged brew, whose derived quantity was rounded. */
+export function inferCalculatorInput(
+  methodId: BrewMethodId,
+  { coffeeG, waterMl, ratio }: Pick<CoffeeRecipe, 'coffeeG' | 'waterMl' | 'ratio'>,
+): CalculatorInput {
+  const coffeeInput: CalculatorInput = { basis: 'coffee', amount: coffeeG, ratio };
+  if (calculateRecipe(methodId, coffeeInput).waterMl === waterMl) return coffeeInput;
+  return { basis: 'water', amount: waterMl, ratio };
+}
+
+/** Returns `savedInput` with its ratio clamped to the range of `method`, or the defaults. */
+export function getInitialInput(
+  method: BrewMethod,
+  savedInput: CalculatorInput | undefined,
+): CalculatorInput {
+  if (!savedInput)
+    return { basis: 'coffee', amount: method.defaultCoffeeG, ratio: method.defaultRatio };
+  return { ...savedInput, ratio: clampNumber(savedInput.ratio, method.ratioMin, method.ratioMax) };
+}

@@ -1,0 +1,46 @@
+import type { Settings } from '../settings/settings';
+import type { Range } from './ranges';
+import { roundToTenth } from './round-to-tenth';
+
+const ML_PER_OUNCE = 29.5735;
+
+export type UnitSystem = Settings['units'];
+
+/** `oz` is the US fluid ounce. Amounts are stored in metric units, at 1 g = 1 ml. */
+export type Unit = 'g' | 'ml' | 'oz';
+
+export function convertMlToOunces(volumeMl: number): number {
+  return volumeMl / ML_PER_OUNCE;
+}
+
+export function convertToFahrenheit(tempC: number): number {
+  return Math.round((tempC * 9) / 5 + 32);
+}
+
+export function getVolumeUnit(unitSystem: UnitSystem): Unit {
+  return unitSystem === 'oz' ? 'oz' : 'ml';
+}
+
+export function convertToMetric(amount: number, unit: Unit): number {
+  return unit === 'oz' ? amount * ML_PER_OUNCE : amount;
+}
+
+/** Returns `metricAmount` in `unit`, rounded to 0.1. */
+export function convertFromMetric(
+  metricAmount: number,
+  unit: Unit,
+  roundToInteger?: (value: number) => number,
+): number {
+  return roundToTenth(
+    unit === 'oz' ? convertMlToOunces(metricAmount) : metricAmount,
+    roundToInteger,
+  );
+}
+
+/** Returns `metricRange` in `unit`, rounded inward so that both bounds are valid input. */
+export function convertRange(metricRange: Range, unit: Unit): Range {
+  return {
+    min: convertFromMetric(metricRange.min, unit, Math.ceil),
+    max: convertFromMetric(metricRange.max, unit, Math.floor),
+  };
+}
