@@ -1,0 +1,66 @@
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BenefitList } from '@/components/paywall/BenefitList';
+import { PaywallHeading } from '@/components/paywall/PaywallHeading';
+import { PurchaseControls } from '@/components/paywall/PurchaseControls';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { icons } from '@/constants/icons';
+import { sizes, spacing } from '@/constants/theme';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useIsPro } from '@/hooks/use-pro';
+import { FREE_CARD_LIMIT } from '@/lib/limits';
+import { parsePaywallParameters } from '@/lib/pro/paywall-parameters';
+
+export default function PaywallScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { reason, nextHref } = parsePaywallParameters(useLocalSearchParams());
+  const goBack = useGoBack();
+  const isPro = useIsPro();
+  const [proState] = useState<'alreadyPro' | 'success'>(isPro ? 'alreadyPro' : 'success');
+
+  const shouldContinue = useIsFocused() && isPro && reason !== 'general';
+  const continueToFeature = useEffectEvent(() => (nextHref ? router.replace(nextHref) : goBack()));
+  useEffect(() => {
+    if (shouldContinue) continueToFeature();
+  }, [shouldContinue]);
+
+  return (
+    <Screen
+      header={
+        <IconButton
+          symbol={icons.close}
+          label={t('common.close')}
+          onPress={goBack}
+          style={styles.closeButton}
+        />
+      }
+      footer={isPro ? <Button label={t('common.done')} onPress={goBack} /> : <PurchaseControls />}
+    >
+      <ScrollContent contentStyle={styles.content}>
+        {isPro ? (
+          <PaywallHeading
+            title={t(`paywall.${proState}.title`)}
+            message={t(`paywall.${proState}.message`)}
+          />
+        ) : (
+          <PaywallHeading
+            title={t('paywall.title')}
+            message={t(`paywall.reasons.${reason}`, { limit: FREE_CARD_LIMIT })}
+          />
+        )}
+        <BenefitList />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  closeButton: { alignSelf: 'flex-end', marginTop: spacing.md, marginRight: sizes.screenMargin },
+  content: { justifyContent: 'flex-end' },
+});
