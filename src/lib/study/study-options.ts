@@ -5,6 +5,7 @@ export const studyOptionsSchema = v.object({
   shouldSwapSides: v.boolean(),
   isFlipMode: v.boolean(),
   isFirstLetterMode: v.boolean(),
+  shouldShuffle: v.boolean(),
 });
 
 export type StudyOptions = v.InferOutput<typeof studyOptionsSchema>;
@@ -14,4 +15,5 @@ export const DEFAULT_STUDY_OPTIONS: StudyOptions = {
   shouldSwapSides: false,
   isFlipMode: false,
   isFirstLetterMode: false,
+  shouldShuffle: false,
 };

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useRevealProps } from '@/hooks/use-reveal-props';
+import { useSetting } from '@/hooks/use-settings';
+
+type Props = { onReveal: () => void };
+
+export function RevealButton({ onReveal }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { shouldHideAnswer } = useSetting('studyOptions');
+  const revealProps = useRevealProps(onReveal);
+
+  if (shouldHideAnswer)
+    return <Button label={t('study.longPressReveal')} variant="secondary" {...revealProps} />;
+  return <Button label={t('study.reveal')} {...revealProps} />;
+}

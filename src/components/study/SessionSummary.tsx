@@ -1,0 +1,48 @@
+import { useEffect, type ComponentProps, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { MetricPanel } from '@/components/ui/MetricPanel';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useRuntime } from '@/hooks/use-runtime';
+
+import { SummaryIllustration } from './SummaryIllustration';
+
+type Props = ComponentProps<typeof MetricPanel> & {
+  title: string;
+  message: string;
+  /** Further panels under the metrics. */
+  children?: ReactNode;
+};
+
+/** The scrolling body of a `Screen` at the end of a session. Its buttons belong in the footer. */
+export function SessionSummary({ title, message, metrics, children }: Props): ReactNode {
+  const { haptics } = useRuntime().services;
+
+  useEffect(() => {
+    haptics.play('success');
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [haptics, title]);
+
+  return (
+    <ScrollContent contentStyle={styles.content}>
+      <SummaryIllustration />
+      <View style={styles.labels}>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        <Text variant="secondary" isCentered>
+          {message}
+        </Text>
+      </View>
+      <MetricPanel metrics={metrics} />
+      {children}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', paddingTop: spacing.lg },
+  labels: { gap: spacing.xs, marginVertical: spacing.sm },
+});

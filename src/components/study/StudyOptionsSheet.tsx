@@ -1,0 +1,43 @@
+import { Children, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Divider } from '@/components/ui/Divider';
+
+import { StudyOptionRow } from './StudyOptionRow';
+import { TopSheet } from './TopSheet';
+
+type Props = {
+  onClose: () => void;
+  /** Further rows under the four toggles. */
+  children?: ReactNode;
+};
+
+/** The toggles of `StudyCard`, open while mounted. */
+export function StudyOptionsSheet({ onClose, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TopSheet
+      title={t('study.options.title')}
+      closeLabel={t('study.options.close')}
+      onClose={onClose}
+    >
+      <StudyOptionRow optionKey="shouldHideAnswer" />
+      <Divider />
+      <StudyOptionRow optionKey="shouldSwapSides" />
+      <Divider />
+      <StudyOptionRow optionKey="isFlipMode" />
+      <Divider />
+      <StudyOptionRow optionKey="isFirstLetterMode" />
+      {Children.map(
+        children,
+        (row) =>
+          row && (
+            <>
+              <Divider />
+              {row}
+            </>
+          ),
+      )}
+    </TopSheet>
+  );
+}
