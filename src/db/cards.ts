@@ -9,6 +9,11 @@ import { cards, type Card } from './schema/library';
 
 export type CardText = Pick<Card, 'front' | 'back'>;
 
+export type CardPreview = Pick<Card, 'id' | 'front' | 'back'>;
+
+/** More characters than two lines of a list row hold on a tablet. */
+const PREVIEW_LENGTH = 300;
+
 export function countAllCards(database: Database): number {
   return database.select({ cardCount: count() }).from(cards).get()?.cardCount ?? 0;
 }
@@ -40,6 +45,33 @@ export function listCards(
     .orderBy(cards.position)
     .limit(limit)
     .offset(offset)
+    .all();
+}
+
+/** Returns the first `limit` cards of `setId`, with each side cut to `PREVIEW_LENGTH`. */
+export function listCardPreviews(database: Database, setId: string, limit: number): CardPreview[] {
+  return database
+    .select({
+      id: cards.id,
+      front: sql<string>`substr(${cards.front}, 1, ${PREVIEW_LENGTH})`,
+      back: sql<string>`substr(${cards.back}, 1, ${PREVIEW_LENGTH})`,
+    })
+    .from(cards)
+    .where(eq(cards.setId, setId))
+    .orderBy(cards.position)
+    .limit(limit)
+    .all();
+}
+
+export function listCardPositions(
+  database: Database,
+  setId: string,
+): Pick<Card, 'id' | 'position'>[] {
+  return database
+    .select({ id: cards.id, position: cards.position })
+    .from(cards)
+    .where(eq(cards.setId, setId))
+    .orderBy(cards.position)
     .all();
 }
 
@@ -91,4 +123,18 @@ export function insertCards(
       searchText: buildCardSearchText(card),
     });
   });
+}
+
+/** Replaces the text of `cardId`. Its position and review state stay unchanged. */
+export function updateCardText(
+  { database, now }: Transaction,
+  cardId: string,
+  { front, back }: CardText,
+): void {
+  const searchText = buildCardSearchText({ front, back });
+  database
+    .update(cards)
+    .set({ front, back, searchText, updatedAt: now })
+    .where(eq(cards.id, cardId))
+    .run();
 }

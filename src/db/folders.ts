@@ -1,4 +1,6 @@
-import { max } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
+
+import { reorderIds, type ReorderDirection } from '@/lib/library/reorder-ids';
 
 import type { Database, Transaction } from './database';
 import { folders, type Folder } from './schema/library';
@@ -17,4 +19,19 @@ export function createFolder({ database, now, generateId }: Transaction, name: s
   const sortIndex = (lastRow?.sortIndex ?? -1) + 1;
   database.insert(folders).values({ id, name, sortIndex, createdAt: now }).run();
   return id;
+}
+
+export function renameFolder({ database }: Transaction, folderId: string, name: string): void {
+  database.update(folders).set({ name }).where(eq(folders.id, folderId)).run();
+}
+
+export function reorderFolder(
+  { database }: Transaction,
+  folderId: string,
+  direction: ReorderDirection,
+): void {
+  const folderIds = listFolders(database).map((folder) => folder.id);
+  reorderIds(folderIds, new Set([folderId]), direction).forEach((id, sortIndex) => {
+    database.update(folders).set({ sortIndex }).where(eq(folders.id, id)).run();
+  });
 }

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { count, desc, eq, isNotNull } from 'drizzle-orm';
 
 import { DEFAULT_CHUNK_SIZE } from '@/lib/study/chunks';
 
@@ -9,6 +9,20 @@ type SetChanges = Partial<Omit<CardSet, 'id' | 'createdAt' | 'updatedAt'>>;
 
 export function findSet(database: Database, setId: string): CardSet | undefined {
   return database.select().from(sets).where(eq(sets.id, setId)).get();
+}
+
+export function findLastStudiedSet(database: Database): CardSet | undefined {
+  return database
+    .select()
+    .from(sets)
+    .where(isNotNull(sets.lastStudiedAt))
+    .orderBy(desc(sets.lastStudiedAt))
+    .limit(1)
+    .get();
+}
+
+export function countSets(database: Database): number {
+  return database.select({ setCount: count() }).from(sets).get()?.setCount ?? 0;
 }
 
 /** Creates an empty set in `folderId` and returns its identifier. */

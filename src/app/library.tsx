@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddMenuButton } from '@/components/library/AddMenuButton';
+import { EmptyLibrary } from '@/components/library/EmptyLibrary';
+import { LibraryList } from '@/components/library/LibraryList';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { icons } from '@/constants/icons';
+import { listFolderSummaries } from '@/db/library-summary';
+import { useQuery } from '@/hooks/use-query';
+
+export default function LibraryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const folders = useQuery(listFolderSummaries);
+  const hasFolders = folders.length > 0;
+
+  return (
+    <Screen
+      header={
+        <Header title={t('library.title')}>
+          {hasFolders && (
+            <IconButton
+              symbol={icons.search}
+              label={t('library.search')}
+              onPress={() => router.navigate('/search')}
+            />
+          )}
+          <AddMenuButton />
+        </Header>
+      }
+      footer={
+        hasFolders && (
+          <Button
+            label={t('library.importNotes')}
+            symbol={icons.paste}
+            onPress={() => router.navigate('/import')}
+          />
+        )
+      }
+    >
+      {hasFolders ? <LibraryList folders={folders} /> : <EmptyLibrary />}
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SetDetail } from '@/components/set-detail/SetDetail';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { findSetSummary } from '@/db/library-summary';
+import { useQuery } from '@/hooks/use-query';
+
+export default function SetScreen(): ReactNode {
+  const { setId } = useLocalSearchParams();
+  const set = useQuery(findSetSummary, String(setId));
+  return set ? <SetDetail key={set.id} set={set} /> : <NotFoundScreen />;
+}

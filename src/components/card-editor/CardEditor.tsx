@@ -1,0 +1,73 @@
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SessionHeader } from '@/components/ui/SessionHeader';
+import { TextField } from '@/components/ui/TextField';
+import { spacing } from '@/constants/theme';
+import type { CardForm } from '@/hooks/use-card-form';
+
+type Props = {
+  title: string;
+  setName: string | undefined;
+  form: CardForm;
+  footer: ReactNode;
+  headerAction?: ReactNode;
+  frontInputRef?: Ref<TextInput>;
+};
+
+/** The screen layout that adding and editing a card share. */
+export function CardEditor({
+  title,
+  setName,
+  form,
+  footer,
+  headerAction,
+  frontInputRef,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      header={
+        <SessionHeader title={title} subtitle={setName} onClose={form.requestClose}>
+          {headerAction}
+        </SessionHeader>
+      }
+      footer={footer}
+    >
+      <ScrollContent contentStyle={styles.content}>
+        <TextField
+          ref={frontInputRef}
+          label={t('setDetail.editor.front')}
+          placeholder={t('setDetail.editor.frontPlaceholder')}
+          value={form.draft.front}
+          onChangeText={(front) => form.updateDraft({ front })}
+          error={form.errors.front}
+          autoFocus={form.draft.front === ''}
+          multiline
+          style={styles.frontInput}
+        />
+        <TextField
+          label={t('setDetail.editor.back')}
+          placeholder={t('setDetail.editor.backPlaceholder')}
+          value={form.draft.back}
+          onChangeText={(back) => form.updateDraft({ back })}
+          error={form.errors.back}
+          multiline
+          style={styles.backInput}
+        />
+      </ScrollContent>
+      <DiscardDialog guard={form.leaveGuard} />
+    </Screen>
+  );
+}
+
+// Past `maxHeight` a field scrolls, which keeps its error in view.
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl },
+  frontInput: { minHeight: 104, maxHeight: 180 },
+  backInput: { minHeight: 152, maxHeight: 280 },
+});

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { useSubmitOnce } from '@/hooks/use-submit-once';
+
+type Props = {
+  name: string;
+  message: string;
+  confirmLabel: string;
+  /** The dialog closes when this returns `true`. */
+  onDelete: () => boolean;
+  onClose: () => void;
+};
+
+/** Confirms the deletion of the folder or set called `name`. */
+export function DeleteDialog({ name, message, confirmLabel, onDelete, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const confirmDeletion = useSubmitOnce(() => {
+    const isDeleted = onDelete();
+    if (isDeleted) onClose();
+    return isDeleted;
+  });
+
+  return (
+    <ConfirmationDialog
+      title={t('library.deleteTitle', { name })}
+      message={message}
+      confirmLabel={confirmLabel}
+      isDestructive
+      onConfirm={confirmDeletion}
+      onCancel={onClose}
+    />
+  );
+}

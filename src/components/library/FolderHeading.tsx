@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { icons } from '@/constants/icons';
+import { moduleColors, spacing } from '@/constants/theme';
+import type { FolderSummary } from '@/db/library-summary';
+
+import { FolderMenuButton } from './FolderMenuButton';
+
+type Props = { folder: FolderSummary; dueCount: number; isFirst: boolean; onReorder?: () => void };
+
+export function FolderHeading({ folder, dueCount, isFirst, onReorder }: Props): ReactNode {
+  const { t } = useTranslation();
+  const counts: string[] = [t('common.cardCount', { count: folder.cardCount })];
+  if (dueCount > 0) counts.push(t('library.dueCount', { count: dueCount }));
+
+  return (
+    <View style={[styles.heading, !isFirst && styles.separated]}>
+      <Icon symbol={icons.folder} size={20} color={moduleColors.study} />
+      <View style={styles.labels}>
+        <Text role="heading" variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          {folder.name}
+        </Text>
+        <Text variant="caption">{counts.join(' · ')}</Text>
+      </View>
+      <FolderMenuButton folder={folder} onReorder={onReorder} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xs,
+    paddingBottom: spacing.xxs,
+  },
+  separated: { paddingTop: spacing.md },
+  labels: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type MenuAction } from '@/components/ui/ActionSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { icons } from '@/constants/icons';
+import { renameFolder } from '@/db/folders';
+import type { FolderSummary } from '@/db/library-summary';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useTrashActions } from '@/hooks/use-trash-actions';
+
+import { DeleteDialog } from './DeleteDialog';
+import { libraryIcons } from './library-icons';
+import { LibraryNameDialog } from './LibraryNameDialog';
+import { NewSetDialog } from './NewSetDialog';
+
+type Props = {
+  folder: FolderSummary;
+  /** Omit it for the only folder. */
+  onReorder?: () => void;
+};
+
+export function FolderMenuButton({ folder, onReorder }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { commit } = useRuntime();
+  const { trashFolder } = useTrashActions();
+  const [overlay, setOverlay] = useState<'menu' | 'newSet' | 'rename' | 'delete' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+
+  const actions: MenuAction[] = [
+    {
+      label: t('library.folder.importHere'),
+      symbol: icons.paste,
+      onPress: () => router.navigate({ pathname: '/import', params: { folderId: folder.id } }),
+    },
+    {
+      label: t('library.set.new'),
+      symbol: libraryIcons.addSet,
+      onPress: () => setOverlay('newSet'),
+    },
+    { label: t('library.rename'), symbol: icons.edit, onPress: () => setOverlay('rename') },
+    ...(onReorder
+      ? [{ label: t('library.folder.reorder'), symbol: libraryIcons.reorder, onPress: onReorder }]
+      : []),
+    {
+      label: t('library.folder.delete'),
+      symbol: icons.trash,
+      isDestructive: true,
+      onPress: () => setOverlay('delete'),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        variant="plain"
+        symbol={icons.more}
+        label={t('library.folder.options', { name: folder.name })}
+        onPress={() => setOverlay('menu')}
+      />
+      {overlay === 'menu' && (
+        <ActionSheet title={folder.name} actions={actions} onClose={closeOverlay} />
+      )}
+      {overlay === 'newSet' && <NewSetDialog folderId={folder.id} onClose={closeOverlay} />}
+      {overlay === 'rename' && (
+        <LibraryNameDialog
+          kind="folder"
+          initialName={folder.name}
+          onSubmit={(name) =>
+            commit((transaction) => renameFolder(transaction, folder.id, name)).isCommitted
+          }
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'delete' && (
+        <DeleteDialog
+          name={folder.name}
+          message={t('library.folder.deleteMessage', {
+            count: folder.sets.length,
+            cards: t('common.cardCount', { count: folder.cardCount }),
+          })}
+          confirmLabel={t('library.folder.delete')}
+          onDelete={() => trashFolder(folder.id)}
+          onClose={closeOverlay}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProBadge } from '@/components/pro/ProBadge';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowSurface } from '@/components/ui/RowSurface';
+import { icons } from '@/constants/icons';
+import { countTrashEntries } from '@/db/trash-entries';
+import { useIsPro, useRequirePro } from '@/hooks/use-pro';
+import { useQuery } from '@/hooks/use-query';
+
+type Props = { isLibraryEmpty: boolean };
+
+/** The rows below the folders. An empty library shows only the trash, and only if it has entries. */
+export function LibraryLinks({ isLibraryEmpty }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const requirePro = useRequirePro();
+  const trashCount = useQuery(countTrashEntries);
+  if (isLibraryEmpty && trashCount === 0) return null;
+
+  return (
+    <>
+      {!isLibraryEmpty && (
+        <RowSurface isFirst isLast={false}>
+          <ListRow
+            title={t('library.reviewCalendar')}
+            symbol={icons.calendar}
+            trailing={!isPro && <ProBadge />}
+            accessibilityHint={isPro ? undefined : t('common.pro')}
+            onPress={() => requirePro('review', () => router.navigate('/review/calendar'))}
+          />
+        </RowSurface>
+      )}
+      <RowSurface isFirst={isLibraryEmpty} isLast>
+        <ListRow
+          title={t('library.trash')}
+          symbol={icons.trash}
+          value={trashCount > 0 ? String(trashCount) : undefined}
+          onPress={() => router.navigate('/trash')}
+        />
+      </RowSurface>
+    </>
+  );
+}

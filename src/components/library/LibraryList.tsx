@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { RowSurface } from '@/components/ui/RowSurface';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { colors, spacing } from '@/constants/theme';
+import { countDueCardsBySet } from '@/db/due-counts';
+import type { FolderSummary, SetSummary } from '@/db/library-summary';
+import { useIsPro } from '@/hooks/use-pro';
+import { useNow, useQuery, useTodayKey } from '@/hooks/use-query';
+
+import { FolderHeading } from './FolderHeading';
+import { LibraryLinks } from './LibraryLinks';
+import { ReorderFoldersSheet } from './ReorderFoldersSheet';
+import { SetRow } from './SetRow';
+
+type LibraryItem =
+  | { kind: 'heading' | 'placeholder'; key: string; folder: FolderSummary }
+  | { kind: 'set'; key: string; set: SetSummary; isFirst: boolean; isLast: boolean };
+
+function buildFolderItems(folder: FolderSummary): LibraryItem[] {
+  const heading: LibraryItem = { kind: 'heading', key: `heading-${folder.id}`, folder };
+  if (folder.sets.length === 0)
+    return [heading, { kind: 'placeholder', key: `placeholder-${folder.id}`, folder }];
+
+  const lastIndex = folder.sets.length - 1;
+  const setItems = folder.sets.map((set, index): LibraryItem => ({
+    kind: 'set',
+    key: set.id,
+    set,
+    isFirst: index === 0,
+    isLast: index === lastIndex,
+  }));
+  return [heading, ...setItems];
+}
+
+type Props = { folders: FolderSummary[] };
+
+export function LibraryList({ folders }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const todayKey = useTodayKey();
+  const dueCounts = useQuery(countDueCardsBySet, useNow());
+  // Reordering can unmount a folder's heading, so the list owns that sheet.
+  const [reorderFolderId, setReorderFolderId] = useState<string | null>(null);
+
+  function getDueCount(set: SetSummary): number {
+    return isPro ? (dueCounts.get(set.id) ?? 0) : 0;
+  }
+
+  function renderItem(item: LibraryItem, index: number): ReactElement {
+    switch (item.kind) {
+      case 'heading':
+        return (
+          <FolderHeading
+            folder={item.folder}
+            dueCount={item.folder.sets.reduce((total, set) => total + getDueCount(set), 0)}
+            isFirst={index === 0}
+            onReorder={folders.length > 1 ? () => setReorderFolderId(item.folder.id) : undefined}
+          />
+        );
+      case 'set':
+        return (
+          <RowSurface isFirst={item.isFirst} isLast={item.isLast}>
+            <SetRow set={item.set} dueCount={getDueCount(item.set)} todayKey={todayKey} />
+          </RowSurface>
+        );
+      case 'placeholder':
+        return (
+          <RowSurface isFirst isLast>
+            <ListRow
+              title={t('library.folder.emptyTitle')}
+              subtitle={t('library.folder.emptyMessage')}
+              titleColor={colors.textSecondary}
+              onPress={() =>
+                router.navigate({ pathname: '/import', params: { folderId: item.folder.id } })
+              }
+            />
+          </RowSurface>
+        );
+    }
+  }
+
+  return (
+    <>
+      <VirtualList
+        data={folders.flatMap(buildFolderItems)}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        ListFooterComponent={<LibraryLinks isLibraryEmpty={false} />}
+        ListFooterComponentStyle={styles.links}
+      />
+      {reorderFolderId !== null && (
+        <ReorderFoldersSheet
+          initialFolderId={reorderFolderId}
+          onClose={() => setReorderFolderId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ links: { paddingTop: spacing.xxl } });

@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import type { CardSet } from '@/db/schema/library';
+import { updateSet } from '@/db/sets';
+import { useTodayKey } from '@/hooks/use-query';
+import { useRuntime } from '@/hooks/use-runtime';
+import { formatExamCountdown } from '@/i18n/exam-labels';
+import { getDaysUntilExam } from '@/lib/library/exam-plan';
+import { getMonthKey } from '@/lib/time/month-grid';
+
+type Props = { set: CardSet; onClose: () => void };
+
+export function ExamDateSheet({ set, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { commit } = useRuntime();
+  const todayKey = useTodayKey();
+  const selectedDayKey = set.examDate ?? '';
+  const [monthKey, setMonthKey] = useState(
+    getMonthKey(selectedDayKey > todayKey ? selectedDayKey : todayKey),
+  );
+  const [hasChosenPastDay, setHasChosenPastDay] = useState(false);
+
+  function saveExamDate(examDate: string | null): void {
+    if (commit((transaction) => updateSet(transaction, set.id, { examDate })).isCommitted)
+      onClose();
+  }
+
+  function selectDay(dayKey: string): void {
+    if (dayKey < todayKey) setHasChosenPastDay(true);
+    else saveExamDate(dayKey);
+  }
+
+  function describeDay(dayKey: string): string {
+    return dayKey < todayKey
+      ? t('setDetail.exam.dayPassed')
+      : formatExamCountdown(getDaysUntilExam(dayKey, todayKey));
+  }
+
+  return (
+    <Sheet title={t('setDetail.exam.title')} onClose={onClose}>
+      <Text variant="secondary" style={styles.hint}>
+        {t('setDetail.exam.hint')}
+      </Text>
+      {hasChosenPastDay && <FieldError message={t('setDetail.exam.pastError')} />}
+      <MonthCalendar
+        monthKey={monthKey}
+        minMonthKey={getMonthKey(todayKey)}
+        onChangeMonth={setMonthKey}
+        todayKey={todayKey}
+        selectedDayKey={selectedDayKey}
+        onSelectDay={selectDay}
+        renderMarker={() => null}
+        describeDay={describeDay}
+      />
+      {set.examDate !== null && (
+        <Button
+          label={t('setDetail.exam.clear')}
+          variant="secondary"
+          onPress={() => saveExamDate(null)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { marginHorizontal: spacing.xs } });

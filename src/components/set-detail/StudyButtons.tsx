@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { icons } from '@/constants/icons';
+import { countDueCards } from '@/db/due-counts';
+import { useIsPro, useRequirePro } from '@/hooks/use-pro';
+import { useNow, useQuery } from '@/hooks/use-query';
+
+type Props = { setId: string; onStudy: () => void };
+
+export function StudyButtons({ setId, onStudy }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const requirePro = useRequirePro();
+  const dueCount = useQuery(countDueCards, useNow(), setId);
+  const reviewLabel =
+    isPro && dueCount > 0 ? t('setDetail.reviewDue', { count: dueCount }) : t('setDetail.review');
+
+  return (
+    <ButtonRow>
+      <Button
+        label={reviewLabel}
+        aria-label={isPro ? reviewLabel : t('setDetail.reviewLocked')}
+        symbol={isPro ? icons.bolt : icons.lock}
+        variant="secondary"
+        onPress={() =>
+          requirePro('review', () => router.navigate({ pathname: '/review', params: { setId } }))
+        }
+      />
+      <Button label={t('setDetail.study')} onPress={onStudy} />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,43 @@
+import { useCallback, useState } from 'react';
+
+import { listCardPositions } from '@/db/cards';
+
+import { useRuntime } from './use-runtime';
+
+export type CardSelection = {
+  /** `null` outside multi-select mode. */
+  selectedIds: ReadonlySet<string> | null;
+  /** Starts multi-select mode if necessary. Its identity is stable. */
+  toggleCard: (cardId: string) => void;
+  selectAll: () => void;
+  /** Starts multi-select mode if necessary. */
+  selectNone: () => void;
+  endSelection: () => void;
+};
+
+export function useCardSelection(setId: string): CardSelection {
+  const { database, services } = useRuntime();
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+
+  const toggleCard = useCallback(
+    (cardId: string) => {
+      services.haptics.play('selection');
+      setSelectedIds((previousIds) => {
+        const nextIds = new Set(previousIds);
+        if (nextIds.has(cardId)) nextIds.delete(cardId);
+        else nextIds.add(cardId);
+        return nextIds;
+      });
+    },
+    [services],
+  );
+
+  return {
+    selectedIds,
+    toggleCard,
+    selectAll: () =>
+      setSelectedIds(new Set(listCardPositions(database, setId).map(({ id }) => id))),
+    selectNone: () => setSelectedIds(new Set()),
+    endSelection: () => setSelectedIds(null),
+  };
+}
