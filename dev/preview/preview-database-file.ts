@@ -1,8 +1,8 @@
+import type { DatabaseFile } from '@/services/database/database-file';
 import { Asset } from 'expo-asset';
 import * as indexedDb from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
-
-import type { DatabaseFile } from '@/services/database/database-file';
+import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import { wrapSqlJsConnection } from '../sql-js-database';
 import { DATABASE_KEY } from './storage-keys';
@@ -10,7 +10,7 @@ import { DATABASE_KEY } from './storage-keys';
 /** SQLite compiled to WebAssembly, saved to IndexedDB after each commit. */
 export const previewDatabaseFile: DatabaseFile = {
   async open() {
-    const wasmUri = Asset.fromModule(require('sql.js/dist/sql-wasm-browser.wasm')).uri;
+    const wasmUri = Asset.fromModule(wasmAsset).uri;
     const [sqlJs, bytes] = await Promise.all([
       initSqlJs({ locateFile: () => wasmUri }),
       indexedDb.get<Uint8Array>(DATABASE_KEY),

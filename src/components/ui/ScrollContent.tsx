@@ -1,47 +1,22 @@
-import { use, useEffect, useRef, type ReactNode } from 'react';
-import {
-  Keyboard,
-  ScrollView,
-  StyleSheet,
-  TextInput,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { use, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 
 import { ScreenContext } from './screen-context';
-
-/** Space between a focused field and the keyboard, for the field's error and the footer. */
-const KEYBOARD_CLEARANCE = 120;
 
 type Props = { contentStyle?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** The scrolling body of a `Screen`, with the standard margins and gaps. */
 export function ScrollContent({ contentStyle, children }: Props): ReactNode {
   const { contentBottomPadding } = use(ScreenContext);
-  const scrollViewRef = useRef<ScrollView>(null);
-  const hasFocusRef = useRef(false);
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const input = TextInput.State.currentlyFocusedInput();
-      if (!input || !hasFocusRef.current) return;
-      scrollViewRef.current?.scrollResponderScrollNativeHandleToKeyboard(
-        input,
-        KEYBOARD_CLEARANCE,
-        true,
-      );
-    });
-    return () => subscription.remove();
-  }, []);
+  const keyboardScrollProps = useKeyboardScroll();
 
   return (
     <ScrollView
-      ref={scrollViewRef}
+      {...keyboardScrollProps}
       tabIndex={0}
-      onFocus={() => (hasFocusRef.current = true)}
-      onBlur={() => (hasFocusRef.current = false)}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={[

@@ -1,7 +1,7 @@
 // This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
 
 import journal from './meta/_journal.json';
-import m0000 from './0000_initial_schema.sql';
+import m0000 from './0000_create_tables.sql';
 
   export default {
     journal,

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../render-app';
+import { pressControl } from '../user-actions';
+
+/** Home reads the locale while it renders, so a failing `getLocale` crashes it. */
+function failLocale(services) {
+  jest.spyOn(services.device, 'getLocale').mockImplementation(() => {
+    throw new Error('getLocale failed');
+  });
+}
+
+beforeAll(() => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+test('shows the crash screen when a screen throws', async () => {
+  await renderApp({ configure: failLocale });
+
+  expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+});
+
+test('renders the screen again on Retry', async () => {
+  const { services } = await renderApp({ configure: failLocale });
+  services.device.getLocale.mockRestore();
+
+  await pressControl('Retry');
+
+  expect(screen.getByRole('heading', { name: 'Good morning' })).toBeOnTheScreen();
+});
