@@ -1,1 +1,54 @@
-export const stats = {} as const;
+export const stats = {
+  streak: {
+    title: '{{dayCount, number}}-day streak',
+    dayCount_one: '{{count, number}} day',
+    dayCount_other: '{{count, number}} days',
+    start: 'Start a streak',
+    best_one: 'Best: {{count, number}} day',
+    best_other: 'Best: {{count, number}} days',
+    hint: 'Today counts after one card, or a minute of reading or focus.',
+    countedDay: '{{weekday}}: counted',
+    uncountedDay: '{{weekday}}: not counted',
+  },
+  firstDay: {
+    title: 'Day one starts here',
+    message: 'One small step today starts your streak. Your charts and calendar grow from there.',
+    study: { title: 'Study one card', subtitle: 'Paste your notes to make some' },
+    pacer: { title: 'Read for a minute', subtitle: 'A soft cue keeps your pace' },
+    focus: { title: 'Focus for a minute', subtitle: 'Or for as long as you like' },
+  },
+  cardsChart: {
+    title: 'Cards per day',
+    summary: '{{cardCount, number}} in {{dayCount}} days',
+    empty: 'No cards in the last {{dayCount}} days. Study a flock to raise the first bar.',
+  },
+  readingChart: {
+    title: 'Reading per week',
+    summary: '{{minutes, number}} min this week',
+    week: 'Week of {{date}}',
+    empty: 'Read with Readrunner and your minutes add up here, week by week.',
+  },
+  minuteCount_one: '{{count, number}} minute',
+  minuteCount_other: '{{count, number}} minutes',
+  totals: {
+    focusLabel: 'Focused',
+    focusValue: '{{minutes, number}} min',
+    coffeeLabel: 'Coffee brewed',
+    coffeeValue: '{{ounces, number(maximumFractionDigits: 1)}} oz',
+  },
+  recall: {
+    title: 'Reviews recalled',
+    percent: '{{percent}}%',
+    detail_one: '{{correctCount, number}} of {{count, number}} review',
+    detail_other: '{{correctCount, number}} of {{count, number}} reviews',
+    empty: 'Appears after your first review',
+    locked: 'See how much of it sticks',
+  },
+  calendar: {
+    noActivity: 'No activity',
+    none: 'None',
+    underOneMinute: 'Under a minute',
+    brewCount_one: '{{count, number}} brew',
+    brewCount_other: '{{count, number}} brews',
+  },
+} as const;

@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+
+import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { countBrewsByDay } from '@/db/stats';
+import { useQuery } from '@/hooks/use-query';
+import type { DayActivity } from '@/lib/stats/day-activity';
+import { getMonthKey } from '@/lib/time/month-grid';
+
+import { buildDayFigures, describeDayFigures, type DayFigure } from './day-figures';
+import { DayPanel } from './DayPanel';
+import { ModuleDot } from './ModuleDot';
+
+type Props = { dayActivities: DayActivity[]; firstDayKey: string; todayKey: string };
+
+export function ActivityCalendar({ dayActivities, firstDayKey, todayKey }: Props): ReactNode {
+  const [chosenDayKey, setChosenDayKey] = useState<string | null>(null);
+  const selectedDayKey = chosenDayKey ?? todayKey;
+  const monthKey = getMonthKey(selectedDayKey);
+  const currentMonthKey = getMonthKey(todayKey);
+  const brewCounts = useQuery(countBrewsByDay, monthKey);
+  const activitiesByDay = new Map(dayActivities.map((activity) => [activity.date, activity]));
+
+  function getFigures(dayKey: string): DayFigure[] {
+    return buildDayFigures(activitiesByDay.get(dayKey), brewCounts.get(dayKey));
+  }
+
+  function renderDots(dayKey: string): ReactNode {
+    return getFigures(dayKey).map(
+      ({ moduleId, hasActivity }) =>
+        hasActivity && <ModuleDot key={moduleId} moduleId={moduleId} diameter={5} />,
+    );
+  }
+
+  function showMonth(nextMonthKey: string): void {
+    setChosenDayKey(nextMonthKey === currentMonthKey ? null : `${nextMonthKey}-01`);
+  }
+
+  return (
+    <>
+      <MonthCalendar
+        monthKey={monthKey}
+        minMonthKey={getMonthKey(firstDayKey)}
+        maxMonthKey={currentMonthKey}
+        onChangeMonth={showMonth}
+        todayKey={todayKey}
+        selectedDayKey={selectedDayKey}
+        onSelectDay={setChosenDayKey}
+        renderMarker={renderDots}
+        describeDay={(dayKey) => describeDayFigures(getFigures(dayKey))}
+      />
+      <DayPanel dayKey={selectedDayKey} figures={getFigures(selectedDayKey)} />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BlurSurface } from '@/components/ui/BlurSurface';
+import { Grid } from '@/components/ui/Grid';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useLocale } from '@/hooks/use-locale';
+import { useViewport } from '@/hooks/use-viewport';
+import { parseDayKey } from '@/lib/time/day-key';
+
+import type { DayFigure } from './day-figures';
+import { ModuleDot } from './ModuleDot';
+
+type Props = { dayKey: string; figures: DayFigure[] };
+
+/** The selected day's figures. Their colored labels are also the calendar's legend. */
+export function DayPanel({ dayKey, figures }: Props): ReactNode {
+  const { formatDate } = useLocale();
+  const { isTablet, isLargeText } = useViewport();
+  const columnCount = isTablet ? figures.length : 2;
+
+  return (
+    <BlurSurface isPadded>
+      <Text role="heading" variant="bodyStrong">
+        {formatDate(parseDayKey(dayKey), 'weekdayMonthDay')}
+      </Text>
+      <Grid columnCount={isLargeText ? 1 : columnCount}>
+        {figures.map(({ moduleId, hasActivity, label, value }) => (
+          <View key={moduleId} accessible role="group" aria-label={`${label}: ${value}`}>
+            <View style={styles.legendItem}>
+              <ModuleDot moduleId={moduleId} diameter={spacing.sm} />
+              <Text variant="caption">{label}</Text>
+            </View>
+            <Text variant={hasActivity ? 'bodyStrong' : 'secondary'} style={styles.value}>
+              {value}
+            </Text>
+          </View>
+        ))}
+      </Grid>
+    </BlurSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  value: { marginLeft: spacing.lg },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BlurSurface } from '@/components/ui/BlurSurface';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Text } from '@/components/ui/Text';
+import { icons } from '@/constants/icons';
+import { spacing } from '@/constants/theme';
+import type { DayActivity } from '@/lib/stats/day-activity';
+import { calculateBestStreak, calculateStreak, selectStreakDayKeys } from '@/lib/stats/streak';
+
+import { STREAK_COLOR } from './streak-color';
+import { StreakWeek } from './StreakWeek';
+
+type Props = { dayActivities: DayActivity[]; todayKey: string };
+
+export function StreakPanel({ dayActivities, todayKey }: Props): ReactNode {
+  const { t } = useTranslation();
+  const dayCount = calculateStreak(dayActivities, todayKey);
+  const bestDayCount = calculateBestStreak(dayActivities);
+  const streakDayKeys = selectStreakDayKeys(dayActivities);
+
+  return (
+    <BlurSurface isPadded>
+      <View style={styles.header}>
+        <IconBadge symbol={icons.flame} color={STREAK_COLOR} />
+        <View style={styles.labels}>
+          <Text role="heading" variant="heading">
+            {dayCount > 0 ? t('stats.streak.title', { dayCount }) : t('stats.streak.start')}
+          </Text>
+          {bestDayCount > 0 && (
+            <Text variant="caption">{t('stats.streak.best', { count: bestDayCount })}</Text>
+          )}
+        </View>
+      </View>
+      <StreakWeek streakDayKeys={streakDayKeys} todayKey={todayKey} />
+      {!streakDayKeys.includes(todayKey) && (
+        <Text variant="footnote">{t('stats.streak.hint')}</Text>
+      )}
+    </BlurSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  labels: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { secondsToMinutes } from 'date-fns/secondsToMinutes';
+
+import { i18n } from '@/i18n/i18n';
+import type { ModuleId } from '@/lib/settings/settings';
+import type { DayActivity } from '@/lib/stats/day-activity';
+
+/** One module's activity on one day. */
+export type DayFigure = { moduleId: ModuleId; hasActivity: boolean; label: string; value: string };
+
+function buildFigure(moduleId: ModuleId, amount: number, formattedAmount: string): DayFigure {
+  const hasActivity = amount > 0;
+  return {
+    moduleId,
+    hasActivity,
+    label: i18n.t(`common.modules.${moduleId}`),
+    value: hasActivity ? formattedAmount : i18n.t('stats.calendar.none'),
+  };
+}
+
+function formatMinutes(durationSec: number): string {
+  const count = secondsToMinutes(durationSec);
+  return count === 0
+    ? i18n.t('stats.calendar.underOneMinute')
+    : i18n.t('stats.minuteCount', { count });
+}
+
+export function buildDayFigures(
+  activity: DayActivity | undefined,
+  brewCount: number = 0,
+): DayFigure[] {
+  const { cardsStudied = 0, readingSec = 0, focusSec = 0 } = activity ?? {};
+  return [
+    buildFigure('study', cardsStudied, i18n.t('common.cardCount', { count: cardsStudied })),
+    buildFigure('pacer', readingSec, formatMinutes(readingSec)),
+    buildFigure('focus', focusSec, formatMinutes(focusSec)),
+    buildFigure('brew', brewCount, i18n.t('stats.calendar.brewCount', { count: brewCount })),
+  ];
+}
+
+/** Returns the text alternative of a calendar day's dots. */
+export function describeDayFigures(figures: DayFigure[]): string {
+  const descriptions = figures
+    .filter((figure) => figure.hasActivity)
+    .map(({ label, value }) => `${label}: ${value}`);
+  return descriptions.length > 0 ? descriptions.join(', ') : i18n.t('stats.calendar.noActivity');
+}

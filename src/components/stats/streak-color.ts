@@ -1,0 +1,3 @@
+import { colors } from '@/constants/theme';
+
+export const STREAK_COLOR = colors.warning;
