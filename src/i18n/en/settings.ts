@@ -1,1 +1,152 @@
-export const settings = {} as const;
+export const settings = {
+  theme: {
+    title: 'Theme',
+    scene: 'Scene',
+    palette: 'Bird palette',
+    scenes: { aurora: 'Aurora', mountains: 'Mountains', forest: 'Forest', coast: 'Coast' },
+    palettes: {
+      snowyOwl: 'Snowy owl',
+      kingfisher: 'Kingfisher',
+      cardinal: 'Cardinal',
+      goldfinch: 'Goldfinch',
+      blueJay: 'Blue jay',
+      hummingbird: 'Hummingbird',
+    },
+  },
+  reminders: {
+    title: 'Reminders',
+    daily: 'Daily reminder',
+    time: 'Remind me at',
+    roastMode: 'Roast mode',
+    roastSample: '“{{message}}”',
+    roastHint: 'Tap the preview for another.',
+    roastPreviewHint: 'Shows another message',
+  },
+  timePicker: { hour: 'Hour', minute: 'Minute', period: 'AM or PM', am: 'AM', pm: 'PM' },
+  reminderMessage: {
+    title: 'Time for Nuthatch',
+    body: 'A few minutes today keeps it all fresh.',
+    roastTitle: 'A word from the bird',
+  },
+  notifications: {
+    title: 'Notifications',
+    statuses: { granted: 'Allowed', denied: 'Turned off', undetermined: 'Not set up' },
+    deniedMessage:
+      'Reminders and timer alerts can’t reach you. Allow notifications for Nuthatch in your device’s settings.',
+    openSettings: 'Open system settings',
+    undeterminedMessage: 'Your reminder needs your permission before it can appear.',
+    allow: 'Allow notifications',
+    reminderChannel: 'Daily reminder',
+    cueChannel: 'Timer alerts: {{cueName}}',
+  },
+  modules: {
+    title: 'On your Home screen',
+    footnote: 'Hiding a tool keeps everything you saved in it.',
+    lastModule: 'Home needs at least one tool.',
+    lastModuleToast: 'Turn on another tool before you hide this one.',
+  },
+  preferences: {
+    title: 'Preferences',
+    units: 'Units',
+    unitSystems: { g_ml: 'Grams and ml', oz: 'Fluid ounces' },
+    mixAudio: 'Play alongside my music',
+    mixAudioHint: 'Readrunner and Ambiance won’t stop your music.',
+    mixAudioAndroidHint:
+      'Readrunner and Ambiance won’t stop your music. On Android, a call then won’t pause them.',
+  },
+  pro: {
+    title: 'Your plan',
+    name: 'Nuthatch Pro',
+    active: 'Active',
+    inactive: 'Free plan',
+    cardsUsed: 'Cards used',
+    limitedUsage: '{{cardCount, number}} of {{limit, number}}',
+    unlimitedUsage: '{{cardCount, number}}, no limit',
+    limitReached: 'Every card is still yours to study. To add more, delete some or get Pro.',
+    restore: 'Restore purchases',
+  },
+  more: {
+    title: 'Data and help',
+    backup: 'Backup and restore',
+    backupHint: 'Keep a copy of your cards and progress',
+  },
+  guide: {
+    title: 'Guide',
+    notes: {
+      title: 'Turn notes into cards',
+      tips: [
+        'Open Study and paste your notes. Questions, numbered lists, verses and spreadsheet rows become cards.',
+        'Check the preview, then save the cards to a set.',
+      ],
+    },
+    study: {
+      title: 'Study in flocks',
+      tips: [
+        'The slider splits a set into flocks small enough for one sitting.',
+        'While you study, the options hide answers, swap sides, flip cards or show first letters only.',
+        'Deleted something by mistake? Find it in the Library, under Recently deleted.',
+      ],
+    },
+    review: {
+      title: 'Make it stick',
+      tips: [
+        'Cards you’ve studied come back just before you’d forget them, up to 20 new ones a day.',
+        'Swift Review on Home gathers every due card. Grade each one Again, Hard, Good or Easy.',
+      ],
+    },
+    pacer: {
+      title: 'Read at a steady pace',
+      tips: [
+        'Tell Readrunner how many pages to read in how many minutes. A soft cue marks each step, even with the screen locked.',
+      ],
+    },
+    focus: {
+      title: 'Focus on one thing',
+      tips: [
+        'Pick a length and start. Allow notifications to hear the end while you’re in another app.',
+      ],
+    },
+    ambience: {
+      title: 'Set the mood',
+      tips: [
+        'Mix sounds in Ambiance, each at its own volume. They keep playing in the background.',
+      ],
+    },
+    brew: {
+      title: 'Brew a better cup',
+      tips: [
+        'Choose a method or a tea in Brewed. It works out the amounts and times each step.',
+        'Too sour or too bitter? The guides say what to change.',
+      ],
+    },
+    streak: {
+      title: 'Keep your streak',
+      tips: [
+        'A day counts after one card, or a minute of reading or focus. A daily reminder in Settings helps.',
+      ],
+    },
+  },
+  about: {
+    title: 'About',
+    version: 'Version {{version}}',
+    story: 'Named after a small bird that remembers where it stored its seeds.',
+    privacy: 'Our privacy promise',
+    statements: {
+      local: {
+        title: 'It stays on this device',
+        subtitle:
+          'Nuthatch sends your cards, stats and progress nowhere. Only you can export them.',
+      },
+      anonymous: {
+        title: 'No account, no tracking',
+        subtitle: 'There’s no sign-in, no ads and no analytics.',
+      },
+      offline: {
+        title: 'It works offline',
+        subtitle: 'Only buying, restoring and confirming Pro need a connection.',
+      },
+    },
+    credits:
+      'Set in Inter, under the SIL Open Font License. The scenes and sounds were made for Nuthatch.',
+  },
+} as const;

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { LinkSection } from '@/components/settings/LinkSection';
+import { ModuleSection } from '@/components/settings/ModuleSection';
+import { PlanSection } from '@/components/settings/PlanSection';
+import { PreferenceSection } from '@/components/settings/PreferenceSection';
+import { ReminderSection } from '@/components/settings/ReminderSection';
+import { ThemeSection } from '@/components/settings/ThemeSection';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { TopTabBar } from '@/components/ui/TopTabBar';
+
+export default function SettingsScreen(): ReactNode {
+  return (
+    <Screen header={<TopTabBar activeTab="settings" />}>
+      <ScrollContent>
+        <ThemeSection />
+        <ReminderSection />
+        <ModuleSection />
+        <PreferenceSection />
+        <PlanSection />
+        <LinkSection />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { colors, spacing } from '@/constants/theme';
+import { countAllCards } from '@/db/cards';
+import { useIsPro } from '@/hooks/use-pro';
+import { useQuery } from '@/hooks/use-query';
+import { useRestorePurchases } from '@/hooks/use-restore-purchases';
+import { FREE_CARD_LIMIT } from '@/lib/limits';
+
+function openPaywall(): void {
+  router.navigate({ pathname: '/paywall', params: { reason: 'general' } });
+}
+
+export function PlanSection(): ReactNode {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const cardCount = useQuery(countAllCards);
+  const { isRestoring, restorePurchases } = useRestorePurchases();
+  const isLimitReached = !isPro && cardCount >= FREE_CARD_LIMIT;
+  const usage = isPro
+    ? t('settings.pro.unlimitedUsage', { cardCount })
+    : t('settings.pro.limitedUsage', { cardCount, limit: FREE_CARD_LIMIT });
+
+  return (
+    <ListSection
+      title={t('settings.pro.title')}
+      footnote={isLimitReached ? t('settings.pro.limitReached') : undefined}
+    >
+      <ListRow
+        title={t('settings.pro.name')}
+        value={t(isPro ? 'settings.pro.active' : 'settings.pro.inactive')}
+        onPress={openPaywall}
+      />
+      <View>
+        <ListRow title={t('settings.pro.cardsUsed')} value={usage} onPress={openPaywall} />
+        {!isPro && (
+          <View style={styles.usageBar}>
+            <ProgressBar
+              label={t('settings.pro.cardsUsed')}
+              value={cardCount}
+              total={FREE_CARD_LIMIT}
+              color={isLimitReached ? colors.warning : undefined}
+            />
+          </View>
+        )}
+      </View>
+      <ListRow
+        title={t('settings.pro.restore')}
+        aria-busy={isRestoring}
+        trailing={isRestoring && <ActivityIndicator aria-hidden color={colors.text} />}
+        hasChevron={false}
+        onPress={restorePurchases}
+      />
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  usageBar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

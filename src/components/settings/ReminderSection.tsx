@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useLocale } from '@/hooks/use-locale';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import {
+  convertToDate,
+  DEFAULT_REMINDER_TIME,
+  parseReminderTime,
+} from '@/lib/reminders/reminder-time';
+import { getRoastMessage } from '@/lib/reminders/roast-messages';
+
+import { PermissionNotice } from './PermissionNotice';
+import { ReminderTimeSheet } from './ReminderTimeSheet';
+import { RoastPreviewRow } from './RoastPreviewRow';
+
+export function ReminderSection(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const { permissionStatus, requestPermission } = useStore(useRuntime().notificationStore);
+  const reminderTime = useSetting('reminderTime');
+  const isRoastMode = useSetting('roastMode');
+  const updateSettings = useUpdateSettings();
+  const [lastReminderTime, setLastReminderTime] = useState(DEFAULT_REMINDER_TIME);
+  const [isPickingTime, setIsPickingTime] = useState(false);
+  const hasReminder = reminderTime !== null;
+
+  function toggleReminder(): void {
+    if (hasReminder) {
+      setLastReminderTime(reminderTime);
+      updateSettings({ reminderTime: null });
+      return;
+    }
+    const isSaved = updateSettings({ reminderTime: lastReminderTime });
+    if (isSaved) void requestPermission();
+  }
+
+  return (
+    <>
+      <ListSection title={t('settings.reminders.title')}>
+        <SwitchRow
+          title={t('settings.reminders.daily')}
+          isOn={hasReminder}
+          onChange={toggleReminder}
+        />
+        {hasReminder && (
+          <ListRow
+            title={t('settings.reminders.time')}
+            value={formatDate(convertToDate(parseReminderTime(reminderTime)), 'time')}
+            onPress={() => setIsPickingTime(true)}
+          />
+        )}
+        <SwitchRow
+          title={t('settings.reminders.roastMode')}
+          subtitle={
+            isRoastMode
+              ? t('settings.reminders.roastHint')
+              : t('settings.reminders.roastSample', { message: getRoastMessage(0) })
+          }
+          isOn={isRoastMode}
+          onChange={(roastMode) => updateSettings({ roastMode })}
+        />
+        {isRoastMode && <RoastPreviewRow />}
+        <ListRow
+          title={t('settings.notifications.title')}
+          value={t(`settings.notifications.statuses.${permissionStatus}`)}
+          onPress={permissionStatus === 'undetermined' ? requestPermission : undefined}
+        />
+      </ListSection>
+      <PermissionNotice hasReminder={hasReminder} />
+      {hasReminder && isPickingTime && (
+        <ReminderTimeSheet
+          initialTime={reminderTime}
+          onSave={(time) => updateSettings({ reminderTime: time })}
+          onClose={() => setIsPickingTime(false)}
+        />
+      )}
+    </>
+  );
+}

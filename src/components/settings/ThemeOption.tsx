@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { ScalePressable } from '@/components/ui/ScalePressable';
+import { Text } from '@/components/ui/Text';
+import { colors, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+
+type Props = {
+  label: string;
+  isSelected: boolean;
+  onSelect: () => void;
+  /** The number of options in a row. */
+  columnCount: number;
+  /** The size and radius of the selection ring around `children`. */
+  ringStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+export function ThemeOption({
+  label,
+  isSelected,
+  onSelect,
+  columnCount,
+  ringStyle,
+  children,
+}: Props): ReactNode {
+  const { accent } = useTheme();
+  return (
+    <ScalePressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onSelect}
+      style={[styles.option, { flexBasis: `${Math.floor(99 / columnCount)}%` }]}
+    >
+      <View aria-hidden style={[styles.ring, ringStyle, isSelected && { borderColor: accent }]}>
+        {children}
+      </View>
+      <Text
+        variant="caption"
+        color={isSelected ? colors.text : undefined}
+        maxFontSizeMultiplier={1.4}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {label}
+      </Text>
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  ring: { padding: spacing.xxs, borderWidth: 2, borderColor: 'transparent' },
+});

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { ListSection } from '@/components/ui/ListSection';
+import { palettes } from '@/constants/palettes';
+import { scenes } from '@/constants/scenes';
+import { radii, spacing } from '@/constants/theme';
+import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { useViewport } from '@/hooks/use-viewport';
+import { PALETTE_IDS, SCENE_IDS } from '@/lib/settings/settings';
+
+import { PaletteSwatch } from './PaletteSwatch';
+import { ThemeOption } from './ThemeOption';
+
+const LARGE_TEXT_COLUMN_COUNT = 2;
+
+export function ThemeSection(): ReactNode {
+  const { t } = useTranslation();
+  const { isTablet, isLargeText } = useViewport();
+  const selectedSceneId = useSetting('themeId');
+  const selectedPaletteId = useSetting('paletteId');
+  const updateSettings = useUpdateSettings();
+  const paletteColumnCount = isTablet ? PALETTE_IDS.length : 3;
+
+  return (
+    <ListSection title={t('settings.theme.title')}>
+      <View role="radiogroup" aria-label={t('settings.theme.scene')} style={styles.options}>
+        {SCENE_IDS.map((sceneId) => (
+          <ThemeOption
+            key={sceneId}
+            label={t(`settings.theme.scenes.${sceneId}`)}
+            isSelected={sceneId === selectedSceneId}
+            onSelect={() => updateSettings({ themeId: sceneId })}
+            columnCount={isLargeText ? LARGE_TEXT_COLUMN_COUNT : SCENE_IDS.length}
+            ringStyle={styles.sceneRing}
+          >
+            <Image source={scenes[sceneId].thumbnail} style={styles.thumbnail} />
+          </ThemeOption>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={t('settings.theme.palette')} style={styles.options}>
+        {PALETTE_IDS.map((paletteId) => (
+          <ThemeOption
+            key={paletteId}
+            label={t(`settings.theme.palettes.${paletteId}`)}
+            isSelected={paletteId === selectedPaletteId}
+            onSelect={() => updateSettings({ paletteId })}
+            columnCount={isLargeText ? LARGE_TEXT_COLUMN_COUNT : paletteColumnCount}
+            ringStyle={styles.paletteRing}
+          >
+            <PaletteSwatch palette={palettes[paletteId]} />
+          </ThemeOption>
+        ))}
+      </View>
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  sceneRing: { alignSelf: 'stretch', aspectRatio: 0.85, borderRadius: radii.control + spacing.xs },
+  thumbnail: { width: '100%', height: '100%', borderRadius: radii.control },
+  paletteRing: { borderRadius: radii.pill },
+});
