@@ -1,1 +1,31 @@
-export const ambience = {} as const;
+export const ambience = {
+  tile: { firstUse: 'Rain, fire and more' },
+  row: { paused: 'Paused · {{sounds}}' },
+  volume: '{{name}} volume',
+  playing: 'Playing',
+  paused: 'Paused',
+  pauseAll: 'Pause all',
+  resumeAll: 'Resume all',
+  turnAllOff: 'Turn all off',
+  emptyTitle: 'All quiet',
+  emptyMessage: 'Turn on a sound, or layer a few.',
+  soundRequired: 'Turn on a sound first.',
+  sleepTimer: {
+    title: 'Sleep timer',
+    off: 'Off',
+    duration: '{{minutes}} minutes',
+    remaining: 'Fades out in {{minutes}} min',
+  },
+  mixes: {
+    title: 'Saved mixes',
+    edit: 'Edit mixes',
+    save: 'Save mix',
+    name: 'Mix name',
+    saved: 'Mix saved',
+    limit: 'You can keep {{limit}} mixes. Delete one to save another.',
+    delete: 'Delete {{name}}',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage: 'This can’t be undone. Anything that’s playing keeps playing.',
+    deleteConfirm: 'Delete mix',
+  },
+} as const;

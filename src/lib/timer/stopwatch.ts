@@ -35,3 +35,15 @@ export function getElapsedMs(stopwatch: Stopwatch, now: number): number {
   const { intervals } = pauseStopwatch(stopwatch, now);
   return intervals.reduce((totalMs, { startedAt, endedAt }) => totalMs + endedAt - startedAt, 0);
 }
+
+/** Two consecutive readings of the system clock, where `currentTime < previousTime`. */
+export type ClockSetback = { previousTime: number; currentTime: number };
+
+/** Keeps the time measured up to `previousTime` and continues from `currentTime`. */
+export function applyClockSetback(
+  stopwatch: Stopwatch,
+  { previousTime, currentTime }: ClockSetback,
+): Stopwatch {
+  if (!isStopwatchRunning(stopwatch)) return stopwatch;
+  return resumeStopwatch(pauseStopwatch(stopwatch, previousTime), currentTime);
+}

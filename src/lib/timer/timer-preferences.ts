@@ -1,6 +1,18 @@
 import * as v from 'valibot';
 
+import type { NumberRange } from '../number/step-number';
 import { AMBIENCE_IDS, CUE_IDS } from '../sound/catalog';
+
+/** The timers that have a cue and an ambience. Each is also a key of `Settings`. */
+export type TimerKind = 'pacer' | 'focus';
+
+export const PAGES_PER_CUE_RANGE: NumberRange = { min: 1, max: 10, step: 1 };
+export const MINUTES_PER_CUE_RANGE: NumberRange = { min: 0.5, max: 30, step: 0.5 };
+export const FOCUS_MINUTES_RANGE: NumberRange = { min: 1, max: 180, step: 5 };
+
+function buildRangeSchema({ min, max }: NumberRange): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+}
 
 const soundEntries = {
   cueId: v.picklist(CUE_IDS),
@@ -8,26 +20,24 @@ const soundEntries = {
 };
 
 export const pacerPreferencesSchema = v.object({
-  pagesPerCue: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(10)),
-  minutesPerCue: v.pipe(v.number(), v.minValue(0.5), v.maxValue(30)),
+  pagesPerCue: v.pipe(buildRangeSchema(PAGES_PER_CUE_RANGE), v.integer()),
+  minutesPerCue: buildRangeSchema(MINUTES_PER_CUE_RANGE),
   ...soundEntries,
 });
-export type PacerPreferences = v.InferOutput<typeof pacerPreferencesSchema>;
 
 export const focusPreferencesSchema = v.object({
-  plannedMin: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(180)),
+  plannedMin: v.pipe(buildRangeSchema(FOCUS_MINUTES_RANGE), v.integer()),
   ...soundEntries,
 });
-export type FocusPreferences = v.InferOutput<typeof focusPreferencesSchema>;
 
-export const DEFAULT_PACER_PREFERENCES: PacerPreferences = {
+export const DEFAULT_PACER_PREFERENCES: v.InferOutput<typeof pacerPreferencesSchema> = {
   pagesPerCue: 1,
   minutesPerCue: 2,
   cueId: 'soft_bell',
   ambienceId: null,
 };
 
-export const DEFAULT_FOCUS_PREFERENCES: FocusPreferences = {
+export const DEFAULT_FOCUS_PREFERENCES: v.InferOutput<typeof focusPreferencesSchema> = {
   plannedMin: 25,
   cueId: 'chime',
   ambienceId: null,

@@ -1,0 +1,31 @@
+import { SECOND_MS } from '@/lib/time/units';
+import { getRemainingMs, type Countdown } from '@/lib/timer/countdown';
+import { splitSecondsByDay } from '@/lib/timer/split-by-day';
+import { getElapsedMs } from '@/lib/timer/stopwatch';
+
+import type { Transaction } from './database';
+import { incrementDayCounts } from './day-activities';
+import { deleteRunningTimer } from './running-timers';
+import { focusSessions } from './schema/activity';
+
+/** Records the paused `session`, adds its time to each day that it spans, and clears its timer. */
+export function saveFocusSession(
+  transaction: Transaction,
+  session: Countdown,
+): typeof focusSessions.$inferSelect {
+  const { database, now, generateId } = transaction;
+  const { plannedMin, stopwatch } = session;
+  const row = {
+    id: generateId(),
+    plannedMin,
+    actualSec: Math.floor(getElapsedMs(stopwatch, now) / SECOND_MS),
+    completed: getRemainingMs(session, now) <= 0,
+    startedAt: stopwatch.startedAt,
+  };
+  database.insert(focusSessions).values(row).run();
+  for (const [dayKey, focusSec] of splitSecondsByDay(stopwatch.intervals)) {
+    incrementDayCounts(transaction, dayKey, { focusSec });
+  }
+  deleteRunningTimer(transaction, 'focus');
+  return row;
+}

@@ -1,0 +1,38 @@
+import type { AmbienceId } from '@/lib/sound/catalog';
+import { getVolume, listMixSounds } from '@/lib/sound/mix';
+import type { SoundVolumes } from '@/lib/sound/volumes';
+
+import { createPlayerHandle, type ErrorListener, type PlayerHandle } from './player-handle';
+
+type AmbiencePlayers = {
+  /** Keeps one looping player for each sound in `mix`, and releases the others. */
+  setMix: (mix: SoundVolumes) => void;
+};
+
+export function createAmbiencePlayers(onError: ErrorListener): AmbiencePlayers {
+  const handles = new Map<AmbienceId, PlayerHandle>();
+
+  function startLoop(ambienceId: AmbienceId, volume: number): void {
+    const handle = createPlayerHandle(ambienceId, { onError });
+    handles.set(ambienceId, handle);
+    handle.player.loop = true;
+    handle.player.volume = volume;
+    handle.player.play();
+  }
+
+  return {
+    setMix(mix) {
+      for (const [ambienceId, handle] of handles) {
+        if (ambienceId in mix) continue;
+        handles.delete(ambienceId);
+        handle.release();
+      }
+      for (const ambienceId of listMixSounds(mix)) {
+        const handle = handles.get(ambienceId);
+        const volume = getVolume(mix, ambienceId);
+        if (handle) handle.player.volume = volume;
+        else startLoop(ambienceId, volume);
+      }
+    },
+  };
+}

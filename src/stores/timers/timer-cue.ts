@@ -1,0 +1,16 @@
+import type { CueId } from '@/lib/sound/catalog';
+import { resolveCueId } from '@/lib/sound/premium-sounds';
+import type { TimerKind } from '@/lib/timer/timer-preferences';
+
+import type { CoreRuntime } from '../core-runtime';
+
+/** Returns the cue that `timerKind` plays under the current settings and entitlement. */
+export function getTimerCueId(
+  { settingsStore, entitlementStore }: CoreRuntime,
+  timerKind: TimerKind,
+): CueId {
+  return resolveCueId(
+    settingsStore.getState().settings[timerKind].cueId,
+    entitlementStore.getState().isPro,
+  );
+}
