@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSelectedSounds } from '@/hooks/use-timer-stores';
+import { describeSounds } from '@/i18n/describe-sounds';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 
-// SKELETON
 export function AmbienceTile({ isWide }: TileLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const ambienceIds = useSelectedSounds();
   return (
     <ModuleTile
       moduleId="ambience"
-      caption="Skeleton caption"
+      caption={ambienceIds.length > 0 ? describeSounds(ambienceIds) : t('ambience.tile.firstUse')}
       isWide={isWide}
       onPress={() => router.navigate('/ambience')}
     />

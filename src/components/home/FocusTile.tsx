@@ -1,14 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFocusMinutesToday } from '@/hooks/use-focus-minutes-today';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 
-// SKELETON
 export function FocusTile({ isWide }: TileLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const minutes = useFocusMinutesToday();
   return (
     <ModuleTile
       moduleId="focus"
-      caption="Skeleton caption"
+      caption={minutes > 0 ? t('focus.tile.today', { minutes }) : t('focus.tile.firstUse')}
       isWide={isWide}
       onPress={() => router.navigate('/focus')}
     />

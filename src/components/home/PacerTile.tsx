@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findLastPage } from '@/db/reading-sessions';
+import { useQuery } from '@/hooks/use-query';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 
-// SKELETON
 export function PacerTile({ isWide }: TileLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const page = useQuery(findLastPage);
   return (
     <ModuleTile
       moduleId="pacer"
-      caption="Skeleton caption"
+      caption={page === null ? t('pacer.tile.firstUse') : t('pacer.tile.lastPage', { page })}
       isWide={isWide}
       onPress={() => router.navigate('/pacer')}
     />

@@ -1,6 +1,23 @@
 import type { ReactNode } from 'react';
 
-// SKELETON
+import { RunningAmbienceRow } from '@/components/ambience/RunningAmbienceRow';
+import { CompletedFocusRow } from '@/components/focus/CompletedFocusRow';
+import { RunningFocusRow } from '@/components/focus/RunningFocusRow';
+import { RunningPacerRow } from '@/components/pacer/RunningPacerRow';
+import { useFocusStore, useMixerStore, usePacerStore } from '@/hooks/use-timer-stores';
+
 export function RunningTimerRows(): ReactNode {
-  return null;
+  const pacerSession = usePacerStore((state) => state.session);
+  const focusSession = useFocusStore((state) => state.session);
+  const hasFocusCompleted = useFocusStore((state) => state.completedMin !== null);
+  const isMixerActive = useMixerStore((state) => state.status !== 'stopped');
+
+  return (
+    <>
+      {pacerSession && <RunningPacerRow session={pacerSession} />}
+      {focusSession && <RunningFocusRow session={focusSession} />}
+      {hasFocusCompleted && <CompletedFocusRow />}
+      {isMixerActive && <RunningAmbienceRow />}
+    </>
+  );
 }

@@ -1,0 +1,163 @@
+import { writeRunningTimer } from '@/db/running-timers';
+import { createSoundMix } from '@/db/sound-mixes';
+import { MINUTE_MS } from '@/lib/time/units';
+import { pauseStopwatch, startStopwatch } from '@/lib/timer/stopwatch';
+import { DEFAULT_PACER_PREFERENCES } from '@/lib/timer/timer-preferences';
+
+import {
+  failPlayback,
+  interruptPlayback,
+  recordAudioElements,
+  waitForPlayback,
+} from '../support/audio-elements';
+import { defineScreen } from '../support/define-screen';
+
+function seedPacer(transaction) {
+  const stopwatch = pauseStopwatch(
+    startStopwatch(transaction.now - 15.25 * MINUTE_MS),
+    transaction.now,
+  );
+  writeRunningTimer(transaction, 'pacer', {
+    startPage: 84,
+    pagesPerCue: 1,
+    minutesPerCue: 2,
+    stopwatch,
+  });
+}
+
+function seedFocus(transaction, plannedMin = 25, elapsedMin = 9) {
+  const stopwatch = startStopwatch(transaction.now - elapsedMin * MINUTE_MS);
+  writeRunningTimer(transaction, 'focus', { plannedMin, stopwatch, savedAt: stopwatch.startedAt });
+}
+
+function seedMixes(transaction) {
+  createSoundMix(transaction, 'Cabin', { fireplace: 0.7, rain: 0.34 });
+  createSoundMix(transaction, 'Rainy café', { coffee_shop: 0.6, rain: 0.5 });
+}
+
+function seedLongMixName(transaction) {
+  seedMixes(transaction);
+  createSoundMix(transaction, 'A stormy night by the sea, late in June', {
+    ocean: 0.6,
+    summer_night: 0.3,
+    thunderstorm: 0.5,
+  });
+}
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function resumePacer(page, buttonName = 'Resume') {
+  await recordAudioElements(page);
+  await clickButton(page, buttonName);
+  await waitForPlayback(page, 'silence');
+  await waitForPlayback(page, 'fireplace');
+}
+
+async function playMix(page) {
+  await recordAudioElements(page);
+  await page.getByRole('radio', { name: 'Cabin' }).click();
+  for (const soundId of ['silence', 'fireplace', 'rain']) await waitForPlayback(page, soundId);
+}
+
+const settings = { pacer: { ...DEFAULT_PACER_PREFERENCES, ambienceId: 'fireplace' } };
+const pacerOptions = { path: '/pacer', seed: seedPacer, settings };
+const focusOptions = { path: '/focus', seed: seedFocus };
+const ambienceOptions = { path: '/ambience', seed: seedMixes };
+
+defineScreen('pacer-setup', { path: '/pacer' });
+
+defineScreen('pacer-invalid-input', { path: '/pacer' }, async (page) => {
+  await page.getByRole('textbox', { name: 'Minutes' }).fill('45');
+  await page.getByRole('textbox', { name: 'Start page' }).fill('0');
+});
+
+defineScreen('pacer-running', pacerOptions, resumePacer);
+
+defineScreen('pacer-restored', pacerOptions);
+
+defineScreen('pacer-interrupted', pacerOptions, async (page) => {
+  await resumePacer(page);
+  await interruptPlayback(page);
+});
+
+defineScreen('pacer-audio-failure', pacerOptions, async (page) => {
+  await resumePacer(page);
+  await failPlayback(page);
+});
+
+defineScreen('pacer-page-dialog', pacerOptions, (page) => clickButton(page, 'Stop'));
+
+defineScreen('pacer-summary', pacerOptions, async (page) => {
+  await clickButton(page, 'Stop');
+  await page.getByRole('textbox', { name: 'Page reached' }).fill('93');
+  await clickButton(page, 'Save');
+});
+
+defineScreen('pacer-summary-without-page', pacerOptions, async (page) => {
+  await clickButton(page, 'Stop');
+  await clickButton(page, 'Skip');
+});
+
+defineScreen('focus-setup', { path: '/focus' });
+
+defineScreen('focus-running', focusOptions);
+
+defineScreen(
+  'focus-paused',
+  { path: '/focus', seed: (transaction) => seedFocus(transaction, 180, 40) },
+  (page) => clickButton(page, 'Pause'),
+);
+
+defineScreen('focus-permission-denied', { ...focusOptions, notificationPermission: 'denied' });
+
+defineScreen('focus-cancel-dialog', focusOptions, (page) => clickButton(page, 'Cancel'));
+
+defineScreen('focus-completion', {
+  path: '/focus',
+  seed: (transaction) => seedFocus(transaction, 25, 26),
+});
+
+defineScreen('ambience-empty', { path: '/ambience' });
+
+defineScreen('ambience-playing', ambienceOptions, async (page) => {
+  await playMix(page);
+  await clickButton(page, 'Sleep timer');
+  await page.getByRole('radio', { name: '30 minutes' }).click();
+});
+
+defineScreen('ambience-sleep-timer', ambienceOptions, async (page) => {
+  await playMix(page);
+  await clickButton(page, 'Sleep timer');
+});
+
+defineScreen('ambience-save-mix', ambienceOptions, async (page) => {
+  await playMix(page);
+  await clickButton(page, 'Save mix');
+});
+
+defineScreen('ambience-edit-mixes', { path: '/ambience', seed: seedLongMixName }, (page) =>
+  clickButton(page, 'Edit mixes'),
+);
+
+defineScreen(
+  'ambience-audio-failure',
+  { path: '/ambience', seed: seedLongMixName },
+  async (page) => {
+    await playMix(page);
+    await failPlayback(page);
+  },
+);
+
+defineScreen(
+  'timers-on-home',
+  {
+    settings,
+    seed(transaction) {
+      seedPacer(transaction);
+      seedFocus(transaction);
+    },
+  },
+  (page) => resumePacer(page, 'Resume Readrunner'),
+);

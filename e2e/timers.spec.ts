@@ -1,0 +1,51 @@
+import { expect } from '@playwright/test';
+
+import {
+  interruptPlayback,
+  listPlayedSounds,
+  recordAudioElements,
+  waitForPlayback,
+} from './support/audio-elements';
+import { openApp } from './support/open-app';
+import { test } from './support/test';
+
+const FIRST_CUE_TIMEOUT_MS = 50_000;
+
+async function startPacer(page) {
+  await openApp(page, { path: '/pacer' });
+  await recordAudioElements(page);
+  await page.getByRole('textbox', { name: 'Minutes' }).fill('0.5');
+  await page.getByRole('button', { name: 'Start' }).click();
+  await waitForPlayback(page, 'silence');
+}
+
+test('plays the first cue of a 0.5-minute pacer from real playback events', async ({ page }) => {
+  await startPacer(page);
+
+  await expect(page.getByRole('group', { name: 'Cues played: 1' })).toBeVisible({
+    timeout: FIRST_CUE_TIMEOUT_MS,
+  });
+
+  await waitForPlayback(page, 'soft_bell');
+  expect(await listPlayedSounds(page)).toEqual(['silence', 'soft_bell']);
+});
+
+test('pauses the pacer when playback is interrupted', async ({ page }) => {
+  await startPacer(page);
+
+  await interruptPlayback(page);
+
+  await expect(page.getByRole('button', { name: 'Resume' })).toBeVisible();
+});
+
+test('advances two ambience loops at once', async ({ page }) => {
+  await openApp(page, { path: '/ambience' });
+  await recordAudioElements(page);
+
+  await page.getByRole('switch', { name: 'Fireplace' }).click();
+  await page.getByRole('switch', { name: 'Rain' }).click();
+
+  await waitForPlayback(page, 'rain');
+  await waitForPlayback(page, 'fireplace');
+  expect(await listPlayedSounds(page)).toEqual(['silence', 'fireplace', 'rain']);
+});

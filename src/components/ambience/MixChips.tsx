@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { icons } from '@/constants/icons';
+import { spacing } from '@/constants/theme';
+import type { SoundMix } from '@/db/sound-mixes';
+import { useIsPro, useRequirePro } from '@/hooks/use-pro';
+import { useMixerStore, useSelectedSounds } from '@/hooks/use-timer-stores';
+import { buildMix, isSameMix, listMixSounds } from '@/lib/sound/mix';
+import { isPremiumSound } from '@/lib/sound/premium-sounds';
+
+import { SaveMixChip } from './SaveMixChip';
+
+type Props = { savedMixes: SoundMix[] };
+
+export function MixChips({ savedMixes }: Props): ReactNode {
+  const isPro = useIsPro();
+  const requirePro = useRequirePro();
+  const playMix = useMixerStore((state) => state.playMix);
+  const currentVolumes = useMixerStore((state) => state.volumes);
+  const currentMix = buildMix(useSelectedSounds(), currentVolumes);
+
+  function renderMix({ id, name, volumes }: SoundMix): ReactNode {
+    const isLocked = !isPro && listMixSounds(volumes).some(isPremiumSound);
+    return (
+      <Chip
+        key={id}
+        label={name}
+        symbol={isLocked ? icons.lock : undefined}
+        isSelected={isSameMix(volumes, currentMix)}
+        onPress={() => (isLocked ? requirePro('sound', () => playMix(volumes)) : playMix(volumes))}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.chips}>
+      {savedMixes.map(renderMix)}
+      <SaveMixChip mix={currentMix} savedMixCount={savedMixes.length} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
+});

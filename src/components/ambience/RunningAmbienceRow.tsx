@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RunningRow } from '@/components/home/RunningRow';
+import { useMixerStore, useSelectedSounds } from '@/hooks/use-timer-stores';
+import { describeSounds } from '@/i18n/describe-sounds';
+
+export function RunningAmbienceRow(): ReactNode {
+  const { t } = useTranslation();
+  const status = useMixerStore((state) => state.status);
+  const pauseMixer = useMixerStore((state) => state.pauseMixer);
+  const resumeMixer = useMixerStore((state) => state.resumeMixer);
+  const sounds = describeSounds(useSelectedSounds());
+  const isPaused = status !== 'playing';
+  const description = isPaused ? t('ambience.row.paused', { sounds }) : sounds;
+
+  return (
+    <RunningRow
+      moduleId="ambience"
+      title={t('common.modules.ambience')}
+      status={status === 'failed' ? t('sounds.failure.title') : description}
+      isPaused={isPaused}
+      onOpen={() => router.navigate('/ambience')}
+      onTogglePause={isPaused ? resumeMixer : pauseMixer}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AudioFailureNotice } from '@/components/timers/AudioFailureNotice';
+import { TimerScreen } from '@/components/timers/TimerScreen';
+import { TimerSoundSection } from '@/components/timers/TimerSoundSection';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { useLocale } from '@/hooks/use-locale';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useFocusStore, useMixerStore } from '@/hooks/use-timer-stores';
+import { getEndTime, getRemainingMs, type Countdown } from '@/lib/timer/countdown';
+import { FOCUS_EXTENSION_MIN, isFocusExtendable } from '@/lib/timer/focus';
+import { isStopwatchRunning } from '@/lib/timer/stopwatch';
+
+import { FocusControls } from './FocusControls';
+import { FocusReadout } from './FocusReadout';
+import { PermissionNotice } from './PermissionNotice';
+
+type Props = { session: Countdown };
+
+export function ActiveFocus({ session }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const now = useRuntime().services.clock.now();
+  const extendFocus = useFocusStore((state) => state.extendFocus);
+  const endFocus = useFocusStore((state) => state.endFocus);
+  const hasAudioFailed = useMixerStore((state) => state.status === 'failed');
+  const resumeMixer = useMixerStore((state) => state.resumeMixer);
+  const isPaused = !isStopwatchRunning(session.stopwatch);
+  // A session stays at 0:00 only when saving it has failed.
+  const isUnsaved = isPaused && getRemainingMs(session, now) <= 0;
+  const endTime = formatDate(getEndTime(session, now), 'time');
+
+  return (
+    <TimerScreen
+      timerKind="focus"
+      footer={
+        isUnsaved ? (
+          <Button label={t('focus.saveSession')} onPress={endFocus} />
+        ) : (
+          <FocusControls isPaused={isPaused} />
+        )
+      }
+    >
+      <FocusReadout
+        session={session}
+        caption={isPaused ? t('focus.paused') : t('focus.endsAt', { time: endTime })}
+      />
+      {isFocusExtendable(session) && !isUnsaved && (
+        <View style={styles.extension}>
+          <Chip label={t('focus.extend', { minutes: FOCUS_EXTENSION_MIN })} onPress={extendFocus} />
+        </View>
+      )}
+      {hasAudioFailed && <AudioFailureNotice onRetry={resumeMixer} />}
+      <PermissionNotice />
+      <TimerSoundSection timerKind="focus" isTimerActive />
+    </TimerScreen>
+  );
+}
+
+const styles = StyleSheet.create({ extension: { alignItems: 'center' } });

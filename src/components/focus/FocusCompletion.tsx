@@ -1,0 +1,57 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TimerScreen } from '@/components/timers/TimerScreen';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { MetricPanel } from '@/components/ui/MetricPanel';
+import { icons } from '@/constants/icons';
+import { moduleColors } from '@/constants/theme';
+import { useFocusMinutesToday } from '@/hooks/use-focus-minutes-today';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useFocusStore } from '@/hooks/use-timer-stores';
+
+type Props = { completedMin: number };
+
+export function FocusCompletion({ completedMin }: Props): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const todayMin = useFocusMinutesToday();
+  const dismissCompletion = useFocusStore((state) => state.dismissCompletion);
+  // Leaving by any route dismisses the completion, so that the next visit opens the setup.
+  useEffect(() => dismissCompletion, [dismissCompletion]);
+
+  return (
+    <TimerScreen
+      timerKind="focus"
+      footer={
+        <ButtonRow>
+          <Button
+            label={t('focus.completion.repeat')}
+            symbol={icons.repeat}
+            variant="secondary"
+            onPress={dismissCompletion}
+          />
+          <Button label={t('common.done')} onPress={goBack} />
+        </ButtonRow>
+      }
+    >
+      <EmptyState
+        title={t('focus.completion.title')}
+        message={t('focus.completion.message', { count: completedMin })}
+        illustration={<Icon symbol={icons.check} size={56} color={moduleColors.focus} />}
+      />
+      <MetricPanel
+        metrics={[
+          {
+            label: t('focus.completion.session'),
+            value: t('focus.minutes', { minutes: completedMin }),
+          },
+          { label: t('focus.completion.today'), value: t('focus.minutes', { minutes: todayMin }) },
+        ]}
+      />
+    </TimerScreen>
+  );
+}

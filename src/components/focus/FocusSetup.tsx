@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TimerIntro } from '@/components/timers/TimerIntro';
+import { TimerScreen } from '@/components/timers/TimerScreen';
+import { TimerSoundSection } from '@/components/timers/TimerSoundSection';
+import { Button } from '@/components/ui/Button';
+import { NumberStepper } from '@/components/ui/NumberStepper';
+import { icons } from '@/constants/icons';
+import { useLocale } from '@/hooks/use-locale';
+import { useNow } from '@/hooks/use-query';
+import { useSetting } from '@/hooks/use-settings';
+import { useFocusStore } from '@/hooks/use-timer-stores';
+import { MINUTE_MS } from '@/lib/time/units';
+import { parseTimerInput } from '@/lib/timer/timer-input';
+import { FOCUS_MINUTES_RANGE } from '@/lib/timer/timer-preferences';
+
+import { DurationPresets } from './DurationPresets';
+import { PermissionNotice } from './PermissionNotice';
+
+export function FocusSetup(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const now = useNow();
+  const preferences = useSetting('focus');
+  const startFocus = useFocusStore((state) => state.startFocus);
+  const [minutesText, setMinutesText] = useState(String(preferences.plannedMin));
+  const plannedMin = parseTimerInput('plannedMin', minutesText);
+
+  return (
+    <TimerScreen
+      timerKind="focus"
+      footer={
+        <Button
+          label={t('common.start')}
+          symbol={icons.play}
+          isDisabled={!plannedMin}
+          onPress={() => plannedMin && startFocus(plannedMin)}
+        />
+      }
+    >
+      <TimerIntro
+        timerKind="focus"
+        title={
+          plannedMin
+            ? t('focus.endsAt', { time: formatDate(now + plannedMin * MINUTE_MS, 'time') })
+            : t('focus.setup.title')
+        }
+        message={t('focus.setup.message')}
+      />
+      <NumberStepper
+        label={t('focus.setup.duration')}
+        caption={t('focus.setup.durationCaption', { count: plannedMin ?? 0 })}
+        text={minutesText}
+        onChangeText={setMinutesText}
+        range={FOCUS_MINUTES_RANGE}
+        error={plannedMin ? undefined : t('focus.setup.durationError', FOCUS_MINUTES_RANGE)}
+      >
+        <DurationPresets
+          selectedMin={plannedMin}
+          onSelect={(minutes) => setMinutesText(String(minutes))}
+        />
+      </NumberStepper>
+      <TimerSoundSection timerKind="focus" />
+      <PermissionNotice />
+    </TimerScreen>
+  );
+}

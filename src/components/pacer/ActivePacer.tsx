@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AudioFailureNotice } from '@/components/timers/AudioFailureNotice';
+import { PauseButton } from '@/components/timers/PauseButton';
+import { timerIcons } from '@/components/timers/timer-icons';
+import { TimerScreen } from '@/components/timers/TimerScreen';
+import { TimerSoundSection } from '@/components/timers/TimerSoundSection';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Notice } from '@/components/ui/Notice';
+import { usePacerStore } from '@/hooks/use-timer-stores';
+import type { PacerSession } from '@/lib/timer/pacer';
+
+import { PacerReadout } from './PacerReadout';
+
+type Props = { session: PacerSession };
+
+export function ActivePacer({ session }: Props): ReactNode {
+  const { t } = useTranslation();
+  const status = usePacerStore((state) => state.status);
+  const pausePacer = usePacerStore((state) => state.pausePacer);
+  const resumePacer = usePacerStore((state) => state.resumePacer);
+  const stopPacer = usePacerStore((state) => state.stopPacer);
+
+  return (
+    <TimerScreen
+      timerKind="pacer"
+      footer={
+        <>
+          {status === 'failed' && <AudioFailureNotice />}
+          {(status === 'interrupted' || status === 'restored') && (
+            <Notice message={t(`pacer.notices.${status}`)} />
+          )}
+          <ButtonRow>
+            <Button
+              label={t('pacer.stop')}
+              symbol={timerIcons.stop}
+              variant="secondary"
+              onPress={stopPacer}
+            />
+            <PauseButton
+              isPaused={status !== 'playing'}
+              onPause={pausePacer}
+              onResume={resumePacer}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <PacerReadout session={session} />
+      <TimerSoundSection timerKind="pacer" isTimerActive={status !== 'restored'} />
+    </TimerScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BlurSurface } from '@/components/ui/BlurSurface';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { icons } from '@/constants/icons';
+import { moduleColors, spacing } from '@/constants/theme';
+import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { formatElapsed } from '@/lib/time/format-duration';
+import { getMsPerPage, suggestPace, type Pace } from '@/lib/timer/pacer';
+
+type Props = { plannedPace: Pace; actualMsPerPage: number };
+
+/** Compares the measured pace with the plan, and offers it for the next session. */
+export function ActualPacePanel({ plannedPace, actualMsPerPage }: Props): ReactNode {
+  const { t } = useTranslation();
+  const preferences = useSetting('pacer');
+  const updateSettings = useUpdateSettings();
+  const pace = suggestPace(actualMsPerPage, plannedPace.pagesPerCue);
+  const isAdopted = getMsPerPage(pace) === getMsPerPage(preferences);
+
+  return (
+    <BlurSurface isPadded>
+      <View style={styles.labels}>
+        <Text variant="label" color={moduleColors.pacer}>
+          {t('pacer.summary.realPace')}
+        </Text>
+        <Text variant="heading">
+          {t('pacer.summary.pace', { count: pace.pagesPerCue, minutes: pace.minutesPerCue })}
+        </Text>
+        <Text variant="secondary">
+          {t('pacer.summary.comparison', {
+            actual: formatElapsed(actualMsPerPage),
+            planned: formatElapsed(getMsPerPage(plannedPace)),
+          })}
+        </Text>
+      </View>
+      <Button
+        label={t(isAdopted ? 'pacer.summary.paceAdopted' : 'pacer.summary.adoptPace')}
+        symbol={isAdopted ? icons.check : undefined}
+        variant="secondary"
+        isDisabled={isAdopted}
+        onPress={() => updateSettings({ pacer: { ...preferences, ...pace } })}
+      />
+    </BlurSurface>
+  );
+}
+
+const styles = StyleSheet.create({ labels: { gap: spacing.xs } });

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RunningRow } from '@/components/home/RunningRow';
+import { useElapsedMs } from '@/hooks/use-elapsed-ms';
+import { usePacerStore } from '@/hooks/use-timer-stores';
+import { formatElapsed } from '@/lib/time/format-duration';
+import { getPacerProgress, type PacerSession } from '@/lib/timer/pacer';
+
+type Props = { session: PacerSession };
+
+export function RunningPacerRow({ session }: Props): ReactNode {
+  const { t } = useTranslation();
+  const status = usePacerStore((state) => state.status);
+  const pausePacer = usePacerStore((state) => state.pausePacer);
+  const resumePacer = usePacerStore((state) => state.resumePacer);
+  const elapsedMs = useElapsedMs(session.stopwatch);
+  const page = getPacerProgress(session, elapsedMs).expectedPage;
+  const isPaused = status !== 'playing';
+  const progress = isPaused
+    ? t('pacer.row.paused', { page })
+    : t('pacer.row.running', { page, elapsed: formatElapsed(elapsedMs) });
+
+  return (
+    <RunningRow
+      moduleId="pacer"
+      title={t('common.modules.pacer')}
+      status={status === 'failed' ? t('sounds.failure.title') : progress}
+      isPaused={isPaused}
+      onOpen={() => router.navigate('/pacer')}
+      onTogglePause={isPaused ? resumePacer : pausePacer}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PickerRow } from '@/components/ui/PickerRow';
+import { moduleIcons } from '@/constants/icons';
+import { useIsPro, useRequirePro } from '@/hooks/use-pro';
+import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { useMixerStore } from '@/hooks/use-timer-stores';
+import { AMBIENCE_IDS, type AmbienceId } from '@/lib/sound/catalog';
+import { isPremiumSound, resolveAmbienceId } from '@/lib/sound/premium-sounds';
+import type { TimerKind } from '@/lib/timer/timer-preferences';
+
+import { buildSoundOptions } from './sound-options';
+
+type Props = {
+  timerKind: TimerKind;
+  /** Shows and changes the timer's sound in the mixer, in addition to saving the preference. */
+  isTimerActive: boolean;
+};
+
+export function AmbiencePickerRow({ timerKind, isTimerActive }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const requirePro = useRequirePro();
+  const preferences = useSetting(timerKind);
+  const updateSettings = useUpdateSettings();
+  const setTimerSound = useMixerStore((state) => state.setTimerSound);
+  const activeId = useMixerStore(
+    (state) => state.selections.find(({ owner }) => owner === timerKind)?.ambienceId ?? null,
+  );
+  const preferredId = preferences.ambienceId && resolveAmbienceId(preferences.ambienceId, isPro);
+
+  function saveAmbience(ambienceId: AmbienceId | null): void {
+    const isSaved = updateSettings({ [timerKind]: { ...preferences, ambienceId } });
+    if (isSaved && isTimerActive) setTimerSound(timerKind, ambienceId);
+  }
+
+  function selectAmbience(ambienceId: AmbienceId | null): void {
+    if (ambienceId && isPremiumSound(ambienceId))
+      requirePro('sound', () => saveAmbience(ambienceId));
+    else saveAmbience(ambienceId);
+  }
+
+  return (
+    <PickerRow
+      label={t('sounds.ambience')}
+      symbol={moduleIcons.ambience}
+      options={[
+        { label: t('sounds.none'), value: null },
+        ...buildSoundOptions(AMBIENCE_IDS, isPro),
+      ]}
+      value={isTimerActive ? activeId : preferredId}
+      onChange={selectAmbience}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BlurSurface } from '@/components/ui/BlurSurface';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Text } from '@/components/ui/Text';
+import { moduleIcons } from '@/constants/icons';
+import { moduleColors, spacing } from '@/constants/theme';
+import type { TimerKind } from '@/lib/timer/timer-preferences';
+
+type Props = { timerKind: TimerKind; title: string; message: string };
+
+/** Heads a setup form with what the current values amount to. */
+export function TimerIntro({ timerKind, title, message }: Props): ReactNode {
+  return (
+    <BlurSurface isPadded style={styles.panel}>
+      <IconBadge symbol={moduleIcons[timerKind]} color={moduleColors[timerKind]} />
+      <View style={styles.labels}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="footnote">{message}</Text>
+      </View>
+    </BlurSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', alignItems: 'center' },
+  labels: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import type { TimerKind } from '@/lib/timer/timer-preferences';
+
+type Props = { timerKind: TimerKind; footer: ReactNode; children: ReactNode };
+
+/** The frame that the setup, session and result of a timer share. */
+export function TimerScreen({ timerKind, footer, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header title={t(`common.modules.${timerKind}`)} />} footer={footer}>
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}
