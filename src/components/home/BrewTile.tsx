@@ -1,16 +1,34 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findLastBrewLog } from '@/db/brew-logs';
+import { useIsPro, useRequirePro } from '@/hooks/use-pro';
+import { useQuery } from '@/hooks/use-query';
+import { formatDose, getMethodName } from '@/i18n/brew-text';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 
-// SKELETON
 export function BrewTile({ isWide }: TileLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const isPro = useIsPro();
+  const requirePro = useRequirePro();
+  const lastLog = useQuery(findLastBrewLog);
+  const caption =
+    isPro && lastLog
+      ? t('brew.tile.lastBrew', {
+          method: getMethodName(lastLog.methodId),
+          dose: formatDose(lastLog),
+        })
+      : t('brew.tile.caption');
+
   return (
     <ModuleTile
       moduleId="brew"
-      caption="Skeleton caption"
+      caption={caption}
       isWide={isWide}
-      onPress={() => router.navigate('/brew')}
+      isLocked={!isPro}
+      onPress={() => requirePro('brew', () => router.navigate('/brew'))}
     />
   );
 }

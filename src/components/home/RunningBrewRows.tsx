@@ -1,6 +1,38 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
-// SKELETON
+import { describeCoffeeStep, describeTeaStep } from '@/components/brew/timer/describe-step';
+import { RunningStepRow } from '@/components/brew/timer/RunningStepRow';
+import { useRuntime } from '@/hooks/use-runtime';
+import { useSetting } from '@/hooks/use-settings';
+import { getMethodName, getTeaName } from '@/i18n/brew-text';
+
 export function RunningBrewRows(): ReactNode {
-  return null;
+  const { coffeeTimerStore, teaTimerStore } = useRuntime();
+  const coffeeTimer = useStore(coffeeTimerStore, (state) => state.timer);
+  const teaTimer = useStore(teaTimerStore, (state) => state.timer);
+  const unitSystem = useSetting('units');
+
+  return (
+    <>
+      {coffeeTimer && (
+        <RunningStepRow
+          timerStore={coffeeTimerStore}
+          timer={coffeeTimer}
+          title={getMethodName(coffeeTimer.recipe.methodId)}
+          stepLabel={describeCoffeeStep(coffeeTimer, unitSystem).label}
+          timerHref="/brew/timer"
+        />
+      )}
+      {teaTimer && (
+        <RunningStepRow
+          timerStore={teaTimerStore}
+          timer={teaTimer}
+          title={getTeaName(teaTimer.recipe.teaId)}
+          stepLabel={describeTeaStep(teaTimer, unitSystem).label}
+          timerHref="/brew/tea/timer"
+        />
+      )}
+    </>
+  );
 }

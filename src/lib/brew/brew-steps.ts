@@ -1,8 +1,9 @@
-import { SECOND_MS } from '../time/units';
 import { getBrewMethod } from './methods';
 import type { CoffeeRecipe } from './recipe';
+import type { Timeline } from './timeline';
+import { SECOND_MS } from '../time/units';
 
-export const LEAD_IN_MS = 3 * SECOND_MS;
+const LEAD_IN_MS = 3 * SECOND_MS;
 
 export type BrewStep = {
   label: string;
@@ -25,4 +26,11 @@ export function listBrewSteps({ methodId, waterMl }: CoffeeRecipe): BrewStep[] {
       targetMl: waterFraction > previousFraction ? cumulativeMl : null,
     };
   });
+}
+
+export function buildBrewTimeline(recipe: CoffeeRecipe): Timeline {
+  return {
+    leadInMs: LEAD_IN_MS,
+    stepDurationsMs: listBrewSteps(recipe).map((step) => step.durationMs),
+  };
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import guidesJson from '../../content/brew-guides.json';
 import { GUIDE_IDS } from './catalog';
+import guidesJson from '../../content/brew-guides.json';
 
 const guideSchema = v.object({
   id: v.picklist(GUIDE_IDS),
@@ -10,6 +10,7 @@ const guideSchema = v.object({
   introduction: v.string(),
   /** The caption of the drawing, which is also its text alternative. */
   figureCaption: v.string(),
+  legend: v.pipe(v.array(v.object({ label: v.string(), detail: v.string() })), v.length(3)),
   sections: v.array(v.object({ heading: v.string(), paragraphs: v.array(v.string()) })),
   fixes: v.pipe(v.array(v.object({ symptom: v.string(), fix: v.string() })), v.nonEmpty()),
 });

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import methodsJson from '../../content/brew-methods.json';
 import { BREW_METHOD_IDS, GUIDE_IDS, type BrewMethodId } from './catalog';
 import { createRangeSchema, RATIO_RANGE } from './ranges';
+import methodsJson from '../../content/brew-methods.json';
 
 const adviceSchema = v.object({ text: v.string(), guideId: v.picklist(GUIDE_IDS) });
 

@@ -1,16 +1,16 @@
-import { parseDecimal } from '../number/parse-decimal';
 import type { Range } from './ranges';
 import { convertRange, convertToMetric, type Unit } from './units';
+import { parseDecimal } from '../number/parse-decimal';
 
 /** In milliliters, "1,600" and "1.600" can only mean 1600. */
 const GROUPED_THOUSANDS_PATTERN = /^([1-9])[,.\s](\d{3})$/;
 
-/** Parses `text`, an amount in `unit`, to metric. Returns `null` outside `metricRange`. */
-export function parseAmount(text: string, unit: Unit, metricRange: Range): number | null {
+/** Parses `text`, an amount in `unit`, to metric. Returns `undefined` outside `metricRange`. */
+export function parseAmount(text: string, unit: Unit, metricRange: Range): number | undefined {
   const amount = parseDecimal(
     unit === 'ml' ? text.trim().replace(GROUPED_THOUSANDS_PATTERN, '$1$2') : text,
   );
   const { min, max } = convertRange(metricRange, unit);
-  if (amount === null || amount < min || amount > max) return null;
+  if (amount === null || amount < min || amount > max) return undefined;
   return convertToMetric(amount, unit);
 }

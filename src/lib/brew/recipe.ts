@@ -1,9 +1,7 @@
 import * as v from 'valibot';
 
-import { clampNumber } from '../number/clamp-number';
 import type { CalculatorInput } from './brew-preferences';
 import { BREW_METHOD_IDS, type BrewMethodId } from './catalog';
-import type { BrewMethod } from './methods';
 import {
   COFFEE_RANGE_G,
   createRangeSchema,
@@ -74,14 +72,4 @@ export function inferCalculatorInput(
   const coffeeInput: CalculatorInput = { basis: 'coffee', amount: coffeeG, ratio };
   if (calculateRecipe(methodId, coffeeInput).waterMl === waterMl) return coffeeInput;
   return { basis: 'water', amount: waterMl, ratio };
-}
-
-/** Returns `savedInput` with its ratio clamped to the range of `method`, or the defaults. */
-export function getInitialInput(
-  method: BrewMethod,
-  savedInput: CalculatorInput | undefined,
-): CalculatorInput {
-  if (!savedInput)
-    return { basis: 'coffee', amount: method.defaultCoffeeG, ratio: method.defaultRatio };
-  return { ...savedInput, ratio: clampNumber(savedInput.ratio, method.ratioMin, method.ratioMax) };
 }

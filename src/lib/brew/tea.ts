@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 
-import teasJson from '../../content/teas.json';
-import { SECOND_MS } from '../time/units';
 import { TEA_IDS, type TeaId } from './catalog';
 import { createRangeSchema, WATER_RANGE_ML } from './ranges';
 import { roundToTenth } from './round-to-tenth';
+import type { Timeline } from './timeline';
+import teasJson from '../../content/teas.json';
+import { SECOND_MS } from '../time/units';
 
 const teaTypeSchema = v.object({
   id: v.picklist(TEA_IDS),
@@ -51,3 +52,19 @@ export const teaRecipeSchema = v.pipe(
 );
 
 export type TeaRecipe = v.InferOutput<typeof teaRecipeSchema>;
+
+/** Each infusion is a timer with one step. */
+export function buildTeaTimeline({ teaId, infusionIndex }: TeaRecipe): Timeline {
+  return {
+    leadInMs: 0,
+    stepDurationsMs: listInfusionDurationsMs(teaId).slice(infusionIndex, infusionIndex + 1),
+  };
+}
+
+/** Returns `undefined` after the last infusion. */
+export function getNextInfusion(recipe: TeaRecipe): TeaRecipe | undefined {
+  const infusionIndex = recipe.infusionIndex + 1;
+  return infusionIndex < listInfusionDurationsMs(recipe.teaId).length
+    ? { ...recipe, infusionIndex }
+    : undefined;
+}

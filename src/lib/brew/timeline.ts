@@ -27,14 +27,6 @@ export function getTotalMs({ stepDurationsMs }: Timeline): number {
   return stepDurationsMs.reduce((totalMs, durationMs) => totalMs + durationMs, 0);
 }
 
-/** Returns the position on `timeline` after `elapsedMs` of unpaused time. */
-export function getPositionMs(
-  { timeline, skippedMs }: { timeline: Timeline; skippedMs: number },
-  elapsedMs: number,
-): number {
-  return elapsedMs + skippedMs - timeline.leadInMs;
-}
-
 export function getStepProgress(timeline: Timeline, positionMs: number): StepProgress {
   let startMs = -timeline.leadInMs;
   for (const [nextStepIndex, endMs] of listBoundariesMs(timeline).entries()) {

@@ -1,23 +1,25 @@
-import type { Settings } from '../settings/settings';
 import type { Range } from './ranges';
 import { roundToTenth } from './round-to-tenth';
+import type { Settings } from '../settings/settings';
 
 const ML_PER_OUNCE = 29.5735;
 
 export type UnitSystem = Settings['units'];
 
 /** `oz` is the US fluid ounce. Amounts are stored in metric units, at 1 g = 1 ml. */
-export type Unit = 'g' | 'ml' | 'oz';
+export type VolumeUnit = 'ml' | 'oz';
+export type Unit = 'g' | VolumeUnit;
 
 export function convertMlToOunces(volumeMl: number): number {
   return volumeMl / ML_PER_OUNCE;
 }
 
-export function convertToFahrenheit(tempC: number): number {
-  return Math.round((tempC * 9) / 5 + 32);
+/** Returns `tempC` in °F for the `oz` unit system, and unchanged otherwise. */
+export function convertTemperature(tempC: number, unitSystem: UnitSystem): number {
+  return unitSystem === 'oz' ? Math.round((tempC * 9) / 5 + 32) : tempC;
 }
 
-export function getVolumeUnit(unitSystem: UnitSystem): Unit {
+export function getVolumeUnit(unitSystem: UnitSystem): VolumeUnit {
   return unitSystem === 'oz' ? 'oz' : 'ml';
 }
 

@@ -1,8 +1,19 @@
-import type { CoreRuntime } from '../core-runtime';
+import type { CoffeeRecipe } from '@/lib/brew/recipe';
+import type { TeaRecipe } from '@/lib/brew/tea';
 
-// SKELETON
-export type BrewStores = object;
+import type { CoreRuntime } from '../core-runtime';
+import { createCoffeeTimerStore } from './coffee-timer';
+import type { StepTimerStore } from './step-timer-store';
+import { createTeaTimerStore } from './tea-timer';
+
+export type BrewStores = {
+  coffeeTimerStore: StepTimerStore<CoffeeRecipe>;
+  teaTimerStore: StepTimerStore<TeaRecipe>;
+};
 
 export function createBrewStores(core: CoreRuntime): BrewStores {
-  return {};
+  return {
+    coffeeTimerStore: createCoffeeTimerStore(core),
+    teaTimerStore: createTeaTimerStore(core),
+  };
 }

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LastBrewRow } from '@/components/brew/home/LastBrewRow';
+import { MethodGrid } from '@/components/brew/home/MethodGrid';
+import { SectionLinks } from '@/components/brew/home/SectionLinks';
+import { RunningBrewRows } from '@/components/home/RunningBrewRows';
+import { ProGuard } from '@/components/pro/ProGuard';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+
+export default function BrewHomeRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ProGuard reason="brew">
+      <Screen header={<Header title={t('common.modules.brew')} />}>
+        <ScrollContent>
+          <RunningBrewRows />
+          <LastBrewRow />
+          <SectionLinks />
+          <MethodGrid />
+        </ScrollContent>
+      </Screen>
+    </ProGuard>
+  );
+}

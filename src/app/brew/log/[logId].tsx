@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { repeatBrew } from '@/components/brew/brew-navigation';
+import { BrewLogFields } from '@/components/brew/log/BrewLogFields';
+import { BrewLogLoader } from '@/components/brew/log/BrewLogLoader';
+import { BrewLogSummary } from '@/components/brew/log/BrewLogSummary';
+import { DeleteBrewButton } from '@/components/brew/log/DeleteBrewButton';
+import { ProGuard } from '@/components/pro/ProGuard';
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { icons } from '@/constants/icons';
+import type { BrewLog } from '@/db/schema/brew';
+import { useBrewLogForm } from '@/hooks/use-brew-log-form';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useRuntime } from '@/hooks/use-runtime';
+import { getMethodName } from '@/i18n/brew-text';
+import { findBrewMethod } from '@/lib/brew/methods';
+
+const LOG_HREF = '/brew/log';
+
+type Props = { log: BrewLog };
+
+function BrewLogEditor({ log }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useRuntime();
+  const goBack = useGoBack(LOG_HREF);
+  const form = useBrewLogForm(log, () => {
+    showToast({ message: t('brew.log.saved'), tone: 'success' });
+    goBack();
+  });
+
+  function leaveDeletedLog(): void {
+    form.guard.allowLeave();
+    goBack();
+  }
+
+  return (
+    <Screen
+      header={
+        <Header title={getMethodName(log.methodId)} fallbackHref={LOG_HREF}>
+          <DeleteBrewButton logId={log.id} onDeleted={leaveDeletedLog} />
+        </Header>
+      }
+      footer={
+        form.isDirty ? (
+          <Button label={t('common.save')} isDisabled={!form.isValid} onPress={form.submitForm} />
+        ) : (
+          <Button
+            label={t('brew.brewAgain')}
+            symbol={icons.repeat}
+            isDisabled={!findBrewMethod(log.methodId)}
+            onPress={() => repeatBrew(log)}
+          />
+        )
+      }
+    >
+      <ScrollContent>
+        <BrewLogSummary log={log} />
+        <BrewLogFields log={log} form={form} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export default function BrewLogEditorRoute(): ReactNode {
+  return (
+    <ProGuard reason="brew">
+      <BrewLogLoader renderLog={(log) => <BrewLogEditor key={log.id} log={log} />} />
+    </ProGuard>
+  );
+}

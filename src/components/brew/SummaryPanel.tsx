@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ListSection } from '@/components/ui/ListSection';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useViewport } from '@/hooks/use-viewport';
+
+type Props = {
+  renderDrawing: (size: number) => ReactNode;
+  title: string;
+  details: string[];
+  /** A row under the summary. */
+  children?: ReactNode;
+};
+
+/** A drawing beside a title and lines of detail. */
+export function SummaryPanel({ renderDrawing, title, details, children }: Props): ReactNode {
+  const { isCompact, isLargeText } = useViewport();
+  return (
+    <ListSection>
+      <View style={[styles.summary, !isLargeText && styles.row]}>
+        {renderDrawing(isCompact ? 72 : 100)}
+        <View style={styles.labels}>
+          <Text variant="bodyStrong">{title}</Text>
+          {details.map((detail) => (
+            <Text key={detail} variant={isCompact ? 'footnote' : 'secondary'}>
+              {detail}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {children}
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  labels: { flexShrink: 1, gap: spacing.xxs },
+});

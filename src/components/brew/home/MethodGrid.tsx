@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BlurSurface } from '@/components/ui/BlurSurface';
+import { Grid } from '@/components/ui/Grid';
+import { ScalePressable } from '@/components/ui/ScalePressable';
+import { SectionCaption } from '@/components/ui/SectionCaption';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useViewport } from '@/hooks/use-viewport';
+import { BREW_METHODS } from '@/lib/brew/methods';
+
+import { BrewerDrawing } from '../drawings/BrewerDrawing';
+
+export function MethodGrid(): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact, isLargeText, isTablet } = useViewport();
+  const columnCount = isTablet ? 4 : 2;
+
+  return (
+    <View>
+      <SectionCaption title={t('brew.home.methods')} />
+      <Grid columnCount={isLargeText ? columnCount / 2 : columnCount}>
+        {BREW_METHODS.map(({ id, name, flavor }) => (
+          <ScalePressable
+            key={id}
+            aria-label={`${name}, ${flavor}`}
+            onPress={() => router.navigate(`/brew/${id}`)}
+            style={styles.pressable}
+          >
+            <BlurSurface style={styles.tile}>
+              <BrewerDrawing methodId={id} size={isCompact ? 72 : 88} />
+              <Text variant="bodyStrong" isCentered style={styles.name}>
+                {name}
+              </Text>
+              <Text variant="footnote" isCentered>
+                {flavor}
+              </Text>
+            </BlurSurface>
+          </ScalePressable>
+        ))}
+      </Grid>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressable: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    gap: spacing.xxs,
+  },
+  name: { marginTop: spacing.xs },
+});

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BlurSurface } from '@/components/ui/BlurSurface';
+import { Chip } from '@/components/ui/Chip';
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { spacing } from '@/constants/theme';
+import type { BrewLog } from '@/db/schema/brew';
+import type { BrewLogForm } from '@/hooks/use-brew-log-form';
+import { TASTES } from '@/lib/brew/tastes';
+
+import { AdviceNotice } from '../AdviceNotice';
+import { ChipGroup } from '../ChipGroup';
+import { RatingInput } from './RatingInput';
+
+type Props = { log: BrewLog; form: BrewLogForm };
+
+export function BrewLogFields({ log, form }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { fields, changeFields } = form;
+
+  return (
+    <>
+      <BlurSurface isPadded style={styles.tastePanel}>
+        <Text role="heading" variant="bodyStrong" isCentered>
+          {t('brew.feedback.taste')}
+        </Text>
+        <RatingInput rating={fields.rating} onChange={(rating) => changeFields({ rating })} />
+        <ChipGroup label={t('brew.feedback.taste')} isCentered>
+          {TASTES.map((taste) => (
+            <Chip
+              key={taste}
+              label={t(`brew.feedback.tastes.${taste}`)}
+              isSelected={taste === fields.taste}
+              onPress={() => changeFields({ taste: taste === fields.taste ? null : taste })}
+            />
+          ))}
+        </ChipGroup>
+      </BlurSurface>
+      {fields.taste && (
+        <AdviceNotice title={t('brew.advice.nextTime')} log={log} taste={fields.taste} />
+      )}
+      <TextField
+        label={t('brew.feedback.note')}
+        placeholder={t('brew.feedback.notePlaceholder')}
+        value={fields.note}
+        onChangeText={(note) => changeFields({ note })}
+        error={form.noteError}
+        multiline
+        style={styles.note}
+      />
+      <TextField
+        label={t('brew.feedback.yield', { unit: form.yieldUnit })}
+        value={fields.yieldText}
+        onChangeText={(yieldText) => changeFields({ yieldText })}
+        error={form.yieldError}
+        inputMode="decimal"
+        returnKeyType="done"
+        selectTextOnFocus
+      />
+      <DiscardDialog guard={form.guard} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tastePanel: { gap: spacing.xs, paddingBottom: spacing.md },
+  note: { minHeight: 88, maxHeight: 180 },
+});

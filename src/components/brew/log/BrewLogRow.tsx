@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { moduleColors, spacing } from '@/constants/theme';
+import type { BrewLog } from '@/db/schema/brew';
+import { useLocale } from '@/hooks/use-locale';
+import { useViewport } from '@/hooks/use-viewport';
+import { formatDose, getMethodName, joinDetails } from '@/i18n/brew-text';
+
+import { Star } from './Star';
+import { BrewerDrawing } from '../drawings/BrewerDrawing';
+
+type Props = { log: BrewLog };
+
+export function BrewLogRow({ log }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const { isLargeText } = useViewport();
+  const title = getMethodName(log.methodId);
+  const details = joinDetails(formatDose(log), log.taste && t(`brew.feedback.tastes.${log.taste}`));
+  const time = formatDate(log.brewedAt, 'time');
+  const ratingLabel = log.rating !== null && t('brew.feedback.starCount', { count: log.rating });
+
+  return (
+    <ListRow
+      aria-label={[title, details, time, ratingLabel].filter(Boolean).join(', ')}
+      title={title}
+      subtitle={log.note ? `${details}\n${log.note}` : details}
+      maxLineCount={3}
+      leading={!isLargeText && <BrewerDrawing methodId={log.methodId} size={44} />}
+      trailing={
+        <View style={styles.trailing}>
+          <Text variant="footnote" maxFontSizeMultiplier={1.3}>
+            {time}
+          </Text>
+          {log.rating !== null && (
+            <View style={styles.rating}>
+              <Star isFilled size={14} />
+              <Text variant="caption" color={moduleColors.brew}>
+                {log.rating}
+              </Text>
+            </View>
+          )}
+        </View>
+      }
+      hasChevron={false}
+      onPress={() => router.navigate({ pathname: '/brew/log/[logId]', params: { logId: log.id } })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { alignItems: 'flex-end', gap: spacing.xs },
+  rating: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

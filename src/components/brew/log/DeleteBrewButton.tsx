@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { icons } from '@/constants/icons';
+import { deleteBrewLog } from '@/db/brew-logs';
+import { useRuntime } from '@/hooks/use-runtime';
+
+type Props = { logId: string; onDeleted: () => void };
+
+export function DeleteBrewButton({ logId, onDeleted }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { commit, showToast } = useRuntime();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function deleteBrew(): void {
+    setIsConfirming(false);
+    const { isCommitted } = commit((transaction) => deleteBrewLog(transaction, logId));
+    if (!isCommitted) return;
+    showToast({ message: t('brew.log.delete.done'), tone: 'success' });
+    onDeleted();
+  }
+
+  return (
+    <>
+      <IconButton
+        symbol={icons.trash}
+        label={t('common.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmationDialog
+          title={t('brew.log.delete.title')}
+          message={t('brew.log.delete.message')}
+          confirmLabel={t('brew.log.delete.action')}
+          isDestructive
+          onConfirm={deleteBrew}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { useGoBack } from '@/hooks/use-go-back';
+import type { LeaveGuard } from '@/hooks/use-leave-guard';
+import { useRuntime } from '@/hooks/use-runtime';
+import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
+import { getNextInfusion, type TeaRecipe } from '@/lib/brew/tea';
+
+import { PauseButton } from '../timer/PauseButton';
+
+type Props = { timer: StepTimer<TeaRecipe>; guard: LeaveGuard };
+
+export function TeaTimerControls({ timer, guard }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { teaTimerStore } = useRuntime();
+  const goBack = useGoBack();
+  const { discardTimer, replaceTimer, skipStep } = teaTimerStore.getState();
+  const nextInfusion = getNextInfusion(timer.recipe);
+
+  function finishTea(): void {
+    if (!discardTimer()) return;
+    guard.allowLeave();
+    goBack();
+  }
+
+  if (!isInOvertime(timer)) {
+    return (
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('brew.tea.skip')}
+          onPress={() => skipStep(timer.stepIndex)}
+        />
+        <PauseButton timerStore={teaTimerStore} timer={timer} />
+      </ButtonRow>
+    );
+  }
+  return (
+    <ButtonRow>
+      <Button
+        variant={nextInfusion ? 'secondary' : 'primary'}
+        label={t('common.done')}
+        onPress={finishTea}
+      />
+      {nextInfusion && (
+        <Button label={t('brew.tea.nextInfusion')} onPress={() => replaceTimer(nextInfusion)} />
+      )}
+    </ButtonRow>
+  );
+}

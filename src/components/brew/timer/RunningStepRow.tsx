@@ -1,0 +1,43 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RunningRow } from '@/components/home/RunningRow';
+import { useStepReadout } from '@/hooks/use-step-readout';
+import { joinDetails } from '@/i18n/brew-text';
+import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
+import { isStopwatchRunning } from '@/lib/timer/stopwatch';
+import type { StepTimerStore } from '@/stores/brew/step-timer-store';
+
+type Props<Recipe> = {
+  timerStore: StepTimerStore<Recipe>;
+  timer: StepTimer<Recipe>;
+  title: string;
+  stepLabel: string;
+  timerHref: Href;
+};
+
+export function RunningStepRow<Recipe>({
+  timerStore,
+  timer,
+  title,
+  stepLabel,
+  timerHref,
+}: Props<Recipe>): ReactNode {
+  const { t } = useTranslation();
+  const { readout } = useStepReadout(timer);
+  const { pauseTimer, resumeTimer } = timerStore.getState();
+  const isPaused = !isStopwatchRunning(timer.stopwatch);
+  const togglePause = isPaused ? resumeTimer : pauseTimer;
+
+  return (
+    <RunningRow
+      moduleId="brew"
+      title={title}
+      status={joinDetails(isPaused ? t('brew.timer.paused') : stepLabel, readout)}
+      isPaused={isPaused}
+      onOpen={() => router.navigate(timerHref)}
+      onTogglePause={isInOvertime(timer) ? undefined : togglePause}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { SessionHeader } from '@/components/ui/SessionHeader';
+import { Text } from '@/components/ui/Text';
+import { icons } from '@/constants/icons';
+import { textVariants } from '@/constants/typography';
+import { useGoBack } from '@/hooks/use-go-back';
+import type { LeaveGuard } from '@/hooks/use-leave-guard';
+import { useRuntime } from '@/hooks/use-runtime';
+
+import { CueToggle } from './CueToggle';
+import { TimerChoiceDialog } from './TimerChoiceDialog';
+
+type Props = {
+  title: string;
+  subtitle: ReactNode;
+  ring: ReactNode;
+  instruction: string;
+  controls: ReactNode;
+  guard: LeaveGuard;
+  /** Returns whether the timer was removed. */
+  onDiscard: () => boolean;
+  /** The list of steps. */
+  children: ReactNode;
+};
+
+/** The layout and the leave prompt that the coffee and tea timers share. */
+export function StepTimerScreen({
+  title,
+  subtitle,
+  ring,
+  instruction,
+  controls,
+  guard,
+  onDiscard,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const permissionStatus = useStore(
+    useRuntime().notificationStore,
+    (state) => state.permissionStatus,
+  );
+
+  function discardTimer(): void {
+    if (onDiscard()) guard.confirmLeave();
+  }
+
+  return (
+    <Screen
+      header={
+        <SessionHeader title={title} subtitle={subtitle} onClose={goBack}>
+          <CueToggle />
+        </SessionHeader>
+      }
+      footer={controls}
+    >
+      <ScrollContent>
+        {ring}
+        <View style={styles.instruction}>
+          <Text isCentered>{instruction}</Text>
+        </View>
+        {permissionStatus === 'denied' && (
+          <Notice symbol={icons.bellOff} message={t('brew.timer.notificationsOff')} />
+        )}
+        {children}
+      </ScrollContent>
+      {guard.isPrompting && (
+        <TimerChoiceDialog
+          title={t('brew.timer.leave.title')}
+          message={t('brew.timer.leave.message')}
+          keepAction={{ label: t('brew.timer.leave.keep'), onPress: guard.confirmLeave }}
+          discardAction={{ label: t('brew.timer.leave.discard'), onPress: discardTimer }}
+          cancelAction={{ label: t('brew.timer.leave.stay'), onPress: guard.cancelLeave }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two lines are reserved, so that the list does not move between steps.
+  instruction: { minHeight: 2 * textVariants.body.lineHeight, justifyContent: 'center' },
+});
