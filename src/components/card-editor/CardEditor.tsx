@@ -11,8 +11,8 @@ import { spacing } from '@/constants/theme';
 import type { CardForm } from '@/hooks/use-card-form';
 
 type Props = {
-  title: string;
-  setName: string | undefined;
+  setName: string;
+  subtitle: string;
   form: CardForm;
   footer: ReactNode;
   headerAction?: ReactNode;
@@ -21,8 +21,8 @@ type Props = {
 
 /** The screen layout that adding and editing a card share. */
 export function CardEditor({
-  title,
   setName,
+  subtitle,
   form,
   footer,
   headerAction,
@@ -32,7 +32,7 @@ export function CardEditor({
   return (
     <Screen
       header={
-        <SessionHeader title={title} subtitle={setName} onClose={form.requestClose}>
+        <SessionHeader title={setName} subtitle={subtitle} onClose={form.requestClose}>
           {headerAction}
         </SessionHeader>
       }

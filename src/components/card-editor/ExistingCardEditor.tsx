@@ -40,8 +40,8 @@ export function ExistingCardEditor({ card }: Props): ReactNode {
 
   return (
     <CardEditor
-      title={t('setDetail.editor.editTitle')}
-      setName={set?.name}
+      subtitle={t('setDetail.editor.edit')}
+      setName={set?.name ?? ''}
       form={form}
       headerAction={
         <IconButton

@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { CardLimitDialog } from '@/components/pro/CardLimitDialog';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { spacing } from '@/constants/theme';
 import { insertCards, type CardText } from '@/db/cards';
 import type { CardSet } from '@/db/schema/library';
 import { useCardForm } from '@/hooks/use-card-form';
@@ -47,19 +47,24 @@ export function NewCardEditor({ set }: Props): ReactNode {
   return (
     <>
       <CardEditor
-        title={t('setDetail.editor.newTitle')}
+        subtitle={t('setDetail.editor.new')}
         setName={set.name}
         form={form}
         frontInputRef={frontInputRef}
         footer={
-          <ButtonRow>
+          <View style={styles.buttons}>
             <Button
               label={t('setDetail.editor.saveAndAdd')}
               variant="secondary"
               onPress={() => saveCard('addAnother')}
+              style={styles.button}
             />
-            <Button label={t('common.save')} onPress={() => saveCard('close')} />
-          </ButtonRow>
+            <Button
+              label={t('common.save')}
+              onPress={() => saveCard('close')}
+              style={styles.button}
+            />
+          </View>
         }
       />
       {blockedStep && (
@@ -72,3 +77,9 @@ export function NewCardEditor({ set }: Props): ReactNode {
     </>
   );
 }
+
+// The buttons size to their labels, since the longer one would wrap at half the width.
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1 },
+});

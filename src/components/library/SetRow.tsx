@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { moduleColors } from '@/constants/theme';
 import type { SetSummary } from '@/db/library-summary';
+import { useViewport } from '@/hooks/use-viewport';
 import { formatExamCountdown } from '@/i18n/exam-labels';
 import { i18n } from '@/i18n/i18n';
 import { getDaysUntilExam } from '@/lib/library/exam-plan';
@@ -29,6 +30,7 @@ type Props = { set: SetSummary; dueCount: number; todayKey: string };
 
 export function SetRow({ set, dueCount, todayKey }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useViewport();
   const description = describeSet(set, todayKey);
   const dueLabel = dueCount > 0 ? t('library.dueCount', { count: dueCount }) : undefined;
 
@@ -41,7 +43,10 @@ export function SetRow({ set, dueCount, todayKey }: Props): ReactNode {
           title={set.name}
           subtitle={description}
           maxLineCount={2}
-          trailing={dueLabel && <Badge label={dueLabel} color={moduleColors.study} />}
+          value={isLargeText ? dueLabel : undefined}
+          trailing={
+            !isLargeText && dueLabel && <Badge label={dueLabel} color={moduleColors.study} />
+          }
           onPress={() => router.navigate({ pathname: '/sets/[setId]', params: { setId: set.id } })}
           onLongPress={openMenu}
           accessibilityActions={[{ name: 'longpress', label: t('library.set.options') }]}

@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
     minHeight: sizes.touchTarget,

@@ -40,9 +40,14 @@ export function ChunkPicker({ set, choice }: Props): ReactNode {
     clampNumber(centeredOffset, 0, chunkCount * optionWidth - listWidth),
   );
 
+  const previousOffsetRef = useRef(scrollOffset);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: scrollOffset });
-  }, [scrollOffset]);
+    // An animation over a longer distance would pass options that are not rendered.
+    const animated = Math.abs(scrollOffset - previousOffsetRef.current) < listWidth;
+    if (scrollOffset !== previousOffsetRef.current)
+      listRef.current?.scrollToOffset({ offset: scrollOffset, animated });
+    previousOffsetRef.current = scrollOffset;
+  }, [scrollOffset, listWidth]);
 
   return (
     <VirtualizedList<number>
@@ -59,6 +64,9 @@ export function ChunkPicker({ set, choice }: Props): ReactNode {
       initialScrollIndex={Math.floor(scrollOffset / optionWidth)}
       initialNumToRender={Math.ceil(listWidth / optionWidth) + 1}
       windowSize={5}
+      onContentSizeChange={() =>
+        listRef.current?.scrollToOffset({ offset: scrollOffset, animated: false })
+      }
       renderItem={({ index }) => (
         <View style={{ width: optionWidth }}>
           <ChunkOption

@@ -8,23 +8,28 @@ import { icons } from '@/constants/icons';
 import { countDueCards } from '@/db/due-counts';
 import { useIsPro, useRequirePro } from '@/hooks/use-pro';
 import { useNow, useQuery } from '@/hooks/use-query';
+import { useViewport } from '@/hooks/use-viewport';
 
 type Props = { setId: string; onStudy: () => void };
 
 export function StudyButtons({ setId, onStudy }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useViewport();
   const isPro = useIsPro();
   const requirePro = useRequirePro();
   const dueCount = useQuery(countDueCards, useNow(), setId);
-  const reviewLabel =
-    isPro && dueCount > 0 ? t('setDetail.reviewDue', { count: dueCount }) : t('setDetail.review');
+  const hasDueCount = isPro && dueCount > 0;
+  const reviewLabel = hasDueCount
+    ? t('setDetail.reviewDue', { count: dueCount })
+    : t('setDetail.review');
+  const reviewSymbol = isPro ? icons.bolt : icons.lock;
 
   return (
     <ButtonRow>
       <Button
         label={reviewLabel}
         aria-label={isPro ? reviewLabel : t('setDetail.reviewLocked')}
-        symbol={isPro ? icons.bolt : icons.lock}
+        symbol={isCompact && hasDueCount ? undefined : reviewSymbol}
         variant="secondary"
         onPress={() =>
           requirePro('review', () => router.navigate({ pathname: '/review', params: { setId } }))

@@ -1,19 +1,26 @@
 import { getChunkCount, getResumeChunkIndex } from '../study/chunks';
 
-type SetProgress = { resumeCardIndex: number; cardCount: number; flockSize: number };
+type SetProgress = {
+  lastStudiedAt: number | null;
+  resumeCardIndex: number;
+  cardCount: number;
+  flockSize: number;
+};
 
 /** `chunkNumber` counts from 1. */
 type ResumePosition = { chunkNumber: number; chunkCount: number };
 
-/** Returns `null` for a set that is not started, or that is studied to its last card. */
+/** Returns `null` unless the set has several chunks and its study is started but not finished. */
 export function getResumePosition({
+  lastStudiedAt,
   resumeCardIndex,
   cardCount,
   flockSize,
 }: SetProgress): ResumePosition | null {
-  if (resumeCardIndex === 0 || resumeCardIndex >= cardCount) return null;
+  const chunkCount = getChunkCount(cardCount, flockSize);
+  if (chunkCount < 2 || lastStudiedAt === null || resumeCardIndex >= cardCount) return null;
   return {
     chunkNumber: getResumeChunkIndex(resumeCardIndex, cardCount, flockSize) + 1,
-    chunkCount: getChunkCount(cardCount, flockSize),
+    chunkCount,
   };
 }

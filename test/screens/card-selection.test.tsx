@@ -1,0 +1,135 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { countSetCards, listCards } from '@/db/cards';
+import { listFolderSummaries } from '@/db/library-summary';
+
+import { buildCards, seedSet } from '../builders';
+import { renderApp } from '../render-app';
+import { doublePressControl, enterText, pressControl, runAndSettle } from '../user-actions';
+
+/** Opens a set of `cardCount` cards and long-presses the second. */
+async function renderSelection(cardCount = 3) {
+  function seed(transaction) {
+    seedSet(transaction, { cards: buildCards(cardCount) });
+    seedSet(transaction, { id: 'set-2', name: 'Genetics' });
+  }
+  const runtime = await renderApp({ path: '/sets/set-1', seed });
+  await runAndSettle(() => fireEvent(screen.getByText('Question 2'), 'longPress'));
+  return runtime;
+}
+
+function listFronts(database, setId) {
+  return listCards(database, setId, 10).map(({ front }) => front);
+}
+
+async function moveSelection() {
+  await pressControl('Move 1');
+  await pressControl('Genetics, Biology', 'radio');
+}
+
+test('selects a card on a long-press', async () => {
+  await renderSelection();
+
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(/Question 2/);
+});
+
+test('counts the selected cards in the actions', async () => {
+  await renderSelection();
+
+  await pressControl(/^Question 3/, 'checkbox');
+
+  expect(screen.getByRole('button', { name: 'Delete 2' })).toBeEnabled();
+});
+
+test('disables the actions without a selected card', async () => {
+  await renderSelection();
+
+  await pressControl(/^Question 2/, 'checkbox');
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+});
+
+test('ends the selection on Close', async () => {
+  await renderSelection();
+
+  await pressControl('Close');
+
+  expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
+});
+
+test('includes cards past the loaded page in Select all', async () => {
+  const { database } = await renderSelection(250);
+
+  await pressControl('Select all');
+  await pressControl('Delete 250');
+
+  expect(countSetCards(database, 'set-1')).toBe(0);
+});
+
+test('deletes the selected card', async () => {
+  const { database } = await renderSelection();
+
+  await pressControl('Delete 1');
+
+  expect(listFronts(database, 'set-1')).toEqual(['Question 1', 'Question 3']);
+});
+
+test('undoes a deletion made with a double tap', async () => {
+  await renderSelection();
+  await doublePressControl('Delete 1');
+
+  await pressControl('Undo');
+
+  expect(screen.getByText('Question 2')).toBeOnTheScreen();
+});
+
+test('moves the selected card to another set', async () => {
+  const { database } = await renderSelection();
+
+  await moveSelection();
+
+  expect(listFronts(database, 'set-2')).toEqual(['Question 2']);
+});
+
+test('moves the selected card to one new set on a double tap', async () => {
+  const { database } = await renderSelection();
+
+  await pressControl('Move 1');
+  await pressControl('New set');
+  await enterText('Set name', 'Hard ones');
+  await doublePressControl('Create');
+
+  expect(listFolderSummaries(database)[0].sets.slice(2)).toMatchObject([
+    { name: 'Hard ones', cardCount: 1 },
+  ]);
+});
+
+test('moves the selected card up', async () => {
+  const { database } = await renderSelection();
+
+  await pressControl('Move up');
+
+  expect(listFronts(database, 'set-1')).toEqual(['Question 2', 'Question 1', 'Question 3']);
+});
+
+test.each([
+  ['deleting', () => pressControl('Delete 1')],
+  ['moving', moveSelection],
+  ['reordering', () => pressControl('Move up')],
+])('reports a full disk when %s', async (_, runAction) => {
+  const { services } = await renderSelection();
+  services.databaseFile.failWrites();
+
+  await runAction();
+
+  expect(screen.getByText(/^Couldn’t save/, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('keeps the selection when the disk is full', async () => {
+  const { services } = await renderSelection();
+  services.databaseFile.failWrites();
+
+  await pressControl('Delete 1');
+
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
+});
