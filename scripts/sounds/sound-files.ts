@@ -1,0 +1,58 @@
+import path from 'node:path';
+
+export const AMBIENCE_IDS = [
+  'fireplace',
+  'windy_forest',
+  'coffee_shop',
+  'rain',
+  'brown_noise',
+  'ocean',
+  'stream',
+  'summer_night',
+  'dawn_birds',
+  'thunderstorm',
+] as const;
+
+export const CUE_IDS = [
+  'soft_bell',
+  'chime',
+  'wood_block',
+  'singing_bowl',
+  'kalimba',
+  'nuthatch_call',
+  'chickadee_call',
+  'wood_thrush_call',
+] as const;
+
+export type AmbienceId = (typeof AMBIENCE_IDS)[number];
+export type CueId = (typeof CUE_IDS)[number];
+
+type SoundSelection = { ambienceIds: AmbienceId[]; cueIds: CueId[]; hasSilence: boolean };
+
+const SOUNDS_DIRECTORY = path.join(__dirname, '../../assets/sounds');
+
+export const SILENCE_ID = 'silence';
+export const SILENCE_PATH = path.join(SOUNDS_DIRECTORY, `${SILENCE_ID}.wav`);
+
+export function getAmbiencePath(id: AmbienceId): string {
+  return path.join(SOUNDS_DIRECTORY, 'ambience', `${id}.m4a`);
+}
+
+export function getCuePath(id: CueId): string {
+  return path.join(SOUNDS_DIRECTORY, 'cues', `${id}.wav`);
+}
+
+/** Groups the command line's `ids` by kind. An empty list selects every sound. */
+export function selectSounds(ids: readonly string[]): SoundSelection {
+  const knownIds: string[] = [...AMBIENCE_IDS, ...CUE_IDS, SILENCE_ID];
+  const unknownId = ids.find((id) => !knownIds.includes(id));
+  if (unknownId !== undefined) {
+    throw new RangeError(`id must be one of ${knownIds.join(', ')}; received "${unknownId}"`);
+  }
+  const isSelected = (id: string): boolean => ids.length === 0 || ids.includes(id);
+  return {
+    ambienceIds: AMBIENCE_IDS.filter(isSelected),
+    cueIds: CUE_IDS.filter(isSelected),
+    hasSilence: isSelected(SILENCE_ID),
+  };
+}
