@@ -14,7 +14,7 @@ import { CardSection } from './CardSection';
 
 const ANSWER_ANIMATION = FadeIn.duration(200);
 /** How much of a long prompt stays visible above the answer after a reveal. */
-const MAX_ANSWER_OFFSET = 200;
+const MAX_ANSWER_OFFSET = 140;
 const INDICATOR_INSETS = { top: radii.card, bottom: radii.card };
 
 type Props = {
@@ -34,7 +34,7 @@ export function CardFace({
   previousExcerpt,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useViewport();
+  const { isCompact, isTablet } = useViewport();
   const { shouldHideAnswer } = useSetting('studyOptions');
   const revealProps = useRevealProps(onReveal);
   const scrollViewRef = useRef<ScrollView>(null);
@@ -42,7 +42,7 @@ export function CardFace({
   const hint = t(
     `study.card.hints.${shouldHideAnswer ? 'longPress' : 'tap'}.${firstLetters === '' ? 'answer' : 'fullText'}`,
   );
-  const faceStyle = [styles.face, isCompact && styles.compactFace];
+  const faceStyle = [styles.face, isCompact && styles.compactFace, isTablet && styles.tabletFace];
 
   function scrollToAnswer({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - MAX_ANSWER_OFFSET) });
@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   face: { flexGrow: 1, padding: spacing.xxl, gap: spacing.xl },
   compactFace: { padding: spacing.xl, gap: spacing.md },
+  tabletFace: { paddingHorizontal: 2 * spacing.xxl, gap: spacing.xxl },
   unselectable: { userSelect: 'none' },
   header: { flexGrow: 1 },
   excerpt: {

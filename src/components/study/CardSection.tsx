@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { fonts, type TextVariant } from '@/constants/typography';
+import { fonts, textVariants, type TextVariant } from '@/constants/typography';
 import { useViewport } from '@/hooks/use-viewport';
 import type { CardSides } from '@/lib/study/card-sides';
 
@@ -20,6 +20,8 @@ const TEXT_VARIANTS: Record<SectionKind, Record<TextLength, TextVariant>> = {
 /** Characters per point of content width: 70 and 245 characters on a 390-point phone. */
 const MAX_SHORT_DENSITY = 0.2;
 const MAX_MEDIUM_DENSITY = 0.7;
+const TABLET_SCALE = 1.35;
+const FIRST_LETTERS_LINE_HEIGHT_RATIO = 1.6;
 
 function classifyLength(text: string, contentWidth: number): TextLength {
   const density = text.length / contentWidth;
@@ -32,13 +34,21 @@ type Props = { kind: SectionKind; text: string };
 /** One labelled part of a card. Longer text gets smaller type. */
 export function CardSection({ kind, text }: Props): ReactNode {
   const { t } = useTranslation();
-  const { contentWidth } = useViewport();
+  const { contentWidth, isTablet } = useViewport();
+  const isFirstLetters = kind === 'firstLetters';
+  const scale = isTablet ? TABLET_SCALE : 1;
+  const variant = TEXT_VARIANTS[kind][classifyLength(text, contentWidth / scale)];
+  const fontSize = textVariants[variant].fontSize * scale;
+  const lineHeight = isFirstLetters
+    ? fontSize * FIRST_LETTERS_LINE_HEIGHT_RATIO
+    : textVariants[variant].lineHeight * scale;
+
   return (
     <View style={styles.section}>
       <Text variant="label">{t(`study.card.${kind}`)}</Text>
       <Text
-        variant={TEXT_VARIANTS[kind][classifyLength(text, contentWidth)]}
-        style={kind === 'firstLetters' && styles.firstLetters}
+        variant={variant}
+        style={[{ fontSize, lineHeight }, isFirstLetters && styles.firstLetters]}
       >
         {text}
       </Text>
@@ -48,5 +58,6 @@ export function CardSection({ kind, text }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  firstLetters: { fontFamily: fonts.semiBold, letterSpacing: 3 },
+  // Inter's second stylistic set distinguishes a capital I from a lowercase l.
+  firstLetters: { fontFamily: fonts.semiBold, fontVariant: ['stylistic-two'], letterSpacing: 3 },
 });

@@ -23,13 +23,13 @@ export function FlipSurface({ frontFace, backFace, isFlipped }: Props): ReactNod
     const rotationDeg = angleDeg.get() < 90 ? angleDeg.get() : angleDeg.get() - 180;
     return { transform: [{ perspective }, { rotateY: `${rotationDeg}deg` }] };
   });
-  const frontStyle = useAnimatedStyle(() => ({ opacity: angleDeg.get() < 90 ? 1 : 0 }));
+  const frontStyle = useAnimatedStyle(() => ({ display: angleDeg.get() < 90 ? 'flex' : 'none' }));
   const backStyle = useAnimatedStyle(() => ({ opacity: angleDeg.get() < 90 ? 0 : 1 }));
 
   return (
     // Without a native parent of its own, iOS would draw the far half of the card behind the scene.
     <View collapsable={false} style={styles.fill}>
-      <Animated.View testID="flip-surface" style={[styles.fill, rotationStyle]}>
+      <Animated.View style={[styles.fill, rotationStyle]}>
         <BlurSurface radius={radii.card} style={styles.fill}>
           <Animated.View aria-hidden={isFlipped} style={[styles.fill, frontStyle]}>
             {frontFace}

@@ -23,10 +23,10 @@ const WINGBEAT_COUNT = 4;
 
 function Bird({ columnOffset }: { columnOffset: number }): ReactNode {
   const { accent } = useTheme();
-  const { width: flightDistance } = useViewport();
+  const { width: flightDistance, isCompact } = useViewport();
   const progress = useSharedValue(useReducedMotion() ? 1 : 0);
   const rowIndex = Math.abs(columnOffset);
-  const width = 56 - rowIndex * 7;
+  const width = (isCompact ? 42 : 52) * (1 - rowIndex * 0.11);
 
   useEffect(() => {
     progress.set(withDelay(rowIndex * ROW_DELAY_MS, withTiming(1, FLIGHT_TIMING)));

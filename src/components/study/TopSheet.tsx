@@ -36,7 +36,7 @@ export function TopSheet({ title, closeLabel, onClose, children }: Props): React
       <View style={styles.column}>
         <BottomSheet
           detached
-          bottomInset={Math.max(freeHeight, insets.bottom + spacing.xxl)}
+          bottomInset={Math.max(freeHeight, insets.bottom + spacing.md)}
           snapPoints={SNAP_POINTS}
           animateOnMount={false}
           enableDynamicSizing={false}

@@ -1,3 +1,4 @@
+import { libraryIcons } from '@/components/library/library-icons';
 import type { IconSymbol } from '@/constants/icons';
 
 export const studyIcons = {
@@ -7,4 +8,7 @@ export const studyIcons = {
   isFirstLetterMode: { ios: 'textformat', android: 'text_fields' },
   shouldShuffle: { ios: 'shuffle', android: 'shuffle' },
   autoplay: { ios: 'play.circle', android: 'play_circle' },
+  recite: libraryIcons.recite,
+  fade: libraryIcons.fade,
+  hint: { ios: 'lightbulb', android: 'lightbulb' },
 } satisfies Record<string, IconSymbol>;

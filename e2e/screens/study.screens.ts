@@ -1,0 +1,57 @@
+import { buildCards } from '../../test/builders';
+import { buildLongText, buildStudyDevice } from '../../test/study-fixtures';
+import { defineScreen } from '../support/define-screen';
+
+const QUESTION_SET = {
+  name: 'Cell structure',
+  cards: buildCards(45, { front: 'Where is ATP made?', back: 'Mostly in the mitochondria' }),
+};
+
+/** Declares the state that pressing `buttonNames` in order reaches. */
+function defineStudyScreen(name, setOptions, buttonNames = []) {
+  defineScreen(name, buildStudyDevice('/study/set-1', setOptions), async (page) => {
+    for (const buttonName of buttonNames) {
+      await page.getByRole('button', { name: buttonName, exact: true }).click();
+    }
+  });
+}
+
+defineStudyScreen('study-prompt', QUESTION_SET);
+
+defineStudyScreen('study-revealed', QUESTION_SET, ['Next', 'Reveal']);
+
+defineStudyScreen('study-first-letters', { options: { isFirstLetterMode: true } }, ['Next']);
+
+defineStudyScreen('study-flipped', { options: { isFlipMode: true } }, ['Reveal']);
+
+defineStudyScreen('study-options', { options: { isFirstLetterMode: true } }, ['Study options']);
+
+defineStudyScreen(
+  'study-long-text',
+  { name: buildLongText(80), cards: [{ front: buildLongText(2000), back: buildLongText(4000) }] },
+  ['Reveal'],
+);
+
+defineStudyScreen('study-summary', { ...QUESTION_SET, flockSize: 5 }, [
+  'Reveal',
+  'Got it',
+  'Reveal',
+  'Missed it',
+  'Next',
+  'Next',
+  'Next',
+]);
+
+defineStudyScreen('study-set-finished', {}, ['Next', 'Next', 'Reveal', 'Got it']);
+
+defineStudyScreen('study-empty', { cards: [] });
+
+defineScreen(
+  'study-autoplay',
+  buildStudyDevice('/study/set-1', { options: { shouldHideAnswer: true } }),
+  async (page) => {
+    await page.getByRole('button', { name: 'Study options' }).click();
+    await page.getByRole('radio', { name: '30 s' }).click();
+    await page.getByRole('button', { name: 'Close options' }).click();
+  },
+);

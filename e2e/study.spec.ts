@@ -1,0 +1,65 @@
+import { expect } from '@playwright/test';
+
+import { openApp } from './support/open-app';
+import { test } from './support/test';
+import { buildCards } from '../test/builders';
+import { buildLongText, buildStudyDevice } from '../test/study-fixtures';
+
+function openStudy(page, setOptions = {}) {
+  return openApp(page, buildStudyDevice('/study/set-1', { cards: buildCards(3), ...setOptions }));
+}
+
+async function swipeCard(page, distance) {
+  const { width, height } = page.viewportSize();
+  await page.mouse.move((width - distance) / 2, height / 3);
+  await page.mouse.down();
+  await page.mouse.move((width + distance) / 2, height / 3, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('a swipe to the left shows the next card', async ({ page }) => {
+  await openStudy(page);
+
+  await swipeCard(page, -240);
+
+  await expect(page.getByText('Question 2')).toBeInViewport();
+});
+
+test('a swipe to the right shows the previous card', async ({ page }) => {
+  await openStudy(page);
+  await page.getByRole('button', { name: 'Next' }).click();
+  await page.getByText('Question 2').hover();
+
+  await swipeCard(page, 240);
+
+  await expect(page.getByText('Question 1')).toBeInViewport();
+});
+
+test('a double click on Got it leaves the next card unrevealed', async ({ page }) => {
+  await openStudy(page);
+  await page.getByRole('button', { name: 'Reveal' }).click();
+
+  await page.getByRole('button', { name: 'Got it' }).dblclick();
+
+  await expect(page.getByRole('button', { name: 'Question 2' })).toBeVisible();
+});
+
+test('a flip turns the prompt out of view', async ({ page }) => {
+  await openStudy(page, { options: { isFlipMode: true } });
+
+  await page.getByText('Question 1').click();
+
+  await expect(page.getByText('Question 1')).toBeHidden();
+});
+
+test('a 4,000-character answer scrolls to its end', async ({ page }) => {
+  await openStudy(page, { cards: [{ front: 'Essay', back: buildLongText(4000) }] });
+  await page.getByText('Essay').click();
+  const answer = page.getByText(/The end\.$/);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    const { y, height } = await answer.boundingBox();
+    expect(y + height).toBeLessThan(page.viewportSize().height);
+  }).toPass();
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PassageLoader, type PassageScreenProps } from '@/components/memorize/PassageLoader';
+import { PassagePanel } from '@/components/memorize/PassagePanel';
+import { ReciteControls } from '@/components/memorize/ReciteControls';
+import { RecitedText } from '@/components/memorize/RecitedText';
+import { ReciteSummaryScreen } from '@/components/memorize/ReciteSummaryScreen';
+import { StudyHeader } from '@/components/study/StudyHeader';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { icons } from '@/constants/icons';
+import { useRecitation } from '@/hooks/use-recitation';
+
+function ReciteScreen({ set, passage }: PassageScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { recitation, enterLetters, revealWord, restartRecitation } = useRecitation(
+    set.id,
+    passage,
+  );
+  const { wordIndex } = recitation;
+  const wordCount = passage.words.length;
+
+  if (wordIndex === wordCount) {
+    return (
+      <ReciteSummaryScreen
+        set={set}
+        passage={passage}
+        recitation={recitation}
+        onRetry={restartRecitation}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={
+        <StudyHeader
+          set={set}
+          subtitle={t('memorize.recite.position', { wordNumber: wordIndex + 1, wordCount })}
+          progress={{ label: t('memorize.recite.progress'), value: wordIndex, total: wordCount }}
+        >
+          <IconButton
+            symbol={icons.repeat}
+            label={t('memorize.recite.restart')}
+            onPress={restartRecitation}
+          />
+        </StudyHeader>
+      }
+      footer={<ReciteControls onEnterLetters={enterLetters} onHint={revealWord} />}
+    >
+      <PassagePanel>
+        <RecitedText passage={passage} recitation={recitation} />
+      </PassagePanel>
+    </Screen>
+  );
+}
+
+export default function ReciteRoute(): ReactNode {
+  return <PassageLoader PassageScreen={ReciteScreen} />;
+}

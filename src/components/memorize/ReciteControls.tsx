@@ -1,0 +1,105 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { studyIcons } from '@/components/study/study-icons';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { applyOpacity, colors, radii, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { getTypedLetters, MAX_INPUT_LENGTH } from '@/lib/study/typed-letters';
+
+type Props = { onEnterLetters: (baseLetters: string[]) => void; onHint: () => void };
+
+/** Hint, and an input whose text is invisible. A tap on the input reopens the keyboard natively. */
+export function ReciteControls({ onEnterLetters, onHint }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { accent, translucentFill } = useTheme();
+  const [isFocused, setIsFocused] = useState(true);
+  const inputRef = useRef<TextInput>(null);
+  const previousTextRef = useRef('');
+  const color = isFocused ? colors.textSecondary : colors.onAccent;
+
+  // The input is uncontrolled, because setting its text interrupts composition on Android.
+  function handleChangeText(text: string): void {
+    onEnterLetters(getTypedLetters(previousTextRef.current, text));
+    previousTextRef.current = text;
+    if (text.length >= MAX_INPUT_LENGTH) inputRef.current?.clear();
+  }
+
+  function showHint(): void {
+    inputRef.current?.focus();
+    onHint();
+  }
+
+  return (
+    <View style={styles.row}>
+      <View
+        style={[
+          styles.field,
+          {
+            backgroundColor: isFocused ? translucentFill : accent,
+            borderColor: applyOpacity(accent, 0.6),
+          },
+        ]}
+      >
+        <Icon symbol={studyIcons.recite} size={20} color={color} />
+        <Text
+          aria-hidden
+          variant="button"
+          color={color}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
+          {t(isFocused ? 'memorize.recite.inputLabel' : 'memorize.recite.showKeyboard')}
+        </Text>
+        <TextInput
+          ref={inputRef}
+          aria-label={t('memorize.recite.inputLabel')}
+          autoFocus
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          caretHidden
+          contextMenuHidden
+          disableFullscreenUI
+          keyboardAppearance="dark"
+          submitBehavior="submit"
+          onChangeText={handleChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+        />
+      </View>
+      <Button
+        label={t('memorize.recite.hint')}
+        symbol={studyIcons.hint}
+        variant="secondary"
+        onPress={showHint}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
+  input: {
+    ...StyleSheet.absoluteFill,
+    color: applyOpacity(colors.text, 0),
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

@@ -1,0 +1,20 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import type { CardSet } from '@/db/schema/library';
+
+import { StudyHeader } from './StudyHeader';
+
+type Props = ComponentProps<typeof EmptyState> & { set: CardSet };
+
+export function EmptySessionScreen({ set, ...emptyStateProps }: Props): ReactNode {
+  return (
+    <Screen header={<StudyHeader set={set} />}>
+      <ScrollContent>
+        <EmptyState {...emptyStateProps} />
+      </ScrollContent>
+    </Screen>
+  );
+}

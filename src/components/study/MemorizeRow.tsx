@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { getCurrentCard, type StudySession } from '@/lib/study/study-session';
+
+import { studyIcons } from './study-icons';
+
+type Props = { mode: 'recite' | 'fade'; session: StudySession; onNavigate: () => void };
+
+/** Opens `mode` on the session's current card or on its whole chunk. */
+export function MemorizeRow({ mode, session, onNavigate }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { setId, chunkIndex } = session.chunk;
+  const card = getCurrentCard(session);
+  const title = t(`memorize.${mode}.title`);
+
+  function renderChip(
+    label: string,
+    scopeParams: { cardId: string } | { chunkIndex: number },
+  ): ReactNode {
+    function openMode(): void {
+      onNavigate();
+      router.navigate({ pathname: `/${mode}/[setId]`, params: { setId, ...scopeParams } });
+    }
+    return <Chip label={label} aria-label={`${title}: ${label}`} onPress={openMode} />;
+  }
+
+  return (
+    <View style={styles.row}>
+      <Icon symbol={studyIcons[mode]} />
+      <Text variant="bodyStrong" style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.chips}>
+        {card && renderChip(t('memorize.cardScope'), { cardId: card.id })}
+        {renderChip(t('memorize.chunkScope'), { chunkIndex })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  title: { flexGrow: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: spacing.sm },
+});

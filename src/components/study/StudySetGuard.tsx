@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { Button } from '@/components/ui/Button';
+import { listCards } from '@/db/cards';
+import type { CardSet } from '@/db/schema/library';
+import { findSet } from '@/db/sets';
+import { useQuery } from '@/hooks/use-query';
+
+import { EmptySessionScreen } from './EmptySessionScreen';
+
+type Props = { setId: string; children: (set: CardSet) => ReactNode };
+
+/** Renders `children` only for a set that exists and has cards. */
+export function StudySetGuard({ setId, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const set = useQuery(findSet, setId);
+  const [firstCard] = useQuery(listCards, setId, 1);
+
+  if (!set) return <NotFoundScreen />;
+  if (firstCard) return children(set);
+  return (
+    <EmptySessionScreen set={set} title={t('study.empty.title')} message={t('study.empty.message')}>
+      <Button
+        label={t('study.empty.action')}
+        onPress={() => router.navigate({ pathname: '/import', params: { setId } })}
+      />
+    </EmptySessionScreen>
+  );
+}

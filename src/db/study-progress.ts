@@ -1,0 +1,45 @@
+import { and, count, eq } from 'drizzle-orm';
+
+import { getDayKey } from '@/lib/time/day-key';
+
+import type { Database, Transaction } from './database';
+import { incrementDayCounts } from './day-activities';
+import { cards } from './schema/library';
+import { updateSet } from './sets';
+import { saveStudySession, type StudySessionTotals } from './study-sessions';
+
+type StudyProgress = {
+  setId: string;
+  /** The cards that the session has studied since its last save. */
+  newCardIds: string[];
+  totals: Omit<StudySessionTotals, 'setId' | 'kind'>;
+  /** Stays unchanged when omitted. */
+  resumeCardIndex?: number;
+};
+
+/** Saves one step of a study session to its cards, its set, its row and today's counts. */
+export function saveStudyProgress(
+  transaction: Transaction,
+  { setId, newCardIds, totals, resumeCardIndex }: StudyProgress,
+): void {
+  const { database, now } = transaction;
+  for (const cardId of newCardIds) {
+    database
+      .update(cards)
+      .set({ stage: 'studied', studiedAt: now })
+      .where(and(eq(cards.id, cardId), eq(cards.stage, 'unstudied')))
+      .run();
+  }
+  updateSet(transaction, setId, { lastStudiedAt: now, resumeCardIndex });
+  saveStudySession(transaction, { ...totals, setId, kind: 'study' });
+  incrementDayCounts(transaction, getDayKey(now), { cardsStudied: newCardIds.length });
+}
+
+export function countUnstudiedCards(database: Database, setId: string): number {
+  const row = database
+    .select({ cardCount: count() })
+    .from(cards)
+    .where(and(eq(cards.stage, 'unstudied'), eq(cards.setId, setId)))
+    .get();
+  return row?.cardCount ?? 0;
+}

@@ -1,0 +1,191 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
+
+import { readSettings } from '@/db/settings';
+
+import { buildCards } from '../builders';
+import { renderApp } from '../render-app';
+import { buildLongText, buildStudyDevice } from '../study-fixtures';
+import { advanceTime, pressControl, runAndSettle } from '../user-actions';
+
+function renderStudy(options = {}, cards = buildCards(20)) {
+  return renderApp(buildStudyDevice('/study/set-1', { cards, options }));
+}
+
+function fireButtonEvent(name, ...eventArguments) {
+  return runAndSettle(() => fireEvent(screen.getByRole('button', { name }), ...eventArguments));
+}
+
+describe.each(['Question 1', 'Hold to reveal'])('the button "%s" under Hide answer', (name) => {
+  test('ignores a tap', async () => {
+    await renderStudy({ shouldHideAnswer: true });
+
+    await pressControl(name);
+
+    expect(screen.queryByText('Answer 1')).toBeNull();
+  });
+
+  test('reveals on a long-press', async () => {
+    await renderStudy({ shouldHideAnswer: true });
+
+    await fireButtonEvent(name, 'longPress');
+
+    expect(screen.getByText('Answer 1')).toBeOnTheScreen();
+  });
+
+  test('reveals on the accessibility action', async () => {
+    await renderStudy({ shouldHideAnswer: true });
+
+    await fireButtonEvent(name, 'accessibilityAction', {
+      nativeEvent: { actionName: 'longpress' },
+    });
+
+    expect(screen.getByText('Answer 1')).toBeOnTheScreen();
+  });
+});
+
+describe('card', () => {
+  test('reveals the full text on a tap in first-letter mode under Swap', async () => {
+    await renderStudy({ isFirstLetterMode: true, shouldSwapSides: true });
+
+    await pressControl('Answer 1, Q 1');
+
+    expect(screen.getByText('Question 1')).toBeOnTheScreen();
+  });
+
+  test('does not mount the back face before a flip', async () => {
+    await renderStudy({ isFlipMode: true });
+
+    expect(screen.queryByText('Answer 1', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('exposes only the back face after a flip', async () => {
+    await renderStudy({ isFlipMode: true });
+
+    await pressControl('Reveal');
+
+    expect(screen.getByText(/^(Question|Answer) 1$/)).toHaveTextContent('Answer 1');
+  });
+
+  test('uses smaller type for a longer prompt', async () => {
+    await renderStudy({}, [
+      { front: 'Short', back: '' },
+      { front: buildLongText(2000), back: '' },
+    ]);
+    const shortFontSize = StyleSheet.flatten(screen.getByText('Short').props.style).fontSize;
+
+    await pressControl('Next');
+
+    expect(StyleSheet.flatten(screen.getByText(/The end\.$/).props.style).fontSize).toBeLessThan(
+      shortFontSize,
+    );
+  });
+});
+
+describe('sheet', () => {
+  test.each([
+    ['Hide answer', 'shouldHideAnswer'],
+    ['Swap sides', 'shouldSwapSides'],
+    ['Flip mode', 'isFlipMode'],
+    ['First letters', 'isFirstLetterMode'],
+    ['Shuffle', 'shouldShuffle'],
+  ])('persists %s', async (name, optionKey) => {
+    const { database } = await renderStudy();
+    await pressControl('Study options');
+
+    await pressControl(name, 'switch');
+
+    expect(readSettings(database).studyOptions[optionKey]).toBe(true);
+  });
+
+  test('leaves a toggle off when the disk is full', async () => {
+    const { services } = await renderStudy();
+    await pressControl('Study options');
+    services.databaseFile.failWrites();
+
+    await pressControl('Flip mode', 'switch');
+
+    expect(screen.getByRole('switch', { name: 'Flip mode' })).not.toBeChecked();
+  });
+
+  test('starts with another card under Shuffle', async () => {
+    await renderStudy({ shouldShuffle: true });
+
+    expect(screen.getByText(/^Question \d+$/)).not.toHaveTextContent('Question 1');
+  });
+
+  test.each([
+    ['Recite: Card', 'Recite · Word 1 of 2'],
+    ['Fade out: Flock', 'Fade out · 40 words'],
+  ])('opens "%s"', async (name, expectedSubtitle) => {
+    await renderStudy();
+    await pressControl('Study options');
+
+    await pressControl(name);
+
+    expect(screen.getByText(expectedSubtitle)).toBeOnTheScreen();
+  });
+});
+
+describe('autoplay', () => {
+  async function startAutoplay() {
+    const { services } = await renderStudy();
+    await pressControl('Study options');
+    await pressControl('5 s', 'radio');
+    await pressControl('Close options');
+    return services;
+  }
+
+  test('reveals after one interval', async () => {
+    const services = await startAutoplay();
+
+    await advanceTime(services, 5000);
+
+    expect(screen.getByText('Answer 1')).toBeOnTheScreen();
+  });
+
+  test('advances one interval after a reveal', async () => {
+    const services = await startAutoplay();
+    await pressControl('Reveal');
+
+    await advanceTime(services, 5000);
+
+    expect(screen.getByText('Question 2')).toBeOnTheScreen();
+  });
+
+  test('keeps the screen awake', async () => {
+    const { device } = await startAutoplay();
+
+    expect(device.keepAwakeTags.size).toBe(1);
+  });
+
+  test('allows the screen timeout while paused', async () => {
+    const { device } = await startAutoplay();
+
+    await pressControl('Pause hands-free');
+
+    expect(device.keepAwakeTags.size).toBe(0);
+  });
+
+  test.each([
+    ['while paused', () => pressControl('Pause hands-free')],
+    ['under the sheet', () => pressControl('Study options')],
+    ['in the background', ({ device }) => runAndSettle(() => device.setForeground(false))],
+  ])('does not reveal %s', async (_, suspendAutoplay) => {
+    const services = await startAutoplay();
+    await suspendAutoplay(services);
+
+    await advanceTime(services, 6000);
+
+    expect(screen.queryByText('Answer 1', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('pauses when the disk is full', async () => {
+    const services = await startAutoplay();
+    services.databaseFile.failWrites();
+
+    await advanceTime(services, 5000);
+
+    expect(screen.getByRole('button', { name: 'Resume hands-free' })).toBeOnTheScreen();
+  });
+});
