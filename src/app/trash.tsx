@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyTrashButton } from '@/components/trash/EmptyTrashButton';
+import { TrashList } from '@/components/trash/TrashList';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { listTrashSummaries } from '@/db/trash-entries';
+import { useQuery } from '@/hooks/use-query';
+import { TRASH_RETENTION_DAYS } from '@/lib/trash/retention';
+
+export default function TrashScreen(): ReactNode {
+  const { t } = useTranslation();
+  const entries = useQuery(listTrashSummaries);
+  const hasEntries = entries.length > 0;
+
+  return (
+    <Screen
+      header={<Header title={t('trash.title')} fallbackHref="/library" />}
+      footer={hasEntries && <EmptyTrashButton entryCount={entries.length} />}
+    >
+      {hasEntries ? (
+        <TrashList entries={entries} />
+      ) : (
+        <ScrollContent>
+          <EmptyState
+            title={t('trash.empty.title')}
+            message={t('trash.empty.message', { days: TRASH_RETENTION_DAYS })}
+          >
+            <Button
+              label={t('trash.empty.action')}
+              variant="secondary"
+              onPress={() => router.dismissTo('/library')}
+            />
+          </EmptyState>
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}

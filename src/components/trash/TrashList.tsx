@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { CardLimitDialog } from '@/components/pro/CardLimitDialog';
+import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { RowSurface } from '@/components/ui/RowSurface';
+import { Text } from '@/components/ui/Text';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { spacing } from '@/constants/theme';
+import { deleteTrashEntry, type TrashSummary } from '@/db/trash-entries';
+import { useRequirePro } from '@/hooks/use-pro';
+import { useRestoreFromTrash } from '@/hooks/use-restore-from-trash';
+import { useRuntime } from '@/hooks/use-runtime';
+import { TRASH_RETENTION_DAYS } from '@/lib/trash/retention';
+
+import { TrashRow } from './TrashRow';
+
+type Props = { entries: TrashSummary[] };
+
+export function TrashList({ entries }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { commit } = useRuntime();
+  const requirePro = useRequirePro();
+  const [entryToDelete, setEntryToDelete] = useState<TrashSummary | null>(null);
+  const [blockedEntry, setBlockedEntry] = useState<TrashSummary | null>(null);
+  const restoreEntry = useRestoreFromTrash(setBlockedEntry);
+
+  function deleteEntry(entryId: string): void {
+    setEntryToDelete(null);
+    commit((transaction) => deleteTrashEntry(transaction, entryId));
+  }
+
+  return (
+    <>
+      <VirtualList
+        data={entries}
+        ListHeaderComponent={
+          <Text variant="secondary" style={styles.introduction}>
+            {t('trash.retention', { days: TRASH_RETENTION_DAYS })}
+          </Text>
+        }
+        renderItem={({ item, index }) => (
+          <RowSurface isFirst={index === 0} isLast={index === entries.length - 1}>
+            <TrashRow
+              entry={item}
+              onRestore={() => restoreEntry(item)}
+              onDelete={() => setEntryToDelete(item)}
+            />
+          </RowSurface>
+        )}
+      />
+      {entryToDelete && (
+        <ConfirmationDialog
+          title={t('trash.deleteForever.title')}
+          message={t(`trash.deleteForever.${entryToDelete.kind}`, {
+            title: entryToDelete.title,
+            parentName: entryToDelete.parentName ?? '',
+            count: entryToDelete.cardCount,
+          })}
+          confirmLabel={t('trash.deleteForever.confirm')}
+          isDestructive
+          onConfirm={() => deleteEntry(entryToDelete.id)}
+          onCancel={() => setEntryToDelete(null)}
+        />
+      )}
+      {blockedEntry && (
+        <CardLimitDialog
+          addedCount={blockedEntry.cardCount}
+          onOpenPaywall={() => requirePro('cardLimit', () => restoreEntry(blockedEntry))}
+          onClose={() => setBlockedEntry(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { marginHorizontal: spacing.xs, marginBottom: spacing.lg },
+});

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Chip } from '@/components/ui/Chip';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { icons, moduleIcons } from '@/constants/icons';
+import { colors, moduleColors, spacing } from '@/constants/theme';
+import type { TrashSummary } from '@/db/trash-entries';
+import { useNow } from '@/hooks/use-query';
+import { getRemainingDays } from '@/lib/trash/retention';
+
+const EXPIRY_WARNING_DAYS = 3;
+
+const KIND_BADGES = {
+  folder: { symbol: icons.folder, color: moduleColors.focus },
+  set: { symbol: moduleIcons.study, color: moduleColors.study },
+  cards: { symbol: icons.document, color: moduleColors.pacer },
+};
+
+type Props = { entry: TrashSummary; onRestore: () => void; onDelete: () => void };
+
+export function TrashRow({ entry, onRestore, onDelete }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { kind, title, parentName, cardCount, deletedAt } = entry;
+  const remainingDays = getRemainingDays(deletedAt, useNow());
+  const hasSeveralCards = kind === 'cards' && cardCount > 1;
+
+  return (
+    <>
+      <ListRow
+        title={hasSeveralCards ? t('trash.moreCards', { title, count: cardCount - 1 }) : title}
+        subtitle={t(`trash.summary.${kind}`, {
+          parentName: parentName ?? '',
+          cards: t('common.cardCount', { count: cardCount }),
+        })}
+        maxLineCount={2}
+        leading={<IconBadge {...KIND_BADGES[kind]} size={40} />}
+      />
+      <View style={styles.footer}>
+        <Badge
+          label={t('trash.remainingDays', { count: remainingDays })}
+          color={remainingDays <= EXPIRY_WARNING_DAYS ? colors.warning : colors.textSecondary}
+        />
+        <View style={styles.actions}>
+          <Chip
+            label={t('trash.restore')}
+            aria-label={t('trash.restoreLabel', { title })}
+            symbol={icons.undo}
+            onPress={onRestore}
+          />
+          <IconButton
+            variant="plain"
+            symbol={icons.trash}
+            iconSize={20}
+            label={t('trash.deleteForever.label', { title })}
+            onPress={onDelete}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+});
