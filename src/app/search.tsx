@@ -1,0 +1,21 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SearchField } from '@/components/search/SearchField';
+import { SearchResults } from '@/components/search/SearchResults';
+import { Header } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+export default function SearchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const queryText = useDebouncedValue(text);
+
+  return (
+    <Screen header={<Header title={t('search.title')} fallbackHref="/library" />}>
+      <SearchField text={text} onChangeText={setText} />
+      <SearchResults queryText={queryText} />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { applyOpacity, moduleColors } from '@/constants/theme';
+import type { TextVariant } from '@/constants/typography';
+import { buildExcerpt } from '@/lib/search/build-excerpt';
+import type { SearchQuery } from '@/lib/search/search-query';
+
+type Props = { text: string; query: SearchQuery; variant: TextVariant };
+
+/** Highlights the matches in `text`. It has no line limit, which could hide a match. */
+export function Excerpt({ text, query, variant }: Props): ReactNode {
+  return (
+    <Text variant={variant}>
+      {buildExcerpt(text, query).map((span, index) =>
+        span.isMatch ? (
+          <Text key={index} variant={variant} color={moduleColors.study} style={styles.match}>
+            {span.text}
+          </Text>
+        ) : (
+          span.text
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  match: { backgroundColor: applyOpacity(moduleColors.study, 0.16) },
+});

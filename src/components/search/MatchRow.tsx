@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { icons, moduleIcons } from '@/constants/icons';
+import { colors, spacing } from '@/constants/theme';
+import type { SearchMatch } from '@/db/search-library';
+import type { SearchQuery } from '@/lib/search/search-query';
+
+import { Excerpt } from './Excerpt';
+
+type Props = { match: SearchMatch; query: SearchQuery };
+
+function openMatch({ kind, id }: SearchMatch): void {
+  if (kind === 'set') router.navigate({ pathname: '/sets/[setId]', params: { setId: id } });
+  else router.navigate({ pathname: '/cards/[cardId]', params: { cardId: id } });
+}
+
+export const MatchRow = memo(function MatchRow({ match, query }: Props): ReactNode {
+  const { kind, title, body, parentName } = match;
+  return (
+    <Pressable
+      role="button"
+      aria-label={[title, body, parentName].filter(Boolean).join(', ')}
+      onPress={() => openMatch(match)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={styles.labels}>
+        <Excerpt text={title} query={query} variant="bodyStrong" />
+        {body !== '' && <Excerpt text={body} query={query} variant="secondary" />}
+        <View style={styles.parent}>
+          <Icon
+            symbol={kind === 'set' ? icons.folder : moduleIcons.study}
+            size={14}
+            color={colors.textSecondary}
+          />
+          <Text variant="footnote" numberOfLines={1} style={styles.parentName}>
+            {parentName}
+          </Text>
+        </View>
+      </View>
+      <Icon symbol={icons.chevronRight} size={13} color={colors.textSecondary} />
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  pressed: { backgroundColor: colors.fill },
+  labels: { flex: 1, gap: spacing.xxs },
+  parent: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
+  parentName: { flexShrink: 1 },
+});

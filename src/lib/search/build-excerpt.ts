@@ -1,0 +1,50 @@
+import { findFirstMatch } from './find-first-match';
+import { collapseWhitespace, normalizeSearchText } from './normalize-search-text';
+import type { SearchQuery } from './search-query';
+
+const MAX_EXCERPT_LENGTH = 110;
+const LEADING_CONTEXT_LENGTH = 36;
+const MAX_WORD_LENGTH = 16;
+const LOW_SURROGATE = /[\uDC00-\uDFFF]/;
+const ELLIPSIS = '…';
+
+type ExcerptSpan = { text: string; isMatch: boolean };
+
+/** Moves `index` back to the start of its word, or of its character in text without spaces. */
+function findCutIndex(text: string, index: number): number {
+  if (index <= 0) return 0;
+  if (index >= text.length) return text.length;
+  const wordStart = text.lastIndexOf(' ', index) + 1;
+  if (index - wordStart <= MAX_WORD_LENGTH) return wordStart;
+  return LOW_SURROGATE.test(text.charAt(index)) ? index - 1 : index;
+}
+
+function splitAtMatches(text: string, terms: string[]): ExcerptSpan[] {
+  const match = findFirstMatch(text, terms);
+  if (!match) return [{ text, isMatch: false }];
+  return [
+    { text: text.slice(0, match.start), isMatch: false },
+    { text: text.slice(match.start, match.end), isMatch: true },
+    ...splitAtMatches(text.slice(match.end), terms),
+  ];
+}
+
+/**
+ * Shortens `sourceText` to a few lines around its first match, and marks the matches: the whole
+ * phrase where it occurs, and otherwise each term.
+ */
+export function buildExcerpt(sourceText: string, query: SearchQuery): ExcerptSpan[] {
+  const text = collapseWhitespace(sourceText);
+  const hasPhrase = query.terms.length > 1 && normalizeSearchText(text).includes(query.phrase);
+  const terms = hasPhrase ? [query.phrase] : query.terms;
+  const match = findFirstMatch(text, terms) ?? { start: 0, end: 0 };
+
+  const start =
+    match.end > MAX_EXCERPT_LENGTH ? findCutIndex(text, match.start - LEADING_CONTEXT_LENGTH) : 0;
+  const end = Math.max(findCutIndex(text, start + MAX_EXCERPT_LENGTH), match.end);
+  return [
+    { text: start > 0 ? ELLIPSIS : '', isMatch: false },
+    ...splitAtMatches(text.slice(start, end).trimEnd(), terms),
+    { text: end < text.length ? ELLIPSIS : '', isMatch: false },
+  ].filter((span) => span.text !== '');
+}

@@ -1,0 +1,32 @@
+import { normalizeSearchText } from './normalize-search-text';
+
+/** Bounds the size of the SQL expression when the query is a pasted paragraph. */
+const MAX_TERM_COUNT = 12;
+
+export type SearchQuery = {
+  /** The whole query, normalized. */
+  phrase: string;
+  /** The substrings that a match must contain, longest first. Empty for a blank query. */
+  terms: string[];
+};
+
+/** Splits `text` into words. A query of more than `MAX_TERM_COUNT` words matches as a phrase. */
+export function parseSearchQuery(text: string): SearchQuery {
+  const phrase = normalizeSearchText(text).trim();
+  const words = phrase === '' ? [] : [...new Set(phrase.split(' '))];
+  words.sort((first, second) => second.length - first.length);
+  return { phrase, terms: words.length > MAX_TERM_COUNT ? [phrase] : words };
+}
+
+export function matchesQuery(text: string, { terms }: SearchQuery): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return terms.every((term) => normalizedText.includes(term));
+}
+
+/** Ranks a matching card by its `searchText`. The best match has the lowest rank. */
+export function getMatchRank(searchText: string, { phrase }: SearchQuery): number {
+  const [front = '', back = ''] = searchText.split('\n');
+  if (front === phrase) return 0;
+  if (front.includes(phrase)) return 1;
+  return back.includes(phrase) ? 2 : 3;
+}
