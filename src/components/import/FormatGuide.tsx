@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Grid } from '@/components/ui/Grid';
+import { ListRow } from '@/components/ui/ListRow';
+import { ListSection } from '@/components/ui/ListSection';
+import { Text } from '@/components/ui/Text';
+import { moduleColors, spacing } from '@/constants/theme';
+import { useViewport } from '@/hooks/use-viewport';
+
+import { importIcons } from './import-icons';
+
+const TOPICS = ['questions', 'terms', 'verses', 'tables'] as const;
+
+type Props = { onLoadExample: () => void };
+
+/** Shows the accepted kinds of notes in place of an empty preview. */
+export function FormatGuide({ onLoadExample }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText, isTablet } = useViewport();
+  const columnCount = isTablet ? 4 : 2;
+
+  return (
+    <ListSection>
+      <ListRow
+        title={t('importNotes.tryExample')}
+        symbol={importIcons.example}
+        symbolColor={moduleColors.study}
+        onPress={onLoadExample}
+      />
+      <View style={styles.topics}>
+        <Grid columnCount={isLargeText ? columnCount / 2 : columnCount}>
+          {TOPICS.map((topic) => (
+            <View key={topic}>
+              <Text variant="caption" color={moduleColors.study}>
+                {t(`importNotes.guide.${topic}.title`)}
+              </Text>
+              <Text variant="footnote">{t(`importNotes.guide.${topic}.sample`)}</Text>
+            </View>
+          ))}
+        </Grid>
+      </View>
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create({ topics: { padding: spacing.lg } });
