@@ -3,7 +3,7 @@ import { brewLogs } from '@/db/schema/brew';
 import { getDayKey } from '@/lib/time/day-key';
 import { startStopwatch } from '@/lib/timer/stopwatch';
 
-export const LEAD_IN_MS = 3000;
+const LEAD_IN_MS = 3000;
 
 export const V60_RECIPE = { methodId: 'v60', coffeeG: 20, waterMl: 320, yieldMl: 280, ratio: 16 };
 

@@ -7,6 +7,7 @@ import {
   seedCoffeeTimer,
   seedTeaTimer,
 } from '../../test/brew-builders';
+import { clickButtons } from '../support/click-buttons';
 import { defineScreen } from '../support/define-screen';
 
 const LOGS = [
@@ -49,10 +50,6 @@ function defineProScreen(name, options, prepare?) {
   defineScreen(name, { isPro: true, ...options }, prepare);
 }
 
-function clickButton(name) {
-  return (page) => page.getByRole('button', { name, exact: true }).click();
-}
-
 function scrollToText(text) {
   return (page) =>
     page.getByText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
@@ -75,7 +72,7 @@ defineProScreen('brew-calculator-invalid', { path: '/brew/moka_pot' }, async (pa
 defineProScreen(
   'brew-calculator-conflict',
   { path: '/brew/chemex', seed: seedTimers },
-  clickButton('Start'),
+  clickButtons('Start'),
 );
 
 defineProScreen('brew-timer', { path: '/brew/timer', seed: seedTimers });
@@ -86,18 +83,18 @@ defineProScreen(
     seed: (transaction) => seedCoffeeTimer(transaction, 125),
     notificationPermission: 'denied',
   },
-  clickButton('Pause'),
+  clickButtons('Pause'),
 );
 defineProScreen('brew-timer-overtime', { path: '/brew/timer', seed: seedOvertime });
 defineProScreen(
   'brew-timer-leave',
   { path: '/brew/timer', seed: seedTimers },
-  clickButton('Close'),
+  clickButtons('Close'),
 );
 defineProScreen(
   'brew-finished',
   { path: '/brew/timer', seed: seedOvertime },
-  clickButton('Finish'),
+  clickButtons('Finish'),
 );
 
 defineProScreen('brew-log', { path: '/brew/log', seed: seedLogs });
@@ -110,7 +107,7 @@ defineProScreen('brew-log-invalid', { path: '/brew/log/log-5', seed: seedLogs },
 defineProScreen(
   'brew-log-delete',
   { path: '/brew/log/log-1', seed: seedLogs },
-  clickButton('Delete'),
+  clickButtons('Delete'),
 );
 
 defineProScreen('brew-tea', { path: '/brew/tea' });

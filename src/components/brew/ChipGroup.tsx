@@ -3,21 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-type Props = { label: string; isCentered?: boolean; children: ReactNode };
+type Props = { label: string; children: ReactNode };
 
-export function ChipGroup({ label, isCentered, children }: Props): ReactNode {
+export function ChipGroup({ label, children }: Props): ReactNode {
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.group, isCentered && styles.centered]}
-    >
+    <View role="radiogroup" aria-label={label} style={styles.group}>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  centered: { justifyContent: 'center' },
+  // `maxWidth` balances five chips over two rows.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 280,
+    columnGap: spacing.sm,
+  },
 });

@@ -20,7 +20,7 @@ export function SummaryPanel({ renderDrawing, title, details, children }: Props)
   return (
     <ListSection>
       <View style={[styles.summary, !isLargeText && styles.row]}>
-        {renderDrawing(isCompact ? 72 : 100)}
+        <View>{renderDrawing(isCompact ? 72 : 100)}</View>
         <View style={styles.labels}>
           <Text variant="bodyStrong">{title}</Text>
           {details.map((detail) => (

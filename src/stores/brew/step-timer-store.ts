@@ -11,6 +11,7 @@ import {
 } from '@/lib/brew/step-timer';
 import { getStepProgress, type Timeline } from '@/lib/brew/timeline';
 import {
+  applyClockSetback,
   getElapsedMs,
   pauseStopwatch,
   resumeStopwatch,
@@ -20,6 +21,7 @@ import {
 } from '@/lib/timer/stopwatch';
 
 import type { CoreRuntime } from '../core-runtime';
+import { createClockMonitor } from '../timers/clock-monitor';
 
 /** An action whose write fails leaves `timer` unchanged, and returns `false` or `null`. */
 type StepTimerState<Recipe> = {
@@ -61,7 +63,7 @@ export function createStepTimerStore<Recipe>(
   { kind, recipeSchema, buildTimeline }: Options<Recipe>,
 ): StepTimerStore<Recipe> {
   const { requestPermission, syncNotifications } = notificationStore.getState();
-  let lastRefreshedAt = clock.now();
+  const { readTime, onSetback } = createClockMonitor(clock);
 
   function deriveTimer(savedTimer: SavedStepTimer<Recipe>): StepTimer<Recipe> {
     return deriveStepTimer(savedTimer, buildTimeline(savedTimer.recipe), clock.now());
@@ -70,7 +72,13 @@ export function createStepTimerStore<Recipe>(
   function restoreTimer(): StepTimer<Recipe> | null {
     const savedTimer = readRunningTimer(database, kind, savedTimerSchema);
     if (!savedTimer || !v.is(recipeSchema, savedTimer.recipe)) return null;
-    return deriveTimer({ ...savedTimer, recipe: savedTimer.recipe });
+    // The clock may have been set back while the app was not running.
+    const now = clock.now();
+    const stopwatch = applyClockSetback(savedTimer.stopwatch, {
+      previousTime: now,
+      currentTime: now,
+    });
+    return deriveTimer({ ...savedTimer, recipe: savedTimer.recipe, stopwatch });
   }
 
   return createStore<StepTimerState<Recipe>>((set, get) => {
@@ -86,33 +94,28 @@ export function createStepTimerStore<Recipe>(
     }
 
     function updateStopwatch(update: (stopwatch: Stopwatch, now: number) => Stopwatch): void {
+      const now = readTime();
       const { timer } = get();
-      if (timer) saveTimer({ ...timer, stopwatch: update(timer.stopwatch, clock.now()) });
+      if (timer) saveTimer({ ...timer, stopwatch: update(timer.stopwatch, now) });
     }
 
-    /** After the clock was set back, continues from the last refresh instead of stalling. */
-    function compensateClockRollback({ resumedAt }: Stopwatch): void {
-      if (resumedAt === null || clock.now() >= Math.max(resumedAt, lastRefreshedAt)) return;
-      updateStopwatch((stopwatch, now) =>
-        resumeStopwatch(pauseStopwatch(stopwatch, lastRefreshedAt), now),
-      );
-    }
+    onSetback((setback) => updateStopwatch((stopwatch) => applyClockSetback(stopwatch, setback)));
 
     return {
       timer: restoreTimer(),
       startTimer: (recipe) => get().timer === null && get().replaceTimer(recipe),
       replaceTimer(recipe) {
-        lastRefreshedAt = clock.now();
-        const isSaved = saveTimer({ recipe, stopwatch: startStopwatch(clock.now()), skippedMs: 0 });
+        const isSaved = saveTimer({ recipe, stopwatch: startStopwatch(readTime()), skippedMs: 0 });
         if (isSaved) void requestPermission();
         return isSaved;
       },
       pauseTimer: () => updateStopwatch(pauseStopwatch),
       resumeTimer: () => updateStopwatch(resumeStopwatch),
       skipStep(stepIndex) {
+        const now = readTime();
         const { timer } = get();
         if (!timer) return;
-        const positionMs = getPositionMs(timer, getElapsedMs(timer.stopwatch, clock.now()));
+        const positionMs = getPositionMs(timer, getElapsedMs(timer.stopwatch, now));
         const progress = getStepProgress(timer.timeline, positionMs);
         if (progress.stepIndex === stepIndex) {
           saveTimer({ ...timer, skippedMs: timer.skippedMs + progress.remainingMs });
@@ -132,11 +135,10 @@ export function createStepTimerStore<Recipe>(
       },
       discardTimer: () => get().finishTimer(() => true) ?? false,
       refreshStep() {
+        const now = readTime();
         const previousTimer = get().timer;
         if (!previousTimer) return false;
-        compensateClockRollback(previousTimer.stopwatch);
-        lastRefreshedAt = clock.now();
-        const timer = deriveTimer(get().timer ?? previousTimer);
+        const timer = deriveStepTimer(previousTimer, previousTimer.timeline, now);
         if (timer.stepIndex !== previousTimer.stepIndex) set({ timer });
         return timer.stepIndex > previousTimer.stepIndex;
       },

@@ -18,6 +18,7 @@ export function MethodGrid(): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isLargeText, isTablet } = useViewport();
   const columnCount = isTablet ? 4 : 2;
+  const phoneDrawingSize = isCompact ? 72 : 88;
 
   return (
     <View>
@@ -31,7 +32,7 @@ export function MethodGrid(): ReactNode {
             style={styles.pressable}
           >
             <BlurSurface style={styles.tile}>
-              <BrewerDrawing methodId={id} size={isCompact ? 72 : 88} />
+              <BrewerDrawing methodId={id} size={isTablet ? 128 : phoneDrawingSize} />
               <Text variant="bodyStrong" isCentered style={styles.name}>
                 {name}
               </Text>

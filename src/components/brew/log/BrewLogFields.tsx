@@ -29,7 +29,7 @@ export function BrewLogFields({ log, form }: Props): ReactNode {
           {t('brew.feedback.taste')}
         </Text>
         <RatingInput rating={fields.rating} onChange={(rating) => changeFields({ rating })} />
-        <ChipGroup label={t('brew.feedback.taste')} isCentered>
+        <ChipGroup label={t('brew.feedback.taste')}>
           {TASTES.map((taste) => (
             <Chip
               key={taste}

@@ -21,15 +21,16 @@ export function BrewLogRow({ log }: Props): ReactNode {
   const { formatDate } = useLocale();
   const { isLargeText } = useViewport();
   const title = getMethodName(log.methodId);
-  const details = joinDetails(formatDose(log), log.taste && t(`brew.feedback.tastes.${log.taste}`));
+  const dose = formatDose(log);
+  const feedback = joinDetails(log.taste && t(`brew.feedback.tastes.${log.taste}`), log.note);
   const time = formatDate(log.brewedAt, 'time');
   const ratingLabel = log.rating !== null && t('brew.feedback.starCount', { count: log.rating });
 
   return (
     <ListRow
-      aria-label={[title, details, time, ratingLabel].filter(Boolean).join(', ')}
+      aria-label={[title, dose, time, ratingLabel, feedback].filter(Boolean).join(', ')}
       title={title}
-      subtitle={log.note ? `${details}\n${log.note}` : details}
+      subtitle={feedback ? `${dose}\n${feedback}` : dose}
       maxLineCount={3}
       leading={!isLargeText && <BrewerDrawing methodId={log.methodId} size={44} />}
       trailing={

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PauseButton } from '@/components/timers/PauseButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useGoBack } from '@/hooks/use-go-back';
@@ -8,8 +9,7 @@ import type { LeaveGuard } from '@/hooks/use-leave-guard';
 import { useRuntime } from '@/hooks/use-runtime';
 import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
 import { getNextInfusion, type TeaRecipe } from '@/lib/brew/tea';
-
-import { PauseButton } from '../timer/PauseButton';
+import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
 type Props = { timer: StepTimer<TeaRecipe>; guard: LeaveGuard };
 
@@ -17,7 +17,8 @@ export function TeaTimerControls({ timer, guard }: Props): ReactNode {
   const { t } = useTranslation();
   const { teaTimerStore } = useRuntime();
   const goBack = useGoBack();
-  const { discardTimer, replaceTimer, skipStep } = teaTimerStore.getState();
+  const { discardTimer, pauseTimer, replaceTimer, resumeTimer, skipStep } =
+    teaTimerStore.getState();
   const nextInfusion = getNextInfusion(timer.recipe);
 
   function finishTea(): void {
@@ -34,7 +35,11 @@ export function TeaTimerControls({ timer, guard }: Props): ReactNode {
           label={t('brew.tea.skip')}
           onPress={() => skipStep(timer.stepIndex)}
         />
-        <PauseButton timerStore={teaTimerStore} timer={timer} />
+        <PauseButton
+          isPaused={!isStopwatchRunning(timer.stopwatch)}
+          onPause={pauseTimer}
+          onResume={resumeTimer}
+        />
       </ButtonRow>
     );
   }

@@ -32,7 +32,7 @@ export function VolumeField(props: Props): ReactNode {
       quantity="water"
       metricRange={WATER_RANGE_ML}
     >
-      <ChipGroup label={t('brew.tea.vessel')} isCentered>
+      <ChipGroup label={t('brew.tea.vessel')}>
         {VOLUME_PRESETS.map((preset) => (
           <Chip
             key={preset.id}

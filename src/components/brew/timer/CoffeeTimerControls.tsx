@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PauseButton } from '@/components/timers/PauseButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { icons } from '@/constants/icons';
@@ -10,9 +11,8 @@ import { useIsPro } from '@/hooks/use-pro';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { CoffeeRecipe } from '@/lib/brew/recipe';
 import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
+import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 import { finishBrew } from '@/stores/brew/coffee-timer';
-
-import { PauseButton } from './PauseButton';
 
 type Props = { timer: StepTimer<CoffeeRecipe>; guard: LeaveGuard };
 
@@ -20,6 +20,7 @@ export function CoffeeTimerControls({ timer, guard }: Props): ReactNode {
   const { t } = useTranslation();
   const { coffeeTimerStore, showToast } = useRuntime();
   const isPro = useIsPro();
+  const { pauseTimer, resumeTimer, skipStep } = coffeeTimerStore.getState();
   const isLastStep = timer.stepIndex === timer.timeline.stepDurationsMs.length - 1;
 
   function logBrew(): void {
@@ -49,10 +50,14 @@ export function CoffeeTimerControls({ timer, guard }: Props): ReactNode {
         <Button
           variant="secondary"
           label={t('brew.timer.skip')}
-          onPress={() => coffeeTimerStore.getState().skipStep(timer.stepIndex)}
+          onPress={() => skipStep(timer.stepIndex)}
         />
       )}
-      <PauseButton timerStore={coffeeTimerStore} timer={timer} />
+      <PauseButton
+        isPaused={!isStopwatchRunning(timer.stopwatch)}
+        onPause={pauseTimer}
+        onResume={resumeTimer}
+      />
     </ButtonRow>
   );
 }

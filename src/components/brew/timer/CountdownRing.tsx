@@ -15,7 +15,7 @@ import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
 const MIN_DIAMETER = 236;
 const MAX_DIAMETER = 420;
-const VIEWPORT_HEIGHT_FRACTION = 0.34;
+const VIEWPORT_HEIGHT_FRACTION = 0.32;
 /** The font size times the character count that fills the ring, relative to its diameter. */
 const READOUT_SCALE = 1.16;
 

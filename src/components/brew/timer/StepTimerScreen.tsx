@@ -9,6 +9,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SessionHeader } from '@/components/ui/SessionHeader';
 import { Text } from '@/components/ui/Text';
 import { icons } from '@/constants/icons';
+import { spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { LeaveGuard } from '@/hooks/use-leave-guard';
@@ -86,5 +87,9 @@ export function StepTimerScreen({
 
 const styles = StyleSheet.create({
   // Two lines are reserved, so that the list does not move between steps.
-  instruction: { minHeight: 2 * textVariants.body.lineHeight, justifyContent: 'center' },
+  instruction: {
+    minHeight: 2 * textVariants.body.lineHeight,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
 });

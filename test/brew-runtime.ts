@@ -1,0 +1,18 @@
+import { V60_RECIPE } from './brew-builders';
+import { flushPromises, startTestRuntime } from './test-runtime';
+
+/** Advances the app's clock and JavaScript timers together, without React. */
+export function advanceSeconds({ services }, durationSec) {
+  for (let second = 0; second < durationSec; second++) {
+    services.clock.advance(1000);
+    jest.advanceTimersByTime(1000);
+  }
+}
+
+/** Starts the app without React and runs a V60 timer from the start of its 3-second lead-in. */
+export async function startBrewRuntime(options?) {
+  const runtime = await startTestRuntime({ isPro: true, ...options });
+  runtime.coffeeTimerStore.getState().startTimer(V60_RECIPE);
+  await flushPromises();
+  return runtime;
+}

@@ -1,0 +1,191 @@
+import { screen } from '@testing-library/react-native';
+
+import { DAY_MS } from '@/lib/time/units';
+
+import { readBrewLogs, seedBrewLog } from '../brew-builders';
+import { renderApp } from '../render-app';
+import { doublePressControl, enterText, pressControl } from '../user-actions';
+
+const FINISHED_PATH = '/brew/finished/log-1';
+const EDITOR_PATH = '/brew/log/log-1';
+
+function renderWithLog(path, logOverrides?, settings?) {
+  return renderApp({
+    isPro: true,
+    path,
+    settings,
+    seed: (transaction) => seedBrewLog(transaction, logOverrides),
+  });
+}
+
+describe('after the brew', () => {
+  test('saves the feedback', async () => {
+    const runtime = await renderWithLog(FINISHED_PATH);
+    await pressControl('4 stars', 'radio');
+    await pressControl('Too strong', 'radio');
+    await enterText('Note', ' 22 clicks ');
+
+    await pressControl('Save');
+
+    expect(readBrewLogs(runtime)).toMatchObject([
+      { rating: 4, taste: 'strong', note: '22 clicks' },
+    ]);
+  });
+
+  test('suggests a change specific to the method', async () => {
+    await renderWithLog(FINISHED_PATH, { methodId: 'moka_pot' });
+
+    await pressControl('Bitter', 'radio');
+
+    expect(screen.getByText(/^Cool the base under the tap/)).toBeOnTheScreen();
+  });
+
+  test('asks before discarding a typed note', async () => {
+    await renderWithLog(FINISHED_PATH);
+    await enterText('Note', 'Fruity');
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('keeps the note on a full disk', async () => {
+    const { services } = await renderWithLog(FINISHED_PATH);
+    await enterText('Note', 'Fruity');
+    services.databaseFile.failWrites();
+
+    await pressControl('Save');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Fruity');
+  });
+
+  test('commits once on a double tap', async () => {
+    const { revisionStore } = await renderWithLog(FINISHED_PATH);
+    await enterText('Note', 'Fruity');
+    const { revision } = revisionStore.getState();
+
+    await doublePressControl('Save');
+
+    expect(revisionStore.getState().revision).toBe(revision + 1);
+  });
+});
+
+describe('editing', () => {
+  test('corrects the yield', async () => {
+    const runtime = await renderWithLog(EDITOR_PATH);
+    await enterText('Yield (ml)', '265,5');
+
+    await pressControl('Save');
+
+    expect(readBrewLogs(runtime)).toMatchObject([{ yieldMl: 265.5 }]);
+  });
+
+  test('keeps an untouched yield exact in ounces', async () => {
+    const runtime = await renderWithLog(EDITOR_PATH, {}, { units: 'oz' });
+    await pressControl('5 stars', 'radio');
+
+    await pressControl('Save');
+
+    expect(readBrewLogs(runtime)).toMatchObject([{ rating: 5, yieldMl: 280 }]);
+  });
+
+  test('clears the rating when its star is pressed again', async () => {
+    const runtime = await renderWithLog(EDITOR_PATH, { rating: 3 });
+    await pressControl('3 stars', 'radio');
+
+    await pressControl('Save');
+
+    expect(readBrewLogs(runtime)).toMatchObject([{ rating: null }]);
+  });
+
+  test('names the valid range of the yield', async () => {
+    await renderWithLog(EDITOR_PATH);
+
+    await enterText('Yield (ml)', '2001');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter 1 to 2,000 ml.');
+  });
+
+  test.each([
+    [500, false],
+    [501, true],
+  ])('with a note of %d characters, Save has disabled=%s', async (noteLength, isDisabled) => {
+    await renderWithLog(EDITOR_PATH);
+
+    await enterText('Note', 'a'.repeat(noteLength));
+
+    expect(screen.getByRole('button', { name: 'Save', disabled: isDisabled })).toBeOnTheScreen();
+  });
+
+  test('shows the change in the list', async () => {
+    await renderWithLog('/brew/log');
+    await pressControl(/^V60,/);
+    await enterText('Note', 'Fruity');
+
+    await pressControl('Save');
+
+    expect(screen.getByRole('button', { name: /^V60,.*Fruity$/ })).toBeOnTheScreen();
+  });
+});
+
+describe('deleting', () => {
+  test('removes the brew from the list', async () => {
+    await renderWithLog('/brew/log');
+    await pressControl(/^V60,/);
+    await pressControl('Delete');
+
+    await pressControl('Delete brew');
+
+    expect(screen.getByText('No brews yet')).toBeOnTheScreen();
+  });
+
+  test('reports a full disk', async () => {
+    const { services } = await renderWithLog(EDITOR_PATH);
+    await pressControl('Delete');
+    services.databaseFile.failWrites();
+
+    await pressControl('Delete brew');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t save/);
+  });
+});
+
+describe('history', () => {
+  test('groups brews by day, newest first', async () => {
+    await renderApp({
+      isPro: true,
+      path: '/brew/log',
+      seed: (transaction) =>
+        [3, 0, 365, 1, 0].forEach((ageDays, index) =>
+          seedBrewLog(transaction, {
+            id: `log-${index}`,
+            brewedAt: transaction.now - ageDays * DAY_MS,
+          }),
+        ),
+    });
+
+    const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
+
+    expect(headings).toEqual(['Log', 'Today', 'Yesterday', 'Friday, February 26', 'Mar 1, 2026']);
+  });
+
+  test('lists a restored brew of an unknown method', async () => {
+    await renderWithLog('/brew/log', { methodId: 'siphon' });
+
+    expect(screen.getByText('Other brewer')).toBeOnTheScreen();
+  });
+
+  test.each(['/brew', EDITOR_PATH])('repeats a brew from %s', async (path) => {
+    await renderWithLog(path, { coffeeG: 22, ratio: 15, waterMl: 330 });
+
+    await pressControl(/^Brew again/);
+
+    expect(screen.getByLabelText('Water 11.2 oz: 330 ml')).toBeOnTheScreen();
+  });
+
+  test('names the last brew on the Home tile', async () => {
+    await renderWithLog('/');
+
+    expect(screen.getByText('Last brew: V60, 20 g at 1:16')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,193 @@
+import { screen } from '@testing-library/react-native';
+
+import * as stepListModule from '@/components/brew/timer/BrewStepList';
+
+import { readBrewLogs, seedCoffeeTimer } from '../brew-builders';
+import { renderApp } from '../render-app';
+import { revokePro } from '../timer-runtime';
+import {
+  advanceTime,
+  doublePressControl,
+  pressControl,
+  runAndSettle,
+  suspendApp,
+} from '../user-actions';
+
+function renderTimer(positionSec, options?) {
+  return renderApp({
+    isPro: true,
+    path: '/brew/timer',
+    seed: (transaction) => seedCoffeeTimer(transaction, positionSec),
+    ...options,
+  });
+}
+
+describe('readout', () => {
+  test('counts down the current step', async () => {
+    const { services } = await renderTimer(70);
+
+    await advanceTime(services, 8000);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:12');
+  });
+
+  test('ticks without re-rendering the step list', async () => {
+    const renderSpy = jest.spyOn(stepListModule, 'BrewStepList');
+    const { services } = await renderTimer(0);
+    const initialRenderCount = renderSpy.mock.calls.length;
+
+    await advanceTime(services, 10_000);
+
+    expect(initialRenderCount).toBeGreaterThan(0);
+    expect(renderSpy).toHaveBeenCalledTimes(initialRenderCount);
+  });
+
+  test('shows the current target after backgrounding', async () => {
+    const { services } = await renderTimer(0);
+
+    await suspendApp(services, 78_000);
+
+    expect(screen.getByText('Pour to 192 ml')).toBeOnTheScreen();
+  });
+
+  test('holds while paused', async () => {
+    const { services } = await renderTimer(5);
+
+    await pressControl('Pause');
+    await advanceTime(services, 10_000);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:40');
+  });
+
+  test('gives the next step its full time after a skip', async () => {
+    await renderTimer(5);
+
+    await pressControl('Skip step');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:25');
+  });
+
+  test('counts overtime after the last step', async () => {
+    const { services } = await renderTimer(175);
+
+    await advanceTime(services, 17_000);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('+0:12');
+  });
+});
+
+describe('device', () => {
+  test('keeps the screen awake while running', async () => {
+    const { services } = await renderTimer(5);
+
+    expect(services.device.keepAwakeTags.size).toBe(1);
+  });
+
+  test.each(['Pause', 'Finish'])('lets the screen sleep after %s', async (buttonName) => {
+    const { services } = await renderTimer(150);
+
+    await pressControl(buttonName);
+
+    expect(services.device.keepAwakeTags.size).toBe(0);
+  });
+
+  test('turns the cue off', async () => {
+    const { services } = await renderTimer(40);
+
+    await pressControl('Turn the chime off');
+    await advanceTime(services, 10_000);
+
+    expect(services.audio.playedCueIds).toEqual([]);
+  });
+
+  test('explains denied notifications', async () => {
+    await renderTimer(5, { configure: ({ notifier }) => (notifier.status = 'denied') });
+
+    expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
+  });
+});
+
+describe('leaving', () => {
+  test('asks first', async () => {
+    await renderTimer(50);
+
+    await pressControl('Close');
+
+    expect(screen.getByRole('heading', { name: 'Leave the timer?' })).toBeOnTheScreen();
+  });
+
+  test('shows a kept timer on Home, even with Brewed hidden', async () => {
+    await renderTimer(50, { settings: { enabledModules: ['study'] } });
+    await pressControl('Close');
+
+    await pressControl('Keep timer and leave');
+
+    expect(screen.getByRole('button', { name: 'V60, First pour · 0:20' })).toBeOnTheScreen();
+  });
+
+  test('saves nothing for a discarded timer', async () => {
+    const runtime = await renderTimer(50, { path: '/' });
+    await pressControl(/^V60,/);
+    await pressControl('Close');
+
+    await pressControl('Discard timer');
+
+    expect(runtime.coffeeTimerStore.getState().timer).toBeNull();
+    expect(readBrewLogs(runtime)).toEqual([]);
+  });
+
+  test('pauses from Home', async () => {
+    await renderTimer(50, { path: '/' });
+
+    await pressControl('Pause V60');
+
+    expect(screen.getByText('Paused · 0:20')).toBeOnTheScreen();
+  });
+
+  test('opens Brewed when no timer exists', async () => {
+    await renderApp({ isPro: true, path: '/brew/timer' });
+
+    expect(screen.getByRole('heading', { name: 'Brewed' })).toBeOnTheScreen();
+  });
+});
+
+describe('Finish', () => {
+  test('saves one log on a double tap', async () => {
+    const runtime = await renderTimer(185);
+
+    await doublePressControl('Finish');
+
+    expect(readBrewLogs(runtime)).toHaveLength(1);
+  });
+
+  test('can be retried after a full disk', async () => {
+    const runtime = await renderTimer(185);
+    runtime.services.databaseFile.failWrites();
+    await pressControl('Finish');
+    runtime.services.databaseFile.allowWrites();
+
+    await pressControl('Finish');
+
+    expect(readBrewLogs(runtime)).toHaveLength(1);
+  });
+
+  test('logs the brew after Pro lapses', async () => {
+    const runtime = await renderTimer(185);
+    await runAndSettle(() => revokePro(runtime));
+
+    await pressControl('Finish');
+
+    expect(readBrewLogs(runtime)).toHaveLength(1);
+  });
+
+  test('returns a lapsed user to Home instead of the Paywall', async () => {
+    const runtime = await renderTimer(185, { path: '/' });
+    await pressControl(/^Brewed/);
+    await pressControl(/^V60, Overtime/);
+    await runAndSettle(() => revokePro(runtime));
+
+    await pressControl('Finish');
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+});
