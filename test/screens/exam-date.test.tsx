@@ -33,6 +33,23 @@ describe('the set', () => {
     expect(screen.getByText(expectedTarget)).toBeOnTheScreen();
   });
 
+  test('suggests an exam date before a large set is first studied', async () => {
+    await renderWithSet('/sets/set-1');
+
+    await pressControl(/^Exam coming up/);
+
+    expect(screen.getByRole('heading', { name: 'Exam date' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a small set', { cards: buildCards(50) }],
+    ['a studied set', { lastStudiedAt: 1000 }],
+  ])('suggests no exam date for %s', async (_, setOptions) => {
+    await renderWithSet('/sets/set-1', setOptions);
+
+    expect(screen.queryByText('Exam coming up?')).not.toBeOnTheScreen();
+  });
+
   test('refuses a past day', async () => {
     const { services } = await renderWithSet('/sets/set-1');
     await suspendApp(services, DAY_MS);
@@ -79,7 +96,7 @@ describe('the set', () => {
 
     await suspendApp(services, DAY_MS);
 
-    expect(screen.getByText('Your exam was on Mar 1')).toBeOnTheScreen();
+    expect(screen.getByText('Exam was on Mar 1')).toBeOnTheScreen();
   });
 });
 

@@ -9,7 +9,7 @@ import { CardList, type CardListHandle } from './CardList';
 import { ChunkPanel } from './ChunkPanel';
 import { EmptySet } from './EmptySet';
 import { ExamDateSheet } from './ExamDateSheet';
-import { ExamPlanPanel } from './ExamPlanPanel';
+import { ExamPanel } from './ExamPanel';
 import { SelectionFooter } from './SelectionFooter';
 import { SelectionHeader } from './SelectionHeader';
 import { SetHeader } from './SetHeader';
@@ -50,9 +50,7 @@ export function SetDetail({ set }: Props): ReactNode {
   return (
     <Screen header={header} footer={footer}>
       <CardList ref={cardListRef} set={set} selection={selection}>
-        {set.examDate !== null && (
-          <ExamPlanPanel setId={set.id} examDate={set.examDate} onPress={editExamDate} />
-        )}
+        <ExamPanel set={set} onPress={editExamDate} />
         <ChunkPanel set={set} choice={choice} />
       </CardList>
       {isEditingExamDate && <ExamDateSheet set={set} onClose={() => setIsEditingExamDate(false)} />}

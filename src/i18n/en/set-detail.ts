@@ -51,12 +51,14 @@ export const setDetail = {
   exam: {
     title: 'Exam date',
     hint: 'Get a daily target that covers every card by the day before.',
+    promptTitle: 'Exam coming up?',
+    promptMessage: 'Get a daily target',
     pastError: 'That day has passed. Choose today or later.',
     clear: 'Remove exam date',
     dayPassed: 'passed',
     unstudiedCount: '{{count, number}} to go',
-    passedTitle: 'Your exam was on {{date}}',
-    passedMessage: 'Choose a new date or remove it',
+    passedTitle: 'Exam was on {{date}}',
+    passedMessage: 'Change or remove the date',
   },
   editor: {
     new: 'New card',
