@@ -33,8 +33,8 @@ export function PlanSection(): ReactNode {
       footnote={isLimitReached ? t('settings.pro.limitReached') : undefined}
     >
       <ListRow
-        title={t('settings.pro.name')}
-        value={t(isPro ? 'settings.pro.active' : 'settings.pro.inactive')}
+        title={t(isPro ? 'settings.pro.name' : 'settings.pro.freePlan')}
+        value={t(isPro ? 'settings.pro.active' : 'settings.pro.seePro')}
         onPress={openPaywall}
       />
       <View>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { OptionPicker, type Option, type OptionPickerProps } from '@/components/ui/OptionPicker';
@@ -9,9 +9,13 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import { useSubmitOnce } from '@/hooks/use-submit-once';
+import { useViewport } from '@/hooks/use-viewport';
 import { parseReminderTime, serializeReminderTime } from '@/lib/reminders/reminder-time';
 
 const HOURS_PER_PERIOD = 12;
+
+/** Android's picker adds padding and a 48-point arrow, then ellipsizes its label. */
+const MIN_COLUMN_WIDTH = Platform.OS === 'android' ? 110 : 0;
 
 function buildOptions(
   optionCount: number,
@@ -31,8 +35,9 @@ const HOUR_OF_PERIOD_OPTIONS = buildOptions(HOURS_PER_PERIOD, (hour) =>
 const MINUTE_OPTIONS = buildOptions(60, formatTwoDigits);
 
 function PickerColumn(pickerProps: OptionPickerProps<number>): ReactNode {
+  const { isLargeText } = useViewport();
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, isLargeText && styles.stackedColumn]}>
       <Text aria-hidden variant="label" maxFontSizeMultiplier={1.2} isCentered>
         {pickerProps.label}
       </Text>
@@ -107,6 +112,7 @@ export function ReminderTimeSheet({ initialTime, onSave, onClose }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: spacing.sm, marginVertical: spacing.sm },
-  column: { flex: 1, gap: spacing.sm },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginVertical: spacing.sm },
+  column: { flex: 1, minWidth: MIN_COLUMN_WIDTH, gap: spacing.sm },
+  stackedColumn: { minWidth: '100%' },
 });

@@ -26,13 +26,15 @@ export function ThemeOption({
   children,
 }: Props): ReactNode {
   const { accent } = useTheme();
+  // Just under an equal share, so that rounding never wraps a row early.
+  const basisPercent = 99 / columnCount;
   return (
     <ScalePressable
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
       onPress={onSelect}
-      style={[styles.option, { flexBasis: `${Math.floor(99 / columnCount)}%` }]}
+      style={[styles.option, { flexBasis: `${basisPercent}%` }]}
     >
       <View aria-hidden style={[styles.ring, ringStyle, isSelected && { borderColor: accent }]}>
         {children}
@@ -43,6 +45,7 @@ export function ThemeOption({
         maxFontSizeMultiplier={1.4}
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={styles.label}
       >
         {label}
       </Text>
@@ -52,5 +55,7 @@ export function ThemeOption({
 
 const styles = StyleSheet.create({
   option: { flexGrow: 1, alignItems: 'center', gap: spacing.xs },
+  // On a 320-point screen the longest label is slightly wider than its column.
+  label: { marginHorizontal: -spacing.xs, maxWidth: '115%' },
   ring: { padding: spacing.xxs, borderWidth: 2, borderColor: 'transparent' },
 });

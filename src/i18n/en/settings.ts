@@ -37,13 +37,14 @@ export const settings = {
     undeterminedMessage: 'Your reminder needs your permission before it can appear.',
     allow: 'Allow notifications',
     reminderChannel: 'Daily reminder',
-    cueChannel: 'Timer alerts: {{cueName}}',
+    timerChannel: 'Timer alerts: {{cueName}}',
+    noCue: 'No sound',
   },
   modules: {
     title: 'On your Home screen',
-    footnote: 'Hiding a tool keeps everything you saved in it.',
+    footnote: 'Hidden tools keep all your data.',
     lastModule: 'Home needs at least one tool.',
-    lastModuleToast: 'Turn on another tool before you hide this one.',
+    lastModuleToast: 'Turn on another tool first.',
   },
   preferences: {
     title: 'Preferences',
@@ -58,7 +59,8 @@ export const settings = {
     title: 'Your plan',
     name: 'Nuthatch Pro',
     active: 'Active',
-    inactive: 'Free plan',
+    freePlan: 'Free plan',
+    seePro: 'See Pro',
     cardsUsed: 'Cards used',
     limitedUsage: '{{cardCount, number}} of {{limit, number}}',
     unlimitedUsage: '{{cardCount, number}}, no limit',
@@ -68,7 +70,7 @@ export const settings = {
   more: {
     title: 'Data and help',
     backup: 'Backup and restore',
-    backupHint: 'Keep a copy of your cards and progress',
+    backupHint: 'Keep a copy of your work',
   },
   guide: {
     title: 'Guide',
@@ -134,8 +136,7 @@ export const settings = {
     statements: {
       local: {
         title: 'It stays on this device',
-        subtitle:
-          'Nuthatch sends your cards, stats and progress nowhere. Only you can export them.',
+        subtitle: 'Your cards, stats and progress leave only when you export them.',
       },
       anonymous: {
         title: 'No account, no tracking',
