@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { colors, radii } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useLocale } from '@/hooks/use-locale';
 import { listWeekDayKeys } from '@/lib/stats/periods';
 import { parseDayKey } from '@/lib/time/day-key';
@@ -51,7 +51,13 @@ export function StreakWeek({ streakDayKeys, todayKey }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', justifyContent: 'space-between', gap: 5 },
+  week: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
   day: {
     flex: 1,
     maxWidth: 36,

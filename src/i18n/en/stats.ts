@@ -12,9 +12,9 @@ export const stats = {
   },
   firstDay: {
     title: 'Day one starts here',
-    message: 'One small step today starts your streak. Your charts and calendar grow from there.',
-    study: { title: 'Study one card', subtitle: 'Paste your notes to make some' },
-    pacer: { title: 'Read for a minute', subtitle: 'A soft cue keeps your pace' },
+    message: 'One small step starts your streak. Your charts grow from there.',
+    study: { title: 'Study one card', subtitle: 'Made from your notes' },
+    pacer: { title: 'Read for a minute', subtitle: 'A cue keeps your pace' },
     focus: { title: 'Focus for a minute', subtitle: 'Or for as long as you like' },
   },
   cardsChart: {

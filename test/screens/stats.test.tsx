@@ -1,0 +1,147 @@
+import { screen } from '@testing-library/react-native';
+
+import { incrementDayCounts } from '@/db/day-activities';
+import { MINUTE_MS } from '@/lib/time/units';
+
+import { seedDayActivities, seedStudySession } from '../activity-builders';
+import { seedBrewLog } from '../brew-builders';
+import { renderApp } from '../render-app';
+import { advanceTime, pressControl, runAndSettle } from '../user-actions';
+
+// Today is Monday, 1 March 2027.
+function seedHistory(transaction) {
+  seedDayActivities(transaction, {
+    '2027-02-01': { cardsStudied: 5 },
+    '2027-02-02': { focusSec: 3000 },
+    '2027-02-03': { cardsStudied: 8, readingSec: 20 },
+    '2027-02-28': { readingSec: 600 },
+    '2027-03-01': { cardsStudied: 12, readingSec: 300, focusSec: 1500 },
+  });
+  seedBrewLog(transaction, { yieldMl: 280 });
+  seedStudySession(transaction, { kind: 'srs', answerCount: 8, correct: 6 });
+}
+
+function renderStats(options) {
+  return renderApp({ path: '/stats', seed: seedHistory, ...options });
+}
+
+describe('the streak on Home', () => {
+  test('invites a first streak', async () => {
+    await renderApp();
+
+    expect(screen.getByRole('button', { name: 'Start a streak' })).toBeOnTheScreen();
+  });
+
+  test('opens Stats', async () => {
+    await renderApp({ seed: seedHistory });
+
+    await pressControl('2-day streak');
+
+    expect(screen).toHavePathname('/stats');
+  });
+
+  test('updates after the first card of the day', async () => {
+    const { commit } = await renderApp();
+
+    await runAndSettle(() =>
+      commit((transaction) => incrementDayCounts(transaction, '2027-03-01', { cardsStudied: 1 })),
+    );
+
+    expect(screen.getByRole('button', { name: '1-day streak' })).toBeOnTheScreen();
+  });
+
+  test('ends at the midnight after a missed day', async () => {
+    const { services } = await renderApp({
+      seed: seedHistory,
+      now: new Date(2027, 2, 2, 23, 59).getTime(),
+    });
+
+    await advanceTime(services, MINUTE_MS);
+
+    expect(screen.getByRole('button', { name: 'Start a streak' })).toBeOnTheScreen();
+  });
+});
+
+test('leads from the first-day state to the Library', async () => {
+  await renderApp({ path: '/stats' });
+
+  await pressControl(/^Study one card/);
+
+  expect(screen).toHavePathname('/library');
+});
+
+test('suggests no hidden module on the first day', async () => {
+  await renderApp({ path: '/stats', settings: { enabledModules: ['focus'] } });
+
+  expect(screen.queryByText('Study one card')).toBeNull();
+});
+
+test('shows the best streak', async () => {
+  await renderStats();
+
+  expect(screen.getByText('Best: 3 days')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a bar of cards', 'Monday: 12 cards'],
+  ['a bar of reading', 'Week of Feb 28: 15 minutes'],
+  ['the focus total', 'Focused: 75 min'],
+  ['the coffee total', 'Coffee brewed: 9.5 oz'],
+  [
+    'a calendar day',
+    'Mar 1, Study: 12 cards, Readrunner: 5 minutes, Focus: 25 minutes, Brewed: 1 brew',
+  ],
+])('describes %s in text', async (_, label) => {
+  await renderStats();
+
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+});
+
+test('starts weeks on the day that the device specifies', async () => {
+  await renderStats({ configure: ({ device }) => (device.locale.weekStartsOn = 1) });
+
+  expect(screen.getByText('5 min this week')).toBeOnTheScreen();
+});
+
+test('shows the coffee total of a user who only brews', async () => {
+  await renderStats({ seed: (transaction) => seedBrewLog(transaction, { yieldMl: 280 }) });
+
+  expect(screen.getByText('9.5 oz')).toBeOnTheScreen();
+});
+
+test('shows the figures of a day in an earlier month', async () => {
+  await renderStats();
+
+  await pressControl('Previous month');
+  await pressControl(/^Feb 3,/, 'radio');
+
+  expect(screen.getByLabelText('Readrunner: Under a minute')).toBeOnTheScreen();
+});
+
+test('stops the calendar at the month of the first activity', async () => {
+  await renderStats();
+
+  await pressControl('Previous month');
+
+  expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+});
+
+test('keeps the totals when the clock is set before all activity', async () => {
+  await renderStats({ now: new Date(2026, 0, 1).getTime() });
+
+  expect(screen.getByLabelText('Focused: 75 min')).toBeOnTheScreen();
+});
+
+test('shows a Pro user the share of reviews recalled', async () => {
+  await renderStats({ isPro: true });
+
+  expect(screen.getByText('75%')).toBeOnTheScreen();
+});
+
+test('leads a free user from the share of reviews recalled to the Paywall', async () => {
+  await renderStats();
+
+  await pressControl(/^Reviews recalled/);
+
+  expect(screen).toHavePathnameWithParams('/paywall?reason=review');
+});
