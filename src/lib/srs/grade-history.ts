@@ -1,0 +1,48 @@
+import { isCarriedOver } from './new-cards';
+import type { Grade, SrsState } from './types';
+import { getDayKey } from '../time/day-key';
+
+/** One grade of a review session, with the data that undoing it requires. */
+export type GradeRecord = {
+  grade: Grade;
+  gradedAt: number;
+  previousState: SrsState;
+  /** `false` when the card has rejoined the session after an earlier grade. */
+  isFirstInSession: boolean;
+};
+
+type GradeTotals = { cardsSeen: number; answerCount: number; correct: number };
+
+export function buildGradeRecord(
+  history: readonly GradeRecord[],
+  previousState: SrsState,
+  grade: Grade,
+  gradedAt: number,
+): GradeRecord {
+  const isFirstInSession = history.every(
+    (record) => record.previousState.cardId !== previousState.cardId,
+  );
+  return { grade, gradedAt, previousState, isFirstInSession };
+}
+
+export function calculateGradeTotals(history: readonly GradeRecord[]): GradeTotals {
+  return {
+    cardsSeen: history.filter((record) => record.isFirstInSession).length,
+    answerCount: history.length,
+    correct: history.filter((record) => record.grade !== 'again').length,
+  };
+}
+
+/**
+ * Returns what `record` adds to the counts of its day. A carried-over card joins `newCardCount`,
+ * so that it still counts toward the daily limit once it is graded.
+ */
+export function getDayIncrements(record: GradeRecord): {
+  cardsStudied: number;
+  newCardCount: number;
+} {
+  return {
+    cardsStudied: record.isFirstInSession ? 1 : 0,
+    newCardCount: isCarriedOver(record.previousState, getDayKey(record.gradedAt)) ? 1 : 0,
+  };
+}

@@ -1,0 +1,215 @@
+import { eq } from 'drizzle-orm';
+
+import { countWaitingCards } from '@/db/review-admission';
+import { cards, srsStates } from '@/db/schema/library';
+import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
+
+import { createReviewSession } from './review-session';
+import { buildCards, seedSet } from '../../../test/builders';
+import { TEST_START_TIME } from '../../../test/clock.fake';
+import { findSrsState, gradeCards, resumeAfter } from '../../../test/review-support';
+import { restartRuntime, startTestRuntime } from '../../../test/test-runtime';
+import { requestPurchase } from '../request-purchase';
+
+function startWithStudiedCards(cardCount, options = {}) {
+  return startTestRuntime({
+    isPro: true,
+    seed: (transaction) =>
+      seedSet(transaction, { cards: buildCards(cardCount, { stage: 'studied' }) }),
+    ...options,
+  });
+}
+
+function listAdmittedIds({ database }) {
+  return database
+    .select()
+    .from(srsStates)
+    .all()
+    .map(({ cardId }) => cardId);
+}
+
+function gradeEasy(runtime, cardCount) {
+  const session = createReviewSession(runtime);
+  gradeCards(session, Array(cardCount).fill('easy'));
+  return session;
+}
+
+function advanceOneMinute({ services }) {
+  services.clock.advance(MINUTE_MS);
+  jest.advanceTimersByTime(MINUTE_MS);
+}
+
+test('admits a studied card at start-up as new, due at once', async () => {
+  const { database } = await startWithStudiedCards(1);
+
+  expect(findSrsState(database)).toMatchObject({
+    state: 'new',
+    ease: 2.5,
+    reps: 0,
+    dueAt: TEST_START_TIME,
+  });
+});
+
+test('admits only the card that has been studied', async () => {
+  const runtime = await startTestRuntime({
+    isPro: true,
+    seed: (transaction) => seedSet(transaction, { cards: buildCards(3) }),
+  });
+
+  runtime.commit(({ database }) =>
+    database.update(cards).set({ stage: 'studied' }).where(eq(cards.position, 1)).run(),
+  );
+
+  expect(listAdmittedIds(runtime)).toEqual(['set-1-card-2']);
+});
+
+test('admits no card without Pro', async () => {
+  const runtime = await startWithStudiedCards(3, { isPro: false });
+
+  expect(listAdmittedIds(runtime)).toEqual([]);
+});
+
+test('admits waiting cards after a purchase', async () => {
+  const runtime = await startWithStudiedCards(3, { isPro: false });
+
+  await requestPurchase(runtime, 'buy');
+
+  expect(listAdmittedIds(runtime)).toHaveLength(3);
+});
+
+test('leaves the 21st card of a day waiting', async () => {
+  const { database } = await startWithStudiedCards(21);
+
+  expect(countWaitingCards(database)).toBe(1);
+});
+
+test('admits the most recently studied set first, in position order', async () => {
+  const runtime = await startTestRuntime({
+    isPro: true,
+    seed(transaction) {
+      seedSet(transaction, {
+        id: 'older',
+        lastStudiedAt: 2,
+        cards: buildCards(1, { stage: 'studied' }),
+      });
+      const [firstCard, secondCard] = buildCards(2, { stage: 'studied' });
+      seedSet(transaction, {
+        id: 'newest',
+        lastStudiedAt: 3,
+        cards: [{ ...firstCard, position: 9 }, secondCard],
+      });
+      seedSet(transaction, {
+        id: 'oldest',
+        lastStudiedAt: 1,
+        cards: buildCards(1, { stage: 'studied' }),
+      });
+    },
+  });
+
+  expect(listAdmittedIds(runtime)).toEqual([
+    'newest-card-2',
+    'newest-card-1',
+    'older-card-1',
+    'oldest-card-1',
+  ]);
+});
+
+test('shares the daily limit among all sets', async () => {
+  const runtime = await startWithStudiedCards(15);
+
+  runtime.commit((transaction) =>
+    seedSet(transaction, { id: 'set-2', cards: buildCards(15, { stage: 'studied' }) }),
+  );
+
+  expect(listAdmittedIds(runtime)).toHaveLength(20);
+});
+
+test('keeps the daily limit across a restart', async () => {
+  const runtime = await startWithStudiedCards(50);
+  gradeEasy(runtime, 20);
+
+  expect(listAdmittedIds(await restartRuntime(runtime))).toHaveLength(20);
+});
+
+test('admits 20 more cards at midnight', async () => {
+  const runtime = await startWithStudiedCards(50, { now: new Date(2027, 2, 1, 23, 59).getTime() });
+  gradeEasy(runtime, 20);
+
+  advanceOneMinute(runtime);
+
+  expect(listAdmittedIds(runtime)).toHaveLength(40);
+});
+
+test('counts ungraded cards from earlier days toward the limit on resume', async () => {
+  const runtime = await startWithStudiedCards(50);
+  gradeEasy(runtime, 5);
+
+  resumeAfter(runtime, DAY_MS);
+
+  expect(listAdmittedIds(runtime)).toHaveLength(25);
+});
+
+test('still counts carried-over cards once they are graded', async () => {
+  const runtime = await startWithStudiedCards(50);
+  resumeAfter(runtime, DAY_MS);
+
+  gradeEasy(runtime, 20);
+
+  expect(listAdmittedIds(runtime)).toHaveLength(20);
+});
+
+test('counts a carried-over card once after its grade is undone', async () => {
+  const runtime = await startWithStudiedCards(1);
+  resumeAfter(runtime, DAY_MS);
+  gradeEasy(runtime, 1).getState().undoGrade();
+
+  runtime.commit((transaction) =>
+    seedSet(transaction, { id: 'set-2', cards: buildCards(30, { stage: 'studied' }) }),
+  );
+
+  expect(listAdmittedIds(runtime)).toHaveLength(20);
+});
+
+test('admits no further cards when the clock is set back a day', async () => {
+  const runtime = await startWithStudiedCards(50);
+
+  resumeAfter(runtime, -DAY_MS);
+
+  expect(listAdmittedIds(runtime)).toHaveLength(20);
+});
+
+test('does not commit when no card can be admitted', async () => {
+  const runtime = await startWithStudiedCards(50);
+
+  advanceOneMinute(runtime);
+
+  expect(runtime.revisionStore.getState().revision).toBe(1);
+});
+
+describe('on a full disk', () => {
+  const options = { configure: ({ databaseFile }) => databaseFile.failWrites() };
+
+  test('reports the first failure', async () => {
+    const { toastStore } = await startWithStudiedCards(1, options);
+
+    expect(toastStore.getState().toast).toMatchObject({ tone: 'error' });
+  });
+
+  test('does not repeat the toast', async () => {
+    const runtime = await startWithStudiedCards(1, options);
+    runtime.toastStore.getState().dismissToast();
+
+    advanceOneMinute(runtime);
+
+    expect(runtime.toastStore.getState().toast).toBeNull();
+  });
+
+  test('admits the card once writes succeed', async () => {
+    const runtime = await startWithStudiedCards(1, options);
+    runtime.services.databaseFile.allowWrites();
+
+    advanceOneMinute(runtime);
+
+    expect(listAdmittedIds(runtime)).toEqual(['set-1-card-1']);
+  });
+});
