@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SessionSummary } from '@/components/study/SessionSummary';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { icons } from '@/constants/icons';
+import { moduleColors } from '@/constants/theme';
+import { countWaitingCards } from '@/db/review-admission';
+import type { NextReview } from '@/db/review-forecast';
+import { useLocale } from '@/hooks/use-locale';
+import { useNow, useQuery } from '@/hooks/use-query';
+import { calculateGradeTotals } from '@/lib/srs/grade-history';
+import { DAILY_NEW_CARD_LIMIT } from '@/lib/srs/new-cards';
+import { formatElapsed } from '@/lib/time/format-duration';
+import type { ReviewSession } from '@/stores/review/review-session';
+
+import { describeNextReview } from './describe-next-review';
+
+type Props = { setId: string | undefined; session: ReviewSession; nextReview: NextReview };
+
+/** Says when review continues, with the session's summary if any card was graded. */
+export function NothingDue({ setId, session, nextReview }: Props): ReactNode {
+  const { t } = useTranslation();
+  const title = t('review.nothingDue');
+  const message = describeNextReview(nextReview, useNow(), useLocale());
+  const waitingCount = useQuery(countWaitingCards, setId);
+  const waitingNotice = waitingCount > 0 && (
+    <Notice
+      symbol={icons.clock}
+      title={t('review.waiting.title', { count: waitingCount })}
+      message={t('review.waiting.message', { limit: DAILY_NEW_CARD_LIMIT })}
+    />
+  );
+
+  const lastRecord = session.history.at(-1);
+  if (!lastRecord) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          title={title}
+          message={message}
+          illustration={<Icon symbol={icons.check} size={52} color={moduleColors.study} />}
+        />
+        {waitingNotice}
+      </ScrollContent>
+    );
+  }
+
+  const { cardsSeen, answerCount, correct } = calculateGradeTotals(session.history);
+  const percent = Math.round((100 * correct) / answerCount);
+  const metrics = [
+    {
+      label: t('review.summary.cardsSeen'),
+      value: t('review.summary.count', { count: cardsSeen }),
+    },
+    { label: t('review.summary.correct'), value: t('review.summary.percent', { percent }) },
+    {
+      label: t('review.summary.time'),
+      value: formatElapsed(lastRecord.gradedAt - session.startedAt),
+    },
+  ];
+  return (
+    <SessionSummary title={title} message={message} metrics={metrics}>
+      {waitingNotice}
+    </SessionSummary>
+  );
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Header } from '@/components/ui/Header';
+import { Notice } from '@/components/ui/Notice';
+import { RowSurface } from '@/components/ui/RowSurface';
+import { Screen } from '@/components/ui/Screen';
+import { SectionCaption } from '@/components/ui/SectionCaption';
+import { VirtualList } from '@/components/ui/VirtualList';
+import { icons } from '@/constants/icons';
+import { spacing } from '@/constants/theme';
+import { countDueCards } from '@/db/due-counts';
+import { listDueSets } from '@/db/review-forecast';
+import { useLocale } from '@/hooks/use-locale';
+import { useNow, useQuery, useTodayKey } from '@/hooks/use-query';
+import { parseDayKey } from '@/lib/time/day-key';
+
+import { DueCalendar } from './DueCalendar';
+import { DueSetRow } from './DueSetRow';
+
+/** The calendar of due counts, above the sets that are due on the selected day. */
+export function ReviewForecastScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useLocale();
+  const todayKey = useTodayKey();
+  const [chosenDayKey, setChosenDayKey] = useState<string | null>(null);
+  const dayKey = chosenDayKey ?? todayKey;
+  const dueSets = useQuery(listDueSets, dayKey, todayKey);
+  const dueNowCount = useQuery(countDueCards, useNow());
+  const dayTitle =
+    dayKey === todayKey
+      ? t('review.calendar.today')
+      : formatDate(parseDayKey(dayKey), 'weekdayMonthDay');
+
+  return (
+    <Screen
+      header={<Header title={t('review.calendar.title')} fallbackHref="/library" />}
+      footer={
+        dueNowCount > 0 && (
+          <Button
+            label={t('review.calendar.start', { count: dueNowCount })}
+            symbol={icons.bolt}
+            onPress={() => router.navigate('/review')}
+          />
+        )
+      }
+    >
+      <VirtualList
+        data={dueSets}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <DueCalendar
+              todayKey={todayKey}
+              selectedDayKey={dayKey}
+              onSelectDay={setChosenDayKey}
+            />
+            <SectionCaption title={dayTitle} />
+          </View>
+        }
+        ListEmptyComponent={
+          <Notice
+            symbol={icons.checkCircle}
+            message={t(dayKey < todayKey ? 'review.calendar.pastDay' : 'review.calendar.emptyDay')}
+          />
+        }
+        renderItem={({ item, index }) => (
+          <RowSurface isFirst={index === 0} isLast={index === dueSets.length - 1}>
+            <DueSetRow dueSet={item} />
+          </RowSurface>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ listHeader: { gap: spacing.md } });

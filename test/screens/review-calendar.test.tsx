@@ -1,0 +1,82 @@
+import { screen } from '@testing-library/react-native';
+
+import { DAY_MS } from '@/lib/time/units';
+
+import { buildCards, seedSet } from '../builders';
+import { renderApp } from '../render-app';
+import { pressControl, suspendApp } from '../user-actions';
+
+function renderCalendar() {
+  return renderApp({
+    path: '/review/calendar',
+    isPro: true,
+    seed(transaction) {
+      const { now } = transaction;
+      seedSet(transaction, { cards: buildCards(2, { srs: { dueAt: now - 3 * DAY_MS } }) });
+      seedSet(transaction, {
+        id: 'set-2',
+        name: 'Genetics',
+        cards: buildCards(3, { srs: { dueAt: now + 4 * DAY_MS } }),
+      });
+      seedSet(transaction, {
+        id: 'set-3',
+        name: 'Enzymes',
+        cards: buildCards(1, { srs: { dueAt: now + 35 * DAY_MS } }),
+      });
+    },
+  });
+}
+
+test('shows overdue cards on today', async () => {
+  await renderCalendar();
+
+  expect(screen.getByRole('radio', { name: 'Mar 1, 2 cards due' })).toBeChecked();
+});
+
+test('follows today to the next day', async () => {
+  const { services } = await renderCalendar();
+
+  await suspendApp(services, DAY_MS);
+
+  expect(screen.getByRole('radio', { name: 'Mar 2, 2 cards due' })).toBeChecked();
+});
+
+test('lists the sets of the selected day', async () => {
+  await renderCalendar();
+
+  await pressControl('Mar 5, 3 cards due', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Genetics, Biology, 3 due' })).toBeOnTheScreen();
+});
+
+test('explains a day without reviews', async () => {
+  await renderCalendar();
+
+  await pressControl('Mar 6, Nothing due', 'radio');
+
+  expect(screen.getByText('No reviews are planned for this day.')).toBeOnTheScreen();
+});
+
+test('shows the counts of the next month', async () => {
+  await renderCalendar();
+
+  await pressControl('Next month');
+
+  expect(screen.getByRole('radio', { name: 'Apr 5, 1 card due' })).toBeOnTheScreen();
+});
+
+test('opens a listed set', async () => {
+  await renderCalendar();
+
+  await pressControl(/^Cell structure/);
+
+  expect(screen).toHavePathname('/sets/set-1');
+});
+
+test('starts the review of the due cards', async () => {
+  await renderCalendar();
+
+  await pressControl('Review 2 cards now');
+
+  expect(screen.getByText('2 cards left')).toBeOnTheScreen();
+});
