@@ -2,7 +2,14 @@ import type { StoreEntitlement } from '@/lib/pro/entitlement';
 import { BillingError, type Billing } from '@/services/billing/billing';
 import type { Services } from '@/services/services';
 
-export const BILLING_OUTCOMES = ['succeed', 'cancelled', 'timeout', 'refused', 'offline'] as const;
+export const BILLING_OUTCOMES = [
+  'succeed',
+  'cancelled',
+  'timeout',
+  'refused',
+  'offline',
+  'unavailable',
+] as const;
 export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
 
 const SANDBOX_PRODUCT_ID = 'nuthatch.pro.sandbox';
@@ -27,6 +34,7 @@ export function createFakeBilling(
 
   async function connectToStore(): Promise<void> {
     if (outcome === 'offline') throw new BillingError('offline');
+    if (outcome === 'unavailable') throw new BillingError('refused');
     if (outcome === 'timeout') await new Promise<void>((resolve) => pendingResolvers.push(resolve));
   }
 

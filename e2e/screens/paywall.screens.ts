@@ -22,6 +22,8 @@ defineScreen('paywall-loading-price', {}, (page) => openFromHome(page, 'timeout'
 
 defineScreen('paywall-offline', {}, (page) => openFromHome(page, 'offline'));
 
+defineScreen('paywall-unavailable', {}, (page) => openFromHome(page, 'unavailable'));
+
 defineScreen('paywall-buying', options, (page) => buyPro(page, 'timeout'));
 
 defineScreen('paywall-timeout', { ...options, now: Date.now() }, async (page) => {

@@ -14,6 +14,7 @@ import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useIsPro } from '@/hooks/use-pro';
+import { useRuntime } from '@/hooks/use-runtime';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 import { parsePaywallParameters } from '@/lib/pro/paywall-parameters';
 
@@ -21,14 +22,20 @@ export default function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
   const { reason, nextHref } = parsePaywallParameters(useLocalSearchParams());
   const goBack = useGoBack();
+  const { toastStore } = useRuntime();
+  const isFocused = useIsFocused();
   const isPro = useIsPro();
   const [proState] = useState<'alreadyPro' | 'success'>(isPro ? 'alreadyPro' : 'success');
 
-  const shouldContinue = useIsFocused() && isPro && reason !== 'general';
-  const continueToFeature = useEffectEvent(() => (nextHref ? router.replace(nextHref) : goBack()));
+  const finishPurchase = useEffectEvent(() => {
+    // With no feature to continue to, the success state replaces the success toast.
+    if (reason === 'general') toastStore.getState().dismissToast();
+    else if (nextHref) router.replace(nextHref);
+    else goBack();
+  });
   useEffect(() => {
-    if (shouldContinue) continueToFeature();
-  }, [shouldContinue]);
+    if (isPro && isFocused) finishPurchase();
+  }, [isPro, isFocused]);
 
   return (
     <Screen

@@ -10,9 +10,12 @@ import { colors, moduleColors } from '@/constants/theme';
 import { countAllCards } from '@/db/cards';
 import { useIsPro } from '@/hooks/use-pro';
 import { useQuery } from '@/hooks/use-query';
+import { useViewport } from '@/hooks/use-viewport';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 
 import { paywallIcons } from './paywall-icons';
+
+const COMPACT_BADGE_SIZE = 36;
 
 const BENEFITS = [
   { name: 'cards', symbol: paywallIcons.infinity, color: moduleColors.study },
@@ -24,6 +27,7 @@ const BENEFITS = [
 /** Lists what Pro unlocks, with the user's card usage. */
 export function BenefitList(): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useViewport();
   const isPro = useIsPro();
   const count = useQuery(countAllCards);
   const usage = isPro
@@ -37,7 +41,13 @@ export function BenefitList(): ReactNode {
           key={name}
           title={t(`paywall.benefits.${name}.title`)}
           subtitle={name === 'cards' ? usage : t(`paywall.benefits.${name}.subtitle`)}
-          leading={<IconBadge symbol={symbol} color={color} />}
+          leading={
+            <IconBadge
+              symbol={symbol}
+              color={color}
+              size={isCompact ? COMPACT_BADGE_SIZE : undefined}
+            />
+          }
           trailing={isPro && <Icon symbol={icons.checkCircle} color={colors.success} />}
         />
       ))}

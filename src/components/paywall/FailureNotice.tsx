@@ -1,11 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 
 import { Notice } from '@/components/ui/Notice';
 import { icons } from '@/constants/icons';
+import { useViewport } from '@/hooks/use-viewport';
 
 import { paywallIcons } from './paywall-icons';
+
+const MAX_HEIGHT_FRACTION = 0.35;
 
 const APPEARANCES = {
   unavailable: { tone: 'info' },
@@ -19,16 +22,24 @@ type Props = { failure: keyof typeof APPEARANCES };
 
 export function FailureNotice({ failure }: Props): ReactNode {
   const { t } = useTranslation();
+  const { height } = useViewport();
   const title = t(`paywall.failures.${failure}.title`);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
+  // Under large system text the notice scrolls, so that the buttons below it stay on screen.
   return (
-    <Notice
-      title={title}
-      message={t(`paywall.failures.${failure}.message`)}
-      {...APPEARANCES[failure]}
-    />
+    <ScrollView
+      tabIndex={0}
+      alwaysBounceVertical={false}
+      style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+    >
+      <Notice
+        title={title}
+        message={t(`paywall.failures.${failure}.message`)}
+        {...APPEARANCES[failure]}
+      />
+    </ScrollView>
   );
 }

@@ -1,11 +1,11 @@
 export const paywall = {
   title: 'Nuthatch Pro',
   reasons: {
-    general: 'Remember more, for longer, with all of this.',
+    general: 'Remember more, for longer.',
     cardLimit: 'The free plan holds {{limit, number}} cards. Pro has no limit.',
-    review: 'Spaced repetition is part of Pro, along with all of this.',
-    brew: 'Brewed is part of Pro, along with all of this.',
-    sound: 'That sound is part of Pro, along with all of this.',
+    review: 'Spaced repetition is part of Pro.',
+    brew: 'Brewed is part of Pro.',
+    sound: 'That sound is part of Pro.',
   },
   benefits: {
     cards: {
@@ -14,7 +14,7 @@ export const paywall = {
       proUsage_one: '{{count, number}} card, and room for more',
       proUsage_other: '{{count, number}} cards, and room for more',
     },
-    review: { title: 'Spaced repetition', subtitle: 'With Swift Review across all folders' },
+    review: { title: 'Spaced repetition', subtitle: 'Swift Review across folders' },
     brew: { title: 'Brewed', subtitle: 'Coffee and tea, step by step' },
     sound: { title: 'Every sound', subtitle: 'Premium cues and soundscapes' },
   },
@@ -27,10 +27,10 @@ export const paywall = {
   failures: {
     unavailable: {
       title: 'Purchases are unavailable',
-      message: 'Pro can’t be bought right now. Everything in the free plan keeps working.',
+      message: 'Pro can’t be bought right now. The free plan keeps working.',
     },
     timeout: {
-      title: 'The store is taking too long',
+      title: 'The store didn’t answer',
       message: 'Try again. If a payment went through, Pro will unlock by itself.',
     },
     offline: {
@@ -38,7 +38,7 @@ export const paywall = {
       message: 'Connect to the internet and try again.',
     },
     refused: {
-      title: 'The store declined the request',
+      title: 'The store declined',
       message: 'Nothing has changed. Check your store account and try again.',
     },
     nothingToRestore: {

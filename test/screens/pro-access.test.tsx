@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+
+import { MINUTE_MS } from '@/lib/time/units';
+
+import { buildCards, seedSet } from '../builders';
+import { renderApp } from '../render-app';
+import { pressControl, suspendApp } from '../user-actions';
+
+function seed(transaction) {
+  seedSet(transaction, { cards: buildCards(2, { stage: 'studied' }) });
+}
+
+function resumeWithOwnership(services, isOwned) {
+  services.billing.setOwnership(isOwned);
+  return suspendApp(services, MINUTE_MS);
+}
+
+describe('a locked action', () => {
+  test('opens the Paywall', async () => {
+    await renderApp();
+
+    await pressControl(/^Swift Review/);
+
+    expect(screen).toHavePathnameWithParams('/paywall?reason=review');
+  });
+
+  test('runs after a purchase', async () => {
+    await renderApp({ seed });
+    await pressControl(/^Swift Review/);
+
+    await pressControl(/^Buy for/);
+
+    expect(screen.getByText('2 cards left')).toBeOnTheScreen();
+  });
+
+  test('confirms the purchase in a toast', async () => {
+    await renderApp();
+    await pressControl(/^Swift Review/);
+
+    await pressControl(/^Buy for/);
+
+    expect(screen.getByText('Pro is unlocked')).toBeOnTheScreen();
+  });
+
+  test('is dropped when the Paywall is closed', async () => {
+    const { services } = await renderApp();
+    await pressControl(/^Swift Review/);
+
+    await pressControl('Close');
+    await resumeWithOwnership(services, true);
+
+    expect(screen).toHavePathname('/');
+  });
+});
+
+describe('a guarded route', () => {
+  test('redirects a deep link to the Paywall', async () => {
+    await renderApp({ path: '/review/calendar' });
+
+    expect(screen).toHavePathname('/paywall');
+  });
+
+  test('opens with its parameters after a purchase', async () => {
+    await renderApp({ path: '/review?setId=set-1', seed });
+
+    await pressControl(/^Buy for/);
+
+    expect(screen).toHavePathnameWithParams('/review?setId=set-1');
+  });
+
+  test('falls back to Home when the Paywall is closed', async () => {
+    await renderApp({ path: '/review' });
+
+    await pressControl('Close');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  test('is replaced by the Paywall on a lapse', async () => {
+    const { services } = await renderApp({ path: '/review', isPro: true, seed });
+
+    await resumeWithOwnership(services, false);
+
+    expect(screen).toHavePathname('/paywall');
+  });
+
+  test('leaves a covering screen open on a lapse', async () => {
+    const { services } = await renderApp({ path: '/review', isPro: true, seed });
+    await pressControl('Edit card');
+
+    await resumeWithOwnership(services, false);
+
+    expect(screen).toHavePathname('/cards/set-1-card-1');
+  });
+
+  test('passes its own path to the Paywall after a lapse while covered', async () => {
+    const { services } = await renderApp({ path: '/review?setId=set-1', isPro: true, seed });
+    await pressControl('Edit card');
+    await resumeWithOwnership(services, false);
+
+    await pressControl('Close');
+
+    expect(screen).toHaveSearchParams({ reason: 'review', nextHref: '/review?setId=set-1' });
+  });
+});
+
+test('ignores a nextHref that is not an in-app path', async () => {
+  await renderApp({ path: '/paywall?reason=review&nextHref=review' });
+
+  await pressControl(/^Buy for/);
+
+  expect(screen).toHavePathname('/');
+});
