@@ -32,12 +32,12 @@ test('scrolls the resume chunk into view', async ({ page }) => {
   await expect(page.getByRole('radio', { name: /^Flock 76,/ })).toBeInViewport({ ratio: 1 });
 });
 
-test('follows a card that is moved to the bottom', async ({ page }) => {
+test('keeps a card in view while it moves down', async ({ page }) => {
   await openSet(page, { cards: buildCards(80) });
   await clickButtons('Select')(page);
   await page.getByRole('checkbox').first().click();
 
-  await clickButtons('Move to bottom')(page);
+  await clickButtons(...Array(12).fill('Move down'))(page);
 
   await expect(page.getByRole('checkbox', { checked: true })).toBeInViewport();
 });

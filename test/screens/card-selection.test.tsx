@@ -112,6 +112,14 @@ test('moves the selected card up', async () => {
   expect(listFronts(database, 'set-1')).toEqual(['Question 2', 'Question 1', 'Question 3']);
 });
 
+test('names the position of a card moved past the loaded page', async () => {
+  await renderSelection(250);
+
+  await pressControl('Move to bottom');
+
+  expect(screen.getByText('Now at position 250')).toBeOnTheScreen();
+});
+
 test.each([
   ['deleting', () => pressControl('Delete 1')],
   ['moving', moveSelection],

@@ -24,7 +24,7 @@ export function NewSetDialog({ folderId, onClose }: Props): ReactNode {
       const parentId =
         chosenFolderId ??
         folders[0]?.id ??
-        createFolder(transaction, t('library.folder.defaultName'));
+        createFolder(transaction, t('importNotes.defaultFolderName'));
       return createSet(transaction, parentId, name);
     });
     if (result.isCommitted)

@@ -1,4 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { VirtualList } from '@/components/ui/VirtualList';
@@ -7,6 +8,7 @@ import { listCardPreviews, type CardPreview } from '@/db/cards';
 import type { SetSummary } from '@/db/library-summary';
 import type { CardSelection } from '@/hooks/use-card-selection';
 import { useQuery } from '@/hooks/use-query';
+import { useRuntime } from '@/hooks/use-runtime';
 
 import { CardListHeading } from './CardListHeading';
 import { CardRow } from './CardRow';
@@ -14,7 +16,7 @@ import { CardRow } from './CardRow';
 const FIRST_PAGE_SIZE = 100;
 
 export type CardListHandle = {
-  /** Centers the card at `cardIndex`, unless it is past the loaded pages. */
+  /** Centers the card at `cardIndex`, or names its position if no row was rendered that far. */
   scrollToCard: (cardIndex: number) => void;
 };
 
@@ -27,13 +29,20 @@ type Props = {
 };
 
 export function CardList({ set, selection, ref, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useRuntime();
   const listRef = useRef<FlatList<CardPreview>>(null);
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
   const cards = useQuery(listCardPreviews, set.id, limit);
 
+  function showCardPosition(index: number): void {
+    showToast({ message: t('setDetail.selection.reordered', { cardNumber: index + 1 }) });
+  }
+
   useImperativeHandle(ref, () => ({
     scrollToCard(index) {
       if (index < cards.length) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      else showCardPosition(index);
     },
   }));
 
@@ -47,9 +56,7 @@ export function CardList({ set, selection, ref, children }: Props): ReactNode {
       ref={listRef}
       data={cards}
       onEndReached={loadNextPage}
-      onScrollToIndexFailed={({ index, averageItemLength }) =>
-        listRef.current?.scrollToOffset({ offset: index * averageItemLength })
-      }
+      onScrollToIndexFailed={({ index }) => showCardPosition(index)}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}

@@ -40,7 +40,7 @@ export function ChunkPanel({ set, choice }: Props): ReactNode {
         onChange={choice.previewChunkSize}
         onChangeEnd={choice.saveChunkSize}
       />
-      <ChunkPicker set={set} choice={choice} />
+      {chunkCount > 1 && <ChunkPicker set={set} choice={choice} />}
     </BlurSurface>
   );
 }

@@ -16,7 +16,6 @@ export const library = {
     example: 'Try an example',
   },
   folder: {
-    defaultName: 'My notes',
     new: 'New folder',
     name: 'Folder name',
     placeholder: 'A subject or a class',

@@ -58,7 +58,7 @@ export const setDetail = {
     dayPassed: 'passed',
     unstudiedCount: '{{count, number}} to go',
     passedTitle: 'Exam was on {{date}}',
-    passedMessage: 'Change or remove the date',
+    passedMessage: 'Change or remove it',
   },
   editor: {
     new: 'New card',
