@@ -3,7 +3,7 @@ import type { AudioStatus } from 'expo-audio';
 import type { LockScreenMetadata, PlaybackListener } from './audio-service';
 import { createPlayerHandle, type ErrorListener } from './player-handle';
 
-const START_TIMEOUT_MS = 10_000;
+const STALL_TIMEOUT_MS = 10_000;
 
 export type ClockPlayer = {
   play: () => void;
@@ -20,12 +20,18 @@ export function createClockPlayer(onEvent: PlaybackListener, onError: ErrorListe
   const { player, release } = createPlayerHandle('silence', { onError, onStatus: handleStatus });
   let state: 'paused' | 'starting' | 'playing' = 'paused';
   let shownMetadata: LockScreenMetadata | null = null;
-  let startTimeout: ReturnType<typeof setTimeout> | undefined;
+  let stallTimeout: ReturnType<typeof setTimeout> | undefined;
   player.loop = true;
 
+  function reportStall(): void {
+    onError(new Error(`The clock player reported no progress for ${STALL_TIMEOUT_MS} ms`));
+  }
+
+  /** Restarts the stall timeout, which runs unless `nextState` is `paused`. */
   function setState(nextState: typeof state): void {
     state = nextState;
-    clearTimeout(startTimeout);
+    clearTimeout(stallTimeout);
+    if (state !== 'paused') stallTimeout = setTimeout(reportStall, STALL_TIMEOUT_MS);
   }
 
   function handleStatus({ timeControlStatus, currentTime }: AudioStatus): void {
@@ -48,10 +54,6 @@ export function createClockPlayer(onEvent: PlaybackListener, onError: ErrorListe
     play() {
       if (state !== 'paused') return;
       setState('starting');
-      startTimeout = setTimeout(
-        () => onError(new Error(`Playback did not start within ${START_TIMEOUT_MS} ms`)),
-        START_TIMEOUT_MS,
-      );
       player.play();
     },
     pause() {
@@ -72,7 +74,7 @@ export function createClockPlayer(onEvent: PlaybackListener, onError: ErrorListe
       shownMetadata = metadata;
     },
     release() {
-      clearTimeout(startTimeout);
+      clearTimeout(stallTimeout);
       release();
     },
   };
