@@ -6,15 +6,18 @@ import { MixChips } from '@/components/ambience/MixChips';
 import { MixerBar } from '@/components/ambience/MixerBar';
 import { SleepTimerButton } from '@/components/ambience/SleepTimerButton';
 import { SoundGrid } from '@/components/ambience/SoundGrid';
+import { AudioFailureNotice } from '@/components/timers/AudioFailureNotice';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { listSoundMixes } from '@/db/sound-mixes';
 import { useQuery } from '@/hooks/use-query';
+import { useMixerStore } from '@/hooks/use-timer-stores';
 
 export default function AmbienceScreen(): ReactNode {
   const { t } = useTranslation();
   const savedMixes = useQuery(listSoundMixes);
+  const hasAudioFailed = useMixerStore((state) => state.status === 'failed');
 
   return (
     <Screen
@@ -27,6 +30,7 @@ export default function AmbienceScreen(): ReactNode {
       footer={<MixerBar />}
     >
       <ScrollContent>
+        {hasAudioFailed && <AudioFailureNotice />}
         <MixChips savedMixes={savedMixes} />
         <SoundGrid />
       </ScrollContent>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { icons } from '@/constants/icons';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import type { SoundMix } from '@/db/sound-mixes';
 import { useIsPro, useRequirePro } from '@/hooks/use-pro';
 import { useMixerStore, useSelectedSounds } from '@/hooks/use-timer-stores';
@@ -35,18 +35,19 @@ export function MixChips({ savedMixes }: Props): ReactNode {
   }
 
   return (
-    <View style={styles.chips}>
-      {savedMixes.map(renderMix)}
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
       <SaveMixChip mix={currentMix} savedMixCount={savedMixes.length} />
-    </View>
+      {savedMixes.map(renderMix)}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginVertical: -spacing.xs,
-  },
+  scrollView: { flexGrow: 0, marginHorizontal: -sizes.screenMargin, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AudioFailureNotice } from '@/components/timers/AudioFailureNotice';
 import { timerIcons } from '@/components/timers/timer-icons';
 import { BlurSurface } from '@/components/ui/BlurSurface';
 import { IconButton } from '@/components/ui/IconButton';
@@ -45,32 +44,29 @@ export function MixerBar(): ReactNode {
     );
   }
   return (
-    <>
-      {status === 'failed' && <AudioFailureNotice />}
-      <BlurSurface radius={radii.card} style={styles.bar}>
-        <View style={styles.labels}>
-          <Text variant="button" color={colors.text} numberOfLines={1}>
-            {describeSounds(ambienceIds)}
-          </Text>
-          {isPlaying && countdown ? (
-            <SleepReadout {...countdown} />
-          ) : (
-            <Text variant="caption">{t(isPlaying ? 'ambience.playing' : 'ambience.paused')}</Text>
-          )}
-        </View>
-        <IconButton
-          symbol={timerIcons.stop}
-          label={t('ambience.turnAllOff')}
-          onPress={disableAllSounds}
-        />
-        <IconButton
-          symbol={isPlaying ? icons.pause : icons.play}
-          label={t(isPlaying ? 'ambience.pauseAll' : 'ambience.resumeAll')}
-          variant="primary"
-          onPress={isPlaying ? pauseMixer : resumeMixer}
-        />
-      </BlurSurface>
-    </>
+    <BlurSurface radius={radii.card} style={styles.bar}>
+      <View style={styles.labels}>
+        <Text variant="button" color={colors.text} numberOfLines={1}>
+          {describeSounds(ambienceIds)}
+        </Text>
+        {isPlaying && countdown ? (
+          <SleepReadout {...countdown} />
+        ) : (
+          <Text variant="caption">{t(`ambience.statuses.${status}`)}</Text>
+        )}
+      </View>
+      <IconButton
+        symbol={timerIcons.stop}
+        label={t('ambience.turnAllOff')}
+        onPress={disableAllSounds}
+      />
+      <IconButton
+        symbol={isPlaying ? icons.pause : icons.play}
+        label={t(isPlaying ? 'ambience.pauseAll' : 'ambience.resumeAll')}
+        variant="primary"
+        onPress={isPlaying ? pauseMixer : resumeMixer}
+      />
+    </BlurSurface>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AudioFailureNotice } from '@/components/timers/AudioFailureNotice';
 import { TimerScreen } from '@/components/timers/TimerScreen';
@@ -47,17 +46,14 @@ export function ActiveFocus({ session }: Props): ReactNode {
       <FocusReadout
         session={session}
         caption={isPaused ? t('focus.paused') : t('focus.endsAt', { time: endTime })}
-      />
-      {isFocusExtendable(session) && !isUnsaved && (
-        <View style={styles.extension}>
+      >
+        {isFocusExtendable(session) && !isUnsaved && (
           <Chip label={t('focus.extend', { minutes: FOCUS_EXTENSION_MIN })} onPress={extendFocus} />
-        </View>
-      )}
+        )}
+      </FocusReadout>
       {hasAudioFailed && <AudioFailureNotice onRetry={resumeMixer} />}
       <PermissionNotice />
       <TimerSoundSection timerKind="focus" isTimerActive />
     </TimerScreen>
   );
 }
-
-const styles = StyleSheet.create({ extension: { alignItems: 'center' } });

@@ -8,9 +8,9 @@ import { MINUTE_MS } from '@/lib/time/units';
 import type { Countdown } from '@/lib/timer/countdown';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
-type Props = { session: Countdown; caption: string };
+type Props = { session: Countdown; caption: string; children: ReactNode };
 
-export function FocusReadout({ session, caption }: Props): ReactNode {
+export function FocusReadout({ session, caption, children }: Props): ReactNode {
   const { t } = useTranslation();
   const elapsedMs = useElapsedMs(session.stopwatch);
   const plannedMs = session.plannedMin * MINUTE_MS;
@@ -23,6 +23,8 @@ export function FocusReadout({ session, caption }: Props): ReactNode {
       value={formatCountdown(plannedMs - elapsedMs)}
       caption={caption}
       isPaused={!isStopwatchRunning(session.stopwatch)}
-    />
+    >
+      {children}
+    </TimerRing>
   );
 }

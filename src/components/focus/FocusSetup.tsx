@@ -61,7 +61,7 @@ export function FocusSetup(): ReactNode {
           onSelect={(minutes) => setMinutesText(String(minutes))}
         />
       </NumberStepper>
-      <TimerSoundSection timerKind="focus" />
+      <TimerSoundSection timerKind="focus" hasCuePreview />
       <PermissionNotice />
     </TimerScreen>
   );

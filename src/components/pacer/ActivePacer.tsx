@@ -27,27 +27,25 @@ export function ActivePacer({ session }: Props): ReactNode {
     <TimerScreen
       timerKind="pacer"
       footer={
-        <>
-          {status === 'failed' && <AudioFailureNotice />}
-          {(status === 'interrupted' || status === 'restored') && (
-            <Notice message={t(`pacer.notices.${status}`)} />
-          )}
-          <ButtonRow>
-            <Button
-              label={t('pacer.stop')}
-              symbol={timerIcons.stop}
-              variant="secondary"
-              onPress={stopPacer}
-            />
-            <PauseButton
-              isPaused={status !== 'playing'}
-              onPause={pausePacer}
-              onResume={resumePacer}
-            />
-          </ButtonRow>
-        </>
+        <ButtonRow>
+          <Button
+            label={t('pacer.stop')}
+            symbol={timerIcons.stop}
+            variant="secondary"
+            onPress={stopPacer}
+          />
+          <PauseButton
+            isPaused={status !== 'playing'}
+            onPause={pausePacer}
+            onResume={resumePacer}
+          />
+        </ButtonRow>
       }
     >
+      {status === 'failed' && <AudioFailureNotice />}
+      {(status === 'interrupted' || status === 'restored') && (
+        <Notice message={t(`pacer.notices.${status}`)} />
+      )}
       <PacerReadout session={session} />
       <TimerSoundSection timerKind="pacer" isTimerActive={status !== 'restored'} />
     </TimerScreen>

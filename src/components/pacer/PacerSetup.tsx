@@ -75,7 +75,7 @@ export function PacerSetup(): ReactNode {
         defaultPage={defaultPage}
         isValid={startPage !== null}
       />
-      <TimerSoundSection timerKind="pacer" />
+      <TimerSoundSection timerKind="pacer" hasCuePreview />
     </TimerScreen>
   );
 }

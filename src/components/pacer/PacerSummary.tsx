@@ -54,6 +54,9 @@ export function PacerSummary({ result }: Props): ReactNode {
         message={t('pacer.summary.message', { page: actualPage ?? expectedPage })}
         illustration={<Icon symbol={moduleIcons.pacer} size={52} color={moduleColors.pacer} />}
       />
+      {actualMsPerPage !== null && (
+        <ActualPacePanel plannedPace={result} actualMsPerPage={actualMsPerPage} />
+      )}
       <MetricPanel
         metrics={[
           { label: t('pacer.summary.readingTime'), value: formatElapsed(durationSec * SECOND_MS) },
@@ -61,9 +64,6 @@ export function PacerSummary({ result }: Props): ReactNode {
           { label: t('pacer.summary.targetPage'), value: String(expectedPage) },
         ]}
       />
-      {actualMsPerPage !== null && (
-        <ActualPacePanel plannedPace={result} actualMsPerPage={actualMsPerPage} />
-      )}
       {isPageDialogOpen && (
         <PageDialog result={result} onClose={() => setIsPageDialogOpen(false)} />
       )}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
-import { applyOpacity, colors, DISABLED_OPACITY, moduleColors } from '@/constants/theme';
+import { applyOpacity, colors, DISABLED_OPACITY, moduleColors, spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/use-viewport';
 import { clampNumber } from '@/lib/number/clamp-number';
 import type { TimerKind } from '@/lib/timer/timer-preferences';
@@ -23,6 +23,8 @@ type Props = {
   value: string;
   caption: string;
   isPaused: boolean;
+  /** Controls under the ring. */
+  children?: ReactNode;
 };
 
 /** A progress ring sized to the screen, with a numeral that shrinks to fit. */
@@ -33,6 +35,7 @@ export function TimerRing({
   value,
   caption,
   isPaused,
+  children,
 }: Props): ReactNode {
   const { height } = useViewport();
   const diameter = Math.round(
@@ -43,28 +46,40 @@ export function TimerRing({
   const color = applyOpacity(moduleColors[timerKind], isPaused ? DISABLED_OPACITY : 1);
 
   return (
-    <ProgressRing progress={progress} diameter={diameter} color={color}>
-      <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {label}
-      </Text>
-      <Text
-        role="timer"
-        variant="numeral"
-        color={isPaused ? colors.textSecondary : colors.text}
-        style={{ fontSize, lineHeight: fontSize * 1.2 }}
-      >
-        {value}
-      </Text>
-      <Text
-        variant="secondary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        isCentered
-        style={styles.caption}
-      >
-        {caption}
-      </Text>
-    </ProgressRing>
+    <View style={styles.container}>
+      <ProgressRing progress={progress} diameter={diameter} color={color}>
+        <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {label}
+        </Text>
+        <Text
+          role="timer"
+          variant="numeral"
+          color={isPaused ? colors.textSecondary : colors.text}
+          style={{ fontSize, lineHeight: fontSize * 1.2 }}
+        >
+          {value}
+        </Text>
+        <Text
+          variant="secondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          isCentered
+          style={styles.caption}
+        >
+          {caption}
+        </Text>
+      </ProgressRing>
+      {children}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ caption: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  caption: { fontVariant: ['tabular-nums'] },
+});

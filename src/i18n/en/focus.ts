@@ -34,8 +34,8 @@ export const focus = {
   },
   completion: {
     title: 'Focus complete',
-    message_one: 'You focused for {{count}} minute. Time for a break.',
-    message_other: 'You focused for {{count}} minutes. Time for a break.',
+    message_one: 'You focused for {{count}} minute. Take a break.',
+    message_other: 'You focused for {{count}} minutes. Take a break.',
     session: 'This session',
     today: 'Today',
     repeat: 'Go again',

@@ -17,7 +17,7 @@ export function startFocusCompletion(
 ): void {
   const { lifecycle, notificationStore, services } = core;
   let pollInterval: ReturnType<typeof setInterval> | undefined;
-  /** Becomes `true` only after the check on launch or return, which finds an end in the past. */
+  /** Lags `device.isForeground` on return, until an end in the background has been handled. */
   let isForeground = false;
 
   function checkCompletion(): void {
@@ -57,6 +57,7 @@ export function startFocusCompletion(
   });
 
   const { session, endFocus } = focusStore.getState();
+  // A session that ended while the app was closed completes without a cue.
   if (session && getRemainingMs(session, readTime()) <= 0) endFocus();
   isForeground = services.device.isForeground();
   updatePolling();
