@@ -1,4 +1,10 @@
-import { getElapsedMs, pauseStopwatch, resumeStopwatch, startStopwatch } from './stopwatch';
+import {
+  applyClockSetback,
+  getElapsedMs,
+  pauseStopwatch,
+  resumeStopwatch,
+  startStopwatch,
+} from './stopwatch';
 
 test('measures the time since the start', () => {
   expect(getElapsedMs(startStopwatch(1000), 4000)).toBe(3000);
@@ -24,4 +30,21 @@ test('keeps completed intervals when the clock is set backwards', () => {
   const stopwatch = resumeStopwatch(pauseStopwatch(startStopwatch(5000), 7000), 8000);
 
   expect(getElapsedMs(stopwatch, 1000)).toBe(2000);
+});
+
+test('continues from the measured time after a clock setback', () => {
+  const stopwatch = applyClockSetback(startStopwatch(5000), {
+    previousTime: 8000,
+    currentTime: 1000,
+  });
+
+  expect(getElapsedMs(stopwatch, 2000)).toBe(4000);
+});
+
+test('stays paused after a clock setback', () => {
+  const pausedStopwatch = pauseStopwatch(startStopwatch(5000), 7000);
+
+  const stopwatch = applyClockSetback(pausedStopwatch, { previousTime: 8000, currentTime: 1000 });
+
+  expect(getElapsedMs(stopwatch, 2000)).toBe(2000);
 });

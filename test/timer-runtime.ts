@@ -1,0 +1,41 @@
+import {
+  DEFAULT_FOCUS_PREFERENCES,
+  DEFAULT_PACER_PREFERENCES,
+} from '@/lib/timer/timer-preferences';
+
+import { flushPromises, startTestRuntime } from './test-runtime';
+
+export const PACER_PLAN = { startPage: 10, pagesPerCue: 1, minutesPerCue: 2 };
+
+/** Returns settings with `overrides` applied to the preferences of both timers. */
+export function buildTimerSettings(overrides) {
+  return {
+    pacer: { ...DEFAULT_PACER_PREFERENCES, ...overrides },
+    focus: { ...DEFAULT_FOCUS_PREFERENCES, ...overrides },
+  };
+}
+
+/** Starts the app without React and runs the pacer on `PACER_PLAN`. */
+export async function startPacerRuntime(options?) {
+  const runtime = await startTestRuntime(options);
+  runtime.pacerStore.getState().startPacer(PACER_PLAN);
+  return runtime;
+}
+
+/** Starts the app without React and runs a 25-minute focus session. */
+export async function startFocusRuntime(options?) {
+  const runtime = await startTestRuntime(options);
+  runtime.focusStore.getState().startFocus(25);
+  await flushPromises();
+  return runtime;
+}
+
+export function revokePro({ entitlementStore, services }) {
+  entitlementStore
+    .getState()
+    .applyEntitlement({ isPro: false, productId: null, verifiedAt: services.clock.now() });
+}
+
+export function denyNotifications({ notifier }) {
+  notifier.promptResult = 'denied';
+}
