@@ -56,7 +56,7 @@ export function evaluateDraft({
   return { metricRange, input, recipe: calculateRecipe(method.id, input) };
 }
 
-/** Expresses the same recipe in `basis`. An invalid amount gives way to the default dose. */
+/** Expresses the same recipe in `basis`. An invalid amount falls back to the default dose. */
 export function changeDraftBasis(
   draft: CalculatorDraft,
   basis: CalculatorInput['basis'],

@@ -23,7 +23,7 @@ import {
 import type { CoreRuntime } from '../core-runtime';
 import { createClockMonitor } from '../timers/clock-monitor';
 
-/** An action whose write fails leaves `timer` unchanged, and returns `false` or `null`. */
+/** A failed write leaves `timer` unchanged. Actions with a result then return `false` or `null`. */
 type StepTimerState<Recipe> = {
   /** Changes on each action and each new step, not on each tick. */
   timer: StepTimer<Recipe> | null;

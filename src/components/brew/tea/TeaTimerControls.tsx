@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PauseButton } from '@/components/timers/PauseButton';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useGoBack } from '@/hooks/use-go-back';
@@ -9,7 +8,8 @@ import type { LeaveGuard } from '@/hooks/use-leave-guard';
 import { useRuntime } from '@/hooks/use-runtime';
 import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
 import { getNextInfusion, type TeaRecipe } from '@/lib/brew/tea';
-import { isStopwatchRunning } from '@/lib/timer/stopwatch';
+
+import { StepControls } from '../timer/StepControls';
 
 type Props = { timer: StepTimer<TeaRecipe>; guard: LeaveGuard };
 
@@ -17,8 +17,7 @@ export function TeaTimerControls({ timer, guard }: Props): ReactNode {
   const { t } = useTranslation();
   const { teaTimerStore } = useRuntime();
   const goBack = useGoBack();
-  const { discardTimer, pauseTimer, replaceTimer, resumeTimer, skipStep } =
-    teaTimerStore.getState();
+  const { discardTimer, replaceTimer } = teaTimerStore.getState();
   const nextInfusion = getNextInfusion(timer.recipe);
 
   function finishTea(): void {
@@ -28,20 +27,7 @@ export function TeaTimerControls({ timer, guard }: Props): ReactNode {
   }
 
   if (!isInOvertime(timer)) {
-    return (
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t('brew.tea.skip')}
-          onPress={() => skipStep(timer.stepIndex)}
-        />
-        <PauseButton
-          isPaused={!isStopwatchRunning(timer.stopwatch)}
-          onPause={pauseTimer}
-          onResume={resumeTimer}
-        />
-      </ButtonRow>
-    );
+    return <StepControls timerStore={teaTimerStore} timer={timer} skipLabel={t('brew.tea.skip')} />;
   }
   return (
     <ButtonRow>

@@ -2,17 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PauseButton } from '@/components/timers/PauseButton';
 import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { icons } from '@/constants/icons';
 import type { LeaveGuard } from '@/hooks/use-leave-guard';
 import { useIsPro } from '@/hooks/use-pro';
 import { useRuntime } from '@/hooks/use-runtime';
 import type { CoffeeRecipe } from '@/lib/brew/recipe';
 import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
-import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 import { finishBrew } from '@/stores/brew/coffee-timer';
+
+import { StepControls } from './StepControls';
 
 type Props = { timer: StepTimer<CoffeeRecipe>; guard: LeaveGuard };
 
@@ -20,7 +19,6 @@ export function CoffeeTimerControls({ timer, guard }: Props): ReactNode {
   const { t } = useTranslation();
   const { coffeeTimerStore, showToast } = useRuntime();
   const isPro = useIsPro();
-  const { pauseTimer, resumeTimer, skipStep } = coffeeTimerStore.getState();
   const isLastStep = timer.stepIndex === timer.timeline.stepDurationsMs.length - 1;
 
   function logBrew(): void {
@@ -38,26 +36,11 @@ export function CoffeeTimerControls({ timer, guard }: Props): ReactNode {
   if (isInOvertime(timer))
     return <Button label={t('brew.timer.finish')} symbol={icons.check} onPress={logBrew} />;
   return (
-    <ButtonRow>
-      {isLastStep ? (
-        <Button
-          variant="secondary"
-          label={t('brew.timer.finish')}
-          symbol={icons.check}
-          onPress={logBrew}
-        />
-      ) : (
-        <Button
-          variant="secondary"
-          label={t('brew.timer.skip')}
-          onPress={() => skipStep(timer.stepIndex)}
-        />
-      )}
-      <PauseButton
-        isPaused={!isStopwatchRunning(timer.stopwatch)}
-        onPause={pauseTimer}
-        onResume={resumeTimer}
-      />
-    </ButtonRow>
+    <StepControls
+      timerStore={coffeeTimerStore}
+      timer={timer}
+      skipLabel={t(isLastStep ? 'brew.timer.finish' : 'brew.timer.skip')}
+      onSkip={isLastStep ? logBrew : undefined}
+    />
   );
 }

@@ -1,11 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/theme';
-import { textVariants } from '@/constants/typography';
 import { useStepReadout } from '@/hooks/use-step-readout';
 import { useViewport } from '@/hooks/use-viewport';
 import { joinDetails } from '@/i18n/brew-text';
@@ -19,7 +18,7 @@ const VIEWPORT_HEIGHT_FRACTION = 0.32;
 /** The font size times the character count that fills the ring, relative to its diameter. */
 const READOUT_SCALE = 1.16;
 
-type Props = { timer: StepTimer; label: string; detail: string | undefined; color: string };
+type Props = { timer: StepTimer; label: string; detail: string; color: string };
 
 export function CountdownRing({ timer, label, detail, color }: Props): ReactNode {
   const { t } = useTranslation();
@@ -54,19 +53,9 @@ export function CountdownRing({ timer, label, detail, color }: Props): ReactNode
       >
         {readout}
       </Text>
-      <Text
-        variant={isCompact ? 'bodyStrong' : 'heading'}
-        allowFontScaling={false}
-        isCentered
-        style={styles.detail}
-      >
+      <Text variant={isCompact ? 'bodyStrong' : 'heading'} allowFontScaling={false} isCentered>
         {detail}
       </Text>
     </ProgressRing>
   );
 }
-
-const styles = StyleSheet.create({
-  // A step without `detail` keeps the line, so that the readout stays centered.
-  detail: { minHeight: textVariants.heading.lineHeight },
-});

@@ -67,10 +67,10 @@ export function StepTimerScreen({
         <View style={styles.instruction}>
           <Text isCentered>{instruction}</Text>
         </View>
+        {children}
         {permissionStatus === 'denied' && (
           <Notice symbol={icons.bellOff} message={t('brew.timer.notificationsOff')} />
         )}
-        {children}
       </ScrollContent>
       {guard.isPrompting && (
         <TimerChoiceDialog

@@ -1,4 +1,6 @@
 import {
+  formatAmount,
+  formatDose,
   formatLeafAmount,
   formatStepTarget,
   formatTemperature,
@@ -9,10 +11,10 @@ import { listBrewSteps } from '@/lib/brew/brew-steps';
 import type { CoffeeRecipe } from '@/lib/brew/recipe';
 import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
 import { getNextInfusion, getTeaType, type TeaRecipe } from '@/lib/brew/tea';
-import type { UnitSystem } from '@/lib/brew/units';
+import { getVolumeUnit, type UnitSystem } from '@/lib/brew/units';
 
 /** `label` and `detail` surround the countdown, and `instruction` appears under the ring. */
-type StepDescription = { label: string; detail?: string; instruction: string };
+type StepDescription = { label: string; detail: string; instruction: string };
 
 export function describeCoffeeStep(
   timer: StepTimer<CoffeeRecipe>,
@@ -25,15 +27,23 @@ export function describeCoffeeStep(
       instruction: i18n.t('brew.timer.overtimeInstruction'),
     };
   }
-  const step = listBrewSteps(timer.recipe)[timer.stepIndex];
-  if (!step)
+  const { recipe, stepIndex } = timer;
+  const steps = listBrewSteps(recipe);
+  const step = steps[stepIndex];
+  if (!step) {
     return {
       label: i18n.t('brew.timer.getReady'),
+      detail: formatDose(recipe),
       instruction: i18n.t('brew.timer.leadInInstruction'),
     };
+  }
+  const stepProgress = i18n.t('brew.timer.stepProgress', {
+    number: stepIndex + 1,
+    total: steps.length,
+  });
   return {
     label: step.label,
-    detail: formatStepTarget(step, timer.recipe.methodId, unitSystem),
+    detail: formatStepTarget(step, recipe.methodId, unitSystem) ?? stepProgress,
     instruction: step.instruction,
   };
 }
@@ -59,6 +69,8 @@ export function describeTeaStep(
       formatLeafAmount(teaType, recipe.volumeMl),
       formatTemperature(teaType.tempC, unitSystem),
     ),
-    instruction: teaType.tip,
+    instruction: i18n.t('brew.tea.steepInstruction', {
+      amount: formatAmount(recipe.volumeMl, getVolumeUnit(unitSystem)),
+    }),
   };
 }
