@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { spacing } from '@/constants/theme';
 import { countBrewsByDay } from '@/db/stats';
 import { useQuery } from '@/hooks/use-query';
 import type { DayActivity } from '@/lib/stats/day-activity';
@@ -25,9 +27,13 @@ export function ActivityCalendar({ dayActivities, firstDayKey, todayKey }: Props
   }
 
   function renderDots(dayKey: string): ReactNode {
-    return getFigures(dayKey).map(
-      ({ moduleId, hasActivity }) =>
-        hasActivity && <ModuleDot key={moduleId} moduleId={moduleId} diameter={5} />,
+    return (
+      <View style={styles.dots}>
+        {getFigures(dayKey).map(
+          ({ moduleId, hasActivity }) =>
+            hasActivity && <ModuleDot key={moduleId} moduleId={moduleId} diameter={5} />,
+        )}
+      </View>
     );
   }
 
@@ -52,3 +58,7 @@ export function ActivityCalendar({ dayActivities, firstDayKey, todayKey }: Props
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  dots: { flexDirection: 'row', alignSelf: 'flex-start', marginTop: spacing.xxs, gap: spacing.xxs },
+});
