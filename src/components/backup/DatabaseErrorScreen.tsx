@@ -1,11 +1,95 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { CrashScreen } from '@/components/shell/CrashScreen';
+import { Button } from '@/components/ui/Button';
+import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { ListSection } from '@/components/ui/ListSection';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+import { icons } from '@/constants/icons';
+import { colors } from '@/constants/theme';
+import { useBackupTasks } from '@/hooks/use-backup-tasks';
+import type { Backup } from '@/lib/backup/backup-schema';
 import type { Services } from '@/services/services';
+import { rebuildDatabase } from '@/stores/backup/restore-backup';
+
+import { FailureDialog } from './FailureDialog';
+import { RestoreOptions } from './RestoreOptions';
+import { TaskRow } from './TaskRow';
 
 type Props = { services: Services; onRetry: () => Promise<void> };
 
-// SKELETON
-export function DatabaseErrorScreen({ onRetry }: Props): ReactNode {
-  return <CrashScreen error={new Error()} retry={onRetry} />;
+/** Shown instead of the app when the database cannot be opened or migrated. */
+export function DatabaseErrorScreen({ services, onRetry }: Props): ReactNode {
+  const { t } = useTranslation();
+  const tasks = useBackupTasks(services);
+  const { runningTask, failure, runTask, setFailure } = tasks;
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+
+  async function relaunchApp(): Promise<void> {
+    await onRetry();
+    // A successful launch unmounts this screen, so only a failed one shows the message.
+    setFailure({ kind: 'retry' });
+  }
+
+  async function recoverFromBackup(backup: Backup): Promise<void> {
+    await rebuildDatabase(services, backup);
+    await relaunchApp();
+  }
+
+  function confirmReset(): Promise<void> {
+    setIsConfirmingReset(false);
+    return runTask({ kind: 'reset' }, async () => {
+      await services.databaseFile.archive();
+      await relaunchApp();
+    });
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('common.retry')}
+          isLoading={runningTask?.kind === 'retry'}
+          onPress={() => runTask({ kind: 'retry' }, relaunchApp)}
+        />
+      }
+    >
+      <ScrollContent>
+        <EmptyState
+          title={t('backup.databaseError.title')}
+          message={t('backup.databaseError.message')}
+          illustration={<Icon symbol={icons.warning} size={48} color={colors.warning} />}
+        />
+        <RestoreOptions
+          services={services}
+          tasks={tasks}
+          currentCounts={null}
+          onRestore={recoverFromBackup}
+        />
+        <ListSection>
+          <TaskRow
+            title={t('backup.databaseError.reset.action')}
+            subtitle={t('backup.databaseError.reset.hint')}
+            symbol={icons.repeat}
+            isLoading={runningTask?.kind === 'reset'}
+            onPress={() => setIsConfirmingReset(true)}
+          />
+        </ListSection>
+      </ScrollContent>
+      {isConfirmingReset && (
+        <ConfirmationDialog
+          title={t('backup.databaseError.reset.title')}
+          message={t('backup.databaseError.reset.message')}
+          confirmLabel={t('backup.databaseError.reset.confirm')}
+          isDestructive
+          onConfirm={confirmReset}
+          onCancel={() => setIsConfirmingReset(false)}
+        />
+      )}
+      {failure && <FailureDialog failure={failure} onClose={() => setFailure(null)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,57 @@
+import { DAY_MS } from '@/lib/time/units';
+
+import { insertSampleData } from '../../dev/sample-data/insert-sample-data';
+import { readBackupFixture } from '../../test/backup-support';
+import { TEST_START_TIME } from '../../test/clock.fake';
+import {
+  DAMAGED_DATABASE_BYTES,
+  triggerAutomaticBackup,
+  uploadBackup,
+} from '../support/backup-steps';
+import { defineScreen } from '../support/define-screen';
+import { scrollToText } from '../support/scroll-to-text';
+
+const SAMPLE_DEVICE = { path: '/backup', seed: insertSampleData, now: TEST_START_TIME };
+const DAMAGED_DEVICE = { databaseBytes: DAMAGED_DATABASE_BYTES };
+
+defineScreen('backup-empty', { path: '/backup' });
+
+defineScreen('backup-automatic', SAMPLE_DEVICE, async (page) => {
+  for (const dayCount of [1, 2.3, 3.45]) {
+    await page.clock.setSystemTime(TEST_START_TIME + dayCount * DAY_MS);
+    await triggerAutomaticBackup(page);
+  }
+});
+
+defineScreen('backup-confirmation', SAMPLE_DEVICE, async (page) => {
+  await uploadBackup(page);
+  await page.getByRole('dialog').waitFor();
+});
+
+defineScreen('backup-restored', SAMPLE_DEVICE, async (page) => {
+  await uploadBackup(page);
+  await page.getByRole('button', { name: 'Replace my data' }).click();
+  await scrollToText(page, 'Saved before a restore');
+});
+
+defineScreen('backup-reading', SAMPLE_DEVICE, async (page) => {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Restore from a file' }).click();
+  await fileChooser;
+});
+
+defineScreen('backup-refused', SAMPLE_DEVICE, async (page) => {
+  await uploadBackup(page, Buffer.from(JSON.stringify({ ...readBackupFixture(), sets: [] })));
+  await page.getByRole('dialog').waitFor();
+});
+
+defineScreen('backup-database-error', DAMAGED_DEVICE);
+
+defineScreen('backup-database-error-restore', DAMAGED_DEVICE, async (page) => {
+  await uploadBackup(page);
+  await page.getByRole('dialog').waitFor();
+});
+
+defineScreen('backup-database-error-reset', DAMAGED_DEVICE, (page) =>
+  page.getByRole('button', { name: 'Start fresh' }).click(),
+);

@@ -1,0 +1,31 @@
+import { readFileSync } from 'node:fs';
+
+import { expect } from '@playwright/test';
+
+import { BACKUP_FIXTURE_PATH } from '../../test/backup-support';
+
+export const DAMAGED_DATABASE_BYTES = new Uint8Array(4096).fill(7);
+
+export async function uploadBackup(page, buffer = readFileSync(BACKUP_FIXTURE_PATH)) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Restore from a file' }).click();
+  await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+}
+
+function setVisibility(page, visibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
+/** Enters and leaves the background until the Backup screen lists one more backup. */
+export async function triggerAutomaticBackup(page) {
+  const rows = page.getByRole('button', { name: /cards$/ });
+  const expectedCount = (await rows.count()) + 1;
+  await expect(async () => {
+    await setVisibility(page, 'hidden');
+    await setVisibility(page, 'visible');
+    await expect(rows).toHaveCount(expectedCount, { timeout: 200 });
+  }).toPass();
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import type { BackupFailure } from '@/hooks/use-backup-tasks';
+import { describeBackupRefusal } from '@/i18n/describe-backup-refusal';
+
+type Props = { failure: BackupFailure; onClose: () => void };
+
+export function FailureDialog({ failure: { kind, refusal }, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const reason = refusal ? describeBackupRefusal(refusal) : t(`backup.failures.${kind}.advice`);
+  return (
+    <Dialog
+      title={t(`backup.failures.${kind}.title`)}
+      message={t(`backup.failures.${kind}.message`, { reason })}
+      onClose={onClose}
+    >
+      <Button label={t('common.close')} onPress={onClose} />
+    </Dialog>
+  );
+}

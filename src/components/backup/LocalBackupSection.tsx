@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListSection } from '@/components/ui/ListSection';
+import { icons } from '@/constants/icons';
+import { colors } from '@/constants/theme';
+import type { BackupListing } from '@/hooks/use-local-backups';
+import { formatDate } from '@/lib/time/format-date';
+import type { BackupKind } from '@/services/backup-storage/backup-storage';
+import type { DeviceLocale } from '@/services/device/device';
+import type { PickedFile } from '@/services/files/files';
+
+import { backupIcons } from './backup-icons';
+import { TaskRow } from './TaskRow';
+
+const KIND_SYMBOLS = { automatic: backupIcons.automatic, beforeRestore: icons.undo };
+
+type Props = {
+  kind: BackupKind;
+  listing: BackupListing;
+  locale: DeviceLocale;
+  loadingFileName?: string;
+  onSelect: (file: PickedFile) => void;
+};
+
+export function LocalBackupSection({
+  kind,
+  listing,
+  locale,
+  loadingFileName,
+  onSelect,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const isLoading = listing.status === 'loading';
+  return (
+    <ListSection
+      title={t(`backup.local.${kind}.title`)}
+      footnote={t(`backup.local.${kind}.footnote`)}
+    >
+      {listing[kind].map(({ file, createdAt, cardCount }) => (
+        <TaskRow
+          key={file.name}
+          title={formatDate(createdAt, 'date', locale)}
+          subtitle={t('backup.local.details', {
+            time: formatDate(createdAt, 'time', locale),
+            count: cardCount,
+          })}
+          symbol={KIND_SYMBOLS[kind]}
+          isLoading={file.name === loadingFileName}
+          onPress={() => onSelect(file)}
+        />
+      ))}
+      {listing[kind].length === 0 && (
+        <TaskRow
+          title={t(isLoading ? 'backup.local.loading' : 'backup.local.empty')}
+          titleColor={colors.textSecondary}
+          symbol={KIND_SYMBOLS[kind]}
+          isLoading={isLoading}
+        />
+      )}
+    </ListSection>
+  );
+}

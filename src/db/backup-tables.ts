@@ -1,0 +1,40 @@
+import { count } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { TableName } from '@/lib/backup/backup-schema';
+import { buildRecordCounts, type RecordCounts } from '@/lib/backup/record-counts';
+
+import type { Database } from './database';
+import { dayActivities, focusSessions, readingSessions, studySessions } from './schema/activity';
+import { brewLogs } from './schema/brew';
+import { cards, folders, sets, srsStates } from './schema/library';
+import { soundMixes } from './schema/preferences';
+import { trashEntries } from './schema/trash';
+
+/** The tables that a backup stores as arrays. Each precedes the tables that it references. */
+export const BACKUP_TABLES: Record<TableName, SQLiteTable> = {
+  soundMixes,
+  brewLogs,
+  dayActivities,
+  focusSessions,
+  readingSessions,
+  studySessions,
+  trashEntries,
+  srsStates,
+  cards,
+  sets,
+  folders,
+};
+
+function countRows(database: Database, table: SQLiteTable): number {
+  return database.select({ rowCount: count() }).from(table).get()?.rowCount ?? 0;
+}
+
+export function countCurrentRecords(database: Database): RecordCounts {
+  return buildRecordCounts((tableName) => countRows(database, BACKUP_TABLES[tableName]));
+}
+
+/** Returns whether the database holds anything besides settings and running timers. */
+export function hasUserRecords(database: Database): boolean {
+  return Object.values(BACKUP_TABLES).some((table) => countRows(database, table) > 0);
+}

@@ -1,0 +1,41 @@
+import type { BackupRefusal, ValuePath } from '@/lib/backup/backup-error';
+import type { TableName } from '@/lib/backup/backup-schema';
+import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES } from '@/lib/limits';
+
+import { backup } from './en/backup';
+import { i18n } from './i18n';
+
+/** An unknown key of a map comes from the file, so it can have any length. */
+const MAX_FIELD_LENGTH = 40;
+
+function isTableName(key: ValuePath[number] | undefined): key is TableName {
+  return key !== undefined && key in backup.records.names;
+}
+
+/** Names the record that contains `path`, such as "Card 3 in Recently deleted item 1". */
+function describeRecord([tableName, index, field, ...nestedPath]: ValuePath): string {
+  if (!isTableName(tableName) || typeof index !== 'number') return i18n.t('backup.records.root');
+
+  const number = index + 1;
+  if (field === 'contents' && nestedPath.length > 1) {
+    return i18n.t('backup.records.nested', { record: describeRecord(nestedPath), number });
+  }
+  const name = i18n.t(`backup.records.names.${tableName}`);
+  return i18n.t('backup.records.numbered', { name, number });
+}
+
+/** Says what is wrong with a backup, and where. */
+export function describeBackupRefusal(refusal: BackupRefusal): string {
+  if ('path' in refusal) {
+    const field = refusal.path.findLast((key) => typeof key === 'string') ?? '';
+    return i18n.t(`backup.refusals.${refusal.cause}`, {
+      record: describeRecord(refusal.path),
+      field: field.slice(0, MAX_FIELD_LENGTH),
+    });
+  }
+  if (refusal.cause === 'newerFormat') {
+    return i18n.t('backup.refusals.newerFormat', { formatVersion: refusal.formatVersion });
+  }
+  const limitMb = MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE;
+  return i18n.t(`backup.refusals.${refusal.cause}`, { limitMb });
+}

@@ -1,0 +1,27 @@
+/** Object keys and zero-based array indexes, from the root of a backup to one value. */
+export type ValuePath = (string | number)[];
+
+type FileCause = 'fileTooLarge' | 'dataTooLarge' | 'notUtf8' | 'notJson' | 'truncated' | 'otherApp';
+
+export type ValueCause =
+  | 'missingValue'
+  | 'wrongType'
+  | 'outOfRange'
+  | 'duplicateId'
+  | 'danglingReference'
+  | 'stageMismatch';
+
+export type BackupRefusal =
+  | { cause: FileCause }
+  | { cause: 'newerFormat'; formatVersion: number }
+  | { cause: ValueCause; path: ValuePath };
+
+export class BackupError extends Error {
+  readonly refusal: BackupRefusal;
+
+  constructor(refusal: BackupRefusal) {
+    super(`Backup failed validation: ${JSON.stringify(refusal)}`);
+    this.name = 'BackupError';
+    this.refusal = refusal;
+  }
+}

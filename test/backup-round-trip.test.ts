@@ -1,0 +1,164 @@
+import * as fc from 'fast-check';
+
+import { insertBrewLog, updateBrewLog } from '@/db/brew-logs';
+import { moveCards } from '@/db/card-order';
+import { insertCards } from '@/db/cards';
+import { saveFocusSession } from '@/db/focus-sessions';
+import { createFolder } from '@/db/folders';
+import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from '@/db/move-to-trash';
+import { readSnapshot } from '@/db/read-snapshot';
+import { saveReadingSession } from '@/db/reading-sessions';
+import { replaceAllData } from '@/db/replace-all-data';
+import { restoreFromTrash } from '@/db/restore-from-trash';
+import { admitCards, listAdmissibleCards } from '@/db/review-admission';
+import { saveGrade } from '@/db/review-grades';
+import { cards, folders, sets, srsStates } from '@/db/schema/library';
+import { trashEntries } from '@/db/schema/trash';
+import { createSet } from '@/db/sets';
+import { writeSettings } from '@/db/settings';
+import { createSoundMix } from '@/db/sound-mixes';
+import { saveStudyProgress } from '@/db/study-progress';
+import { parseBackup } from '@/lib/backup/parse-backup';
+import { serializeBackup } from '@/lib/backup/serialize-backup';
+import { BREW_METHODS } from '@/lib/brew/methods';
+import { calculateRecipe, getAmountRange } from '@/lib/brew/recipe';
+import { TASTES } from '@/lib/brew/tastes';
+import { PALETTE_IDS } from '@/lib/settings/settings';
+import { buildGradeRecord } from '@/lib/srs/grade-history';
+import { GRADES } from '@/lib/srs/types';
+import { getDayKey } from '@/lib/time/day-key';
+import { DAY_MS } from '@/lib/time/units';
+import { pauseStopwatch, startStopwatch } from '@/lib/timer/stopwatch';
+
+import { seedEveryTable } from './backup-builders';
+import { dumpTables } from './backup-support';
+import { buildCards, seedSet } from './builders';
+import { createTestTransaction } from './test-transaction';
+
+function selectItem(items, choice) {
+  return items[choice % items.length];
+}
+
+/** Returns an action that applies `write` to one row of `table`, if it has any. */
+function createRowAction(table, write) {
+  return (transaction, input) => {
+    const row = selectItem(transaction.database.select().from(table).all(), input.choice);
+    if (row) write(transaction, row, input);
+  };
+}
+
+function buildSessionTotals({ generateId, now }) {
+  return { id: generateId(), startedAt: now, cardsSeen: 1, answerCount: 1, correct: 1 };
+}
+
+function buildStopwatch({ now }, elapsedMs) {
+  return pauseStopwatch(startStopwatch(now - elapsedMs), now);
+}
+
+/** Logs a brew at the limits of the calculator. */
+function logBrew(transaction, { choice, text }) {
+  const { id, ratioMin, ratioMax } = selectItem(BREW_METHODS, choice);
+  const inputs = [ratioMin, ratioMax].flatMap((ratio) =>
+    ['coffee', 'water'].flatMap((basis) =>
+      Object.values(getAmountRange(basis, ratio)).map((amount) => ({ basis, amount, ratio })),
+    ),
+  );
+  const recipe = calculateRecipe(id, selectItem(inputs, text.length));
+  const logId = insertBrewLog(transaction, recipe, transaction.now);
+  updateBrewLog(transaction, logId, { taste: selectItem(TASTES, choice), note: text });
+}
+
+const USER_ACTIONS = {
+  createFolder: (transaction, { text }) => createFolder(transaction, text),
+  createSet: createRowAction(folders, (transaction, { id }, { text }) =>
+    createSet(transaction, id, text),
+  ),
+  addCards: createRowAction(sets, (transaction, { id }, { text }) =>
+    insertCards(transaction, id, [{ front: text, back: '' }, ...buildCards(2, { back: text })]),
+  ),
+  moveCard: createRowAction(cards, (transaction, { id }, { text }) =>
+    moveCards(transaction, [id], createSet(transaction, createFolder(transaction, text), text)),
+  ),
+  studyCard: createRowAction(cards, (transaction, { id, setId }) =>
+    saveStudyProgress(transaction, {
+      setId,
+      newCardIds: [id],
+      totals: buildSessionTotals(transaction),
+    }),
+  ),
+  admitCards: (transaction) =>
+    admitCards(transaction, listAdmissibleCards(transaction.database, getDayKey(transaction.now))),
+  gradeCard: createRowAction(srsStates, (transaction, srsState, { choice }) =>
+    saveGrade(
+      transaction,
+      buildGradeRecord([], srsState, selectItem(GRADES, choice), transaction.now),
+      {
+        ...buildSessionTotals(transaction),
+        setId: null,
+        kind: 'srs',
+      },
+    ),
+  ),
+  deleteCard: createRowAction(cards, (transaction, { id }) => moveCardsToTrash(transaction, [id])),
+  deleteSet: createRowAction(sets, (transaction, { id }) => moveSetToTrash(transaction, id)),
+  deleteFolder: createRowAction(folders, (transaction, { id }) =>
+    moveFolderToTrash(transaction, id),
+  ),
+  undoDeletion: createRowAction(trashEntries, (transaction, { id }) =>
+    restoreFromTrash(transaction, id),
+  ),
+  finishReading: (transaction, { choice }) =>
+    saveReadingSession(transaction, {
+      startPage: 99_999,
+      pagesPerCue: 10,
+      minutesPerCue: 1.1,
+      stopwatch: buildStopwatch(transaction, choice),
+    }),
+  finishFocus: (transaction, { choice }) =>
+    saveFocusSession(transaction, {
+      plannedMin: 180,
+      stopwatch: buildStopwatch(transaction, choice),
+    }),
+  logBrew,
+  saveMix: (transaction, { choice, text }) =>
+    createSoundMix(transaction, text, { rain: choice / DAY_MS }),
+  changePalette: (transaction, { choice }) =>
+    writeSettings(transaction, { paletteId: selectItem(PALETTE_IDS, choice) }),
+};
+
+const stepArbitrary = fc.record({
+  actionName: fc.constantFrom(...Object.keys(USER_ACTIONS)),
+  // Unordered times also cover a clock that is set backwards.
+  now: fc.integer({ min: Date.UTC(2020, 0, 1), max: Date.UTC(2040, 0, 1) }),
+  choice: fc.nat(DAY_MS),
+  text: fc.string({
+    unit: fc.oneof(
+      fc.string({ unit: 'grapheme-composite', minLength: 1, maxLength: 1 }),
+      fc.constantFrom('"', "'", '\\', '\n', '\r', '\t', '{', '\u2028', 'É'),
+    ),
+    minLength: 1,
+    maxLength: 16,
+  }),
+});
+
+test('export then restore reproduces every table after any sequence of user actions', async () => {
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),
+    async (steps) => {
+      const source = await createTestTransaction();
+      seedEveryTable(source);
+      for (const { actionName, now, ...input } of steps)
+        USER_ACTIONS[actionName]({ ...source, now }, input);
+      const target = await createTestTransaction();
+      seedEveryTable(target);
+      seedSet(target, { cards: buildCards(2) });
+
+      const text = serializeBackup(readSnapshot(source.database), source.now);
+      replaceAllData(target, parseBackup(Buffer.from(text)));
+
+      expect(dumpTables(target.database)).toEqual(dumpTables(source.database));
+    },
+  );
+
+  await fc.assert(property, { seed: 20270301, numRuns: 60 });
+});
