@@ -43,7 +43,7 @@ export const pacer = {
     targetPage: 'Target page',
     changePage: 'Change page',
     realPace: 'Your real pace',
-    comparison: 'You took {{actual}} a page, and planned {{planned}}.',
+    comparison: '{{actual}} a page. You planned {{planned}}.',
     pace_one: '{{count}} page every {{minutes}} min',
     pace_other: '{{count}} pages every {{minutes}} min',
     adoptPace: 'Use this pace next time',
