@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  labels: { flexShrink: 1, paddingBottom: spacing.xs },
+  labels: { flexShrink: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

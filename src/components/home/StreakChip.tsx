@@ -21,7 +21,7 @@ export function StreakChip(): ReactNode {
   return (
     <Chip
       symbol={icons.flame}
-      color={STREAK_COLOR}
+      symbolColor={STREAK_COLOR}
       label={t('stats.streak.dayCount', { count: dayCount })}
       aria-label={t('stats.streak.title', { dayCount })}
       onPress={openStats}

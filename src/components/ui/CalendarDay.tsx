@@ -53,11 +53,11 @@ export function CalendarDay({
 }
 
 const styles = StyleSheet.create({
-  day: { alignItems: 'center', paddingTop: spacing.xxs, borderRadius: radii.control },
+  day: { alignItems: 'center', paddingBottom: spacing.sm, borderRadius: radii.control },
   pressed: { backgroundColor: colors.fill },
   circle: {
-    width: 32,
-    height: 32,
+    width: 28,
+    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -14,6 +14,7 @@ type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   onPress: () => void;
   symbol?: IconSymbol;
   color?: string;
+  symbolColor?: string;
   /** Makes the chip a radio button. Omit it for a chip that performs an action. */
   isSelected?: boolean;
 };
@@ -24,6 +25,7 @@ export function Chip({
   onPress,
   symbol,
   color = colors.text,
+  symbolColor,
   isSelected,
   ...pressableProps
 }: Props): ReactNode {
@@ -40,7 +42,7 @@ export function Chip({
       {...pressableProps}
     >
       <View style={[styles.capsule, { backgroundColor: isSelected ? accent : translucentFill }]}>
-        {symbol && <Icon symbol={symbol} size={16} color={contentColor} />}
+        {symbol && <Icon symbol={symbol} size={16} color={symbolColor ?? contentColor} />}
         <Text variant="caption" color={contentColor} numberOfLines={1} style={styles.label}>
           {label}
         </Text>

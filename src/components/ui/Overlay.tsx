@@ -2,14 +2,14 @@ import { Portal } from '@gorhom/portal';
 import { use, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { colors } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/use-android-back';
 
 import { OverlayContext } from './OverlayProvider';
 
-const FADE_IN = FadeIn.duration(140);
+const FADE_DURATION_MS = 140;
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
@@ -21,11 +21,15 @@ type Props = { label: string; onClose: () => void; children: ReactNode };
 export function Overlay({ label, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const registerOverlay = use(OverlayContext);
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
   useAndroidBack(onClose);
   useEffect(() => {
     Keyboard.dismiss();
+    opacity.set(withTiming(1, { duration: FADE_DURATION_MS }));
     return registerOverlay?.();
-  }, [registerOverlay]);
+  }, [opacity, registerOverlay]);
 
   return (
     <Portal>
@@ -34,8 +38,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
         aria-modal
         aria-label={label}
         onAccessibilityEscape={onClose}
-        entering={FADE_IN}
-        style={styles.overlay}
+        style={[styles.overlay, fadeStyle]}
       >
         <Pressable
           role="button"

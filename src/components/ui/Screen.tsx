@@ -29,8 +29,11 @@ export function Screen({ header, footer, isSceneProminent, children }: Props): R
   const insets = useSafeAreaInsets();
   const blurTargetRef = useRef<View>(null);
   const bottomPadding = Math.max(insets.bottom + spacing.xs, spacing.lg);
-  const contentBottomPadding = footer ? spacing.xs : bottomPadding;
-  const context = useMemo(() => ({ blurTargetRef, contentBottomPadding }), [contentBottomPadding]);
+  const hasFooter = Boolean(footer);
+  const context = useMemo(
+    () => ({ blurTargetRef, hasFooter, bottomPadding }),
+    [hasFooter, bottomPadding],
+  );
 
   return (
     <View style={styles.screen}>

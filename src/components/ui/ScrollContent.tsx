@@ -1,16 +1,16 @@
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useKeyboardScroll } from '@/hooks/use-keyboard-scroll';
 
-import { ScreenContext } from './screen-context';
+import { useScrollStyles } from './use-scroll-styles';
 
 type Props = { contentStyle?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** The scrolling body of a `Screen`, with the standard margins and gaps. */
 export function ScrollContent({ contentStyle, children }: Props): ReactNode {
-  const { contentBottomPadding } = use(ScreenContext);
+  const scrollStyles = useScrollStyles();
   const keyboardScrollProps = useKeyboardScroll();
 
   return (
@@ -19,22 +19,12 @@ export function ScrollContent({ contentStyle, children }: Props): ReactNode {
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={[
-        styles.content,
-        { paddingBottom: contentBottomPadding },
-        contentStyle,
-      ]}
+      style={scrollStyles.viewport}
+      contentContainerStyle={[scrollStyles.content, styles.content, contentStyle]}
     >
       {children}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    paddingHorizontal: sizes.screenMargin,
-    paddingTop: spacing.xs,
-    gap: spacing.md,
-  },
-});
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

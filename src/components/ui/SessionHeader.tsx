@@ -35,7 +35,12 @@ export function SessionHeader({ title, subtitle, onClose, children }: Props): Re
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} isCentered>
+          <Text
+            variant="caption"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            isCentered
+          >
             {subtitle}
           </Text>
         )}

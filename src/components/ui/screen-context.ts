@@ -4,11 +4,13 @@ import type { View } from 'react-native';
 type ScreenContextValue = {
   /** The scene that Android blurs. `null` in an overlay, which has no scene. */
   blurTargetRef: RefObject<View | null> | null;
-  /** The bottom padding of scrolling content, which includes the safe area without a footer. */
-  contentBottomPadding: number;
+  hasFooter: boolean;
+  /** The padding that clears the home indicator. */
+  bottomPadding: number;
 };
 
 export const ScreenContext = createContext<ScreenContextValue>({
   blurTargetRef: null,
-  contentBottomPadding: 0,
+  hasFooter: false,
+  bottomPadding: 0,
 });

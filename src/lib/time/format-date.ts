@@ -10,14 +10,22 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
+const formatCache = new Map<string, Intl.DateTimeFormat>();
+
 /** Formats `time` in English, in the device's regional order when its language is English. */
 export function formatDate(
   time: number | Date,
   style: DateStyle,
   { languageTag, is24HourClock }: { languageTag: string; is24HourClock: boolean },
 ): string {
-  return new Intl.DateTimeFormat(languageTag.startsWith('en-') ? languageTag : 'en', {
-    ...DATE_STYLES[style],
-    hourCycle: is24HourClock ? 'h23' : 'h12',
-  }).format(time);
+  // A format keeps the time zone in which it was created, so the key includes the current offset.
+  const cacheKey = [style, languageTag, is24HourClock, new Date().getTimezoneOffset()].join();
+  const format =
+    formatCache.get(cacheKey) ??
+    new Intl.DateTimeFormat(languageTag.startsWith('en-') ? languageTag : 'en', {
+      ...DATE_STYLES[style],
+      hourCycle: is24HourClock ? 'h23' : 'h12',
+    });
+  formatCache.set(cacheKey, format);
+  return format.format(time);
 }

@@ -1,0 +1,30 @@
+import { use } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { radii, sizes, spacing } from '@/constants/theme';
+
+import { ScreenContext } from './screen-context';
+
+type ScrollStyles = { viewport: StyleProp<ViewStyle>; content: StyleProp<ViewStyle> };
+
+/** Styles the scrolling body of a `Screen`. Its rounded viewport rounds a panel that it cuts off. */
+export function useScrollStyles(): ScrollStyles {
+  const { hasFooter, bottomPadding } = use(ScreenContext);
+  return {
+    viewport: [styles.viewport, hasFooter && styles.viewportAboveFooter],
+    content: [styles.content, { paddingBottom: hasFooter ? spacing.xs : bottomPadding }],
+  };
+}
+
+const styles = StyleSheet.create({
+  viewport: {
+    marginHorizontal: sizes.screenMargin,
+    borderTopLeftRadius: radii.control,
+    borderTopRightRadius: radii.control,
+  },
+  viewportAboveFooter: {
+    borderBottomLeftRadius: radii.control,
+    borderBottomRightRadius: radii.control,
+  },
+  content: { flexGrow: 1, paddingTop: spacing.xs },
+});
