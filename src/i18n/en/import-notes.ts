@@ -109,7 +109,7 @@ export const importNotes = {
     line: 'Line {{lineNumber, number}} · {{reason}}',
     reasons: {
       title: 'A title, not a card',
-      unrecognized: 'Not a question, term, list item or verse',
+      unrecognized: 'Doesn’t make a card in this format',
       unevenColumns: 'The rows have different numbers of columns',
       emptyFront: 'The front is empty',
       frontTooLong: 'The front is over {{maxFrontLength, number}} characters',

@@ -5,6 +5,7 @@ test.each([
   ['nido – nest', 'ready'],
   ['An unfinished line', 'noCards'],
   ['The frost lies thick\nThe small birds gather', 'verseSuggested'],
+  ['The frost lies thick\nThe light is low\nWho hid the seed?\nWho saw it go?', 'verseSuggested'],
 ])('gives %j the status %s', (text, expectedStatus) => {
   expect(buildPreview(text, 'auto').status).toBe(expectedStatus);
 });

@@ -30,12 +30,22 @@ function addKeys(cards: ParsedCard[]): PreviewCard[] {
   });
 }
 
+function isLikelyPassage(text: string, format: NoteFormat, result: ParseResult): boolean {
+  // A single skipped line is usually a title, or a card that the user has not finished typing.
+  if (format !== 'auto' || result.skippedLines.length <= 1) return false;
+  // The rhetorical questions of a poem parse as cards without a back instead of being skipped.
+  const unansweredCards = result.cards.filter(
+    ({ front, back }) => front.endsWith('?') && back === '',
+  );
+  return (
+    unansweredCards.length > result.cards.length / 3 ||
+    shouldSuggestVerseFormat(text, format, result)
+  );
+}
+
 function getStatus(text: string, format: NoteFormat, result: ParseResult): PreviewStatus {
   if (text.trim() === '') return 'blank';
-  // A single unrecognized line is usually a card that the user has not finished typing.
-  const hasSeveralSkippedLines = result.skippedLines.length > 1;
-  if (hasSeveralSkippedLines && shouldSuggestVerseFormat(text, format, result))
-    return 'verseSuggested';
+  if (isLikelyPassage(text, format, result)) return 'verseSuggested';
   return result.cards.length === 0 ? 'noCards' : 'ready';
 }
 
