@@ -36,6 +36,10 @@ test('cuts a long text at the words around a deep match', () => {
   );
 });
 
+test('cuts around the longest word of the query', () => {
+  expect(formatExcerpt(`of ${'word '.repeat(100)}target`, 'of target')).toContain('[target]');
+});
+
 test('never cuts inside a surrogate pair', () => {
   const text = `${'🐦'.repeat(200)}.target.${'🐦'.repeat(200)}`;
 

@@ -30,14 +30,16 @@ function splitAtMatches(text: string, terms: string[]): ExcerptSpan[] {
 }
 
 /**
- * Shortens `sourceText` to a few lines around its first match, and marks the matches: the whole
- * phrase where it occurs, and otherwise each term.
+ * Shortens `sourceText` to a few lines around its longest match, and marks the matches: the whole
+ * phrase where it occurs, and otherwise each term. `query` must not be blank.
  */
 export function buildExcerpt(sourceText: string, query: SearchQuery): ExcerptSpan[] {
   const text = collapseWhitespace(sourceText);
-  const hasPhrase = query.terms.length > 1 && normalizeSearchText(text).includes(query.phrase);
-  const terms = hasPhrase ? [query.phrase] : query.terms;
-  const match = findFirstMatch(text, terms) ?? { start: 0, end: 0 };
+  const normalizedText = normalizeSearchText(text);
+  const terms = normalizedText.includes(query.phrase)
+    ? [query.phrase]
+    : query.terms.filter((term) => normalizedText.includes(term));
+  const match = findFirstMatch(text, terms.slice(0, 1)) ?? { start: 0, end: 0 };
 
   const start =
     match.end > MAX_EXCERPT_LENGTH ? findCutIndex(text, match.start - LEADING_CONTEXT_LENGTH) : 0;
