@@ -177,4 +177,15 @@ describe('Restore purchases', () => {
 
     expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
   });
+
+  test('reports a failure from Settings in a toast', async () => {
+    const { services } = await renderApp({ path: '/settings' });
+    services.billing.setOutcome('offline');
+
+    await pressControl('Restore purchases');
+
+    expect(
+      screen.getByText('You’re offline. Connect to the internet and try again.'),
+    ).toBeOnTheScreen();
+  });
 });
