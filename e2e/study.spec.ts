@@ -44,6 +44,23 @@ test('a double click on Got it leaves the next card unrevealed', async ({ page }
   await expect(page.getByRole('button', { name: 'Question 2' })).toBeVisible();
 });
 
+test('a tap on the card does not reveal under Hide answer', async ({ page }) => {
+  await openStudy(page, { options: { shouldHideAnswer: true } });
+
+  await page.getByText('Question 1').click();
+
+  await expect(page.getByText('Answer 1')).toBeHidden();
+});
+
+test('a long-press on the card reveals under Hide answer', async ({ page }) => {
+  await openStudy(page, { options: { shouldHideAnswer: true } });
+  await page.getByText('Question 1').hover();
+
+  await page.mouse.down();
+
+  await expect(page.getByText('Answer 1')).toBeVisible();
+});
+
 test('a flip turns the prompt out of view', async ({ page }) => {
   await openStudy(page, { options: { isFlipMode: true } });
 

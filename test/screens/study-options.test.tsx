@@ -8,6 +8,9 @@ import { renderApp } from '../render-app';
 import { buildLongText, buildStudyDevice } from '../study-fixtures';
 import { advanceTime, pressControl, runAndSettle } from '../user-actions';
 
+// Metro bundles the source. The worklets of the CommonJS build fail once fake timers advance.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
 function renderStudy(options = {}, cards = buildCards(20)) {
   return renderApp(buildStudyDevice('/study/set-1', { cards, options }));
 }
@@ -16,11 +19,11 @@ function fireButtonEvent(name, ...eventArguments) {
   return runAndSettle(() => fireEvent(screen.getByRole('button', { name }), ...eventArguments));
 }
 
-describe.each(['Question 1', 'Hold to reveal'])('the button "%s" under Hide answer', (name) => {
+describe('Hide answer', () => {
   test('ignores a tap', async () => {
     await renderStudy({ shouldHideAnswer: true });
 
-    await pressControl(name);
+    await pressControl('Hold to reveal');
 
     expect(screen.queryByText('Answer 1')).toBeNull();
   });
@@ -28,27 +31,32 @@ describe.each(['Question 1', 'Hold to reveal'])('the button "%s" under Hide answ
   test('reveals on a long-press', async () => {
     await renderStudy({ shouldHideAnswer: true });
 
-    await fireButtonEvent(name, 'longPress');
+    await fireButtonEvent('Hold to reveal', 'longPress');
 
     expect(screen.getByText('Answer 1')).toBeOnTheScreen();
   });
 
-  test('reveals on the accessibility action', async () => {
-    await renderStudy({ shouldHideAnswer: true });
+  test.each(['Question 1', 'Hold to reveal'])(
+    'reveals on the accessibility action of "%s"',
+    async (name) => {
+      await renderStudy({ shouldHideAnswer: true });
 
-    await fireButtonEvent(name, 'accessibilityAction', {
-      nativeEvent: { actionName: 'longpress' },
-    });
+      await fireButtonEvent(name, 'accessibilityAction', {
+        nativeEvent: { actionName: 'longpress' },
+      });
 
-    expect(screen.getByText('Answer 1')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('Answer 1')).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('card', () => {
-  test('reveals the full text on a tap in first-letter mode under Swap', async () => {
+  test('reveals the full text of swapped first letters on activation', async () => {
     await renderStudy({ isFirstLetterMode: true, shouldSwapSides: true });
 
-    await pressControl('Answer 1, Q 1');
+    await fireButtonEvent('Answer 1, Q 1', 'accessibilityAction', {
+      nativeEvent: { actionName: 'activate' },
+    });
 
     expect(screen.getByText('Question 1')).toBeOnTheScreen();
   });

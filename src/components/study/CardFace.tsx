@@ -1,16 +1,16 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/Text';
 import { colors, radii, spacing } from '@/constants/theme';
-import { useRevealProps } from '@/hooks/use-reveal-props';
 import { useSetting } from '@/hooks/use-settings';
 import { useViewport } from '@/hooks/use-viewport';
 import type { CardSides } from '@/lib/study/card-sides';
 
 import { CardSection } from './CardSection';
+import { RevealArea } from './RevealArea';
 
 const ANSWER_ANIMATION = FadeIn.duration(200);
 /** How much of a long prompt stays visible above the answer after a reveal. */
@@ -36,7 +36,6 @@ export function CardFace({
   const { t } = useTranslation();
   const { isCompact, isTablet } = useViewport();
   const { shouldHideAnswer } = useSetting('studyOptions');
-  const revealProps = useRevealProps(onReveal);
   const scrollViewRef = useRef<ScrollView>(null);
   const { prompt, answer, firstLetters } = sides;
   const hint = t(
@@ -90,14 +89,13 @@ export function CardFace({
           <View style={styles.footer} />
         </View>
       ) : (
-        <Pressable
-          role="button"
+        <RevealArea
           aria-label={[contextLabel, previousExcerpt, prompt, firstLetters]
             .filter(Boolean)
             .join(', ')}
           accessibilityHint={hint}
-          style={[faceStyle, styles.unselectable]}
-          {...revealProps}
+          style={faceStyle}
+          onReveal={onReveal}
         >
           {promptContent}
           {firstLetters !== '' && <CardSection kind="firstLetters" text={firstLetters} />}
@@ -106,7 +104,7 @@ export function CardFace({
               {hint}
             </Text>
           </View>
-        </Pressable>
+        </RevealArea>
       )}
     </ScrollView>
   );
@@ -117,7 +115,6 @@ const styles = StyleSheet.create({
   face: { flexGrow: 1, padding: spacing.xxl, gap: spacing.xl },
   compactFace: { padding: spacing.xl, gap: spacing.md },
   tabletFace: { paddingHorizontal: 2 * spacing.xxl, gap: spacing.xxl },
-  unselectable: { userSelect: 'none' },
   header: { flexGrow: 1 },
   excerpt: {
     gap: spacing.xs,

@@ -1,5 +1,6 @@
 import type { ChunkCard } from './study-session';
 import { tokenizeWords } from './tokenize-words';
+import { collapseWhitespace } from '../search/normalize-search-text';
 
 /** A block ends at the first sentence end after `MIN_BLOCK_LENGTH` words, or at the maximum. */
 const MIN_BLOCK_LENGTH = 40;
@@ -38,7 +39,7 @@ export type Passage = {
 function parseLine(line: string, startIndex: number): PassageWord[] {
   const words: PassageWord[] = [];
   let prefix = '';
-  for (const { kind, text } of tokenizeWords(line.trim().replace(/\s+/g, ' '))) {
+  for (const { kind, text } of tokenizeWords(collapseWhitespace(line.trim()))) {
     const previousWord = words.at(-1);
     const spaceIndex = text.lastIndexOf(' ');
     if (kind === 'word') {

@@ -1,28 +1,15 @@
 import { normalizeSearchText } from '../search/normalize-search-text';
 
 /** The input is cleared at this length, so that a keystroke costs the same in any passage. */
-export const MAX_INPUT_LENGTH = 400;
+export const MAX_INPUT_LENGTH = 100;
 
 // Excludes modifier letters, such as the ʻokina, and the vowel and final of a Hangul syllable.
 const BASE_LETTER = /(?![\p{Lm}\u1160-\u11FF])[\p{L}\p{N}]/gu;
-/** Letters that Unicode normalization does not reduce to a base letter. */
-const LETTER_VARIANTS: Record<string, string> = {
-  æ: 'a',
-  ð: 'd',
-  đ: 'd',
-  ħ: 'h',
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  œ: 'o',
-  ß: 's',
-  ς: 'σ',
-};
 
-/** Returns the letters and digits of `text`, without case or accents. */
+/** Returns the letters and digits of `text` without case or accents, and "œ" as "o". */
 export function extractBaseLetters(text: string): string[] {
-  const letters = normalizeSearchText(text).match(BASE_LETTER) ?? [];
-  return letters.map((letter) => LETTER_VARIANTS[letter] ?? letter);
+  const letters = text.normalize('NFKD').match(BASE_LETTER) ?? [];
+  return letters.flatMap((letter) => [...normalizeSearchText(letter)].slice(0, 1));
 }
 
 /** An accepted suggestion rewrites the last word and appends one space, in a single change. */
