@@ -1,6 +1,6 @@
 import type { BrewStep } from '@/lib/brew/brew-steps';
 import type { TeaId } from '@/lib/brew/catalog';
-import { findBrewMethod } from '@/lib/brew/methods';
+import { getBrewMethod } from '@/lib/brew/methods';
 import type { Range } from '@/lib/brew/ranges';
 import { getLiquidUnit, isEspresso } from '@/lib/brew/recipe';
 import { calculateTeaGrams, getTeaType, type TeaType } from '@/lib/brew/tea';
@@ -61,7 +61,7 @@ export function formatStepTarget(
 }
 
 export function getMethodName(methodId: string): string {
-  return findBrewMethod(methodId)?.name ?? i18n.t('brew.unknownMethod');
+  return getBrewMethod(methodId).name;
 }
 
 export function getTeaName(teaId: TeaId): string {

@@ -169,12 +169,6 @@ describe('history', () => {
     expect(headings).toEqual(['Log', 'Today', 'Yesterday', 'Friday, February 26', 'Mar 1, 2026']);
   });
 
-  test('lists a restored brew of an unknown method', async () => {
-    await renderWithLog('/brew/log', { methodId: 'siphon' });
-
-    expect(screen.getByText('Other brewer')).toBeOnTheScreen();
-  });
-
   test.each(['/brew', EDITOR_PATH])('repeats a brew from %s', async (path) => {
     await renderWithLog(path, { coffeeG: 22, ratio: 15, waterMl: 330 });
 

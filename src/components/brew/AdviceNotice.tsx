@@ -7,7 +7,7 @@ import { icons } from '@/constants/icons';
 import type { BrewLog } from '@/db/schema/brew';
 import { formatDose } from '@/i18n/brew-text';
 import { findGuide } from '@/lib/brew/guides';
-import { findBrewMethod } from '@/lib/brew/methods';
+import { getBrewMethod } from '@/lib/brew/methods';
 import type { Taste } from '@/lib/brew/tastes';
 
 import { brewIcons } from './brew-icons';
@@ -28,9 +28,9 @@ export function AdviceNotice({ title, log, taste }: Props): ReactNode {
     );
   }
 
-  const advice = findBrewMethod(log.methodId)?.advice[taste];
-  const guide = advice && findGuide(advice.guideId);
-  if (!advice || !guide) return null;
+  const advice = getBrewMethod(log.methodId).advice[taste];
+  const guide = findGuide(advice.guideId);
+  if (!guide) return null;
   const action = {
     label: t('brew.advice.openGuide', { title: guide.title }),
     onPress: () => router.navigate(getGuideHref(guide.id)),

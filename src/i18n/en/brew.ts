@@ -5,7 +5,6 @@ export const brew = {
   ratio: '1:{{ratio, number}}',
   dose: '{{coffeeG, number}} g at 1:{{ratio, number}}',
   rangeError: 'Enter {{min, number}} to {{max}}.',
-  unknownMethod: 'Other brewer',
   brewAgain: 'Brew again',
   tile: { caption: 'Coffee and tea timers', lastBrew: 'Last brew: {{method}}, {{dose}}' },
   home: { methods: 'Choose your brewer' },

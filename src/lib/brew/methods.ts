@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { BREW_METHOD_IDS, GUIDE_IDS, type BrewMethodId } from './catalog';
+import { BREW_METHOD_IDS, GUIDE_IDS } from './catalog';
 import { createRangeSchema, RATIO_RANGE } from './ranges';
 import methodsJson from '../../content/brew-methods.json';
 
@@ -43,12 +43,12 @@ export type BrewMethod = v.InferOutput<typeof methodSchema>;
 
 export const BREW_METHODS = v.parse(v.array(methodSchema), methodsJson);
 
-/** Looks up an untrusted `methodId`, from a route or a restored log. */
+/** Looks up an untrusted `methodId`, such as a route parameter. */
 export function findBrewMethod(methodId: string): BrewMethod | undefined {
   return BREW_METHODS.find((method) => method.id === methodId);
 }
 
-export function getBrewMethod(methodId: BrewMethodId): BrewMethod {
+export function getBrewMethod(methodId: string): BrewMethod {
   const method = findBrewMethod(methodId);
   if (!method) throw new Error(`brew-methods.json has no entry for methodId "${methodId}"`);
   return method;

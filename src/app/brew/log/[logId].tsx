@@ -17,7 +17,6 @@ import { useBrewLogForm } from '@/hooks/use-brew-log-form';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useRuntime } from '@/hooks/use-runtime';
 import { getMethodName } from '@/i18n/brew-text';
-import { findBrewMethod } from '@/lib/brew/methods';
 
 const LOG_HREF = '/brew/log';
 
@@ -51,7 +50,7 @@ function BrewLogEditor({ log }: Props): ReactNode {
           <Button
             label={t('brew.brewAgain')}
             symbol={icons.repeat}
-            isDisabled={!findBrewMethod(log.methodId)}
+
             onPress={() => repeatBrew(log)}
           />
         )
