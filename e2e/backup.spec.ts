@@ -44,6 +44,7 @@ test('recovers from a damaged database with an uploaded backup', async ({ page }
 
   await uploadBackup(page);
   await page.getByRole('button', { name: 'Restore backup' }).click();
+  await page.getByRole('button', { name: 'Open Nuthatch' }).click();
 
   await expect(page.getByText('Birds')).toBeVisible();
 });

@@ -4,12 +4,12 @@ import { insertSampleData } from '../../dev/sample-data/insert-sample-data';
 import { readBackupFixture } from '../../test/backup-support';
 import { TEST_START_TIME } from '../../test/clock.fake';
 import {
+  cycleBackground,
   DAMAGED_DATABASE_BYTES,
   triggerAutomaticBackup,
   uploadBackup,
 } from '../support/backup-steps';
 import { defineScreen } from '../support/define-screen';
-import { scrollToText } from '../support/scroll-to-text';
 
 const SAMPLE_DEVICE = { path: '/backup', seed: insertSampleData, now: TEST_START_TIME };
 const DAMAGED_DEVICE = { databaseBytes: DAMAGED_DATABASE_BYTES };
@@ -31,7 +31,7 @@ defineScreen('backup-confirmation', SAMPLE_DEVICE, async (page) => {
 defineScreen('backup-restored', SAMPLE_DEVICE, async (page) => {
   await uploadBackup(page);
   await page.getByRole('button', { name: 'Replace my data' }).click();
-  await scrollToText(page, 'Saved before a restore');
+  await page.getByText('Saved before a restore').waitFor();
 });
 
 defineScreen('backup-reading', SAMPLE_DEVICE, async (page) => {
@@ -45,11 +45,37 @@ defineScreen('backup-refused', SAMPLE_DEVICE, async (page) => {
   await page.getByRole('dialog').waitFor();
 });
 
+defineScreen('backup-export-failed', SAMPLE_DEVICE, async (page) => {
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('ENOSPC');
+    };
+  });
+  await page.getByRole('button', { name: 'Export a backup' }).click();
+  await page.getByRole('dialog').waitFor();
+});
+
+defineScreen('backup-listing-failed', SAMPLE_DEVICE, async (page) => {
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.getAll = () => {
+      throw new Error('EIO');
+    };
+  });
+  await cycleBackground(page);
+  await page.getByRole('button', { name: 'Look again' }).waitFor();
+});
+
 defineScreen('backup-database-error', DAMAGED_DEVICE);
 
 defineScreen('backup-database-error-restore', DAMAGED_DEVICE, async (page) => {
   await uploadBackup(page);
   await page.getByRole('dialog').waitFor();
+});
+
+defineScreen('backup-database-recovered', DAMAGED_DEVICE, async (page) => {
+  await uploadBackup(page);
+  await page.getByRole('button', { name: 'Restore backup' }).click();
+  await page.getByRole('button', { name: 'Open Nuthatch' }).waitFor();
 });
 
 defineScreen('backup-database-error-reset', DAMAGED_DEVICE, (page) =>

@@ -19,13 +19,17 @@ function setVisibility(page, visibilityState) {
   }, visibilityState);
 }
 
+export async function cycleBackground(page) {
+  await setVisibility(page, 'hidden');
+  await setVisibility(page, 'visible');
+}
+
 /** Enters and leaves the background until the Backup screen lists one more backup. */
 export async function triggerAutomaticBackup(page) {
   const rows = page.getByRole('button', { name: /cards$/ });
   const expectedCount = (await rows.count()) + 1;
   await expect(async () => {
-    await setVisibility(page, 'hidden');
-    await setVisibility(page, 'visible');
+    await cycleBackground(page);
     await expect(rows).toHaveCount(expectedCount, { timeout: 200 });
   }).toPass();
 }

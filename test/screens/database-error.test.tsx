@@ -50,8 +50,9 @@ test('restores an automatic backup', async () => {
 
 test('opens the app after restoring a picked file', async () => {
   await pickBackupFile(await renderWithDamagedDatabase());
-
   await runTask('Restore backup');
+
+  await runTask('Open Nuthatch');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });

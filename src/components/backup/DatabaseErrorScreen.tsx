@@ -16,6 +16,7 @@ import type { Services } from '@/services/services';
 import { rebuildDatabase } from '@/stores/backup/restore-backup';
 
 import { FailureDialog } from './FailureDialog';
+import { RecoverySuccessScreen } from './RecoverySuccessScreen';
 import { RestoreOptions } from './RestoreOptions';
 import { TaskRow } from './TaskRow';
 
@@ -27,16 +28,23 @@ export function DatabaseErrorScreen({ services, onRetry }: Props): ReactNode {
   const tasks = useBackupTasks(services);
   const { runningTask, failure, runTask, setFailure } = tasks;
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
+  const [isRecovered, setIsRecovered] = useState(false);
+  const isLaunching = runningTask?.kind === 'retry';
 
   async function relaunchApp(): Promise<void> {
     await onRetry();
     // A successful launch unmounts this screen, so only a failed one shows the message.
     setFailure({ kind: 'retry' });
+    setIsRecovered(false);
+  }
+
+  function retryLaunch(): Promise<void> {
+    return runTask({ kind: 'retry' }, relaunchApp);
   }
 
   async function recoverFromBackup(backup: Backup): Promise<void> {
     await rebuildDatabase(services, backup);
-    await relaunchApp();
+    setIsRecovered(true);
   }
 
   function confirmReset(): Promise<void> {
@@ -47,15 +55,11 @@ export function DatabaseErrorScreen({ services, onRetry }: Props): ReactNode {
     });
   }
 
+  if (isRecovered)
+    return <RecoverySuccessScreen isLaunching={isLaunching} onLaunch={retryLaunch} />;
   return (
     <Screen
-      footer={
-        <Button
-          label={t('common.retry')}
-          isLoading={runningTask?.kind === 'retry'}
-          onPress={() => runTask({ kind: 'retry' }, relaunchApp)}
-        />
-      }
+      footer={<Button label={t('common.retry')} isLoading={isLaunching} onPress={retryLaunch} />}
     >
       <ScrollContent>
         <EmptyState

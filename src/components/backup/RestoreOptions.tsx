@@ -54,6 +54,9 @@ export function RestoreOptions({ services, tasks, currentCounts, onRestore }: Pr
     });
   }
 
+  // The empty section announces future backups, which a damaged database cannot provide.
+  const shouldShowAutomaticBackups =
+    restoreKind === 'restore' ? listing.status !== 'failed' : listing.automatic.length > 0;
   const sectionProps = {
     listing,
     locale,
@@ -74,15 +77,14 @@ export function RestoreOptions({ services, tasks, currentCounts, onRestore }: Pr
       {listing.beforeRestore.length > 0 && (
         <LocalBackupSection kind="beforeRestore" {...sectionProps} />
       )}
-      {listing.status === 'failed' ? (
+      {listing.status === 'failed' && (
         <Notice
           tone="error"
           message={t('backup.local.failed')}
           action={{ label: t('backup.local.reload'), onPress: reloadListing }}
         />
-      ) : (
-        <LocalBackupSection kind="automatic" {...sectionProps} />
       )}
+      {shouldShowAutomaticBackups && <LocalBackupSection kind="automatic" {...sectionProps} />}
       {pendingBackup && (
         <RestoreDialog
           kind={restoreKind}

@@ -5,12 +5,12 @@ export const backup = {
   export: 'Export a backup',
   restored: 'Backup restored',
   intro: {
-    title: 'Your work lives only here',
-    message: 'Export it as one file, and keep that somewhere safe in case you lose this device.',
+    title: 'Keep your work safe',
+    message: 'It lives only on this device. Export it as one file, and keep that somewhere else.',
   },
   counts: { cards: 'Cards', sets: 'Sets', sessions: 'Sessions', brews: 'Brews' },
   number: '{{value, number}}',
-  pickFile: { title: 'Restore from a file', subtitle: 'Choose a backup you exported' },
+  pickFile: { title: 'Restore from a file', subtitle: 'Choose one you exported' },
   local: {
     automatic: {
       title: 'Automatic backups',
@@ -19,7 +19,7 @@ export const backup = {
     },
     beforeRestore: {
       title: 'Saved before a restore',
-      footnote: 'Restored the wrong backup? Choose one of these to go back.',
+      footnote: 'Choose one of these to undo a restore.',
     },
     details_one: '{{time}} · {{count, number}} card',
     details_other: '{{time}} · {{count, number}} cards',
@@ -36,8 +36,7 @@ export const backup = {
     comparedRow: '{{label}}: {{currentCount, number}} now, {{backupCount, number}} in the backup',
     row: '{{label}}: {{backupCount, number}} in the backup',
     restore: {
-      consequence:
-        'It replaces everything here, settings too. A copy of what you have now is saved first.',
+      consequence: 'It replaces everything, settings too. Your current data is saved first.',
       confirm: 'Replace my data',
     },
     rebuild: {
@@ -54,7 +53,7 @@ export const backup = {
     },
     read: {
       title: 'Can’t restore this file',
-      message: '{{reason}} Your data hasn’t changed.',
+      message: '{{reason}}\n\nYour data hasn’t changed, and you can try another backup.',
       advice: 'The file couldn’t be read. If it’s in cloud storage, download it and try again.',
     },
     restore: {
@@ -65,7 +64,7 @@ export const backup = {
     rebuild: {
       title: 'Couldn’t restore',
       message: 'Your backups are safe. {{reason}}',
-      advice: STORAGE_ADVICE,
+      advice: 'Free up some storage, then restore again, here or from Settings.',
     },
     reset: {
       title: 'Couldn’t start fresh',
@@ -121,8 +120,12 @@ export const backup = {
       hint: 'If you have no backup',
       title: 'Start with an empty library?',
       message:
-        'Nuthatch opens without your cards and history. The data that won’t open is set aside on this device, and your backups are kept.',
+        'Nuthatch opens without your cards and history. The data that won’t open is set aside on this device, not deleted. Any backups are kept.',
       confirm: 'Set aside and start fresh',
     },
+  },
+  recovered: {
+    message: 'Your cards, progress and settings are back as they were when it was made.',
+    action: 'Open Nuthatch',
   },
 } as const;
