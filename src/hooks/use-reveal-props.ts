@@ -4,10 +4,10 @@ import type { PressableProps } from 'react-native';
 import { useRuntime } from './use-runtime';
 import { useSetting } from './use-settings';
 
-type RevealProps = Pick<
-  PressableProps,
-  'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'
-> & { onPress: () => void };
+type RevealProps = Pick<PressableProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
+  onPress: () => void;
+  onLongPress?: () => void;
+};
 
 /** Returns the props of a pressable that calls `onReveal`. With Hide answer on, a tap does nothing. */
 export function useRevealProps(onReveal: () => void): RevealProps {

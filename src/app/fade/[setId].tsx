@@ -30,7 +30,7 @@ function FadeScreen({ set, scope, passage }: PassageScreenProps): ReactNode {
   function showNextStep(): void {
     const nextPercent = HIDDEN_PERCENTS.find((percent) => percent > hiddenPercent);
     if (nextPercent) hideWords(nextPercent);
-    else router.navigate({ pathname: '/recite/[setId]', params: { ...scope, setId: set.id } });
+    else router.replace({ pathname: '/recite/[setId]', params: { ...scope, setId: set.id } });
   }
 
   return (

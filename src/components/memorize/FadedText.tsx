@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, type FlatList } from 'react-native';
+import { AccessibilityInfo, FlatList, StyleSheet } from 'react-native';
 
-import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/theme';
 import { selectHiddenWords, type HiddenPercent } from '@/lib/study/fade';
 import type { PassageBlock, PassageWord } from '@/lib/study/passage';
@@ -41,7 +40,7 @@ export function FadedText({ blocks, hiddenPercent }: Props): ReactNode {
   }
 
   return (
-    <VirtualList
+    <FlatList
       ref={listRef}
       tabIndex={0}
       data={blocks}
@@ -49,10 +48,11 @@ export function FadedText({ blocks, hiddenPercent }: Props): ReactNode {
       renderItem={({ item }) => renderBlock(item)}
       initialNumToRender={BATCH_BLOCK_COUNT}
       maxToRenderPerBatch={BATCH_BLOCK_COUNT}
-      windowSize={5}
+      windowSize={3}
+      indicatorStyle="white"
       contentContainerStyle={styles.content}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: spacing.xl } });
+const styles = StyleSheet.create({ content: { padding: spacing.xl } });

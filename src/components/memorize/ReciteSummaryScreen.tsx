@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DoubleTapGuard } from '@/components/study/DoubleTapGuard';
 import { SessionSummary } from '@/components/study/SessionSummary';
 import { StudyHeader } from '@/components/study/StudyHeader';
 import { Button } from '@/components/ui/Button';
@@ -26,21 +25,18 @@ export function ReciteSummaryScreen({ set, passage, recitation, onRetry }: Props
     <Screen
       header={<StudyHeader set={set} subtitle={t('memorize.recite.title')} />}
       footer={
-        <>
-          <ButtonRow>
-            <Button
-              label={t('memorize.recite.retry')}
-              variant={isPerfect ? 'secondary' : 'primary'}
-              onPress={onRetry}
-            />
-            <Button
-              label={t('common.done')}
-              variant={isPerfect ? 'primary' : 'secondary'}
-              onPress={goBack}
-            />
-          </ButtonRow>
-          <DoubleTapGuard />
-        </>
+        <ButtonRow>
+          <Button
+            label={t('memorize.recite.retry')}
+            variant={isPerfect ? 'secondary' : 'primary'}
+            onPress={onRetry}
+          />
+          <Button
+            label={t('common.done')}
+            variant={isPerfect ? 'primary' : 'secondary'}
+            onPress={goBack}
+          />
+        </ButtonRow>
       }
     >
       <SessionSummary

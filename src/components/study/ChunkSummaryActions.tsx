@@ -7,7 +7,7 @@ import { useGoBack } from '@/hooks/use-go-back';
 import type { StudyController } from '@/hooks/use-study-session';
 import { listMissedCards } from '@/lib/study/study-session';
 
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 
 type Props = { controller: StudyController };
 

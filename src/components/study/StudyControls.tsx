@@ -9,7 +9,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import type { StudyController } from '@/hooks/use-study-session';
 import { useViewport } from '@/hooks/use-viewport';
 
-import { DoubleTapGuard } from './DoubleTapGuard';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { RevealButton } from './RevealButton';
 
 type Props = { controller: StudyController };
