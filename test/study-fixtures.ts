@@ -2,7 +2,7 @@ import { DEFAULT_STUDY_OPTIONS } from '@/lib/study/study-options';
 
 import { seedSet } from './builders';
 
-export const VERSE_CARDS = [
+const VERSE_CARDS = [
   { front: 'Winter Song 1:1', back: 'The wood is my shelter; I shall not hurry.' },
   {
     front: 'Winter Song 1:2',
