@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { runExpo } from './run-expo';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android'];
@@ -20,12 +21,6 @@ type NativeConfig = {
     };
   };
 };
-
-function runExpo(commandArguments: string[]): string {
-  return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...commandArguments], {
-    encoding: 'utf8',
-  });
-}
 
 function checkBundleSources(platform: string): void {
   const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);

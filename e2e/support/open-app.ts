@@ -1,8 +1,7 @@
 import { writeSettings } from '@/db/settings';
-import { ENTITLEMENT_CACHE_KEY } from '@/lib/pro/entitlement';
 
 import { createNodeDatabase } from '../../dev/node-database';
-import { DATABASE_KEY, NOTIFICATION_PERMISSION_KEY } from '../../dev/preview/storage-keys';
+import { seedPreview } from '../../dev/seed-preview';
 
 async function buildDatabaseBytes({ seed, settings = {}, now }) {
   const { database, exportBytes } = await createNodeDatabase();
@@ -13,18 +12,6 @@ async function buildDatabaseBytes({ seed, settings = {}, now }) {
     writeSettings(transaction, settings);
   });
   return exportBytes();
-}
-
-/** Runs in the browser. The names are those of idb-keyval's default store. */
-function writeBrowserStorage({ databaseKey, databaseBase64, localStorageEntries }) {
-  Object.assign(localStorage, localStorageEntries);
-  const bytes = Uint8Array.from(atob(databaseBase64), (character) => character.charCodeAt(0));
-  return new Promise((resolve) => {
-    const request = indexedDB.open('keyval-store');
-    request.onupgradeneeded = () =>
-      request.result.createObjectStore('keyval').put(bytes, databaseKey);
-    request.onsuccess = () => resolve();
-  });
 }
 
 /**
@@ -40,16 +27,7 @@ export async function openApp(page, options = {}) {
   } = options;
   const databaseBytes = options.databaseBytes ?? (await buildDatabaseBytes({ ...options, now }));
 
-  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/blank');
-  await page.evaluate(writeBrowserStorage, {
-    databaseKey: DATABASE_KEY,
-    databaseBase64: Buffer.from(databaseBytes).toString('base64'),
-    localStorageEntries: {
-      [ENTITLEMENT_CACHE_KEY]: JSON.stringify({ isPro, productId: null, verifiedAt: now }),
-      [NOTIFICATION_PERMISSION_KEY]: notificationPermission,
-    },
-  });
+  await seedPreview(page, { databaseBytes, isPro, notificationPermission, now });
   if (options.now) await page.clock.install({ time: now });
   await page.goto(path);
   await page.getByRole('heading').first().waitFor();

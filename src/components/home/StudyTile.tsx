@@ -1,42 +1,34 @@
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { countSetCards } from '@/db/cards';
-import type { Database } from '@/db/database';
-import { listExamPlans } from '@/db/exam-plans';
-import { countSets, findLastStudiedSet } from '@/db/sets';
+import { getStudyStatus, type StudyStatus } from '@/db/study-status';
 import { useQuery, useTodayKey } from '@/hooks/use-query';
 import { formatDailyTarget, formatExamCountdown } from '@/i18n/exam-labels';
-import { i18n } from '@/i18n/i18n';
-import { mergeExamPlans } from '@/lib/library/exam-plan';
-import { getResumePosition } from '@/lib/library/resume-position';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 
-/** Describes today's exam target, else the chunk in progress, else the size of the library. */
-function readCaption(database: Database, todayKey: string): string {
-  const examPlans = listExamPlans(database, todayKey);
-  if (examPlans.length > 0) {
-    const plan = mergeExamPlans(examPlans);
-    return `${formatDailyTarget(plan)}\n${formatExamCountdown(plan.daysUntilExam)}`;
+function describeStatus(status: StudyStatus, t: TFunction): string {
+  switch (status.kind) {
+    case 'exam':
+      return `${formatDailyTarget(status.plan)}\n${formatExamCountdown(status.plan.daysUntilExam)}`;
+    case 'resume':
+      return t('library.tile.resume', status.position);
+    case 'idle':
+      return status.setCount > 0
+        ? t('library.tile.setCount', { count: status.setCount })
+        : t('library.tile.empty');
   }
-
-  const set = findLastStudiedSet(database);
-  const position = set && getResumePosition({ ...set, cardCount: countSetCards(database, set.id) });
-  if (position) return i18n.t('library.tile.resume', position);
-
-  const setCount = countSets(database);
-  return setCount > 0
-    ? i18n.t('library.tile.setCount', { count: setCount })
-    : i18n.t('library.tile.empty');
 }
 
 export function StudyTile({ isWide }: TileLayoutProps): ReactNode {
-  const caption = useQuery(readCaption, useTodayKey());
+  const { t } = useTranslation();
+  const status = useQuery(getStudyStatus, useTodayKey());
   return (
     <ModuleTile
       moduleId="study"
-      caption={caption}
+      caption={describeStatus(status, t)}
       isWide={isWide}
       onPress={() => router.navigate('/library')}
     />

@@ -8,7 +8,7 @@ type SetProgress = {
 };
 
 /** `chunkNumber` counts from 1. */
-type ResumePosition = { chunkNumber: number; chunkCount: number };
+export type ResumePosition = { chunkNumber: number; chunkCount: number };
 
 /** Returns `null` unless the set has several chunks and its study is started but not finished. */
 export function getResumePosition({
