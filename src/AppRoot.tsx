@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { DatabaseErrorScreen } from '@/components/backup/DatabaseErrorScreen';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { fontSources } from '@/constants/typography';
+import { DatabaseCheckContext } from '@/hooks/use-database-check';
 import { RuntimeContext } from '@/hooks/use-runtime';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
@@ -18,7 +19,7 @@ type Props = { services: Services; launchStore: LaunchStore; children: ReactNode
 
 /** Keeps the splash screen until the fonts and the runtime are ready, then renders `children`. */
 export function AppRoot({ services, launchStore, children }: Props): ReactNode {
-  const { runtime, hasFailed, launchApp } = useStore(launchStore);
+  const { runtime, hasFailed, launchApp, checkDatabase } = useStore(launchStore);
   const [hasLoadedFonts, fontError] = useFonts(fontSources);
   const isReady = (hasLoadedFonts || fontError !== null) && (runtime !== null || hasFailed);
 
@@ -31,7 +32,9 @@ export function AppRoot({ services, launchStore, children }: Props): ReactNode {
     <I18nextProvider i18n={i18n}>
       <StatusBar style="light" />
       {runtime ? (
-        <RuntimeContext value={runtime}>{children}</RuntimeContext>
+        <RuntimeContext value={runtime}>
+          <DatabaseCheckContext value={checkDatabase}>{children}</DatabaseCheckContext>
+        </RuntimeContext>
       ) : (
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <OverlayProvider>

@@ -1,16 +1,15 @@
+import { colors, spacing } from '@/constants/theme';
+import { DAY_MS } from '@/lib/time/units';
+import type { LaunchStore } from '@/stores/launch-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { colors, spacing } from '@/constants/theme';
-import { DAY_MS } from '@/lib/time/units';
-import type { LaunchStore } from '@/stores/launch-store';
-
 import { BILLING_OUTCOMES, type BillingOutcome } from '../billing.fake';
 import type { DevServices } from '../dev-services';
-import { insertSampleData } from '../sample-data/insert-sample-data';
 import { DevButton } from './DevButton';
+import { insertSampleData } from '../sample-data/insert-sample-data';
 
 export type DevMenuProps = { services: DevServices; launchStore: LaunchStore };
 

@@ -10,19 +10,19 @@ import { DATABASE_KEY } from './storage-keys';
 /** SQLite compiled to WebAssembly, saved to IndexedDB after each commit. */
 export const previewDatabaseFile: DatabaseFile = {
   async open() {
-    const wasmUri = Asset.fromModule(wasmAsset).uri;
     const [sqlJs, bytes] = await Promise.all([
-      initSqlJs({ locateFile: () => wasmUri }),
+      initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri }),
       indexedDb.get<Uint8Array>(DATABASE_KEY),
     ]);
     const { database, exportBytes } = wrapSqlJsConnection(new sqlJs.Database(bytes), (source) => {
-      // The timeout defers the export until the transaction has ended.
-      if (/^commit$/i.test(source)) setTimeout(() => indexedDb.set(DATABASE_KEY, exportBytes()));
+      // The microtask runs once the synchronous transaction has ended.
+      if (/^commit$/i.test(source))
+        queueMicrotask(() => indexedDb.set(DATABASE_KEY, exportBytes()));
     });
     return database;
   },
   async archive() {
-    await indexedDb.set(`${DATABASE_KEY}.archived`, await indexedDb.get(DATABASE_KEY));
+    await indexedDb.set(`archived-${Date.now()}.db`, await indexedDb.get(DATABASE_KEY));
     await indexedDb.del(DATABASE_KEY);
   },
 };

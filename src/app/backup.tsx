@@ -11,6 +11,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { icons } from '@/constants/icons';
 import { countCurrentRecords } from '@/db/backup-tables';
 import { useBackupTasks } from '@/hooks/use-backup-tasks';
+import { useDatabaseCheck } from '@/hooks/use-database-check';
 import { useQuery } from '@/hooks/use-query';
 import { useRuntime } from '@/hooks/use-runtime';
 import { exportBackup } from '@/stores/backup/export-backup';
@@ -22,6 +23,7 @@ export default function BackupScreen(): ReactNode {
   const currentCounts = useQuery(countCurrentRecords);
   const tasks = useBackupTasks(runtime.services);
   const { runningTask, failure, runTask, setFailure } = tasks;
+  useDatabaseCheck(failure !== null && failure.refusal === undefined);
 
   return (
     <Screen

@@ -30,7 +30,3 @@ export function writeRunningTimer({ database }: Transaction, kind: TimerKind, st
 export function deleteRunningTimer({ database }: Transaction, kind: TimerKind): void {
   database.delete(runningTimers).where(eq(runningTimers.kind, kind)).run();
 }
-
-export function hasRunningTimer(database: Database): boolean {
-  return database.select().from(runningTimers).limit(1).get() !== undefined;
-}

@@ -7,7 +7,7 @@ import type { EntitlementStore } from './entitlement-store';
 import type { RevisionStore } from './revision-store';
 import type { Toast } from './toast-store';
 
-export type CommitResult<Value> =
+type CommitResult<Value> =
   { isCommitted: true; value: Value } | { isCommitted: false; cause: 'cardLimit' | 'writeFailed' };
 
 /**

@@ -1,15 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isDatabaseIntact } from '@/db/is-database-intact';
 import type { Services } from '@/services/services';
 
 import { startRuntime, type Runtime } from './runtime';
 
 type LaunchState = {
   runtime: Runtime | null;
-  /** The database could not be opened or migrated. */
+  /** The database is damaged, or could not be opened or migrated. */
   hasFailed: boolean;
   /** Starts a runtime in place of the current one. Never rejects. */
   launchApp: () => Promise<void>;
+  /** Stops the runtime and sets `hasFailed` if the open database is damaged. */
+  checkDatabase: () => void;
 };
 
 /** Holds the runtime outside React, so that timers survive Android recreating the activity. */
@@ -34,6 +37,12 @@ export function createLaunchStore(services: Services): LaunchStore {
       } finally {
         isLaunching = false;
       }
+    },
+    checkDatabase() {
+      const { runtime } = get();
+      if (!runtime || isDatabaseIntact(runtime.database)) return;
+      runtime.lifecycle.dispose();
+      set({ runtime: null, hasFailed: true });
     },
   }));
 }

@@ -1,4 +1,5 @@
 import { migrateDatabase } from '@/db/migrate-database';
+import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 import type { Services } from '@/services/services';
 
 import { startAutomaticBackups } from './backup/automatic-backups';
@@ -12,6 +13,16 @@ import { createTimerStores, type TimerStores } from './timers/timer-stores';
 
 /** One running instance of the app, outside React. */
 export type Runtime = CoreRuntime & TimerStores & BrewStores;
+
+function isAnyTimerRunning(runtime: Runtime): boolean {
+  const timers = [
+    runtime.pacerStore.getState().session,
+    runtime.focusStore.getState().session,
+    runtime.coffeeTimerStore.getState().timer,
+    runtime.teaTimerStore.getState().timer,
+  ];
+  return timers.some((timer) => timer !== null && isStopwatchRunning(timer.stopwatch));
+}
 
 /** Refreshes the state that other processes own. Start-up does not wait for it. */
 function refreshExternalState({ entitlementStore, notificationStore }: CoreRuntime): void {
@@ -33,7 +44,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     startReviewAdmission(core);
     startTrashExpiry(core);
     startDailyReminder(core);
-    startAutomaticBackups(core);
+    startAutomaticBackups(core, () => isAnyTimerRunning(runtime));
     refreshExternalState(core);
     core.lifecycle.onForeground(() => refreshExternalState(core));
     return runtime;

@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
 
 import { countAllCards } from '@/db/cards';
 
 import { finishTask, pickBackupFile, runTask, storeAutomaticBackup } from '../backup-actions';
+import { seedSet } from '../builders';
 import { renderOnDevice } from '../render-app';
+import { prepareDevice } from '../test-runtime';
 import { createTestServices } from '../test-services';
 import { doublePressControl, pressControl } from '../user-actions';
 
@@ -13,8 +16,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+const PAGE_SIZE_BYTES = 4096;
+
 async function renderWithDamagedDatabase() {
-  const services = createTestServices({ databaseBytes: new Uint8Array(4096).fill(7) });
+  const services = createTestServices({ databaseBytes: new Uint8Array(PAGE_SIZE_BYTES).fill(7) });
   await storeAutomaticBackup(services);
   await renderOnDevice(services);
   return services;
@@ -29,6 +34,21 @@ test('opens the app on Retry after a temporary failure', async () => {
   await runTask('Retry');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('offers recovery when a screen reads a damaged page', async () => {
+  const { services: healthyServices, database } = await prepareDevice({ seed: seedSet });
+  const [{ rootpage }] = database.all(
+    sql`select rootpage from sqlite_master where name = 'folders'`,
+  );
+  const databaseBytes = healthyServices.databaseFile.exportBytes();
+  databaseBytes.fill(7, (rootpage - 1) * PAGE_SIZE_BYTES, rootpage * PAGE_SIZE_BYTES);
+  const consoleSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+  await renderOnDevice(createTestServices({ databaseBytes }), '/library');
+
+  expect(screen.getByRole('button', { name: /^Start fresh/ })).toBeOnTheScreen();
+  consoleSpy.mockRestore();
 });
 
 test('reports a Retry that fails', async () => {

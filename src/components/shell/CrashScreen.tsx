@@ -6,9 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { useDatabaseCheck } from '@/hooks/use-database-check';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
+  useDatabaseCheck(true);
   return (
     <Screen footer={<Button label={t('common.retry')} onPress={retry} />}>
       <ScrollContent>

@@ -1,4 +1,3 @@
-import { writeRunningTimer } from '@/db/running-timers';
 import { folders } from '@/db/schema/library';
 import { getDayKey } from '@/lib/time/day-key';
 import { DAY_MS, HOUR_MS } from '@/lib/time/units';
@@ -66,11 +65,21 @@ test('writes once when the app enters the background during a backup', async () 
 
 test('saves nothing while a timer runs', async () => {
   const runtime = await startSeededRuntime();
-  runtime.commit((transaction) => writeRunningTimer(transaction, 'tea', {}));
+  runtime.focusStore.getState().startFocus(25);
 
   await cycleBackground(runtime);
 
   expect(await listBackups(runtime)).toEqual([]);
+});
+
+test('saves a backup while a timer is paused', async () => {
+  const runtime = await startSeededRuntime();
+  runtime.focusStore.getState().startFocus(25);
+  runtime.focusStore.getState().pauseFocus();
+
+  await cycleBackground(runtime);
+
+  expect(await listBackups(runtime)).toHaveLength(1);
 });
 
 test('saves nothing when only settings exist', async () => {

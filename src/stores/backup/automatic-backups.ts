@@ -1,13 +1,11 @@
 import { hasUserRecords } from '@/db/backup-tables';
-import { hasRunningTimer } from '@/db/running-timers';
 import { getDayKey } from '@/lib/time/day-key';
 
 import { deleteExpiredBackups, listLocalBackups, saveLocalBackup } from './local-backups';
 import type { CoreRuntime } from '../core-runtime';
 
 async function isBackupDue({ database, services }: CoreRuntime): Promise<boolean> {
-  // A backup blocks the JavaScript thread, which would delay a timer's cues.
-  if (hasRunningTimer(database) || !hasUserRecords(database)) return false;
+  if (!hasUserRecords(database)) return false;
   const [newestBackup] = await listLocalBackups(services.backupStorage, 'automatic');
   // Comparing for inequality keeps backups running after the clock has been set backwards.
   return !newestBackup || getDayKey(newestBackup.createdAt) !== getDayKey(services.clock.now());
@@ -17,12 +15,13 @@ async function isBackupDue({ database, services }: CoreRuntime): Promise<boolean
  * Saves at most one backup per local day, when the app enters the background. It awaits no
  * JavaScript timer, because Android suspends them there.
  */
-export function startAutomaticBackups(core: CoreRuntime): void {
+export function startAutomaticBackups(core: CoreRuntime, isTimerRunning: () => boolean): void {
   const { backupStorage, logError } = core.services;
   let isSaving = false;
 
   async function saveBackupIfDue(): Promise<void> {
-    if (isSaving) return;
+    // A backup blocks the JavaScript thread, which would delay a timer's cues.
+    if (isSaving || isTimerRunning()) return;
     isSaving = true;
     try {
       if (!(await isBackupDue(core))) return;

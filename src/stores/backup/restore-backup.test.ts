@@ -1,5 +1,6 @@
 import { countAllCards } from '@/db/cards';
-import { hasRunningTimer, writeRunningTimer } from '@/db/running-timers';
+import { writeRunningTimer } from '@/db/running-timers';
+import { runningTimers } from '@/db/schema/running-timers';
 
 import { listLocalBackups, saveLocalBackup } from './local-backups';
 import { readBackupFile, restoreBackup } from './restore-backup';
@@ -63,7 +64,7 @@ test('keeps a running timer', async () => {
 
   await restoreBackup(runtime, readBackupFixture());
 
-  expect(hasRunningTimer(runtime.database)).toBe(true);
+  expect(runtime.database.select().from(runningTimers).all()).toHaveLength(1);
 });
 
 test('restores 2,001 cards for a free user', async () => {

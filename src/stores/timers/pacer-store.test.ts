@@ -1,6 +1,7 @@
 import { getDayCounts } from '@/db/day-activities';
-import { hasRunningTimer, writeRunningTimer } from '@/db/running-timers';
+import { writeRunningTimer } from '@/db/running-timers';
 import { readingSessions } from '@/db/schema/activity';
+import { runningTimers } from '@/db/schema/running-timers';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/units';
 import { getElapsedMs } from '@/lib/timer/stopwatch';
 
@@ -155,7 +156,7 @@ describe('stopping', () => {
 
     pacerStore.getState().stopPacer();
 
-    expect(hasRunningTimer(database)).toBe(false);
+    expect(database.select().from(runningTimers).all()).toHaveLength(0);
   });
 
   test('splits a session across midnight', async () => {
