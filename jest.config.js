@@ -1,7 +1,11 @@
 // A zone west of UTC with daylight saving exposes date code that assumes UTC or 24-hour days.
 process.env.TZ = 'America/New_York';
 
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  // Metro bundles this source. The worklets of the CommonJS build fail once fake timers advance.
+  '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+};
 
 /** Screens (`.test.tsx`) and Expo services run once per platform. */
 function createPlatformProject(platform) {

@@ -1,5 +1,7 @@
 import { statSync } from 'node:fs';
 
+import { AMBIENCE_IDS, CUE_IDS } from '@/lib/sound/catalog';
+
 import { checkAmbience } from './analysis/check-ambience';
 import { checkAtLeast, checkAtMost, checkWithin, type Check } from './analysis/checks';
 import { measureAttackMs, measureEndingDbfs } from './analysis/measurements';
@@ -7,15 +9,7 @@ import { convertGainToDb, getPeak } from './dsp/level';
 import { SAMPLE_RATE_HZ, type Signal } from './dsp/signal';
 import type { Stereo } from './dsp/stereo';
 import { measureLoudness, readChannel } from './ffmpeg';
-import {
-  AMBIENCE_IDS,
-  CUE_IDS,
-  getAmbiencePath,
-  getCuePath,
-  selectSounds,
-  SILENCE_ID,
-  SILENCE_PATH,
-} from './sound-files';
+import { getAmbiencePath, getCuePath, selectSounds, SILENCE_ID, SILENCE_PATH } from './sound-files';
 import {
   AMBIENCE_TARGETS,
   CUE_LOUDNESS_LUFS,

@@ -1,7 +1,8 @@
+import type { CueId } from '@/lib/sound/catalog';
+
 import type { Random } from '../seeded-random';
 import { applyMonoReverb } from './dsp/reverb';
 import { addSignal, createSilence, SAMPLE_RATE_HZ, type Signal } from './dsp/signal';
-import type { CueId } from './sound-files';
 import {
   composeChickadeeSong,
   composeNuthatchCall,

@@ -1,3 +1,5 @@
+import type { AmbienceId } from '@/lib/sound/catalog';
+
 import { createRandom, type Random } from '../seeded-random';
 import { renderBrownNoise } from './ambience/brown-noise';
 import { renderCoffeeShop } from './ambience/coffee-shop';
@@ -14,14 +16,7 @@ import { createSilence } from './dsp/signal';
 import type { Stereo } from './dsp/stereo';
 import { writeAacLoop, writeWav } from './ffmpeg';
 import { masterAmbience, masterCue } from './mastering';
-import {
-  getAmbiencePath,
-  getCuePath,
-  selectSounds,
-  SILENCE_ID,
-  SILENCE_PATH,
-  type AmbienceId,
-} from './sound-files';
+import { getAmbiencePath, getCuePath, selectSounds, SILENCE_ID, SILENCE_PATH } from './sound-files';
 import { AMBIENCE_TARGETS, SILENCE_DURATION_SEC } from './targets';
 
 /** The seeds differ so that loops played together share no noise. */

@@ -1,31 +1,6 @@
 import path from 'node:path';
 
-export const AMBIENCE_IDS = [
-  'fireplace',
-  'windy_forest',
-  'coffee_shop',
-  'rain',
-  'brown_noise',
-  'ocean',
-  'stream',
-  'summer_night',
-  'dawn_birds',
-  'thunderstorm',
-] as const;
-
-export const CUE_IDS = [
-  'soft_bell',
-  'chime',
-  'wood_block',
-  'singing_bowl',
-  'kalimba',
-  'nuthatch_call',
-  'chickadee_call',
-  'wood_thrush_call',
-] as const;
-
-export type AmbienceId = (typeof AMBIENCE_IDS)[number];
-export type CueId = (typeof CUE_IDS)[number];
+import { AMBIENCE_IDS, CUE_IDS, type AmbienceId, type CueId } from '@/lib/sound/catalog';
 
 type SoundSelection = { ambienceIds: AmbienceId[]; cueIds: CueId[]; hasSilence: boolean };
 

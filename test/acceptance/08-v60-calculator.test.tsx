@@ -23,7 +23,7 @@ test('20 g at 1:16 needs 320 ml of water', async () => {
 
   await enterRecipe();
 
-  expect(screen.getByLabelText('Water 10.8 oz: 320 ml')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Water: 320 ml, 10.8 oz')).toBeOnTheScreen();
 });
 
 test('completing the timer logs a yield of 280 ml', async () => {

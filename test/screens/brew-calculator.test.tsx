@@ -14,7 +14,7 @@ describe('amounts', () => {
 
     await enterText('Coffee', '20,5');
 
-    expect(screen.getByLabelText('Water 11.1 oz: 328 ml')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Water: 328 ml, 11.1 oz')).toBeOnTheScreen();
   });
 
   test('takes the water in ounces under that setting', async () => {
@@ -54,8 +54,8 @@ describe('amounts', () => {
   });
 
   test.each([
-    ['V60', 'Water 10.3 oz: 306 ml'],
-    ['Chemex', 'Water 16.9 oz: 501 ml'],
+    ['V60', 'Water: 306 ml, 10.3 oz'],
+    ['Chemex', 'Water: 501 ml, 16.9 oz'],
   ])(
     'after a change to the V60, opens %s with its own values',
     async (methodName, expectedLabel) => {
@@ -76,7 +76,7 @@ describe('amounts', () => {
 
     await enterText('Coffee', '20');
 
-    expect(screen.getByLabelText('Yield 9.5 oz: 280 ml')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Yield: 280 ml, 9.5 oz')).toBeOnTheScreen();
   });
 });
 

@@ -174,7 +174,7 @@ describe('history', () => {
 
     await pressControl(/^Brew again/);
 
-    expect(screen.getByLabelText('Water 11.2 oz: 330 ml')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Water: 330 ml, 11.2 oz')).toBeOnTheScreen();
   });
 
   test('names the last brew on the Home tile', async () => {

@@ -56,7 +56,7 @@ describe('the set', () => {
 
     await chooseExamDay('Mar 1, passed');
 
-    expect(screen.getByText('That day has passed. Choose today or later.')).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Mar 1, passed' })).toBeDisabled();
   });
 
   test('keeps the calendar open when the disk is full', async () => {

@@ -119,7 +119,7 @@ describe('with notifications denied', () => {
   test('opens the system settings', async () => {
     const { services } = await startFocus({ configure: denyNotifications });
 
-    await pressControl('Open settings');
+    await pressControl('Open system settings');
 
     expect(services.device.openSystemSettings).toHaveBeenCalledTimes(1);
   });

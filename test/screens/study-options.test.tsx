@@ -8,9 +8,6 @@ import { renderApp } from '../render-app';
 import { buildLongText, buildStudyDevice } from '../study-fixtures';
 import { advanceTime, pressControl, runAndSettle } from '../user-actions';
 
-// Metro bundles the source. The worklets of the CommonJS build fail once fake timers advance.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
-
 function renderStudy(options = {}, cards = buildCards(20)) {
   return renderApp(buildStudyDevice('/study/set-1', { cards, options }));
 }

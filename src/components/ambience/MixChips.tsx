@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { icons } from '@/constants/icons';
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import type { SoundMix } from '@/db/sound-mixes';
 import { useIsPro, useRequirePro } from '@/hooks/use-pro';
 import { useMixerStore, useSelectedSounds } from '@/hooks/use-timer-stores';
@@ -48,6 +48,6 @@ export function MixChips({ savedMixes }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -sizes.screenMargin, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
+  scrollView: { flexGrow: 0, marginVertical: -spacing.xs },
+  chips: { gap: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { TimerScreen } from '@/components/timers/TimerScreen';
 import { TimerSoundSection } from '@/components/timers/TimerSoundSection';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
+import { NotificationsDeniedNotice } from '@/components/ui/NotificationsDeniedNotice';
 import { useLocale } from '@/hooks/use-locale';
 import { useRuntime } from '@/hooks/use-runtime';
 import { useFocusStore, useMixerStore } from '@/hooks/use-timer-stores';
@@ -15,7 +16,6 @@ import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
 import { FocusControls } from './FocusControls';
 import { FocusReadout } from './FocusReadout';
-import { PermissionNotice } from './PermissionNotice';
 
 type Props = { session: Countdown };
 
@@ -52,7 +52,7 @@ export function ActiveFocus({ session }: Props): ReactNode {
         )}
       </FocusReadout>
       {hasAudioFailed && <AudioFailureNotice onRetry={resumeMixer} />}
-      <PermissionNotice />
+      <NotificationsDeniedNotice message={t('focus.permissionDenied')} />
       <TimerSoundSection timerKind="focus" isTimerActive />
     </TimerScreen>
   );

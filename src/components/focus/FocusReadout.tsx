@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimerRing } from '@/components/timers/TimerRing';
+import { moduleColors } from '@/constants/theme';
 import { useElapsedMs } from '@/hooks/use-elapsed-ms';
 import { formatCountdown } from '@/lib/time/format-duration';
 import { MINUTE_MS } from '@/lib/time/units';
@@ -17,7 +18,7 @@ export function FocusReadout({ session, caption, children }: Props): ReactNode {
 
   return (
     <TimerRing
-      timerKind="focus"
+      color={moduleColors.focus}
       progress={elapsedMs / plannedMs}
       label={t('focus.timeLeft')}
       value={formatCountdown(plannedMs - elapsedMs)}

@@ -5,6 +5,7 @@ import { TimerIntro } from '@/components/timers/TimerIntro';
 import { TimerScreen } from '@/components/timers/TimerScreen';
 import { TimerSoundSection } from '@/components/timers/TimerSoundSection';
 import { Button } from '@/components/ui/Button';
+import { NotificationsDeniedNotice } from '@/components/ui/NotificationsDeniedNotice';
 import { NumberStepper } from '@/components/ui/NumberStepper';
 import { icons } from '@/constants/icons';
 import { useLocale } from '@/hooks/use-locale';
@@ -16,7 +17,6 @@ import { parseTimerInput } from '@/lib/timer/timer-input';
 import { FOCUS_MINUTES_RANGE } from '@/lib/timer/timer-preferences';
 
 import { DurationPresets } from './DurationPresets';
-import { PermissionNotice } from './PermissionNotice';
 
 export function FocusSetup(): ReactNode {
   const { t } = useTranslation();
@@ -62,7 +62,7 @@ export function FocusSetup(): ReactNode {
         />
       </NumberStepper>
       <TimerSoundSection timerKind="focus" hasCuePreview />
-      <PermissionNotice />
+      <NotificationsDeniedNotice message={t('focus.permissionDenied')} />
     </TimerScreen>
   );
 }

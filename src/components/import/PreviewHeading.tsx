@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { Text } from '@/components/ui/Text';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { icons } from '@/constants/icons';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import type { ImportPreview } from '@/hooks/use-import-preview';
 
 import { SkippedLinesSheet } from './SkippedLinesSheet';
@@ -22,12 +21,13 @@ export function PreviewHeading({
   if (count === 0 && skippedLines.length === 0) return null;
 
   return (
-    <View style={styles.heading}>
-      <Text role="heading" variant="bodyStrong">
-        {includedCount === count
+    <ListHeading
+      title={
+        includedCount === count
           ? t('common.cardCount', { count })
-          : t('importNotes.partialCount', { includedCount, count })}
-      </Text>
+          : t('importNotes.partialCount', { includedCount, count })
+      }
+    >
       {skippedLines.length > 0 && (
         <Chip
           label={t('importNotes.skipped.count', { count: skippedLines.length })}
@@ -43,20 +43,6 @@ export function PreviewHeading({
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </View>
+    </ListHeading>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    marginVertical: -spacing.xs,
-    marginLeft: spacing.xs,
-  },
-});

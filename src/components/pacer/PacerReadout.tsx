@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TimerRing } from '@/components/timers/TimerRing';
 import { MetricPanel } from '@/components/ui/MetricPanel';
+import { moduleColors } from '@/constants/theme';
 import { useElapsedMs } from '@/hooks/use-elapsed-ms';
 import { formatCountdown, formatElapsed } from '@/lib/time/format-duration';
 import {
@@ -27,7 +28,7 @@ export function PacerReadout({ session }: Props): ReactNode {
   return (
     <>
       <TimerRing
-        timerKind="pacer"
+        color={moduleColors.pacer}
         progress={sinceLastCueMs / intervalMs}
         label={t('pacer.expectedPage')}
         value={String(expectedPage)}

@@ -41,7 +41,7 @@ export function DueCalendar({ todayKey, selectedDayKey, onSelectDay }: Props): R
   return (
     <MonthCalendar
       monthKey={selectedMonthKey}
-      minMonthKey={currentMonthKey}
+      minDayKey={todayKey}
       onChangeMonth={(monthKey) =>
         onSelectDay(monthKey === currentMonthKey ? todayKey : `${monthKey}-01`)
       }

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DoubleTapGuard } from '@/components/study/DoubleTapGuard';
 import { RevealButton } from '@/components/study/RevealButton';
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { icons } from '@/constants/icons';
 import type { ReviewSession } from '@/stores/review/review-session';
 

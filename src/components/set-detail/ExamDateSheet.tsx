@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -26,16 +25,10 @@ export function ExamDateSheet({ set, onClose }: Props): ReactNode {
   const [monthKey, setMonthKey] = useState(
     getMonthKey(selectedDayKey > todayKey ? selectedDayKey : todayKey),
   );
-  const [hasChosenPastDay, setHasChosenPastDay] = useState(false);
 
   function saveExamDate(examDate: string | null): void {
     if (commit((transaction) => updateSet(transaction, set.id, { examDate })).isCommitted)
       onClose();
-  }
-
-  function selectDay(dayKey: string): void {
-    if (dayKey < todayKey) setHasChosenPastDay(true);
-    else saveExamDate(dayKey);
   }
 
   function describeDay(dayKey: string): string {
@@ -49,14 +42,13 @@ export function ExamDateSheet({ set, onClose }: Props): ReactNode {
       <Text variant="secondary" style={styles.hint}>
         {t('setDetail.exam.hint')}
       </Text>
-      {hasChosenPastDay && <FieldError message={t('setDetail.exam.pastError')} />}
       <MonthCalendar
         monthKey={monthKey}
-        minMonthKey={getMonthKey(todayKey)}
+        minDayKey={todayKey}
         onChangeMonth={setMonthKey}
         todayKey={todayKey}
         selectedDayKey={selectedDayKey}
-        onSelectDay={selectDay}
+        onSelectDay={saveExamDate}
         renderMarker={() => null}
         describeDay={describeDay}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Notice } from '@/components/ui/Notice';
+import { NotificationsDeniedNotice } from '@/components/ui/NotificationsDeniedNotice';
 import { icons } from '@/constants/icons';
 import { useRuntime } from '@/hooks/use-runtime';
 
@@ -11,23 +12,9 @@ type Props = { hasReminder: boolean };
 /** Says how to allow notifications. A restored reminder can predate the system prompt. */
 export function PermissionNotice({ hasReminder }: Props): ReactNode {
   const { t } = useTranslation();
-  const { services, notificationStore } = useRuntime();
+  const { notificationStore } = useRuntime();
   const { permissionStatus, requestPermission } = useStore(notificationStore);
 
-  function openSystemSettings(): void {
-    services.device.openSystemSettings().catch(services.logError);
-  }
-
-  if (permissionStatus === 'denied') {
-    return (
-      <Notice
-        tone="warning"
-        symbol={icons.bellOff}
-        message={t('settings.notifications.deniedMessage')}
-        action={{ label: t('settings.notifications.openSettings'), onPress: openSystemSettings }}
-      />
-    );
-  }
   if (permissionStatus === 'undetermined' && hasReminder) {
     return (
       <Notice
@@ -38,5 +25,5 @@ export function PermissionNotice({ hasReminder }: Props): ReactNode {
       />
     );
   }
-  return null;
+  return <NotificationsDeniedNotice message={t('settings.notifications.deniedMessage')} />;
 }

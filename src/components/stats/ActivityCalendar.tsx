@@ -45,8 +45,8 @@ export function ActivityCalendar({ dayActivities, firstDayKey, todayKey }: Props
     <>
       <MonthCalendar
         monthKey={monthKey}
-        minMonthKey={getMonthKey(firstDayKey)}
-        maxMonthKey={currentMonthKey}
+        minDayKey={`${getMonthKey(firstDayKey)}-01`}
+        maxDayKey={todayKey}
         onChangeMonth={showMonth}
         todayKey={todayKey}
         selectedDayKey={selectedDayKey}

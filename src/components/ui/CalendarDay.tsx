@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, DISABLED_OPACITY, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './Text';
@@ -11,6 +11,7 @@ type Props = {
   label: string;
   isToday: boolean;
   isSelected: boolean;
+  isDisabled: boolean;
   marker: ReactNode;
   onPress: () => void;
 };
@@ -20,6 +21,7 @@ export function CalendarDay({
   label,
   isToday,
   isSelected,
+  isDisabled,
   marker,
   onPress,
 }: Props): ReactNode {
@@ -29,8 +31,13 @@ export function CalendarDay({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={onPress}
-      style={({ pressed }) => [styles.day, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.day,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
     >
       <View
         style={[
@@ -54,6 +61,7 @@ export function CalendarDay({
 
 const styles = StyleSheet.create({
   day: { alignItems: 'center', paddingBottom: spacing.sm, borderRadius: radii.control },
+  disabled: { opacity: DISABLED_OPACITY },
   pressed: { backgroundColor: colors.fill },
   circle: {
     width: 28,

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenMargin,
     paddingVertical: spacing.md,
   },
-  title: { flex: 1, marginLeft: spacing.xs },
+  title: { flex: 1, minWidth: 0, marginLeft: spacing.xs },
 });

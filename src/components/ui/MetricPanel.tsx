@@ -7,19 +7,21 @@ import { useViewport } from '@/hooks/use-viewport';
 import { BlurSurface } from './BlurSurface';
 import { Text } from './Text';
 
-type Props = { metrics: { label: string; value: string }[] };
+export type Metric = { label: string; value: string; detail?: string };
+
+type Props = { metrics: Metric[] };
 
 /** Two or three labelled figures side by side. */
 export function MetricPanel({ metrics }: Props): ReactNode {
   const { isCompact, isLargeText } = useViewport();
   return (
     <BlurSurface style={[styles.panel, isLargeText ? styles.stack : styles.row]}>
-      {metrics.map(({ label, value }, index) => (
+      {metrics.map(({ label, value, detail }, index) => (
         <View
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: ${value}`}
+          aria-label={detail ? `${label}: ${value}, ${detail}` : `${label}: ${value}`}
           style={!isLargeText && [styles.cell, index > 0 && styles.dividedCell]}
         >
           <Text variant={isCompact ? 'bodyStrong' : 'heading'} isCentered style={styles.value}>
@@ -28,6 +30,11 @@ export function MetricPanel({ metrics }: Props): ReactNode {
           <Text variant="caption" isCentered>
             {label}
           </Text>
+          {detail && (
+            <Text variant="footnote" isCentered>
+              {detail}
+            </Text>
+          )}
         </View>
       ))}
     </BlurSurface>

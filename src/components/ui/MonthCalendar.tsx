@@ -15,8 +15,9 @@ import { Text } from './Text';
 
 type Props = {
   monthKey: string;
-  minMonthKey?: string;
-  maxMonthKey?: string;
+  /** Days outside these bounds are dimmed and cannot be selected. */
+  minDayKey?: string;
+  maxDayKey?: string;
   onChangeMonth: (monthKey: string) => void;
   todayKey: string;
   selectedDayKey: string;
@@ -29,8 +30,8 @@ type Props = {
 
 export function MonthCalendar({
   monthKey,
-  minMonthKey,
-  maxMonthKey,
+  minDayKey = '0000-01-01',
+  maxDayKey = '9999-12-31',
   onChangeMonth,
   todayKey,
   selectedDayKey,
@@ -53,7 +54,7 @@ export function MonthCalendar({
           symbol={icons.chevronLeft}
           iconSize={16}
           label={t('common.previousMonth')}
-          isDisabled={minMonthKey !== undefined && monthKey <= minMonthKey}
+          isDisabled={monthKey <= getMonthKey(minDayKey)}
           onPress={() => onChangeMonth(shiftMonthKey(monthKey, -1))}
         />
         <IconButton
@@ -61,7 +62,7 @@ export function MonthCalendar({
           symbol={icons.chevronRight}
           iconSize={16}
           label={t('common.nextMonth')}
-          isDisabled={maxMonthKey !== undefined && monthKey >= maxMonthKey}
+          isDisabled={monthKey >= getMonthKey(maxDayKey)}
           onPress={() => onChangeMonth(shiftMonthKey(monthKey, 1))}
         />
       </View>
@@ -82,6 +83,7 @@ export function MonthCalendar({
                   label={`${formatDate(parseDayKey(dayKey), 'monthDay')}, ${describeDay(dayKey)}`}
                   isToday={dayKey === todayKey}
                   isSelected={dayKey === selectedDayKey}
+                  isDisabled={dayKey < minDayKey || dayKey > maxDayKey}
                   marker={renderMarker(dayKey)}
                   onPress={() => onSelectDay(dayKey)}
                 />

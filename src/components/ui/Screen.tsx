@@ -8,6 +8,7 @@ import { colors, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 import { useViewport } from '@/hooks/use-viewport';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ScreenContext } from './screen-context';
 
 /** A wider screen crops the bottom of the scene, so that its dark sky stays behind the header. */
@@ -63,7 +64,10 @@ export function Screen({ header, footer, isSceneProminent, children }: Props): R
           {header}
           <View style={styles.content}>{children}</View>
           {footer && (
-            <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
+            <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
+              {footer}
+              <DoubleTapGuard />
+            </View>
           )}
         </KeyboardAvoidingView>
       </ScreenContext>

@@ -45,7 +45,7 @@ export const brew = {
     mute: 'Turn the chime off',
     unmute: 'Turn the chime on',
     stepStatus: { completed: 'done', current: 'now', upcoming: 'to come' },
-    notificationsOff: 'Notifications are off, so keep Nuthatch open to hear the timer.',
+    notificationsOff: 'Keep Nuthatch open to hear the timer.',
     leave: {
       title: 'Leave the timer?',
       message:

@@ -45,6 +45,7 @@ export const common = {
     confirm: 'See Pro',
     cancel: 'Not now',
   },
+  notificationsDenied: { title: 'Notifications are off', action: 'Open system settings' },
   notFound: {
     title: 'This page has flown',
     message: 'It may have been deleted, or the link is out of date.',

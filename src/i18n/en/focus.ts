@@ -26,12 +26,8 @@ export const focus = {
     confirm: 'End session',
     cancel: 'Keep going',
   },
-  permissionDenied: {
-    title: 'Notifications are off',
-    message:
-      'The timer still runs, but you may not hear it end if you lock your phone or leave Nuthatch.',
-    action: 'Open settings',
-  },
+  permissionDenied:
+    'The timer still runs, but you may not hear it end if you lock your phone or leave Nuthatch.',
   completion: {
     title: 'Focus complete',
     message_one: 'You focused for {{count}} minute. Take a break.',

@@ -53,7 +53,6 @@ export const setDetail = {
     hint: 'Get a daily target that covers every card by the day before.',
     promptTitle: 'Exam coming up?',
     promptMessage: 'Get a daily target',
-    pastError: 'That day has passed. Choose today or later.',
     clear: 'Remove exam date',
     dayPassed: 'passed',
     unstudiedCount: '{{count, number}} to go',

@@ -33,7 +33,6 @@ export const settings = {
     statuses: { granted: 'Allowed', denied: 'Turned off', undetermined: 'Not set up' },
     deniedMessage:
       'Reminders and timer alerts can’t reach you. Allow notifications for Nuthatch in your device’s settings.',
-    openSettings: 'Open system settings',
     undeterminedMessage: 'Your reminder needs your permission before it can appear.',
     allow: 'Allow notifications',
     reminderChannel: 'Daily reminder',

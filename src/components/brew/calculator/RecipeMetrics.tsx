@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MetricPanel } from '@/components/ui/MetricPanel';
+import { MetricPanel, type Metric } from '@/components/ui/MetricPanel';
 import { useSetting } from '@/hooks/use-settings';
 import { formatAmount } from '@/i18n/brew-text';
 import type { BrewMethodId } from '@/lib/brew/catalog';
@@ -15,14 +15,11 @@ export function RecipeMetrics({ methodId, recipe }: Props): ReactNode {
   const unit = getLiquidUnit(methodId, useSetting('units'));
   const secondaryUnit = unit === 'oz' ? 'ml' : 'oz';
 
-  function buildLiquidMetric(
-    quantity: 'water' | 'yield',
-    volumeMl: number | undefined,
-  ): { label: string; value: string } {
-    const name = t(`brew.calculator.quantity.${quantity}`);
+  function buildLiquidMetric(quantity: 'water' | 'yield', volumeMl: number | undefined): Metric {
     return {
-      label: `${name}\n${formatAmount(volumeMl, secondaryUnit)}`,
+      label: t(`brew.calculator.quantity.${quantity}`),
       value: formatAmount(volumeMl, unit),
+      detail: formatAmount(volumeMl, secondaryUnit),
     };
   }
 

@@ -1,19 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { Notice } from '@/components/ui/Notice';
+import { NotificationsDeniedNotice } from '@/components/ui/NotificationsDeniedNotice';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SessionHeader } from '@/components/ui/SessionHeader';
 import { Text } from '@/components/ui/Text';
-import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { LeaveGuard } from '@/hooks/use-leave-guard';
-import { useRuntime } from '@/hooks/use-runtime';
 
 import { CueToggle } from './CueToggle';
 import { TimerChoiceDialog } from './TimerChoiceDialog';
@@ -44,10 +41,6 @@ export function StepTimerScreen({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const permissionStatus = useStore(
-    useRuntime().notificationStore,
-    (state) => state.permissionStatus,
-  );
 
   function discardTimer(): void {
     if (onDiscard()) guard.confirmLeave();
@@ -67,10 +60,8 @@ export function StepTimerScreen({
         <View style={styles.instruction}>
           <Text isCentered>{instruction}</Text>
         </View>
+        <NotificationsDeniedNotice message={t('brew.timer.notificationsOff')} />
         {children}
-        {permissionStatus === 'denied' && (
-          <Notice symbol={icons.bellOff} message={t('brew.timer.notificationsOff')} />
-        )}
       </ScrollContent>
       {guard.isPrompting && (
         <TimerChoiceDialog

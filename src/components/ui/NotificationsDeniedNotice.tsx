@@ -6,8 +6,10 @@ import { Notice } from '@/components/ui/Notice';
 import { icons } from '@/constants/icons';
 import { useRuntime } from '@/hooks/use-runtime';
 
-/** Says what the user will miss while notifications are denied. */
-export function PermissionNotice(): ReactNode {
+type Props = { message: string };
+
+/** `message` says what the user will miss while notifications are denied. */
+export function NotificationsDeniedNotice({ message }: Props): ReactNode {
   const { t } = useTranslation();
   const { notificationStore, services } = useRuntime();
   const isDenied = useStore(notificationStore, (state) => state.permissionStatus === 'denied');
@@ -17,10 +19,10 @@ export function PermissionNotice(): ReactNode {
     <Notice
       tone="warning"
       symbol={icons.bellOff}
-      title={t('focus.permissionDenied.title')}
-      message={t('focus.permissionDenied.message')}
+      title={t('common.notificationsDenied.title')}
+      message={message}
       action={{
-        label: t('focus.permissionDenied.action'),
+        label: t('common.notificationsDenied.action'),
         onPress: () => services.device.openSystemSettings().catch(services.logError),
       }}
     />
