@@ -17,6 +17,10 @@ module.exports = (context) => {
         (permission) => permission !== 'android.permission.INTERNET',
       ),
     },
-    web: { name: config.name, output: 'single', favicon: '../assets/icons/favicon.png' },
+    web: {
+      name: config.name,
+      output: 'single',
+      favicon: require.resolve('../assets/icons/favicon.png'),
+    },
   };
 };
