@@ -1,7 +1,7 @@
 import type { NoteFormat, Segment } from '../types';
 import { isCardStart } from './classify-line';
 import { findBlockEnd, joinLines, skipBlankLines } from './lines';
-import { matchListItem, startsInLowerCase } from './markup';
+import { matchListItem, removeMarkup, startsInLowerCase } from './markup';
 import {
   isQuestionLine,
   matchAnswerLabel,
@@ -15,6 +15,8 @@ import { readAnswer } from './read-answer';
 const SEPARATOR_BEFORE_QUESTION_MARK = /^[^?？؟]*?[^\d\s?？؟]{2}( [-–—=] |::)/;
 const BRACKETED_TEXT = /^[([][^()[\]]+[)\]]$/;
 const ANSWER_WORD_LABEL = /^[-* ]{0,4}(?:answer|back|definition)\*{0,2}:/i;
+const SYMBOL_PAIR = /^(\p{L}\S?): ./u;
+const SYMBOL_SEARCH_RADIUS = 2;
 
 /** Returns whether the line is an entry of a vocabulary list: "ça va - how are you?". */
 function isPairAmongPairs(lines: string[], index: number): boolean {
@@ -26,6 +28,28 @@ function isPairAmongPairs(lines: string[], index: number): boolean {
   return (nextLine || previousLine)?.includes(separator) ?? false;
 }
 
+function matchSymbol(line: string): string | undefined {
+  return SYMBOL_PAIR.exec(removeMarkup(line))?.[1];
+}
+
+/** Returns whether the "Q:" label is a symbol, as in "Q: heat" near "W: work" and "m: mass". */
+function isSymbolAmongSymbols(lines: string[], index: number, question: QuestionLine): boolean {
+  if (question.hasQuestionMark || question.inlineAnswer) return false;
+  const isTerm = startsInLowerCase(question.front) || !question.front.includes(' ');
+  if (!isTerm || !matchSymbol(lines[index] ?? '')) return false;
+
+  const nextLine = lines[index + 1];
+  const hasAnswerLabel = matchAnswerLabel(lines[skipBlankLines(lines, index + 1)] ?? '') !== null;
+  if (hasAnswerLabel || (nextLine && !matchSymbol(nextLine))) return false;
+
+  const otherSymbols = lines
+    .slice(Math.max(0, index - SYMBOL_SEARCH_RADIUS), index + SYMBOL_SEARCH_RADIUS + 1)
+    .map((line) => matchSymbol(line)?.charAt(0))
+    .filter((letter) => letter !== undefined && letter.toUpperCase() !== 'Q');
+  // One repeated symbol is an answer label, such as the French "R:".
+  return new Set(otherSymbols).size > 1;
+}
+
 function matchQuestion(lines: string[], index: number): QuestionLine | null {
   const line = lines[index] ?? '';
   const question = matchQuestionLine(line);
@@ -34,8 +58,8 @@ function matchQuestion(lines: string[], index: number): QuestionLine | null {
     const prompt = hasAnswerLabel ? readQuestionLine(line) : null;
     return prompt && !isCardStart(prompt.front) ? prompt : null;
   }
-  const isPlain = !question.hasLabel && question.listNumber === null;
-  return isPlain && isPairAmongPairs(lines, index) ? null : question;
+  if (question.hasLabel) return isSymbolAmongSymbols(lines, index, question) ? null : question;
+  return question.listNumber === null && isPairAmongPairs(lines, index) ? null : question;
 }
 
 /** Returns the end of a labelled front, which wraps over the lines before the answer label. */

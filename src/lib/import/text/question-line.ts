@@ -1,5 +1,5 @@
 import { matchListItem, removeBold, removeBullet, removeMarkup } from './markup';
-import { removeLeadingSeparator, startsWithSeparator } from './parse-pair';
+import { removeLeadingSeparator, splitPair, startsWithSeparator } from './parse-pair';
 
 export type QuestionLine = {
   front: string;
@@ -20,6 +20,10 @@ const ANSWER_LABEL = /^(?:(?:a|ans|answer) ?\d* ?(?:[:：]|[.)](?= |$))|(?:back|
 const INLINE_ANSWER_LABEL = / (?:A|Answer): /;
 // A question mark that ends the line or precedes an answer. URL queries do not match.
 const QUESTION_MARK = /[?؟](?=$| |::|: )|？(?![」』”）])/g;
+const QUOTED_QUESTION_MARK = /\?["”'’](?=$| \P{Ll})/u;
+// Also matches "In which play" and "In Hamlet, who".
+const INTERROGATIVE_START =
+  /^(?:(?:in|to|of|from) |[^"“,]*, )?(?:who|whom|whose|what|which|when|where|why|how)\b/i;
 
 /** Returns the text after an answer label such as "A:", or null if `line` has no such label. */
 export function matchAnswerLabel(line: string): string | null {
@@ -40,6 +44,13 @@ function findQuestionEnd(text: string): number {
   return endIndex;
 }
 
+/** Returns the index after a question that ends in a quotation, `Who said "Et tu?"`, else 0. */
+function findQuotedQuestionEnd(text: string): number {
+  const match = QUOTED_QUESTION_MARK.exec(text);
+  if (!match || !INTERROGATIVE_START.test(text) || splitPair(text)) return 0;
+  return match.index + match[0].length;
+}
+
 /** Removes the markup, number and label of `line`, and splits off an answer on the same line. */
 export function readQuestionLine(line: string): QuestionLine {
   const plainLine = removeMarkup(line);
@@ -49,7 +60,7 @@ export function readQuestionLine(line: string): QuestionLine {
   const hasLabel = questionLabel !== null;
   const text = labelledText.slice((questionLabel ?? FRONT_LABEL.exec(labelledText))?.[0].length);
 
-  const questionEnd = findQuestionEnd(text);
+  const questionEnd = findQuestionEnd(text) || findQuotedQuestionEnd(text);
   const answerLabelIndex = hasLabel ? text.search(INLINE_ANSWER_LABEL) : -1;
   const frontLength = answerLabelIndex === -1 ? questionEnd || text.length : answerLabelIndex;
   const answer = frontLength < text.length ? removeLeadingSeparator(text.slice(frontLength)) : '';
