@@ -1,4 +1,5 @@
 import { migrateDatabase } from '@/db/migrate-database';
+import { isInOvertime } from '@/lib/brew/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 import type { Services } from '@/services/services';
 
@@ -14,12 +15,16 @@ import { createTimerStores, type TimerStores } from './timers/timer-stores';
 /** One running instance of the app, outside React. */
 export type Runtime = CoreRuntime & TimerStores & BrewStores;
 
-function isAnyTimerRunning(runtime: Runtime): boolean {
+/** A coffee or tea timer in overtime has no further cue, and can stay there for days. */
+function hasUpcomingTimerCue(runtime: Runtime): boolean {
+  const stepTimers = [
+    runtime.coffeeTimerStore.getState().timer,
+    runtime.teaTimerStore.getState().timer,
+  ];
   const timers = [
     runtime.pacerStore.getState().session,
     runtime.focusStore.getState().session,
-    runtime.coffeeTimerStore.getState().timer,
-    runtime.teaTimerStore.getState().timer,
+    ...stepTimers.filter((timer) => timer !== null && !isInOvertime(timer)),
   ];
   return timers.some((timer) => timer !== null && isStopwatchRunning(timer.stopwatch));
 }
@@ -44,7 +49,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     startReviewAdmission(core);
     startTrashExpiry(core);
     startDailyReminder(core);
-    startAutomaticBackups(core, () => isAnyTimerRunning(runtime));
+    startAutomaticBackups(core, () => hasUpcomingTimerCue(runtime));
     refreshExternalState(core);
     core.lifecycle.onForeground(() => refreshExternalState(core));
     return runtime;

@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS } from '@/lib/time/units';
 import { listLocalBackups } from './local-backups';
 import { readBackupFile } from './restore-backup';
 import { seedEveryTable } from '../../../test/backup-builders';
+import { GREEN_TEA_RECIPE } from '../../../test/brew-builders';
 import { flushPromises, restartRuntime, startTestRuntime } from '../../../test/test-runtime';
 
 function startSeededRuntime() {
@@ -78,6 +79,24 @@ test('saves a backup while a timer is paused', async () => {
   runtime.focusStore.getState().pauseFocus();
 
   await cycleBackground(runtime);
+
+  expect(await listBackups(runtime)).toHaveLength(1);
+});
+
+test('saves nothing during a tea infusion', async () => {
+  const runtime = await startSeededRuntime();
+  runtime.teaTimerStore.getState().startTimer(GREEN_TEA_RECIPE);
+
+  await cycleBackground(runtime);
+
+  expect(await listBackups(runtime)).toEqual([]);
+});
+
+test('saves a backup while a tea timer is in overtime', async () => {
+  const runtime = await startSeededRuntime();
+  runtime.teaTimerStore.getState().startTimer(GREEN_TEA_RECIPE);
+
+  await cycleBackground(await restartRuntime(runtime, HOUR_MS));
 
   expect(await listBackups(runtime)).toHaveLength(1);
 });

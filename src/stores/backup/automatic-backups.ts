@@ -15,13 +15,13 @@ async function isBackupDue({ database, services }: CoreRuntime): Promise<boolean
  * Saves at most one backup per local day, when the app enters the background. It awaits no
  * JavaScript timer, because Android suspends them there.
  */
-export function startAutomaticBackups(core: CoreRuntime, isTimerRunning: () => boolean): void {
+export function startAutomaticBackups(core: CoreRuntime, hasUpcomingTimerCue: () => boolean): void {
   const { backupStorage, logError } = core.services;
   let isSaving = false;
 
   async function saveBackupIfDue(): Promise<void> {
     // A backup blocks the JavaScript thread, which would delay a timer's cues.
-    if (isSaving || isTimerRunning()) return;
+    if (isSaving || hasUpcomingTimerCue()) return;
     isSaving = true;
     try {
       if (!(await isBackupDue(core))) return;
