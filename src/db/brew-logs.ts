@@ -4,6 +4,7 @@ import type { CoffeeRecipe } from '@/lib/brew/recipe';
 import { getDayKey } from '@/lib/time/day-key';
 
 import type { Database, Transaction } from './database';
+import { replaceNulCharacters } from './replace-nul-characters';
 import { brewLogs, type BrewLog } from './schema/brew';
 
 type BrewLogChanges = Pick<BrewLog, 'rating' | 'taste' | 'note' | 'yieldMl'>;
@@ -47,7 +48,12 @@ export function updateBrewLog(
   logId: string,
   changes: BrewLogChanges,
 ): void {
-  database.update(brewLogs).set(changes).where(eq(brewLogs.id, logId)).run();
+  const note = changes.note && replaceNulCharacters(changes.note);
+  database
+    .update(brewLogs)
+    .set({ ...changes, note })
+    .where(eq(brewLogs.id, logId))
+    .run();
 }
 
 export function deleteBrewLog({ database }: Transaction, logId: string): void {

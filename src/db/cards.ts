@@ -5,6 +5,8 @@ import { buildCardSearchText } from '@/lib/search/normalize-search-text';
 
 import { CardLimitError } from './card-limit-error';
 import type { Database, Transaction } from './database';
+import { prepareInsert } from './prepare-insert';
+import { replaceNulCharacters } from './replace-nul-characters';
 import { cards, type Card } from './schema/library';
 
 export type CardText = Pick<Card, 'front' | 'back'>;
@@ -84,6 +86,12 @@ export function getNextPosition(database: Database, setId: string): number {
   return (lastRow?.position ?? -1) + 1;
 }
 
+function buildTextColumns(cardText: CardText): Pick<Card, 'front' | 'back' | 'searchText'> {
+  const front = replaceNulCharacters(cardText.front);
+  const back = replaceNulCharacters(cardText.back);
+  return { front, back, searchText: buildCardSearchText({ front, back }) };
+}
+
 /**
  * Appends `cardTexts` to `setId`.
  * @throws CardLimitError when the total would exceed `FREE_CARD_LIMIT` without Pro.
@@ -100,27 +108,17 @@ export function insertCards(
   }
 
   const firstPosition = getNextPosition(database, setId);
-  const statement = database
-    .insert(cards)
-    .values({
-      id: sql.placeholder('id'),
-      position: sql.placeholder('position'),
-      front: sql.placeholder('front'),
-      back: sql.placeholder('back'),
-      searchText: sql.placeholder('searchText'),
+  const insertCard = prepareInsert(database, cards);
+  cardTexts.forEach((cardText, index) => {
+    insertCard({
+      id: generateId(),
       setId,
+      position: firstPosition + index,
       stage: 'unstudied',
+      studiedAt: null,
       createdAt: now,
       updatedAt: now,
-    })
-    .prepare();
-  cardTexts.forEach((card, index) => {
-    statement.run({
-      id: generateId(),
-      position: firstPosition + index,
-      front: card.front,
-      back: card.back,
-      searchText: buildCardSearchText(card),
+      ...buildTextColumns(cardText),
     });
   });
 }
@@ -129,12 +127,11 @@ export function insertCards(
 export function updateCardText(
   { database, now }: Transaction,
   cardId: string,
-  { front, back }: CardText,
+  cardText: CardText,
 ): void {
-  const searchText = buildCardSearchText({ front, back });
   database
     .update(cards)
-    .set({ front, back, searchText, updatedAt: now })
+    .set({ ...buildTextColumns(cardText), updatedAt: now })
     .where(eq(cards.id, cardId))
     .run();
 }

@@ -3,6 +3,7 @@ import { eq, max } from 'drizzle-orm';
 import { reorderIds, type ReorderDirection } from '@/lib/library/reorder-ids';
 
 import type { Database, Transaction } from './database';
+import { replaceNulCharacters } from './replace-nul-characters';
 import { folders, type Folder } from './schema/library';
 
 export function listFolders(database: Database): Folder[] {
@@ -17,12 +18,19 @@ export function createFolder({ database, now, generateId }: Transaction, name: s
     .from(folders)
     .get();
   const sortIndex = (lastRow?.sortIndex ?? -1) + 1;
-  database.insert(folders).values({ id, name, sortIndex, createdAt: now }).run();
+  database
+    .insert(folders)
+    .values({ id, name: replaceNulCharacters(name), sortIndex, createdAt: now })
+    .run();
   return id;
 }
 
 export function renameFolder({ database }: Transaction, folderId: string, name: string): void {
-  database.update(folders).set({ name }).where(eq(folders.id, folderId)).run();
+  database
+    .update(folders)
+    .set({ name: replaceNulCharacters(name) })
+    .where(eq(folders.id, folderId))
+    .run();
 }
 
 export function reorderFolder(

@@ -3,6 +3,7 @@ import { count, desc, eq, isNotNull } from 'drizzle-orm';
 import { DEFAULT_CHUNK_SIZE } from '@/lib/study/chunks';
 
 import type { Database, Transaction } from './database';
+import { replaceNulCharacters } from './replace-nul-characters';
 import { sets, type CardSet } from './schema/library';
 
 type SetChanges = Partial<Omit<CardSet, 'id' | 'createdAt' | 'updatedAt'>>;
@@ -37,7 +38,7 @@ export function createSet(
     .values({
       id,
       folderId,
-      name,
+      name: replaceNulCharacters(name),
       defaultFormat: 'auto',
       flockSize: DEFAULT_CHUNK_SIZE,
       createdAt: now,
@@ -52,9 +53,10 @@ export function updateSet(
   setId: string,
   changes: SetChanges,
 ): void {
+  const name = changes.name && replaceNulCharacters(changes.name);
   database
     .update(sets)
-    .set({ ...changes, updatedAt: now })
+    .set({ ...changes, name, updatedAt: now })
     .where(eq(sets.id, setId))
     .run();
 }

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { SoundVolumes } from '@/lib/sound/volumes';
 
 import type { Database, Transaction } from './database';
+import { replaceNulCharacters } from './replace-nul-characters';
 import { soundMixes } from './schema/preferences';
 
 export type SoundMix = typeof soundMixes.$inferSelect;
@@ -16,7 +17,10 @@ export function createSoundMix(
   name: string,
   volumes: SoundVolumes,
 ): void {
-  database.insert(soundMixes).values({ id: generateId(), name, volumes, createdAt: now }).run();
+  database
+    .insert(soundMixes)
+    .values({ id: generateId(), name: replaceNulCharacters(name), volumes, createdAt: now })
+    .run();
 }
 
 export function deleteSoundMix({ database }: Transaction, mixId: string): void {
