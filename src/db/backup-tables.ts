@@ -1,9 +1,9 @@
-import { count } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { TableName } from '@/lib/backup/backup-schema';
 import { buildRecordCounts, type RecordCounts } from '@/lib/backup/record-counts';
 
+import { countRows } from './count-rows';
 import type { Database } from './database';
 import { dayActivities, focusSessions, readingSessions, studySessions } from './schema/activity';
 import { brewLogs } from './schema/brew';
@@ -25,10 +25,6 @@ export const BACKUP_TABLES: Record<TableName, SQLiteTable> = {
   sets,
   folders,
 };
-
-function countRows(database: Database, table: SQLiteTable): number {
-  return database.select({ rowCount: count() }).from(table).get()?.rowCount ?? 0;
-}
 
 export function countCurrentRecords(database: Database): RecordCounts {
   return buildRecordCounts((tableName) => countRows(database, BACKUP_TABLES[tableName]));

@@ -7,7 +7,7 @@ import type { Database, Transaction } from './database';
 import { matchIds } from './match-ids';
 import { cards, srsStates, type Card } from './schema/library';
 
-function writePositions(
+export function writeCardPositions(
   database: Database,
   setId: string,
   rows: Pick<Card, 'id' | 'position'>[],
@@ -34,7 +34,7 @@ export function moveCards(
     .orderBy(cards.position)
     .all()
     .map(({ id }, index) => ({ id, position: firstPosition + index }));
-  writePositions(database, targetSetId, rows);
+  writeCardPositions(database, targetSetId, rows);
   database
     .update(srsStates)
     .set({ setId: targetSetId })
@@ -62,6 +62,6 @@ export function reorderCards(
     const replacedRow = rows[index];
     return replacedRow && replacedRow.id !== id ? [{ id, position: replacedRow.position }] : [];
   });
-  writePositions(database, setId, changedRows);
+  writeCardPositions(database, setId, changedRows);
   return orderedIds.findIndex((id) => cardIds.has(id));
 }

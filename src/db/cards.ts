@@ -1,9 +1,10 @@
-import { count, eq, max, sql } from 'drizzle-orm';
+import { eq, max, sql } from 'drizzle-orm';
 
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 import { buildCardSearchText } from '@/lib/search/normalize-search-text';
 
 import { CardLimitError } from './card-limit-error';
+import { countRows } from './count-rows';
 import type { Database, Transaction } from './database';
 import { prepareInsert } from './prepare-insert';
 import { replaceNulCharacters } from './replace-nul-characters';
@@ -17,16 +18,11 @@ export type CardPreview = Pick<Card, 'id' | 'front' | 'back'>;
 const PREVIEW_LENGTH = 300;
 
 export function countAllCards(database: Database): number {
-  return database.select({ cardCount: count() }).from(cards).get()?.cardCount ?? 0;
+  return countRows(database, cards);
 }
 
 export function countSetCards(database: Database, setId: string): number {
-  const row = database
-    .select({ cardCount: count() })
-    .from(cards)
-    .where(eq(cards.setId, setId))
-    .get();
-  return row?.cardCount ?? 0;
+  return countRows(database, cards, eq(cards.setId, setId));
 }
 
 export function findCard(database: Database, cardId: string): Card | undefined {

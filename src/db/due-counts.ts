@@ -1,5 +1,6 @@
 import { and, count, countDistinct, eq, lte, sql, type SQL } from 'drizzle-orm';
 
+import { countRows } from './count-rows';
 import type { Database } from './database';
 import { sets, srsStates } from './schema/library';
 
@@ -17,12 +18,7 @@ export function matchDueCards(now: number, setId?: string): SQL | undefined {
 }
 
 export function countDueCards(database: Database, now: number, setId?: string): number {
-  const row = database
-    .select({ dueCount: count() })
-    .from(srsStates)
-    .where(matchDueCards(now, setId))
-    .get();
-  return row?.dueCount ?? 0;
+  return countRows(database, srsStates, matchDueCards(now, setId));
 }
 
 /** Stops counting at `DUE_COUNT_LIMIT + 1`, so that its cost does not grow with the library. */

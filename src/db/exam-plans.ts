@@ -1,7 +1,7 @@
 import { and, eq, gte, lt, sql } from 'drizzle-orm';
 
 import { buildExamPlan, type ExamPlan } from '@/lib/library/exam-plan';
-import { parseDayKey, shiftDayKey } from '@/lib/time/day-key';
+import { getDayStart } from '@/lib/time/day-key';
 
 import type { Database } from './database';
 import { cards, sets } from './schema/library';
@@ -10,8 +10,8 @@ import { cards, sets } from './schema/library';
 export function listExamPlans(database: Database, todayKey: string, setId?: string): ExamPlan[] {
   const isInSet = eq(cards.setId, sets.id);
   const isStudiedToday = and(
-    gte(cards.studiedAt, parseDayKey(todayKey).getTime()),
-    lt(cards.studiedAt, parseDayKey(shiftDayKey(todayKey, 1)).getTime()),
+    gte(cards.studiedAt, getDayStart(todayKey)),
+    lt(cards.studiedAt, getDayStart(todayKey, 1)),
   );
   return database
     .select({

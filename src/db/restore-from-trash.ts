@@ -1,10 +1,11 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 import { buildCardSearchText } from '@/lib/search/normalize-search-text';
 import { mergePositions } from '@/lib/trash/merge-positions';
 
 import { CardLimitError } from './card-limit-error';
+import { writeCardPositions } from './card-order';
 import { countAllCards } from './cards';
 import type { Database, Transaction } from './database';
 import { listFolders } from './folders';
@@ -40,12 +41,12 @@ function restoreFolder(database: Database, { kind, deletedAt }: TrashEntry, fold
   }
 
   database.insert(folders).values(folder).run();
-  const sortIndexes = mergePositions(
+  const movedFolders = mergePositions(
     currentFolders.map((row) => ({ ...row, position: row.sortIndex })),
     [{ ...folder, position: folder.sortIndex }],
     deletedAt,
   );
-  for (const [id, sortIndex] of sortIndexes) {
+  for (const { id, position: sortIndex } of movedFolders) {
     database.update(folders).set({ sortIndex }).where(eq(folders.id, id)).run();
   }
 }
@@ -72,11 +73,6 @@ function restoreCards(database: Database, { contents, deletedAt }: TrashEntry): 
   const srsStatesByCardId = new Map(contents.srsStates.map((state) => [state.cardId, state]));
   const insertCard = prepareInsert(database, cards);
   const insertSrsState = prepareInsert(database, srsStates);
-  const positionUpdate = database
-    .update(cards)
-    .set({ position: sql`${sql.placeholder('position')}` })
-    .where(eq(cards.id, sql.placeholder('id')))
-    .prepare();
 
   for (const [setId, restoredCards] of groupCardsBySet(contents)) {
     const currentCards = database
@@ -90,9 +86,7 @@ function restoreCards(database: Database, { contents, deletedAt }: TrashEntry): 
       const srsState = srsStatesByCardId.get(card.id);
       if (srsState) insertSrsState({ ...srsState, setId });
     }
-    for (const [id, position] of mergePositions(currentCards, restoredCards, deletedAt)) {
-      positionUpdate.run({ id, position });
-    }
+    writeCardPositions(database, setId, mergePositions(currentCards, restoredCards, deletedAt));
   }
 }
 

@@ -1,9 +1,10 @@
-import { and, count, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 
 import { DAILY_NEW_CARD_LIMIT, isCarriedOver } from '@/lib/srs/new-cards';
 import { createSrsState } from '@/lib/srs/schedule-review';
 import { getDayKey } from '@/lib/time/day-key';
 
+import { countRows } from './count-rows';
 import type { Database, Transaction } from './database';
 import { getDayCounts, incrementDayCounts } from './day-activities';
 import { cards, sets, srsStates } from './schema/library';
@@ -27,10 +28,7 @@ export function hasWaitingCards(database: Database, setId?: string): boolean {
 }
 
 export function countWaitingCards(database: Database, setId?: string): number {
-  return (
-    database.select({ cardCount: count() }).from(cards).where(matchWaitingCards(setId)).get()
-      ?.cardCount ?? 0
-  );
+  return countRows(database, cards, matchWaitingCards(setId));
 }
 
 function getRemainingQuota(database: Database, todayKey: string): number {

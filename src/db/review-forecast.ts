@@ -1,6 +1,6 @@
 import { and, count, desc, eq, gte, lt, min, type SQL } from 'drizzle-orm';
 
-import { parseDayKey, shiftDayKey } from '@/lib/time/day-key';
+import { getDayStart, shiftDayKey } from '@/lib/time/day-key';
 import { getMonthKey } from '@/lib/time/month-grid';
 
 import type { Database } from './database';
@@ -12,10 +12,6 @@ import { folders, sets, srsStates } from './schema/library';
 export type NextReview = { kind: 'scheduled'; dueAt: number } | { kind: 'newCards' };
 
 export type DueSet = { id: string; name: string; folderName: string; dueCount: number };
-
-function getDayStart(dayKey: string, dayOffset: number = 0): number {
-  return parseDayKey(shiftDayKey(dayKey, dayOffset)).getTime();
-}
 
 /** Returns `undefined` when no card of `setId`, or of any set without it, has been studied. */
 export function findNextReview(

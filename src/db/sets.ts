@@ -1,7 +1,8 @@
-import { count, desc, eq, isNotNull } from 'drizzle-orm';
+import { desc, eq, isNotNull } from 'drizzle-orm';
 
 import { DEFAULT_CHUNK_SIZE } from '@/lib/study/chunks';
 
+import { countRows } from './count-rows';
 import type { Database, Transaction } from './database';
 import { replaceNulCharacters } from './replace-nul-characters';
 import { sets, type CardSet } from './schema/library';
@@ -23,7 +24,7 @@ export function findLastStudiedSet(database: Database): CardSet | undefined {
 }
 
 export function countSets(database: Database): number {
-  return database.select({ setCount: count() }).from(sets).get()?.setCount ?? 0;
+  return countRows(database, sets);
 }
 
 /** Creates an empty set in `folderId` and returns its identifier. */

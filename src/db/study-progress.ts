@@ -1,7 +1,8 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { getDayKey } from '@/lib/time/day-key';
 
+import { countRows } from './count-rows';
 import type { Database, Transaction } from './database';
 import { incrementDayCounts } from './day-activities';
 import { cards } from './schema/library';
@@ -36,10 +37,5 @@ export function saveStudyProgress(
 }
 
 export function countUnstudiedCards(database: Database, setId: string): number {
-  const row = database
-    .select({ cardCount: count() })
-    .from(cards)
-    .where(and(eq(cards.stage, 'unstudied'), eq(cards.setId, setId)))
-    .get();
-  return row?.cardCount ?? 0;
+  return countRows(database, cards, and(eq(cards.stage, 'unstudied'), eq(cards.setId, setId)));
 }

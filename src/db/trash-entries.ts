@@ -1,7 +1,8 @@
-import { count, desc, eq, lte, sql } from 'drizzle-orm';
+import { desc, eq, lte, sql } from 'drizzle-orm';
 
 import { getExpiryCutoff } from '@/lib/trash/retention';
 
+import { countRows } from './count-rows';
 import type { Database, Transaction } from './database';
 import { trashEntries } from './schema/trash';
 
@@ -9,7 +10,7 @@ export type TrashEntry = typeof trashEntries.$inferSelect;
 export type TrashSummary = Omit<TrashEntry, 'contents' | 'previousCardTotal'>;
 
 export function countTrashEntries(database: Database): number {
-  return database.select({ entryCount: count() }).from(trashEntries).get()?.entryCount ?? 0;
+  return countRows(database, trashEntries);
 }
 
 /** Returns the entries, newest first, without reading their `contents`. */

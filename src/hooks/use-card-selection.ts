@@ -1,6 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import { listCardPositions } from '@/db/cards';
+import { toggleItem } from '@/lib/collection/toggle-item';
 
 import { useRuntime } from './use-runtime';
 
@@ -22,12 +23,7 @@ export function useCardSelection(setId: string): CardSelection {
   const toggleCard = useCallback(
     (cardId: string) => {
       services.haptics.play('selection');
-      setSelectedIds((previousIds) => {
-        const nextIds = new Set(previousIds);
-        if (nextIds.has(cardId)) nextIds.delete(cardId);
-        else nextIds.add(cardId);
-        return nextIds;
-      });
+      setSelectedIds((previousIds) => toggleItem(previousIds ?? new Set(), cardId));
     },
     [services],
   );

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { listExistingCardTexts } from '@/db/import-cards';
+import { toggleItem } from '@/lib/collection/toggle-item';
 import type { NoteFormat } from '@/lib/import/types';
 import {
   buildPreview,
@@ -48,12 +49,7 @@ export function useImportPreview(
   );
 
   const toggleCard = useCallback((key: string) => {
-    setExcludedKeys((keys) => {
-      const nextKeys = new Set(keys);
-      if (keys.has(key)) nextKeys.delete(key);
-      else nextKeys.add(key);
-      return nextKeys;
-    });
+    setExcludedKeys((keys) => toggleItem(keys, key));
   }, []);
 
   return {

@@ -1,7 +1,6 @@
 import type { BrewStep } from '@/lib/brew/brew-steps';
 import type { TeaId } from '@/lib/brew/catalog';
 import { getBrewMethod } from '@/lib/brew/methods';
-import type { Range } from '@/lib/brew/ranges';
 import { getLiquidUnit, isEspresso } from '@/lib/brew/recipe';
 import { calculateTeaGrams, getTeaType, type TeaType } from '@/lib/brew/tea';
 import {
@@ -11,6 +10,7 @@ import {
   type Unit,
   type UnitSystem,
 } from '@/lib/brew/units';
+import type { Range } from '@/lib/number/range';
 
 import { i18n } from './i18n';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { NumberStepper } from '@/components/ui/NumberStepper';
 import { formatRangeError } from '@/i18n/brew-text';
-import type { Range } from '@/lib/brew/ranges';
 import { convertRange, type Unit } from '@/lib/brew/units';
+import type { Range } from '@/lib/number/range';
 
 const STEP_SIZES: Record<Unit, number> = { g: 0.5, ml: 10, oz: 0.5 };
 

@@ -6,7 +6,6 @@ export const common = {
   done: 'Done',
   save: 'Save',
   delete: 'Delete',
-  edit: 'Edit',
   undo: 'Undo',
   retry: 'Retry',
   start: 'Start',

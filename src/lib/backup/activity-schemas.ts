@@ -2,7 +2,6 @@ import * as v from 'valibot';
 
 import {
   countSchema,
-  createIntegerSchema,
   createTextSchema,
   dayKeySchema,
   idSchema,
@@ -12,6 +11,7 @@ import {
 import { coffeeRecipeSchema } from '../brew/recipe';
 import { TASTES } from '../brew/tastes';
 import { MAX_BREW_NOTE_LENGTH } from '../limits';
+import { createIntegerSchema } from '../number/range';
 import { focusPreferencesSchema, pacerPreferencesSchema } from '../timer/timer-preferences';
 
 export const studySessionSchema = v.object({
@@ -58,7 +58,7 @@ export const dayActivitySchema = v.object({
 export const brewLogSchema = v.object({
   id: idSchema,
   ...coffeeRecipeSchema.entries,
-  rating: v.nullable(createIntegerSchema(1, 5)),
+  rating: v.nullable(createIntegerSchema({ min: 1, max: 5 })),
   taste: v.nullable(v.picklist(TASTES)),
   note: v.nullable(createTextSchema(0, MAX_BREW_NOTE_LENGTH)),
   brewedAt: timestampSchema,

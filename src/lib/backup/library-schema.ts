@@ -2,13 +2,11 @@ import * as v from 'valibot';
 
 import {
   countSchema,
-  createIntegerSchema,
   createTextSchema,
   dayKeySchema,
   idSchema,
   timestampSchema,
 } from './value-schemas';
-import { createRangeSchema } from '../brew/ranges';
 import { NOTE_FORMATS } from '../import/types';
 import {
   MAX_BACK_LENGTH,
@@ -16,6 +14,7 @@ import {
   MAX_FRONT_LENGTH,
   MAX_SET_NAME_LENGTH,
 } from '../limits';
+import { createIntegerSchema, createRangeSchema } from '../number/range';
 import { GRADES, SRS_PHASES } from '../srs/types';
 import { MAX_CHUNK_SIZE, MIN_CHUNK_SIZE } from '../study/chunks';
 
@@ -31,7 +30,7 @@ const setSchema = v.object({
   folderId: idSchema,
   name: createTextSchema(1, MAX_SET_NAME_LENGTH),
   defaultFormat: v.picklist(NOTE_FORMATS),
-  flockSize: createIntegerSchema(MIN_CHUNK_SIZE, MAX_CHUNK_SIZE),
+  flockSize: createIntegerSchema({ min: MIN_CHUNK_SIZE, max: MAX_CHUNK_SIZE }),
   resumeCardIndex: countSchema,
   lastStudiedAt: v.nullable(timestampSchema),
   examDate: v.nullable(dayKeySchema),

@@ -1,7 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import * as v from 'valibot';
 
-import { createRangeSchema } from '../brew/ranges';
+import { createIntegerSchema, createRangeSchema } from '../number/range';
 import { parseDayKey } from '../time/day-key';
 
 /** Every earlier time has a four-digit year in each time zone, as day keys require. */
@@ -13,10 +13,6 @@ const MIN_DAY_KEY: string = '1969-12-31';
 /** Keeps SQL sums over a whole table from overflowing. */
 const MAX_COUNT = 1_000_000_000;
 
-export function createIntegerSchema(min: number, max: number): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
-}
-
 export function createTextSchema(minLength: number, maxLength: number): v.GenericSchema<string> {
   return v.pipe(v.string(), v.minLength(minLength), v.maxLength(maxLength));
 }
@@ -26,9 +22,9 @@ export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 
 export const timestampSchema = createRangeSchema({ min: 0, max: MAX_TIMESTAMP });
 
-export const countSchema = createIntegerSchema(0, MAX_COUNT);
+export const countSchema = createIntegerSchema({ min: 0, max: MAX_COUNT });
 
-export const signedCountSchema = createIntegerSchema(-MAX_COUNT, MAX_COUNT);
+export const signedCountSchema = createIntegerSchema({ min: -MAX_COUNT, max: MAX_COUNT });
 
 export const dayKeySchema = v.pipe(
   v.string(),

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { BREW_METHOD_IDS, TEA_IDS } from './catalog';
-import { COFFEE_RANGE_G, createRangeSchema, RATIO_RANGE, WATER_RANGE_ML } from './ranges';
+import { COFFEE_RANGE_G, RATIO_RANGE, WATER_RANGE_ML } from './ranges';
+import { createRangeSchema } from '../number/range';
 
 const calculatorInputSchema = v.object({
   /** The quantity that the user enters. For espresso, `water` is the yield. */

@@ -1,10 +1,10 @@
 import type { CalculatorInput } from './brew-preferences';
 import type { BrewMethod } from './methods';
 import { parseAmount } from './parse-amount';
-import type { Range } from './ranges';
 import { calculateRecipe, getAmountRange, getLiquidUnit, type CoffeeRecipe } from './recipe';
 import { convertFromMetric, type Unit, type UnitSystem } from './units';
 import { clampNumber } from '../number/clamp-number';
+import type { Range } from '../number/range';
 
 /** The calculator's fields, with the amount as typed. */
 export type CalculatorDraft = Omit<CalculatorInput, 'amount'> & {

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
 import { BREW_METHOD_IDS, GUIDE_IDS } from './catalog';
-import { createRangeSchema, RATIO_RANGE } from './ranges';
+import { RATIO_RANGE } from './ranges';
 import methodsJson from '../../content/brew-methods.json';
+import { createRangeSchema } from '../number/range';
 
 const adviceSchema = v.object({ text: v.string(), guideId: v.picklist(GUIDE_IDS) });
 

@@ -1,6 +1,6 @@
-import type { Range } from './ranges';
 import { convertRange, convertToMetric, type Unit } from './units';
 import { parseDecimal } from '../number/parse-decimal';
+import type { Range } from '../number/range';
 
 /** In milliliters, "1,600" and "1.600" can only mean 1600. */
 const GROUPED_THOUSANDS_PATTERN = /^([1-9])[,.\s](\d{3})$/;

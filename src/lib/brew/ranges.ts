@@ -1,6 +1,4 @@
-import * as v from 'valibot';
-
-export type Range = { min: number; max: number };
+import type { Range } from '../number/range';
 
 export const COFFEE_RANGE_G: Range = { min: 1, max: 100 };
 export const WATER_RANGE_ML: Range = { min: 10, max: 2000 };
@@ -8,7 +6,3 @@ export const YIELD_RANGE_ML: Range = { min: 1, max: WATER_RANGE_ML.max };
 
 /** Contains the ratio range of every method. */
 export const RATIO_RANGE: Range = { min: 1.5, max: 20 };
-
-export function createRangeSchema({ min, max }: Range): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-}

@@ -2,16 +2,10 @@ import * as v from 'valibot';
 
 import type { CalculatorInput } from './brew-preferences';
 import { BREW_METHOD_IDS, type BrewMethodId } from './catalog';
-import {
-  COFFEE_RANGE_G,
-  createRangeSchema,
-  RATIO_RANGE,
-  WATER_RANGE_ML,
-  YIELD_RANGE_ML,
-  type Range,
-} from './ranges';
+import { COFFEE_RANGE_G, RATIO_RANGE, WATER_RANGE_ML, YIELD_RANGE_ML } from './ranges';
 import { roundToTenth } from './round-to-tenth';
 import { getVolumeUnit, type Unit, type UnitSystem } from './units';
+import { createRangeSchema, type Range } from '../number/range';
 
 const RETAINED_ML_PER_GRAM = 2;
 

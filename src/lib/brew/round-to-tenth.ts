@@ -1,9 +1,9 @@
-const SIGNIFICANT_DIGIT_COUNT = 12;
+import { removeFloatError } from '../number/remove-float-error';
 
 /** Rounds `value` to 0.1 with `roundToInteger`, after removing float error such as 4.5499999. */
 export function roundToTenth(
   value: number,
   roundToInteger: (value: number) => number = Math.round,
 ): number {
-  return roundToInteger(Number((value * 10).toPrecision(SIGNIFICANT_DIGIT_COUNT))) / 10;
+  return roundToInteger(removeFloatError(value * 10)) / 10;
 }

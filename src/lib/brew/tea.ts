@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 
 import { TEA_IDS, type TeaId } from './catalog';
-import { createRangeSchema, WATER_RANGE_ML } from './ranges';
+import { WATER_RANGE_ML } from './ranges';
 import { roundToTenth } from './round-to-tenth';
 import type { Timeline } from './timeline';
 import teasJson from '../../content/teas.json';
+import { createRangeSchema } from '../number/range';
 import { SECOND_MS } from '../time/units';
 
 const teaTypeSchema = v.object({

@@ -1,5 +1,5 @@
-import type { Range } from './ranges';
 import { roundToTenth } from './round-to-tenth';
+import type { Range } from '../number/range';
 import type { Settings } from '../settings/settings';
 
 const ML_PER_OUNCE = 29.5735;

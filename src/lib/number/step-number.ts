@@ -1,12 +1,8 @@
 import { clampNumber } from './clamp-number';
+import type { Range } from './range';
+import { removeFloatError } from './remove-float-error';
 
-export type NumberRange = { min: number; max: number; step: number };
-
-const FLOAT_PRECISION_DIGITS = 6;
-
-function removeFloatError(value: number): number {
-  return Number(value.toFixed(FLOAT_PRECISION_DIGITS));
-}
+export type NumberRange = Range & { step: number };
 
 /** Returns the adjacent multiple of `step` in `direction`, within the range. `null` gives `min`. */
 export function stepNumber(

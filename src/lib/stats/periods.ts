@@ -2,12 +2,11 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 
 import type { DayActivity } from './day-activity';
 import { getDayKey, parseDayKey, shiftDayKey } from '../time/day-key';
-import { DAYS_PER_WEEK } from '../time/units';
+import { DAYS_PER_WEEK, type Weekday } from '../time/units';
 
 const CHART_DAY_COUNT = 7;
 const CHART_WEEK_COUNT = 5;
 
-type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 type ActivityField = Exclude<keyof DayActivity, 'date'>;
 type PeriodTotal = { startDayKey: string; total: number };
 type Periods = { lastStartDayKey: string; daysPerPeriod: number; periodCount: number };

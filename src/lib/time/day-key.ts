@@ -15,3 +15,8 @@ export function parseDayKey(dayKey: string): Date {
 export function shiftDayKey(dayKey: string, dayCount: number): string {
   return getDayKey(addDays(parseDayKey(dayKey), dayCount));
 }
+
+/** Returns the timestamp of the local start of the day `dayOffset` days after `dayKey`. */
+export function getDayStart(dayKey: string, dayOffset: number = 0): number {
+  return parseDayKey(shiftDayKey(dayKey, dayOffset)).getTime();
+}

@@ -7,17 +7,13 @@ import {
   PAGES_PER_CUE_RANGE,
 } from './timer-preferences';
 import { clampNumber } from '../number/clamp-number';
+import { createIntegerSchema } from '../number/range';
 import { HOUR_MS, MINUTE_MS } from '../time/units';
 
 export const FIRST_PAGE = 1;
 export const MAX_PAGE = 99_999;
 
-export const pageSchema = v.pipe(
-  v.number(),
-  v.integer(),
-  v.minValue(FIRST_PAGE),
-  v.maxValue(MAX_PAGE),
-);
+export const pageSchema = createIntegerSchema({ min: FIRST_PAGE, max: MAX_PAGE });
 
 export const pacerSessionSchema = v.object({
   startPage: pageSchema,

@@ -1,5 +1,5 @@
 import type { Stopwatch } from './stopwatch';
-import { getDayKey, parseDayKey, shiftDayKey } from '../time/day-key';
+import { getDayKey, getDayStart } from '../time/day-key';
 import { SECOND_MS } from '../time/units';
 
 /** Maps each local day key to its whole seconds of `intervals`. Fractions carry over to the next. */
@@ -10,7 +10,7 @@ export function splitSecondsByDay(intervals: Stopwatch['intervals']): Map<string
     let segmentStart = startedAt;
     while (segmentStart < endedAt) {
       const dayKey = getDayKey(segmentStart);
-      const segmentEnd = Math.min(endedAt, parseDayKey(shiftDayKey(dayKey, 1)).getTime());
+      const segmentEnd = Math.min(endedAt, getDayStart(dayKey, 1));
       const durationMs = carryMs + segmentEnd - segmentStart;
       secondsByDay.set(
         dayKey,

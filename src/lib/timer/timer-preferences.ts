@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { createIntegerSchema, createRangeSchema } from '../number/range';
 import type { NumberRange } from '../number/step-number';
 import { AMBIENCE_IDS, CUE_IDS } from '../sound/catalog';
 
@@ -10,23 +11,19 @@ export const PAGES_PER_CUE_RANGE: NumberRange = { min: 1, max: 10, step: 1 };
 export const MINUTES_PER_CUE_RANGE: NumberRange = { min: 0.5, max: 30, step: 0.5 };
 export const FOCUS_MINUTES_RANGE: NumberRange = { min: 1, max: 180, step: 5 };
 
-function buildRangeSchema({ min, max }: NumberRange): v.GenericSchema<number> {
-  return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-}
-
 const soundEntries = {
   cueId: v.picklist(CUE_IDS),
   ambienceId: v.nullable(v.picklist(AMBIENCE_IDS)),
 };
 
 export const pacerPreferencesSchema = v.object({
-  pagesPerCue: v.pipe(buildRangeSchema(PAGES_PER_CUE_RANGE), v.integer()),
-  minutesPerCue: buildRangeSchema(MINUTES_PER_CUE_RANGE),
+  pagesPerCue: createIntegerSchema(PAGES_PER_CUE_RANGE),
+  minutesPerCue: createRangeSchema(MINUTES_PER_CUE_RANGE),
   ...soundEntries,
 });
 
 export const focusPreferencesSchema = v.object({
-  plannedMin: v.pipe(buildRangeSchema(FOCUS_MINUTES_RANGE), v.integer()),
+  plannedMin: createIntegerSchema(FOCUS_MINUTES_RANGE),
   ...soundEntries,
 });
 

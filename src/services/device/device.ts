@@ -1,7 +1,8 @@
+import type { Weekday } from '@/lib/time/units';
+
 export type DeviceLocale = {
   languageTag: string;
-  /** 0 is Sunday, as in `Date.prototype.getDay`. */
-  weekStartsOn: 0 | 1 | 2 | 3 | 4 | 5 | 6;
+  weekStartsOn: Weekday;
   is24HourClock: boolean;
 };
 
