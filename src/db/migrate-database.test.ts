@@ -11,7 +11,7 @@ test('enables foreign keys', async () => {
   expect(() => insertCards(transaction, 'missing-set', buildCards(1))).toThrow('FOREIGN KEY');
 });
 
-test('keeps the data when the process died before recording the schema version', async () => {
+test('keeps the data when the process was killed before recording the schema version', async () => {
   const transaction = await createTestTransaction();
   seedSet(transaction, { cards: buildCards(3) });
   transaction.database.run(sql`PRAGMA user_version = 0`);

@@ -11,7 +11,7 @@ import { studySessions } from './schema/activity';
 import { srsStates } from './schema/library';
 import { saveStudySession, type StudySessionTotals } from './study-sessions';
 
-/** Leaves `setId` alone, because the card may have moved since `srsState` was read. */
+/** Does not write `setId`, because the card may have moved since `srsState` was read. */
 function updateSrsState({ database }: Transaction, srsState: SrsState): void {
   const { cardId, ease, intervalDays, reps, lapses, dueAt, lastGrade, state } = srsState;
   database

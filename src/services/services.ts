@@ -7,7 +7,7 @@ import type { Files } from './files/files';
 import type { Haptics } from './haptics/haptics';
 import type { NotificationTaps, Notifier } from './notifications/notifier';
 
-/** Every device capability that the app uses. Each entry point hands in its own implementations. */
+/** Every device capability that the app uses. Each entry point injects its own implementations. */
 export type Services = {
   audio: AudioService;
   backupStorage: BackupStorage;

@@ -2,7 +2,7 @@ import { endsInPunctuation, removeMarkup } from '../import/text/markup';
 import type { ParsedCard, ParseResult } from '../import/types';
 import { MAX_SET_NAME_LENGTH } from '../limits';
 
-/** Leaves room for the suffix that `makeNameUnique` appends. */
+/** Reserves the length of the suffix that `makeNameUnique` appends. */
 const MAX_SUGGESTION_LENGTH = MAX_SET_NAME_LENGTH - ' (9999)'.length;
 const CHAPTER_OF_REFERENCE = /^(.+ \d+):\d+$/;
 const TRAILING_SEPARATOR = /[\s:,;]+$/;

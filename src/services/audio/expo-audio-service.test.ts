@@ -130,12 +130,17 @@ describe('audio mode', () => {
 });
 
 describe('clock player', () => {
-  test('loops silence with a status every 500 ms', async () => {
+  test('plays silence with a status every 500 ms', async () => {
     await requestPlayback();
 
     expect(createAudioPlayer.mock.calls).toEqual([
       ['silence', { updateInterval: 500, keepAudioSessionActive: true }],
     ]);
+  });
+
+  test('loops its source', async () => {
+    await requestPlayback();
+
     expect(players.silence.loop).toBe(true);
   });
 

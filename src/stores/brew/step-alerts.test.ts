@@ -13,7 +13,7 @@ async function listScheduledSeconds({ services }) {
 }
 
 describe('cues', () => {
-  test('plays one cue for the lead-in and one per step', async () => {
+  test('plays one cue at each step boundary', async () => {
     const runtime = await startBrewRuntime();
 
     advanceSeconds(runtime, 300);

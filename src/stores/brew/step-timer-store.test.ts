@@ -84,7 +84,7 @@ describe('ending', () => {
     expect(readBrewLogs(runtime)).toMatchObject([V60_RECIPE]);
   });
 
-  test('logs a forgotten brew on the day it started', async () => {
+  test('logs a brew finished 2 days later on its start day', async () => {
     const runtime = await startBrewRuntime();
     runtime.services.clock.advance(2 * DAY_MS);
 

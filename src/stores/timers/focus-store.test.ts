@@ -19,7 +19,7 @@ test('ignores a second start', async () => {
   expect(getRemainingMin(runtime)).toBe(25);
 });
 
-test('leaves other audio alone without ambience', async () => {
+test('requests no playback without ambience', async () => {
   const { services } = await startFocusRuntime();
 
   expect(services.audio.playback).toBeNull();

@@ -24,7 +24,7 @@ type MixerState = {
   previewVolume: (ambienceId: AmbienceId, volume: number) => void;
   /** Returns `false`, and reverts `volumes` to the setting, when the write fails. */
   saveVolumes: (changes: SoundVolumes) => boolean;
-  /** Silences the mixer and keeps `selections`. `stopped` also gives up the lock screen. */
+  /** Silences the mixer and keeps `selections`. `stopped` also releases the lock-screen controls. */
   pauseMixer: (status?: PausedStatus | 'stopped') => void;
   resumeMixer: () => void;
 };

@@ -34,13 +34,21 @@ describe('cues', () => {
     expect(services.audio.playedCueIds).toHaveLength(30);
   });
 
-  test('counts the cues missed during a stall with one sound', async () => {
+  test('counts the cues missed during a stall', async () => {
     const { services, pacerStore } = await startPacerRuntime();
 
     services.clock.advance(7 * MINUTE_MS);
     services.audio.emitEvent('tick');
 
     expect(pacerStore.getState().cueCount).toBe(3);
+  });
+
+  test('plays one sound for the cues missed during a stall', async () => {
+    const { services } = await startPacerRuntime();
+
+    services.clock.advance(7 * MINUTE_MS);
+    services.audio.emitEvent('tick');
+
     expect(services.audio.playedCueIds).toEqual(['soft_bell']);
   });
 

@@ -22,7 +22,7 @@ function parseCsvWithHeader(text: string, lines: string[]): Segment[] | null {
   return null;
 }
 
-/** Tab beats semicolon and comma, unless so few lines have one that it can be a cell's text. */
+/** Tab has the highest precedence, unless so few lines have one that it can be a cell's text. */
 function parseByDelimiterPrecedence(
   text: string,
   lines: string[],

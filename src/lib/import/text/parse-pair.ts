@@ -13,7 +13,7 @@ function isBetweenNumbers(text: string, { index }: RegExpExecArray): boolean {
   return /\d/.test(text.charAt(index - 1)) && /\d/.test(text.charAt(index + 3));
 }
 
-/** Returns the first separator, except that a dash beats a colon and a numeric range comes last. */
+/** Returns the first separator, but prefers a dash to a colon, and a colon to a numeric range. */
 function findSeparator(text: string): RegExpExecArray | null {
   let colon: RegExpExecArray | null = null;
   let rangeDash: RegExpExecArray | null = null;
