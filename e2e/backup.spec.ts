@@ -11,12 +11,12 @@ import { openApp } from './support/open-app';
 import { test } from './support/test';
 import { buildCards, seedSet } from '../test/builders';
 
-function seed(transaction) {
+function seedCards(transaction) {
   seedSet(transaction, { cards: buildCards(12) });
 }
 
 test('restores the file that it downloaded', async ({ page }) => {
-  await openApp(page, { path: '/backup', seed });
+  await openApp(page, { path: '/backup', seed: seedCards });
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Export a backup' }).click();
   const downloadedBytes = readFileSync(await (await download).path());
@@ -31,7 +31,7 @@ test('restores the file that it downloaded', async ({ page }) => {
 });
 
 test('keeps an automatic backup across a restart', async ({ page }) => {
-  await openApp(page, { path: '/backup', seed });
+  await openApp(page, { path: '/backup', seed: seedCards });
   await triggerAutomaticBackup(page);
 
   await page.reload();

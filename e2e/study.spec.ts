@@ -9,11 +9,11 @@ function openStudy(page, setOptions = {}) {
   return openApp(page, buildStudyDevice('/study/set-1', { cards: buildCards(3), ...setOptions }));
 }
 
-async function swipeCard(page, distance) {
+async function swipeCard(page, offsetPx) {
   const { width, height } = page.viewportSize();
-  await page.mouse.move((width - distance) / 2, height / 3);
+  await page.mouse.move((width - offsetPx) / 2, height / 3);
   await page.mouse.down();
-  await page.mouse.move((width + distance) / 2, height / 3, { steps: 8 });
+  await page.mouse.move((width + offsetPx) / 2, height / 3, { steps: 8 });
   await page.mouse.up();
 }
 

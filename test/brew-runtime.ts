@@ -1,12 +1,11 @@
+import { SECOND_MS } from '@/lib/time/units';
+
 import { V60_RECIPE } from './brew-builders';
-import { flushPromises, startTestRuntime } from './test-runtime';
+import { advanceClockAndTimers, flushPromises, startTestRuntime } from './test-runtime';
 
 /** Advances the app's clock and JavaScript timers together, without React. */
 export function advanceSeconds({ services }, durationSec) {
-  for (let second = 0; second < durationSec; second++) {
-    services.clock.advance(1000);
-    jest.advanceTimersByTime(1000);
-  }
+  advanceClockAndTimers(services.clock, durationSec * SECOND_MS);
 }
 
 /** Starts the app without React and runs a V60 timer from the start of its 3-second lead-in. */

@@ -76,3 +76,15 @@ export function seedSet({ database, now }, options = {}) {
     }
   });
 }
+
+/** Inserts "Cell structure" (`set-1`) in the folder "Biology", and "Verbs" (`set-2`) in "French". */
+export function seedTwoFolders(transaction, { biologyCards = [], frenchCards = [] } = {}) {
+  seedSet(transaction, { cards: biologyCards });
+  seedSet(transaction, {
+    id: 'set-2',
+    name: 'Verbs',
+    folderId: 'folder-2',
+    folderName: 'French',
+    cards: frenchCards,
+  });
+}

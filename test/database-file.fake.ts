@@ -7,7 +7,7 @@ const WRITE_PATTERN = /^(insert|update|delete)/i;
 /** An in-memory SQLite file whose contents survive `open`, as across an app restart. */
 export function createFakeDatabaseFile(initialBytes?) {
   let bytes = initialBytes;
-  let current = null;
+  let connection = null;
   let failingPattern = null;
 
   function throwOnFailingQuery(source) {
@@ -17,14 +17,14 @@ export function createFakeDatabaseFile(initialBytes?) {
   return {
     open: jest.fn(async () => {
       const sqlJs = await initSqlJs();
-      current ??= wrapSqlJsConnection(new sqlJs.Database(bytes), throwOnFailingQuery);
-      return current.database;
+      connection ??= wrapSqlJsConnection(new sqlJs.Database(bytes), throwOnFailingQuery);
+      return connection.database;
     }),
     archive: jest.fn(async () => {
       bytes = undefined;
-      current = null;
+      connection = null;
     }),
-    exportBytes: () => current.exportBytes(),
+    exportBytes: () => connection.exportBytes(),
     /** Makes each statement whose SQL text matches `pattern` fail as on a full disk. */
     failWrites(pattern = WRITE_PATTERN) {
       failingPattern = pattern;

@@ -1,5 +1,6 @@
 import { writeSettings } from '@/db/settings';
 import { ENTITLEMENT_CACHE_KEY } from '@/lib/pro/entitlement';
+import { SECOND_MS } from '@/lib/time/units';
 import { startRuntime } from '@/stores/runtime';
 
 import { createTestServices } from './test-services';
@@ -27,6 +28,15 @@ export async function prepareDevice({ now, isPro = false, settings = {}, seed, c
 /** Runs pending promise callbacks without firing any JavaScript timer. */
 export function flushPromises() {
   return new Promise(jest.requireActual('node:timers').setImmediate);
+}
+
+/** Advances `clock` and the JavaScript timers together, one second at a time. */
+export function advanceClockAndTimers(clock, durationMs) {
+  for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= SECOND_MS) {
+    const stepMs = Math.min(SECOND_MS, remainingMs);
+    clock.advance(stepMs);
+    jest.advanceTimersByTime(stepMs);
+  }
 }
 
 /** Starts the app without React. Takes the options of `prepareDevice`. */

@@ -1,8 +1,9 @@
+import NativeSlider from '@react-native-community/slider';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { flushPromises } from './test-runtime';
+import { advanceClockAndTimers, flushPromises } from './test-runtime';
 
 /** Runs `action` and lets React and pending promises settle. */
 export async function runAndSettle(action) {
@@ -16,6 +17,15 @@ export async function runAndSettle(action) {
 export async function pressControl(name, role = 'button') {
   const control = screen.getByRole(role, { name });
   await runAndSettle(() => fireEvent.press(control));
+}
+
+export async function pressButtons(names) {
+  for (const name of names) await pressControl(name);
+}
+
+export async function fireButtonEvent(name, eventName, event?) {
+  const button = screen.getByRole('button', { name });
+  await runAndSettle(() => fireEvent(button, eventName, event));
 }
 
 /** Presses a button twice before React renders again. */
@@ -32,9 +42,14 @@ export async function enterText(label, text) {
   await runAndSettle(() => fireEvent.changeText(field, text));
 }
 
+export async function emitSliderEvent(label, eventName, value) {
+  const slider = screen.getByLabelText(label).findByType(NativeSlider);
+  await runAndSettle(() => fireEvent(slider, eventName, value));
+}
+
 export async function dragSlider(label, value) {
-  await runAndSettle(() => fireEvent(screen.getByLabelText(label), 'valueChange', value));
-  await runAndSettle(() => fireEvent(screen.getByLabelText(label), 'slidingComplete', value));
+  await emitSliderEvent(label, 'valueChange', value);
+  await emitSliderEvent(label, 'slidingComplete', value);
 }
 
 /** Selects `optionLabel` in the visible `OptionPicker` named `label`. */
@@ -56,13 +71,7 @@ export async function selectRowOption(label, optionLabel) {
 
 /** Advances the app's clock and JavaScript timers together, one second at a time. */
 export async function advanceTime({ clock }, durationMs) {
-  await runAndSettle(() => {
-    for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= 1000) {
-      const stepMs = Math.min(1000, remainingMs);
-      clock.advance(stepMs);
-      jest.advanceTimersByTime(stepMs);
-    }
-  });
+  await runAndSettle(() => advanceClockAndTimers(clock, durationMs));
 }
 
 /** Backgrounds the app for `durationMs`, during which no JavaScript timer fires. */

@@ -2,24 +2,20 @@ import { screen } from '@testing-library/react-native';
 
 import { studySessions } from '@/db/schema/activity';
 
-import { buildCards, seedSet } from '../builders';
+import { buildCards, seedTwoFolders } from '../builders';
 import { renderApp } from '../render-app';
 import { gradeCard } from '../review-actions';
 import { pressControl } from '../user-actions';
 
-function seedTwoFolders(transaction) {
-  seedSet(transaction, { cards: buildCards(2, { srs: {} }) });
-  seedSet(transaction, {
-    id: 'set-2',
-    name: 'Verbs',
-    folderId: 'folder-2',
-    folderName: 'French',
-    cards: buildCards(1, { srs: {} }),
+function seedDueCards(transaction) {
+  seedTwoFolders(transaction, {
+    biologyCards: buildCards(2, { srs: {} }),
+    frenchCards: buildCards(1, { srs: {} }),
   });
 }
 
-test('opens the 3 due cards of 2 folders from the bolt', async () => {
-  await renderApp({ isPro: true, seed: seedTwoFolders });
+test('opens the 3 due cards of 2 folders from the Swift Review button', async () => {
+  await renderApp({ isPro: true, seed: seedDueCards });
 
   await pressControl('Swift Review, 3 cards due in 2 sets');
 
@@ -27,7 +23,7 @@ test('opens the 3 due cards of 2 folders from the bolt', async () => {
 });
 
 test('records the due cards of 2 folders as one session of 3 cards', async () => {
-  const { database } = await renderApp({ isPro: true, seed: seedTwoFolders });
+  const { database } = await renderApp({ isPro: true, seed: seedDueCards });
   await pressControl(/^Swift Review/);
 
   await gradeCard('Good');

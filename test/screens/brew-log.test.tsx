@@ -62,11 +62,11 @@ describe('after the brew', () => {
   test('commits once on a double tap', async () => {
     const { revisionStore } = await renderWithLog(FINISHED_PATH);
     await enterText('Note', 'Fruity');
-    const { revision } = revisionStore.getState();
+    const previousRevision = revisionStore.getState().revision;
 
     await doublePressControl('Save');
 
-    expect(revisionStore.getState().revision).toBe(revision + 1);
+    expect(revisionStore.getState().revision - previousRevision).toBe(1);
   });
 });
 

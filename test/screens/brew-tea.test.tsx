@@ -78,7 +78,7 @@ describe('timer', () => {
     expect(services.audio.playedCueIds).toEqual(['chime']);
   });
 
-  test('lets the screen sleep once the tea is ready', async () => {
+  test('allows the screen timeout once the tea is ready', async () => {
     const { services } = await renderTeaTimer(30);
 
     await pressControl('End early');
@@ -101,12 +101,19 @@ describe('timer', () => {
     expect(screen.queryByRole('button', { name: 'Next infusion' })).toBeNull();
   });
 
-  test('ends without a coffee log', async () => {
+  test('is cleared on Done', async () => {
     const runtime = await renderTeaTimer(125);
 
     await pressControl('Done');
 
     expect(runtime.teaTimerStore.getState().timer).toBeNull();
+  });
+
+  test('saves no brew log on Done', async () => {
+    const runtime = await renderTeaTimer(125);
+
+    await pressControl('Done');
+
     expect(readBrewLogs(runtime)).toEqual([]);
   });
 });

@@ -8,6 +8,7 @@ import { revokePro } from '../timer-runtime';
 import {
   advanceTime,
   doublePressControl,
+  pressButtons,
   pressControl,
   runAndSettle,
   suspendApp,
@@ -50,7 +51,7 @@ describe('readout', () => {
     expect(screen.getByText('Pour to 192 ml')).toBeOnTheScreen();
   });
 
-  test('holds while paused', async () => {
+  test('does not count down while paused', async () => {
     const { services } = await renderTimer(5);
 
     await pressControl('Pause');
@@ -83,7 +84,7 @@ describe('device', () => {
     expect(services.device.keepAwakeTags.size).toBe(1);
   });
 
-  test.each(['Pause', 'Finish'])('lets the screen sleep after %s', async (buttonName) => {
+  test.each(['Pause', 'Finish'])('allows the screen timeout after %s', async (buttonName) => {
     const { services } = await renderTimer(150);
 
     await pressControl(buttonName);
@@ -108,7 +109,13 @@ describe('device', () => {
 });
 
 describe('leaving', () => {
-  test('asks first', async () => {
+  async function discardTimer() {
+    const runtime = await renderTimer(50, { path: '/' });
+    await pressButtons([/^V60,/, 'Close', 'Discard timer']);
+    return runtime;
+  }
+
+  test('asks for confirmation', async () => {
     await renderTimer(50);
 
     await pressControl('Close');
@@ -125,14 +132,15 @@ describe('leaving', () => {
     expect(screen.getByRole('button', { name: 'V60, First pour · 0:20' })).toBeOnTheScreen();
   });
 
-  test('saves nothing for a discarded timer', async () => {
-    const runtime = await renderTimer(50, { path: '/' });
-    await pressControl(/^V60,/);
-    await pressControl('Close');
+  test('clears a discarded timer', async () => {
+    const { coffeeTimerStore } = await discardTimer();
 
-    await pressControl('Discard timer');
+    expect(coffeeTimerStore.getState().timer).toBeNull();
+  });
 
-    expect(runtime.coffeeTimerStore.getState().timer).toBeNull();
+  test('saves no brew log for a discarded timer', async () => {
+    const runtime = await discardTimer();
+
     expect(readBrewLogs(runtime)).toEqual([]);
   });
 

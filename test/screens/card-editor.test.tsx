@@ -188,7 +188,7 @@ describe('an existing card', () => {
     expect(screen).toHavePathname('/sets/set-1');
   });
 
-  test('leaves its set after deletion', async () => {
+  test('is removed from its set on deletion', async () => {
     await editCard();
 
     await doublePressControl('Delete card');

@@ -1,20 +1,20 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { countSetCards, listCards } from '@/db/cards';
 import { listFolderSummaries } from '@/db/library-summary';
 
 import { buildCards, seedSet } from '../builders';
 import { renderApp } from '../render-app';
-import { doublePressControl, enterText, pressControl, runAndSettle } from '../user-actions';
+import { doublePressControl, enterText, fireButtonEvent, pressControl } from '../user-actions';
 
 /** Opens a set of `cardCount` cards and long-presses the second. */
 async function renderSelection(cardCount = 3) {
-  function seed(transaction) {
+  function seedTwoSets(transaction) {
     seedSet(transaction, { cards: buildCards(cardCount) });
     seedSet(transaction, { id: 'set-2', name: 'Genetics' });
   }
-  const runtime = await renderApp({ path: '/sets/set-1', seed });
-  await runAndSettle(() => fireEvent(screen.getByText('Question 2'), 'longPress'));
+  const runtime = await renderApp({ path: '/sets/set-1', seed: seedTwoSets });
+  await fireButtonEvent('Question 2, Answer 2', 'longPress');
   return runtime;
 }
 

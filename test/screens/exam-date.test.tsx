@@ -101,7 +101,7 @@ describe('the set', () => {
 });
 
 describe('the Study tile', () => {
-  test('invites the first paste', async () => {
+  test('shows the empty-state caption without sets', async () => {
     await renderApp();
 
     expect(screen.getByRole('button', { name: 'Study, Paste notes to begin' })).toBeOnTheScreen();

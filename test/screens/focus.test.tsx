@@ -28,6 +28,13 @@ test('refuses more than 180 minutes with a message', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(
     'Enter a whole number of minutes from 1 to 180.',
   );
+});
+
+test('disables Start for more than 180 minutes', async () => {
+  await renderApp({ path: '/focus' });
+
+  await enterText('Minutes', '181');
+
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
 });
 
@@ -49,7 +56,7 @@ test('moves the end time by 5 minutes', async () => {
   expect(screen.getByText(/^Ends at 9:30/)).toBeOnTheScreen();
 });
 
-test('holds the time left while paused', async () => {
+test('does not count down while paused', async () => {
   const { services } = await startFocus();
 
   await pressControl('Pause');
@@ -110,7 +117,7 @@ describe('with notifications denied', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('24:50');
   });
 
-  test('says what the user will miss', async () => {
+  test('warns that the end cue may not sound', async () => {
     await startFocus({ configure: denyNotifications });
 
     expect(screen.getByRole('alert')).toHaveTextContent(/you may not hear it end/);

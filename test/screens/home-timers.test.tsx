@@ -7,7 +7,7 @@ import { PACER_PLAN } from '../timer-runtime';
 import { advanceTime, pressControl, runAndSettle, suspendApp } from '../user-actions';
 
 /** Runs both timers and the mixer while their modules are hidden. */
-async function renderBusyHome() {
+async function renderHomeWithTimers() {
   const runtime = await renderApp({ settings: { enabledModules: ['study'] } });
   await runAndSettle(() => {
     runtime.pacerStore.getState().startPacer(PACER_PLAN);
@@ -21,7 +21,7 @@ async function renderBusyHome() {
 test.each(['Readrunner, Page 10 · 0:05', 'Focus, 24:55 left', 'Ambiance, Fireplace and rain'])(
   'shows "%s" for a hidden module',
   async (expectedName) => {
-    await renderBusyHome();
+    await renderHomeWithTimers();
 
     expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
   },
@@ -32,7 +32,7 @@ test.each([
   ['Focus', 'Paused · 24:55 left'],
   ['Ambiance', 'Paused · Fireplace and rain'],
 ])('pauses %s', async (title, expectedStatus) => {
-  await renderBusyHome();
+  await renderHomeWithTimers();
 
   await pressControl(`Pause ${title}`);
 
@@ -40,7 +40,7 @@ test.each([
 });
 
 test('shows an audio failure on the pacer row', async () => {
-  const { services } = await renderBusyHome();
+  const { services } = await renderHomeWithTimers();
 
   await runAndSettle(() => services.audio.emitEvent('failed'));
 
@@ -48,7 +48,7 @@ test('shows an audio failure on the pacer row', async () => {
 });
 
 test('announces a completed focus session', async () => {
-  const { services } = await renderBusyHome();
+  const { services } = await renderHomeWithTimers();
 
   await suspendApp(services, HOUR_MS);
 

@@ -5,7 +5,7 @@ import { countAllCards, countSetCards } from '@/db/cards';
 import { listSetChoices } from '@/db/set-choices';
 import { findSet } from '@/db/sets';
 
-import { seedSet } from '../builders';
+import { seedSet, seedTwoFolders } from '../builders';
 import { pasteNotes, readSavedCards } from '../import-actions';
 import { renderApp } from '../render-app';
 import {
@@ -22,16 +22,6 @@ async function renderWithNotes(options = {}) {
   const runtime = await renderApp({ path: '/import', ...options });
   await pasteNotes(NOTES);
   return runtime;
-}
-
-function seedTwoFolders(transaction) {
-  seedSet(transaction);
-  seedSet(transaction, {
-    id: 'set-2',
-    name: 'Verbs',
-    folderId: 'folder-2',
-    folderName: 'Languages',
-  });
 }
 
 test('creates "My notes" on a fresh install', async () => {
@@ -59,6 +49,7 @@ test('returns to the set that opened it', async () => {
 
   await pressControl('Save 2 cards');
 
+  expect(screen).toHavePathname('/sets/set-1');
   expect(router.canGoBack()).toBe(false);
 });
 
@@ -77,12 +68,12 @@ test('saves into a new folder', async () => {
   const { database } = await renderWithNotes();
   await pressControl(/^Folder/);
   await pressControl('New folder');
-  await enterText('Folder name', 'Languages');
+  await enterText('Folder name', 'French');
   await pressControl('Create');
 
   await pressControl('Save 2 cards');
 
-  expect(listSetChoices(database)).toMatchObject([{ folderName: 'Languages' }]);
+  expect(listSetChoices(database)).toMatchObject([{ folderName: 'French' }]);
 });
 
 test('saves into the folder of the link', async () => {
@@ -95,7 +86,7 @@ test('saves into the folder of the link', async () => {
 
   expect(listSetChoices(database).at(-1)).toMatchObject({
     name: 'Spanish birds',
-    folderName: 'Languages',
+    folderName: 'French',
   });
 });
 
@@ -103,20 +94,20 @@ test('switches from an existing set to a new set in a chosen folder', async () =
   const { database } = await renderWithNotes({ path: '/import?setId=set-1', seed: seedTwoFolders });
   await pressControl(/^Save to/);
   await pressControl('New set');
-  await pressControl('Languages', 'radio');
+  await pressControl('French', 'radio');
 
   await pressControl('Save 2 cards');
 
   expect(listSetChoices(database).at(-1)).toMatchObject({
     name: 'Spanish birds',
-    folderName: 'Languages',
+    folderName: 'French',
   });
 });
 
 test('saves into a chosen existing set', async () => {
   const { database } = await renderWithNotes({ seed: seedTwoFolders });
   await pressControl(/^Save to/);
-  await pressControl('Verbs, Languages', 'radio');
+  await pressControl('Verbs, French', 'radio');
 
   await pressControl('Save 2 cards');
 

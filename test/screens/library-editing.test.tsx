@@ -1,23 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listFolders } from '@/db/folders';
 import { listSetChoices } from '@/db/set-choices';
 
-import { buildCards, seedSet } from '../builders';
+import { buildCards, seedTwoFolders } from '../builders';
 import { renderApp } from '../render-app';
-import { doublePressControl, enterText, pressControl, runAndSettle } from '../user-actions';
+import { doublePressControl, enterText, fireButtonEvent, pressControl } from '../user-actions';
 
 function renderLibrary() {
-  function seed(transaction) {
-    seedSet(transaction, { cards: buildCards(3) });
-    seedSet(transaction, {
-      id: 'set-2',
-      name: 'Verbs',
-      folderId: 'folder-2',
-      folderName: 'French',
-    });
-  }
-  return renderApp({ path: '/library', seed });
+  return renderApp({
+    path: '/library',
+    seed: (transaction) => seedTwoFolders(transaction, { biologyCards: buildCards(3) }),
+  });
 }
 
 async function chooseFolderAction(label) {
@@ -26,8 +20,7 @@ async function chooseFolderAction(label) {
 }
 
 async function chooseSetAction(label) {
-  const row = screen.getByRole('button', { name: /^Cell structure/ });
-  await runAndSettle(() => fireEvent(row, 'longPress'));
+  await fireButtonEvent(/^Cell structure/, 'longPress');
   await pressControl(label);
 }
 

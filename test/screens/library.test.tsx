@@ -24,7 +24,7 @@ function renderLibrary(options = {}) {
 describe('an empty library', () => {
   beforeEach(() => renderApp({ path: '/library' }));
 
-  test('invites the first paste', () => {
+  test('shows the empty state', () => {
     expect(screen.getByText('No sets yet – paste notes to begin')).toBeOnTheScreen();
   });
 

@@ -27,17 +27,23 @@ async function stopOnPage(pageText) {
   await doublePressControl('Save');
 }
 
-test.each([
+describe.each([
   ['Pages', '11', 'Enter a whole number from 1 to 10.'],
   ['Minutes', '0.4', 'Enter 0.5 to 30 minutes.'],
   ['Start page', '0', 'Enter a page from 1 to 99999.'],
-])('refuses %s "%s" with a message', async (label, text, expectedMessage) => {
-  await renderApp({ path: '/pacer' });
+])('with %s set to "%s"', (label, text, expectedMessage) => {
+  beforeEach(async () => {
+    await renderApp({ path: '/pacer' });
+    await enterText(label, text);
+  });
 
-  await enterText(label, text);
+  test('names the valid range', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
 
-  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
-  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  test('disables Start', () => {
+    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  });
 });
 
 test('counts down to the next cue', async () => {
@@ -49,17 +55,18 @@ test('counts down to the next cue', async () => {
 });
 
 test('re-renders no button while it runs', async () => {
-  const renderButton = jest.spyOn(buttonModule, 'Button');
+  const renderSpy = jest.spyOn(buttonModule, 'Button');
   const { services } = await readForSixMinutes();
-  renderButton.mockClear();
+  expect(renderSpy).toHaveBeenCalled();
+  renderSpy.mockClear();
 
   await advanceTime(services, 5 * SECOND_MS);
   await runAndSettle(() => services.audio.advancePlayback(2 * MINUTE_MS));
 
-  expect(renderButton).not.toHaveBeenCalled();
+  expect(renderSpy).not.toHaveBeenCalled();
 });
 
-test('holds the elapsed time while paused', async () => {
+test('does not advance the elapsed time while paused', async () => {
   const { services } = await readForSixMinutes();
 
   await pressControl('Pause');
@@ -79,7 +86,7 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('saves the session when the page question is skipped', async () => {
+test('saves the session when the page dialog is skipped', async () => {
   const { database } = await readForSixMinutes();
 
   await pressControl('Stop');

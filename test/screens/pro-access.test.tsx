@@ -6,7 +6,7 @@ import { buildCards, seedSet } from '../builders';
 import { renderApp } from '../render-app';
 import { pressControl, suspendApp } from '../user-actions';
 
-function seed(transaction) {
+function seedStudiedCards(transaction) {
   seedSet(transaction, { cards: buildCards(2, { stage: 'studied' }) });
 }
 
@@ -25,7 +25,7 @@ describe('a locked action', () => {
   });
 
   test('runs after a purchase', async () => {
-    await renderApp({ seed });
+    await renderApp({ seed: seedStudiedCards });
     await pressControl(/^Swift Review/);
 
     await pressControl(/^Buy for/);
@@ -61,7 +61,7 @@ describe('a guarded route', () => {
   });
 
   test('opens with its parameters after a purchase', async () => {
-    await renderApp({ path: '/review?setId=set-1', seed });
+    await renderApp({ path: '/review?setId=set-1', seed: seedStudiedCards });
 
     await pressControl(/^Buy for/);
 
@@ -77,7 +77,7 @@ describe('a guarded route', () => {
   });
 
   test('is replaced by the Paywall on a lapse', async () => {
-    const { services } = await renderApp({ path: '/review', isPro: true, seed });
+    const { services } = await renderApp({ path: '/review', isPro: true, seed: seedStudiedCards });
 
     await resumeWithOwnership(services, false);
 
@@ -85,7 +85,7 @@ describe('a guarded route', () => {
   });
 
   test('leaves a covering screen open on a lapse', async () => {
-    const { services } = await renderApp({ path: '/review', isPro: true, seed });
+    const { services } = await renderApp({ path: '/review', isPro: true, seed: seedStudiedCards });
     await pressControl('Edit card');
 
     await resumeWithOwnership(services, false);
@@ -94,7 +94,11 @@ describe('a guarded route', () => {
   });
 
   test('passes its own path to the Paywall after a lapse while covered', async () => {
-    const { services } = await renderApp({ path: '/review?setId=set-1', isPro: true, seed });
+    const { services } = await renderApp({
+      path: '/review?setId=set-1',
+      isPro: true,
+      seed: seedStudiedCards,
+    });
     await pressControl('Edit card');
     await resumeWithOwnership(services, false);
 

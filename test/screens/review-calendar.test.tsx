@@ -33,7 +33,7 @@ test('shows overdue cards on today', async () => {
   expect(screen.getByRole('radio', { name: 'Mar 1, 2 cards due' })).toBeChecked();
 });
 
-test('follows today to the next day', async () => {
+test('selects the new current day after a date change', async () => {
   const { services } = await renderCalendar();
 
   await suspendApp(services, DAY_MS);

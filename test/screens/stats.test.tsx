@@ -26,7 +26,7 @@ function renderStats(options) {
 }
 
 describe('the streak on Home', () => {
-  test('invites a first streak', async () => {
+  test('shows the empty-state label without activity', async () => {
     await renderApp();
 
     expect(screen.getByRole('button', { name: 'Start a streak' })).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { readSettings } from '@/db/settings';
@@ -6,14 +6,10 @@ import { readSettings } from '@/db/settings';
 import { buildCards } from '../builders';
 import { renderApp } from '../render-app';
 import { buildLongText, buildStudyDevice } from '../study-fixtures';
-import { advanceTime, pressControl, runAndSettle } from '../user-actions';
+import { advanceTime, fireButtonEvent, pressControl, runAndSettle } from '../user-actions';
 
 function renderStudy(options = {}, cards = buildCards(20)) {
   return renderApp(buildStudyDevice('/study/set-1', { cards, options }));
-}
-
-function fireButtonEvent(name, ...eventArguments) {
-  return runAndSettle(() => fireEvent(screen.getByRole('button', { name }), ...eventArguments));
 }
 
 describe('Hide answer', () => {

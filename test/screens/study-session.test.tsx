@@ -7,7 +7,7 @@ import { findSet } from '@/db/sets';
 import { buildCards } from '../builders';
 import { renderApp } from '../render-app';
 import { buildStudyDevice } from '../study-fixtures';
-import { doublePressControl, pressControl } from '../user-actions';
+import { doublePressControl, pressButtons, pressControl } from '../user-actions';
 
 const TODAY_KEY = '2027-03-01';
 
@@ -19,10 +19,6 @@ function renderStudy(cardCount, { query = '', ...setOptions } = {}) {
       ...setOptions,
     }),
   );
-}
-
-async function pressButtons(names) {
-  for (const name of names) await pressControl(name);
 }
 
 describe('opening', () => {

@@ -7,7 +7,7 @@ import { DAY_MS } from '@/lib/time/units';
 
 import { buildCards, seedSet } from '../builders';
 import { renderApp } from '../render-app';
-import { doublePressControl, pressControl, suspendApp } from '../user-actions';
+import { doublePressControl, pressButtons, pressControl, suspendApp } from '../user-actions';
 
 function renderTrash(libraryCardCount = 0) {
   return renderApp({
@@ -92,7 +92,7 @@ test.each([
   const { services } = await renderTrash();
   services.databaseFile.failWrites();
 
-  for (const label of labels) await pressControl(label);
+  await pressButtons(labels);
 
   expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
 });
