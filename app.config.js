@@ -51,6 +51,7 @@ module.exports = ({ projectRoot }) => {
     },
     plugins: [
       ['expo-router', { sitemap: false }],
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-audio',
         { enableBackgroundPlayback: true, microphonePermission: false, recordAudioAndroid: false },

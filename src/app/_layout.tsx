@@ -6,13 +6,16 @@ import { useNotificationRouting } from '@/hooks/use-notification-routing';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
+/** From iOS 26 the back swipe starts anywhere by default, and would take over sliders and cards. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // No route uses a modal presentation: on iOS it would cover the overlay and toast layers.
 export default function RootLayout(): ReactNode {
   useNotificationRouting();
   return (
     <AppProviders>
       <ThemeProvider value={DarkTheme}>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack screenOptions={SCREEN_OPTIONS} />
       </ThemeProvider>
     </AppProviders>
   );

@@ -1,10 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { findSet, updateSet } from '@/db/sets';
 
 import { buildCards, seedSet } from '../builders';
 import { renderApp } from '../render-app';
-import { doublePressControl, dragSlider, pressControl, runAndSettle } from '../user-actions';
+import {
+  doublePressControl,
+  dragSlider,
+  emitSliderEvent,
+  pressControl,
+  runAndSettle,
+} from '../user-actions';
 
 function renderSet(setOptions = {}, appOptions = {}) {
   const seed = (transaction) => seedSet(transaction, { cards: buildCards(45), ...setOptions });
@@ -63,7 +69,7 @@ describe('chunks', () => {
 
   test('saves a chunk size set by a screen reader before studying', async () => {
     const { database } = await renderSet();
-    await runAndSettle(() => fireEvent(screen.getByLabelText('Flock size'), 'valueChange', 5));
+    await emitSliderEvent('Flock size', 'valueChange', 5);
 
     await pressControl('Study');
 

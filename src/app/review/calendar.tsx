@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { ProGuard } from '@/components/pro/ProGuard';
-import { ReviewForecastScreen } from '@/components/review/ReviewForecastScreen';
+import { ReviewCalendarScreen } from '@/components/review/ReviewCalendarScreen';
 
-export default function ReviewCalendarScreen(): ReactNode {
+export default function ReviewCalendarRoute(): ReactNode {
   return (
     <ProGuard reason="review">
-      <ReviewForecastScreen />
+      <ReviewCalendarScreen />
     </ProGuard>
   );
 }

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
+import { TaskRow } from '@/components/ui/TaskRow';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
 import { useBackupTasks } from '@/hooks/use-backup-tasks';
@@ -18,7 +19,6 @@ import { rebuildDatabase } from '@/stores/backup/restore-backup';
 import { FailureDialog } from './FailureDialog';
 import { RecoverySuccessScreen } from './RecoverySuccessScreen';
 import { RestoreOptions } from './RestoreOptions';
-import { TaskRow } from './TaskRow';
 
 type Props = { services: Services; onRetry: () => Promise<void> };
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListSection } from '@/components/ui/ListSection';
+import { TaskRow } from '@/components/ui/TaskRow';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
 import type { BackupListing } from '@/hooks/use-local-backups';
@@ -11,7 +12,6 @@ import type { DeviceLocale } from '@/services/device/device';
 import type { PickedFile } from '@/services/files/files';
 
 import { backupIcons } from './backup-icons';
-import { TaskRow } from './TaskRow';
 
 const KIND_SYMBOLS = { automatic: backupIcons.automatic, beforeRestore: icons.undo };
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { DialogButtons } from '@/components/ui/DialogButtons';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import type { Backup } from '@/lib/backup/backup-schema';
@@ -54,7 +55,7 @@ export function RestoreDialog({
           {t(`backup.confirmation.${kind}.consequence`)}
         </Text>
       </View>
-      <View style={styles.buttons}>
+      <DialogButtons>
         <Button
           label={t(
             isRestoring ? 'backup.confirmation.restoring' : `backup.confirmation.${kind}.confirm`,
@@ -69,12 +70,11 @@ export function RestoreDialog({
           isDisabled={isRestoring}
           onPress={onCancel}
         />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
   details: { gap: spacing.md },
-  buttons: { gap: spacing.xs, marginBottom: -spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListSection } from '@/components/ui/ListSection';
 import { Notice } from '@/components/ui/Notice';
+import { TaskRow } from '@/components/ui/TaskRow';
 import { icons } from '@/constants/icons';
 import type { BackupTasks } from '@/hooks/use-backup-tasks';
 import { useLocalBackups } from '@/hooks/use-local-backups';
@@ -14,7 +15,6 @@ import { readBackupFile } from '@/stores/backup/restore-backup';
 
 import { LocalBackupSection } from './LocalBackupSection';
 import { RestoreDialog } from './RestoreDialog';
-import { TaskRow } from './TaskRow';
 
 type Props = {
   services: Services;

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
-import { spacing } from '@/constants/theme';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { useViewport } from '@/hooks/use-viewport';
 
 const PRESET_MINUTES = [15, 25, 50, 90];
@@ -15,7 +14,7 @@ export function DurationPresets({ selectedMin, onSelect }: Props): ReactNode {
   const { isCompact } = useViewport();
 
   return (
-    <View role="radiogroup" aria-label={t('focus.setup.presets')} style={styles.presets}>
+    <ChipGroup label={t('focus.setup.presets')}>
       {PRESET_MINUTES.map((minutes) => (
         <Chip
           key={minutes}
@@ -24,15 +23,6 @@ export function DurationPresets({ selectedMin, onSelect }: Props): ReactNode {
           onPress={() => onSelect(minutes)}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
-});

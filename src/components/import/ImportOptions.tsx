@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FolderPicker } from '@/components/library/FolderPicker';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
@@ -15,9 +16,8 @@ import { listSetChoices } from '@/db/set-choices';
 import type { ImportDraft } from '@/hooks/use-import-draft';
 import { useQuery } from '@/hooks/use-query';
 import { NOTE_FORMATS } from '@/lib/import/types';
+import type { DestinationFolder } from '@/lib/import-draft/destination';
 import { MAX_SET_NAME_LENGTH } from '@/lib/limits';
-
-import { FolderPicker } from './FolderPicker';
 
 type Props = { draft: ImportDraft };
 
@@ -36,6 +36,11 @@ export function ImportOptions({ draft }: Props): ReactNode {
   function selectSet(setId: string): void {
     draft.selectExistingSet(setId);
     closeOverlay();
+  }
+
+  function selectFolder(folder: DestinationFolder): boolean {
+    draft.selectNewSet(folder);
+    return true;
   }
 
   function renameSet(name: string): boolean {
@@ -103,8 +108,9 @@ export function ImportOptions({ draft }: Props): ReactNode {
       )}
       {overlay === 'folder' && (
         <FolderPicker
+          title={t('importNotes.destination.folderTitle')}
           selectedFolder={isNewSet ? destination.folder : undefined}
-          onSelect={draft.selectNewSet}
+          onSelect={selectFolder}
           onClose={closeOverlay}
         />
       )}

@@ -1,59 +1,40 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { createFolder } from '@/db/folders';
+import { createFolder, listFolders } from '@/db/folders';
 import type { CardSet } from '@/db/schema/library';
 import { updateSet } from '@/db/sets';
+import { useQuery } from '@/hooks/use-query';
 import { useRuntime } from '@/hooks/use-runtime';
+import type { DestinationFolder } from '@/lib/import-draft/destination';
 
-import { FolderChoiceSheet } from './FolderChoiceSheet';
-import { libraryIcons } from './library-icons';
-import { LibraryNameDialog } from './LibraryNameDialog';
+import { FolderPicker } from './FolderPicker';
 
 type Props = { set: CardSet; onClose: () => void };
 
 export function MoveSetSheet({ set, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { commit, showToast } = useRuntime();
-  const [isNamingFolder, setIsNamingFolder] = useState(false);
+  const currentFolder = useQuery(listFolders).find(({ id }) => id === set.folderId);
 
-  /** Creates `folder` first when it has no `id`. */
-  function moveToFolder(folder: { id?: string; name: string }): boolean {
+  function moveToFolder(folder: DestinationFolder): boolean {
+    if (folder.id === set.folderId) return true;
     const { isCommitted } = commit((transaction) => {
-      updateSet(transaction, set.id, {
-        folderId: folder.id ?? createFolder(transaction, folder.name),
-      });
+      const folderId = folder.id ?? createFolder(transaction, folder.name);
+      updateSet(transaction, set.id, { folderId });
     });
     if (isCommitted) {
       showToast({ message: t('library.set.moved', { name: folder.name }), tone: 'success' });
-      onClose();
     }
     return isCommitted;
   }
 
-  if (isNamingFolder) {
-    return (
-      <LibraryNameDialog
-        kind="folder"
-        onSubmit={(name) => moveToFolder({ name })}
-        onClose={onClose}
-      />
-    );
-  }
   return (
-    <FolderChoiceSheet
+    <FolderPicker
       title={t('library.set.move')}
-      selectedId={set.folderId}
-      onSelect={(folder) => (folder.id === set.folderId ? onClose() : moveToFolder(folder))}
+      selectedFolder={currentFolder}
+      onSelect={moveToFolder}
       onClose={onClose}
-    >
-      <Button
-        label={t('library.folder.new')}
-        symbol={libraryIcons.addFolder}
-        variant="secondary"
-        onPress={() => setIsNamingFolder(true)}
-      />
-    </FolderChoiceSheet>
+    />
   );
 }

@@ -12,7 +12,7 @@ import { reorderIcons } from './library-icons';
 
 type Props = { isDisabled?: boolean; onReorder: (direction: ReorderDirection) => void };
 
-/** Moves the selected rows. The buttons are outside the list, so repeated taps need no aiming. */
+/** Moves the selected rows. The buttons are outside the list, so they stay in position. */
 export function ReorderBar({ isDisabled, onReorder }: Props): ReactNode {
   const { t } = useTranslation();
   return (

@@ -12,7 +12,7 @@ const MAX_ROW_COUNT = 50;
 
 type Props = { passage: Passage; missedIndexes: readonly number[] };
 
-/** Each missed word between its neighbors, since a word such as "the" says little alone. */
+/** Lists each missed word with its adjacent words, which identify a common word such as "the". */
 export function MissedWordList({ passage, missedIndexes }: Props): ReactNode {
   const { t } = useTranslation();
   const omittedCount = missedIndexes.length - MAX_ROW_COUNT;

@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { studyIcons } from '@/components/study/study-icons';
 import { Button } from '@/components/ui/Button';
@@ -20,6 +20,13 @@ export function ReciteControls({ onEnterLetters, onHint }: Props): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const previousTextRef = useRef('');
   const color = isFocused ? colors.textSecondary : colors.onAccent;
+
+  // Android's back button hides the keyboard but keeps the focus, which makes `focus` do nothing.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
+    return () => subscription.remove();
+  }, []);
 
   // The input is uncontrolled, because setting its text interrupts composition on Android.
   function handleChangeText(text: string): void {

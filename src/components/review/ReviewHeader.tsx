@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SessionHeader } from '@/components/ui/SessionHeader';
 import { icons } from '@/constants/icons';
-import { sizes } from '@/constants/theme';
 import { countDueCardsUpToLimit, DUE_COUNT_LIMIT } from '@/db/due-counts';
 import { useNow, useQuery } from '@/hooks/use-query';
 import type { ReviewSession } from '@/stores/review/review-session';
@@ -29,30 +26,27 @@ export function ReviewHeader({ title, setId, session, onClose }: Props): ReactNo
       ? t('review.remainingOverLimit', { limit: DUE_COUNT_LIMIT })
       : t('review.remaining', { count: remainingCount });
   const hasGrades = history.length > 0;
+  const progress = {
+    label: t('review.progress'),
+    value: history.length,
+    total: history.length + remainingCount,
+  };
 
   return (
-    <>
-      <SessionHeader title={title} subtitle={card && remainingLabel} onClose={onClose}>
-        {(card || hasGrades) && (
-          <IconButton
-            symbol={icons.undo}
-            label={t('review.undo')}
-            isDisabled={!hasGrades}
-            onPress={undoGrade}
-          />
-        )}
-      </SessionHeader>
-      {card && (
-        <View style={styles.progress}>
-          <ProgressBar
-            label={t('review.progress')}
-            value={history.length}
-            total={history.length + remainingCount}
-          />
-        </View>
+    <SessionHeader
+      title={title}
+      subtitle={card && remainingLabel}
+      progress={card && progress}
+      onClose={onClose}
+    >
+      {(card || hasGrades) && (
+        <IconButton
+          symbol={icons.undo}
+          label={t('review.undo')}
+          isDisabled={!hasGrades}
+          onPress={undoGrade}
+        />
       )}
-    </>
+    </SessionHeader>
   );
 }
-
-const styles = StyleSheet.create({ progress: { paddingHorizontal: sizes.screenMargin } });

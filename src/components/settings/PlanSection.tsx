@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { TaskRow } from '@/components/ui/TaskRow';
 import { colors, spacing } from '@/constants/theme';
 import { countAllCards } from '@/db/cards';
 import { useIsPro } from '@/hooks/use-pro';
@@ -50,11 +51,9 @@ export function PlanSection(): ReactNode {
           </View>
         )}
       </View>
-      <ListRow
+      <TaskRow
         title={t('settings.pro.restore')}
-        aria-busy={isRestoring}
-        trailing={isRestoring && <ActivityIndicator aria-hidden color={colors.text} />}
-        hasChevron={false}
+        isLoading={isRestoring}
         onPress={restorePurchases}
       />
     </ListSection>

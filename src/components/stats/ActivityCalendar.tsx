@@ -8,7 +8,7 @@ import { useQuery } from '@/hooks/use-query';
 import type { DayActivity } from '@/lib/stats/day-activity';
 import { getMonthKey } from '@/lib/time/month-grid';
 
-import { buildDayFigures, describeDayFigures, type DayFigure } from './day-figures';
+import { buildDayMetrics, describeDayMetrics, type DayMetric } from './day-metrics';
 import { DayPanel } from './DayPanel';
 import { ModuleDot } from './ModuleDot';
 
@@ -22,14 +22,14 @@ export function ActivityCalendar({ dayActivities, firstDayKey, todayKey }: Props
   const brewCounts = useQuery(countBrewsByDay, monthKey);
   const activitiesByDay = new Map(dayActivities.map((activity) => [activity.date, activity]));
 
-  function getFigures(dayKey: string): DayFigure[] {
-    return buildDayFigures(activitiesByDay.get(dayKey), brewCounts.get(dayKey));
+  function getMetrics(dayKey: string): DayMetric[] {
+    return buildDayMetrics(activitiesByDay.get(dayKey), brewCounts.get(dayKey));
   }
 
   function renderDots(dayKey: string): ReactNode {
     return (
       <View style={styles.dots}>
-        {getFigures(dayKey).map(
+        {getMetrics(dayKey).map(
           ({ moduleId, hasActivity }) =>
             hasActivity && <ModuleDot key={moduleId} moduleId={moduleId} diameter={5} />,
         )}
@@ -52,9 +52,9 @@ export function ActivityCalendar({ dayActivities, firstDayKey, todayKey }: Props
         selectedDayKey={selectedDayKey}
         onSelectDay={setChosenDayKey}
         renderMarker={renderDots}
-        describeDay={(dayKey) => describeDayFigures(getFigures(dayKey))}
+        describeDay={(dayKey) => describeDayMetrics(getMetrics(dayKey))}
       />
-      <DayPanel dayKey={selectedDayKey} figures={getFigures(selectedDayKey)} />
+      <DayPanel dayKey={selectedDayKey} metrics={getMetrics(selectedDayKey)} />
     </>
   );
 }

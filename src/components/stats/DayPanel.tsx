@@ -9,16 +9,16 @@ import { useLocale } from '@/hooks/use-locale';
 import { useViewport } from '@/hooks/use-viewport';
 import { parseDayKey } from '@/lib/time/day-key';
 
-import type { DayFigure } from './day-figures';
+import type { DayMetric } from './day-metrics';
 import { ModuleDot } from './ModuleDot';
 
-type Props = { dayKey: string; figures: DayFigure[] };
+type Props = { dayKey: string; metrics: DayMetric[] };
 
-/** The selected day's figures. Their colored labels are also the calendar's legend. */
-export function DayPanel({ dayKey, figures }: Props): ReactNode {
+/** The selected day's metrics. Their colored labels are also the calendar's legend. */
+export function DayPanel({ dayKey, metrics }: Props): ReactNode {
   const { formatDate } = useLocale();
   const { isTablet, isLargeText } = useViewport();
-  const columnCount = isTablet ? figures.length : 2;
+  const columnCount = isTablet ? metrics.length : 2;
 
   return (
     <BlurSurface isPadded>
@@ -26,7 +26,7 @@ export function DayPanel({ dayKey, figures }: Props): ReactNode {
         {formatDate(parseDayKey(dayKey), 'weekdayMonthDay')}
       </Text>
       <Grid columnCount={isLargeText ? 1 : columnCount}>
-        {figures.map(({ moduleId, hasActivity, label, value }) => (
+        {metrics.map(({ moduleId, hasActivity, label, value }) => (
           <View key={moduleId} accessible role="group" aria-label={`${label}: ${value}`}>
             <View style={styles.legendItem}>
               <ModuleDot moduleId={moduleId} diameter={spacing.sm} />

@@ -1,7 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { BlurSurface } from '@/components/ui/BlurSurface';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { radii } from '@/constants/theme';
 import { useSetting } from '@/hooks/use-settings';
 import { getCardSides } from '@/lib/study/card-sides';
@@ -32,12 +33,9 @@ export function StudyCard({
   const options = useSetting('studyOptions');
   const sides = getCardSides({ front, back }, options);
   const faceProps = { onReveal, contextLabel };
-  const announcement = isRevealed ? sides.answer : sides.prompt;
 
   // Screen reader focus stays on the buttons below the card.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(isRevealed ? sides.answer : sides.prompt);
 
   if (options.isFlipMode) {
     return (

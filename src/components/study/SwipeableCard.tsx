@@ -15,7 +15,7 @@ import { useViewport } from '@/hooks/use-viewport';
 
 const ACTIVATION_DISTANCE = 12;
 const MIN_SWIPE_DISTANCE = 100;
-/** A released card counts as moving on at its velocity for this long. */
+/** The duration over which the release velocity is extrapolated to a final offset. */
 const PROJECTION_SEC = 0.12;
 const ENTRY_DISTANCE = 56;
 const MAX_ROTATION_DEG = 8;

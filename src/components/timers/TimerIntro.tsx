@@ -10,7 +10,7 @@ import type { TimerKind } from '@/lib/timer/timer-preferences';
 
 type Props = { timerKind: TimerKind; title: string; message: string };
 
-/** Heads a setup form with what the current values amount to. */
+/** Summarizes the current values at the top of a setup form. */
 export function TimerIntro({ timerKind, title, message }: Props): ReactNode {
   return (
     <BlurSurface isPadded style={styles.panel}>

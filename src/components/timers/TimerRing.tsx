@@ -12,7 +12,7 @@ const MAX_DIAMETER = 420;
 const DIAMETER_TO_HEIGHT_RATIO = 0.32;
 const MAX_NUMERAL_TO_DIAMETER_RATIO = 0.28;
 /** The font size times the character count that fits inside the ring, per point of diameter. */
-const NUMERAL_WIDTH_BUDGET = 1.2;
+const NUMERAL_WIDTH_RATIO = 1.2;
 const MAX_FONT_SCALE = 1.2;
 
 type Props = {
@@ -44,7 +44,7 @@ export function TimerRing({
     clampNumber(height * DIAMETER_TO_HEIGHT_RATIO, MIN_DIAMETER, MAX_DIAMETER),
   );
   const fontSize =
-    diameter * Math.min(MAX_NUMERAL_TO_DIAMETER_RATIO, NUMERAL_WIDTH_BUDGET / value.length);
+    diameter * Math.min(MAX_NUMERAL_TO_DIAMETER_RATIO, NUMERAL_WIDTH_RATIO / value.length);
   const largeCaptionVariant = isCompact ? 'bodyStrong' : 'heading';
   const ringColor = applyOpacity(color, isPaused ? DISABLED_OPACITY : 1);
 

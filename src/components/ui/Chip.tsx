@@ -43,7 +43,13 @@ export function Chip({
     >
       <View style={[styles.capsule, { backgroundColor: isSelected ? accent : translucentFill }]}>
         {symbol && <Icon symbol={symbol} size={16} color={symbolColor ?? contentColor} />}
-        <Text variant="caption" color={contentColor} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="caption"
+          color={contentColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-
-import { spacing } from '@/constants/theme';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
+import { DialogButtons } from './DialogButtons';
 
 type Props = {
   title: string;
@@ -31,16 +29,14 @@ export function ConfirmationDialog({
   const { t } = useTranslation();
   return (
     <Dialog title={title} message={message} onClose={onCancel}>
-      <View style={styles.buttons}>
+      <DialogButtons>
         <Button
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           onPress={onConfirm}
         />
         <Button label={cancelLabel ?? t('common.cancel')} variant="text" onPress={onCancel} />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { gap: spacing.xs, marginBottom: -spacing.sm } });

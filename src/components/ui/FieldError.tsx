@@ -6,10 +6,12 @@ import { colors, spacing } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 type Props = { message: string };
 
 export function FieldError({ message }: Props): ReactNode {
+  useAnnouncement(message);
   return (
     <View style={styles.error}>
       <Icon symbol={icons.error} size={18} color={colors.dangerText} />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
+import type { TextVariant } from '@/constants/typography';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useViewport } from '@/hooks/use-viewport';
 
@@ -12,6 +13,12 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const MAX_LARGE_TITLE_LENGTH = 16;
+
+function getTitleVariant(title: string, isCompact: boolean): TextVariant {
+  const isLong = title.length > MAX_LARGE_TITLE_LENGTH;
+  if (isLong && isCompact) return 'bodyStrong';
+  return isLong || isCompact ? 'heading' : 'title';
+}
 
 type Props = {
   title: string;
@@ -25,7 +32,6 @@ export function Header({ title, fallbackHref, children }: Props): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack(fallbackHref);
   const { isCompact } = useViewport();
-  const isTitleSmall = isCompact || title.length > MAX_LARGE_TITLE_LENGTH;
 
   return (
     <View style={styles.header}>
@@ -37,7 +43,7 @@ export function Header({ title, fallbackHref, children }: Props): ReactNode {
       />
       <Text
         role="heading"
-        variant={isTitleSmall ? 'heading' : 'title'}
+        variant={getTitleVariant(title, isCompact)}
         numberOfLines={2}
         maxFontSizeMultiplier={1}
         style={styles.title}

@@ -17,7 +17,7 @@ export function Icon({ symbol, size = 22, color = colors.text }: Props): ReactNo
         name={{ ...symbol, web: symbol.android }}
         size={glyphSize}
         tintColor={color}
-        style={{ width: size, height: size }}
+        style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
       />
     </View>
   );

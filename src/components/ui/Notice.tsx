@@ -8,6 +8,10 @@ import { BlurSurface } from './BlurSurface';
 import { Chip } from './Chip';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
+
+/** Leaves room for the buttons when a notice is in the footer of a small phone. */
+const MAX_FONT_SCALE = 1.5;
 
 const TONE_COLORS = {
   info: colors.textSecondary,
@@ -26,6 +30,8 @@ type Props = {
 /** An inline message that stays until its cause is resolved. */
 export function Notice({ message, title, tone = 'info', symbol, action }: Props): ReactNode {
   const color = TONE_COLORS[tone];
+  useAnnouncement(tone === 'info' ? undefined : message);
+
   return (
     <BlurSurface
       isPadded
@@ -33,10 +39,15 @@ export function Notice({ message, title, tone = 'info', symbol, action }: Props)
     >
       <Icon symbol={symbol ?? icons[tone]} color={color} />
       <View style={styles.content}>
-        {title && <Text variant="bodyStrong">{title}</Text>}
+        {title && (
+          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {title}
+          </Text>
+        )}
         <Text
           role={tone === 'info' ? undefined : 'alert'}
           variant="secondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           color={title ? undefined : colors.text}
         >
           {message}

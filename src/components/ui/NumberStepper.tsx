@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
   input: {
     height: 64,
     padding: 0,
+    includeFontPadding: false,
     fontFamily: fonts.light,
     fontSize: 52,
     color: colors.text,

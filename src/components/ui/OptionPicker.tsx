@@ -4,6 +4,7 @@ import { Platform, StyleSheet, type StyleProp, type TextStyle } from 'react-nati
 
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { fonts, textVariants } from '@/constants/typography';
+import { useTheme } from '@/hooks/use-theme';
 
 export type Option<Value> = { label: string; value: Value };
 
@@ -24,6 +25,8 @@ export function OptionPicker<Value>({
   onChange,
   style,
 }: Props<Value>): ReactNode {
+  const { tint } = useTheme();
+
   function selectOption(optionIndex: number): void {
     const option = options[optionIndex];
     if (option && option.value !== value) onChange(option.value);
@@ -37,7 +40,7 @@ export function OptionPicker<Value>({
       onValueChange={(_, optionIndex) => selectOption(optionIndex)}
       dropdownIconColor={colors.textSecondary}
       itemStyle={styles.wheelItem}
-      style={[Platform.OS !== 'ios' && styles.field, style]}
+      style={[Platform.OS !== 'ios' && [styles.field, { backgroundColor: tint }], style]}
     >
       {options.map((option, optionIndex) => (
         <Picker.Item
@@ -64,6 +67,5 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     borderRadius: radii.control,
     color: colors.text,
-    backgroundColor: colors.surface,
   },
 });

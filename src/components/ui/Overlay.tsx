@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, type ReactNode } from 'react';
+import { use, useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -21,6 +21,8 @@ type Props = { label: string; onClose: () => void; children: ReactNode };
 export function Overlay({ label, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   const registerOverlay = use(OverlayContext);
+  // Without a key, the portal host would give this overlay the state of the one that it replaces.
+  const overlayId = useId();
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -34,6 +36,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
   return (
     <Portal>
       <Animated.View
+        key={overlayId}
         role="dialog"
         aria-modal
         aria-label={label}

@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background, overflow: 'hidden' },
   scene: { width: '100%', height: '100%' },
   dimmer: { ...StyleSheet.absoluteFill, backgroundColor: colors.shadow, opacity: 0.4 },
-  lightDimmer: { opacity: 0.1 },
+  lightDimmer: { opacity: 0.18 },
   column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   content: { flex: 1 },
   footer: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md, gap: spacing.md },

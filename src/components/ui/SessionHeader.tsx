@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
+import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 
 const MAX_FONT_SCALE = 1.3;
@@ -13,49 +14,53 @@ const MAX_FONT_SCALE = 1.3;
 type Props = {
   title: string;
   subtitle?: ReactNode;
+  progress?: ComponentProps<typeof ProgressBar>;
   onClose: () => void;
   /** The actions on the right. */
   children?: ReactNode;
 };
 
 /** The header of a full-screen session or form: Close, a centered title and actions. */
-export function SessionHeader({ title, subtitle, onClose, children }: Props): ReactNode {
+export function SessionHeader({ title, subtitle, progress, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <IconButton symbol={icons.close} label={t('common.close')} onPress={onClose} />
-      <View style={styles.titles}>
-        <Text
-          role="heading"
-          variant="bodyStrong"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          isCentered
-        >
-          {title}
-        </Text>
-        {subtitle !== undefined && (
+      <View style={styles.row}>
+        <IconButton symbol={icons.close} label={t('common.close')} onPress={onClose} />
+        <View style={styles.titles}>
           <Text
-            variant="caption"
-            numberOfLines={2}
+            role="heading"
+            variant="bodyStrong"
+            numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             isCentered
           >
-            {subtitle}
+            {title}
           </Text>
-        )}
+          {subtitle !== undefined && (
+            <Text
+              variant="caption"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              isCentered
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <View style={styles.actions}>{children}</View>
       </View>
-      <View style={styles.actions}>{children}</View>
+      {progress && <ProgressBar {...progress} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
+  header: { paddingHorizontal: sizes.screenMargin },
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: sizes.screenMargin,
     paddingVertical: spacing.md,
   },
   titles: { flex: 1 },

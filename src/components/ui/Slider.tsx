@@ -1,9 +1,12 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
 import { colors, sizes } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { stepNumber } from '@/lib/number/step-number';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {
   label: string;
@@ -19,6 +22,7 @@ type Props = {
   isDisabled?: boolean;
 };
 
+/** The wrapper serves screen readers, because VoiceOver cannot adjust the native slider. */
 export function Slider({
   label,
   value,
@@ -31,25 +35,43 @@ export function Slider({
   isDisabled,
 }: Props): ReactNode {
   const { accent } = useTheme();
+
+  function adjustValue({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    const nextValue = stepNumber(value, actionName === 'increment' ? 1 : -1, { min, max, step });
+    onChange(nextValue);
+    onChangeEnd?.(nextValue);
+  }
+
   return (
-    <NativeSlider
+    <View
+      accessible
+      accessibilityRole="adjustable"
       aria-label={label}
+      aria-disabled={isDisabled}
       aria-valuenow={Math.round(value)}
-      value={value}
-      minimumValue={min}
-      maximumValue={max}
-      step={step}
-      disabled={isDisabled}
-      onValueChange={onChange}
-      onSlidingComplete={onChangeEnd}
-      tapToSeek
-      thumbSize={24}
-      minimumTrackTintColor={isDisabled ? colors.track : (color ?? accent)}
-      maximumTrackTintColor={colors.track}
-      thumbTintColor={isDisabled ? colors.textTertiary : colors.text}
-      style={styles.slider}
-    />
+      aria-valuetext={value.toLocaleString('en')}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={isDisabled ? undefined : adjustValue}
+    >
+      <View aria-hidden>
+        <NativeSlider
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          disabled={isDisabled}
+          onValueChange={onChange}
+          onSlidingComplete={onChangeEnd}
+          tapToSeek
+          thumbSize={24}
+          minimumTrackTintColor={isDisabled ? colors.track : (color ?? accent)}
+          maximumTrackTintColor={colors.track}
+          thumbTintColor={isDisabled ? colors.textTertiary : colors.text}
+          style={styles.slider}
+        />
+      </View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: sizes.touchTarget, flexGrow: 0 } });
+const styles = StyleSheet.create({ slider: { height: sizes.touchTarget } });

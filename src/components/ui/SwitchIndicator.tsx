@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { colors, radii, SPRING_CONFIG } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 type Props = { isOn: boolean };
 
@@ -13,7 +13,7 @@ type Props = { isOn: boolean };
 export function SwitchIndicator({ isOn }: Props): ReactNode {
   const { accent } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRING_CONFIG) }],
+    transform: [{ translateX: withSpring(isOn ? THUMB_OFFSET : 0, SPRING_CONFIG) }],
   }));
 
   return (

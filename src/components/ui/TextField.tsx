@@ -1,5 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { applyOpacity, colors, radii, sizes, spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
@@ -13,13 +13,30 @@ type Props = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
   /** Keeps `label` for screen readers only. */
   isLabelHidden?: boolean;
   error?: string;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
 };
 
-export function TextField({ label, isLabelHidden, error, style, ...inputProps }: Props): ReactNode {
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  style,
+  ref,
+  ...inputProps
+}: Props): ReactNode {
   const { accent, translucentFill } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const borderColor = isFocused ? applyOpacity(accent, 0.6) : colors.border;
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
+
+  function handleFocus(): void {
+    setIsFocused(true);
+    // iOS ignores `selectTextOnFocus` under `autoFocus`, so typing would append to the old value.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+      inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+    }
+  }
 
   return (
     <View style={styles.field}>
@@ -29,13 +46,14 @@ export function TextField({ label, isLabelHidden, error, style, ...inputProps }:
         </Text>
       )}
       <TextInput
+        ref={inputRef}
         aria-label={label}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textTertiary}
         cursorColor={accent}
         selectionColor={applyOpacity(accent, 0.5)}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,

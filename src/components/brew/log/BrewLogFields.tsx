@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { BlurSurface } from '@/components/ui/BlurSurface';
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DiscardDialog } from '@/components/ui/DiscardDialog';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -13,8 +14,10 @@ import type { BrewLogForm } from '@/hooks/use-brew-log-form';
 import { TASTES } from '@/lib/brew/tastes';
 
 import { AdviceNotice } from '../AdviceNotice';
-import { ChipGroup } from '../ChipGroup';
 import { RatingInput } from './RatingInput';
+
+/** Balances five chips over two rows. */
+const TASTE_GROUP_WIDTH = 280;
 
 type Props = { log: BrewLog; form: BrewLogForm };
 
@@ -29,7 +32,7 @@ export function BrewLogFields({ log, form }: Props): ReactNode {
           {t('brew.feedback.taste')}
         </Text>
         <RatingInput rating={fields.rating} onChange={(rating) => changeFields({ rating })} />
-        <ChipGroup label={t('brew.feedback.taste')}>
+        <ChipGroup maxWidth={TASTE_GROUP_WIDTH} label={t('brew.feedback.taste')}>
           {TASTES.map((taste) => (
             <Chip
               key={taste}

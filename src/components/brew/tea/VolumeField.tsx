@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { WATER_RANGE_ML } from '@/lib/brew/ranges';
 import type { VolumeUnit } from '@/lib/brew/units';
 import { parseDecimal } from '@/lib/number/parse-decimal';
 
 import { AmountStepper } from '../AmountStepper';
-import { ChipGroup } from '../ChipGroup';
 
 const VOLUME_PRESETS = [
   { id: 'cup', ml: 250, oz: 8 },

@@ -1,8 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { TimerRing } from '@/components/timers/TimerRing';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useStepReadout } from '@/hooks/use-step-readout';
 import { joinDetails } from '@/i18n/brew-text';
 import type { StepTimer } from '@/lib/brew/step-timer';
@@ -14,10 +14,7 @@ export function CountdownRing({ timer, label, detail, color }: Props): ReactNode
   const { t } = useTranslation();
   const { readout, fraction } = useStepReadout(timer);
   const isPaused = !isStopwatchRunning(timer.stopwatch);
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(joinDetails(label, detail));
-  }, [label, detail]);
+  useAnnouncement(joinDetails(label, detail));
 
   return (
     <TimerRing

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { DialogButtons } from '@/components/ui/DialogButtons';
 import { icons } from '@/constants/icons';
-import { spacing } from '@/constants/theme';
 
 type Action = { label: string; onPress: () => void };
 
@@ -26,13 +25,11 @@ export function TimerChoiceDialog({
 }: Props): ReactNode {
   return (
     <Dialog title={title} message={message} onClose={cancelAction.onPress}>
-      <View style={styles.buttons}>
+      <DialogButtons>
         <Button {...keepAction} />
         <Button {...discardAction} variant="secondary" symbol={icons.trash} />
         <Button {...cancelAction} variant="text" />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { gap: spacing.sm, marginBottom: -spacing.sm } });

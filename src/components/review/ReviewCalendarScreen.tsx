@@ -22,7 +22,7 @@ import { DueCalendar } from './DueCalendar';
 import { DueSetRow } from './DueSetRow';
 
 /** The calendar of due counts, above the sets that are due on the selected day. */
-export function ReviewForecastScreen(): ReactNode {
+export function ReviewCalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const todayKey = useTodayKey();

@@ -3,25 +3,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
-type Props = { label: string; children: ReactNode };
+type Props = { label: string; maxWidth?: number; children: ReactNode };
 
-export function ChipGroup({ label, children }: Props): ReactNode {
+export function ChipGroup({ label, maxWidth, children }: Props): ReactNode {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, { maxWidth }]}>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // `maxWidth` balances five chips over two rows.
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 280,
     columnGap: spacing.sm,
   },
 });

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LibraryNameDialog } from '@/components/library/LibraryNameDialog';
 import { Button } from '@/components/ui/Button';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import { icons } from '@/constants/icons';
@@ -9,11 +8,15 @@ import { listFolders } from '@/db/folders';
 import { useQuery } from '@/hooks/use-query';
 import type { DestinationFolder } from '@/lib/import-draft/destination';
 
+import { LibraryNameDialog } from './LibraryNameDialog';
+
 const UNSAVED_FOLDER_ID = 'unsaved';
 
 type Props = {
+  title: string;
   selectedFolder?: DestinationFolder;
-  onSelect: (folder: DestinationFolder) => void;
+  /** The picker closes when this returns `true`. */
+  onSelect: (folder: DestinationFolder) => boolean;
   onClose: () => void;
 };
 
@@ -21,8 +24,8 @@ function getChoiceId(folder: DestinationFolder): string {
   return folder.id ?? UNSAVED_FOLDER_ID;
 }
 
-/** Picks the folder of a new set. A new folder is only named here; the save creates it. */
-export function FolderPicker({ selectedFolder, onSelect, onClose }: Props): ReactNode {
+/** Picks a folder, or names a new one for the caller to create. */
+export function FolderPicker({ title, selectedFolder, onSelect, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const savedFolders = useQuery(listFolders);
   const [isNaming, setIsNaming] = useState(false);
@@ -30,21 +33,21 @@ export function FolderPicker({ selectedFolder, onSelect, onClose }: Props): Reac
 
   function selectFolder(choiceId: string): void {
     const folder = folders.find((candidate) => getChoiceId(candidate) === choiceId);
-    if (folder) onSelect(folder);
-    onClose();
-  }
-
-  function selectNewFolder(name: string): boolean {
-    onSelect({ id: null, name });
-    return true;
+    if (folder && onSelect(folder)) onClose();
   }
 
   if (isNaming) {
-    return <LibraryNameDialog kind="folder" onSubmit={selectNewFolder} onClose={onClose} />;
+    return (
+      <LibraryNameDialog
+        kind="folder"
+        onSubmit={(name) => onSelect({ id: null, name })}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <ChoiceSheet
-      title={t('importNotes.destination.folderTitle')}
+      title={title}
       choices={folders.map((folder) => ({ id: getChoiceId(folder), title: folder.name }))}
       selectedId={selectedFolder && getChoiceId(selectedFolder)}
       onSelect={selectFolder}

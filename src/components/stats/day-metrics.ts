@@ -5,9 +5,9 @@ import type { ModuleId } from '@/lib/settings/settings';
 import type { DayActivity } from '@/lib/stats/day-activity';
 
 /** One module's activity on one day. */
-export type DayFigure = { moduleId: ModuleId; hasActivity: boolean; label: string; value: string };
+export type DayMetric = { moduleId: ModuleId; hasActivity: boolean; label: string; value: string };
 
-function buildFigure(moduleId: ModuleId, amount: number, formattedAmount: string): DayFigure {
+function buildMetric(moduleId: ModuleId, amount: number, formattedAmount: string): DayMetric {
   const hasActivity = amount > 0;
   return {
     moduleId,
@@ -24,23 +24,23 @@ function formatMinutes(durationSec: number): string {
     : i18n.t('stats.minuteCount', { count });
 }
 
-export function buildDayFigures(
+export function buildDayMetrics(
   activity: DayActivity | undefined,
   brewCount: number = 0,
-): DayFigure[] {
+): DayMetric[] {
   const { cardsStudied = 0, readingSec = 0, focusSec = 0 } = activity ?? {};
   return [
-    buildFigure('study', cardsStudied, i18n.t('common.cardCount', { count: cardsStudied })),
-    buildFigure('pacer', readingSec, formatMinutes(readingSec)),
-    buildFigure('focus', focusSec, formatMinutes(focusSec)),
-    buildFigure('brew', brewCount, i18n.t('stats.calendar.brewCount', { count: brewCount })),
+    buildMetric('study', cardsStudied, i18n.t('common.cardCount', { count: cardsStudied })),
+    buildMetric('pacer', readingSec, formatMinutes(readingSec)),
+    buildMetric('focus', focusSec, formatMinutes(focusSec)),
+    buildMetric('brew', brewCount, i18n.t('stats.calendar.brewCount', { count: brewCount })),
   ];
 }
 
 /** Returns the text alternative of a calendar day's dots. */
-export function describeDayFigures(figures: DayFigure[]): string {
-  const descriptions = figures
-    .filter((figure) => figure.hasActivity)
+export function describeDayMetrics(metrics: DayMetric[]): string {
+  const descriptions = metrics
+    .filter((metric) => metric.hasActivity)
     .map(({ label, value }) => `${label}: ${value}`);
   return descriptions.length > 0 ? descriptions.join(', ') : i18n.t('stats.calendar.noActivity');
 }
