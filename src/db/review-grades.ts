@@ -3,7 +3,6 @@ import { eq } from 'drizzle-orm';
 import { getDayIncrements, type GradeRecord } from '@/lib/srs/grade-history';
 import { scheduleReview } from '@/lib/srs/schedule-review';
 import type { SrsState } from '@/lib/srs/types';
-import { getDayKey } from '@/lib/time/day-key';
 
 import type { Transaction } from './database';
 import { incrementDayCounts } from './day-activities';
@@ -28,7 +27,7 @@ export function saveGrade(
   sessionTotals: StudySessionTotals,
 ): void {
   updateSrsState(transaction, scheduleReview(record.previousState, record.grade, record.gradedAt));
-  incrementDayCounts(transaction, getDayKey(record.gradedAt), getDayIncrements(record));
+  incrementDayCounts(transaction, record.dayKey, getDayIncrements(record));
   saveStudySession(transaction, sessionTotals);
 }
 
@@ -40,7 +39,7 @@ export function revertGrade(
 ): void {
   const { cardsStudied, newCardCount } = getDayIncrements(record);
   updateSrsState(transaction, record.previousState);
-  incrementDayCounts(transaction, getDayKey(record.gradedAt), {
+  incrementDayCounts(transaction, record.dayKey, {
     cardsStudied: -cardsStudied,
     newCardCount: -newCardCount,
   });

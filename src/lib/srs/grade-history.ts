@@ -6,9 +6,12 @@ import { getDayKey } from '../time/day-key';
 export type GradeRecord = {
   grade: Grade;
   gradedAt: number;
+  /** Fixed at grading, so that an undo after a time zone change reverts the same day. */
+  dayKey: string;
   previousState: SrsState;
   /** `false` when the card has rejoined the session after an earlier grade. */
   isFirstInSession: boolean;
+  isCarriedOver: boolean;
 };
 
 type GradeTotals = { cardsSeen: number; answerCount: number; correct: number };
@@ -22,7 +25,15 @@ export function buildGradeRecord(
   const isFirstInSession = history.every(
     (record) => record.previousState.cardId !== previousState.cardId,
   );
-  return { grade, gradedAt, previousState, isFirstInSession };
+  const dayKey = getDayKey(gradedAt);
+  return {
+    grade,
+    gradedAt,
+    dayKey,
+    previousState,
+    isFirstInSession,
+    isCarriedOver: isCarriedOver(previousState, dayKey),
+  };
 }
 
 export function calculateGradeTotals(history: readonly GradeRecord[]): GradeTotals {
@@ -43,6 +54,6 @@ export function getDayIncrements(record: GradeRecord): {
 } {
   return {
     cardsStudied: record.isFirstInSession ? 1 : 0,
-    newCardCount: isCarriedOver(record.previousState, getDayKey(record.gradedAt)) ? 1 : 0,
+    newCardCount: record.isCarriedOver ? 1 : 0,
   };
 }
