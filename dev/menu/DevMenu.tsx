@@ -3,7 +3,7 @@ import { DAY_MS } from '@/lib/time/units';
 import type { LaunchStore } from '@/stores/launch-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BILLING_OUTCOMES, type BillingOutcome } from '../billing.fake';
@@ -28,8 +28,9 @@ export function DevMenu({ services, launchStore }: DevMenuProps): ReactNode {
     await runtime?.entitlementStore.getState().verifyEntitlement();
   }
 
-  function advanceOneDay(): void {
+  async function advanceOneDay(): Promise<void> {
     clock.advance(DAY_MS);
+    await runtime?.entitlementStore.getState().verifyEntitlement();
     runtime?.lifecycle.emitTimeChange();
   }
 
@@ -38,7 +39,9 @@ export function DevMenu({ services, launchStore }: DevMenuProps): ReactNode {
     billing.setOwnership(false);
     selectOutcome('succeed');
     await Promise.all([databaseFile.archive(), AsyncStorage.clear()]);
-    await launchApp();
+    // A remounted router would return to the address at which the page was loaded.
+    if (Platform.OS === 'web') location.assign('/');
+    else await launchApp();
   }
 
   return (

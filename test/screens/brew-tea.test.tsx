@@ -101,6 +101,16 @@ describe('timer', () => {
     expect(screen.queryByRole('button', { name: 'Next infusion' })).toBeNull();
   });
 
+  test('offers no further infusion after a lapse', async () => {
+    await renderApp({
+      path: '/brew/tea/timer',
+      seed: (transaction) => seedTeaTimer(transaction, 125),
+    });
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Next infusion' })).toBeNull();
+  });
+
   test('is cleared on Done', async () => {
     const runtime = await renderTeaTimer(125);
 

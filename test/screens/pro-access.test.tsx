@@ -84,6 +84,17 @@ describe('a guarded route', () => {
     expect(screen).toHavePathname('/paywall');
   });
 
+  test('opens one Paywall for a stack of guarded screens', async () => {
+    const { services } = await renderApp({ isPro: true });
+    await pressControl(/^Brewed/);
+    await pressControl(/^V60/);
+    await resumeWithOwnership(services, false);
+
+    await pressControl('Close');
+
+    expect(screen).toHavePathname('/');
+  });
+
   test('leaves a covering screen open on a lapse', async () => {
     const { services } = await renderApp({ path: '/review', isPro: true, seed: seedStudiedCards });
     await pressControl('Edit card');

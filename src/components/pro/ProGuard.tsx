@@ -1,5 +1,5 @@
-import { Redirect, useUnstableGlobalHref } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useFocusEffect, useUnstableGlobalHref } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 
 import { useIsPro } from '@/hooks/use-pro';
 import type { PaywallReason } from '@/lib/pro/paywall-reasons';
@@ -8,7 +8,19 @@ type Props = { reason: PaywallReason; children: ReactNode };
 
 function PaywallRedirect({ reason }: Pick<Props, 'reason'>): ReactNode {
   const nextHref = useUnstableGlobalHref();
-  return <Redirect href={{ pathname: '/paywall', params: { reason, nextHref } }} />;
+  useFocusEffect(
+    useCallback(() => {
+      const paywallHref = { pathname: '/paywall', params: { reason, nextHref } };
+      if (router.canDismiss()) {
+        // Each guarded screen below this one would open the Paywall again when it closes.
+        router.dismissTo('/');
+        router.push(paywallHref);
+      } else {
+        router.replace(paywallHref);
+      }
+    }, [reason, nextHref]),
+  );
+  return null;
 }
 
 /** Replaces a Pro route with the Paywall for a free user. A purchase continues to the route. */

@@ -26,7 +26,7 @@ export function ReviewFooter({ session, onClose }: Props): ReactNode {
             label={t('review.calendar.title')}
             symbol={icons.calendar}
             variant="secondary"
-            onPress={() => router.navigate('/review/calendar')}
+            onPress={() => router.dismissTo('/review/calendar')}
           />
           <Button label={t('common.done')} onPress={onClose} />
         </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 
@@ -12,6 +13,7 @@ export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen
+      header={<Header title={t('common.appName')} />}
       footer={<Button label={t('common.notFound.action')} onPress={() => router.dismissTo('/')} />}
     >
       <ScrollContent>

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { LeaveGuard } from '@/hooks/use-leave-guard';
+import { useIsPro } from '@/hooks/use-pro';
 import { useRuntime } from '@/hooks/use-runtime';
 import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
 import { getNextInfusion, type TeaRecipe } from '@/lib/brew/tea';
@@ -18,7 +19,7 @@ export function TeaTimerControls({ timer, guard }: Props): ReactNode {
   const { teaTimerStore } = useRuntime();
   const goBack = useGoBack();
   const { discardTimer, replaceTimer } = teaTimerStore.getState();
-  const nextInfusion = getNextInfusion(timer.recipe);
+  const nextInfusion = useIsPro() ? getNextInfusion(timer.recipe) : null;
 
   function finishTea(): void {
     if (!discardTimer()) return;
