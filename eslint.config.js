@@ -51,6 +51,7 @@ module.exports = defineConfig([
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
           pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

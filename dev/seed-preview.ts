@@ -1,6 +1,7 @@
+import type { Page } from '@playwright/test';
+
 import { ENTITLEMENT_CACHE_KEY } from '@/lib/pro/entitlement';
 import type { PermissionStatus } from '@/services/notifications/notifier';
-import type { Page } from '@playwright/test';
 
 import { DATABASE_KEY, NOTIFICATION_PERMISSION_KEY } from './preview/storage-keys';
 

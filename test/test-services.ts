@@ -1,4 +1,3 @@
-import { createFakeBilling } from '../dev/billing.fake';
 import { createFakeAudio } from './audio.fake';
 import { createFakeBackupStorage } from './backup-storage.fake';
 import { createFakeClock } from './clock.fake';
@@ -6,6 +5,7 @@ import { createFakeDatabaseFile } from './database-file.fake';
 import { createFakeDevice } from './device.fake';
 import { createFakeFiles } from './files.fake';
 import { createFakeNotificationTaps, createFakeNotifier } from './notifier.fake';
+import { createFakeBilling } from '../dev/billing.fake';
 
 function createFakeKeyValueStorage() {
   const values = new Map();

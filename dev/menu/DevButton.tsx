@@ -1,6 +1,7 @@
-import { colors, spacing } from '@/constants/theme';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
+
+import { colors, spacing } from '@/constants/theme';
 
 type Props = { label: string; isSelected?: boolean; onPress: () => void };
 

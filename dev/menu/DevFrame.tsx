@@ -1,7 +1,8 @@
-import { colors, spacing } from '@/constants/theme';
 import { useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '@/constants/theme';
 
 import { DevMenu, type DevMenuProps } from './DevMenu';
 

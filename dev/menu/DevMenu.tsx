@@ -1,10 +1,11 @@
-import { colors, spacing } from '@/constants/theme';
-import { DAY_MS } from '@/lib/time/units';
-import type { LaunchStore } from '@/stores/launch-store';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { colors, spacing } from '@/constants/theme';
+import { DAY_MS } from '@/lib/time/units';
+import type { LaunchStore } from '@/stores/launch-store';
 
 import { BILLING_OUTCOMES, type BillingOutcome } from '../billing.fake';
 import type { DevServices } from '../dev-services';

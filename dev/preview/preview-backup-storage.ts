@@ -1,5 +1,6 @@
-import type { BackupKind, BackupStorage } from '@/services/backup-storage/backup-storage';
 import * as indexedDb from 'idb-keyval';
+
+import type { BackupKind, BackupStorage } from '@/services/backup-storage/backup-storage';
 
 /** Stores each backup as a blob, in one IndexedDB database per kind. */
 export function createPreviewBackupStorage(): BackupStorage {

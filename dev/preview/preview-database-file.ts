@@ -1,8 +1,9 @@
-import type { DatabaseFile } from '@/services/database/database-file';
 import { Asset } from 'expo-asset';
 import * as indexedDb from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
+
+import type { DatabaseFile } from '@/services/database/database-file';
 
 import { wrapSqlJsConnection } from '../sql-js-database';
 import { DATABASE_KEY } from './storage-keys';

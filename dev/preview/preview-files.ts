@@ -1,5 +1,6 @@
-import type { Files } from '@/services/files/files';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import type { Files } from '@/services/files/files';
 
 /** Uploads in place of the document picker, and downloads in place of the share sheet. */
 export const previewFiles: Files = {

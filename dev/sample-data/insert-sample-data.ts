@@ -1,10 +1,11 @@
+import { eq } from 'drizzle-orm';
+
 import { insertCards, listCards } from '@/db/cards';
 import type { Transaction } from '@/db/database';
 import { createFolder } from '@/db/folders';
 import { cards, srsStates } from '@/db/schema/library';
 import { createSet, updateSet } from '@/db/sets';
 import { DAY_MS, HOUR_MS } from '@/lib/time/units';
-import { eq } from 'drizzle-orm';
 
 import { insertSampleHistory } from './insert-sample-history';
 import { SAMPLE_LIBRARY, type SampleSet } from './sample-library';

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useGoBack } from '@/hooks/use-go-back';
 import type { StudyController } from '@/hooks/use-study-session';
 import { listMissedCards } from '@/lib/study/study-session';
-
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 
 type Props = { controller: StudyController };
 

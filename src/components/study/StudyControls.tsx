@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { icons } from '@/constants/icons';
 import { radii, sizes, spacing } from '@/constants/theme';
 import type { StudyController } from '@/hooks/use-study-session';
 import { useViewport } from '@/hooks/use-viewport';
 
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { RevealButton } from './RevealButton';
 
 type Props = { controller: StudyController };
