@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import { createExpoAudioService } from './expo-audio-service';
+import { createFakeAudioPlayer } from '../../../test/audio-player.fake';
 import { flushPromises } from '../../../test/test-runtime';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
@@ -15,42 +16,10 @@ const PLAYBACK = {
   mix: {},
   metadata: { title: 'Page 1', artist: 'Readrunner' },
 };
-const PLAYER_METHODS = [
-  'play',
-  'pause',
-  'remove',
-  'release',
-  'setActiveForLockScreen',
-  'updateLockScreenMetadata',
-  'clearLockScreenControls',
-];
 
 let service;
 let players;
 let eventTypes;
-
-function createMockPlayer() {
-  const listeners = new Set();
-  const player = {
-    paused: true,
-    calledMethods: [],
-    addListener(_, listener) {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    },
-    emitStatus: (status) =>
-      listeners.forEach((listener) => listener({ currentTime: 5, ...status })),
-    /** Changes the native state and reports it. */
-    emitTransition(timeControlStatus) {
-      player.paused = timeControlStatus === 'paused';
-      player.emitStatus({ timeControlStatus });
-    },
-  };
-  for (const methodName of PLAYER_METHODS) {
-    player[methodName] = jest.fn(() => player.calledMethods.push(methodName));
-  }
-  return player;
-}
 
 async function requestPlayback(overrides = {}) {
   service.setPlayback({ ...PLAYBACK, ...overrides });
@@ -76,7 +45,7 @@ beforeEach(() => {
   setAudioModeAsync.mockReset();
   createAudioPlayer
     .mockReset()
-    .mockImplementation((source) => (players[source] = createMockPlayer()));
+    .mockImplementation((source) => (players[source] = createFakeAudioPlayer()));
   service = createExpoAudioService();
   service.subscribe(({ type }) => eventTypes.push(type));
 });
