@@ -1,6 +1,7 @@
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DividedRows } from '@/components/ui/DividedRows';
 import { Divider } from '@/components/ui/Divider';
 
 import { StudyOptionRow } from './StudyOptionRow';
@@ -28,16 +29,7 @@ export function StudyOptionsSheet({ onClose, children }: Props): ReactNode {
       <StudyOptionRow optionKey="isFlipMode" />
       <Divider />
       <StudyOptionRow optionKey="isFirstLetterMode" />
-      {Children.map(
-        children,
-        (row) =>
-          row && (
-            <>
-              <Divider />
-              {row}
-            </>
-          ),
-      )}
+      <DividedRows>{children}</DividedRows>
     </TopSheet>
   );
 }

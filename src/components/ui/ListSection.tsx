@@ -1,10 +1,10 @@
-import { Children, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
 import { BlurSurface } from './BlurSurface';
-import { Divider } from './Divider';
+import { DividedRows } from './DividedRows';
 import { SectionCaption } from './SectionCaption';
 import { Text } from './Text';
 
@@ -17,16 +17,7 @@ export function ListSection({ title, footnote, children }: Props): ReactNode {
       {title && <SectionCaption title={title} />}
       <BlurSurface>
         <View style={styles.rows}>
-          {Children.map(
-            children,
-            (row) =>
-              row && (
-                <>
-                  <Divider />
-                  {row}
-                </>
-              ),
-          )}
+          <DividedRows>{children}</DividedRows>
         </View>
       </BlurSurface>
       {footnote && (

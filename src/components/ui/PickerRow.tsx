@@ -59,6 +59,6 @@ export function PickerRow<Value>({ symbol, ...pickerProps }: Props<Value>): Reac
 }
 
 const styles = StyleSheet.create({
-  // Android treats a view with an opacity of 0 as invisible to screen readers.
+  // TalkBack may skip a view whose `opacity` is 0.
   transparentPicker: { ...StyleSheet.absoluteFill, width: '100%', height: '100%', opacity: 0.01 },
 });

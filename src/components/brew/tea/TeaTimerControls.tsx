@@ -17,9 +17,10 @@ type Props = { timer: StepTimer<TeaRecipe>; guard: LeaveGuard };
 export function TeaTimerControls({ timer, guard }: Props): ReactNode {
   const { t } = useTranslation();
   const { teaTimerStore } = useRuntime();
+  const isPro = useIsPro();
   const goBack = useGoBack();
   const { discardTimer, replaceTimer } = teaTimerStore.getState();
-  const nextInfusion = useIsPro() ? getNextInfusion(timer.recipe) : null;
+  const nextInfusion = isPro ? getNextInfusion(timer.recipe) : null;
 
   function finishTea(): void {
     if (!discardTimer()) return;
