@@ -7,18 +7,26 @@ const moduleNameMapper = {
   '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
 };
 
-/** Screens (`.test.tsx`) and Expo services run once per platform. */
-function createPlatformProject(platform) {
+/** Babel must compile these: the bottom sheet contains worklets, and the rest are ES modules. */
+const COMPILED_PACKAGES =
+  '@gorhom|pbf|htmlparser2|entities|domhandler|domutils|domelementtype|dom-serializer';
+
+/** Tests of code that branches on `Platform.OS` run under both presets, and all others once. */
+const CROSS_PLATFORM_TESTS = [
+  '<rootDir>/test/{acceptance,platform}/**/*.test.tsx',
+  '<rootDir>/src/services/**/*.test.ts',
+];
+
+function createPlatformProject(platform, testMatch) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
-    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup-platform.ts'],
-    // The bottom sheet contains worklets, which Babel must compile.
+    testMatch,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup-platform.ts'],
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(@gorhom|'),
+      pattern.replace('(?!(', `(?!(${COMPILED_PACKAGES}|`),
     ),
     moduleNameMapper,
   };
@@ -32,9 +40,10 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/services/'],
+      transformIgnorePatterns: [`/node_modules/(?!(${COMPILED_PACKAGES})/)`],
       moduleNameMapper,
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', [...CROSS_PLATFORM_TESTS, '<rootDir>/{src,test}/**/*.test.tsx']),
+    createPlatformProject('android', CROSS_PLATFORM_TESTS),
   ],
 };

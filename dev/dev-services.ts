@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { createPhoneServices } from '@/services/create-phone-services';
 import type { Services } from '@/services/services';
-import { readCachedEntitlement } from '@/stores/entitlement-store';
+import { readCachedEntitlement } from '@/stores/pro/entitlement-store';
 
 import { createFakeBilling, type FakeBilling } from './billing.fake';
 import { createPreviewServices } from './preview/preview-services';

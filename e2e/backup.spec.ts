@@ -9,7 +9,7 @@ import {
 } from './support/backup-steps';
 import { openApp } from './support/open-app';
 import { test } from './support/test';
-import { buildCards, seedSet } from '../test/builders';
+import { buildCards, seedSet } from '../test/builders/library-builders';
 
 function seedCards(transaction) {
   seedSet(transaction, { cards: buildCards(12) });

@@ -5,7 +5,7 @@ import { HOUR_MS } from '@/lib/time/units';
 import { clickButtons } from './support/click-buttons';
 import { openApp } from './support/open-app';
 import { test } from './support/test';
-import { seedBrewLog, seedCoffeeTimer } from '../test/brew-builders';
+import { seedBrewLog, seedCoffeeTimer } from '../test/builders/brew-builders';
 
 test('advances from the lead-in to the first pour in real time', async ({ page }) => {
   await openApp(page, { isPro: true, path: '/brew/v60' });

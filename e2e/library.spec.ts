@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { clickButtons } from './support/click-buttons';
 import { openApp } from './support/open-app';
 import { test } from './support/test';
-import { buildCards, seedSet } from '../test/builders';
+import { buildCards, seedSet } from '../test/builders/library-builders';
 
 function openSet(page, setOptions) {
   return openApp(page, {

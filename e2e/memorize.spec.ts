@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { openApp } from './support/open-app';
 import { test } from './support/test';
-import { buildStudyDevice } from '../test/study-fixtures';
+import { buildStudyDevice } from '../test/builders/study-builders';
 
 const LONG_RECITATION = buildStudyDevice('/recite/set-1', {
   cards: [{ front: 'Verse 1', back: 'snow '.repeat(800) }],

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { openApp, runDeveloperAction } from './support/open-app';
 import { test } from './support/test';
-import { buildCards, seedSet } from '../test/builders';
+import { buildCards, seedSet } from '../test/builders/library-builders';
 
 async function openRevealedCard(page, dueCount) {
   await openApp(page, {

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 
-import { seedSet } from '../test/builders';
 import { openApp } from './support/open-app';
 import { test } from './support/test';
+import { seedSet } from '../test/builders/library-builders';
 
 test('shows a match from the end of a long back', async ({ page }) => {
   const cards = [{ front: 'Essay', back: `${'Une longue phrase. '.repeat(200)}Élève` }];

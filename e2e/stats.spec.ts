@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { openApp } from './support/open-app';
 import { test } from './support/test';
-import { seedDayActivities } from '../test/activity-builders';
+import { seedDayActivities } from '../test/builders/activity-builders';
 
 test('draws bars in proportion to their values', async ({ page }) => {
   await openApp(page, {

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import { openApp } from './support/open-app';
 import { test } from './support/test';
-import { buildCards } from '../test/builders';
-import { buildLongText, buildStudyDevice } from '../test/study-fixtures';
+import { buildCards } from '../test/builders/library-builders';
+import { buildLongText, buildStudyDevice } from '../test/builders/study-builders';
 
 function openStudy(page, setOptions = {}) {
   return openApp(page, buildStudyDevice('/study/set-1', { cards: buildCards(3), ...setOptions }));

@@ -7,13 +7,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { DatabaseErrorScreen } from '@/components/backup/DatabaseErrorScreen';
-import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { fontSources } from '@/constants/typography';
-import { DatabaseCheckContext } from '@/hooks/use-database-check';
-import { RuntimeContext } from '@/hooks/use-runtime';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
 import type { LaunchStore } from '@/stores/launch-store';
+
+import { OverlayProvider } from './components/ui/overlays/OverlayProvider';
+import { DatabaseCheckContext } from './hooks/runtime/use-database-check';
+import { RuntimeContext } from './hooks/runtime/use-runtime';
 
 type Props = { services: Services; launchStore: LaunchStore; children: ReactNode };
 

@@ -1,23 +1,23 @@
 import * as fc from 'fast-check';
 
-import { insertBrewLog, updateBrewLog } from '@/db/brew-logs';
-import { moveCards } from '@/db/card-order';
-import { insertCards } from '@/db/cards';
-import { saveFocusSession } from '@/db/focus-sessions';
-import { createFolder } from '@/db/folders';
-import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from '@/db/move-to-trash';
-import { readSnapshot } from '@/db/read-snapshot';
-import { saveReadingSession } from '@/db/reading-sessions';
-import { replaceAllData } from '@/db/replace-all-data';
-import { restoreFromTrash } from '@/db/restore-from-trash';
-import { admitCards, listAdmissibleCards } from '@/db/review-admission';
-import { saveGrade } from '@/db/review-grades';
+import { createSoundMix } from '@/db/ambience/sound-mixes';
+import { readSnapshot } from '@/db/backup/read-snapshot';
+import { replaceAllData } from '@/db/backup/replace-all-data';
+import { insertBrewLog, updateBrewLog } from '@/db/brew/brew-logs';
+import { insertCards } from '@/db/cards/cards';
+import { saveFocusSession } from '@/db/focus/focus-sessions';
+import { moveCards } from '@/db/library/card-order';
+import { createFolder } from '@/db/library/folders';
+import { createSet } from '@/db/library/sets';
+import { saveReadingSession } from '@/db/pacer/reading-sessions';
+import { admitCards, listAdmissibleCards } from '@/db/review/review-admission';
+import { saveGrade } from '@/db/review/review-grades';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
 import { trashEntries } from '@/db/schema/trash';
-import { createSet } from '@/db/sets';
-import { writeSettings } from '@/db/settings';
-import { createSoundMix } from '@/db/sound-mixes';
-import { saveStudyProgress } from '@/db/study-progress';
+import { writeSettings } from '@/db/settings/settings';
+import { saveStudyProgress } from '@/db/study/study-progress';
+import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from '@/db/trash/move-to-trash';
+import { restoreFromTrash } from '@/db/trash/restore-from-trash';
 import { parseBackup } from '@/lib/backup/parse-backup';
 import { serializeBackup } from '@/lib/backup/serialize-backup';
 import { BREW_METHODS } from '@/lib/brew/methods';
@@ -30,10 +30,10 @@ import { getDayKey } from '@/lib/time/day-key';
 import { DAY_MS } from '@/lib/time/units';
 import { pauseStopwatch, startStopwatch } from '@/lib/timer/stopwatch';
 
-import { seedEveryTable } from './backup-builders';
-import { dumpTables } from './backup-support';
-import { buildCards, seedSet } from './builders';
-import { createTestTransaction } from './test-transaction';
+import { seedEveryTable } from './builders/backup-builders';
+import { buildCards, seedSet } from './builders/library-builders';
+import { dumpTables } from './support/backup-support';
+import { createTestTransaction } from './support/test-transaction';
 
 function selectItem(items, choice) {
   return items[choice % items.length];

@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import { readSnapshot } from '@/db/read-snapshot';
-import { replaceAllData } from '@/db/replace-all-data';
+import { readSnapshot } from '@/db/backup/read-snapshot';
+import { replaceAllData } from '@/db/backup/replace-all-data';
 import { parseBackup } from '@/lib/backup/parse-backup';
 import { startRuntime } from '@/stores/runtime';
 
-import { BACKUP_FIXTURE_PATH } from './backup-support';
-import { createTestServices } from './test-services';
-import { createTestTransaction } from './test-transaction';
+import { BACKUP_FIXTURE_PATH } from './support/backup-support';
+import { createTestServices } from './support/test-services';
+import { createTestTransaction } from './support/test-transaction';
 
 // Every release must open these fixtures. Never regenerate them; add a directory for a new format.
 const DATABASE_FIXTURE_PATH = 'test/fixtures/format-v1/nuthatch.db';

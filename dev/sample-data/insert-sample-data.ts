@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import { insertCards, listCards } from '@/db/cards';
+import { insertCards, listCards } from '@/db/cards/cards';
 import type { Transaction } from '@/db/database';
-import { createFolder } from '@/db/folders';
+import { createFolder } from '@/db/library/folders';
+import { createSet, updateSet } from '@/db/library/sets';
 import { cards, srsStates } from '@/db/schema/library';
-import { createSet, updateSet } from '@/db/sets';
 import { DAY_MS, HOUR_MS } from '@/lib/time/units';
 
 import { insertSampleHistory } from './insert-sample-history';

@@ -1,8 +1,8 @@
 import type { Transaction } from '@/db/database';
-import { incrementDayCounts } from '@/db/day-activities';
 import { focusSessions, readingSessions } from '@/db/schema/activity';
 import { brewLogs } from '@/db/schema/brew';
-import { saveStudySession } from '@/db/study-sessions';
+import { incrementDayCounts } from '@/db/stats/day-activities';
+import { saveStudySession } from '@/db/study/study-sessions';
 import { getDayKey } from '@/lib/time/day-key';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 

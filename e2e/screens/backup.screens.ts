@@ -1,8 +1,8 @@
 import { DAY_MS } from '@/lib/time/units';
 
 import { insertSampleData } from '../../dev/sample-data/insert-sample-data';
-import { readBackupFixture } from '../../test/backup-support';
-import { TEST_START_TIME } from '../../test/clock.fake';
+import { TEST_START_TIME } from '../../test/fakes/clock.fake';
+import { readBackupFixture } from '../../test/support/backup-support';
 import {
   cycleBackground,
   DAMAGED_DATABASE_BYTES,

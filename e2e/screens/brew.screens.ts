@@ -6,7 +6,7 @@ import {
   seedBrewLog,
   seedCoffeeTimer,
   seedTeaTimer,
-} from '../../test/brew-builders';
+} from '../../test/builders/brew-builders';
 import { clickButtons } from '../support/click-buttons';
 import { defineScreen } from '../support/define-screen';
 

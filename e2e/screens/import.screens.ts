@@ -1,5 +1,5 @@
 import { insertSampleData } from '../../dev/sample-data/insert-sample-data';
-import { buildCards, seedSet } from '../../test/builders';
+import { buildCards, seedSet } from '../../test/builders/library-builders';
 import { defineScreen } from '../support/define-screen';
 
 const NOTES =

@@ -1,7 +1,7 @@
-import { createFolder } from '@/db/folders';
+import { createFolder } from '@/db/library/folders';
 
 import { insertSampleData } from '../../dev/sample-data/insert-sample-data';
-import { buildCards, seedSet } from '../../test/builders';
+import { buildCards, seedSet } from '../../test/builders/library-builders';
 import { clickButtons } from '../support/click-buttons';
 import { defineScreen } from '../support/define-screen';
 

@@ -1,5 +1,5 @@
-import { buildCards } from '../../test/builders';
-import { buildLongText, buildStudyDevice, VERSE_LETTERS } from '../../test/study-fixtures';
+import { buildCards } from '../../test/builders/library-builders';
+import { buildLongText, buildStudyDevice, VERSE_LETTERS } from '../../test/builders/study-builders';
 import { defineScreen } from '../support/define-screen';
 
 function defineReciteScreen(name, letters) {

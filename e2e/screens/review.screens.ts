@@ -1,9 +1,9 @@
-import { incrementDayCounts } from '@/db/day-activities';
+import { incrementDayCounts } from '@/db/stats/day-activities';
 import { getDayKey } from '@/lib/time/day-key';
 import { DAY_MS } from '@/lib/time/units';
 
 import { insertSampleData } from '../../dev/sample-data/insert-sample-data';
-import { buildCards, seedSet } from '../../test/builders';
+import { buildCards, seedSet } from '../../test/builders/library-builders';
 import { defineScreen } from '../support/define-screen';
 
 const options = { path: '/review', isPro: true, seed: insertSampleData };

@@ -1,4 +1,4 @@
-import { seedSet } from '../../test/builders';
+import { seedSet } from '../../test/builders/library-builders';
 import { defineScreen } from '../support/define-screen';
 
 const options = {

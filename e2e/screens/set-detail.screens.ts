@@ -1,6 +1,6 @@
 import { SAMPLE_LIBRARY } from '../../dev/sample-data/sample-library';
-import { buildCards, seedSet } from '../../test/builders';
-import { TEST_START_TIME } from '../../test/clock.fake';
+import { buildCards, seedSet } from '../../test/builders/library-builders';
+import { TEST_START_TIME } from '../../test/fakes/clock.fake';
 import { clickButtons } from '../support/click-buttons';
 import { defineScreen } from '../support/define-screen';
 

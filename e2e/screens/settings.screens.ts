@@ -1,4 +1,4 @@
-import { buildCards, seedSet } from '../../test/builders';
+import { buildCards, seedSet } from '../../test/builders/library-builders';
 import { defineScreen } from '../support/define-screen';
 import { scrollToText } from '../support/scroll-to-text';
 

@@ -1,4 +1,4 @@
-import { incrementDayCounts } from '@/db/day-activities';
+import { incrementDayCounts } from '@/db/stats/day-activities';
 
 import { insertSampleHistory } from '../../dev/sample-data/insert-sample-history';
 import { defineScreen } from '../support/define-screen';

@@ -1,5 +1,5 @@
-import { buildCards } from '../../test/builders';
-import { buildLongText, buildStudyDevice } from '../../test/study-fixtures';
+import { buildCards } from '../../test/builders/library-builders';
+import { buildLongText, buildStudyDevice } from '../../test/builders/study-builders';
 import { defineScreen } from '../support/define-screen';
 
 const QUESTION_SET = {

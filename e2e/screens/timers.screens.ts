@@ -1,5 +1,5 @@
-import { writeRunningTimer } from '@/db/running-timers';
-import { createSoundMix } from '@/db/sound-mixes';
+import { createSoundMix } from '@/db/ambience/sound-mixes';
+import { writeRunningTimer } from '@/db/timers/running-timers';
 import { MINUTE_MS } from '@/lib/time/units';
 import { pauseStopwatch, startStopwatch } from '@/lib/timer/stopwatch';
 import { DEFAULT_PACER_PREFERENCES } from '@/lib/timer/timer-preferences';

@@ -1,7 +1,7 @@
-import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from '@/db/move-to-trash';
+import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from '@/db/trash/move-to-trash';
 import { DAY_MS } from '@/lib/time/units';
 
-import { buildCards, seedSet } from '../../test/builders';
+import { buildCards, seedSet } from '../../test/builders/library-builders';
 import { defineScreen } from '../support/define-screen';
 
 function seed(transaction) {

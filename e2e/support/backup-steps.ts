@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect } from '@playwright/test';
 
-import { BACKUP_FIXTURE_PATH } from '../../test/backup-support';
+import { BACKUP_FIXTURE_PATH } from '../../test/support/backup-support';
 
 export const DAMAGED_DATABASE_BYTES = new Uint8Array(4096).fill(7);
 

@@ -1,4 +1,4 @@
-import { writeSettings } from '@/db/settings';
+import { writeSettings } from '@/db/settings/settings';
 
 import { createNodeDatabase } from '../../dev/node-database';
 import { seedPreview } from '../../dev/seed-preview';

@@ -1,6 +1,6 @@
 import { statSync } from 'node:fs';
 
-import { AMBIENCE_IDS, CUE_IDS } from '@/lib/sound/catalog';
+import { AMBIENCE_IDS, CUE_IDS } from '@/lib/ambience/catalog';
 
 import { checkAmbience } from './analysis/check-ambience';
 import { checkAtLeast, checkAtMost, checkWithin, type Check } from './analysis/checks';

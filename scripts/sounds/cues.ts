@@ -1,4 +1,4 @@
-import type { CueId } from '@/lib/sound/catalog';
+import type { CueId } from '@/lib/ambience/catalog';
 
 import type { Random } from '../seeded-random';
 import { applyMonoReverb } from './dsp/reverb';

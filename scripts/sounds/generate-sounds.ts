@@ -1,4 +1,4 @@
-import type { AmbienceId } from '@/lib/sound/catalog';
+import type { AmbienceId } from '@/lib/ambience/catalog';
 
 import { createRandom, type Random } from '../seeded-random';
 import { renderBrownNoise } from './ambience/brown-noise';

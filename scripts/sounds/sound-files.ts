@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { AMBIENCE_IDS, CUE_IDS, type AmbienceId, type CueId } from '@/lib/sound/catalog';
+import { AMBIENCE_IDS, CUE_IDS, type AmbienceId, type CueId } from '@/lib/ambience/catalog';
 
 type SoundSelection = { ambienceIds: AmbienceId[]; cueIds: CueId[]; hasSilence: boolean };
 

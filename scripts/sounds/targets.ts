@@ -1,4 +1,4 @@
-import type { AmbienceId } from '@/lib/sound/catalog';
+import type { AmbienceId } from '@/lib/ambience/catalog';
 
 export const AMBIENCE_LOUDNESS_LUFS = -27;
 /** The maximum momentary (400 ms) loudness of every cue. */

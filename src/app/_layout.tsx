@@ -2,7 +2,7 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AppProviders } from '@/components/shell/AppProviders';
-import { useNotificationRouting } from '@/hooks/use-notification-routing';
+import { useNotificationRouting } from '@/hooks/navigation/use-notification-routing';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 

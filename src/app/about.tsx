@@ -1,23 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { settingsIcons } from '@/components/settings/settings-icons';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Header } from '@/components/ui/Header';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Text } from '@/components/ui/Text';
+import { IconBadge } from '@/components/ui/content/IconBadge';
+import { Text } from '@/components/ui/content/Text';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
 import { icons } from '@/constants/icons';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useTheme } from '@/hooks/use-theme';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 const PRIVACY_STATEMENTS = [
   { id: 'local', symbol: icons.lock },
-  { id: 'anonymous', symbol: settingsIcons.anonymous },
-  { id: 'offline', symbol: settingsIcons.offline },
+  { id: 'anonymous', symbol: icons.eyeOff },
+  { id: 'offline', symbol: icons.offline },
 ] as const;
 
 export default function AboutScreen(): ReactNode {

@@ -7,12 +7,12 @@ import { MixerBar } from '@/components/ambience/MixerBar';
 import { SleepTimerButton } from '@/components/ambience/SleepTimerButton';
 import { SoundGrid } from '@/components/ambience/SoundGrid';
 import { AudioFailureNotice } from '@/components/timers/AudioFailureNotice';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { listSoundMixes } from '@/db/sound-mixes';
-import { useQuery } from '@/hooks/use-query';
-import { useMixerStore } from '@/hooks/use-timer-stores';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { listSoundMixes } from '@/db/ambience/sound-mixes';
+import { useQuery } from '@/hooks/runtime/use-query';
+import { useMixerStore } from '@/hooks/timers/use-timer-stores';
 
 export default function AmbienceScreen(): ReactNode {
   const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { GuideTopic } from '@/components/settings/GuideTopic';
 import { STREAK_COLOR } from '@/components/stats/streak-color';
-import { Grid } from '@/components/ui/Grid';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Grid } from '@/components/ui/layout/Grid';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { icons, moduleIcons } from '@/constants/icons';
 import { moduleColors } from '@/constants/theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 const TOPICS = [
   { id: 'notes', symbol: icons.paste, color: moduleColors.study },

@@ -7,12 +7,12 @@ import { ImportList } from '@/components/import/ImportList';
 import { NotesErrorDialog } from '@/components/import/NotesErrorDialog';
 import { SaveButton } from '@/components/import/SaveButton';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { DiscardDialog } from '@/components/ui/DiscardDialog';
-import { Screen } from '@/components/ui/Screen';
-import { findSet } from '@/db/sets';
-import { useImportDraft } from '@/hooks/use-import-draft';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useQuery } from '@/hooks/use-query';
+import { Screen } from '@/components/ui/layout/Screen';
+import { DiscardDialog } from '@/components/ui/overlays/DiscardDialog';
+import { findSet } from '@/db/library/sets';
+import { useImportDraft } from '@/hooks/import/use-import-draft';
+import { useLeaveGuard } from '@/hooks/navigation/use-leave-guard';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 type RouteParameters = { setId?: string; folderId?: string; example?: string };
 

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { AddMenuButton } from '@/components/library/AddMenuButton';
 import { EmptyLibrary } from '@/components/library/EmptyLibrary';
 import { LibraryList } from '@/components/library/LibraryList';
-import { Button } from '@/components/ui/Button';
-import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
+import { Button } from '@/components/ui/buttons/Button';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
 import { icons } from '@/constants/icons';
-import { listFolderSummaries } from '@/db/library-summary';
-import { useQuery } from '@/hooks/use-query';
+import { listFolderSummaries } from '@/db/library/library-summary';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 export default function LibraryScreen(): ReactNode {
   const { t } = useTranslation();

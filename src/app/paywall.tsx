@@ -3,18 +3,18 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BenefitList } from '@/components/paywall/BenefitList';
-import { PaywallHeading } from '@/components/paywall/PaywallHeading';
-import { PurchaseControls } from '@/components/paywall/PurchaseControls';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
+import { BenefitList } from '@/components/pro/BenefitList';
+import { PaywallHeading } from '@/components/pro/PaywallHeading';
+import { PurchaseControls } from '@/components/pro/PurchaseControls';
+import { Button } from '@/components/ui/buttons/Button';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
-import { useGoBack } from '@/hooks/use-go-back';
-import { useIsPro } from '@/hooks/use-pro';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
+import { useIsPro } from '@/hooks/pro/use-pro';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 import { parsePaywallParameters } from '@/lib/pro/paywall-parameters';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '@/components/search/SearchField';
 import { SearchResults } from '@/components/search/SearchResults';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { useDebouncedValue } from '@/hooks/ui/use-debounced-value';
 
 export default function SearchScreen(): ReactNode {
   const { t } = useTranslation();

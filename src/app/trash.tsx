@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyTrashButton } from '@/components/trash/EmptyTrashButton';
 import { TrashList } from '@/components/trash/TrashList';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { listTrashSummaries } from '@/db/trash-entries';
-import { useQuery } from '@/hooks/use-query';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { listTrashSummaries } from '@/db/trash/trash-entries';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { TRASH_RETENTION_DAYS } from '@/lib/trash/retention';
 
 export default function TrashScreen(): ReactNode {

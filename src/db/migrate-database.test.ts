@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 
-import { countAllCards, insertCards } from './cards';
+import { countAllCards, insertCards } from './cards/cards';
 import { migrateDatabase } from './migrate-database';
-import { buildCards, seedSet } from '../../test/builders';
-import { createTestTransaction } from '../../test/test-transaction';
+import { buildCards, seedSet } from '../../test/builders/library-builders';
+import { createTestTransaction } from '../../test/support/test-transaction';
 
 test('enables foreign keys', async () => {
   const transaction = await createTestTransaction();

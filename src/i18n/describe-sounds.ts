@@ -1,4 +1,4 @@
-import type { AmbienceId } from '@/lib/sound/catalog';
+import type { AmbienceId } from '@/lib/ambience/catalog';
 
 import { i18n } from './i18n';
 

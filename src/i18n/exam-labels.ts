@@ -1,4 +1,4 @@
-import type { ExamPlan } from '@/lib/library/exam-plan';
+import type { ExamPlan } from '@/lib/study/exam-plan';
 
 import { i18n } from './i18n';
 

@@ -1,9 +1,9 @@
-import { countAllCards, insertCards } from '@/db/cards';
-import { createFolder, listFolders } from '@/db/folders';
-import { createSet } from '@/db/sets';
+import { countAllCards, insertCards } from '@/db/cards/cards';
+import { createFolder, listFolders } from '@/db/library/folders';
+import { createSet } from '@/db/library/sets';
 
-import { buildCards } from '../../test/builders';
-import { startTestRuntime } from '../../test/test-runtime';
+import { buildCards } from '../../test/builders/library-builders';
+import { startTestRuntime } from '../../test/support/test-runtime';
 
 function importCards(runtime, cardCount) {
   return runtime.commit((transaction) => {

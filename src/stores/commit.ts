@@ -1,9 +1,9 @@
-import { CardLimitError } from '@/db/card-limit-error';
 import type { Database, Transaction } from '@/db/database';
+import { CardLimitError } from '@/db/pro/card-limit-error';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
 
-import type { EntitlementStore } from './entitlement-store';
+import type { EntitlementStore } from './pro/entitlement-store';
 import type { RevisionStore } from './revision-store';
 import type { Toast } from './toast-store';
 

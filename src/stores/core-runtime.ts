@@ -3,9 +3,9 @@ import type { Entitlement } from '@/lib/pro/entitlement';
 import type { Services } from '@/services/services';
 
 import { createCommit, type Commit } from './commit';
-import { createEntitlementStore, type EntitlementStore } from './entitlement-store';
 import { createLifecycle, type Lifecycle } from './lifecycle';
 import { createNotificationStore, type NotificationStore } from './notification-store';
+import { createEntitlementStore, type EntitlementStore } from './pro/entitlement-store';
 import { createRevisionStore, type RevisionStore } from './revision-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
 import { createToastStore, type Toast, type ToastStore } from './toast-store';

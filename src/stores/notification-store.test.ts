@@ -1,5 +1,5 @@
 import { createNotificationStore } from './notification-store';
-import { createTestServices } from '../../test/test-services';
+import { createTestServices } from '../../test/support/test-services';
 
 const message = { title: 'Title', body: 'Body', route: '/' };
 const dailyNotification = { kind: 'daily', time: '19:30', message };

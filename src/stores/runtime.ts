@@ -6,11 +6,11 @@ import type { Services } from '@/services/services';
 import { startAutomaticBackups } from './backup/automatic-backups';
 import { createBrewStores, type BrewStores } from './brew/brew-stores';
 import { createCoreRuntime, type CoreRuntime } from './core-runtime';
-import { readCachedEntitlement } from './entitlement-store';
-import { startTrashExpiry } from './library/trash-expiry';
+import { readCachedEntitlement } from './pro/entitlement-store';
 import { startDailyReminder } from './reminders/daily-reminder';
 import { startReviewAdmission } from './review/review-admission';
 import { createTimerStores, type TimerStores } from './timers/timer-stores';
+import { startTrashExpiry } from './trash/trash-expiry';
 
 /** One running instance of the app, outside React. */
 export type Runtime = CoreRuntime & TimerStores & BrewStores;

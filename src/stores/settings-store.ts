@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from '@/db/database';
-import { readSettings, writeSettings } from '@/db/settings';
+import { readSettings, writeSettings } from '@/db/settings/settings';
 import type { Settings } from '@/lib/settings/settings';
 
 import type { Commit } from './commit';

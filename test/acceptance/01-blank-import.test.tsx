@@ -1,6 +1,6 @@
-import { pasteNotes, readSavedCards } from '../import-actions';
-import { renderApp } from '../render-app';
-import { pressControl } from '../user-actions';
+import { pasteNotes, readSavedCards } from '../actions/import-actions';
+import { pressControl } from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 test('saves pasted questions to a new set on a fresh install', async () => {
   const { database } = await renderApp();

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { countAllCards } from '@/db/cards';
-import { listSetChoices } from '@/db/set-choices';
+import { countAllCards } from '@/db/cards/cards';
+import { listSetChoices } from '@/db/library/set-choices';
 
-import { buildCards, seedSet } from '../builders';
-import { buildNotes, pasteNotes } from '../import-actions';
-import { renderApp } from '../render-app';
-import { pressControl } from '../user-actions';
+import { buildNotes, pasteNotes } from '../actions/import-actions';
+import { pressControl } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 const NOTES = buildNotes(10);
 

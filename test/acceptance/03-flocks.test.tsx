@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { dragSlider, pressControl } from '../user-actions';
+import { dragSlider, pressControl } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 beforeEach(async () => {
   await renderApp({

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../render-app';
-import { buildStudyDevice } from '../study-fixtures';
-import { pressControl } from '../user-actions';
+import { pressControl } from '../actions/user-actions';
+import { buildStudyDevice } from '../builders/study-builders';
+import { renderApp } from '../support/render-app';
 
 test('shows "I t b w t W." in first-letter mode', async () => {
   const cards = [{ front: 'John 1:1', back: 'In the beginning was the Word.' }];

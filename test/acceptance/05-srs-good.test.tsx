@@ -1,8 +1,8 @@
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { gradeCard } from '../review-actions';
-import { findSrsState } from '../review-support';
-import { pressControl } from '../user-actions';
+import { gradeCard } from '../actions/review-actions';
+import { pressControl } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
+import { findSrsState } from '../support/review-support';
 
 test('schedules a card studied once 1 day ahead with 1 repetition on Good', async () => {
   const { database } = await renderApp({

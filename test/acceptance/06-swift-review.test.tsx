@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { studySessions } from '@/db/schema/activity';
 
-import { buildCards, seedTwoFolders } from '../builders';
-import { renderApp } from '../render-app';
-import { gradeCard } from '../review-actions';
-import { pressControl } from '../user-actions';
+import { gradeCard } from '../actions/review-actions';
+import { pressControl } from '../actions/user-actions';
+import { buildCards, seedTwoFolders } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 function seedDueCards(transaction) {
   seedTwoFolders(transaction, {

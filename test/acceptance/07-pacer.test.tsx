@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 
-import { renderApp } from '../render-app';
-import { advanceTime, enterText, pressControl, runAndSettle } from '../user-actions';
+import { advanceTime, enterText, pressControl, runAndSettle } from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 /** Only playback events arrive while the screen is locked. No JavaScript timer fires. */
 async function readLockedForSixMinutes() {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { readBrewLogs, seedBrewLog } from '../brew-builders';
-import { renderApp } from '../render-app';
-import { advanceTime, dragSlider, enterText, pressControl } from '../user-actions';
+import { advanceTime, dragSlider, enterText, pressControl } from '../actions/user-actions';
+import { readBrewLogs, seedBrewLog } from '../builders/brew-builders';
+import { renderApp } from '../support/render-app';
 
 async function enterRecipe() {
   await pressControl(/^Brewed/);

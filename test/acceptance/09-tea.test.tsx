@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../render-app';
-import { enterText, pressControl, selectRowOption } from '../user-actions';
+import { enterText, pressControl, selectRowOption } from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 test('350 ml of a tea with 1 g per 100 ml needs 3.5 g', async () => {
   await renderApp({ isPro: true, path: '/brew' });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../render-app';
-import { pressControl } from '../user-actions';
+import { pressControl } from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 test('tapping Brewed opens the Paywall for a free user', async () => {
   await renderApp();

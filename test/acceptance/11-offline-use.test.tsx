@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 
 import { MINUTE_MS } from '@/lib/time/units';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { advanceTime, enterText, pressControl, runAndSettle } from '../user-actions';
+import { advanceTime, enterText, pressControl, runAndSettle } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 /** Renders the app with an unreachable store, which is its only network service. */
 function renderOfflineApp(options?) {

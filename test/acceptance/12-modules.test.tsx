@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../render-app';
-import { pressControl } from '../user-actions';
+import { pressControl } from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 test('the last enabled module cannot be turned off', async () => {
   await renderApp({ path: '/settings' });

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { findSet } from '@/db/sets';
+import { findSet } from '@/db/library/sets';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { enterText, runAndSettle } from '../user-actions';
+import { enterText, runAndSettle } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 test.each([
   ['increment', 21],

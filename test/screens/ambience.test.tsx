@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSoundMix, listSoundMixes } from '@/db/sound-mixes';
+import { createSoundMix, listSoundMixes } from '@/db/ambience/sound-mixes';
 
-import { renderApp } from '../render-app';
 import {
   doublePressControl,
   dragSlider,
   enterText,
   pressControl,
   runAndSettle,
-} from '../user-actions';
+} from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 function seedCabinMix(transaction) {
   createSoundMix(transaction, 'Cabin', { fireplace: 0.7, windy_forest: 0.3 });

@@ -1,12 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { countAllCards } from '@/db/cards';
+import { countAllCards } from '@/db/cards/cards';
 
-import { finishTask, pickBackupFile, runTask, storeAutomaticBackup } from '../backup-actions';
-import { readBackupFixture } from '../backup-support';
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { doublePressControl, pressControl, suspendApp } from '../user-actions';
+import {
+  finishTask,
+  pickBackupFile,
+  runTask,
+  storeAutomaticBackup,
+} from '../actions/backup-actions';
+import { doublePressControl, pressControl, suspendApp } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { readBackupFixture } from '../support/backup-support';
+import { renderApp } from '../support/render-app';
 
 function renderBackupScreen(configure?) {
   return renderApp({

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { seedBrewLog, seedCoffeeTimer } from '../brew-builders';
-import { renderApp } from '../render-app';
-import { doublePressControl, dragSlider, enterText, pressControl } from '../user-actions';
+import { doublePressControl, dragSlider, enterText, pressControl } from '../actions/user-actions';
+import { seedBrewLog, seedCoffeeTimer } from '../builders/brew-builders';
+import { renderApp } from '../support/render-app';
 
 function renderCalculator(options?) {
   return renderApp({ isPro: true, path: '/brew/v60', ...options });

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/lib/time/units';
 
-import { readBrewLogs, seedBrewLog } from '../brew-builders';
-import { renderApp } from '../render-app';
-import { doublePressControl, enterText, pressControl } from '../user-actions';
+import { doublePressControl, enterText, pressControl } from '../actions/user-actions';
+import { readBrewLogs, seedBrewLog } from '../builders/brew-builders';
+import { renderApp } from '../support/render-app';
 
 const FINISHED_PATH = '/brew/finished/log-1';
 const EDITOR_PATH = '/brew/log/log-1';

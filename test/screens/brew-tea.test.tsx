@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { GREEN_TEA_RECIPE, readBrewLogs, seedTeaTimer } from '../brew-builders';
-import { renderApp } from '../render-app';
-import { advanceTime, doublePressControl, enterText, pressControl } from '../user-actions';
+import { advanceTime, doublePressControl, enterText, pressControl } from '../actions/user-actions';
+import { GREEN_TEA_RECIPE, readBrewLogs, seedTeaTimer } from '../builders/brew-builders';
+import { renderApp } from '../support/render-app';
 
 function renderTea(options?) {
   return renderApp({ isPro: true, path: '/brew/tea', ...options });

@@ -2,9 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import * as stepListModule from '@/components/brew/timer/BrewStepList';
 
-import { readBrewLogs, seedCoffeeTimer } from '../brew-builders';
-import { renderApp } from '../render-app';
-import { revokePro } from '../timer-runtime';
 import {
   advanceTime,
   doublePressControl,
@@ -12,7 +9,10 @@ import {
   pressControl,
   runAndSettle,
   suspendApp,
-} from '../user-actions';
+} from '../actions/user-actions';
+import { readBrewLogs, seedCoffeeTimer } from '../builders/brew-builders';
+import { renderApp } from '../support/render-app';
+import { revokePro } from '../support/timer-runtime';
 
 function renderTimer(positionSec, options?) {
   return renderApp({

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { countAllCards, findCard } from '@/db/cards';
+import { countAllCards, findCard } from '@/db/cards/cards';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { doublePressControl, enterText, pressControl } from '../user-actions';
+import { doublePressControl, enterText, pressControl } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 function renderEditor(path, cardCount = 1) {
   return renderApp({

@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { countSetCards, listCards } from '@/db/cards';
-import { listFolderSummaries } from '@/db/library-summary';
+import { countSetCards, listCards } from '@/db/cards/cards';
+import { listFolderSummaries } from '@/db/library/library-summary';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { doublePressControl, enterText, fireButtonEvent, pressControl } from '../user-actions';
+import {
+  doublePressControl,
+  enterText,
+  fireButtonEvent,
+  pressControl,
+} from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 /** Opens a set of `cardCount` cards and long-presses the second. */
 async function renderSelection(cardCount = 3) {

@@ -1,14 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
-import { countAllCards } from '@/db/cards';
+import { countAllCards } from '@/db/cards/cards';
 
-import { finishTask, pickBackupFile, runTask, storeAutomaticBackup } from '../backup-actions';
-import { seedSet } from '../builders';
-import { renderOnDevice } from '../render-app';
-import { prepareDevice } from '../test-runtime';
-import { createTestServices } from '../test-services';
-import { doublePressControl, pressControl } from '../user-actions';
+import {
+  finishTask,
+  pickBackupFile,
+  runTask,
+  storeAutomaticBackup,
+} from '../actions/backup-actions';
+import { doublePressControl, pressControl } from '../actions/user-actions';
+import { seedSet } from '../builders/library-builders';
+import { renderOnDevice } from '../support/render-app';
+import { prepareDevice } from '../support/test-runtime';
+import { createTestServices } from '../support/test-services';
 
 // Without the native module's initial metrics, `SafeAreaProvider` renders no children.
 jest.mock(

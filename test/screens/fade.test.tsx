@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { getDayCounts } from '@/db/day-activities';
+import { getDayCounts } from '@/db/stats/day-activities';
 
-import { buildCards } from '../builders';
-import { renderApp } from '../render-app';
-import { buildStudyDevice } from '../study-fixtures';
-import { advanceTime, doublePressControl, pressControl } from '../user-actions';
+import { advanceTime, doublePressControl, pressControl } from '../actions/user-actions';
+import { buildCards } from '../builders/library-builders';
+import { buildStudyDevice } from '../builders/study-builders';
+import { renderApp } from '../support/render-app';
 
 const CARD_QUERY = '?cardId=set-1-card-1';
 

@@ -3,15 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { focusSessions } from '@/db/schema/activity';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 
-import { renderApp } from '../render-app';
-import { denyNotifications } from '../timer-runtime';
 import {
   advanceTime,
   doublePressControl,
   enterText,
   pressControl,
   suspendApp,
-} from '../user-actions';
+} from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
+import { denyNotifications } from '../support/timer-runtime';
 
 async function startFocus(options?) {
   const runtime = await renderApp(options);

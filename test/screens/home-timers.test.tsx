@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS, SECOND_MS } from '@/lib/time/units';
 
-import { renderApp } from '../render-app';
-import { PACER_PLAN } from '../timer-runtime';
-import { advanceTime, pressControl, runAndSettle, suspendApp } from '../user-actions';
+import { advanceTime, pressControl, runAndSettle, suspendApp } from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
+import { PACER_PLAN } from '../support/timer-runtime';
 
 /** Runs both timers and the mixer while their modules are hidden. */
 async function renderHomeWithTimers() {

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 
-import { renderApp } from '../render-app';
-import { advanceTime, suspendApp } from '../user-actions';
+import { advanceTime, suspendApp } from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 test.each([
   [9, 'Good morning'],

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildNotes, openNotesFile, pasteNotes } from '../import-actions';
-import { renderApp } from '../render-app';
-import { doublePressControl, pressControl } from '../user-actions';
+import { buildNotes, openNotesFile, pasteNotes } from '../actions/import-actions';
+import { doublePressControl, pressControl } from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 const FIVE_MEGABYTES = 5 * 1024 * 1024;
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { seedSet } from '../builders';
-import { pasteNotes, readSavedCards } from '../import-actions';
-import { renderApp } from '../render-app';
-import { enterText, pressControl, selectRowOption } from '../user-actions';
+import { pasteNotes, readSavedCards } from '../actions/import-actions';
+import { enterText, pressControl, selectRowOption } from '../actions/user-actions';
+import { seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 const NOTES = 'nido – nest\nala – wing';
 

@@ -1,20 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { countAllCards, countSetCards } from '@/db/cards';
-import { listSetChoices } from '@/db/set-choices';
-import { findSet } from '@/db/sets';
+import { countAllCards, countSetCards } from '@/db/cards/cards';
+import { listSetChoices } from '@/db/library/set-choices';
+import { findSet } from '@/db/library/sets';
 
-import { seedSet, seedTwoFolders } from '../builders';
-import { pasteNotes, readSavedCards } from '../import-actions';
-import { renderApp } from '../render-app';
+import { pasteNotes, readSavedCards } from '../actions/import-actions';
 import {
   doublePressControl,
   enterText,
   pressControl,
   runAndSettle,
   selectRowOption,
-} from '../user-actions';
+} from '../actions/user-actions';
+import { seedSet, seedTwoFolders } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 const NOTES = 'Spanish birds\n\nnido – nest\nala – wing';
 

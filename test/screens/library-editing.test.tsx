@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { listFolders } from '@/db/folders';
-import { listSetChoices } from '@/db/set-choices';
+import { listFolders } from '@/db/library/folders';
+import { listSetChoices } from '@/db/library/set-choices';
 
-import { buildCards, seedTwoFolders } from '../builders';
-import { renderApp } from '../render-app';
-import { doublePressControl, enterText, fireButtonEvent, pressControl } from '../user-actions';
+import {
+  doublePressControl,
+  enterText,
+  fireButtonEvent,
+  pressControl,
+} from '../actions/user-actions';
+import { buildCards, seedTwoFolders } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 function renderLibrary() {
   return renderApp({

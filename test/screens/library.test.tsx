@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFolder } from '@/db/folders';
+import { createFolder } from '@/db/library/folders';
 import { MINUTE_MS } from '@/lib/time/units';
 
-import { buildCards, seedSet } from '../builders';
-import { TEST_START_TIME } from '../clock.fake';
-import { renderApp } from '../render-app';
-import { advanceTime, pressControl } from '../user-actions';
+import { advanceTime, pressControl } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { TEST_START_TIME } from '../fakes/clock.fake';
+import { renderApp } from '../support/render-app';
 
 function seedLibrary(transaction) {
   seedSet(transaction, { cards: [...buildCards(2, { srs: {} }), ...buildCards(3)] });

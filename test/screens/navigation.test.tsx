@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from '../render-app';
-import { pressControl } from '../user-actions';
+import { pressControl } from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 test('explains an unknown route', async () => {
   await renderApp({ path: '/unknown' });

@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import * as buttonModule from '@/components/ui/Button';
+import * as buttonModule from '@/components/ui/buttons/Button';
 import { readingSessions } from '@/db/schema/activity';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 
-import { renderApp } from '../render-app';
 import {
   advanceTime,
   doublePressControl,
   enterText,
   pressControl,
   runAndSettle,
-} from '../user-actions';
+} from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 async function readForSixMinutes() {
   const runtime = await renderApp();

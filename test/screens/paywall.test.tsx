@@ -3,9 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { SECOND_MS } from '@/lib/time/units';
 import { unavailableBilling } from '@/services/billing/unavailable-billing';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { advanceTime, doublePressControl, pressControl, runAndSettle } from '../user-actions';
+import {
+  advanceTime,
+  doublePressControl,
+  pressControl,
+  runAndSettle,
+} from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 const BUY_LABEL = 'Buy for $19.99';
 

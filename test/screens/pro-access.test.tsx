@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/lib/time/units';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { pressControl, suspendApp } from '../user-actions';
+import { pressControl, suspendApp } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 function seedStudiedCards(transaction) {
   seedSet(transaction, { cards: buildCards(2, { stage: 'studied' }) });

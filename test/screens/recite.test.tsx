@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listCards } from '@/db/cards';
-import { getDayCounts } from '@/db/day-activities';
+import { listCards } from '@/db/cards/cards';
+import { getDayCounts } from '@/db/stats/day-activities';
 
-import { renderApp } from '../render-app';
-import { buildStudyDevice, VERSE_LETTERS } from '../study-fixtures';
-import { enterText, pressControl, runAndSettle } from '../user-actions';
+import { enterText, pressControl, runAndSettle } from '../actions/user-actions';
+import { buildStudyDevice, VERSE_LETTERS } from '../builders/study-builders';
+import { renderApp } from '../support/render-app';
 
 const INPUT_LABEL = 'Type first letters';
 const CARD_QUERY = '?cardId=set-1-card-1';

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { renderApp } from '../render-app';
 import {
   doublePressControl,
   pressControl,
   runAndSettle,
   selectPickerOption,
   suspendApp,
-} from '../user-actions';
+} from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
 
 function renderSettings({ status = 'granted', is24HourClock = false, ...settings } = {}) {
   return renderApp({

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { gradeCard } from '../review-actions';
-import { advanceTime, pressControl, suspendApp } from '../user-actions';
+import { gradeCard } from '../actions/review-actions';
+import { advanceTime, pressControl, suspendApp } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 /** Renders Home for a Pro user with 2 cards that fall due after `delayMs`. */
 function renderHome(delayMs) {

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '@/lib/time/units';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { pressControl, suspendApp } from '../user-actions';
+import { pressControl, suspendApp } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 function renderCalendar() {
   return renderApp({

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { incrementDayCounts } from '@/db/day-activities';
+import { incrementDayCounts } from '@/db/stats/day-activities';
 import { DEFAULT_STUDY_OPTIONS } from '@/lib/study/study-options';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 
-import { buildCards, seedSet } from '../builders';
-import { TEST_START_TIME } from '../clock.fake';
-import { renderApp } from '../render-app';
-import { gradeCard } from '../review-actions';
-import { advanceTime, doublePressControl, enterText, pressControl } from '../user-actions';
+import { gradeCard } from '../actions/review-actions';
+import { advanceTime, doublePressControl, enterText, pressControl } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { TEST_START_TIME } from '../fakes/clock.fake';
+import { renderApp } from '../support/render-app';
 
 const VERSES = [
   { front: 'Verse 1', back: 'The nuthatch walks the oak head down.' },

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { advanceTime, enterText, pressControl } from '../user-actions';
+import { advanceTime, enterText, pressControl } from '../actions/user-actions';
+import { seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 async function renderResults(queryText) {
   const { services } = await renderApp({

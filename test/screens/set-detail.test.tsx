@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { findSet, updateSet } from '@/db/sets';
+import { findSet, updateSet } from '@/db/library/sets';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
 import {
   doublePressControl,
   dragSlider,
   emitSliderEvent,
   pressControl,
   runAndSettle,
-} from '../user-actions';
+} from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 function renderSet(setOptions = {}, appOptions = {}) {
   const seed = (transaction) => seedSet(transaction, { cards: buildCards(45), ...setOptions });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { readSettings } from '@/db/settings';
+import { readSettings } from '@/db/settings/settings';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { pressControl, selectRowOption } from '../user-actions';
+import { pressControl, selectRowOption } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 const path = '/settings';
 

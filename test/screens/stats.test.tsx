@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { incrementDayCounts } from '@/db/day-activities';
+import { incrementDayCounts } from '@/db/stats/day-activities';
 import { MINUTE_MS } from '@/lib/time/units';
 
-import { seedDayActivities, seedStudySession } from '../activity-builders';
-import { seedBrewLog } from '../brew-builders';
-import { renderApp } from '../render-app';
-import { advanceTime, pressControl, runAndSettle } from '../user-actions';
+import { advanceTime, pressControl, runAndSettle } from '../actions/user-actions';
+import { seedDayActivities, seedStudySession } from '../builders/activity-builders';
+import { seedBrewLog } from '../builders/brew-builders';
+import { renderApp } from '../support/render-app';
 
 // Today is Monday, 1 March 2027.
 function seedHistory(transaction) {

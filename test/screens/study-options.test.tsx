@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
-import { readSettings } from '@/db/settings';
+import { readSettings } from '@/db/settings/settings';
 
-import { buildCards } from '../builders';
-import { renderApp } from '../render-app';
-import { buildLongText, buildStudyDevice } from '../study-fixtures';
-import { advanceTime, fireButtonEvent, pressControl, runAndSettle } from '../user-actions';
+import { advanceTime, fireButtonEvent, pressControl, runAndSettle } from '../actions/user-actions';
+import { buildCards } from '../builders/library-builders';
+import { buildLongText, buildStudyDevice } from '../builders/study-builders';
+import { renderApp } from '../support/render-app';
 
 function renderStudy(options = {}, cards = buildCards(20)) {
   return renderApp(buildStudyDevice('/study/set-1', { cards, options }));

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { getDayCounts } from '@/db/day-activities';
+import { findSet } from '@/db/library/sets';
 import { studySessions } from '@/db/schema/activity';
-import { findSet } from '@/db/sets';
+import { getDayCounts } from '@/db/stats/day-activities';
 
-import { buildCards } from '../builders';
-import { renderApp } from '../render-app';
-import { buildStudyDevice } from '../study-fixtures';
-import { doublePressControl, pressButtons, pressControl } from '../user-actions';
+import { doublePressControl, pressButtons, pressControl } from '../actions/user-actions';
+import { buildCards } from '../builders/library-builders';
+import { buildStudyDevice } from '../builders/study-builders';
+import { renderApp } from '../support/render-app';
 
 const TODAY_KEY = '2027-03-01';
 

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/lib/time/units';
 
-import { renderApp } from '../render-app';
-import { buildTimerSettings } from '../timer-runtime';
-import { pressControl, runAndSettle, selectRowOption } from '../user-actions';
+import { pressControl, runAndSettle, selectRowOption } from '../actions/user-actions';
+import { renderApp } from '../support/render-app';
+import { buildTimerSettings } from '../support/timer-runtime';
 
 test('previews a cue when it is chosen', async () => {
   const { services } = await renderApp({ path: '/pacer' });

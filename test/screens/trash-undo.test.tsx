@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { countAllCards } from '@/db/cards';
-import { countTrashEntries } from '@/db/trash-entries';
+import { countAllCards } from '@/db/cards/cards';
+import { countTrashEntries } from '@/db/trash/trash-entries';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { doublePressControl, pressControl } from '../user-actions';
+import { doublePressControl, pressControl } from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 let database;
 let services;

@@ -1,13 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { countSetCards } from '@/db/cards';
-import { moveSetToTrash } from '@/db/move-to-trash';
-import { countTrashEntries, listTrashSummaries } from '@/db/trash-entries';
+import { countSetCards } from '@/db/cards/cards';
+import { moveSetToTrash } from '@/db/trash/move-to-trash';
+import { countTrashEntries, listTrashSummaries } from '@/db/trash/trash-entries';
 import { DAY_MS } from '@/lib/time/units';
 
-import { buildCards, seedSet } from '../builders';
-import { renderApp } from '../render-app';
-import { doublePressControl, pressButtons, pressControl, suspendApp } from '../user-actions';
+import {
+  doublePressControl,
+  pressButtons,
+  pressControl,
+  suspendApp,
+} from '../actions/user-actions';
+import { buildCards, seedSet } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
 
 function renderTrash(libraryCardCount = 0) {
   return renderApp({

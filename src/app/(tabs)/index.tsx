@@ -6,10 +6,10 @@ import { ModuleGrid } from '@/components/home/ModuleGrid';
 import { ReviewBanner } from '@/components/home/ReviewBanner';
 import { RunningBrewRows } from '@/components/home/RunningBrewRows';
 import { RunningTimerRows } from '@/components/home/RunningTimerRows';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { TopTabBar } from '@/components/ui/TopTabBar';
-import { useSetting } from '@/hooks/use-settings';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { TopTabBar } from '@/components/ui/layout/TopTabBar';
+import { useSetting } from '@/hooks/settings/use-settings';
 
 export default function HomeScreen(): ReactNode {
   const enabledModules = useSetting('enabledModules');

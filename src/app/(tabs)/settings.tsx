@@ -6,9 +6,9 @@ import { PlanSection } from '@/components/settings/PlanSection';
 import { PreferenceSection } from '@/components/settings/PreferenceSection';
 import { ReminderSection } from '@/components/settings/ReminderSection';
 import { ThemeSection } from '@/components/settings/ThemeSection';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { TopTabBar } from '@/components/ui/TopTabBar';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { TopTabBar } from '@/components/ui/layout/TopTabBar';
 
 export default function SettingsScreen(): ReactNode {
   return (

@@ -7,13 +7,13 @@ import { ReadingChart } from '@/components/stats/ReadingChart';
 import { RecallPanel } from '@/components/stats/RecallPanel';
 import { StreakPanel } from '@/components/stats/StreakPanel';
 import { TotalTiles } from '@/components/stats/TotalTiles';
-import { Grid } from '@/components/ui/Grid';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { TopTabBar } from '@/components/ui/TopTabBar';
-import { getBrewTotals, listDayActivities } from '@/db/stats';
-import { useQuery, useTodayKey } from '@/hooks/use-query';
-import { useViewport } from '@/hooks/use-viewport';
+import { Grid } from '@/components/ui/layout/Grid';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { TopTabBar } from '@/components/ui/layout/TopTabBar';
+import { getBrewTotals, listDayActivities } from '@/db/stats/stats';
+import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { sumActivity } from '@/lib/stats/periods';
 
 export default function StatsScreen(): ReactNode {

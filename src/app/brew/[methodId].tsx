@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { CalculatorScreen } from '@/components/brew/calculator/CalculatorScreen';
 import { ProGuard } from '@/components/pro/ProGuard';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { findBrewLog } from '@/db/brew-logs';
-import { useQuery } from '@/hooks/use-query';
+import { findBrewLog } from '@/db/brew/brew-logs';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { findBrewMethod } from '@/lib/brew/methods';
 import { inferCalculatorInput } from '@/lib/brew/recipe';
 

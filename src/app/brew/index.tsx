@@ -6,9 +6,9 @@ import { MethodGrid } from '@/components/brew/home/MethodGrid';
 import { SectionLinks } from '@/components/brew/home/SectionLinks';
 import { RunningBrewRows } from '@/components/home/RunningBrewRows';
 import { ProGuard } from '@/components/pro/ProGuard';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 
 export default function BrewHomeRoute(): ReactNode {
   const { t } = useTranslation();

@@ -7,10 +7,10 @@ import { describeCoffeeStep } from '@/components/brew/timer/describe-step';
 import { StepTimerScreen } from '@/components/brew/timer/StepTimerScreen';
 import { TotalProgress } from '@/components/brew/timer/TotalProgress';
 import { moduleColors } from '@/constants/theme';
-import { useKeepAwake } from '@/hooks/use-keep-awake';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useSetting } from '@/hooks/use-settings';
-import { useStepTimerScreen } from '@/hooks/use-step-timer-screen';
+import { useStepTimerScreen } from '@/hooks/brew/use-step-timer-screen';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useSetting } from '@/hooks/settings/use-settings';
+import { useKeepAwake } from '@/hooks/timers/use-keep-awake';
 import { getMethodName } from '@/i18n/brew-text';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 

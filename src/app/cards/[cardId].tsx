@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ExistingCardEditor } from '@/components/card-editor/ExistingCardEditor';
+import { ExistingCardEditor } from '@/components/cards/editor/ExistingCardEditor';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { findCard } from '@/db/cards';
-import { useQuery } from '@/hooks/use-query';
+import { findCard } from '@/db/cards/cards';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 export default function EditCardScreen(): ReactNode {
   const { cardId } = useLocalSearchParams();

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FadedText } from '@/components/memorize/FadedText';
-import { PassageLoader, type PassageScreenProps } from '@/components/memorize/PassageLoader';
-import { PassagePanel } from '@/components/memorize/PassagePanel';
+import { FadedText } from '@/components/memorization/FadedText';
+import { PassageLoader, type PassageScreenProps } from '@/components/memorization/PassageLoader';
+import { PassagePanel } from '@/components/memorization/PassagePanel';
 import { StudyHeader } from '@/components/study/StudyHeader';
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
-import { useSaveStudiedCards } from '@/hooks/use-save-studied-cards';
-import { HIDDEN_PERCENTS, type HiddenPercent } from '@/lib/study/fade';
+import { Button } from '@/components/ui/buttons/Button';
+import { Text } from '@/components/ui/content/Text';
+import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
+import { Screen } from '@/components/ui/layout/Screen';
+import { useSaveStudiedCards } from '@/hooks/memorization/use-save-studied-cards';
+import { HIDDEN_PERCENTS, type HiddenPercent } from '@/lib/memorization/fade';
 
 function FadeScreen({ set, scope, passage }: PassageScreenProps): ReactNode {
   const { t } = useTranslation();

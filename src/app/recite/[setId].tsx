@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PassageLoader, type PassageScreenProps } from '@/components/memorize/PassageLoader';
-import { PassagePanel } from '@/components/memorize/PassagePanel';
-import { ReciteControls } from '@/components/memorize/ReciteControls';
-import { RecitedText } from '@/components/memorize/RecitedText';
-import { ReciteSummaryScreen } from '@/components/memorize/ReciteSummaryScreen';
+import { PassageLoader, type PassageScreenProps } from '@/components/memorization/PassageLoader';
+import { PassagePanel } from '@/components/memorization/PassagePanel';
+import { ReciteControls } from '@/components/memorization/ReciteControls';
+import { RecitedText } from '@/components/memorization/RecitedText';
+import { ReciteSummaryScreen } from '@/components/memorization/ReciteSummaryScreen';
 import { StudyHeader } from '@/components/study/StudyHeader';
-import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Screen } from '@/components/ui/layout/Screen';
 import { icons } from '@/constants/icons';
-import { useRecitation } from '@/hooks/use-recitation';
+import { useRecitation } from '@/hooks/memorization/use-recitation';
 
 function ReciteScreen({ set, passage }: PassageScreenProps): ReactNode {
   const { t } = useTranslation();

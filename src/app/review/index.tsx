@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ProGuard } from '@/components/pro/ProGuard';
 import { ReviewSessionScreen } from '@/components/review/ReviewSessionScreen';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { findSet } from '@/db/sets';
-import { useQuery } from '@/hooks/use-query';
+import { findSet } from '@/db/library/sets';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 /** Reviews the set `setId`, or all sets when the parameter is absent or empty. */
 export default function ReviewScreen(): ReactNode {

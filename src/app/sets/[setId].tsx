@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { SetDetail } from '@/components/set-detail/SetDetail';
+import { SetDetail } from '@/components/library/set-detail/SetDetail';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { findSetSummary } from '@/db/library-summary';
-import { useQuery } from '@/hooks/use-query';
+import { findSetSummary } from '@/db/library/library-summary';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 export default function SetScreen(): ReactNode {
   const { setId } = useLocalSearchParams();

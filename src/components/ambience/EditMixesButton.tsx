@@ -1,16 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
-import { Sheet } from '@/components/ui/Sheet';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { icons } from '@/constants/icons';
-import { deleteSoundMix, type SoundMix } from '@/db/sound-mixes';
-import { useRuntime } from '@/hooks/use-runtime';
+import { deleteSoundMix, type SoundMix } from '@/db/ambience/sound-mixes';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { describeSounds } from '@/i18n/describe-sounds';
-import { listMixSounds } from '@/lib/sound/mix';
+import { listMixSounds } from '@/lib/ambience/mix';
 
 type Props = { savedMixes: SoundMix[] };
 

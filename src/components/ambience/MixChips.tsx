@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/buttons/Chip';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import type { SoundMix } from '@/db/sound-mixes';
-import { useIsPro, useRequirePro } from '@/hooks/use-pro';
-import { useMixerStore, useSelectedSounds } from '@/hooks/use-timer-stores';
-import { buildMix, isSameMix, listMixSounds } from '@/lib/sound/mix';
-import { isPremiumSound } from '@/lib/sound/premium-sounds';
+import type { SoundMix } from '@/db/ambience/sound-mixes';
+import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useMixerStore, useSelectedSounds } from '@/hooks/timers/use-timer-stores';
+import { buildMix, isSameMix, listMixSounds } from '@/lib/ambience/mix';
+import { isPremiumSound } from '@/lib/ambience/premium-sounds';
 
 import { SaveMixChip } from './SaveMixChip';
 

@@ -2,14 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { timerIcons } from '@/components/timers/timer-icons';
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { icons } from '@/constants/icons';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { useElapsedMs } from '@/hooks/use-elapsed-ms';
-import { useMixerStore, useSelectedSounds, useSleepTimerStore } from '@/hooks/use-timer-stores';
+import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
+import {
+  useMixerStore,
+  useSelectedSounds,
+  useSleepTimerStore,
+} from '@/hooks/timers/use-timer-stores';
 import { describeSounds } from '@/i18n/describe-sounds';
 import { MINUTE_MS } from '@/lib/time/units';
 import type { Countdown } from '@/lib/timer/countdown';
@@ -55,11 +58,7 @@ export function MixerBar(): ReactNode {
           <Text variant="caption">{t(`ambience.statuses.${status}`)}</Text>
         )}
       </View>
-      <IconButton
-        symbol={timerIcons.stop}
-        label={t('ambience.turnAllOff')}
-        onPress={disableAllSounds}
-      />
+      <IconButton symbol={icons.stop} label={t('ambience.turnAllOff')} onPress={disableAllSounds} />
       <IconButton
         symbol={isPlaying ? icons.pause : icons.play}
         label={t(isPlaying ? 'ambience.pauseAll' : 'ambience.resumeAll')}

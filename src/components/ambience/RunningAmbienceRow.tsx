@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RunningRow } from '@/components/home/RunningRow';
-import { useMixerStore, useSelectedSounds } from '@/hooks/use-timer-stores';
+import { RunningRow } from '@/components/timers/RunningRow';
+import { useMixerStore, useSelectedSounds } from '@/hooks/timers/use-timer-stores';
 import { describeSounds } from '@/i18n/describe-sounds';
 
 export function RunningAmbienceRow(): ReactNode {

@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
-import { NameDialog } from '@/components/ui/NameDialog';
+import { Chip } from '@/components/ui/buttons/Chip';
+import { NameDialog } from '@/components/ui/overlays/NameDialog';
 import { icons } from '@/constants/icons';
-import { createSoundMix } from '@/db/sound-mixes';
-import { useRuntime } from '@/hooks/use-runtime';
+import { createSoundMix } from '@/db/ambience/sound-mixes';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { describeSounds } from '@/i18n/describe-sounds';
+import { listMixSounds, MAX_MIX_COUNT } from '@/lib/ambience/mix';
+import type { SoundVolumes } from '@/lib/ambience/volumes';
 import { MAX_MIX_NAME_LENGTH } from '@/lib/limits';
-import { listMixSounds, MAX_MIX_COUNT } from '@/lib/sound/mix';
-import type { SoundVolumes } from '@/lib/sound/volumes';
 
 type Props = { mix: SoundVolumes; savedMixCount: number };
 

@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
-import { IconButton } from '@/components/ui/IconButton';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useSelectedSounds, useSleepTimerStore } from '@/hooks/use-timer-stores';
-
-import { ambienceIcons } from './ambience-icons';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { ChoiceSheet } from '@/components/ui/overlays/ChoiceSheet';
+import { icons } from '@/constants/icons';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useSelectedSounds, useSleepTimerStore } from '@/hooks/timers/use-timer-stores';
 
 const DURATIONS_MIN = [15, 30, 45, 60, 90];
 const OFF_CHOICE_ID = 'off';
@@ -34,7 +33,7 @@ export function SleepTimerButton(): ReactNode {
   return (
     <>
       <IconButton
-        symbol={ambienceIcons.sleepTimer}
+        symbol={icons.moon}
         label={t('ambience.sleepTimer.title')}
         variant={plannedMin ? 'primary' : 'secondary'}
         onPress={openSheet}

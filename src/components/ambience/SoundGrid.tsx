@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Grid } from '@/components/ui/Grid';
-import { useViewport } from '@/hooks/use-viewport';
-import { AMBIENCE_IDS } from '@/lib/sound/catalog';
+import { Grid } from '@/components/ui/layout/Grid';
+import { useViewport } from '@/hooks/ui/use-viewport';
+import { AMBIENCE_IDS } from '@/lib/ambience/catalog';
 
 import { SoundTile } from './SoundTile';
 

@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProBadge } from '@/components/pro/ProBadge';
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ScalePressable } from '@/components/ui/ScalePressable';
-import { SwitchIndicator } from '@/components/ui/SwitchIndicator';
-import { Text } from '@/components/ui/Text';
+import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
+import { IconBadge } from '@/components/ui/content/IconBadge';
+import { Text } from '@/components/ui/content/Text';
+import { SwitchIndicator } from '@/components/ui/inputs/SwitchIndicator';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { ambienceIcons } from '@/constants/icons';
 import { applyOpacity, colors, moduleColors, spacing } from '@/constants/theme';
-import { useIsPro, useRequirePro } from '@/hooks/use-pro';
-import { useMixerStore, useSelectedSounds } from '@/hooks/use-timer-stores';
-import { useViewport } from '@/hooks/use-viewport';
-import type { AmbienceId } from '@/lib/sound/catalog';
-import { isPremiumSound } from '@/lib/sound/premium-sounds';
+import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useMixerStore, useSelectedSounds } from '@/hooks/timers/use-timer-stores';
+import { useViewport } from '@/hooks/ui/use-viewport';
+import type { AmbienceId } from '@/lib/ambience/catalog';
+import { isPremiumSound } from '@/lib/ambience/premium-sounds';
 
-import { ambienceIcons } from './ambience-icons';
 import { VolumeSlider } from './VolumeSlider';
 
 type Props = { ambienceId: AmbienceId };

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Slider } from '@/components/ui/Slider';
+import { Slider } from '@/components/ui/inputs/Slider';
 import { moduleColors } from '@/constants/theme';
-import { useMixerStore } from '@/hooks/use-timer-stores';
-import type { AmbienceId } from '@/lib/sound/catalog';
-import { getVolume } from '@/lib/sound/mix';
+import { useMixerStore } from '@/hooks/timers/use-timer-stores';
+import type { AmbienceId } from '@/lib/ambience/catalog';
+import { getVolume } from '@/lib/ambience/mix';
 
 const MAX_PERCENT = 100;
 

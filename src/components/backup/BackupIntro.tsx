@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { MetricPanel } from '@/components/ui/MetricPanel';
-import { Text } from '@/components/ui/Text';
+import { IconBadge } from '@/components/ui/content/IconBadge';
+import { MetricPanel } from '@/components/ui/content/MetricPanel';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
 import type { RecordCounts } from '@/lib/backup/record-counts';
-
-import { backupIcons } from './backup-icons';
 
 const METRIC_KEYS = ['cards', 'sessions', 'brews'] as const;
 
@@ -26,7 +25,7 @@ export function BackupIntro({ counts }: Props): ReactNode {
     <>
       <BlurSurface isPadded>
         <View style={styles.header}>
-          <IconBadge symbol={backupIcons.device} color={moduleColors.study} />
+          <IconBadge symbol={icons.shield} color={moduleColors.study} />
           <Text role="heading" variant="bodyStrong" style={styles.title}>
             {t('backup.intro.title')}
           </Text>

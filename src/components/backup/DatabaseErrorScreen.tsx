@@ -1,17 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
-import { ListSection } from '@/components/ui/ListSection';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { TaskRow } from '@/components/ui/TaskRow';
+import { Button } from '@/components/ui/buttons/Button';
+import { Icon } from '@/components/ui/content/Icon';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { TaskRow } from '@/components/ui/lists/TaskRow';
+import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
-import { useBackupTasks } from '@/hooks/use-backup-tasks';
+import { useBackupTasks } from '@/hooks/backup/use-backup-tasks';
 import type { Backup } from '@/lib/backup/backup-schema';
 import type { Services } from '@/services/services';
 import { rebuildDatabase } from '@/stores/backup/restore-backup';

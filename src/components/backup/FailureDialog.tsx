@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
-import type { BackupFailure } from '@/hooks/use-backup-tasks';
+import { Button } from '@/components/ui/buttons/Button';
+import { Dialog } from '@/components/ui/overlays/Dialog';
+import type { BackupFailure } from '@/hooks/backup/use-backup-tasks';
 import { describeBackupRefusal } from '@/i18n/describe-backup-refusal';
 
 type Props = { failure: BackupFailure; onClose: () => void };

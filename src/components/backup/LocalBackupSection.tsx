@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListSection } from '@/components/ui/ListSection';
-import { TaskRow } from '@/components/ui/TaskRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { TaskRow } from '@/components/ui/lists/TaskRow';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
-import type { BackupListing } from '@/hooks/use-local-backups';
+import type { BackupListing } from '@/hooks/backup/use-local-backups';
 import { formatDate } from '@/lib/time/format-date';
 import type { BackupKind } from '@/services/backup-storage/backup-storage';
 import type { DeviceLocale } from '@/services/device/device';
 import type { PickedFile } from '@/services/files/files';
 
-import { backupIcons } from './backup-icons';
-
-const KIND_SYMBOLS = { automatic: backupIcons.automatic, beforeRestore: icons.undo };
+const KIND_SYMBOLS = { automatic: icons.history, beforeRestore: icons.undo };
 
 type Props = {
   kind: BackupKind;

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
-import { DialogButtons } from '@/components/ui/DialogButtons';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Text } from '@/components/ui/content/Text';
+import { Dialog } from '@/components/ui/overlays/Dialog';
+import { DialogButtons } from '@/components/ui/overlays/DialogButtons';
 import { spacing } from '@/constants/theme';
 import type { Backup } from '@/lib/backup/backup-schema';
 import { countBackupRecords, type RecordCounts } from '@/lib/backup/record-counts';

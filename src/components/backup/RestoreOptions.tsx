@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListSection } from '@/components/ui/ListSection';
-import { Notice } from '@/components/ui/Notice';
-import { TaskRow } from '@/components/ui/TaskRow';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { TaskRow } from '@/components/ui/lists/TaskRow';
 import { icons } from '@/constants/icons';
-import type { BackupTasks } from '@/hooks/use-backup-tasks';
-import { useLocalBackups } from '@/hooks/use-local-backups';
+import type { BackupTasks } from '@/hooks/backup/use-backup-tasks';
+import { useLocalBackups } from '@/hooks/backup/use-local-backups';
 import type { Backup } from '@/lib/backup/backup-schema';
 import type { RecordCounts } from '@/lib/backup/record-counts';
 import type { PickedFile } from '@/services/files/files';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 import { icons } from '@/constants/icons';
 import type { BrewLog } from '@/db/schema/brew';
 import { formatDose } from '@/i18n/brew-text';
@@ -10,7 +10,6 @@ import { findGuide } from '@/lib/brew/guides';
 import { getBrewMethod } from '@/lib/brew/methods';
 import type { Taste } from '@/lib/brew/tastes';
 
-import { brewIcons } from './brew-icons';
 import { getGuideHref } from './brew-navigation';
 
 type Props = { title: string; log: BrewLog; taste: Taste };
@@ -35,5 +34,5 @@ export function AdviceNotice({ title, log, taste }: Props): ReactNode {
     label: t('brew.advice.openGuide', { title: guide.title }),
     onPress: () => router.navigate(getGuideHref(guide.id)),
   };
-  return <Notice title={title} symbol={brewIcons.advice} message={advice.text} action={action} />;
+  return <Notice title={title} symbol={icons.lightbulb} message={advice.text} action={action} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NumberStepper } from '@/components/ui/NumberStepper';
+import { NumberStepper } from '@/components/ui/inputs/NumberStepper';
 import { formatRangeError } from '@/i18n/brew-text';
 import { convertRange, type Unit } from '@/lib/brew/units';
 import type { Range } from '@/lib/number/range';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RunningRow } from '@/components/home/RunningRow';
+import { RunningRow } from '@/components/timers/RunningRow';
 
 export function CompletedFocusRow(): ReactNode {
   const { t } = useTranslation();

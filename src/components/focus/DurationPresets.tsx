@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
-import { useViewport } from '@/hooks/use-viewport';
+import { Chip } from '@/components/ui/buttons/Chip';
+import { ChipGroup } from '@/components/ui/buttons/ChipGroup';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 const PRESET_MINUTES = [15, 25, 50, 90];
 

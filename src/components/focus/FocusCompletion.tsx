@@ -2,16 +2,16 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimerScreen } from '@/components/timers/TimerScreen';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
-import { MetricPanel } from '@/components/ui/MetricPanel';
+import { Button } from '@/components/ui/buttons/Button';
+import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
+import { Icon } from '@/components/ui/content/Icon';
+import { MetricPanel } from '@/components/ui/content/MetricPanel';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { icons } from '@/constants/icons';
 import { moduleColors } from '@/constants/theme';
-import { useFocusMinutesToday } from '@/hooks/use-focus-minutes-today';
-import { useGoBack } from '@/hooks/use-go-back';
-import { useFocusStore } from '@/hooks/use-timer-stores';
+import { useFocusMinutesToday } from '@/hooks/focus/use-focus-minutes-today';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
+import { useFocusStore } from '@/hooks/timers/use-timer-stores';
 
 type Props = { completedMin: number };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TimerRing } from '@/components/timers/TimerRing';
 import { moduleColors } from '@/constants/theme';
-import { useElapsedMs } from '@/hooks/use-elapsed-ms';
+import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
 import { formatCountdown } from '@/lib/time/format-duration';
 import { MINUTE_MS } from '@/lib/time/units';
 import type { Countdown } from '@/lib/timer/countdown';

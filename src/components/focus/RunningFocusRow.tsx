@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RunningRow } from '@/components/home/RunningRow';
-import { useElapsedMs } from '@/hooks/use-elapsed-ms';
-import { useFocusStore } from '@/hooks/use-timer-stores';
+import { RunningRow } from '@/components/timers/RunningRow';
+import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
+import { useFocusStore } from '@/hooks/timers/use-timer-stores';
 import { formatCountdown } from '@/lib/time/format-duration';
 import { MINUTE_MS } from '@/lib/time/units';
 import type { Countdown } from '@/lib/timer/countdown';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSelectedSounds } from '@/hooks/use-timer-stores';
+import { useSelectedSounds } from '@/hooks/timers/use-timer-stores';
 import { describeSounds } from '@/i18n/describe-sounds';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findLastBrewLog } from '@/db/brew-logs';
-import { useIsPro, useRequirePro } from '@/hooks/use-pro';
-import { useQuery } from '@/hooks/use-query';
+import { findLastBrewLog } from '@/db/brew/brew-logs';
+import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { formatDose, getMethodName } from '@/i18n/brew-text';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFocusMinutesToday } from '@/hooks/use-focus-minutes-today';
+import { useFocusMinutesToday } from '@/hooks/focus/use-focus-minutes-today';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 

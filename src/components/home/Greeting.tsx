@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { colors, spacing } from '@/constants/theme';
-import { useLocale } from '@/hooks/use-locale';
-import { useNow } from '@/hooks/use-query';
-import { useViewport } from '@/hooks/use-viewport';
+import { useNow } from '@/hooks/runtime/use-query';
+import { useLocale } from '@/hooks/ui/use-locale';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 import { StreakChip } from './StreakChip';
 

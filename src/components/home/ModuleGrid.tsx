@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 
-import { Grid } from '@/components/ui/Grid';
-import { useViewport } from '@/hooks/use-viewport';
+import { Grid } from '@/components/ui/layout/Grid';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { MODULE_IDS, type ModuleId } from '@/lib/settings/settings';
 
 import { AmbienceTile } from './AmbienceTile';

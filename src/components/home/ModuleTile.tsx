@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProBadge } from '@/components/pro/ProBadge';
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { Icon } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ScalePressable } from '@/components/ui/ScalePressable';
-import { Text } from '@/components/ui/Text';
+import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
+import { Icon } from '@/components/ui/content/Icon';
+import { IconBadge } from '@/components/ui/content/IconBadge';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { icons, moduleIcons } from '@/constants/icons';
 import { colors, moduleColors, spacing } from '@/constants/theme';
 import type { ModuleId } from '@/lib/settings/settings';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findLastPage } from '@/db/reading-sessions';
-import { useQuery } from '@/hooks/use-query';
+import { findLastPage } from '@/db/pacer/reading-sessions';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 

@@ -5,17 +5,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProBadge } from '@/components/pro/ProBadge';
 import { describeReviewStatus } from '@/components/review/describe-review-status';
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { Icon } from '@/components/ui/Icon';
-import { ScalePressable } from '@/components/ui/ScalePressable';
-import { Text } from '@/components/ui/Text';
+import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { icons } from '@/constants/icons';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { getReviewStatus } from '@/db/review-status';
-import { useLocale } from '@/hooks/use-locale';
-import { useIsPro, useRequirePro } from '@/hooks/use-pro';
-import { useNow, useQuery } from '@/hooks/use-query';
-import { useTheme } from '@/hooks/use-theme';
+import { getReviewStatus } from '@/db/review/review-status';
+import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useNow, useQuery } from '@/hooks/runtime/use-query';
+import { useLocale } from '@/hooks/ui/use-locale';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 /** Opens the review of all sets. It takes the accent color only while cards are due. */
 export function ReviewBanner(): ReactNode {

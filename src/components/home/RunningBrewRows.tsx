@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 
 import { describeCoffeeStep, describeTeaStep } from '@/components/brew/timer/describe-step';
 import { RunningStepRow } from '@/components/brew/timer/RunningStepRow';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useSetting } from '@/hooks/use-settings';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useSetting } from '@/hooks/settings/use-settings';
 import { getMethodName, getTeaName } from '@/i18n/brew-text';
 
 export function RunningBrewRows(): ReactNode {

@@ -4,7 +4,7 @@ import { RunningAmbienceRow } from '@/components/ambience/RunningAmbienceRow';
 import { CompletedFocusRow } from '@/components/focus/CompletedFocusRow';
 import { RunningFocusRow } from '@/components/focus/RunningFocusRow';
 import { RunningPacerRow } from '@/components/pacer/RunningPacerRow';
-import { useFocusStore, useMixerStore, usePacerStore } from '@/hooks/use-timer-stores';
+import { useFocusStore, useMixerStore, usePacerStore } from '@/hooks/timers/use-timer-stores';
 
 export function RunningTimerRows(): ReactNode {
   const pacerSession = usePacerStore((state) => state.session);

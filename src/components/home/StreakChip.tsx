@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { STREAK_COLOR } from '@/components/stats/streak-color';
-import { Chip } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/buttons/Chip';
 import { icons } from '@/constants/icons';
-import { getCurrentStreak } from '@/db/stats';
-import { useQuery, useTodayKey } from '@/hooks/use-query';
+import { getCurrentStreak } from '@/db/stats/stats';
+import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 
 function openStats(): void {
   router.navigate('/stats');

@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getStudyStatus, type StudyStatus } from '@/db/study-status';
-import { useQuery, useTodayKey } from '@/hooks/use-query';
+import { getStudyStatus, type StudyStatus } from '@/db/study/study-status';
+import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 import { formatDailyTarget, formatExamCountdown } from '@/i18n/exam-labels';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Grid } from '@/components/ui/Grid';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Grid } from '@/components/ui/layout/Grid';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
-import { useViewport } from '@/hooks/use-viewport';
-
-import { importIcons } from './import-icons';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 const TOPICS = ['questions', 'terms', 'verses', 'tables'] as const;
 
@@ -25,7 +24,7 @@ export function FormatGuide({ onLoadExample }: Props): ReactNode {
     <ListSection>
       <ListRow
         title={t('importNotes.tryExample')}
-        symbol={importIcons.example}
+        symbol={icons.lightbulb}
         symbolColor={moduleColors.study}
         onPress={onLoadExample}
       />

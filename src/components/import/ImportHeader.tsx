@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { Header } from '@/components/ui/Header';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Header } from '@/components/ui/layout/Header';
+import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { icons } from '@/constants/icons';
-import type { NotesInput } from '@/hooks/use-notes-input';
-
-import { importIcons } from './import-icons';
+import type { NotesInput } from '@/hooks/import/use-notes-input';
 
 type Props = { input: NotesInput };
 
@@ -22,7 +20,7 @@ export function ImportHeader({ input }: Props): ReactNode {
       <Header title={t('importNotes.title')} fallbackHref="/library">
         {notes.text !== '' && (
           <IconButton
-            symbol={importIcons.clear}
+            symbol={icons.eraser}
             label={t('importNotes.clear')}
             onPress={() => input.replaceText('')}
           />

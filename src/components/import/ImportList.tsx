@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View, type FlatList } from 'react-native';
 
-import { VirtualList } from '@/components/ui/VirtualList';
+import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { spacing } from '@/constants/theme';
-import type { ImportDraft } from '@/hooks/use-import-draft';
-import type { PreviewCard } from '@/lib/import-draft/preview';
+import type { ImportDraft } from '@/hooks/import/use-import-draft';
+import type { PreviewCard } from '@/lib/import/draft/preview';
 
 import { ImportOptions } from './ImportOptions';
 import { NotesField } from './NotesField';

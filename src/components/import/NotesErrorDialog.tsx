@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
-import type { NotesInput } from '@/hooks/use-notes-input';
+import { Button } from '@/components/ui/buttons/Button';
+import { Dialog } from '@/components/ui/overlays/Dialog';
+import type { NotesInput } from '@/hooks/import/use-notes-input';
 import { BYTES_PER_MEGABYTE, MAX_NOTES_BYTES } from '@/lib/limits';
 
 type Props = { input: NotesInput };

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
-import { TextField } from '@/components/ui/TextField';
+import { IconBadge } from '@/components/ui/content/IconBadge';
+import { TextField } from '@/components/ui/inputs/TextField';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
 import { icons } from '@/constants/icons';
 import { colors, moduleColors, sizes } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
-import type { NotesInput } from '@/hooks/use-notes-input';
-import { useViewport } from '@/hooks/use-viewport';
+import type { NotesInput } from '@/hooks/import/use-notes-input';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 const REGULAR_HEIGHT = 188;
 const COMPACT_HEIGHT = 122;

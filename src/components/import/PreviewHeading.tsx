@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
-import { ListHeading } from '@/components/ui/ListHeading';
+import { Chip } from '@/components/ui/buttons/Chip';
+import { ListHeading } from '@/components/ui/lists/ListHeading';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
-import type { ImportPreview } from '@/hooks/use-import-preview';
+import type { ImportPreview } from '@/hooks/import/use-import-preview';
 
 import { SkippedLinesSheet } from './SkippedLinesSheet';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
-import type { ImportDraft } from '@/hooks/use-import-draft';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { icons } from '@/constants/icons';
+import type { ImportDraft } from '@/hooks/import/use-import-draft';
 import { MAX_IMPORT_CARD_COUNT } from '@/lib/limits';
 
 import { FormatGuide } from './FormatGuide';
-import { importIcons } from './import-icons';
 
 type Props = { draft: ImportDraft };
 
@@ -34,7 +34,7 @@ export function PreviewNotice({
     case 'verseSuggested':
       return (
         <Notice
-          symbol={importIcons.example}
+          symbol={icons.lightbulb}
           title={t('importNotes.verseSuggestion.title')}
           message={t('importNotes.verseSuggestion.message')}
           action={{

@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
-import { CheckIndicator } from '@/components/ui/CheckIndicator';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowSurface } from '@/components/ui/RowSurface';
+import { Badge } from '@/components/ui/content/Badge';
+import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { colors } from '@/constants/theme';
-import type { PreviewCard } from '@/lib/import-draft/preview';
+import type { PreviewCard } from '@/lib/import/draft/preview';
 
 type Props = {
   card: PreviewCard;

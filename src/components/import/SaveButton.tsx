@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardLimitDialog } from '@/components/pro/CardLimitDialog';
-import { Button } from '@/components/ui/Button';
-import { importCards } from '@/db/import-cards';
-import type { ImportDraft } from '@/hooks/use-import-draft';
-import { useRequirePro } from '@/hooks/use-pro';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useSubmitOnce } from '@/hooks/use-submit-once';
+import { Button } from '@/components/ui/buttons/Button';
+import { importCards } from '@/db/import/import-cards';
+import type { ImportDraft } from '@/hooks/import/use-import-draft';
+import { useRequirePro } from '@/hooks/pro/use-pro';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useSubmitOnce } from '@/hooks/ui/use-submit-once';
 
 type Props = { draft: ImportDraft; onSaved: (setId: string) => void };
 

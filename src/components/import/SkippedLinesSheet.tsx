@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { RowSurface } from '@/components/ui/RowSurface';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Text } from '@/components/ui/content/Text';
+import { RowSurface } from '@/components/ui/lists/RowSurface';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { colors, spacing } from '@/constants/theme';
 import type { SkippedLine } from '@/lib/import/types';
 import { MAX_BACK_LENGTH, MAX_FRONT_LENGTH } from '@/lib/limits';

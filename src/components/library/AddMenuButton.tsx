@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type MenuAction } from '@/components/ui/ActionSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { ActionSheet, type MenuAction } from '@/components/ui/overlays/ActionSheet';
 import { icons } from '@/constants/icons';
-import { createFolder } from '@/db/folders';
-import { useRuntime } from '@/hooks/use-runtime';
+import { createFolder } from '@/db/library/folders';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 
-import { libraryIcons } from './library-icons';
 import { LibraryNameDialog } from './LibraryNameDialog';
 import { NewSetDialog } from './NewSetDialog';
 
@@ -26,12 +25,12 @@ export function AddMenuButton(): ReactNode {
     },
     {
       label: t('library.set.new'),
-      symbol: libraryIcons.addSet,
+      symbol: icons.addSet,
       onPress: () => setOverlay('newSet'),
     },
     {
       label: t('library.folder.new'),
-      symbol: libraryIcons.addFolder,
+      symbol: icons.addFolder,
       onPress: () => setOverlay('newFolder'),
     },
   ];

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { useSubmitOnce } from '@/hooks/use-submit-once';
+import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
+import { useSubmitOnce } from '@/hooks/ui/use-submit-once';
 
 type Props = {
   name: string;

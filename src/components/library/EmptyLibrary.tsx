@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ScrollContent } from '@/components/ui/ScrollContent';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 
 import { LibraryLinks } from './LibraryLinks';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
-import { listFolders } from '@/db/folders';
+import { ChoiceSheet } from '@/components/ui/overlays/ChoiceSheet';
+import { listFolders } from '@/db/library/folders';
 import type { Folder } from '@/db/schema/library';
-import { useQuery } from '@/hooks/use-query';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 type Props = {
   title: string;

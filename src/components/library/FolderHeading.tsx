@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
-import type { FolderSummary } from '@/db/library-summary';
+import type { FolderSummary } from '@/db/library/library-summary';
 
 import { FolderMenuButton } from './FolderMenuButton';
 

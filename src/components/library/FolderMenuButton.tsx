@@ -2,16 +2,15 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type MenuAction } from '@/components/ui/ActionSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { ActionSheet, type MenuAction } from '@/components/ui/overlays/ActionSheet';
 import { icons } from '@/constants/icons';
-import { renameFolder } from '@/db/folders';
-import type { FolderSummary } from '@/db/library-summary';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useTrashActions } from '@/hooks/use-trash-actions';
+import { renameFolder } from '@/db/library/folders';
+import type { FolderSummary } from '@/db/library/library-summary';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useTrashActions } from '@/hooks/trash/use-trash-actions';
 
 import { DeleteDialog } from './DeleteDialog';
-import { libraryIcons } from './library-icons';
 import { LibraryNameDialog } from './LibraryNameDialog';
 import { NewSetDialog } from './NewSetDialog';
 
@@ -36,12 +35,12 @@ export function FolderMenuButton({ folder, onReorder }: Props): ReactNode {
     },
     {
       label: t('library.set.new'),
-      symbol: libraryIcons.addSet,
+      symbol: icons.addSet,
       onPress: () => setOverlay('newSet'),
     },
     { label: t('library.rename'), symbol: icons.edit, onPress: () => setOverlay('rename') },
     ...(onReorder
-      ? [{ label: t('library.folder.reorder'), symbol: libraryIcons.reorder, onPress: onReorder }]
+      ? [{ label: t('library.folder.reorder'), symbol: icons.reorder, onPress: onReorder }]
       : []),
     {
       label: t('library.folder.delete'),

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
+import { Button } from '@/components/ui/buttons/Button';
+import { ChoiceSheet } from '@/components/ui/overlays/ChoiceSheet';
 import { icons } from '@/constants/icons';
-import { listFolders } from '@/db/folders';
-import { useQuery } from '@/hooks/use-query';
-import type { DestinationFolder } from '@/lib/import-draft/destination';
+import { listFolders } from '@/db/library/folders';
+import { useQuery } from '@/hooks/runtime/use-query';
+import type { DestinationFolder } from '@/lib/import/draft/destination';
 
 import { LibraryNameDialog } from './LibraryNameDialog';
 

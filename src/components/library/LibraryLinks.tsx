@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProBadge } from '@/components/pro/ProBadge';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowSurface } from '@/components/ui/RowSurface';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { icons } from '@/constants/icons';
-import { countTrashEntries } from '@/db/trash-entries';
-import { useIsPro, useRequirePro } from '@/hooks/use-pro';
-import { useQuery } from '@/hooks/use-query';
+import { countTrashEntries } from '@/db/trash/trash-entries';
+import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 type Props = { isLibraryEmpty: boolean };
 

@@ -3,14 +3,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { RowSurface } from '@/components/ui/RowSurface';
-import { VirtualList } from '@/components/ui/VirtualList';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { RowSurface } from '@/components/ui/lists/RowSurface';
+import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { colors, spacing } from '@/constants/theme';
-import { countDueCardsBySet } from '@/db/due-counts';
-import type { FolderSummary, SetSummary } from '@/db/library-summary';
-import { useIsPro } from '@/hooks/use-pro';
-import { useNow, useQuery, useTodayKey } from '@/hooks/use-query';
+import type { FolderSummary, SetSummary } from '@/db/library/library-summary';
+import { countDueCardsBySet } from '@/db/review/due-counts';
+import { useIsPro } from '@/hooks/pro/use-pro';
+import { useNow, useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 
 import { FolderHeading } from './FolderHeading';
 import { LibraryLinks } from './LibraryLinks';

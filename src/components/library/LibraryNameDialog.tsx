@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NameDialog } from '@/components/ui/NameDialog';
+import { NameDialog } from '@/components/ui/overlays/NameDialog';
 import { MAX_FOLDER_NAME_LENGTH, MAX_SET_NAME_LENGTH } from '@/lib/limits';
 
 const MAX_NAME_LENGTHS = { folder: MAX_FOLDER_NAME_LENGTH, set: MAX_SET_NAME_LENGTH };

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createFolder, listFolders } from '@/db/folders';
+import { createFolder, listFolders } from '@/db/library/folders';
+import { updateSet } from '@/db/library/sets';
 import type { CardSet } from '@/db/schema/library';
-import { updateSet } from '@/db/sets';
-import { useQuery } from '@/hooks/use-query';
-import { useRuntime } from '@/hooks/use-runtime';
-import type { DestinationFolder } from '@/lib/import-draft/destination';
+import { useQuery } from '@/hooks/runtime/use-query';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import type { DestinationFolder } from '@/lib/import/draft/destination';
 
 import { FolderPicker } from './FolderPicker';
 

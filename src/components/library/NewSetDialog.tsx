@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createFolder, listFolders } from '@/db/folders';
-import { createSet } from '@/db/sets';
-import { useQuery } from '@/hooks/use-query';
-import { useRuntime } from '@/hooks/use-runtime';
+import { createFolder, listFolders } from '@/db/library/folders';
+import { createSet } from '@/db/library/sets';
+import { useQuery } from '@/hooks/runtime/use-query';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 import { FolderChoiceSheet } from './FolderChoiceSheet';
 import { LibraryNameDialog } from './LibraryNameDialog';

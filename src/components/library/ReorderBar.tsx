@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { reorderIcons } from '@/constants/icons';
 import { radii, spacing } from '@/constants/theme';
 import { REORDER_DIRECTIONS, type ReorderDirection } from '@/lib/library/reorder-ids';
-
-import { reorderIcons } from './library-icons';
 
 type Props = { isDisabled?: boolean; onReorder: (direction: ReorderDirection) => void };
 

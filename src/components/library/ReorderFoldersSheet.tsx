@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { reorderFolder } from '@/db/folders';
-import { useRuntime } from '@/hooks/use-runtime';
+import { Button } from '@/components/ui/buttons/Button';
+import { reorderFolder } from '@/db/library/folders';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 import { FolderChoiceSheet } from './FolderChoiceSheet';
 import { ReorderBar } from './ReorderBar';

@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, type MenuAction } from '@/components/ui/ActionSheet';
+import { ActionSheet, type MenuAction } from '@/components/ui/overlays/ActionSheet';
 import { icons } from '@/constants/icons';
-import type { SetSummary } from '@/db/library-summary';
-import { updateSet } from '@/db/sets';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useShareSet } from '@/hooks/use-share-set';
-import { useTrashActions } from '@/hooks/use-trash-actions';
+import type { SetSummary } from '@/db/library/library-summary';
+import { updateSet } from '@/db/library/sets';
+import { useShareSet } from '@/hooks/library/use-share-set';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useTrashActions } from '@/hooks/trash/use-trash-actions';
 
 import { DeleteDialog } from './DeleteDialog';
-import { libraryIcons } from './library-icons';
 import { LibraryNameDialog } from './LibraryNameDialog';
 import { MoveSetSheet } from './MoveSetSheet';
 
@@ -34,7 +33,7 @@ export function SetMenu({ set, leadingActions = [], onDeleted, renderTrigger }: 
   const actions: MenuAction[] = [
     ...leadingActions,
     { label: t('library.rename'), symbol: icons.edit, onPress: () => setOverlay('rename') },
-    { label: t('library.set.move'), symbol: libraryIcons.move, onPress: () => setOverlay('move') },
+    { label: t('library.set.move'), symbol: icons.move, onPress: () => setOverlay('move') },
     ...(set.cardCount > 0
       ? [{ label: t('setDetail.menu.share'), symbol: icons.share, onPress: shareSet }]
       : []),

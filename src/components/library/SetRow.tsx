@@ -2,15 +2,15 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
-import { ListRow } from '@/components/ui/ListRow';
+import { Badge } from '@/components/ui/content/Badge';
+import { ListRow } from '@/components/ui/lists/ListRow';
 import { moduleColors } from '@/constants/theme';
-import type { SetSummary } from '@/db/library-summary';
-import { useViewport } from '@/hooks/use-viewport';
+import type { SetSummary } from '@/db/library/library-summary';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { formatExamCountdown } from '@/i18n/exam-labels';
 import { i18n } from '@/i18n/i18n';
-import { getDaysUntilExam } from '@/lib/library/exam-plan';
-import { getResumePosition } from '@/lib/library/resume-position';
+import { getDaysUntilExam } from '@/lib/study/exam-plan';
+import { getResumePosition } from '@/lib/study/resume-position';
 
 import { SetMenu } from './SetMenu';
 

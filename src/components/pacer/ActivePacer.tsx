@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { AudioFailureNotice } from '@/components/timers/AudioFailureNotice';
 import { PauseButton } from '@/components/timers/PauseButton';
-import { timerIcons } from '@/components/timers/timer-icons';
 import { TimerScreen } from '@/components/timers/TimerScreen';
 import { TimerSoundSection } from '@/components/timers/TimerSoundSection';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Notice } from '@/components/ui/Notice';
-import { usePacerStore } from '@/hooks/use-timer-stores';
+import { Button } from '@/components/ui/buttons/Button';
+import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { icons } from '@/constants/icons';
+import { usePacerStore } from '@/hooks/timers/use-timer-stores';
 import type { PacerSession } from '@/lib/timer/pacer';
 
 import { PacerReadout } from './PacerReadout';
@@ -30,7 +30,7 @@ export function ActivePacer({ session }: Props): ReactNode {
         <ButtonRow>
           <Button
             label={t('pacer.stop')}
-            symbol={timerIcons.stop}
+            symbol={icons.stop}
             variant="secondary"
             onPress={stopPacer}
           />

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
-import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
 import { formatElapsed } from '@/lib/time/format-duration';
 import { getMsPerPage, suggestPace, type Pace } from '@/lib/timer/pacer';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimerRing } from '@/components/timers/TimerRing';
-import { MetricPanel } from '@/components/ui/MetricPanel';
+import { MetricPanel } from '@/components/ui/content/MetricPanel';
 import { moduleColors } from '@/constants/theme';
-import { useElapsedMs } from '@/hooks/use-elapsed-ms';
+import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
 import { formatCountdown, formatElapsed } from '@/lib/time/format-duration';
 import {
   getCueIntervalMs,

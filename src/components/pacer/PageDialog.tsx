@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Dialog } from '@/components/ui/Dialog';
-import { TextField } from '@/components/ui/TextField';
-import { usePacerStore } from '@/hooks/use-timer-stores';
+import { Button } from '@/components/ui/buttons/Button';
+import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
+import { TextField } from '@/components/ui/inputs/TextField';
+import { Dialog } from '@/components/ui/overlays/Dialog';
+import { usePacerStore } from '@/hooks/timers/use-timer-stores';
 import { MAX_PAGE } from '@/lib/timer/pacer';
 import type { ReadingResult } from '@/lib/timer/reading-result';
 import { parseTimerInput } from '@/lib/timer/timer-input';

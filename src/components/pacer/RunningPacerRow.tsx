@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RunningRow } from '@/components/home/RunningRow';
-import { useElapsedMs } from '@/hooks/use-elapsed-ms';
-import { usePacerStore } from '@/hooks/use-timer-stores';
+import { RunningRow } from '@/components/timers/RunningRow';
+import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
+import { usePacerStore } from '@/hooks/timers/use-timer-stores';
 import { formatElapsed } from '@/lib/time/format-duration';
 import { getPacerProgress, type PacerSession } from '@/lib/timer/pacer';
 

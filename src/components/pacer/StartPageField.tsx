@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { timerIcons } from '@/components/timers/timer-icons';
-import { FieldError } from '@/components/ui/FieldError';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
-import { TextField } from '@/components/ui/TextField';
+import { FieldError } from '@/components/ui/inputs/FieldError';
+import { TextField } from '@/components/ui/inputs/TextField';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
 import { FIRST_PAGE, MAX_PAGE } from '@/lib/timer/pacer';
 
@@ -26,7 +26,7 @@ export function StartPageField({ text, onChangeText, defaultPage, isValid }: Pro
       <ListSection>
         <ListRow
           title={label}
-          symbol={timerIcons.bookmark}
+          symbol={icons.bookmark}
           trailing={
             <TextField
               label={label}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { countAllCards } from '@/db/cards';
-import { useQuery } from '@/hooks/use-query';
+import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
+import { countAllCards } from '@/db/cards/cards';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 
 type Props = { addedCount: number; onOpenPaywall: () => void; onClose: () => void };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
+import { Badge } from '@/components/ui/content/Badge';
 import { icons } from '@/constants/icons';
 
 /** Marks a locked feature. */

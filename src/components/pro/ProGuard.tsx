@@ -1,7 +1,7 @@
 import { router, useFocusEffect, useUnstableGlobalHref } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
-import { useIsPro } from '@/hooks/use-pro';
+import { useIsPro } from '@/hooks/pro/use-pro';
 import type { PaywallReason } from '@/lib/pro/paywall-reasons';
 
 type Props = { reason: PaywallReason; children: ReactNode };

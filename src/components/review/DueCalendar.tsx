@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MonthCalendar } from '@/components/ui/MonthCalendar';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { MonthCalendar } from '@/components/ui/inputs/MonthCalendar';
 import { applyOpacity, moduleColors, radii, spacing } from '@/constants/theme';
-import { countDueCardsByDay } from '@/db/review-forecast';
-import { useQuery } from '@/hooks/use-query';
+import { countDueCardsByDay } from '@/db/review/review-forecast';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { getMonthKey } from '@/lib/time/month-grid';
 
 const MAX_MARKER_COUNT = 999;

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
-import { ListRow } from '@/components/ui/ListRow';
+import { Badge } from '@/components/ui/content/Badge';
+import { ListRow } from '@/components/ui/lists/ListRow';
 import { moduleColors } from '@/constants/theme';
-import type { DueSet } from '@/db/review-forecast';
+import type { DueSet } from '@/db/review/review-forecast';
 
 type Props = { dueSet: DueSet };
 

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ScalePressable } from '@/components/ui/ScalePressable';
-import { Text } from '@/components/ui/Text';
+import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
+import { Text } from '@/components/ui/content/Text';
 import { applyOpacity, colors, moduleColors, radii, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useTheme } from '@/hooks/ui/use-theme';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { roundInterval } from '@/lib/srs/round-interval';
 import { calculateIntervalDays } from '@/lib/srs/schedule-review';
 import { GRADES, type Grade, type SrsState } from '@/lib/srs/types';

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SessionHeader } from '@/components/ui/SessionHeader';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { DAILY_NEW_CARD_LIMIT } from '@/lib/srs/new-cards';
 
 type Props = { title: string; setId: string | undefined; onClose: () => void };

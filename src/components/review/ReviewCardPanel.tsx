@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { StudyCard } from '@/components/study/StudyCard';
 import { StudyOptionsSheet } from '@/components/study/StudyOptionsSheet';
-import { Chip } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/buttons/Chip';
 import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
-import { findPreviousExcerpt, type ReviewCard } from '@/db/review-queue';
-import { useQuery } from '@/hooks/use-query';
+import { findPreviousExcerpt, type ReviewCard } from '@/db/review/review-queue';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 type Props = { card: ReviewCard; isRevealed: boolean; onReveal: () => void };
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RevealButton } from '@/components/study/RevealButton';
-import { Button } from '@/components/ui/Button';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { Button } from '@/components/ui/buttons/Button';
+import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { icons } from '@/constants/icons';
 import type { ReviewSession } from '@/stores/review/review-session';
 

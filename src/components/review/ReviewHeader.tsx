@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { SessionHeader } from '@/components/ui/SessionHeader';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { icons } from '@/constants/icons';
-import { countDueCardsUpToLimit, DUE_COUNT_LIMIT } from '@/db/due-counts';
-import { useNow, useQuery } from '@/hooks/use-query';
+import { countDueCardsUpToLimit, DUE_COUNT_LIMIT } from '@/db/review/due-counts';
+import { useNow, useQuery } from '@/hooks/runtime/use-query';
 import type { ReviewSession } from '@/stores/review/review-session';
 
 type Props = {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/ui/Screen';
-import { findNextReview } from '@/db/review-forecast';
-import { useGoBack } from '@/hooks/use-go-back';
-import { useQuery, useTodayKey } from '@/hooks/use-query';
-import { useReviewSession } from '@/hooks/use-review-session';
+import { Screen } from '@/components/ui/layout/Screen';
+import { findNextReview } from '@/db/review/review-forecast';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
+import { useReviewSession } from '@/hooks/review/use-review-session';
+import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 
 import { NothingDue } from './NothingDue';
 import { NothingStudiedScreen } from './NothingStudiedScreen';

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import type { NextReview } from '@/db/review-forecast';
+import type { NextReview } from '@/db/review/review-forecast';
 import { i18n } from '@/i18n/i18n';
 import { formatDate } from '@/lib/time/format-date';
 import { MINUTE_MS } from '@/lib/time/units';

@@ -1,5 +1,5 @@
 import { describeReviewStatus } from './describe-review-status';
-import { TEST_START_TIME } from '../../../test/clock.fake';
+import { TEST_START_TIME } from '../../../test/fakes/clock.fake';
 
 const locale = { languageTag: 'en-US', is24HourClock: true };
 

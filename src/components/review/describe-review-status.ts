@@ -1,5 +1,5 @@
-import { DUE_COUNT_LIMIT } from '@/db/due-counts';
-import type { ReviewStatus } from '@/db/review-status';
+import { DUE_COUNT_LIMIT } from '@/db/review/due-counts';
+import type { ReviewStatus } from '@/db/review/review-status';
 import { i18n } from '@/i18n/i18n';
 import type { DeviceLocale } from '@/services/device/device';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { applyOpacity, moduleColors } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
 import { buildExcerpt } from '@/lib/search/build-excerpt';

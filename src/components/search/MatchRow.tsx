@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { icons, moduleIcons } from '@/constants/icons';
 import { colors, spacing } from '@/constants/theme';
-import type { SearchMatch } from '@/db/search-library';
+import type { SearchMatch } from '@/db/search/search-library';
 import type { SearchQuery } from '@/lib/search/search-query';
 
 import { Excerpt } from './Excerpt';

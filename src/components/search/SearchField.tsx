@@ -2,9 +2,9 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
-import { TextField } from '@/components/ui/TextField';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Icon } from '@/components/ui/content/Icon';
+import { TextField } from '@/components/ui/inputs/TextField';
 import { icons } from '@/constants/icons';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 

@@ -2,15 +2,15 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { RowSurface } from '@/components/ui/RowSurface';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SectionCaption } from '@/components/ui/SectionCaption';
-import { Text } from '@/components/ui/Text';
-import { VirtualList } from '@/components/ui/VirtualList';
+import { Text } from '@/components/ui/content/Text';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { RowSurface } from '@/components/ui/lists/RowSurface';
+import { SectionCaption } from '@/components/ui/lists/SectionCaption';
+import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { spacing } from '@/constants/theme';
-import { searchLibrary } from '@/db/search-library';
-import { useQuery } from '@/hooks/use-query';
+import { searchLibrary } from '@/db/search/search-library';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 import { MatchRow } from './MatchRow';
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Text } from '@/components/ui/Text';
+import { Badge } from '@/components/ui/content/Badge';
+import { IconBadge } from '@/components/ui/content/IconBadge';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import type { IconSymbol } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 

@@ -2,11 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
 import { icons } from '@/constants/icons';
-
-import { settingsIcons } from './settings-icons';
 
 export function LinkSection(): ReactNode {
   const { t } = useTranslation();
@@ -15,12 +13,12 @@ export function LinkSection(): ReactNode {
       <ListRow
         title={t('settings.more.backup')}
         subtitle={t('settings.more.backupHint')}
-        symbol={settingsIcons.backup}
+        symbol={icons.archive}
         onPress={() => router.navigate('/backup')}
       />
       <ListRow
         title={t('settings.guide.title')}
-        symbol={settingsIcons.guide}
+        symbol={icons.help}
         onPress={() => router.navigate('/guide')}
       />
       <ListRow

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListSection } from '@/components/ui/ListSection';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { SwitchRow } from '@/components/ui/lists/SwitchRow';
 import { moduleIcons } from '@/constants/icons';
 import { moduleColors } from '@/constants/theme';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
 import { MODULE_IDS, type ModuleId } from '@/lib/settings/settings';
 
 export function ModuleSection(): ReactNode {

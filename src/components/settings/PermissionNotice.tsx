@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Notice } from '@/components/ui/Notice';
-import { NotificationsDeniedNotice } from '@/components/ui/NotificationsDeniedNotice';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { NotificationsDeniedNotice } from '@/components/ui/feedback/NotificationsDeniedNotice';
 import { icons } from '@/constants/icons';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 type Props = { hasReminder: boolean };
 

@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { TaskRow } from '@/components/ui/TaskRow';
+import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { TaskRow } from '@/components/ui/lists/TaskRow';
 import { colors, spacing } from '@/constants/theme';
-import { countAllCards } from '@/db/cards';
-import { useIsPro } from '@/hooks/use-pro';
-import { useQuery } from '@/hooks/use-query';
-import { useRestorePurchases } from '@/hooks/use-restore-purchases';
+import { countAllCards } from '@/db/cards/cards';
+import { useIsPro } from '@/hooks/pro/use-pro';
+import { useRestorePurchases } from '@/hooks/pro/use-restore-purchases';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 
 function openPaywall(): void {

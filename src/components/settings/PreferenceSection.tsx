@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { ListSection } from '@/components/ui/ListSection';
-import { PickerRow } from '@/components/ui/PickerRow';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { PickerRow } from '@/components/ui/lists/PickerRow';
+import { SwitchRow } from '@/components/ui/lists/SwitchRow';
+import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
 import { settingsSchema } from '@/lib/settings/settings';
 
 export function PreferenceSection(): ReactNode {

@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useLocale } from '@/hooks/use-locale';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { SwitchRow } from '@/components/ui/lists/SwitchRow';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
+import { useLocale } from '@/hooks/ui/use-locale';
 import {
   convertToDate,
   DEFAULT_REMINDER_TIME,

@@ -2,14 +2,18 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { OptionPicker, type Option, type OptionPickerProps } from '@/components/ui/OptionPicker';
-import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { Button } from '@/components/ui/buttons/Button';
+import { Text } from '@/components/ui/content/Text';
+import {
+  OptionPicker,
+  type Option,
+  type OptionPickerProps,
+} from '@/components/ui/inputs/OptionPicker';
+import { Sheet } from '@/components/ui/overlays/Sheet';
 import { spacing } from '@/constants/theme';
-import { useLocale } from '@/hooks/use-locale';
-import { useSubmitOnce } from '@/hooks/use-submit-once';
-import { useViewport } from '@/hooks/use-viewport';
+import { useLocale } from '@/hooks/ui/use-locale';
+import { useSubmitOnce } from '@/hooks/ui/use-submit-once';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { parseReminderTime, serializeReminderTime } from '@/lib/reminders/reminder-time';
 
 const HOURS_PER_PERIOD = 12;

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { Logo } from '@/components/ui/Logo';
+import { Icon } from '@/components/ui/content/Icon';
+import { Logo } from '@/components/ui/content/Logo';
+import { ListRow } from '@/components/ui/lists/ListRow';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
 import { getRoastMessage } from '@/lib/reminders/roast-messages';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ScalePressable } from '@/components/ui/ScalePressable';
-import { Text } from '@/components/ui/Text';
+import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
+import { Text } from '@/components/ui/content/Text';
 import { colors, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTheme } from '@/hooks/ui/use-theme';
 
 type Props = {
   label: string;

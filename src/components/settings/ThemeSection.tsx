@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { ListSection } from '@/components/ui/ListSection';
+import { ListSection } from '@/components/ui/lists/ListSection';
 import { palettes } from '@/constants/palettes';
 import { scenes } from '@/constants/scenes';
 import { radii, spacing } from '@/constants/theme';
-import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
-import { useViewport } from '@/hooks/use-viewport';
+import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { PALETTE_IDS, SCENE_IDS } from '@/lib/settings/settings';
 
 import { PaletteSwatch } from './PaletteSwatch';

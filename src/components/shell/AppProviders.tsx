@@ -2,12 +2,12 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { OverlayProvider } from '@/components/ui/OverlayProvider';
-import { ToastLayer } from '@/components/ui/ToastLayer';
+import { OverlayProvider } from '@/components/ui/overlays/OverlayProvider';
+import { ToastLayer } from '@/components/ui/overlays/ToastLayer';
 import { colors } from '@/constants/theme';
-import { useSetting } from '@/hooks/use-settings';
-import { buildTheme, ThemeContext } from '@/hooks/use-theme';
-import { ViewportContext, type ViewportSize } from '@/hooks/use-viewport';
+import { useSetting } from '@/hooks/settings/use-settings';
+import { buildTheme, ThemeContext } from '@/hooks/ui/use-theme';
+import { ViewportContext, type ViewportSize } from '@/hooks/ui/use-viewport';
 
 type Props = { children: ReactNode };
 

@@ -2,11 +2,11 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useDatabaseCheck } from '@/hooks/use-database-check';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { useDatabaseCheck } from '@/hooks/runtime/use-database-check';
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MonthCalendar } from '@/components/ui/MonthCalendar';
+import { MonthCalendar } from '@/components/ui/inputs/MonthCalendar';
 import { spacing } from '@/constants/theme';
-import { countBrewsByDay } from '@/db/stats';
-import { useQuery } from '@/hooks/use-query';
+import { countBrewsByDay } from '@/db/stats/stats';
+import { useQuery } from '@/hooks/runtime/use-query';
 import type { DayActivity } from '@/lib/stats/day-activity';
 import { getMonthKey } from '@/lib/time/month-grid';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { applyOpacity, colors, spacing } from '@/constants/theme';
 
 const MAX_BAR_HEIGHT = 80;

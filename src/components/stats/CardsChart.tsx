@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { moduleColors } from '@/constants/theme';
-import { useLocale } from '@/hooks/use-locale';
+import { useLocale } from '@/hooks/ui/use-locale';
 import type { DayActivity } from '@/lib/stats/day-activity';
 import { sumCardsByDay } from '@/lib/stats/periods';
 import { parseDayKey } from '@/lib/time/day-key';

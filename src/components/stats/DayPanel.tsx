@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { Grid } from '@/components/ui/Grid';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { Grid } from '@/components/ui/layout/Grid';
 import { spacing } from '@/constants/theme';
-import { useLocale } from '@/hooks/use-locale';
-import { useViewport } from '@/hooks/use-viewport';
+import { useLocale } from '@/hooks/ui/use-locale';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { parseDayKey } from '@/lib/time/day-key';
 
 import type { DayMetric } from './day-metrics';

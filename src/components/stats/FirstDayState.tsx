@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
+import { Icon } from '@/components/ui/content/Icon';
+import { IconBadge } from '@/components/ui/content/IconBadge';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
 import { icons, moduleIcons } from '@/constants/icons';
 import { moduleColors } from '@/constants/theme';
-import { useSetting } from '@/hooks/use-settings';
+import { useSetting } from '@/hooks/settings/use-settings';
 
 import { STREAK_COLOR } from './streak-color';
 

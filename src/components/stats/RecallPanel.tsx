@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProBadge } from '@/components/pro/ProBadge';
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { ListRow } from '@/components/ui/ListRow';
-import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { ListRow } from '@/components/ui/lists/ListRow';
 import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
-import { getReviewTotals } from '@/db/stats';
-import { useIsPro } from '@/hooks/use-pro';
-import { useQuery } from '@/hooks/use-query';
+import { getReviewTotals } from '@/db/stats/stats';
+import { useIsPro } from '@/hooks/pro/use-pro';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 function RecallContent(): ReactNode {
   const { t } = useTranslation();

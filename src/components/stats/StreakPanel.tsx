@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { Grid } from '@/components/ui/Grid';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Text } from '@/components/ui/Text';
+import { IconBadge } from '@/components/ui/content/IconBadge';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { Grid } from '@/components/ui/layout/Grid';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import type { DayActivity } from '@/lib/stats/day-activity';
 import { calculateBestStreak, calculateStreak, selectStreakDayKeys } from '@/lib/stats/streak';
 

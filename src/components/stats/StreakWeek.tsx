@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { colors, radii, spacing } from '@/constants/theme';
-import { useLocale } from '@/hooks/use-locale';
+import { useLocale } from '@/hooks/ui/use-locale';
 import { listWeekDayKeys } from '@/lib/stats/periods';
 import { parseDayKey } from '@/lib/time/day-key';
 

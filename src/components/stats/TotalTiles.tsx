@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { Grid } from '@/components/ui/Grid';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { Grid } from '@/components/ui/layout/Grid';
 import { moduleIcons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { convertMlToOunces } from '@/lib/brew/units';
 import type { ModuleId } from '@/lib/settings/settings';
 

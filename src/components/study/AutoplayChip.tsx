@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/buttons/Chip';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import type { Autoplay } from '@/hooks/use-autoplay';
+import type { Autoplay } from '@/hooks/study/use-autoplay';
 
 type Props = { autoplay: Autoplay };
 

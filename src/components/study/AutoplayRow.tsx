@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import type { Autoplay } from '@/hooks/use-autoplay';
-
-import { studyIcons } from './study-icons';
+import type { Autoplay } from '@/hooks/study/use-autoplay';
 
 const INTERVALS_SEC = [5, 10, 30];
 
@@ -28,7 +27,7 @@ export function AutoplayRow({ autoplay }: Props): ReactNode {
       <ListRow
         title={t('study.autoplay.title')}
         subtitle={t('study.autoplay.subtitle')}
-        symbol={studyIcons.autoplay}
+        symbol={icons.playCircle}
       />
       <View style={styles.intervals}>
         <SegmentedControl

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { colors, radii, spacing } from '@/constants/theme';
-import { useSetting } from '@/hooks/use-settings';
-import { useViewport } from '@/hooks/use-viewport';
+import { useSetting } from '@/hooks/settings/use-settings';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import type { CardSides } from '@/lib/study/card-sides';
 
 import { CardSection } from './CardSection';

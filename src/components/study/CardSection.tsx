@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
 import { spacing } from '@/constants/theme';
 import { fonts, textVariants, type TextVariant } from '@/constants/typography';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import type { CardSides } from '@/lib/study/card-sides';
 
 type SectionKind = keyof CardSides;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countUnstudiedCards } from '@/db/study-progress';
-import { useQuery } from '@/hooks/use-query';
+import { countUnstudiedCards } from '@/db/study/study-progress';
+import { useQuery } from '@/hooks/runtime/use-query';
 import {
   countCorrectCards,
   getResumeCardIndex,

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
-import { useGoBack } from '@/hooks/use-go-back';
-import type { StudyController } from '@/hooks/use-study-session';
+import { Button } from '@/components/ui/buttons/Button';
+import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
+import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
+import type { StudyController } from '@/hooks/study/use-study-session';
 import { listMissedCards } from '@/lib/study/study-session';
 
 type Props = { controller: StudyController };

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { radii } from '@/constants/theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 const FLIP_TIMING = { duration: 420 };
 /** The distance of the camera, in card widths. */

@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Chip } from '@/components/ui/buttons/Chip';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 import { getCurrentCard, type StudySession } from '@/lib/study/study-session';
-
-import { studyIcons } from './study-icons';
 
 type Props = { mode: 'recite' | 'fade'; session: StudySession; onNavigate: () => void };
 
@@ -33,7 +32,7 @@ export function MemorizeRow({ mode, session, onNavigate }: Props): ReactNode {
 
   return (
     <View style={styles.row}>
-      <Icon symbol={studyIcons[mode]} />
+      <Icon symbol={mode === 'recite' ? icons.keyboard : icons.fade} />
       <Text variant="bodyStrong" style={styles.title}>
         {title}
       </Text>

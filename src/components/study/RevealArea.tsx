@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { useRevealProps } from '@/hooks/use-reveal-props';
+import { useRevealProps } from '@/hooks/study/use-reveal-props';
 
 const MAX_TAP_DISTANCE = 10;
 

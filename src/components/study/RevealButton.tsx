@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { useRevealProps } from '@/hooks/use-reveal-props';
-import { useSetting } from '@/hooks/use-settings';
+import { Button } from '@/components/ui/buttons/Button';
+import { useSetting } from '@/hooks/settings/use-settings';
+import { useRevealProps } from '@/hooks/study/use-reveal-props';
 
 type Props = { onReveal: () => void };
 

@@ -1,11 +1,11 @@
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { MetricPanel } from '@/components/ui/MetricPanel';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { Text } from '@/components/ui/Text';
+import { MetricPanel } from '@/components/ui/content/MetricPanel';
+import { Text } from '@/components/ui/content/Text';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { spacing } from '@/constants/theme';
-import { useRuntime } from '@/hooks/use-runtime';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 import { SummaryIllustration } from './SummaryIllustration';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { useAnnouncement } from '@/components/ui/use-announcement';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { radii } from '@/constants/theme';
-import { useSetting } from '@/hooks/use-settings';
+import { useSetting } from '@/hooks/settings/use-settings';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { getCardSides } from '@/lib/study/card-sides';
 
 import { CardFace } from './CardFace';

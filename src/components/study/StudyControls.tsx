@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
-import { IconButton } from '@/components/ui/IconButton';
+import { Button } from '@/components/ui/buttons/Button';
+import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
 import { radii, sizes, spacing } from '@/constants/theme';
-import type { StudyController } from '@/hooks/use-study-session';
-import { useViewport } from '@/hooks/use-viewport';
+import type { StudyController } from '@/hooks/study/use-study-session';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 import { RevealButton } from './RevealButton';
 

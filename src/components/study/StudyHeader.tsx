@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { SessionHeader } from '@/components/ui/SessionHeader';
+import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import type { CardSet } from '@/db/schema/library';
-import { useGoBack } from '@/hooks/use-go-back';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
 
 type Props = Omit<ComponentProps<typeof SessionHeader>, 'title' | 'onClose'> & { set: CardSet };
 

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SwitchRow } from '@/components/ui/SwitchRow';
-import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
+import { SwitchRow } from '@/components/ui/lists/SwitchRow';
+import { studyOptionIcons } from '@/constants/icons';
+import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
 import type { StudyOptions } from '@/lib/study/study-options';
-
-import { studyIcons } from './study-icons';
 
 type Props = { optionKey: keyof StudyOptions };
 
@@ -17,7 +16,7 @@ export function StudyOptionRow({ optionKey }: Props): ReactNode {
     <SwitchRow
       title={t(`study.options.${optionKey}.title`)}
       subtitle={t(`study.options.${optionKey}.subtitle`)}
-      symbol={studyIcons[optionKey]}
+      symbol={studyOptionIcons[optionKey]}
       isOn={options[optionKey]}
       onChange={(isOn) => updateSettings({ studyOptions: { ...options, [optionKey]: isOn } })}
     />

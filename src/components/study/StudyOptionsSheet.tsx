@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DividedRows } from '@/components/ui/DividedRows';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/lists/DividedRows';
+import { Divider } from '@/components/ui/lists/Divider';
 
 import { StudyOptionRow } from './StudyOptionRow';
 import { TopSheet } from './TopSheet';

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Screen } from '@/components/ui/layout/Screen';
 import { icons } from '@/constants/icons';
 import type { CardSet } from '@/db/schema/library';
-import { useAutoplay } from '@/hooks/use-autoplay';
-import { useStudySession } from '@/hooks/use-study-session';
+import { useAutoplay } from '@/hooks/study/use-autoplay';
+import { useStudySession } from '@/hooks/study/use-study-session';
 import { getCurrentCard, isRepeatRound } from '@/lib/study/study-session';
 
 import { AutoplayChip } from './AutoplayChip';

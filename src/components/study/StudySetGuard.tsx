@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { Button } from '@/components/ui/Button';
-import { listCards } from '@/db/cards';
+import { Button } from '@/components/ui/buttons/Button';
+import { listCards } from '@/db/cards/cards';
+import { findSet } from '@/db/library/sets';
 import type { CardSet } from '@/db/schema/library';
-import { findSet } from '@/db/sets';
-import { useQuery } from '@/hooks/use-query';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 import { EmptySessionScreen } from './EmptySessionScreen';
 

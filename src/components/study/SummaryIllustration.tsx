@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '@/hooks/use-theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useTheme } from '@/hooks/ui/use-theme';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 const BIRD_PATH =
   'M0 9C7 1 18 0 24 12C30 0 41 1 48 9C39 5 31 8 25.6 18.6Q24 21.4 22.4 18.6C17 8 9 5 0 9Z';

@@ -11,7 +11,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { sizes, spacing, SPRING_CONFIG } from '@/constants/theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 const ACTIVATION_DISTANCE = 12;
 const MIN_SWIPE_DISTANCE = 100;

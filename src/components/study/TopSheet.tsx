@@ -4,12 +4,12 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Overlay } from '@/components/ui/Overlay';
-import { SheetHandle } from '@/components/ui/SheetHandle';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { Overlay } from '@/components/ui/overlays/Overlay';
+import { SheetHandle } from '@/components/ui/overlays/SheetHandle';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useTheme } from '@/hooks/ui/use-theme';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 const SNAP_POINTS = ['100%'];
 const CLOSE_DRAG_DISTANCE = 24;

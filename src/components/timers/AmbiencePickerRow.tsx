@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PickerRow } from '@/components/ui/PickerRow';
+import { PickerRow } from '@/components/ui/lists/PickerRow';
 import { moduleIcons } from '@/constants/icons';
-import { useIsPro, useRequirePro } from '@/hooks/use-pro';
-import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
-import { useMixerStore } from '@/hooks/use-timer-stores';
-import { AMBIENCE_IDS, type AmbienceId } from '@/lib/sound/catalog';
-import { isPremiumSound, resolveAmbienceId } from '@/lib/sound/premium-sounds';
+import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
+import { useMixerStore } from '@/hooks/timers/use-timer-stores';
+import { AMBIENCE_IDS, type AmbienceId } from '@/lib/ambience/catalog';
+import { isPremiumSound, resolveAmbienceId } from '@/lib/ambience/premium-sounds';
 import type { TimerKind } from '@/lib/timer/timer-preferences';
 
 import { buildSoundOptions } from './sound-options';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/Notice';
+import { Notice } from '@/components/ui/feedback/Notice';
 
 type Props = {
   /** Omit it where an adjacent Resume button retries. */

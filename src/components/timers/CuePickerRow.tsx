@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PickerRow } from '@/components/ui/PickerRow';
+import { PickerRow } from '@/components/ui/lists/PickerRow';
 import { icons } from '@/constants/icons';
-import { useIsPro, useRequirePro } from '@/hooks/use-pro';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useSetting, useUpdateSettings } from '@/hooks/use-settings';
-import { CUE_IDS, type CueId } from '@/lib/sound/catalog';
-import { isPremiumSound } from '@/lib/sound/premium-sounds';
+import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
+import { CUE_IDS, type CueId } from '@/lib/ambience/catalog';
+import { isPremiumSound } from '@/lib/ambience/premium-sounds';
 import type { TimerKind } from '@/lib/timer/timer-preferences';
 
 import { buildSoundOptions } from './sound-options';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { icons } from '@/constants/icons';
 
 type Props = { isPaused: boolean; onPause: () => void; onResume: () => void };

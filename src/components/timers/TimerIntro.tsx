@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Text } from '@/components/ui/Text';
+import { IconBadge } from '@/components/ui/content/IconBadge';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { moduleIcons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
 import type { TimerKind } from '@/lib/timer/timer-preferences';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProgressRing } from '@/components/ui/ProgressRing';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { ProgressRing } from '@/components/ui/feedback/ProgressRing';
 import { applyOpacity, colors, DISABLED_OPACITY, spacing } from '@/constants/theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { clampNumber } from '@/lib/number/clamp-number';
 
 const MIN_DIAMETER = 220;

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { icons } from '@/constants/icons';
 import { moduleColors } from '@/constants/theme';
-import { useIsPro } from '@/hooks/use-pro';
-import { useRuntime } from '@/hooks/use-runtime';
-import { useSetting } from '@/hooks/use-settings';
-import { resolveCueId } from '@/lib/sound/premium-sounds';
+import { useIsPro } from '@/hooks/pro/use-pro';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useSetting } from '@/hooks/settings/use-settings';
+import { resolveCueId } from '@/lib/ambience/premium-sounds';
 import type { TimerKind } from '@/lib/timer/timer-preferences';
 
 import { AmbiencePickerRow } from './AmbiencePickerRow';
 import { CuePickerRow } from './CuePickerRow';
-import { timerIcons } from './timer-icons';
 
 type Props = { timerKind: TimerKind; isTimerActive?: boolean; hasCuePreview?: boolean };
 
@@ -32,7 +32,7 @@ export function TimerSoundSection({
       {hasCuePreview && (
         <ListRow
           title={t('sounds.previewCue')}
-          symbol={timerIcons.speaker}
+          symbol={icons.speaker}
           titleColor={moduleColors[timerKind]}
           hasChevron={false}
           onPress={() => audio.playCue(cueId)}

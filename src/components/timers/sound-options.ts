@@ -1,7 +1,7 @@
-import type { Option } from '@/components/ui/OptionPicker';
+import type { Option } from '@/components/ui/inputs/OptionPicker';
 import { i18n } from '@/i18n/i18n';
-import type { AmbienceId, CueId } from '@/lib/sound/catalog';
-import { isPremiumSound } from '@/lib/sound/premium-sounds';
+import type { AmbienceId, CueId } from '@/lib/ambience/catalog';
+import { isPremiumSound } from '@/lib/ambience/premium-sounds';
 
 /** A native picker shows text only, so the label of a locked sound names Pro. */
 export function buildSoundOptions<SoundId extends AmbienceId | CueId>(

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
+import { Button } from '@/components/ui/buttons/Button';
+import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { icons } from '@/constants/icons';
-import { deleteAllTrashEntries } from '@/db/trash-entries';
-import { useRuntime } from '@/hooks/use-runtime';
+import { deleteAllTrashEntries } from '@/db/trash/trash-entries';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 type Props = { entryCount: number };
 

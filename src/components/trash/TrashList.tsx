@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CardLimitDialog } from '@/components/pro/CardLimitDialog';
-import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { RowSurface } from '@/components/ui/RowSurface';
-import { Text } from '@/components/ui/Text';
-import { VirtualList } from '@/components/ui/VirtualList';
+import { Text } from '@/components/ui/content/Text';
+import { RowSurface } from '@/components/ui/lists/RowSurface';
+import { VirtualList } from '@/components/ui/lists/VirtualList';
+import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { spacing } from '@/constants/theme';
-import { deleteTrashEntry, type TrashSummary } from '@/db/trash-entries';
-import { useRequirePro } from '@/hooks/use-pro';
-import { useRestoreFromTrash } from '@/hooks/use-restore-from-trash';
-import { useRuntime } from '@/hooks/use-runtime';
+import { deleteTrashEntry, type TrashSummary } from '@/db/trash/trash-entries';
+import { useRequirePro } from '@/hooks/pro/use-pro';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRestoreFromTrash } from '@/hooks/trash/use-restore-from-trash';
 import { TRASH_RETENTION_DAYS } from '@/lib/trash/retention';
 
 import { TrashRow } from './TrashRow';

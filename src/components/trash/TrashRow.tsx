@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import { Chip } from '@/components/ui/Chip';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { Chip } from '@/components/ui/buttons/Chip';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Badge } from '@/components/ui/content/Badge';
+import { IconBadge } from '@/components/ui/content/IconBadge';
+import { ListRow } from '@/components/ui/lists/ListRow';
 import { icons, moduleIcons } from '@/constants/icons';
 import { colors, moduleColors, spacing } from '@/constants/theme';
-import type { TrashSummary } from '@/db/trash-entries';
-import { useNow } from '@/hooks/use-query';
+import type { TrashSummary } from '@/db/trash/trash-entries';
+import { useNow } from '@/hooks/runtime/use-query';
 import { getRemainingDays } from '@/lib/trash/retention';
 
 const EXPIRY_WARNING_DAYS = 3;

@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { SoundVolumes } from '@/lib/sound/volumes';
+import type { SoundVolumes } from '@/lib/ambience/volumes';
 
 /** One row per changed field of `Settings`. */
 export const settingEntries = sqliteTable('setting_entries', {

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { soundVolumesSchema } from '@/lib/ambience/volumes';
+
 import {
   brewLogSchema,
   dayActivitySchema,
@@ -11,7 +13,6 @@ import { librarySchema, trashEntrySchema } from './library-schema';
 import { createTextSchema, idSchema, timestampSchema } from './value-schemas';
 import { MAX_MIX_NAME_LENGTH } from '../limits';
 import { settingsSchema } from '../settings/settings';
-import { soundVolumesSchema } from '../sound/volumes';
 
 export const BACKUP_HEADER = { app: 'nuthatch', formatVersion: 1 } as const;
 

@@ -1,5 +1,5 @@
 import { parseBackup } from './parse-backup';
-import { readBackupFixture } from '../../../test/backup-support';
+import { readBackupFixture } from '../../../test/support/backup-support';
 
 const BACKUP_TEXT = JSON.stringify(readBackupFixture());
 const INDENTED_TEXT = JSON.stringify(readBackupFixture(), null, '\t');

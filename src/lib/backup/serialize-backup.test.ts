@@ -1,5 +1,5 @@
 import { serializeBackup } from './serialize-backup';
-import { readBackupFixture } from '../../../test/backup-support';
+import { readBackupFixture } from '../../../test/support/backup-support';
 
 /** Returns a snapshot of scheduled cards whose identifiers are as long as UUIDs. */
 function buildLargeSnapshot(cardCount, cardText) {

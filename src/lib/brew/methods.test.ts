@@ -1,7 +1,7 @@
 import { listBrewSteps } from './brew-steps';
 import { BREW_METHOD_IDS } from './catalog';
 import { BREW_METHODS } from './methods';
-import { V60_RECIPE } from '../../../test/brew-builders';
+import { V60_RECIPE } from '../../../test/builders/brew-builders';
 
 test('bundles one method per identifier', () => {
   expect(BREW_METHODS.map(({ id }) => id)).toEqual(BREW_METHOD_IDS);

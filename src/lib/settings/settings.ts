@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
+import { soundVolumesSchema } from '@/lib/ambience/volumes';
+
 import { brewPreferencesSchema, DEFAULT_BREW_PREFERENCES } from '../brew/brew-preferences';
-import { soundVolumesSchema } from '../sound/volumes';
 import { DEFAULT_STUDY_OPTIONS, studyOptionsSchema } from '../study/study-options';
 import {
   DEFAULT_FOCUS_PREFERENCES,

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
+import { AMBIENCE_IDS, CUE_IDS } from '@/lib/ambience/catalog';
+
 import { createIntegerSchema, createRangeSchema } from '../number/range';
 import type { NumberRange } from '../number/step-number';
-import { AMBIENCE_IDS, CUE_IDS } from '../sound/catalog';
 
 /** The timers that have a cue and an ambience. Each is also a key of `Settings`. */
 export type TimerKind = 'pacer' | 'focus';

@@ -1,6 +1,6 @@
-import type { AmbienceId } from '@/lib/sound/catalog';
-import { getVolume, listMixSounds } from '@/lib/sound/mix';
-import type { SoundVolumes } from '@/lib/sound/volumes';
+import type { AmbienceId } from '@/lib/ambience/catalog';
+import { getVolume, listMixSounds } from '@/lib/ambience/mix';
+import type { SoundVolumes } from '@/lib/ambience/volumes';
 
 import { createPlayerHandle, type ErrorListener, type PlayerHandle } from './player-handle';
 

@@ -1,5 +1,5 @@
-import type { CueId } from '@/lib/sound/catalog';
-import type { SoundVolumes } from '@/lib/sound/volumes';
+import type { CueId } from '@/lib/ambience/catalog';
+import type { SoundVolumes } from '@/lib/ambience/volumes';
 
 export type LockScreenMetadata = { title: string; artist: string };
 

@@ -1,8 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import { createExpoAudioService } from './expo-audio-service';
-import { createFakeAudioPlayer } from '../../../test/audio-player.fake';
-import { flushPromises } from '../../../test/test-runtime';
+import { createFakeAudioPlayer } from '../../../test/fakes/audio-player.fake';
+import { flushPromises } from '../../../test/support/test-runtime';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
 // Jest resolves every asset to the same value, so each source is replaced by its identifier.

@@ -1,6 +1,6 @@
 import { setAudioModeAsync, type InterruptionMode } from 'expo-audio';
 
-import type { CueId } from '@/lib/sound/catalog';
+import type { CueId } from '@/lib/ambience/catalog';
 
 import { createAmbiencePlayers } from './ambience-players';
 import type { AudioService, Playback, PlaybackEvent, PlaybackListener } from './audio-service';

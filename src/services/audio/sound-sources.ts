@@ -1,6 +1,6 @@
 import type { AudioSource } from 'expo-audio';
 
-import type { AmbienceId, CueId } from '@/lib/sound/catalog';
+import type { AmbienceId, CueId } from '@/lib/ambience/catalog';
 
 export type SoundId = AmbienceId | CueId | 'silence';
 

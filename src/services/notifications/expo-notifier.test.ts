@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { CUE_IDS } from '@/lib/sound/catalog';
+import { CUE_IDS } from '@/lib/ambience/catalog';
 
 import { createExpoNotifier } from './expo-notifier';
 import { getCueFileName } from './notification-channels';

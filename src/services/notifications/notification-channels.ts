@@ -6,7 +6,7 @@ import {
 import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n/i18n';
-import type { CueId } from '@/lib/sound/catalog';
+import type { CueId } from '@/lib/ambience/catalog';
 
 /** Returns the name under which the expo-notifications plugin bundles the cue. */
 export function getCueFileName(cueId: CueId): string {

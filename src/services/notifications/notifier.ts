@@ -1,4 +1,4 @@
-import type { CueId } from '@/lib/sound/catalog';
+import type { CueId } from '@/lib/ambience/catalog';
 
 /** `undetermined` means that the system prompt can still be shown. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';

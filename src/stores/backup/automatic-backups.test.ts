@@ -4,9 +4,13 @@ import { DAY_MS, HOUR_MS } from '@/lib/time/units';
 
 import { listLocalBackups } from './local-backups';
 import { readBackupFile } from './restore-backup';
-import { seedEveryTable } from '../../../test/backup-builders';
-import { GREEN_TEA_RECIPE } from '../../../test/brew-builders';
-import { flushPromises, restartRuntime, startTestRuntime } from '../../../test/test-runtime';
+import { seedEveryTable } from '../../../test/builders/backup-builders';
+import { GREEN_TEA_RECIPE } from '../../../test/builders/brew-builders';
+import {
+  flushPromises,
+  restartRuntime,
+  startTestRuntime,
+} from '../../../test/support/test-runtime';
 
 function startSeededRuntime() {
   return startTestRuntime({ seed: seedEveryTable });

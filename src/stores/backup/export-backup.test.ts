@@ -1,8 +1,8 @@
-import { writeRunningTimer } from '@/db/running-timers';
+import { writeRunningTimer } from '@/db/timers/running-timers';
 
 import { exportBackup } from './export-backup';
-import { seedEveryTable } from '../../../test/backup-builders';
-import { startTestRuntime } from '../../../test/test-runtime';
+import { seedEveryTable } from '../../../test/builders/backup-builders';
+import { startTestRuntime } from '../../../test/support/test-runtime';
 
 async function exportSeededData() {
   const runtime = await startTestRuntime({ seed: seedEveryTable });

@@ -1,4 +1,4 @@
-import { readSnapshot } from '@/db/read-snapshot';
+import { readSnapshot } from '@/db/backup/read-snapshot';
 import { serializeBackup } from '@/lib/backup/serialize-backup';
 import { getDayKey } from '@/lib/time/day-key';
 

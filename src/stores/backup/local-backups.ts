@@ -1,4 +1,4 @@
-import { readSnapshot } from '@/db/read-snapshot';
+import { readSnapshot } from '@/db/backup/read-snapshot';
 import {
   formatBackupFileName,
   parseBackupFileName,

@@ -1,13 +1,13 @@
-import { countAllCards } from '@/db/cards';
-import { writeRunningTimer } from '@/db/running-timers';
+import { countAllCards } from '@/db/cards/cards';
 import { runningTimers } from '@/db/schema/running-timers';
+import { writeRunningTimer } from '@/db/timers/running-timers';
 
 import { listLocalBackups, saveLocalBackup } from './local-backups';
 import { readBackupFile, restoreBackup } from './restore-backup';
-import { dumpTables, readBackupFixture } from '../../../test/backup-support';
-import { buildCards, seedSet } from '../../../test/builders';
-import { createFakeFiles } from '../../../test/files.fake';
-import { flushPromises, startTestRuntime } from '../../../test/test-runtime';
+import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { createFakeFiles } from '../../../test/fakes/files.fake';
+import { dumpTables, readBackupFixture } from '../../../test/support/backup-support';
+import { flushPromises, startTestRuntime } from '../../../test/support/test-runtime';
 
 function startSeededRuntime() {
   return startTestRuntime({

@@ -1,5 +1,5 @@
+import { replaceAllData } from '@/db/backup/replace-all-data';
 import { migrateDatabase } from '@/db/migrate-database';
-import { replaceAllData } from '@/db/replace-all-data';
 import { i18n } from '@/i18n/i18n';
 import { BackupError } from '@/lib/backup/backup-error';
 import type { Backup } from '@/lib/backup/backup-schema';

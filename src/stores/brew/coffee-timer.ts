@@ -1,4 +1,4 @@
-import { insertBrewLog } from '@/db/brew-logs';
+import { insertBrewLog } from '@/db/brew/brew-logs';
 import { formatStepTarget, getMethodName, joinDetails } from '@/i18n/brew-text';
 import { i18n } from '@/i18n/i18n';
 import { buildBrewTimeline, listBrewSteps } from '@/lib/brew/brew-steps';

@@ -1,9 +1,9 @@
 import { DEFAULT_BREW_PREFERENCES } from '@/lib/brew/brew-preferences';
 
-import { GREEN_TEA_RECIPE } from '../../../test/brew-builders';
-import { advanceSeconds, startBrewRuntime } from '../../../test/brew-runtime';
-import { TEST_START_TIME } from '../../../test/clock.fake';
-import { flushPromises, restartRuntime } from '../../../test/test-runtime';
+import { GREEN_TEA_RECIPE } from '../../../test/builders/brew-builders';
+import { TEST_START_TIME } from '../../../test/fakes/clock.fake';
+import { advanceSeconds, startBrewRuntime } from '../../../test/support/brew-runtime';
+import { flushPromises, restartRuntime } from '../../../test/support/test-runtime';
 
 const MUTED_SETTINGS = { brew: { ...DEFAULT_BREW_PREFERENCES, isCueEnabled: false } };
 

@@ -1,6 +1,6 @@
+import type { CueId } from '@/lib/ambience/catalog';
 import { listUpcomingTransitions } from '@/lib/brew/step-timer';
 import type { UnitSystem } from '@/lib/brew/units';
-import type { CueId } from '@/lib/sound/catalog';
 import type { NotificationMessage } from '@/services/notifications/notifier';
 
 import type { CoreRuntime } from '../core-runtime';

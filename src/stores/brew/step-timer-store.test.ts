@@ -1,4 +1,4 @@
-import { writeRunningTimer } from '@/db/running-timers';
+import { writeRunningTimer } from '@/db/timers/running-timers';
 import { DAY_MS, HOUR_MS } from '@/lib/time/units';
 
 import { finishBrew } from './coffee-timer';
@@ -9,9 +9,9 @@ import {
   seedCoffeeTimer,
   seedTeaTimer,
   V60_RECIPE,
-} from '../../../test/brew-builders';
-import { advanceSeconds, startBrewRuntime } from '../../../test/brew-runtime';
-import { restartRuntime, startTestRuntime } from '../../../test/test-runtime';
+} from '../../../test/builders/brew-builders';
+import { advanceSeconds, startBrewRuntime } from '../../../test/support/brew-runtime';
+import { restartRuntime, startTestRuntime } from '../../../test/support/test-runtime';
 
 function getTimer({ coffeeTimerStore }) {
   return coffeeTimerStore.getState().timer;

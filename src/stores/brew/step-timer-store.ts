@@ -2,7 +2,11 @@ import * as v from 'valibot';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Transaction } from '@/db/database';
-import { deleteRunningTimer, readRunningTimer, writeRunningTimer } from '@/db/running-timers';
+import {
+  deleteRunningTimer,
+  readRunningTimer,
+  writeRunningTimer,
+} from '@/db/timers/running-timers';
 import {
   deriveStepTimer,
   getPositionMs,

@@ -1,7 +1,7 @@
 import roastMessages from '@/content/roast-messages.json';
-import { writeSettings } from '@/db/settings';
+import { writeSettings } from '@/db/settings/settings';
 
-import { flushPromises, startTestRuntime } from '../../../test/test-runtime';
+import { flushPromises, startTestRuntime } from '../../../test/support/test-runtime';
 
 function startWithPermission(settings) {
   return startTestRuntime({ settings, configure: ({ notifier }) => (notifier.status = 'granted') });

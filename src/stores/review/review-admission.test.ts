@@ -1,15 +1,15 @@
 import { eq } from 'drizzle-orm';
 
-import { countWaitingCards } from '@/db/review-admission';
+import { countWaitingCards } from '@/db/review/review-admission';
 import { cards, srsStates } from '@/db/schema/library';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
+import { requestPurchase } from '@/stores/pro/request-purchase';
 
 import { createReviewSession } from './review-session';
-import { buildCards, seedSet } from '../../../test/builders';
-import { TEST_START_TIME } from '../../../test/clock.fake';
-import { findSrsState, gradeCards, resumeAfter } from '../../../test/review-support';
-import { restartRuntime, startTestRuntime } from '../../../test/test-runtime';
-import { requestPurchase } from '../request-purchase';
+import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { TEST_START_TIME } from '../../../test/fakes/clock.fake';
+import { findSrsState, gradeCards, resumeAfter } from '../../../test/support/review-support';
+import { restartRuntime, startTestRuntime } from '../../../test/support/test-runtime';
 
 function startWithStudiedCards(cardCount, options = {}) {
   return startTestRuntime({

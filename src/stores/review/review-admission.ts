@@ -1,4 +1,4 @@
-import { admitCards, listAdmissibleCards } from '@/db/review-admission';
+import { admitCards, listAdmissibleCards } from '@/db/review/review-admission';
 import { getDayKey } from '@/lib/time/day-key';
 
 import { createCommit } from '../commit';

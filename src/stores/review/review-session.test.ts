@@ -1,14 +1,14 @@
-import { moveCards } from '@/db/card-order';
-import { getDayCounts } from '@/db/day-activities';
-import { moveCardsToTrash } from '@/db/move-to-trash';
+import { moveCards } from '@/db/library/card-order';
 import { studySessions } from '@/db/schema/activity';
+import { getDayCounts } from '@/db/stats/day-activities';
+import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 
 import { createReviewSession } from './review-session';
-import { buildCards, seedSet } from '../../../test/builders';
-import { TEST_START_TIME } from '../../../test/clock.fake';
-import { findSrsState, gradeCards, resumeAfter } from '../../../test/review-support';
-import { startTestRuntime } from '../../../test/test-runtime';
+import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { TEST_START_TIME } from '../../../test/fakes/clock.fake';
+import { findSrsState, gradeCards, resumeAfter } from '../../../test/support/review-support';
+import { startTestRuntime } from '../../../test/support/test-runtime';
 
 /** Starts a session on `set-1`, which has `dueCount` due cards, beside an empty `set-2`. */
 async function startSession(dueCount) {

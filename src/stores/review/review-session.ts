@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { revertGrade, saveGrade } from '@/db/review-grades';
-import { findNextDueCard, findReviewCard, type ReviewCard } from '@/db/review-queue';
-import type { StudySessionTotals } from '@/db/study-sessions';
+import { revertGrade, saveGrade } from '@/db/review/review-grades';
+import { findNextDueCard, findReviewCard, type ReviewCard } from '@/db/review/review-queue';
+import type { StudySessionTotals } from '@/db/study/study-sessions';
 import { buildGradeRecord, calculateGradeTotals, type GradeRecord } from '@/lib/srs/grade-history';
 import type { Grade } from '@/lib/srs/types';
 

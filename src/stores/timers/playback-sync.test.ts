@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '@/lib/time/units';
 
-import { startTestRuntime } from '../../../test/test-runtime';
+import { startTestRuntime } from '../../../test/support/test-runtime';
 import {
   buildTimerSettings,
   PACER_PLAN,
   startFocusRuntime,
   startPacerRuntime,
-} from '../../../test/timer-runtime';
+} from '../../../test/support/timer-runtime';
 
 const settings = buildTimerSettings({ ambienceId: 'rain' });
 

@@ -1,14 +1,14 @@
 import { describeSounds } from '@/i18n/describe-sounds';
 import { i18n } from '@/i18n/i18n';
-import { buildMix } from '@/lib/sound/mix';
-import { listSelectedSounds } from '@/lib/sound/sound-selection';
+import { buildMix } from '@/lib/ambience/mix';
+import { listSelectedSounds } from '@/lib/ambience/sound-selection';
 import { getExpectedPage } from '@/lib/timer/pacer';
 import type { LockScreenMetadata, Playback, PlaybackEvent } from '@/services/audio/audio-service';
+import type { MixerStore } from '@/stores/ambience/mixer-store';
+import type { SleepTimerStore } from '@/stores/ambience/sleep-timer-store';
+import type { PacerStore } from '@/stores/pacer/pacer-store';
 
-import type { MixerStore } from './mixer-store';
-import type { PacerStore } from './pacer-store';
 import type { PausedStatus } from './playback-status';
-import type { SleepTimerStore } from './sleep-timer-store';
 import type { CoreRuntime } from '../core-runtime';
 
 type Stores = { mixerStore: MixerStore; pacerStore: PacerStore; sleepTimerStore: SleepTimerStore };

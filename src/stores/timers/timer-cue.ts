@@ -1,5 +1,5 @@
-import type { CueId } from '@/lib/sound/catalog';
-import { resolveCueId } from '@/lib/sound/premium-sounds';
+import type { CueId } from '@/lib/ambience/catalog';
+import { resolveCueId } from '@/lib/ambience/premium-sounds';
 import type { TimerKind } from '@/lib/timer/timer-preferences';
 
 import type { CoreRuntime } from '../core-runtime';

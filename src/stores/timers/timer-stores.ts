@@ -1,11 +1,12 @@
+import { createMixerStore, type MixerStore } from '@/stores/ambience/mixer-store';
+import { createSleepTimerStore, type SleepTimerStore } from '@/stores/ambience/sleep-timer-store';
+import { startFocusCompletion } from '@/stores/focus/focus-completion';
+import { startFocusNotification } from '@/stores/focus/focus-notification';
+import { createFocusStore, type FocusStore } from '@/stores/focus/focus-store';
+import { createPacerStore, type PacerStore } from '@/stores/pacer/pacer-store';
+
 import { createClockMonitor } from './clock-monitor';
-import { startFocusCompletion } from './focus-completion';
-import { startFocusNotification } from './focus-notification';
-import { createFocusStore, type FocusStore } from './focus-store';
-import { createMixerStore, type MixerStore } from './mixer-store';
-import { createPacerStore, type PacerStore } from './pacer-store';
 import { startPlaybackSync } from './playback-sync';
-import { createSleepTimerStore, type SleepTimerStore } from './sleep-timer-store';
 import type { CoreRuntime } from '../core-runtime';
 
 export type TimerStores = {

@@ -6,12 +6,12 @@ import { BrewLogFields } from '@/components/brew/log/BrewLogFields';
 import { BrewLogLoader } from '@/components/brew/log/BrewLogLoader';
 import { BrewLogSummary } from '@/components/brew/log/BrewLogSummary';
 import { ProGuard } from '@/components/pro/ProGuard';
-import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SessionHeader } from '@/components/ui/SessionHeader';
+import { Button } from '@/components/ui/buttons/Button';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import type { BrewLog } from '@/db/schema/brew';
-import { useBrewLogForm } from '@/hooks/use-brew-log-form';
+import { useBrewLogForm } from '@/hooks/brew/use-brew-log-form';
 import { getMethodName } from '@/i18n/brew-text';
 
 type Props = { log: BrewLog };

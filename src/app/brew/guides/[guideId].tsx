@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { GuideArticle } from '@/components/brew/guides/GuideArticle';
 import { ProGuard } from '@/components/pro/ProGuard';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
 import { findGuide } from '@/lib/brew/guides';
 
 export default function BrewGuideRoute(): ReactNode {

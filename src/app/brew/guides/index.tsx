@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { GuideTile } from '@/components/brew/guides/GuideTile';
 import { ProGuard } from '@/components/pro/ProGuard';
-import { Grid } from '@/components/ui/Grid';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useViewport } from '@/hooks/use-viewport';
+import { Grid } from '@/components/ui/layout/Grid';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { GUIDES } from '@/lib/brew/guides';
 
 export default function BrewGuidesRoute(): ReactNode {

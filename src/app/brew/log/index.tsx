@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BrewLogList } from '@/components/brew/log/BrewLogList';
 import { ProGuard } from '@/components/pro/ProGuard';
-import { Header } from '@/components/ui/Header';
-import { Screen } from '@/components/ui/Screen';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
 
 export default function BrewLogRoute(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { BrewCalculator } from '@/hooks/use-brew-calculator';
+import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
+import type { BrewCalculator } from '@/hooks/brew/use-brew-calculator';
 import { isEspresso } from '@/lib/brew/recipe';
 
 import { AmountStepper } from '../AmountStepper';

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Header } from '@/components/ui/Header';
-import { Notice } from '@/components/ui/Notice';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { findLastBrewLog } from '@/db/brew-logs';
-import { useBrewCalculator } from '@/hooks/use-brew-calculator';
-import { useQuery } from '@/hooks/use-query';
-import { useRuntime } from '@/hooks/use-runtime';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { Header } from '@/components/ui/layout/Header';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { findLastBrewLog } from '@/db/brew/brew-logs';
+import { useBrewCalculator } from '@/hooks/brew/use-brew-calculator';
+import { useQuery } from '@/hooks/runtime/use-query';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { getMethodName } from '@/i18n/brew-text';
 import type { CalculatorInput } from '@/lib/brew/brew-preferences';
 import type { BrewMethod } from '@/lib/brew/methods';

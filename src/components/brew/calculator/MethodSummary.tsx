@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSetting } from '@/hooks/use-settings';
+import { useSetting } from '@/hooks/settings/use-settings';
 import { formatTemperature, joinDetails } from '@/i18n/brew-text';
 import type { BrewMethod } from '@/lib/brew/methods';
 import { formatElapsed } from '@/lib/time/format-duration';

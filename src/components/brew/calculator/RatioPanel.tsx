@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { IconButton } from '@/components/ui/IconButton';
-import { Slider } from '@/components/ui/Slider';
-import { Text } from '@/components/ui/Text';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { Text } from '@/components/ui/content/Text';
+import { Slider } from '@/components/ui/inputs/Slider';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
-import type { BrewCalculator } from '@/hooks/use-brew-calculator';
+import type { BrewCalculator } from '@/hooks/brew/use-brew-calculator';
 import { formatRatio } from '@/i18n/brew-text';
 import { roundToTenth } from '@/lib/brew/round-to-tenth';
 import { stepNumber } from '@/lib/number/step-number';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MetricPanel, type Metric } from '@/components/ui/MetricPanel';
-import { useSetting } from '@/hooks/use-settings';
+import { MetricPanel, type Metric } from '@/components/ui/content/MetricPanel';
+import { useSetting } from '@/hooks/settings/use-settings';
 import { formatAmount } from '@/i18n/brew-text';
 import type { BrewMethodId } from '@/lib/brew/catalog';
 import { getLiquidUnit, isEspresso, type CoffeeRecipe } from '@/lib/brew/recipe';

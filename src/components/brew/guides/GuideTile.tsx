@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { ListRow } from '@/components/ui/ListRow';
-import { ScalePressable } from '@/components/ui/ScalePressable';
+import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { ListRow } from '@/components/ui/lists/ListRow';
 import { spacing } from '@/constants/theme';
 import type { Guide } from '@/lib/brew/guides';
 

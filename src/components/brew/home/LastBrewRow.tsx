@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { ListSection } from '@/components/ui/ListSection';
-import { findLastBrewLog } from '@/db/brew-logs';
-import { useQuery } from '@/hooks/use-query';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { findLastBrewLog } from '@/db/brew/brew-logs';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { formatDose, getMethodName, joinDetails } from '@/i18n/brew-text';
 
 import { repeatBrew } from '../brew-navigation';

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { Grid } from '@/components/ui/Grid';
-import { ScalePressable } from '@/components/ui/ScalePressable';
-import { SectionCaption } from '@/components/ui/SectionCaption';
-import { Text } from '@/components/ui/Text';
+import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
+import { Text } from '@/components/ui/content/Text';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { Grid } from '@/components/ui/layout/Grid';
+import { SectionCaption } from '@/components/ui/lists/SectionCaption';
 import { spacing } from '@/constants/theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { BREW_METHODS } from '@/lib/brew/methods';
 
 import { BrewerDrawing } from '../drawings/BrewerDrawing';

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Button } from '@/components/ui/buttons/Button';
+import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
+import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import { useViewport } from '@/hooks/use-viewport';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
-import { brewIcons } from '../brew-icons';
-
+const SECTION_ICONS = { tea: icons.leaf, log: icons.history, guides: icons.book };
 const SECTIONS = ['tea', 'log', 'guides'] as const;
 
 export function SectionLinks(): ReactNode {
@@ -22,7 +22,7 @@ export function SectionLinks(): ReactNode {
           key={section}
           variant="secondary"
           label={t(`brew.${section}.title`)}
-          symbol={isCompact ? undefined : brewIcons[section]}
+          symbol={isCompact ? undefined : SECTION_ICONS[section]}
           onPress={() => router.navigate(`/brew/${section}`)}
           style={styles.button}
         />

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { BlurSurface } from '@/components/ui/BlurSurface';
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
-import { DiscardDialog } from '@/components/ui/DiscardDialog';
-import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
+import { Chip } from '@/components/ui/buttons/Chip';
+import { ChipGroup } from '@/components/ui/buttons/ChipGroup';
+import { Text } from '@/components/ui/content/Text';
+import { TextField } from '@/components/ui/inputs/TextField';
+import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { DiscardDialog } from '@/components/ui/overlays/DiscardDialog';
 import { spacing } from '@/constants/theme';
 import type { BrewLog } from '@/db/schema/brew';
-import type { BrewLogForm } from '@/hooks/use-brew-log-form';
+import type { BrewLogForm } from '@/hooks/brew/use-brew-log-form';
 import { TASTES } from '@/lib/brew/tastes';
 
 import { AdviceNotice } from '../AdviceNotice';

@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { RowSurface } from '@/components/ui/RowSurface';
-import { VirtualList } from '@/components/ui/VirtualList';
+import { Button } from '@/components/ui/buttons/Button';
+import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { RowSurface } from '@/components/ui/lists/RowSurface';
+import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { spacing } from '@/constants/theme';
-import { listBrewLogs } from '@/db/brew-logs';
-import { useQuery } from '@/hooks/use-query';
+import { listBrewLogs } from '@/db/brew/brew-logs';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 import { BrewLogRow } from './BrewLogRow';
 import { DayCaption } from './DayCaption';

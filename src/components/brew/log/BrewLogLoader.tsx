@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { findBrewLog } from '@/db/brew-logs';
+import { findBrewLog } from '@/db/brew/brew-logs';
 import type { BrewLog } from '@/db/schema/brew';
-import { useQuery } from '@/hooks/use-query';
+import { useQuery } from '@/hooks/runtime/use-query';
 
 type Props = { renderLog: (log: BrewLog) => ReactNode };
 

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { ListRow } from '@/components/ui/lists/ListRow';
 import { moduleColors, spacing } from '@/constants/theme';
 import type { BrewLog } from '@/db/schema/brew';
-import { useLocale } from '@/hooks/use-locale';
-import { useViewport } from '@/hooks/use-viewport';
+import { useLocale } from '@/hooks/ui/use-locale';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { formatDose, getMethodName, joinDetails } from '@/i18n/brew-text';
 
 import { Star } from './Star';

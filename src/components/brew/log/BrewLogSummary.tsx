@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BrewLog } from '@/db/schema/brew';
-import { useLocale } from '@/hooks/use-locale';
-import { useSetting } from '@/hooks/use-settings';
+import { useSetting } from '@/hooks/settings/use-settings';
+import { useLocale } from '@/hooks/ui/use-locale';
 import { formatAmount, formatDose, joinDetails } from '@/i18n/brew-text';
 import { getLiquidUnit } from '@/lib/brew/recipe';
 import { parseDayKey } from '@/lib/time/day-key';

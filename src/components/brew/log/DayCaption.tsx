@@ -2,9 +2,9 @@ import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionCaption } from '@/components/ui/SectionCaption';
-import { useLocale } from '@/hooks/use-locale';
-import { useTodayKey } from '@/hooks/use-query';
+import { SectionCaption } from '@/components/ui/lists/SectionCaption';
+import { useTodayKey } from '@/hooks/runtime/use-query';
+import { useLocale } from '@/hooks/ui/use-locale';
 import { parseDayKey, shiftDayKey } from '@/lib/time/day-key';
 
 type Props = { dayKey: string };

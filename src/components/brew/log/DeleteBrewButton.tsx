@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationDialog } from '@/components/ui/ConfirmationDialog';
-import { IconButton } from '@/components/ui/IconButton';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { icons } from '@/constants/icons';
-import { deleteBrewLog } from '@/db/brew-logs';
-import { useRuntime } from '@/hooks/use-runtime';
+import { deleteBrewLog } from '@/db/brew/brew-logs';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 type Props = { logId: string; onDeleted: () => void };
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ScalePressable } from '@/components/ui/ScalePressable';
+import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
 import { sizes, spacing } from '@/constants/theme';
 
 import { Star } from './Star';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MetricPanel } from '@/components/ui/MetricPanel';
-import { useSetting } from '@/hooks/use-settings';
+import { MetricPanel } from '@/components/ui/content/MetricPanel';
+import { useSetting } from '@/hooks/settings/use-settings';
 import { formatLeafAmount, formatTemperature } from '@/i18n/brew-text';
 import type { TeaType } from '@/lib/brew/tea';
 import { formatElapsed } from '@/lib/time/format-duration';

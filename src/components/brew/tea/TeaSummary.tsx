@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PickerRow } from '@/components/ui/PickerRow';
+import { PickerRow } from '@/components/ui/lists/PickerRow';
+import { icons } from '@/constants/icons';
 import type { TeaId } from '@/lib/brew/catalog';
 import { TEA_TYPES, type TeaType } from '@/lib/brew/tea';
 
-import { brewIcons } from '../brew-icons';
 import { TEAPOT_ARTWORK } from '../drawings/artwork';
 import { LineDrawing } from '../drawings/LineDrawing';
 import { SummaryPanel } from '../SummaryPanel';
@@ -26,7 +26,7 @@ export function TeaSummary({ teaType, onSelect }: Props): ReactNode {
     >
       <PickerRow
         label={t('brew.tea.type')}
-        symbol={brewIcons.tea}
+        symbol={icons.leaf}
         options={TEA_OPTIONS}
         value={teaType.id}
         onChange={onSelect}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { useGoBack } from '@/hooks/use-go-back';
-import type { LeaveGuard } from '@/hooks/use-leave-guard';
-import { useIsPro } from '@/hooks/use-pro';
-import { useRuntime } from '@/hooks/use-runtime';
+import { Button } from '@/components/ui/buttons/Button';
+import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
+import type { LeaveGuard } from '@/hooks/navigation/use-leave-guard';
+import { useIsPro } from '@/hooks/pro/use-pro';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
 import { getNextInfusion, type TeaRecipe } from '@/lib/brew/tea';
 

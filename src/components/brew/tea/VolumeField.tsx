@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Chip } from '@/components/ui/buttons/Chip';
+import { ChipGroup } from '@/components/ui/buttons/ChipGroup';
 import { WATER_RANGE_ML } from '@/lib/brew/ranges';
 import type { VolumeUnit } from '@/lib/brew/units';
 import { parseDecimal } from '@/lib/number/parse-decimal';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ListSection } from '@/components/ui/ListSection';
-import { useSetting } from '@/hooks/use-settings';
+import { ListSection } from '@/components/ui/lists/ListSection';
+import { useSetting } from '@/hooks/settings/use-settings';
 import { formatAmount } from '@/i18n/brew-text';
 import { listBrewSteps } from '@/lib/brew/brew-steps';
 import { getLiquidUnit, type CoffeeRecipe } from '@/lib/brew/recipe';

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { icons } from '@/constants/icons';
-import type { LeaveGuard } from '@/hooks/use-leave-guard';
-import { useIsPro } from '@/hooks/use-pro';
-import { useRuntime } from '@/hooks/use-runtime';
+import type { LeaveGuard } from '@/hooks/navigation/use-leave-guard';
+import { useIsPro } from '@/hooks/pro/use-pro';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { CoffeeRecipe } from '@/lib/brew/recipe';
 import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
 import { finishBrew } from '@/stores/brew/coffee-timer';

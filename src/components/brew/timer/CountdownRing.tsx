@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimerRing } from '@/components/timers/TimerRing';
-import { useAnnouncement } from '@/components/ui/use-announcement';
-import { useStepReadout } from '@/hooks/use-step-readout';
+import { useStepReadout } from '@/hooks/brew/use-step-readout';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { joinDetails } from '@/i18n/brew-text';
 import type { StepTimer } from '@/lib/brew/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';

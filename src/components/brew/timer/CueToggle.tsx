@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { useBrewPreferences } from '@/hooks/use-brew-preferences';
-
-import { brewIcons } from '../brew-icons';
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { icons } from '@/constants/icons';
+import { useBrewPreferences } from '@/hooks/brew/use-brew-preferences';
 
 export function CueToggle(): ReactNode {
   const { t } = useTranslation();
   const [{ isCueEnabled }, updatePreferences] = useBrewPreferences();
   return (
     <IconButton
-      symbol={isCueEnabled ? brewIcons.cueOn : brewIcons.cueOff}
+      symbol={isCueEnabled ? icons.speaker : icons.speakerOff}
       label={t(isCueEnabled ? 'brew.timer.mute' : 'brew.timer.unmute')}
       onPress={() => updatePreferences({ isCueEnabled: !isCueEnabled })}
     />

@@ -2,8 +2,8 @@ import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RunningRow } from '@/components/home/RunningRow';
-import { useStepReadout } from '@/hooks/use-step-readout';
+import { RunningRow } from '@/components/timers/RunningRow';
+import { useStepReadout } from '@/hooks/brew/use-step-readout';
 import { joinDetails } from '@/i18n/brew-text';
 import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';

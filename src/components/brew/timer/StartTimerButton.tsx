@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/ui/Button';
+import { Button } from '@/components/ui/buttons/Button';
 import { icons } from '@/constants/icons';
 import type { StepTimerStore } from '@/stores/brew/step-timer-store';
 

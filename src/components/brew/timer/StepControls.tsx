@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { PauseButton } from '@/components/timers/PauseButton';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Button } from '@/components/ui/buttons/Button';
+import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import type { StepTimer } from '@/lib/brew/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 import type { StepTimerStore } from '@/stores/brew/step-timer-store';

@@ -2,17 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
 import { applyOpacity, colors, moduleColors, sizes, spacing } from '@/constants/theme';
 
-import { brewIcons } from '../brew-icons';
-
 const STATUS_ICONS = {
   completed: { symbol: icons.checkCircle, color: moduleColors.brew },
-  current: { symbol: brewIcons.currentStep, color: moduleColors.brew },
-  upcoming: { symbol: brewIcons.upcomingStep, color: colors.textTertiary },
+  current: { symbol: icons.circleDot, color: moduleColors.brew },
+  upcoming: { symbol: icons.circle, color: colors.textTertiary },
 };
 
 type Props = { label: string; value: string; index: number; currentIndex: number };

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NotificationsDeniedNotice } from '@/components/ui/NotificationsDeniedNotice';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollContent } from '@/components/ui/ScrollContent';
-import { SessionHeader } from '@/components/ui/SessionHeader';
-import { Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/content/Text';
+import { NotificationsDeniedNotice } from '@/components/ui/feedback/NotificationsDeniedNotice';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
-import { useGoBack } from '@/hooks/use-go-back';
-import type { LeaveGuard } from '@/hooks/use-leave-guard';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
+import type { LeaveGuard } from '@/hooks/navigation/use-leave-guard';
 
 import { CueToggle } from './CueToggle';
 import { TimerChoiceDialog } from './TimerChoiceDialog';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
-import { DialogButtons } from '@/components/ui/DialogButtons';
+import { Button } from '@/components/ui/buttons/Button';
+import { Dialog } from '@/components/ui/overlays/Dialog';
+import { DialogButtons } from '@/components/ui/overlays/DialogButtons';
 import { icons } from '@/constants/icons';
 
 type Action = { label: string; onPress: () => void };

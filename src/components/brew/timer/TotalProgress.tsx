@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useElapsedMs } from '@/hooks/use-elapsed-ms';
+import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
 import { getPositionMs, type StepTimer } from '@/lib/brew/step-timer';
 import { getTotalMs } from '@/lib/brew/timeline';
 import { formatElapsed } from '@/lib/time/format-duration';

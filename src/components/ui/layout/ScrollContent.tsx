@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useKeyboardScroll } from '@/hooks/ui/use-keyboard-scroll';
+
+import { useScrollStyles } from './use-scroll-styles';
+
+type Props = { contentStyle?: StyleProp<ViewStyle>; children: ReactNode };
+
+/** The scrolling body of a `Screen`, with the standard margins and gaps. */
+export function ScrollContent({ contentStyle, children }: Props): ReactNode {
+  const scrollStyles = useScrollStyles();
+  const keyboardScrollProps = useKeyboardScroll();
+
+  return (
+    <ScrollView
+      {...keyboardScrollProps}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      style={scrollStyles.viewport}
+      contentContainerStyle={[scrollStyles.content, styles.content, contentStyle]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

@@ -1,0 +1,84 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Text } from '@/components/ui/content/Text';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/ui/use-theme';
+
+import { Overlay } from './Overlay';
+import { SheetHandle } from './SheetHandle';
+
+const LIST_SNAP_POINTS = ['80%'];
+
+type Props = {
+  title: string;
+  onClose: () => void;
+  /** Gives the sheet a fixed height and no scroll view, for `children` that contain a `FlatList`. */
+  hasVirtualList?: boolean;
+  children: ReactNode;
+};
+
+/** A bottom sheet, open while mounted. Text fields belong in a `Dialog` or on a screen. */
+export function Sheet({ title, onClose, hasVirtualList = false, children }: Props): ReactNode {
+  const { overlay } = useTheme();
+  const insets = useSafeAreaInsets();
+  const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
+  const content = (
+    <>
+      <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </>
+  );
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <View style={styles.column}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          enableDynamicSizing={!hasVirtualList}
+          snapPoints={hasVirtualList ? LIST_SNAP_POINTS : undefined}
+          topInset={insets.top + spacing.xl}
+          onClose={onClose}
+          handleComponent={SheetHandle}
+          backgroundComponent={null}
+          style={[styles.sheet, { backgroundColor: overlay }]}
+        >
+          {hasVirtualList ? (
+            <View style={[styles.listContent, contentStyle]}>{content}</View>
+          ) : (
+            <BottomSheetScrollView contentContainerStyle={contentStyle}>
+              {content}
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.maxSheetWidth,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  content: { paddingHorizontal: sizes.screenMargin, gap: spacing.md },
+  listContent: { flex: 1 },
+  title: { marginHorizontal: spacing.xs },
+});

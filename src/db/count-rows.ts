@@ -1,8 +1,0 @@
-import { count, type SQL } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-
-import type { Database } from './database';
-
-export function countRows(database: Database, table: SQLiteTable, condition?: SQL): number {
-  return database.select({ rowCount: count() }).from(table).where(condition).get()?.rowCount ?? 0;
-}

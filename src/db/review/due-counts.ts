@@ -1,0 +1,56 @@
+import { and, count, countDistinct, eq, lte, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { sets, srsStates } from '@/db/schema/library';
+import { countRows } from '@/db/sql/count-rows';
+
+/** The largest result of `countDueCardsUpToLimit` that is exact. */
+export const DUE_COUNT_LIMIT = 10_000;
+
+/** Matches the review states of `setId`, or of all sets when it is `undefined`. */
+export function matchReviewScope(setId?: string): SQL | undefined {
+  return setId === undefined ? undefined : eq(srsStates.setId, setId);
+}
+
+/** The one definition of a due card, over all sets unless `setId` is given. */
+export function matchDueCards(now: number, setId?: string): SQL | undefined {
+  return and(lte(srsStates.dueAt, now), matchReviewScope(setId));
+}
+
+export function countDueCards(database: Database, now: number, setId?: string): number {
+  return countRows(database, srsStates, matchDueCards(now, setId));
+}
+
+/** Stops counting at `DUE_COUNT_LIMIT + 1`, so that its cost does not grow with the library. */
+export function countDueCardsUpToLimit(database: Database, now: number, setId?: string): number {
+  const dueCards = database
+    .select({ dueAt: srsStates.dueAt })
+    .from(srsStates)
+    .where(matchDueCards(now, setId))
+    .limit(DUE_COUNT_LIMIT + 1)
+    .as('due_cards');
+  return database.select({ dueCount: count() }).from(dueCards).get()?.dueCount ?? 0;
+}
+
+export function countDueSets(database: Database, now: number): number {
+  // The unary plus keeps SQLite from scanning all of `srs_states_by_set` for distinct values.
+  const row = database
+    .select({ setCount: countDistinct(sql`+${srsStates.setId}`) })
+    .from(srsStates)
+    .where(matchDueCards(now))
+    .get();
+  return row?.setCount ?? 0;
+}
+
+/** Maps each `setId` that has due cards to their count. */
+export function countDueCardsBySet(database: Database, now: number): Map<string, number> {
+  // A cross join fixes the loop order, so SQLite reads only the due range of each set.
+  const rows = database
+    .select({ setId: sets.id, dueCount: count() })
+    .from(sets)
+    .crossJoin(srsStates)
+    .where(and(eq(srsStates.setId, sets.id), matchDueCards(now)))
+    .groupBy(sets.id)
+    .all();
+  return new Map(rows.map(({ setId, dueCount }) => [setId, dueCount]));
+}

@@ -1,0 +1,75 @@
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+
+import { findCard } from '@/db/cards/cards';
+import type { Database } from '@/db/database';
+import { cards, folders, sets, srsStates } from '@/db/schema/library';
+import { extractEndExcerpt, isSequenceContinuation } from '@/lib/memorization/previous-excerpt';
+import type { SrsState } from '@/lib/srs/types';
+
+import { matchDueCards, matchReviewScope } from './due-counts';
+
+export type ReviewCard = {
+  id: string;
+  front: string;
+  back: string;
+  setName: string;
+  folderName: string;
+  srsState: SrsState;
+};
+
+/** Cards with the same `dueAt` keep the order in which they entered review. */
+function findFirstReviewCard(
+  database: Database,
+  condition: SQL | undefined,
+): ReviewCard | undefined {
+  return database
+    .select({
+      id: cards.id,
+      front: cards.front,
+      back: cards.back,
+      setName: sets.name,
+      folderName: folders.name,
+      srsState: srsStates,
+    })
+    .from(srsStates)
+    .innerJoin(cards, eq(cards.id, srsStates.cardId))
+    .innerJoin(sets, eq(sets.id, cards.setId))
+    .innerJoin(folders, eq(folders.id, sets.folderId))
+    .where(condition)
+    .orderBy(srsStates.dueAt, sql`${srsStates}.rowid`)
+    .limit(1)
+    .get();
+}
+
+/** Returns the due card with the earliest `dueAt`. */
+export function findNextDueCard(
+  database: Database,
+  now: number,
+  setId?: string,
+): ReviewCard | undefined {
+  return findFirstReviewCard(database, matchDueCards(now, setId));
+}
+
+/** Returns `undefined` when the card has been deleted or has moved out of `setId`. */
+export function findReviewCard(
+  database: Database,
+  cardId: string,
+  setId?: string,
+): ReviewCard | undefined {
+  return findFirstReviewCard(database, and(eq(srsStates.cardId, cardId), matchReviewScope(setId)));
+}
+
+/** Returns the end of the preceding card's back when `cardId` continues a numbered sequence. */
+export function findPreviousExcerpt(database: Database, cardId: string): string | undefined {
+  const card = findCard(database, cardId);
+  if (!card || !isSequenceContinuation(card.front)) return undefined;
+
+  const previousCard = database
+    .select({ back: cards.back })
+    .from(cards)
+    .where(and(eq(cards.setId, card.setId), lt(cards.position, card.position)))
+    .orderBy(desc(cards.position))
+    .limit(1)
+    .get();
+  return previousCard && extractEndExcerpt(previousCard.back);
+}

@@ -1,0 +1,36 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Database, Transaction } from '@/db/database';
+import { dayActivities } from '@/db/schema/activity';
+
+type DayCounts = Omit<typeof dayActivities.$inferSelect, 'date'>;
+
+const ZERO_COUNTS: DayCounts = { cardsStudied: 0, readingSec: 0, focusSec: 0, newCardCount: 0 };
+
+export function getDayCounts(database: Database, dayKey: string): DayCounts {
+  return (
+    database.select().from(dayActivities).where(eq(dayActivities.date, dayKey)).get() ?? ZERO_COUNTS
+  );
+}
+
+/** Adds `increments` to the counts of `dayKey`. A negative increment reverts an earlier one. */
+export function incrementDayCounts(
+  { database }: Transaction,
+  dayKey: string,
+  increments: Partial<DayCounts>,
+): void {
+  const counts = { ...ZERO_COUNTS, ...increments };
+  database
+    .insert(dayActivities)
+    .values({ date: dayKey, ...counts })
+    .onConflictDoUpdate({
+      target: dayActivities.date,
+      set: {
+        cardsStudied: sql`${dayActivities.cardsStudied} + ${counts.cardsStudied}`,
+        readingSec: sql`${dayActivities.readingSec} + ${counts.readingSec}`,
+        focusSec: sql`${dayActivities.focusSec} + ${counts.focusSec}`,
+        newCardCount: sql`${dayActivities.newCardCount} + ${counts.newCardCount}`,
+      },
+    })
+    .run();
+}

@@ -1,0 +1,25 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useReducer } from 'react';
+
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { getElapsedMs, isStopwatchRunning, type Stopwatch } from '@/lib/timer/stopwatch';
+
+const TICK_INTERVAL_MS = 250;
+
+/**
+ * Returns the elapsed time of `stopwatch` and re-renders the caller on each tick while it runs on a
+ * focused screen. Call it in the readout component, so that the rest of the screen does not tick.
+ */
+export function useElapsedMs(stopwatch: Stopwatch): number {
+  const { clock } = useRuntime().services;
+  const shouldTick = useIsFocused() && isStopwatchRunning(stopwatch);
+  const [, incrementTickCount] = useReducer((tickCount: number) => tickCount + 1, 0);
+
+  useEffect(() => {
+    if (!shouldTick) return;
+    const interval = setInterval(incrementTickCount, TICK_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }, [shouldTick]);
+
+  return getElapsedMs(stopwatch, clock.now());
+}

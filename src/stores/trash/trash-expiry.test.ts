@@ -1,0 +1,63 @@
+import { moveSetToTrash } from '@/db/trash/move-to-trash';
+import { countTrashEntries } from '@/db/trash/trash-entries';
+import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
+
+import { seedSet } from '../../../test/builders/library-builders';
+import { restartRuntime, startTestRuntime } from '../../../test/support/test-runtime';
+
+let runtime;
+
+beforeEach(async () => {
+  runtime = await startTestRuntime({
+    seed(transaction) {
+      seedSet(transaction);
+      moveSetToTrash(transaction, 'set-1');
+    },
+  });
+});
+
+function advanceClock(durationMs) {
+  runtime.services.clock.advance(durationMs);
+  runtime.lifecycle.emitTimeChange();
+}
+
+test('keeps an entry until 30 days have passed', () => {
+  advanceClock(30 * DAY_MS - 1);
+
+  expect(countTrashEntries(runtime.database)).toBe(1);
+});
+
+test('deletes an entry after 30 days', () => {
+  advanceClock(30 * DAY_MS);
+
+  expect(countTrashEntries(runtime.database)).toBe(0);
+});
+
+test('deletes an entry that expired while the app was closed', async () => {
+  const { database } = await restartRuntime(runtime, 31 * DAY_MS);
+
+  expect(countTrashEntries(database)).toBe(0);
+});
+
+test('keeps an entry when the clock is set backwards', () => {
+  advanceClock(-60 * DAY_MS);
+
+  expect(countTrashEntries(runtime.database)).toBe(1);
+});
+
+test('commits nothing while no entry has expired', () => {
+  const { revision } = runtime.revisionStore.getState();
+
+  advanceClock(MINUTE_MS);
+
+  expect(runtime.revisionStore.getState().revision).toBe(revision);
+});
+
+test('does not repeat a failed deletion each minute', () => {
+  runtime.services.databaseFile.failWrites(/^delete from "trash_entries"/);
+
+  advanceClock(30 * DAY_MS);
+  advanceClock(MINUTE_MS);
+
+  expect(runtime.services.logError).toHaveBeenCalledTimes(1);
+});

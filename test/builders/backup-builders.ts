@@ -1,0 +1,65 @@
+import { createSoundMix } from '@/db/ambience/sound-mixes';
+import { insertBrewLog, updateBrewLog } from '@/db/brew/brew-logs';
+import { insertCards, listCards } from '@/db/cards/cards';
+import { saveFocusSession } from '@/db/focus/focus-sessions';
+import { createFolder } from '@/db/library/folders';
+import { createSet, updateSet } from '@/db/library/sets';
+import { saveReadingSession } from '@/db/pacer/reading-sessions';
+import { admitCards } from '@/db/review/review-admission';
+import { saveGrade } from '@/db/review/review-grades';
+import { writeSettings } from '@/db/settings/settings';
+import { saveStudyProgress } from '@/db/study/study-progress';
+import { moveCardsToTrash } from '@/db/trash/move-to-trash';
+import { buildGradeRecord } from '@/lib/srs/grade-history';
+import { createSrsState } from '@/lib/srs/schedule-review';
+import { MINUTE_MS } from '@/lib/time/units';
+import { pauseStopwatch, startStopwatch } from '@/lib/timer/stopwatch';
+
+/** Leaves one card at each stage in the library, and one scheduled card in the trash. */
+function seedLibrary(transaction) {
+  const { database, now, generateId } = transaction;
+  const setId = createSet(transaction, createFolder(transaction, 'Languages'), 'Birds');
+  updateSet(transaction, setId, { examDate: '2027-06-15' });
+  insertCards(transaction, setId, [
+    { front: 'La mésange', back: 'The chickadee' },
+    { front: 'ゴジュウカラ', back: 'The "nuthatch" {bird}\nClimbs 🌲 headfirst' },
+    { front: 'Hope is the thing with feathers', back: '' },
+    { front: 'El búho', back: 'The owl' },
+  ]);
+
+  const [gradedId, studiedId, , deletedId] = listCards(database, setId, 4).map(({ id }) => id);
+  const totals = { startedAt: now, cardsSeen: 3, answerCount: 3, correct: 2 };
+  saveStudyProgress(transaction, {
+    setId,
+    newCardIds: [gradedId, studiedId, deletedId],
+    totals: { ...totals, id: generateId() },
+  });
+  admitCards(transaction, [
+    { cardId: gradedId, setId },
+    { cardId: deletedId, setId },
+  ]);
+  saveGrade(transaction, buildGradeRecord([], createSrsState(gradedId, now), 'good', now), {
+    ...totals,
+    id: generateId(),
+    setId: null,
+    kind: 'srs',
+  });
+  moveCardsToTrash(transaction, [deletedId]);
+}
+
+/** Fills every table that a backup holds, through the app's own write functions. */
+export function seedEveryTable(transaction) {
+  const { now } = transaction;
+  seedLibrary(transaction);
+
+  const stopwatch = pauseStopwatch(startStopwatch(now - 25 * MINUTE_MS), now);
+  saveReadingSession(transaction, { startPage: 40, pagesPerCue: 1, minutesPerCue: 2.5, stopwatch });
+  saveFocusSession(transaction, { plannedMin: 25, stopwatch });
+
+  const recipe = { methodId: 'v60', coffeeG: 20, waterMl: 320, yieldMl: 280, ratio: 16 };
+  const logId = insertBrewLog(transaction, recipe, now);
+  updateBrewLog(transaction, logId, { rating: 4, taste: 'balanced', note: 'Floral', yieldMl: 275 });
+
+  createSoundMix(transaction, 'Cabin', { fireplace: 0.8, rain: 0.35 });
+  writeSettings(transaction, { themeId: 'forest', reminderTime: '19:30' });
+}

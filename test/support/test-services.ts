@@ -1,0 +1,38 @@
+import { createFakeBilling } from '../../dev/billing.fake';
+import { createFakeAudio } from '../fakes/audio.fake';
+import { createFakeBackupStorage } from '../fakes/backup-storage.fake';
+import { createFakeClock } from '../fakes/clock.fake';
+import { createFakeDatabaseFile } from '../fakes/database-file.fake';
+import { createFakeDevice } from '../fakes/device.fake';
+import { createFakeFiles } from '../fakes/files.fake';
+import { createFakeNotificationTaps, createFakeNotifier } from '../notifier.fake';
+
+function createFakeKeyValueStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+  };
+}
+
+export function createTestServices({ now, isPro = false, databaseBytes } = {}) {
+  const clock = createFakeClock(now);
+  let idCount = 0;
+  return {
+    audio: createFakeAudio(clock),
+    backupStorage: createFakeBackupStorage(),
+    billing: createFakeBilling(clock, isPro),
+    clock,
+    databaseFile: createFakeDatabaseFile(databaseBytes),
+    device: createFakeDevice(),
+    files: createFakeFiles(),
+    generateId: () => `id-${++idCount}`,
+    haptics: { play: jest.fn() },
+    keyValueStorage: createFakeKeyValueStorage(),
+    logError: jest.fn(),
+    notificationTaps: createFakeNotificationTaps(),
+    notifier: createFakeNotifier(),
+  };
+}
