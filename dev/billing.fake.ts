@@ -1,4 +1,4 @@
-import type { StoreEntitlement } from '@/lib/pro/entitlement';
+import type { BillingEntitlement } from '@/lib/pro/entitlement';
 import { BillingError, type Billing } from '@/services/billing/billing';
 import type { Services } from '@/services/services';
 
@@ -43,7 +43,7 @@ export function createFakeBilling(
     if (outcome === 'cancelled' || outcome === 'refused') throw new BillingError(outcome);
   }
 
-  async function buildEntitlement(): Promise<StoreEntitlement> {
+  async function buildEntitlement(): Promise<BillingEntitlement> {
     const isPro = await ownership;
     return { isPro, productId: isPro ? SANDBOX_PRODUCT_ID : null, verifiedAt: clock.now() };
   }

@@ -10,7 +10,7 @@ import { moveCards } from '@/db/library/card-order';
 import { createFolder } from '@/db/library/folders';
 import { createSet } from '@/db/library/sets';
 import { saveReadingSession } from '@/db/pacer/reading-sessions';
-import { admitCards, listAdmissibleCards } from '@/db/review/review-admission';
+import { enqueueNewCards, listEligibleCards } from '@/db/review/new-card-queue';
 import { saveGrade } from '@/db/review/review-grades';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
 import { trashEntries } from '@/db/schema/trash';
@@ -86,8 +86,11 @@ const USER_ACTIONS = {
       totals: buildSessionTotals(transaction),
     }),
   ),
-  admitCards: (transaction) =>
-    admitCards(transaction, listAdmissibleCards(transaction.database, getDayKey(transaction.now))),
+  enqueueNewCards: (transaction) =>
+    enqueueNewCards(
+      transaction,
+      listEligibleCards(transaction.database, getDayKey(transaction.now)),
+    ),
   gradeCard: createRowAction(srsStates, (transaction, srsState, { choice }) =>
     saveGrade(
       transaction,

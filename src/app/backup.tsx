@@ -23,7 +23,7 @@ export default function BackupScreen(): ReactNode {
   const currentCounts = useQuery(countCurrentRecords);
   const tasks = useBackupTasks(runtime.services);
   const { runningTask, failure, runTask, setFailure } = tasks;
-  useDatabaseCheck(failure !== null && failure.refusal === undefined);
+  useDatabaseCheck(failure !== null && failure.validationFailure === undefined);
 
   return (
     <Screen

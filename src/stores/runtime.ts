@@ -8,7 +8,7 @@ import { createBrewStores, type BrewStores } from './brew/brew-stores';
 import { createCoreRuntime, type CoreRuntime } from './core-runtime';
 import { readCachedEntitlement } from './pro/entitlement-store';
 import { startDailyReminder } from './reminders/daily-reminder';
-import { startReviewAdmission } from './review/review-admission';
+import { startNewCardQueue } from './review/new-card-queue';
 import { createTimerStores, type TimerStores } from './timers/timer-stores';
 import { startTrashExpiry } from './trash/trash-expiry';
 
@@ -46,7 +46,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const core = createCoreRuntime(services, database, cachedEntitlement);
   try {
     const runtime = { ...core, ...createTimerStores(core), ...createBrewStores(core) };
-    startReviewAdmission(core);
+    startNewCardQueue(core);
     startTrashExpiry(core);
     startDailyReminder(core);
     startAutomaticBackups(core, () => hasUpcomingTimerCue(runtime));

@@ -5,7 +5,7 @@ import { saveFocusSession } from '@/db/focus/focus-sessions';
 import { createFolder } from '@/db/library/folders';
 import { createSet, updateSet } from '@/db/library/sets';
 import { saveReadingSession } from '@/db/pacer/reading-sessions';
-import { admitCards } from '@/db/review/review-admission';
+import { enqueueNewCards } from '@/db/review/new-card-queue';
 import { saveGrade } from '@/db/review/review-grades';
 import { writeSettings } from '@/db/settings/settings';
 import { saveStudyProgress } from '@/db/study/study-progress';
@@ -34,7 +34,7 @@ function seedLibrary(transaction) {
     newCardIds: [gradedId, studiedId, deletedId],
     totals: { ...totals, id: generateId() },
   });
-  admitCards(transaction, [
+  enqueueNewCards(transaction, [
     { cardId: gradedId, setId },
     { cardId: deletedId, setId },
   ]);

@@ -34,7 +34,7 @@ test.each([
   ['a binary file', '%PDF-1.7', /save the file as .txt or .csv/],
   ['a Latin-1 file', Buffer.from('élève,pupil', 'latin1'), /Save it again with UTF-8 encoding/],
   ['an empty file', ' \n', 'That file is empty'],
-])('explains the refusal of %s', async (_, content, expectedMessage) => {
+])('explains the validationFailure of %s', async (_, content, expectedMessage) => {
   await openNotesFile(services, 'notes', content);
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/buttons/Button';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import type { BackupFailure } from '@/hooks/backup/use-backup-tasks';
-import { describeBackupRefusal } from '@/i18n/describe-backup-refusal';
+import { describeBackupFailure } from '@/i18n/describe-backup-failure';
 
 type Props = { failure: BackupFailure; onClose: () => void };
 
-export function FailureDialog({ failure: { kind, refusal }, onClose }: Props): ReactNode {
+export function FailureDialog({ failure: { kind, validationFailure }, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const reason = refusal ? describeBackupRefusal(refusal) : t(`backup.failures.${kind}.advice`);
+  const reason = validationFailure
+    ? describeBackupFailure(validationFailure)
+    : t(`backup.failures.${kind}.advice`);
   return (
     <Dialog
       title={t(`backup.failures.${kind}.title`)}

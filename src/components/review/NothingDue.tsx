@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { icons } from '@/constants/icons';
 import { moduleColors } from '@/constants/theme';
-import { countWaitingCards } from '@/db/review/review-admission';
+import { countPendingCards } from '@/db/review/new-card-queue';
 import type { NextReview } from '@/db/review/review-forecast';
 import { useNow, useQuery } from '@/hooks/runtime/use-query';
 import { useLocale } from '@/hooks/ui/use-locale';
@@ -26,11 +26,11 @@ export function NothingDue({ setId, session, nextReview }: Props): ReactNode {
   const { t } = useTranslation();
   const title = t('review.nothingDue');
   const message = describeNextReview(nextReview, useNow(), useLocale());
-  const waitingCount = useQuery(countWaitingCards, setId);
-  const waitingNotice = waitingCount > 0 && (
+  const pendingCount = useQuery(countPendingCards, setId);
+  const pendingNotice = pendingCount > 0 && (
     <Notice
       symbol={icons.clock}
-      title={t('review.waiting.title', { count: waitingCount })}
+      title={t('review.waiting.title', { count: pendingCount })}
       message={t('review.waiting.message', { limit: DAILY_NEW_CARD_LIMIT })}
     />
   );
@@ -44,7 +44,7 @@ export function NothingDue({ setId, session, nextReview }: Props): ReactNode {
           message={message}
           illustration={<Icon symbol={icons.check} size={52} color={moduleColors.study} />}
         />
-        {waitingNotice}
+        {pendingNotice}
       </ScrollContent>
     );
   }
@@ -64,7 +64,7 @@ export function NothingDue({ setId, session, nextReview }: Props): ReactNode {
   ];
   return (
     <SessionSummary title={title} message={message} metrics={metrics}>
-      {waitingNotice}
+      {pendingNotice}
     </SessionSummary>
   );
 }

@@ -8,12 +8,12 @@ import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
 import { useMixerStore } from '@/hooks/timers/use-timer-stores';
 import { AMBIENCE_IDS, type AmbienceId } from '@/lib/ambience/catalog';
 import { isPremiumSound, resolveAmbienceId } from '@/lib/ambience/premium-sounds';
-import type { TimerKind } from '@/lib/timer/timer-preferences';
+import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 
 import { buildSoundOptions } from './sound-options';
 
 type Props = {
-  timerKind: TimerKind;
+  timerKind: SessionTimerKind;
   /** Shows and changes the timer's sound in the mixer, in addition to saving the preference. */
   isTimerActive: boolean;
 };

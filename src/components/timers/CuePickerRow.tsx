@@ -8,11 +8,11 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
 import { CUE_IDS, type CueId } from '@/lib/ambience/catalog';
 import { isPremiumSound } from '@/lib/ambience/premium-sounds';
-import type { TimerKind } from '@/lib/timer/timer-preferences';
+import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 
 import { buildSoundOptions } from './sound-options';
 
-type Props = { timerKind: TimerKind; selectedCueId: CueId };
+type Props = { timerKind: SessionTimerKind; selectedCueId: CueId };
 
 export function CuePickerRow({ timerKind, selectedCueId }: Props): ReactNode {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { moduleIcons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
-import type { TimerKind } from '@/lib/timer/timer-preferences';
+import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 
-type Props = { timerKind: TimerKind; title: string; message: string };
+type Props = { timerKind: SessionTimerKind; title: string; message: string };
 
 /** Summarizes the current values at the top of a setup form. */
 export function TimerIntro({ timerKind, title, message }: Props): ReactNode {

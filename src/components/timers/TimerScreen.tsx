@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
-import type { TimerKind } from '@/lib/timer/timer-preferences';
+import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 
-type Props = { timerKind: TimerKind; footer: ReactNode; children: ReactNode };
+type Props = { timerKind: SessionTimerKind; footer: ReactNode; children: ReactNode };
 
 /** The frame that the setup, session and result of a timer share. */
 export function TimerScreen({ timerKind, footer, children }: Props): ReactNode {

@@ -9,12 +9,12 @@ import { useIsPro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting } from '@/hooks/settings/use-settings';
 import { resolveCueId } from '@/lib/ambience/premium-sounds';
-import type { TimerKind } from '@/lib/timer/timer-preferences';
+import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 
 import { AmbiencePickerRow } from './AmbiencePickerRow';
 import { CuePickerRow } from './CuePickerRow';
 
-type Props = { timerKind: TimerKind; isTimerActive?: boolean; hasCuePreview?: boolean };
+type Props = { timerKind: SessionTimerKind; isTimerActive?: boolean; hasCuePreview?: boolean };
 
 export function TimerSoundSection({
   timerKind,

@@ -59,7 +59,7 @@ test('finds no next review when no card has been studied', async () => {
   expect(findNextReview(database, TODAY_KEY)).toBeUndefined();
 });
 
-test('prefers a card due tomorrow to waiting cards', async () => {
+test('prefers a card due tomorrow to pending cards', async () => {
   const { database } = await seedCards([
     ...buildCardsDueAt('2027-03-11T09:00'),
     ...buildCards(1, { stage: 'studied' }),
@@ -71,7 +71,7 @@ test('prefers a card due tomorrow to waiting cards', async () => {
   });
 });
 
-test('prefers waiting cards to a card due after tomorrow', async () => {
+test('prefers pending cards to a card due after tomorrow', async () => {
   const { database } = await seedCards([
     ...buildCardsDueAt('2027-03-12T00:00'),
     ...buildCards(1, { stage: 'studied' }),

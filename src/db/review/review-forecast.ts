@@ -6,9 +6,9 @@ import { getDayStart, shiftDayKey } from '@/lib/time/day-key';
 import { getMonthKey } from '@/lib/time/month-grid';
 
 import { matchReviewScope } from './due-counts';
-import { hasWaitingCards } from './review-admission';
+import { hasPendingCards } from './new-card-queue';
 
-/** `newCards` means that waiting cards enter tomorrow, before any scheduled card is due. */
+/** `newCards` means that pending cards enter tomorrow, before any scheduled card is due. */
 export type NextReview = { kind: 'scheduled'; dueAt: number } | { kind: 'newCards' };
 
 export type DueSet = { id: string; name: string; folderName: string; dueCount: number };
@@ -26,7 +26,7 @@ export function findNextReview(
     .get();
   const dueAt = row?.dueAt ?? null;
   const isDueByTomorrow = dueAt !== null && dueAt < getDayStart(todayKey, 2);
-  if (!isDueByTomorrow && hasWaitingCards(database, setId)) return { kind: 'newCards' };
+  if (!isDueByTomorrow && hasPendingCards(database, setId)) return { kind: 'newCards' };
   return dueAt === null ? undefined : { kind: 'scheduled', dueAt };
 }
 

@@ -5,19 +5,23 @@ import type { Database, Transaction } from '@/db/database';
 import { runningTimers } from '@/db/schema/running-timers';
 import { parseJson } from '@/lib/json/parse-json';
 
-type TimerKind = typeof runningTimers.$inferSelect.kind;
+type RunningTimerKind = typeof runningTimers.$inferSelect.kind;
 
 /** Returns `null` when no timer of `kind` is saved or its state is corrupt. */
 export function readRunningTimer<Schema extends GenericSchema>(
   database: Database,
-  kind: TimerKind,
+  kind: RunningTimerKind,
   schema: Schema,
 ): InferOutput<Schema> | null {
   const row = database.select().from(runningTimers).where(eq(runningTimers.kind, kind)).get();
   return parseJson(row?.json, schema) ?? null;
 }
 
-export function writeRunningTimer({ database }: Transaction, kind: TimerKind, state: object): void {
+export function writeRunningTimer(
+  { database }: Transaction,
+  kind: RunningTimerKind,
+  state: object,
+): void {
   const json = JSON.stringify(state);
   database
     .insert(runningTimers)
@@ -26,6 +30,6 @@ export function writeRunningTimer({ database }: Transaction, kind: TimerKind, st
     .run();
 }
 
-export function deleteRunningTimer({ database }: Transaction, kind: TimerKind): void {
+export function deleteRunningTimer({ database }: Transaction, kind: RunningTimerKind): void {
   database.delete(runningTimers).where(eq(runningTimers.kind, kind)).run();
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { BackupError, type BackupRefusal } from '@/lib/backup/backup-error';
+import { BackupError, type BackupValidationFailure } from '@/lib/backup/backup-error';
 import type { Services } from '@/services/services';
 
 /** Several frames, because an indicator inside a dialog renders late through its portal. */
@@ -11,7 +11,7 @@ type TaskKind = 'export' | 'read' | 'restore' | 'rebuild' | 'reset' | 'retry';
 /** `fileName` identifies the local backup that a `read` task reads. */
 type BackupTask = { kind: TaskKind; fileName?: string };
 
-export type BackupFailure = { kind: TaskKind; refusal?: BackupRefusal };
+export type BackupFailure = { kind: TaskKind; validationFailure?: BackupValidationFailure };
 
 export type BackupTasks = {
   runningTask: BackupTask | null;
@@ -38,9 +38,9 @@ export function useBackupTasks({ logError }: Services): BackupTasks {
       await new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
       await operation();
     } catch (error) {
-      const refusal = error instanceof BackupError ? error.refusal : undefined;
-      if (!refusal) logError(error);
-      setFailure({ kind: task.kind, refusal });
+      const validationFailure = error instanceof BackupError ? error.validationFailure : undefined;
+      if (!validationFailure) logError(error);
+      setFailure({ kind: task.kind, validationFailure });
     } finally {
       isRunningRef.current = false;
       setRunningTask(null);

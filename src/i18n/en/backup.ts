@@ -77,7 +77,7 @@ export const backup = {
       advice: 'Free up some storage and restart this device.',
     },
   },
-  refusals: {
+  validationFailures: {
     fileTooLarge: 'This file is over the {{limitMb}} MB limit for a backup.',
     dataTooLarge:
       'Your data is over the {{limitMb}} MB limit for a backup. Empty Recently deleted, or export some sets and delete them.',

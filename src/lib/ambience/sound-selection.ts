@@ -1,8 +1,8 @@
-import type { TimerKind } from '@/lib/timer/timer-preferences';
+import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 
 import { AMBIENCE_IDS, type AmbienceId } from './catalog';
 
-type SoundOwner = TimerKind | 'user';
+type SoundOwner = SessionTimerKind | 'user';
 
 /** A request for a sound. The sound stays on while any owner requests it. */
 export type SoundSelection = { ambienceId: AmbienceId; owner: SoundOwner };

@@ -11,17 +11,17 @@ export type ValueCause =
   | 'danglingReference'
   | 'stageMismatch';
 
-export type BackupRefusal =
+export type BackupValidationFailure =
   | { cause: FileCause }
   | { cause: 'newerFormat'; formatVersion: number }
   | { cause: ValueCause; path: ValuePath };
 
 export class BackupError extends Error {
-  readonly refusal: BackupRefusal;
+  readonly validationFailure: BackupValidationFailure;
 
-  constructor(refusal: BackupRefusal) {
-    super(`Backup failed validation: ${JSON.stringify(refusal)}`);
+  constructor(validationFailure: BackupValidationFailure) {
+    super(`Backup failed validation: ${JSON.stringify(validationFailure)}`);
     this.name = 'BackupError';
-    this.refusal = refusal;
+    this.validationFailure = validationFailure;
   }
 }

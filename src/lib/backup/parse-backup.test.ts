@@ -4,12 +4,12 @@ import { readBackupFixture } from '../../../test/support/backup-support';
 const BACKUP_TEXT = JSON.stringify(readBackupFixture());
 const INDENTED_TEXT = JSON.stringify(readBackupFixture(), null, '\t');
 
-function getRefusal(content) {
+function getValidationFailure(content) {
   try {
     parseBackup(Buffer.from(content));
     return null;
   } catch (error) {
-    return error.refusal;
+    return error.validationFailure;
   }
 }
 
@@ -40,19 +40,22 @@ test.each([
   ['an array', 'otherApp', '[]'],
   ['null', 'otherApp', 'null'],
 ])('refuses %s as %s', (_, cause, content) => {
-  expect(getRefusal(content)).toEqual({ cause });
+  expect(getValidationFailure(content)).toEqual({ cause });
 });
 
 test('refuses a backup that ends early, at any byte, as truncated', () => {
   const bytes = Buffer.from(BACKUP_TEXT);
 
-  const causes = Array.from(bytes, (_, length) => getRefusal(bytes.subarray(0, length)).cause);
+  const causes = Array.from(
+    bytes,
+    (_, length) => getValidationFailure(bytes.subarray(0, length)).cause,
+  );
 
   expect(new Set(causes)).toEqual(new Set(['truncated']));
 });
 
 test('refuses a newer format regardless of its contents', () => {
-  expect(getRefusal('{"app":"nuthatch","formatVersion":2}')).toEqual({
+  expect(getValidationFailure('{"app":"nuthatch","formatVersion":2}')).toEqual({
     cause: 'newerFormat',
     formatVersion: 2,
   });
@@ -90,7 +93,7 @@ test.each([
   ['stageMismatch', ['cards', 1, 'stage'], 'scheduled'],
   ['stageMismatch', [...TRASH_PATH, 'cards', 0, 'stage'], 'studied'],
 ])('reports %s when %j is %j', (cause, path, value) => {
-  expect(getRefusal(buildEditedText(path, value))).toEqual({ cause, path });
+  expect(getValidationFailure(buildEditedText(path, value))).toEqual({ cause, path });
 });
 
 test.each([
@@ -108,22 +111,24 @@ test.each([
   const backup = readBackupFixture();
   backup[tableName].unshift(backup[tableName][0]);
 
-  expect(getRefusal(JSON.stringify(backup))).toEqual({
+  expect(getValidationFailure(JSON.stringify(backup))).toEqual({
     cause: 'duplicateId',
     path: [tableName, 1, field],
   });
 });
 
 test('accepts a front of 2,000 characters', () => {
-  expect(getRefusal(buildEditedText(['cards', 0, 'front'], 'a'.repeat(2000)))).toBeNull();
+  expect(getValidationFailure(buildEditedText(['cards', 0, 'front'], 'a'.repeat(2000)))).toBeNull();
 });
 
 test('refuses a front of 2,001 characters', () => {
-  expect(getRefusal(buildEditedText(['cards', 0, 'front'], 'a'.repeat(2001))).cause).toBe(
+  expect(getValidationFailure(buildEditedText(['cards', 0, 'front'], 'a'.repeat(2001))).cause).toBe(
     'outOfRange',
   );
 });
 
 test('accepts the negative count that Undo leaves after a time zone change', () => {
-  expect(getRefusal(buildEditedText(['dayActivities', 0, 'cardsStudied'], -1))).toBeNull();
+  expect(
+    getValidationFailure(buildEditedText(['dayActivities', 0, 'cardsStudied'], -1)),
+  ).toBeNull();
 });

@@ -13,8 +13,8 @@ const entitlementSchema = v.object({
 });
 
 /** The store's answer to a purchase, a restore or an entitlement request. */
-export type StoreEntitlement = v.InferOutput<typeof entitlementSchema>;
-export type Entitlement = StoreEntitlement & { source: 'store' | 'cache' };
+export type BillingEntitlement = v.InferOutput<typeof entitlementSchema>;
+export type Entitlement = BillingEntitlement & { source: 'store' | 'cache' };
 
 /** Returns `null` when `json` is absent or corrupt. */
 export function parseCachedEntitlement(json: string | null): Entitlement | null {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { Countdown } from './countdown';
-import { applyClockSetback, stopwatchSchema } from './stopwatch';
+import { applyClockRollback, stopwatchSchema } from './stopwatch';
 import { FOCUS_MINUTES_RANGE, focusPreferencesSchema } from './timer-preferences';
 
 export const FOCUS_EXTENSION_MIN = 5;
@@ -20,7 +20,7 @@ export function restoreFocusSession(
   if (now >= savedAt) return session;
   return {
     ...session,
-    stopwatch: applyClockSetback(session.stopwatch, { previousTime: savedAt, currentTime: now }),
+    stopwatch: applyClockRollback(session.stopwatch, { previousTime: savedAt, currentTime: now }),
   };
 }
 

@@ -1,5 +1,5 @@
 import {
-  applyClockSetback,
+  applyClockRollback,
   getElapsedMs,
   pauseStopwatch,
   resumeStopwatch,
@@ -32,8 +32,8 @@ test('keeps completed intervals when the clock is set backwards', () => {
   expect(getElapsedMs(stopwatch, 1000)).toBe(2000);
 });
 
-test('continues from the measured time after a clock setback', () => {
-  const stopwatch = applyClockSetback(startStopwatch(5000), {
+test('continues from the measured time after a clock rollback', () => {
+  const stopwatch = applyClockRollback(startStopwatch(5000), {
     previousTime: 8000,
     currentTime: 1000,
   });
@@ -41,10 +41,10 @@ test('continues from the measured time after a clock setback', () => {
   expect(getElapsedMs(stopwatch, 2000)).toBe(4000);
 });
 
-test('stays paused after a clock setback', () => {
+test('stays paused after a clock rollback', () => {
   const pausedStopwatch = pauseStopwatch(startStopwatch(5000), 7000);
 
-  const stopwatch = applyClockSetback(pausedStopwatch, { previousTime: 8000, currentTime: 1000 });
+  const stopwatch = applyClockRollback(pausedStopwatch, { previousTime: 8000, currentTime: 1000 });
 
   expect(getElapsedMs(stopwatch, 2000)).toBe(2000);
 });

@@ -37,12 +37,12 @@ export function getElapsedMs(stopwatch: Stopwatch, now: number): number {
 }
 
 /** Two consecutive readings of the system clock, where `currentTime < previousTime`. */
-export type ClockSetback = { previousTime: number; currentTime: number };
+export type ClockRollback = { previousTime: number; currentTime: number };
 
 /** Keeps the time measured up to `previousTime` and continues from `currentTime`. */
-export function applyClockSetback(
+export function applyClockRollback(
   stopwatch: Stopwatch,
-  { previousTime, currentTime }: ClockSetback,
+  { previousTime, currentTime }: ClockRollback,
 ): Stopwatch {
   if (!isStopwatchRunning(stopwatch)) return stopwatch;
   return resumeStopwatch(pauseStopwatch(stopwatch, previousTime), currentTime);

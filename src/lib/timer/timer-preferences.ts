@@ -6,7 +6,7 @@ import { createIntegerSchema, createRangeSchema } from '../number/range';
 import type { NumberRange } from '../number/step-number';
 
 /** The timers that have a cue and an ambience. Each is also a key of `Settings`. */
-export type TimerKind = 'pacer' | 'focus';
+export type SessionTimerKind = 'pacer' | 'focus';
 
 export const PAGES_PER_CUE_RANGE: NumberRange = { min: 1, max: 10, step: 1 };
 export const MINUTES_PER_CUE_RANGE: NumberRange = { min: 0.5, max: 30, step: 0.5 };

@@ -1,4 +1,4 @@
-import type { StoreEntitlement } from '@/lib/pro/entitlement';
+import type { BillingEntitlement } from '@/lib/pro/entitlement';
 
 export type BillingErrorCode = 'cancelled' | 'offline' | 'refused';
 
@@ -16,7 +16,7 @@ export class BillingError extends Error {
 export type Billing = {
   /** Resolves to the localized price, or to `null` when no product is on sale. */
   getProduct: () => Promise<string | null>;
-  buy: () => Promise<StoreEntitlement>;
-  restore: () => Promise<StoreEntitlement>;
-  getEntitlement: () => Promise<StoreEntitlement>;
+  buy: () => Promise<BillingEntitlement>;
+  restore: () => Promise<BillingEntitlement>;
+  getEntitlement: () => Promise<BillingEntitlement>;
 };

@@ -5,7 +5,7 @@ import { listMixSounds } from '@/lib/ambience/mix';
 import { resolveAmbienceId } from '@/lib/ambience/premium-sounds';
 import type { SoundSelection } from '@/lib/ambience/sound-selection';
 import type { SoundVolumes } from '@/lib/ambience/volumes';
-import type { TimerKind } from '@/lib/timer/timer-preferences';
+import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 import type { CoreRuntime } from '@/stores/core-runtime';
 import type { PausedStatus, PlaybackStatus } from '@/stores/timers/playback-status';
 
@@ -18,7 +18,7 @@ type MixerState = {
   disableSound: (ambienceId: AmbienceId) => void;
   disableAllSounds: () => void;
   /** Replaces the sound that `timerKind` started. `null` only removes it. */
-  setTimerSound: (timerKind: TimerKind, ambienceId: AmbienceId | null) => void;
+  setTimerSound: (timerKind: SessionTimerKind, ambienceId: AmbienceId | null) => void;
   playMix: (mix: SoundVolumes) => void;
   previewVolume: (ambienceId: AmbienceId, volume: number) => void;
   /** Returns `false`, and reverts `volumes` to the setting, when the write fails. */

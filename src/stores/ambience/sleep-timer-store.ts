@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getFadeGain } from '@/lib/ambience/mix';
 import { getRemainingMs, type Countdown } from '@/lib/timer/countdown';
 import {
-  applyClockSetback,
+  applyClockRollback,
   pauseStopwatch,
   resumeStopwatch,
   startStopwatch,
@@ -27,7 +27,7 @@ export type SleepTimerStore = StoreApi<SleepTimerState>;
 
 export function createSleepTimerStore(
   mixerStore: MixerStore,
-  { readTime, onSetback }: ClockMonitor,
+  { readTime, onRollback }: ClockMonitor,
 ): SleepTimerStore {
   const sleepTimerStore = createStore<SleepTimerState>((set, get) => ({
     countdown: null,
@@ -55,7 +55,7 @@ export function createSleepTimerStore(
     });
   }
 
-  onSetback((setback) => updateStopwatch((stopwatch) => applyClockSetback(stopwatch, setback)));
+  onRollback((rollback) => updateStopwatch((stopwatch) => applyClockRollback(stopwatch, rollback)));
   mixerStore.subscribe(({ status }, previous) => {
     if (status === previous.status) return;
     const now = readTime();

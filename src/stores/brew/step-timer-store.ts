@@ -15,7 +15,7 @@ import {
 } from '@/lib/brew/step-timer';
 import { getStepProgress, type Timeline } from '@/lib/brew/timeline';
 import {
-  applyClockSetback,
+  applyClockRollback,
   getElapsedMs,
   pauseStopwatch,
   resumeStopwatch,
@@ -67,7 +67,7 @@ export function createStepTimerStore<Recipe>(
   { kind, recipeSchema, buildTimeline }: Options<Recipe>,
 ): StepTimerStore<Recipe> {
   const { requestPermission, syncNotifications } = notificationStore.getState();
-  const { readTime, onSetback } = createClockMonitor(clock);
+  const { readTime, onRollback } = createClockMonitor(clock);
 
   function deriveTimer(savedTimer: SavedStepTimer<Recipe>): StepTimer<Recipe> {
     return deriveStepTimer(savedTimer, buildTimeline(savedTimer.recipe), clock.now());
@@ -78,7 +78,7 @@ export function createStepTimerStore<Recipe>(
     if (!savedTimer || !v.is(recipeSchema, savedTimer.recipe)) return null;
     // The clock may have been set back while the app was not running.
     const now = clock.now();
-    const stopwatch = applyClockSetback(savedTimer.stopwatch, {
+    const stopwatch = applyClockRollback(savedTimer.stopwatch, {
       previousTime: now,
       currentTime: now,
     });
@@ -103,7 +103,9 @@ export function createStepTimerStore<Recipe>(
       if (timer) saveTimer({ ...timer, stopwatch: update(timer.stopwatch, now) });
     }
 
-    onSetback((setback) => updateStopwatch((stopwatch) => applyClockSetback(stopwatch, setback)));
+    onRollback((rollback) =>
+      updateStopwatch((stopwatch) => applyClockRollback(stopwatch, rollback)),
+    );
 
     return {
       timer: restoreTimer(),

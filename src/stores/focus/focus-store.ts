@@ -12,7 +12,7 @@ import {
   savedFocusSchema,
 } from '@/lib/timer/focus';
 import {
-  applyClockSetback,
+  applyClockRollback,
   pauseStopwatch,
   resumeStopwatch,
   startStopwatch,
@@ -43,7 +43,7 @@ function writeSession(transaction: Transaction, session: Countdown): void {
 export function createFocusStore(
   core: CoreRuntime,
   mixerStore: MixerStore,
-  { readTime, onSetback }: ClockMonitor,
+  { readTime, onRollback }: ClockMonitor,
 ): FocusStore {
   const { commit, database, lifecycle, notificationStore, settingsStore } = core;
   const savedSession = readRunningTimer(database, 'focus', savedFocusSchema);
@@ -65,10 +65,13 @@ export function createFocusStore(
       return commit((transaction) => writeSession(transaction, session)).isCommitted;
     }
 
-    onSetback((setback) => {
+    onRollback((rollback) => {
       const { session } = get();
       if (!session) return;
-      const nextSession = { ...session, stopwatch: applyClockSetback(session.stopwatch, setback) };
+      const nextSession = {
+        ...session,
+        stopwatch: applyClockRollback(session.stopwatch, rollback),
+      };
       set({ session: nextSession });
       saveProgress(nextSession);
     });

@@ -15,7 +15,7 @@ import {
   type PacerSession,
 } from '@/lib/timer/pacer';
 import {
-  applyClockSetback,
+  applyClockRollback,
   getElapsedMs,
   pauseStopwatch,
   resumeStopwatch,
@@ -61,7 +61,7 @@ function countDueCues(session: PacerSession, now: number): number {
 export function createPacerStore(
   core: CoreRuntime,
   mixerStore: MixerStore,
-  { readTime, onSetback }: ClockMonitor,
+  { readTime, onRollback }: ClockMonitor,
 ): PacerStore {
   const { commit, database, services, settingsStore } = core;
   const restoredSession = readRunningTimer(database, 'pacer', pacerSessionSchema);
@@ -87,12 +87,12 @@ export function createPacerStore(
       set({ session, status: 'playing' });
     }
 
-    onSetback((setback) => {
+    onRollback((rollback) => {
       const { session, status } = get();
       if (!session || status !== 'playing') return;
       runSession(
-        { ...session, stopwatch: applyClockSetback(session.stopwatch, setback) },
-        setback.currentTime,
+        { ...session, stopwatch: applyClockRollback(session.stopwatch, rollback) },
+        rollback.currentTime,
       );
     });
 

@@ -5,7 +5,7 @@ import {
   hasProAccess,
   parseCachedEntitlement,
   type Entitlement,
-  type StoreEntitlement,
+  type BillingEntitlement,
 } from '@/lib/pro/entitlement';
 import { BillingError } from '@/services/billing/billing';
 import type { Services } from '@/services/services';
@@ -15,7 +15,7 @@ type EntitlementState = {
   /** The one entitlement check for the card limit, review, brewing and premium sounds. */
   isPro: boolean;
   /** Replaces the entitlement and its cache with the store's answer. */
-  applyEntitlement: (storeEntitlement: StoreEntitlement) => void;
+  applyEntitlement: (billingEntitlement: BillingEntitlement) => void;
   /** Revokes Pro when the cache has expired. */
   checkExpiry: () => void;
   /** Asks the store. When the store cannot answer, the cache stays in effect. */
@@ -45,19 +45,22 @@ export function createEntitlementStore(
   return createStore<EntitlementState>((set, get) => ({
     entitlement: cachedEntitlement,
     isPro: hasProAccess(cachedEntitlement, clock.now()),
-    applyEntitlement(storeEntitlement) {
-      set({ entitlement: { ...storeEntitlement, source: 'store' }, isPro: storeEntitlement.isPro });
+    applyEntitlement(billingEntitlement) {
+      set({
+        entitlement: { ...billingEntitlement, source: 'store' },
+        isPro: billingEntitlement.isPro,
+      });
       keyValueStorage
-        .setItem(ENTITLEMENT_CACHE_KEY, JSON.stringify(storeEntitlement))
+        .setItem(ENTITLEMENT_CACHE_KEY, JSON.stringify(billingEntitlement))
         .catch(logError);
     },
     checkExpiry: () => set({ isPro: hasProAccess(get().entitlement, clock.now()) }),
     async verifyEntitlement() {
       const entitlementAtRequest = get().entitlement;
       try {
-        const storeEntitlement = await billing.getEntitlement();
+        const billingEntitlement = await billing.getEntitlement();
         // A purchase that completed during the request is newer than this response.
-        if (get().entitlement === entitlementAtRequest) get().applyEntitlement(storeEntitlement);
+        if (get().entitlement === entitlementAtRequest) get().applyEntitlement(billingEntitlement);
       } catch (error) {
         if (!(error instanceof BillingError)) logError(error);
       }

@@ -14,17 +14,17 @@ async function fetchEntitlement(
   method: PurchaseMethod,
 ): Promise<boolean> {
   const entitlementAtRequest = entitlementStore.getState().entitlement;
-  const storeEntitlement = await services.billing[method]();
+  const billingEntitlement = await services.billing[method]();
   const { entitlement, applyEntitlement } = entitlementStore.getState();
 
   // A slow restore must not revoke a purchase that completed during the request.
-  if (storeEntitlement.isPro || entitlement === entitlementAtRequest)
-    applyEntitlement(storeEntitlement);
-  if (storeEntitlement.isPro) {
+  if (billingEntitlement.isPro || entitlement === entitlementAtRequest)
+    applyEntitlement(billingEntitlement);
+  if (billingEntitlement.isPro) {
     services.haptics.play('success');
     showToast({ message: i18n.t(`paywall.successToasts.${method}`), tone: 'success' });
   }
-  return storeEntitlement.isPro;
+  return billingEntitlement.isPro;
 }
 
 /**

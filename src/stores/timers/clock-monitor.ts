@@ -1,17 +1,17 @@
-import type { ClockSetback } from '@/lib/timer/stopwatch';
+import type { ClockRollback } from '@/lib/timer/stopwatch';
 import type { Services } from '@/services/services';
 
-type SetbackListener = (setback: ClockSetback) => void;
+type RollbackListener = (rollback: ClockRollback) => void;
 
 export type ClockMonitor = {
-  /** Returns the time. Call it before reading a stopwatch, which a setback listener may replace. */
+  /** Returns the time. Call it before reading a stopwatch, which a rollback listener may replace. */
   readTime: () => number;
-  onSetback: (listener: SetbackListener) => void;
+  onRollback: (listener: RollbackListener) => void;
 };
 
 /** Detects a system clock that was set backwards, by comparing consecutive readings. */
 export function createClockMonitor(clock: Services['clock']): ClockMonitor {
-  const listeners: SetbackListener[] = [];
+  const listeners: RollbackListener[] = [];
   let lastTime = clock.now();
 
   return {
@@ -24,6 +24,6 @@ export function createClockMonitor(clock: Services['clock']): ClockMonitor {
       }
       return currentTime;
     },
-    onSetback: (listener) => listeners.push(listener),
+    onRollback: (listener) => listeners.push(listener),
   };
 }

@@ -1,13 +1,13 @@
 import type { CueId } from '@/lib/ambience/catalog';
 import { resolveCueId } from '@/lib/ambience/premium-sounds';
-import type { TimerKind } from '@/lib/timer/timer-preferences';
+import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 
 import type { CoreRuntime } from '../core-runtime';
 
 /** Returns the cue that `timerKind` plays under the current settings and entitlement. */
 export function getTimerCueId(
   { settingsStore, entitlementStore }: CoreRuntime,
-  timerKind: TimerKind,
+  timerKind: SessionTimerKind,
 ): CueId {
   return resolveCueId(
     settingsStore.getState().settings[timerKind].cueId,

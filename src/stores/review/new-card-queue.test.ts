@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { countWaitingCards } from '@/db/review/review-admission';
+import { countPendingCards } from '@/db/review/new-card-queue';
 import { cards, srsStates } from '@/db/schema/library';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 import { requestPurchase } from '@/stores/pro/request-purchase';
@@ -20,7 +20,7 @@ function startWithStudiedCards(cardCount, options = {}) {
   });
 }
 
-function listAdmittedIds({ database }) {
+function listEnqueuedIds({ database }) {
   return database
     .select()
     .from(srsStates)
@@ -39,7 +39,7 @@ function advanceOneMinute({ services }) {
   jest.advanceTimersByTime(MINUTE_MS);
 }
 
-test('admits a studied card at start-up as new, due at once', async () => {
+test('enqueues a studied card at start-up as new, due at once', async () => {
   const { database } = await startWithStudiedCards(1);
 
   expect(findSrsState(database)).toMatchObject({
@@ -50,7 +50,7 @@ test('admits a studied card at start-up as new, due at once', async () => {
   });
 });
 
-test('admits only the card that has been studied', async () => {
+test('enqueues only the card that has been studied', async () => {
   const runtime = await startTestRuntime({
     isPro: true,
     seed: (transaction) => seedSet(transaction, { cards: buildCards(3) }),
@@ -60,30 +60,30 @@ test('admits only the card that has been studied', async () => {
     database.update(cards).set({ stage: 'studied' }).where(eq(cards.position, 1)).run(),
   );
 
-  expect(listAdmittedIds(runtime)).toEqual(['set-1-card-2']);
+  expect(listEnqueuedIds(runtime)).toEqual(['set-1-card-2']);
 });
 
-test('admits no card without Pro', async () => {
+test('enqueues no card without Pro', async () => {
   const runtime = await startWithStudiedCards(3, { isPro: false });
 
-  expect(listAdmittedIds(runtime)).toEqual([]);
+  expect(listEnqueuedIds(runtime)).toEqual([]);
 });
 
-test('admits waiting cards after a purchase', async () => {
+test('enqueues pending cards after a purchase', async () => {
   const runtime = await startWithStudiedCards(3, { isPro: false });
 
   await requestPurchase(runtime, 'buy');
 
-  expect(listAdmittedIds(runtime)).toHaveLength(3);
+  expect(listEnqueuedIds(runtime)).toHaveLength(3);
 });
 
 test('leaves the 21st card of a day waiting', async () => {
   const { database } = await startWithStudiedCards(21);
 
-  expect(countWaitingCards(database)).toBe(1);
+  expect(countPendingCards(database)).toBe(1);
 });
 
-test('admits the most recently studied set first, in position order', async () => {
+test('enqueues the most recently studied set first, in position order', async () => {
   const runtime = await startTestRuntime({
     isPro: true,
     seed(transaction) {
@@ -106,7 +106,7 @@ test('admits the most recently studied set first, in position order', async () =
     },
   });
 
-  expect(listAdmittedIds(runtime)).toEqual([
+  expect(listEnqueuedIds(runtime)).toEqual([
     'newest-card-2',
     'newest-card-1',
     'older-card-1',
@@ -121,23 +121,23 @@ test('shares the daily limit among all sets', async () => {
     seedSet(transaction, { id: 'set-2', cards: buildCards(15, { stage: 'studied' }) }),
   );
 
-  expect(listAdmittedIds(runtime)).toHaveLength(20);
+  expect(listEnqueuedIds(runtime)).toHaveLength(20);
 });
 
 test('keeps the daily limit across a restart', async () => {
   const runtime = await startWithStudiedCards(50);
   gradeEasy(runtime, 20);
 
-  expect(listAdmittedIds(await restartRuntime(runtime))).toHaveLength(20);
+  expect(listEnqueuedIds(await restartRuntime(runtime))).toHaveLength(20);
 });
 
-test('admits 20 more cards at midnight', async () => {
+test('enqueues 20 more cards at midnight', async () => {
   const runtime = await startWithStudiedCards(50, { now: new Date(2027, 2, 1, 23, 59).getTime() });
   gradeEasy(runtime, 20);
 
   advanceOneMinute(runtime);
 
-  expect(listAdmittedIds(runtime)).toHaveLength(40);
+  expect(listEnqueuedIds(runtime)).toHaveLength(40);
 });
 
 test('counts ungraded cards from earlier days toward the limit on resume', async () => {
@@ -146,7 +146,7 @@ test('counts ungraded cards from earlier days toward the limit on resume', async
 
   resumeAfter(runtime, DAY_MS);
 
-  expect(listAdmittedIds(runtime)).toHaveLength(25);
+  expect(listEnqueuedIds(runtime)).toHaveLength(25);
 });
 
 test('still counts carried-over cards once they are graded', async () => {
@@ -155,7 +155,7 @@ test('still counts carried-over cards once they are graded', async () => {
 
   gradeEasy(runtime, 20);
 
-  expect(listAdmittedIds(runtime)).toHaveLength(20);
+  expect(listEnqueuedIds(runtime)).toHaveLength(20);
 });
 
 test('counts a carried-over card once after its grade is undone', async () => {
@@ -167,18 +167,18 @@ test('counts a carried-over card once after its grade is undone', async () => {
     seedSet(transaction, { id: 'set-2', cards: buildCards(30, { stage: 'studied' }) }),
   );
 
-  expect(listAdmittedIds(runtime)).toHaveLength(20);
+  expect(listEnqueuedIds(runtime)).toHaveLength(20);
 });
 
-test('admits no further cards when the clock is set back a day', async () => {
+test('enqueues no further cards when the clock is set back a day', async () => {
   const runtime = await startWithStudiedCards(50);
 
   resumeAfter(runtime, -DAY_MS);
 
-  expect(listAdmittedIds(runtime)).toHaveLength(20);
+  expect(listEnqueuedIds(runtime)).toHaveLength(20);
 });
 
-test('does not commit when no card can be admitted', async () => {
+test('does not commit when no card can be enqueued', async () => {
   const runtime = await startWithStudiedCards(50);
 
   advanceOneMinute(runtime);
@@ -204,12 +204,12 @@ describe('on a full disk', () => {
     expect(runtime.toastStore.getState().toast).toBeNull();
   });
 
-  test('admits the card once writes succeed', async () => {
+  test('enqueues the card once writes succeed', async () => {
     const runtime = await startWithStudiedCards(1, options);
     runtime.services.databaseFile.allowWrites();
 
     advanceOneMinute(runtime);
 
-    expect(listAdmittedIds(runtime)).toEqual(['set-1-card-1']);
+    expect(listEnqueuedIds(runtime)).toEqual(['set-1-card-1']);
   });
 });

@@ -8,26 +8,26 @@ import { DAILY_NEW_CARD_LIMIT, isCarriedOver } from '@/lib/srs/new-cards';
 import { createSrsState } from '@/lib/srs/schedule-review';
 import { getDayKey } from '@/lib/time/day-key';
 
-type WaitingCard = { cardId: string; setId: string };
+type PendingCard = { cardId: string; setId: string };
 
-/** A waiting card has been studied and has not entered review. */
-function matchWaitingCards(setId?: string): SQL | undefined {
+/** A pending card has been studied and has not entered review. */
+function matchPendingCards(setId?: string): SQL | undefined {
   return and(eq(cards.stage, 'studied'), setId === undefined ? undefined : eq(cards.setId, setId));
 }
 
-export function hasWaitingCards(database: Database, setId?: string): boolean {
+export function hasPendingCards(database: Database, setId?: string): boolean {
   return (
     database
       .select({ setId: cards.setId })
       .from(cards)
-      .where(matchWaitingCards(setId))
+      .where(matchPendingCards(setId))
       .limit(1)
       .get() !== undefined
   );
 }
 
-export function countWaitingCards(database: Database, setId?: string): number {
-  return countRows(database, cards, matchWaitingCards(setId));
+export function countPendingCards(database: Database, setId?: string): number {
+  return countRows(database, cards, matchPendingCards(setId));
 }
 
 function getRemainingQuota(database: Database, todayKey: string): number {
@@ -42,9 +42,9 @@ function getRemainingQuota(database: Database, todayKey: string): number {
   return DAILY_NEW_CARD_LIMIT - getDayCounts(database, todayKey).newCardCount - carriedOverCount;
 }
 
-/** Returns the waiting cards that may enter review on `todayKey`, in the order of entry. */
-export function listAdmissibleCards(database: Database, todayKey: string): WaitingCard[] {
-  if (!hasWaitingCards(database)) return [];
+/** Returns the pending cards that may enter review on `todayKey`, in the order of entry. */
+export function listEligibleCards(database: Database, todayKey: string): PendingCard[] {
+  if (!hasPendingCards(database)) return [];
   const quota = getRemainingQuota(database, todayKey);
   if (quota <= 0) return [];
 
@@ -53,20 +53,23 @@ export function listAdmissibleCards(database: Database, todayKey: string): Waiti
     .select({ cardId: cards.id, setId: cards.setId })
     .from(sets)
     .crossJoin(cards)
-    .where(and(matchWaitingCards(), eq(cards.setId, sets.id)))
+    .where(and(matchPendingCards(), eq(cards.setId, sets.id)))
     .orderBy(desc(sets.lastStudiedAt), desc(sql`${sets}.rowid`), cards.position)
     .limit(quota)
     .all();
 }
 
-export function admitCards(transaction: Transaction, waitingCards: readonly WaitingCard[]): void {
+export function enqueueNewCards(
+  transaction: Transaction,
+  pendingCards: readonly PendingCard[],
+): void {
   const { database, now } = transaction;
-  for (const { cardId, setId } of waitingCards) {
+  for (const { cardId, setId } of pendingCards) {
     database.update(cards).set({ stage: 'scheduled' }).where(eq(cards.id, cardId)).run();
     database
       .insert(srsStates)
       .values({ ...createSrsState(cardId, now), setId })
       .run();
   }
-  incrementDayCounts(transaction, getDayKey(now), { newCardCount: waitingCards.length });
+  incrementDayCounts(transaction, getDayKey(now), { newCardCount: pendingCards.length });
 }

@@ -1,4 +1,4 @@
-import type { BackupRefusal, ValuePath } from '@/lib/backup/backup-error';
+import type { BackupValidationFailure, ValuePath } from '@/lib/backup/backup-error';
 import type { TableName } from '@/lib/backup/backup-schema';
 import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES } from '@/lib/limits';
 
@@ -25,17 +25,19 @@ function describeRecord([tableName, index, field, ...nestedPath]: ValuePath): st
 }
 
 /** Says what is wrong with a backup, and where. */
-export function describeBackupRefusal(refusal: BackupRefusal): string {
-  if ('path' in refusal) {
-    const field = refusal.path.findLast((key) => typeof key === 'string') ?? '';
-    return i18n.t(`backup.refusals.${refusal.cause}`, {
-      record: describeRecord(refusal.path),
+export function describeBackupFailure(validationFailure: BackupValidationFailure): string {
+  if ('path' in validationFailure) {
+    const field = validationFailure.path.findLast((key) => typeof key === 'string') ?? '';
+    return i18n.t(`backup.validationFailures.${validationFailure.cause}`, {
+      record: describeRecord(validationFailure.path),
       field: field.slice(0, MAX_FIELD_LENGTH),
     });
   }
-  if (refusal.cause === 'newerFormat') {
-    return i18n.t('backup.refusals.newerFormat', { formatVersion: refusal.formatVersion });
+  if (validationFailure.cause === 'newerFormat') {
+    return i18n.t('backup.validationFailures.newerFormat', {
+      formatVersion: validationFailure.formatVersion,
+    });
   }
   const limitMb = MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE;
-  return i18n.t(`backup.refusals.${refusal.cause}`, { limitMb });
+  return i18n.t(`backup.validationFailures.${validationFailure.cause}`, { limitMb });
 }

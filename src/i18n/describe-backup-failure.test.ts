@@ -1,4 +1,4 @@
-import { describeBackupRefusal } from './describe-backup-refusal';
+import { describeBackupFailure } from './describe-backup-failure';
 
 test.each([
   ['wrongType', ['cards', 1233, 'front'], 'Card 1,234 has the wrong type of value in “front”.'],
@@ -19,17 +19,17 @@ test.each([
     'Card 3 in Recently deleted item 2 repeats the “id” of an earlier one.',
   ],
 ])('locates %s at %j', (cause, path, expectedMessage) => {
-  expect(describeBackupRefusal({ cause, path })).toBe(expectedMessage);
+  expect(describeBackupFailure({ cause, path })).toBe(expectedMessage);
 });
 
 test('names the size limit', () => {
-  expect(describeBackupRefusal({ cause: 'fileTooLarge' })).toBe(
+  expect(describeBackupFailure({ cause: 'fileTooLarge' })).toBe(
     'This file is over the 100 MB limit for a backup.',
   );
 });
 
 test('names the version of a newer format', () => {
-  expect(describeBackupRefusal({ cause: 'newerFormat', formatVersion: 2 })).toBe(
+  expect(describeBackupFailure({ cause: 'newerFormat', formatVersion: 2 })).toBe(
     'This backup is in format 2, from a newer Nuthatch. Update the app to restore it.',
   );
 });
