@@ -1,10 +1,12 @@
 import * as fc from 'fast-check';
 
 import { createSoundMix } from '@/db/ambience/sound-mixes';
+import { parseBackup } from '@/db/backup/parse-backup';
 import { readSnapshot } from '@/db/backup/read-snapshot';
 import { replaceAllData } from '@/db/backup/replace-all-data';
+import { serializeBackup } from '@/db/backup/serialize-backup';
 import { insertBrewLog, updateBrewLog } from '@/db/brew/brew-logs';
-import { insertCards } from '@/db/cards/cards';
+import { insertCards } from '@/db/cards/insert-cards';
 import { saveFocusSession } from '@/db/focus/focus-sessions';
 import { moveCards } from '@/db/library/card-order';
 import { createFolder } from '@/db/library/folders';
@@ -18,8 +20,6 @@ import { writeSettings } from '@/db/settings/settings';
 import { saveStudyProgress } from '@/db/study/study-progress';
 import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from '@/db/trash/move-to-trash';
 import { restoreFromTrash } from '@/db/trash/restore-from-trash';
-import { parseBackup } from '@/lib/backup/parse-backup';
-import { serializeBackup } from '@/lib/backup/serialize-backup';
 import { BREW_METHODS } from '@/lib/brew/methods';
 import { calculateRecipe, getAmountRange } from '@/lib/brew/recipe';
 import { TASTES } from '@/lib/brew/tastes';

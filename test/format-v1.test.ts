@@ -1,11 +1,17 @@
 import { readFileSync } from 'node:fs';
 
+import { sql } from 'drizzle-orm';
+
+import { parseBackup } from '@/db/backup/parse-backup';
 import { readSnapshot } from '@/db/backup/read-snapshot';
 import { replaceAllData } from '@/db/backup/replace-all-data';
-import { parseBackup } from '@/lib/backup/parse-backup';
+import { migrateDatabase } from '@/db/migrate-database';
+import { searchLibrary } from '@/db/search/search-library';
+import { restoreFromTrash } from '@/db/trash/restore-from-trash';
+import { listTrashEntries } from '@/db/trash/trash-entries';
 import { startRuntime } from '@/stores/runtime';
 
-import { BACKUP_FIXTURE_PATH } from './support/backup-support';
+import { BACKUP_FIXTURE_PATH, dumpTables } from './support/backup-support';
 import { createTestServices } from './support/test-services';
 import { createTestTransaction } from './support/test-transaction';
 
@@ -52,9 +58,10 @@ const EXPECTED_CONTENTS = {
       kind: 'cards',
       parentName: 'Birds',
       cardCount: 1,
-      contents: { cards: [{ front: 'El búho', back: 'The owl' }], srsStates: [{ state: 'new' }] },
     },
   ],
+  trashedCards: [{ front: 'El búho', back: 'The owl' }],
+  trashedSrsStates: [{ state: 'new' }],
   studySessions: [
     { kind: 'study', cardsSeen: 3, correct: 2 },
     { kind: 'srs', setId: null },
@@ -86,3 +93,54 @@ test('the version 1 database keeps its running focus timer', async () => {
 
   expect(focusStore.getState().session).toMatchObject({ plannedMin: 50 });
 });
+
+test.each(['sets', 'cards', 'srs_states', 'trashed_sets', 'trashed_cards', 'trashed_srs_states'])(
+  'the migration and the backup upgrade give the same %s',
+  async (tableName) => {
+    const migrated = await openDatabaseFixture();
+    const restored = await restoreBackupFixture();
+
+    expect(dumpTables(migrated.database)[tableName]).toEqual(
+      dumpTables(restored.database)[tableName],
+    );
+  },
+);
+
+test('search finds a card restored from the version 1 trash', async () => {
+  const transaction = await openDatabaseFixture();
+
+  restoreFromTrash(transaction, listTrashEntries(transaction.database)[0].id);
+
+  expect(searchLibrary(transaction.database, 'buho').cardMatches).toHaveLength(1);
+});
+
+test.each([
+  [
+    'sets',
+    `update setting_entries set json = '{"shouldSwapSides":true}' where key = 'studyOptions'`,
+    { shouldSwapSides: true, isFlipMode: false },
+  ],
+  [
+    'sets',
+    'update sets set resume_card_index = 1',
+    { resumeCardId: 'c91b395a-d707-4468-bf66-9a8eaa0bd889' },
+  ],
+  ['cards', `update cards set front = 'Psalm 23:5'`, { sequenceNumber: 5 }],
+  ['cards', `update cards set front = 'Apollo 11'`, { sequenceNumber: null }],
+  ['cards', `update srs_states set last_grade = 'hard'`, { masteryLevel: 'known', isWeak: false }],
+  [
+    'cards',
+    `update srs_states set last_grade = 'again'`,
+    { masteryLevel: 'learning', isWeak: true },
+  ],
+])(
+  'the migration derives the new columns of %s after "%s"',
+  async (tableName, statement, expected) => {
+    const database = await createFixtureServices().databaseFile.open();
+    database.run(sql.raw(statement));
+
+    await migrateDatabase(database);
+
+    expect(readSnapshot(database)[tableName][0]).toMatchObject(expected);
+  },
+);

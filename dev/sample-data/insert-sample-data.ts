@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import { insertCards, listCards } from '@/db/cards/cards';
+import { listCards } from '@/db/cards/cards';
+import { insertCards } from '@/db/cards/insert-cards';
 import type { Transaction } from '@/db/database';
 import { createFolder } from '@/db/library/folders';
 import { createSet, updateSet } from '@/db/library/sets';

@@ -1,6 +1,6 @@
 import type { Transaction } from '@/db/database';
-import { focusSessions, readingSessions } from '@/db/schema/activity';
 import { brewLogs } from '@/db/schema/brew';
+import { focusSessions, readingSessions } from '@/db/schema/timers';
 import { incrementDayCounts } from '@/db/stats/day-activities';
 import { saveStudySession } from '@/db/study/study-sessions';
 import { getDayKey } from '@/lib/time/day-key';

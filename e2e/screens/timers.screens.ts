@@ -1,8 +1,8 @@
 import { createSoundMix } from '@/db/ambience/sound-mixes';
 import { writeRunningTimer } from '@/db/timers/running-timers';
+import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { MINUTE_MS } from '@/lib/time/units';
 import { pauseStopwatch, startStopwatch } from '@/lib/timer/stopwatch';
-import { DEFAULT_PACER_PREFERENCES } from '@/lib/timer/timer-preferences';
 
 import {
   failPlayback,
@@ -61,7 +61,7 @@ async function playMix(page) {
   for (const soundId of ['silence', 'fireplace', 'rain']) await waitForPlayback(page, soundId);
 }
 
-const settings = { pacer: { ...DEFAULT_PACER_PREFERENCES, ambienceId: 'fireplace' } };
+const settings = { pacer: { ...DEFAULT_SETTINGS.pacer, ambienceId: 'fireplace' } };
 const pacerOptions = { path: '/pacer', seed: seedPacer, settings };
 const focusOptions = { path: '/focus', seed: seedFocus };
 const ambienceOptions = { path: '/ambience', seed: seedMixes };

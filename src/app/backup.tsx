@@ -9,7 +9,7 @@ import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { icons } from '@/constants/icons';
-import { countCurrentRecords } from '@/db/backup/backup-tables';
+import { countCurrentRecords } from '@/db/backup/record-counts';
 import { useBackupTasks } from '@/hooks/backup/use-backup-tasks';
 import { useDatabaseCheck } from '@/hooks/runtime/use-database-check';
 import { useQuery } from '@/hooks/runtime/use-query';

@@ -9,13 +9,13 @@ import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
-import { listTrashSummaries } from '@/db/trash/trash-entries';
+import { listTrashEntries } from '@/db/trash/trash-entries';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { TRASH_RETENTION_DAYS } from '@/lib/trash/retention';
 
 export default function TrashScreen(): ReactNode {
   const { t } = useTranslation();
-  const entries = useQuery(listTrashSummaries);
+  const entries = useQuery(listTrashEntries);
   const hasEntries = entries.length > 0;
 
   return (

@@ -1,7 +1,12 @@
 import { sql } from 'drizzle-orm';
 
-import { countAllCards, insertCards } from './cards/cards';
+import { countAllCards } from './cards/cards';
+import { insertCards } from './cards/insert-cards';
 import { migrateDatabase } from './migrate-database';
+import migrations from './migrations/migrations';
+import { readSettings, writeSettings } from './settings/settings';
+import { moveCardsToTrash } from './trash/move-to-trash';
+import { restoreFromTrash } from './trash/restore-from-trash';
 import { buildCards, seedSet } from '../../test/builders/library-builders';
 import { createTestTransaction } from '../../test/support/test-transaction';
 
@@ -19,4 +24,50 @@ test('keeps the data when the process was killed before recording the schema ver
   await migrateDatabase(transaction.database);
 
   expect(countAllCards(transaction.database)).toBe(3);
+});
+
+describe('a later migration that rebuilds a parent table and adds a card column', () => {
+  const STATEMENTS = [
+    'create table new_folders (id text primary key, name text, sort_index integer, created_at integer)',
+    'insert into new_folders select * from folders',
+    'drop table folders',
+    'alter table new_folders rename to folders',
+    `alter table cards add color text default 'red' not null`,
+    `alter table trashed_cards add color text default 'red' not null`,
+  ];
+  let transaction;
+  let trashEntry;
+
+  beforeEach(async () => {
+    transaction = await createTestTransaction();
+    seedSet(transaction, { cards: buildCards(3) });
+    trashEntry = moveCardsToTrash(transaction, ['set-1-card-1']);
+    writeSettings(transaction, { themeId: 'coast' });
+    jest.replaceProperty(migrations.journal, 'entries', [
+      ...migrations.journal.entries,
+      { idx: 99, when: Date.UTC(2100, 0, 1), breakpoints: true },
+    ]);
+    jest.replaceProperty(migrations, 'migrations', {
+      ...migrations.migrations,
+      m0099: STATEMENTS.join('--> statement-breakpoint'),
+    });
+
+    await migrateDatabase(transaction.database);
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('keeps the child rows', () => {
+    expect(countAllCards(transaction.database)).toBe(2);
+  });
+
+  test('keeps a trash entry restorable', () => {
+    restoreFromTrash(transaction, trashEntry.id);
+
+    expect(countAllCards(transaction.database)).toBe(3);
+  });
+
+  test('keeps the settings', () => {
+    expect(readSettings(transaction.database).themeId).toBe('coast');
+  });
 });

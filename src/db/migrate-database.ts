@@ -3,6 +3,7 @@ import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 
 import type { Database } from './database';
 import migrations from './migrations/migrations';
+import { backfillSearchText } from './trash/backfill-search-text';
 
 /**
  * Applies pending migrations and enables foreign keys. Keys stay off during a migration, because
@@ -16,6 +17,7 @@ export async function migrateDatabase(database: Database): Promise<void> {
   if (versionRow?.user_version !== migrationCount) {
     database.run(sql`PRAGMA foreign_keys = OFF`);
     await migrate(database as Parameters<typeof migrate>[0], migrations);
+    database.transaction(() => backfillSearchText(database));
     const violationCount = database.all(sql`PRAGMA foreign_key_check`).length;
     if (violationCount > 0) {
       throw new Error(`foreign_key_check reported ${violationCount} violations after migration`);

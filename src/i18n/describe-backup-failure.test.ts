@@ -13,11 +13,7 @@ test.each([
     ['trashEntries', 0, 'contents', 'cards'],
     'Recently deleted item 1 is missing its “cards”.',
   ],
-  [
-    'duplicateId',
-    ['trashEntries', 1, 'contents', 'cards', 2, 'id'],
-    'Card 3 in Recently deleted item 2 repeats the “id” of an earlier one.',
-  ],
+  ['duplicateId', ['trashedCards', 2, 'id'], 'Deleted card 3 repeats the “id” of an earlier one.'],
 ])('locates %s at %j', (cause, path, expectedMessage) => {
   expect(describeBackupFailure({ cause, path })).toBe(expectedMessage);
 });

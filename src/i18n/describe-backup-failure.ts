@@ -1,5 +1,5 @@
+import type { TableName } from '@/db/backup/backup-tables';
 import type { BackupValidationFailure, ValuePath } from '@/lib/backup/backup-error';
-import type { TableName } from '@/lib/backup/backup-schema';
 import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES } from '@/lib/limits';
 
 import { backup } from './en/backup';
@@ -12,14 +12,11 @@ function isTableName(key: ValuePath[number] | undefined): key is TableName {
   return key !== undefined && key in backup.records.names;
 }
 
-/** Names the record that contains `path`, such as "Card 3 in Recently deleted item 1". */
-function describeRecord([tableName, index, field, ...nestedPath]: ValuePath): string {
+/** Names the record that contains `path`, such as "Card 3". */
+function describeRecord([tableName, index]: ValuePath): string {
   if (!isTableName(tableName) || typeof index !== 'number') return i18n.t('backup.records.root');
 
   const number = index + 1;
-  if (field === 'contents' && nestedPath.length > 1) {
-    return i18n.t('backup.records.nested', { record: describeRecord(nestedPath), number });
-  }
   const name = i18n.t(`backup.records.names.${tableName}`);
   return i18n.t('backup.records.numbered', { name, number });
 }

@@ -2,6 +2,7 @@ export const FREE_CARD_LIMIT = 2000;
 
 export const MAX_FOLDER_NAME_LENGTH = 60;
 export const MAX_SET_NAME_LENGTH = 80;
+export const MAX_TOPIC_LENGTH = 300;
 export const MAX_FRONT_LENGTH = 2000;
 export const MAX_BACK_LENGTH = 4000;
 export const MAX_MIX_NAME_LENGTH = 40;

@@ -1,4 +1,5 @@
-import { countAllCards, insertCards } from '@/db/cards/cards';
+import { countAllCards } from '@/db/cards/cards';
+import { insertCards } from '@/db/cards/insert-cards';
 import { createFolder, listFolders } from '@/db/library/folders';
 import { createSet } from '@/db/library/sets';
 

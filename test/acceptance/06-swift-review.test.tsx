@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { studySessions } from '@/db/schema/activity';
+import { studySessions } from '@/db/schema/study';
 
 import { gradeCard } from '../actions/review-actions';
 import { pressControl } from '../actions/user-actions';

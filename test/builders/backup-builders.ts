@@ -1,6 +1,7 @@
 import { createSoundMix } from '@/db/ambience/sound-mixes';
 import { insertBrewLog, updateBrewLog } from '@/db/brew/brew-logs';
-import { insertCards, listCards } from '@/db/cards/cards';
+import { listCards } from '@/db/cards/cards';
+import { insertCards } from '@/db/cards/insert-cards';
 import { saveFocusSession } from '@/db/focus/focus-sessions';
 import { createFolder } from '@/db/library/folders';
 import { createSet, updateSet } from '@/db/library/sets';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { focusSessions } from '@/db/schema/activity';
+import { focusSessions } from '@/db/schema/timers';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 
 import {

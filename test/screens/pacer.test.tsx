@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import * as buttonModule from '@/components/ui/buttons/Button';
-import { readingSessions } from '@/db/schema/activity';
+import { readingSessions } from '@/db/schema/timers';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 
 import {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { findSet } from '@/db/library/sets';
-import { studySessions } from '@/db/schema/activity';
+import { studySessions } from '@/db/schema/study';
 import { getDayCounts } from '@/db/stats/day-activities';
 
 import { doublePressControl, pressButtons, pressControl } from '../actions/user-actions';

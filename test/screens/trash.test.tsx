@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { countSetCards } from '@/db/cards/cards';
 import { moveSetToTrash } from '@/db/trash/move-to-trash';
-import { countTrashEntries, listTrashSummaries } from '@/db/trash/trash-entries';
+import { countTrashEntries, listTrashEntries } from '@/db/trash/trash-entries';
 import { DAY_MS } from '@/lib/time/units';
 
 import {
@@ -65,7 +65,7 @@ test('deletes one entry after confirmation', async () => {
   await pressControl('Delete Genetics forever');
   await pressControl('Delete forever');
 
-  expect(listTrashSummaries(database)).toMatchObject([{ title: 'Enzymes' }]);
+  expect(listTrashEntries(database)).toMatchObject([{ title: 'Enzymes' }]);
 });
 
 test('deletes every entry after confirmation', async () => {

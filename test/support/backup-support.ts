@@ -2,16 +2,20 @@ import { readFileSync } from 'node:fs';
 
 import { sql } from 'drizzle-orm';
 
+import { parseBackup } from '@/db/backup/parse-backup';
+import { readSettings } from '@/db/settings/settings';
+
 export const BACKUP_FIXTURE_PATH = 'test/fixtures/format-v1/backup.json';
 
+/** Returns the version 1 fixture in the current format. */
 export function readBackupFixture() {
-  return JSON.parse(readFileSync(BACKUP_FIXTURE_PATH, 'utf8'));
+  return parseBackup(readFileSync(BACKUP_FIXTURE_PATH));
 }
 
-/** Returns raw rows in insertion order, which is significant in every table but the settings. */
+/** Returns raw rows in insertion order. An absent setting equals one stored with its default. */
 function dumpRows(database, tableName) {
-  const sortColumn = tableName === 'setting_entries' ? sql`key` : sql`rowid`;
-  return database.all(sql`select * from ${sql.identifier(tableName)} order by ${sortColumn}`);
+  if (tableName === 'setting_entries') return readSettings(database);
+  return database.all(sql`select * from ${sql.identifier(tableName)} order by rowid`);
 }
 
 /** Maps the name of each of the app's tables to its rows. */

@@ -1,7 +1,4 @@
-import {
-  DEFAULT_FOCUS_PREFERENCES,
-  DEFAULT_PACER_PREFERENCES,
-} from '@/lib/timer/timer-preferences';
+import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 
 import { flushPromises, startTestRuntime } from './test-runtime';
 
@@ -10,8 +7,8 @@ export const PACER_PLAN = { startPage: 10, pagesPerCue: 1, minutesPerCue: 2 };
 /** Returns settings with `overrides` applied to the preferences of both timers. */
 export function buildTimerSettings(overrides) {
   return {
-    pacer: { ...DEFAULT_PACER_PREFERENCES, ...overrides },
-    focus: { ...DEFAULT_FOCUS_PREFERENCES, ...overrides },
+    pacer: { ...DEFAULT_SETTINGS.pacer, ...overrides },
+    focus: { ...DEFAULT_SETTINGS.focus, ...overrides },
   };
 }
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
-import type { RecordCounts } from '@/lib/backup/record-counts';
+import type { RecordCounts } from '@/db/backup/record-counts';
 
 const METRIC_KEYS = ['cards', 'sessions', 'brews'] as const;
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/content/Text';
 import { colors, radii, spacing } from '@/constants/theme';
+import type { RecordCounts } from '@/db/backup/record-counts';
 import { useViewport } from '@/hooks/ui/use-viewport';
-import type { RecordCounts } from '@/lib/backup/record-counts';
 
 const ROW_KEYS = ['cards', 'sets', 'sessions', 'brews'] as const;
 

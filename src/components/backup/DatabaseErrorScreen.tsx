@@ -11,8 +11,8 @@ import { TaskRow } from '@/components/ui/lists/TaskRow';
 import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
+import type { Backup } from '@/db/backup/backup-schema';
 import { useBackupTasks } from '@/hooks/backup/use-backup-tasks';
-import type { Backup } from '@/lib/backup/backup-schema';
 import type { Services } from '@/services/services';
 import { rebuildDatabase } from '@/stores/backup/restore-backup';
 

@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/content/Text';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import { DialogButtons } from '@/components/ui/overlays/DialogButtons';
 import { spacing } from '@/constants/theme';
-import type { Backup } from '@/lib/backup/backup-schema';
-import { countBackupRecords, type RecordCounts } from '@/lib/backup/record-counts';
+import type { Backup } from '@/db/backup/backup-schema';
+import { countBackupRecords, type RecordCounts } from '@/db/backup/record-counts';
 import { formatDate } from '@/lib/time/format-date';
 import type { DeviceLocale } from '@/services/device/device';
 

@@ -13,7 +13,7 @@ export function PreferenceSection(): ReactNode {
   const unitSystem = useSetting('units');
   const shouldMixWithOtherAudio = useSetting('shouldMixWithOtherAudio');
   const updateSettings = useUpdateSettings();
-  const unitOptions = settingsSchema.entries.units.options.map((value) => ({
+  const unitOptions = settingsSchema.entries.units.wrapped.options.map((value) => ({
     label: t(`settings.preferences.unitSystems.${value}`),
     value,
   }));

@@ -8,7 +8,7 @@ import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { spacing } from '@/constants/theme';
-import { deleteTrashEntry, type TrashSummary } from '@/db/trash/trash-entries';
+import { deleteTrashEntry, type TrashEntry } from '@/db/trash/trash-entries';
 import { useRequirePro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useRestoreFromTrash } from '@/hooks/trash/use-restore-from-trash';
@@ -16,14 +16,14 @@ import { TRASH_RETENTION_DAYS } from '@/lib/trash/retention';
 
 import { TrashRow } from './TrashRow';
 
-type Props = { entries: TrashSummary[] };
+type Props = { entries: TrashEntry[] };
 
 export function TrashList({ entries }: Props): ReactNode {
   const { t } = useTranslation();
   const { commit } = useRuntime();
   const requirePro = useRequirePro();
-  const [entryToDelete, setEntryToDelete] = useState<TrashSummary | null>(null);
-  const [blockedEntry, setBlockedEntry] = useState<TrashSummary | null>(null);
+  const [entryToDelete, setEntryToDelete] = useState<TrashEntry | null>(null);
+  const [blockedEntry, setBlockedEntry] = useState<TrashEntry | null>(null);
   const restoreEntry = useRestoreFromTrash(setBlockedEntry);
 
   function deleteEntry(entryId: string): void {

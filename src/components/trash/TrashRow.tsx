@@ -9,7 +9,7 @@ import { IconBadge } from '@/components/ui/content/IconBadge';
 import { ListRow } from '@/components/ui/lists/ListRow';
 import { icons, moduleIcons } from '@/constants/icons';
 import { colors, moduleColors, spacing } from '@/constants/theme';
-import type { TrashSummary } from '@/db/trash/trash-entries';
+import type { TrashEntry } from '@/db/trash/trash-entries';
 import { useNow } from '@/hooks/runtime/use-query';
 import { getRemainingDays } from '@/lib/trash/retention';
 
@@ -21,7 +21,7 @@ const KIND_BADGES = {
   cards: { symbol: icons.document, color: moduleColors.pacer },
 };
 
-type Props = { entry: TrashSummary; onRestore: () => void; onDelete: () => void };
+type Props = { entry: TrashEntry; onRestore: () => void; onDelete: () => void };
 
 export function TrashRow({ entry, onRestore, onDelete }: Props): ReactNode {
   const { t } = useTranslation();

@@ -1,35 +1,72 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { ObjectEntries, ObjectSchema } from 'valibot';
 
-import type { Database } from '@/db/database';
-import { dayActivities, focusSessions, readingSessions, studySessions } from '@/db/schema/activity';
-import { brewLogs } from '@/db/schema/brew';
+import { beans, brewLogs, customRecipes, customTeas } from '@/db/schema/brew';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
+import { passageProgress } from '@/db/schema/memorization';
+import { practiceExams } from '@/db/schema/practice-exams';
 import { soundMixes } from '@/db/schema/preferences';
-import { trashEntries } from '@/db/schema/trash';
-import { countRows } from '@/db/sql/count-rows';
-import type { TableName } from '@/lib/backup/backup-schema';
-import { buildRecordCounts, type RecordCounts } from '@/lib/backup/record-counts';
-
-/** The tables that a backup stores as arrays. Each precedes the tables that it references. */
-export const BACKUP_TABLES: Record<TableName, SQLiteTable> = {
-  soundMixes,
-  brewLogs,
-  dayActivities,
-  focusSessions,
-  readingSessions,
-  studySessions,
+import { dayActivities } from '@/db/schema/stats';
+import { answerLogs, studySessions } from '@/db/schema/study';
+import { books, focusSessions, readingSessions } from '@/db/schema/timers';
+import {
+  trashedCards,
+  trashedFolders,
+  trashedSets,
+  trashedSrsStates,
   trashEntries,
-  srsStates,
-  cards,
-  sets,
-  folders,
+} from '@/db/schema/trash';
+import * as brewRecords from '@/lib/backup/records/brew-records';
+import { cardSchema, folderSchema, setSchema } from '@/lib/backup/records/library-records';
+import { passageProgressSchema } from '@/lib/backup/records/memorization-records';
+import { practiceExamSchema } from '@/lib/backup/records/practice-exam-records';
+import { srsStateSchema } from '@/lib/backup/records/review-records';
+import { dayActivitySchema } from '@/lib/backup/records/stats-records';
+import { answerLogSchema, studySessionSchema } from '@/lib/backup/records/study-records';
+import * as timerRecords from '@/lib/backup/records/timer-records';
+import * as trashRecords from '@/lib/backup/records/trash-records';
+
+/** A column that `recordSchema` omits is derived on restore. */
+export type BackupTable = {
+  table: SQLiteTable;
+  recordSchema: ObjectSchema<ObjectEntries, undefined>;
 };
 
-export function countCurrentRecords(database: Database): RecordCounts {
-  return buildRecordCounts((tableName) => countRows(database, BACKUP_TABLES[tableName]));
-}
+/** The tables that a backup stores as arrays. Each follows the tables that it references. */
+export const BACKUP_TABLES = {
+  folders: { table: folders, recordSchema: folderSchema },
+  sets: { table: sets, recordSchema: setSchema },
+  cards: { table: cards, recordSchema: cardSchema },
+  srsStates: { table: srsStates, recordSchema: srsStateSchema },
+  trashEntries: { table: trashEntries, recordSchema: trashRecords.trashEntrySchema },
+  trashedFolders: { table: trashedFolders, recordSchema: trashRecords.trashedFolderSchema },
+  trashedSets: { table: trashedSets, recordSchema: trashRecords.trashedSetSchema },
+  trashedCards: { table: trashedCards, recordSchema: trashRecords.trashedCardSchema },
+  trashedSrsStates: { table: trashedSrsStates, recordSchema: trashRecords.trashedSrsStateSchema },
+  studySessions: { table: studySessions, recordSchema: studySessionSchema },
+  answerLogs: { table: answerLogs, recordSchema: answerLogSchema },
+  practiceExams: { table: practiceExams, recordSchema: practiceExamSchema },
+  passageProgress: { table: passageProgress, recordSchema: passageProgressSchema },
+  books: { table: books, recordSchema: timerRecords.bookSchema },
+  readingSessions: { table: readingSessions, recordSchema: timerRecords.readingSessionSchema },
+  focusSessions: { table: focusSessions, recordSchema: timerRecords.focusSessionSchema },
+  soundMixes: { table: soundMixes, recordSchema: timerRecords.soundMixSchema },
+  dayActivities: { table: dayActivities, recordSchema: dayActivitySchema },
+  beans: { table: beans, recordSchema: brewRecords.beanSchema },
+  customRecipes: { table: customRecipes, recordSchema: brewRecords.customRecipeSchema },
+  customTeas: { table: customTeas, recordSchema: brewRecords.customTeaSchema },
+  brewLogs: { table: brewLogs, recordSchema: brewRecords.brewLogSchema },
+} satisfies Record<string, BackupTable>;
 
-/** Returns whether the database holds anything besides settings and running timers. */
-export function hasUserRecords(database: Database): boolean {
-  return Object.values(BACKUP_TABLES).some((table) => countRows(database, table) > 0);
+export type TableName = keyof typeof BACKUP_TABLES;
+export type BackupRecord = Record<string, unknown>;
+
+export const TABLE_NAMES = Object.keys(BACKUP_TABLES) as TableName[];
+
+/** Returns an object with one `getValue` result per table. */
+export function mapBackupTables<Value>(
+  getValue: (backupTable: BackupTable, tableName: TableName) => Value,
+): Record<TableName, Value> {
+  const entries = TABLE_NAMES.map((name) => [name, getValue(BACKUP_TABLES[name], name)]);
+  return Object.fromEntries(entries);
 }

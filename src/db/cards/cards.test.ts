@@ -1,6 +1,8 @@
 import { srsStates } from '@/db/schema/library';
 
-import { findCard, insertCards, listCardPreviews, listCards, updateCardText } from './cards';
+import { findCard, listCardPreviews, listCards } from './cards';
+import { insertCards } from './insert-cards';
+import { updateCardText } from './update-note';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 

@@ -1,13 +1,9 @@
 import { eq, max, sql } from 'drizzle-orm';
 
-import type { Database, Transaction } from '@/db/database';
-import { CardLimitError } from '@/db/pro/card-limit-error';
+import type { Database } from '@/db/database';
 import { cards, type Card } from '@/db/schema/library';
+import { trashedCards } from '@/db/schema/trash';
 import { countRows } from '@/db/sql/count-rows';
-import { prepareInsert } from '@/db/sql/prepare-insert';
-import { replaceNulCharacters } from '@/db/sql/replace-nul-characters';
-import { FREE_CARD_LIMIT } from '@/lib/limits';
-import { buildCardSearchText } from '@/lib/search/normalize-search-text';
 
 export type CardText = Pick<Card, 'front' | 'back'>;
 
@@ -72,61 +68,15 @@ export function listCardPositions(
     .all();
 }
 
+/** Skips the positions of cards in the trash, so that a restore finds them free. */
 export function getNextPosition(database: Database, setId: string): number {
-  const lastRow = database
-    .select({ position: max(cards.position) })
-    .from(cards)
-    .where(eq(cards.setId, setId))
-    .get();
-  return (lastRow?.position ?? -1) + 1;
-}
-
-function buildTextColumns(cardText: CardText): Pick<Card, 'front' | 'back' | 'searchText'> {
-  const front = replaceNulCharacters(cardText.front);
-  const back = replaceNulCharacters(cardText.back);
-  return { front, back, searchText: buildCardSearchText({ front, back }) };
-}
-
-/**
- * Appends `cardTexts` to `setId`.
- * @throws CardLimitError when the total would exceed `FREE_CARD_LIMIT` without Pro.
- */
-export function insertCards(
-  transaction: Transaction,
-  setId: string,
-  cardTexts: readonly CardText[],
-): void {
-  const { database, now, isPro, generateId } = transaction;
-  if (!isPro) {
-    const cardTotal = countAllCards(database) + cardTexts.length;
-    if (cardTotal > FREE_CARD_LIMIT) throw new CardLimitError(cardTotal, FREE_CARD_LIMIT);
-  }
-
-  const firstPosition = getNextPosition(database, setId);
-  const insertCard = prepareInsert(database, cards);
-  cardTexts.forEach((cardText, index) => {
-    insertCard({
-      id: generateId(),
-      setId,
-      position: firstPosition + index,
-      stage: 'unstudied',
-      studiedAt: null,
-      createdAt: now,
-      updatedAt: now,
-      ...buildTextColumns(cardText),
-    });
-  });
-}
-
-/** Replaces the text of `cardId`. Its position and review state stay unchanged. */
-export function updateCardText(
-  { database, now }: Transaction,
-  cardId: string,
-  cardText: CardText,
-): void {
-  database
-    .update(cards)
-    .set({ ...buildTextColumns(cardText), updatedAt: now })
-    .where(eq(cards.id, cardId))
-    .run();
+  const lastPositions = [cards, trashedCards].map(
+    (table) =>
+      database
+        .select({ position: max(table.position) })
+        .from(table)
+        .where(eq(table.setId, setId))
+        .get()?.position ?? -1,
+  );
+  return Math.max(...lastPositions) + 1;
 }

@@ -1,5 +1,5 @@
 import type { Transaction } from '@/db/database';
-import { focusSessions } from '@/db/schema/activity';
+import { focusSessions } from '@/db/schema/timers';
 import { incrementDayCounts } from '@/db/stats/day-activities';
 import { deleteRunningTimer } from '@/db/timers/running-timers';
 import { SECOND_MS } from '@/lib/time/units';
@@ -16,6 +16,7 @@ export function saveFocusSession(
   const { plannedMin, stopwatch } = session;
   const row = {
     id: generateId(),
+    label: null,
     plannedMin,
     actualSec: Math.floor(getElapsedMs(stopwatch, now) / SECOND_MS),
     completed: getRemainingMs(session, now) <= 0,

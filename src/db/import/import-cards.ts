@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import { insertCards, type CardText } from '@/db/cards/cards';
+import { type CardText } from '@/db/cards/cards';
+import { insertCards } from '@/db/cards/insert-cards';
 import type { Database, Transaction } from '@/db/database';
 import { createFolder } from '@/db/library/folders';
 import { createSet, updateSet } from '@/db/library/sets';

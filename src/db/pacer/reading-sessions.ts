@@ -1,7 +1,7 @@
 import { desc, eq } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
-import { readingSessions } from '@/db/schema/activity';
+import { readingSessions } from '@/db/schema/timers';
 import { incrementDayCounts } from '@/db/stats/day-activities';
 import { deleteRunningTimer } from '@/db/timers/running-timers';
 import type { PacerSession } from '@/lib/timer/pacer';
@@ -16,7 +16,7 @@ export function saveReadingSession(
   session: PacerSession,
 ): ReadingSession {
   const { database, now, generateId } = transaction;
-  const row = { id: generateId(), ...buildReadingResult(session, now) };
+  const row = { id: generateId(), bookId: null, ...buildReadingResult(session, now) };
   database.insert(readingSessions).values(row).run();
   for (const [dayKey, readingSec] of splitSecondsByDay(session.stopwatch.intervals)) {
     incrementDayCounts(transaction, dayKey, { readingSec });

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '@/db/database';
-import { studySessions } from '@/db/schema/activity';
 import { srsStates } from '@/db/schema/library';
+import { studySessions } from '@/db/schema/study';
 import { incrementDayCounts } from '@/db/stats/day-activities';
 import { saveStudySession, type StudySessionTotals } from '@/db/study/study-sessions';
 import { getDayIncrements, type GradeRecord } from '@/lib/srs/grade-history';

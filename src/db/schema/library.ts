@@ -1,15 +1,17 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { NOTE_FORMATS } from '@/lib/import/types';
-import { GRADES, SRS_PHASES } from '@/lib/srs/types';
+import { cardColumns } from './columns/card-columns';
+import { setColumns } from './columns/set-columns';
+import { srsStateColumns } from './columns/srs-state-columns';
 
-export const folders = sqliteTable('folders', {
-  id: text('id').primaryKey(),
+export const folderColumns = {
   name: text('name').notNull(),
   sortIndex: integer('sort_index').notNull(),
   createdAt: integer('created_at').notNull(),
-});
+};
+
+export const folders = sqliteTable('folders', { id: text('id').primaryKey(), ...folderColumns });
 
 export const sets = sqliteTable(
   'sets',
@@ -18,20 +20,12 @@ export const sets = sqliteTable(
     folderId: text('folder_id')
       .notNull()
       .references(() => folders.id, { onDelete: 'cascade' }),
-    name: text('name').notNull(),
-    defaultFormat: text('default_format', { enum: NOTE_FORMATS }).notNull(),
-    flockSize: integer('flock_size').notNull(),
-    /** A card index instead of a chunk index, so that it stays valid when `flockSize` changes. */
-    resumeCardIndex: integer('resume_card_index').notNull().default(0),
-    lastStudiedAt: integer('last_studied_at'),
-    /** A day key. */
-    examDate: text('exam_date'),
-    createdAt: integer('created_at').notNull(),
-    updatedAt: integer('updated_at').notNull(),
+    ...setColumns,
   },
   (table) => [
     index('sets_by_folder').on(table.folderId),
     index('sets_by_last_studied').on(table.lastStudiedAt),
+    index('sets_by_exam_date').on(table.examDate),
   ],
 );
 
@@ -42,18 +36,7 @@ export const cards = sqliteTable(
     setId: text('set_id')
       .notNull()
       .references(() => sets.id, { onDelete: 'cascade' }),
-    /** Ascending within a set. Deletions leave gaps. */
-    position: integer('position').notNull(),
-    /** A `studied` card waits to enter review. A `scheduled` card has a row in `srsStates`. */
-    stage: text('stage', { enum: ['unstudied', 'studied', 'scheduled'] }).notNull(),
-    /** When the card was first studied. */
-    studiedAt: integer('studied_at'),
-    /** Derived from `front` and `back` by `buildCardSearchText`. */
-    searchText: text('search_text').notNull(),
-    front: text('front').notNull(),
-    back: text('back').notNull(),
-    createdAt: integer('created_at').notNull(),
-    updatedAt: integer('updated_at').notNull(),
+    ...cardColumns,
   },
   (table) => [
     index('cards_by_set').on(table.setId, table.position),
@@ -61,6 +44,24 @@ export const cards = sqliteTable(
     index('cards_by_studied_at')
       .on(table.setId, table.studiedAt)
       .where(sql`${table.studiedAt} is not null`),
+    index('cards_by_mastery').on(
+      table.setId,
+      table.isSuspended,
+      table.masteryLevel,
+      table.position,
+    ),
+    index('cards_by_weakness')
+      .on(table.setId, table.position)
+      .where(sql`${table.isWeak}`),
+    index('cards_by_star')
+      .on(table.setId, table.position)
+      .where(sql`${table.isStarred}`),
+    index('cards_by_note')
+      .on(table.noteId)
+      .where(sql`${table.noteId} is not null`),
+    index('cards_by_import_key')
+      .on(table.importKey)
+      .where(sql`${table.importKey} is not null`),
   ],
 );
 
@@ -70,15 +71,7 @@ export const srsStates = sqliteTable(
     cardId: text('card_id')
       .primaryKey()
       .references(() => cards.id, { onDelete: 'cascade' }),
-    /** A copy of the card's `setId`, so that due counts need no join. */
-    setId: text('set_id').notNull(),
-    ease: real('ease').notNull(),
-    intervalDays: real('interval_days').notNull(),
-    reps: integer('reps').notNull(),
-    lapses: integer('lapses').notNull(),
-    dueAt: integer('due_at').notNull(),
-    lastGrade: text('last_grade', { enum: GRADES }),
-    state: text('state', { enum: SRS_PHASES }).notNull(),
+    ...srsStateColumns,
   },
   (table) => [
     index('srs_states_by_due').on(table.dueAt),

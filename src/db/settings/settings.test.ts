@@ -18,3 +18,10 @@ test.each(['"desert"', '{"truncated'])('uses the default for the stored value %s
 
   expect(readSettings(database).themeId).toBe('aurora');
 });
+
+test('keeps the stored fields of a group that lacks a newer field', async () => {
+  const { database } = await createTestTransaction();
+  database.insert(settingEntries).values({ key: 'focus', json: '{"plannedMin":50}' }).run();
+
+  expect(readSettings(database).focus).toMatchObject({ plannedMin: 50, cueId: 'chime' });
+});

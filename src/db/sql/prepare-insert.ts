@@ -3,13 +3,28 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/db/database';
 
-/** Returns a function that inserts one complete row into `table` through a reused statement. */
+/** Returns a function that inserts one row into `table` through a reused statement. */
 export function prepareInsert<Table extends SQLiteTable>(
   database: Database,
   table: Table,
-): (row: Table['$inferSelect']) => void {
-  const columnNames = Object.keys(getTableColumns(table));
-  const placeholders = Object.fromEntries(columnNames.map((name) => [name, sql.placeholder(name)]));
-  const statement = database.insert<SQLiteTable>(table).values(placeholders).prepare();
-  return (row) => statement.run(row);
+): (row: Table['$inferInsert']) => void {
+  const columns = Object.entries(getTableColumns(table)).map(([name, column]) => ({
+    name,
+    column,
+  }));
+  // Wrapped in `sql`, a placeholder skips drizzle's slow type tests of each value, and its encoder.
+  const placeholders = columns.map(({ name }) => [name, sql`${sql.placeholder(name)}`]);
+  const statement = database
+    .insert<SQLiteTable>(table)
+    .values(Object.fromEntries(placeholders))
+    .prepare();
+
+  return (row: Record<string, unknown>) => {
+    const driverValues: Record<string, unknown> = {};
+    for (const { name, column } of columns) {
+      const value = row[name] ?? column.default ?? null;
+      driverValues[name] = value === null ? null : column.mapToDriverValue(value);
+    }
+    statement.run(driverValues);
+  };
 }

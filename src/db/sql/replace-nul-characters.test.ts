@@ -1,7 +1,8 @@
 import { createSoundMix } from '@/db/ambience/sound-mixes';
 import { readSnapshot } from '@/db/backup/read-snapshot';
 import { updateBrewLog } from '@/db/brew/brew-logs';
-import { insertCards, updateCardText } from '@/db/cards/cards';
+import { insertCards } from '@/db/cards/insert-cards';
+import { updateCardText } from '@/db/cards/update-note';
 import { createFolder, renameFolder } from '@/db/library/folders';
 import { createSet, updateSet } from '@/db/library/sets';
 

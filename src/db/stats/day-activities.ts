@@ -1,11 +1,17 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
-import { dayActivities } from '@/db/schema/activity';
+import { dayActivities } from '@/db/schema/stats';
 
 type DayCounts = Omit<typeof dayActivities.$inferSelect, 'date'>;
 
-const ZERO_COUNTS: DayCounts = { cardsStudied: 0, readingSec: 0, focusSec: 0, newCardCount: 0 };
+const ZERO_COUNTS: DayCounts = {
+  cardsStudied: 0,
+  readingSec: 0,
+  focusSec: 0,
+  newCardCount: 0,
+  knownCountChange: 0,
+};
 
 export function getDayCounts(database: Database, dayKey: string): DayCounts {
   return (
@@ -30,6 +36,7 @@ export function incrementDayCounts(
         readingSec: sql`${dayActivities.readingSec} + ${counts.readingSec}`,
         focusSec: sql`${dayActivities.focusSec} + ${counts.focusSec}`,
         newCardCount: sql`${dayActivities.newCardCount} + ${counts.newCardCount}`,
+        knownCountChange: sql`${dayActivities.knownCountChange} + ${counts.knownCountChange}`,
       },
     })
     .run();

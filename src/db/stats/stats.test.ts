@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { dayActivities } from '@/db/schema/activity';
+import { dayActivities } from '@/db/schema/stats';
 import { calculateStreak } from '@/lib/stats/streak';
 import { shiftDayKey } from '@/lib/time/day-key';
 

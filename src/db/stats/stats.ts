@@ -2,8 +2,9 @@ import { count, eq, gt, gte, like, min, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/db/database';
-import { dayActivities, studySessions } from '@/db/schema/activity';
 import { brewLogs } from '@/db/schema/brew';
+import { dayActivities } from '@/db/schema/stats';
+import { studySessions } from '@/db/schema/study';
 import {
   MIN_STREAK_CARD_COUNT,
   MIN_STREAK_DURATION_SEC,

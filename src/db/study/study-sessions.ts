@@ -1,5 +1,5 @@
 import type { Transaction } from '@/db/database';
-import { studySessions } from '@/db/schema/activity';
+import { studySessions } from '@/db/schema/study';
 
 export type StudySessionTotals = Omit<typeof studySessions.$inferSelect, 'endedAt'>;
 

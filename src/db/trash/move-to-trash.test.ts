@@ -1,10 +1,10 @@
 import { countAllCards } from '@/db/cards/cards';
 import { countDueCards } from '@/db/review/due-counts';
-import { studySessions } from '@/db/schema/activity';
+import { studySessions } from '@/db/schema/study';
 import { saveStudySession } from '@/db/study/study-sessions';
 
 import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from './move-to-trash';
-import { listTrashSummaries } from './trash-entries';
+import { listTrashEntries } from './trash-entries';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
@@ -47,7 +47,7 @@ test('lists one entry per deletion, newest first', () => {
   moveSetToTrash(transaction, 'set-1');
   moveFolderToTrash(transaction, 'folder-1');
 
-  expect(listTrashSummaries(transaction.database)).toMatchObject([
+  expect(listTrashEntries(transaction.database)).toMatchObject([
     { kind: 'folder', title: 'Biology', parentName: null, cardCount: 0 },
     { kind: 'set', title: 'Cell structure', parentName: 'Biology', cardCount: 3 },
     { kind: 'cards', title: 'Question 2', parentName: 'Cell structure', cardCount: 2 },
@@ -61,5 +61,5 @@ test.each([
 ])('adds no entry for a missing %s', (_, moveToTrash) => {
   moveToTrash();
 
-  expect(listTrashSummaries(transaction.database)).toEqual([]);
+  expect(listTrashEntries(transaction.database)).toEqual([]);
 });

@@ -1,112 +1,123 @@
-import { eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 
 import { countAllCards } from '@/db/cards/cards';
-import type { Database, Transaction } from '@/db/database';
-import { findSet } from '@/db/library/sets';
-import { cards, folders, sets, srsStates, type CardSet } from '@/db/schema/library';
-import { trashEntries, type TrashContents } from '@/db/schema/trash';
+import type { Transaction } from '@/db/database';
+import { cards, folders, sets, srsStates } from '@/db/schema/library';
+import {
+  trashedCards,
+  trashedFolders,
+  trashedSets,
+  trashedSrsStates,
+  trashEntries,
+} from '@/db/schema/trash';
+import { copyRows } from '@/db/sql/copy-rows';
+import { countRows } from '@/db/sql/count-rows';
 import { matchIds } from '@/db/sql/match-ids';
+import { renderCard } from '@/lib/cards/render-card';
 
-import type { TrashEntry, TrashSummary } from './trash-entries';
+import type { TrashEntry } from './trash-entries';
 
 type EntryLabels = Pick<TrashEntry, 'kind' | 'title' | 'parentName'>;
 
-/** Reads the cards that match `cardFilter`, their review states, and the folders of `setRows`. */
-function readContents(database: Database, setRows: CardSet[], cardFilter: SQL): TrashContents {
-  const { searchText, ...cardColumns } = getTableColumns(cards);
-  const { setId, ...srsColumns } = getTableColumns(srsStates);
-  const folderIds = setRows.map(({ folderId }) => folderId);
-  return {
-    folders: database
-      .select()
-      .from(folders)
-      .where(matchIds(folders.id, folderIds))
-      .orderBy(folders.sortIndex)
-      .all(),
-    sets: setRows,
-    cards: database
-      .select(cardColumns)
-      .from(cards)
-      .where(cardFilter)
-      .orderBy(cards.setId, cards.position)
-      .all(),
-    srsStates: database
-      .select(srsColumns)
-      .from(cards)
-      .innerJoin(srsStates, eq(srsStates.cardId, cards.id))
-      .where(cardFilter)
-      .all(),
-  };
-}
+/** Matches the deleted rows and their ancestors. */
+type RowFilters = { folderFilter: SQL; setFilter: SQL; cardFilter: SQL };
 
-/** Must run before the rows are deleted, because it records the library's card count. */
+/** Copies the rows that match `filters` into a new entry. The caller then deletes the originals. */
 function insertEntry(
   { database, now, generateId }: Transaction,
   labels: EntryLabels,
-  contents: TrashContents,
-): TrashSummary {
-  const summary = { ...labels, id: generateId(), cardCount: contents.cards.length, deletedAt: now };
-  database
-    .insert(trashEntries)
-    .values({ ...summary, contents, previousCardTotal: countAllCards(database) })
-    .run();
-  return summary;
+  { folderFilter, setFilter, cardFilter }: RowFilters,
+): TrashEntry {
+  const entry = {
+    ...labels,
+    id: generateId(),
+    cardCount: countRows(database, cards, cardFilter),
+    previousCardTotal: countAllCards(database),
+    deletedAt: now,
+    expiryObservedDate: null,
+  };
+  database.insert(trashEntries).values(entry).run();
+
+  const cardIds = database.select({ id: cards.id }).from(cards).where(cardFilter);
+  const copies = [
+    { source: folders, target: trashedFolders, condition: folderFilter },
+    { source: sets, target: trashedSets, condition: setFilter },
+    { source: cards, target: trashedCards, condition: cardFilter },
+    { source: srsStates, target: trashedSrsStates, condition: inArray(srsStates.cardId, cardIds) },
+  ];
+  for (const copy of copies) copyRows(database, { ...copy, overrides: { entryId: entry.id } });
+  return entry;
 }
 
 /** Returns `null` when `folderId` does not exist. */
-export function moveFolderToTrash(transaction: Transaction, folderId: string): TrashSummary | null {
+export function moveFolderToTrash(transaction: Transaction, folderId: string): TrashEntry | null {
   const { database } = transaction;
-  const folder = database.select().from(folders).where(eq(folders.id, folderId)).get();
+  const folderFilter = eq(folders.id, folderId);
+  const folder = database.select().from(folders).where(folderFilter).get();
   if (!folder) return null;
 
-  const setRows = database.select().from(sets).where(eq(sets.folderId, folderId)).all();
-  const setIds = setRows.map(({ id }) => id);
-  const contents = {
-    ...readContents(database, setRows, matchIds(cards.setId, setIds)),
-    folders: [folder],
-  };
-  const summary = insertEntry(
+  const setFilter = eq(sets.folderId, folderId);
+  const cardFilter = inArray(
+    cards.setId,
+    database.select({ id: sets.id }).from(sets).where(setFilter),
+  );
+  const entry = insertEntry(
     transaction,
     { kind: 'folder', title: folder.name, parentName: null },
-    contents,
+    { folderFilter, setFilter, cardFilter },
   );
-  database.delete(folders).where(eq(folders.id, folderId)).run();
-  return summary;
+  database.delete(folders).where(folderFilter).run();
+  return entry;
 }
 
 /** Returns `null` when `setId` does not exist. */
-export function moveSetToTrash(transaction: Transaction, setId: string): TrashSummary | null {
+export function moveSetToTrash(transaction: Transaction, setId: string): TrashEntry | null {
   const { database } = transaction;
-  const set = findSet(database, setId);
-  if (!set) return null;
+  const setFilter = eq(sets.id, setId);
+  const row = database
+    .select({ setName: sets.name, folder: folders })
+    .from(sets)
+    .innerJoin(folders, eq(folders.id, sets.folderId))
+    .where(setFilter)
+    .get();
+  if (!row) return null;
 
-  const contents = readContents(database, [set], eq(cards.setId, setId));
-  const parentName = contents.folders[0]?.name ?? null;
-  const summary = insertEntry(transaction, { kind: 'set', title: set.name, parentName }, contents);
-  database.delete(sets).where(eq(sets.id, setId)).run();
-  return summary;
+  const entry = insertEntry(
+    transaction,
+    { kind: 'set', title: row.setName, parentName: row.folder.name },
+    { folderFilter: eq(folders.id, row.folder.id), setFilter, cardFilter: eq(cards.setId, setId) },
+  );
+  database.delete(sets).where(setFilter).run();
+  return entry;
 }
 
 /** Returns `null` when none of `cardIds` exists. */
-export function moveCardsToTrash(transaction: Transaction, cardIds: string[]): TrashSummary | null {
+export function moveCardsToTrash(transaction: Transaction, cardIds: string[]): TrashEntry | null {
   const { database } = transaction;
   const cardFilter = matchIds(cards.id, cardIds);
-  const setRows = database
-    .selectDistinct(getTableColumns(sets))
+  const firstRow = database
+    .select({ card: cards, setName: sets.name })
     .from(cards)
     .innerJoin(sets, eq(sets.id, cards.setId))
     .where(cardFilter)
-    .all();
-  const contents = readContents(database, setRows, cardFilter);
-  const [firstCard] = contents.cards;
-  if (!firstCard) return null;
+    .orderBy(cards.position)
+    .limit(1)
+    .get();
+  if (!firstRow) return null;
 
-  const parentName = setRows[0]?.name ?? null;
-  const summary = insertEntry(
+  const setFilter = inArray(
+    sets.id,
+    database.select({ id: cards.setId }).from(cards).where(cardFilter),
+  );
+  const folderFilter = inArray(
+    folders.id,
+    database.select({ id: sets.folderId }).from(sets).where(setFilter),
+  );
+  const entry = insertEntry(
     transaction,
-    { kind: 'cards', title: firstCard.front, parentName },
-    contents,
+    { kind: 'cards', title: renderCard(firstRow.card).prompt.text, parentName: firstRow.setName },
+    { folderFilter, setFilter, cardFilter },
   );
   database.delete(cards).where(cardFilter).run();
-  return summary;
+  return entry;
 }

@@ -1,4 +1,5 @@
-import { countAllCards, insertCards, listCards } from '@/db/cards/cards';
+import { countAllCards, listCards } from '@/db/cards/cards';
+import { insertCards } from '@/db/cards/insert-cards';
 import { createFolder, listFolders } from '@/db/library/folders';
 import { listSetChoices } from '@/db/library/set-choices';
 import { findSet, updateSet } from '@/db/library/sets';

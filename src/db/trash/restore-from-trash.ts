@@ -1,26 +1,26 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, gte, max, min, sql } from 'drizzle-orm';
 
 import { countAllCards } from '@/db/cards/cards';
 import type { Database, Transaction } from '@/db/database';
-import { writeCardPositions } from '@/db/library/card-order';
 import { listFolders } from '@/db/library/folders';
 import { findSet } from '@/db/library/sets';
 import { CardLimitError } from '@/db/pro/card-limit-error';
 import { cards, folders, sets, srsStates, type CardSet, type Folder } from '@/db/schema/library';
-import { trashEntries, type TrashContents } from '@/db/schema/trash';
-import { prepareInsert } from '@/db/sql/prepare-insert';
+import {
+  trashedCards,
+  trashedFolders,
+  trashedSets,
+  trashedSrsStates,
+  trashEntries,
+} from '@/db/schema/trash';
+import { copyRows } from '@/db/sql/copy-rows';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
-import { buildCardSearchText } from '@/lib/search/normalize-search-text';
-import { mergePositions } from '@/lib/trash/merge-positions';
 
 import { deleteTrashEntry, type TrashEntry } from './trash-entries';
 
-type TrashedCard = TrashContents['cards'][number];
-
 function assertCardLimit({ database, isPro }: Transaction, entry: TrashEntry): void {
-  const restoredCount = entry.contents.cards.length;
-  if (isPro || restoredCount === 0) return;
-  const cardTotal = countAllCards(database) + restoredCount;
+  if (isPro || entry.cardCount === 0) return;
+  const cardTotal = countAllCards(database) + entry.cardCount;
   const cardLimit = Math.max(FREE_CARD_LIMIT, entry.previousCardTotal);
   if (cardTotal > cardLimit) throw new CardLimitError(cardTotal, cardLimit);
 }
@@ -31,7 +31,7 @@ function shouldWriteSet(database: Database, { kind }: TrashEntry, set: CardSet):
   return !currentSet || (kind !== 'cards' && currentSet.updatedAt <= set.updatedAt);
 }
 
-function restoreFolder(database: Database, { kind, deletedAt }: TrashEntry, folder: Folder): void {
+function restoreFolder(database: Database, { kind }: TrashEntry, folder: Folder): void {
   const currentFolders = listFolders(database);
   if (currentFolders.some(({ id }) => id === folder.id)) {
     if (kind === 'folder') {
@@ -40,53 +40,64 @@ function restoreFolder(database: Database, { kind, deletedAt }: TrashEntry, fold
     return;
   }
 
-  database.insert(folders).values(folder).run();
-  const movedFolders = mergePositions(
-    currentFolders.map((row) => ({ ...row, position: row.sortIndex })),
-    [{ ...folder, position: folder.sortIndex }],
-    deletedAt,
-  );
-  for (const { id, position: sortIndex } of movedFolders) {
-    database.update(folders).set({ sortIndex }).where(eq(folders.id, id)).run();
+  if (currentFolders.some(({ sortIndex }) => sortIndex === folder.sortIndex)) {
+    database
+      .update(folders)
+      .set({ sortIndex: sql`${folders.sortIndex} + 1` })
+      .where(gte(folders.sortIndex, folder.sortIndex))
+      .run();
   }
+  database.insert(folders).values(folder).run();
 }
 
 function restoreFoldersAndSets(database: Database, entry: TrashEntry): void {
-  const setRows = entry.contents.sets.filter((set) => shouldWriteSet(database, entry, set));
-  for (const folder of entry.contents.folders) {
+  const folderRows = database
+    .select()
+    .from(trashedFolders)
+    .where(eq(trashedFolders.entryId, entry.id))
+    .all();
+  const setRows = database
+    .select()
+    .from(trashedSets)
+    .where(eq(trashedSets.entryId, entry.id))
+    .orderBy(sql`rowid`)
+    .all()
+    .filter((set) => shouldWriteSet(database, entry, set));
+
+  for (const folder of folderRows) {
     const isRequired =
       entry.kind === 'folder' || setRows.some(({ folderId }) => folderId === folder.id);
     if (isRequired) restoreFolder(database, entry, folder);
   }
-  for (const set of setRows) {
+  for (const { entryId, ...set } of setRows) {
     database.insert(sets).values(set).onConflictDoUpdate({ target: sets.id, set }).run();
   }
 }
 
-function groupCardsBySet(contents: TrashContents): Map<string, TrashedCard[]> {
-  const cardsBySetId = new Map<string, TrashedCard[]>(contents.sets.map(({ id }) => [id, []]));
-  for (const card of contents.cards) cardsBySetId.get(card.setId)?.push(card);
-  return cardsBySetId;
-}
+/** Shifts cards that occupy positions of the entry's cards, so that they follow the restored ones. */
+function shiftCollidingCards(database: Database, entryId: string): void {
+  const collisions = database
+    .select({
+      setId: trashedCards.setId,
+      firstPosition: min(cards.position),
+      lastPosition: max(trashedCards.position),
+    })
+    .from(trashedCards)
+    .leftJoin(
+      cards,
+      and(eq(cards.setId, trashedCards.setId), eq(cards.position, trashedCards.position)),
+    )
+    .where(eq(trashedCards.entryId, entryId))
+    .groupBy(trashedCards.setId)
+    .all();
 
-function restoreCards(database: Database, { contents, deletedAt }: TrashEntry): void {
-  const srsStatesByCardId = new Map(contents.srsStates.map((state) => [state.cardId, state]));
-  const insertCard = prepareInsert(database, cards);
-  const insertSrsState = prepareInsert(database, srsStates);
-
-  for (const [setId, restoredCards] of groupCardsBySet(contents)) {
-    const currentCards = database
-      .select({ id: cards.id, position: cards.position, createdAt: cards.createdAt })
-      .from(cards)
-      .where(eq(cards.setId, setId))
-      .orderBy(cards.position)
-      .all();
-    for (const card of restoredCards) {
-      insertCard({ ...card, searchText: buildCardSearchText(card) });
-      const srsState = srsStatesByCardId.get(card.id);
-      if (srsState) insertSrsState({ ...srsState, setId });
-    }
-    writeCardPositions(database, setId, mergePositions(currentCards, restoredCards, deletedAt));
+  for (const { setId, firstPosition, lastPosition } of collisions) {
+    if (firstPosition === null || lastPosition === null) continue;
+    database
+      .update(cards)
+      .set({ position: sql`${cards.position} + ${lastPosition - firstPosition + 1}` })
+      .where(and(eq(cards.setId, setId), gte(cards.position, firstPosition)))
+      .run();
   }
 }
 
@@ -103,7 +114,17 @@ export function restoreFromTrash(transaction: Transaction, entryId: string): boo
 
   assertCardLimit(transaction, entry);
   restoreFoldersAndSets(database, entry);
-  restoreCards(database, entry);
+  shiftCollidingCards(database, entryId);
+  copyRows(database, {
+    source: trashedCards,
+    target: cards,
+    condition: eq(trashedCards.entryId, entryId),
+  });
+  copyRows(database, {
+    source: trashedSrsStates,
+    target: srsStates,
+    condition: eq(trashedSrsStates.entryId, entryId),
+  });
   deleteTrashEntry(transaction, entryId);
   return true;
 }

@@ -6,19 +6,17 @@ import { countRows } from '@/db/sql/count-rows';
 import { getExpiryCutoff } from '@/lib/trash/retention';
 
 export type TrashEntry = typeof trashEntries.$inferSelect;
-export type TrashSummary = Omit<TrashEntry, 'contents' | 'previousCardTotal'>;
 
 export function countTrashEntries(database: Database): number {
   return countRows(database, trashEntries);
 }
 
-/** Returns the entries, newest first, without reading their `contents`. */
-export function listTrashSummaries(database: Database): TrashSummary[] {
-  const { id, kind, title, parentName, cardCount, deletedAt } = trashEntries;
+/** Returns the entries, newest first. */
+export function listTrashEntries(database: Database): TrashEntry[] {
   return database
-    .select({ id, kind, title, parentName, cardCount, deletedAt })
+    .select()
     .from(trashEntries)
-    .orderBy(desc(deletedAt), desc(sql`rowid`))
+    .orderBy(desc(trashEntries.deletedAt), desc(sql`rowid`))
     .all();
 }
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { restoreFromTrash } from '@/db/trash/restore-from-trash';
-import type { TrashSummary } from '@/db/trash/trash-entries';
+import type { TrashEntry } from '@/db/trash/trash-entries';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 /** Returns a function that restores `entry`, or calls `onCardLimit` if the free limit blocks it. */
 export function useRestoreFromTrash(
-  onCardLimit: (entry: TrashSummary) => void,
-): (entry: TrashSummary) => void {
+  onCardLimit: (entry: TrashEntry) => void,
+): (entry: TrashEntry) => void {
   const { t } = useTranslation();
   const { commit, showToast } = useRuntime();
 

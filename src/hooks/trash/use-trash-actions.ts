@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Transaction } from '@/db/database';
 import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from '@/db/trash/move-to-trash';
-import type { TrashSummary } from '@/db/trash/trash-entries';
+import type { TrashEntry } from '@/db/trash/trash-entries';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 import { useRestoreFromTrash } from './use-restore-from-trash';
@@ -21,7 +21,7 @@ export function useTrashActions(): TrashActions {
     showToast({ message: t('trash.undoOverLimit'), tone: 'error' }),
   );
 
-  function commitWithUndo(moveToTrash: (transaction: Transaction) => TrashSummary | null): boolean {
+  function commitWithUndo(moveToTrash: (transaction: Transaction) => TrashEntry | null): boolean {
     const result = commit(moveToTrash);
     if (!result.isCommitted || !result.value) return false;
     const entry = result.value;

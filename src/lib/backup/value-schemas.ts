@@ -1,6 +1,8 @@
 import { isValid } from 'date-fns/isValid';
 import * as v from 'valibot';
 
+import { MEDIA_FILE_NAME } from '@/lib/media/media-file-name';
+
 import { createIntegerSchema, createRangeSchema } from '../number/range';
 import { parseDayKey } from '../time/day-key';
 
@@ -20,6 +22,7 @@ export function createTextSchema(minLength: number, maxLength: number): v.Generi
 /** Identifiers appear in routes, so they contain no character that is reserved in a URL. */
 export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 
+export const mediaFileNameSchema = v.pipe(v.string(), v.regex(MEDIA_FILE_NAME));
 export const timestampSchema = createRangeSchema({ min: 0, max: MAX_TIMESTAMP });
 
 export const countSchema = createIntegerSchema({ min: 0, max: MAX_COUNT });

@@ -15,17 +15,10 @@ const calculatorInputSchema = v.object({
 export type CalculatorInput = v.InferOutput<typeof calculatorInputSchema>;
 
 export const brewPreferencesSchema = v.object({
-  isCueEnabled: v.boolean(),
-  lastInputs: v.record(v.picklist(BREW_METHOD_IDS), calculatorInputSchema),
-  teaId: v.picklist(TEA_IDS),
-  teaVolumeMl: createRangeSchema(WATER_RANGE_ML),
+  isCueEnabled: v.optional(v.boolean(), true),
+  lastInputs: v.optional(v.record(v.picklist(BREW_METHOD_IDS), calculatorInputSchema), {}),
+  teaId: v.optional(v.picklist(TEA_IDS), 'green'),
+  teaVolumeMl: v.optional(createRangeSchema(WATER_RANGE_ML), 250),
 });
 
 export type BrewPreferences = v.InferOutput<typeof brewPreferencesSchema>;
-
-export const DEFAULT_BREW_PREFERENCES: BrewPreferences = {
-  isCueEnabled: true,
-  lastInputs: {},
-  teaId: 'green',
-  teaVolumeMl: 250,
-};

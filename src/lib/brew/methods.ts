@@ -7,7 +7,7 @@ import { createRangeSchema } from '../number/range';
 
 const adviceSchema = v.object({ text: v.string(), guideId: v.picklist(GUIDE_IDS) });
 
-const methodSchema = v.object({
+export const methodSchema = v.object({
   id: v.picklist(BREW_METHOD_IDS),
   name: v.string(),
   flavor: v.string(),

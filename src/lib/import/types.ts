@@ -1,8 +1,10 @@
+import type { NoteDraft } from '@/lib/cards/card-content';
+
 export const NOTE_FORMATS = ['auto', 'qa', 'list', 'verse'] as const;
 
 export type NoteFormat = (typeof NOTE_FORMATS)[number];
 
-export type ParsedCard = { front: string; back: string };
+export type ParsedCard = Omit<NoteDraft, 'occlusionBoxes'>;
 
 export type SkipReason =
   'unrecognized' | 'unevenColumns' | 'emptyFront' | 'frontTooLong' | 'backTooLong';

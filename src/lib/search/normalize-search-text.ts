@@ -1,3 +1,6 @@
+import type { NoteDraft } from '@/lib/cards/card-content';
+import { removeClozeMarks } from '@/lib/cards/cloze';
+
 const NON_ASCII_CHARACTER = /[^\t-~]/;
 const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 
@@ -73,7 +76,12 @@ export function normalizeSearchText(text: string): string {
   );
 }
 
-/** Returns the value of the `searchText` column for a card. Its only line break ends the front. */
-export function buildCardSearchText(card: { front: string; back: string }): string {
-  return `${normalizeSearchText(card.front)}\n${normalizeSearchText(card.back)}`;
+/** Returns the value of the `searchText` column for a card. Its lines are the front, back and any topic. */
+export function buildCardSearchText({
+  front,
+  back,
+  topic,
+}: Pick<NoteDraft, 'front' | 'back' | 'topic'>): string {
+  const sides = `${normalizeSearchText(removeClozeMarks(front))}\n${normalizeSearchText(back)}`;
+  return topic ? `${sides}\n${normalizeSearchText(topic)}` : sides;
 }

@@ -1,14 +1,12 @@
+import { EASE_RANGE, INTERVAL_RANGE_DAYS } from './ranges';
 import type { Grade, SrsState } from './types';
 import { clampNumber } from '../number/clamp-number';
 import { DAY_MS, MINUTE_MS } from '../time/units';
 
 const INITIAL_EASE = 2.5;
-const MIN_EASE = 1.3;
-const MAX_EASE = 3;
 const EASE_CHANGES: Record<Grade, number> = { again: -0.2, hard: -0.15, good: 0, easy: 0.15 };
 
 const MIN_INTERVAL_DAYS = (10 * MINUTE_MS) / DAY_MS;
-const MAX_INTERVAL_DAYS = 36_500;
 const FIRST_GOOD_INTERVAL_DAYS = 1;
 const FIRST_EASY_INTERVAL_DAYS = 4;
 const HARD_MULTIPLIER = 1.2;
@@ -46,7 +44,7 @@ export function calculateIntervalDays(srsState: SrsState, grade: Grade): number 
   return clampNumber(
     calculateUnclampedInterval(srsState, grade),
     MIN_INTERVAL_DAYS,
-    MAX_INTERVAL_DAYS,
+    INTERVAL_RANGE_DAYS.max,
   );
 }
 
@@ -62,7 +60,7 @@ export function scheduleReview(srsState: SrsState, grade: Grade, now: number): S
   const intervalDays = calculateIntervalDays(srsState, grade);
   return {
     cardId: srsState.cardId,
-    ease: clampNumber(srsState.ease + EASE_CHANGES[grade], MIN_EASE, MAX_EASE),
+    ease: clampNumber(srsState.ease + EASE_CHANGES[grade], EASE_RANGE.min, EASE_RANGE.max),
     intervalDays,
     lapses: grade === 'again' ? srsState.lapses + 1 : srsState.lapses,
     dueAt: now + Math.round(intervalDays * DAY_MS),

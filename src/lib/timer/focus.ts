@@ -2,12 +2,12 @@ import * as v from 'valibot';
 
 import type { Countdown } from './countdown';
 import { applyClockRollback, stopwatchSchema } from './stopwatch';
-import { FOCUS_MINUTES_RANGE, focusPreferencesSchema } from './timer-preferences';
+import { FOCUS_MINUTES_RANGE, focusMinutesSchema } from './timer-preferences';
 
 export const FOCUS_EXTENSION_MIN = 5;
 
 export const savedFocusSchema = v.object({
-  plannedMin: focusPreferencesSchema.entries.plannedMin,
+  plannedMin: focusMinutesSchema,
   stopwatch: stopwatchSchema,
   savedAt: v.number(),
 });

@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import { stopwatchSchema } from './stopwatch';
 import {
   MINUTES_PER_CUE_RANGE,
-  pacerPreferencesSchema,
+  minutesPerCueSchema,
+  pagesPerCueSchema,
   PAGES_PER_CUE_RANGE,
 } from './timer-preferences';
 import { clampNumber } from '../number/clamp-number';
@@ -17,8 +18,8 @@ export const pageSchema = createIntegerSchema({ min: FIRST_PAGE, max: MAX_PAGE }
 
 export const pacerSessionSchema = v.object({
   startPage: pageSchema,
-  pagesPerCue: pacerPreferencesSchema.entries.pagesPerCue,
-  minutesPerCue: pacerPreferencesSchema.entries.minutesPerCue,
+  pagesPerCue: pagesPerCueSchema,
+  minutesPerCue: minutesPerCueSchema,
   stopwatch: stopwatchSchema,
 });
 

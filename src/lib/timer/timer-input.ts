@@ -1,14 +1,14 @@
 import * as v from 'valibot';
 
 import { pageSchema } from './pacer';
-import { focusPreferencesSchema, pacerPreferencesSchema } from './timer-preferences';
+import { focusMinutesSchema, minutesPerCueSchema, pagesPerCueSchema } from './timer-preferences';
 import { parseDecimal } from '../number/parse-decimal';
 
 const FIELD_SCHEMAS = {
   page: pageSchema,
-  pagesPerCue: pacerPreferencesSchema.entries.pagesPerCue,
-  minutesPerCue: pacerPreferencesSchema.entries.minutesPerCue,
-  plannedMin: focusPreferencesSchema.entries.plannedMin,
+  pagesPerCue: pagesPerCueSchema,
+  minutesPerCue: minutesPerCueSchema,
+  plannedMin: focusMinutesSchema,
 };
 
 /** Returns the number in `text`, or `null` when it is not a valid value of `fieldName`. */

@@ -12,31 +12,21 @@ export const PAGES_PER_CUE_RANGE: NumberRange = { min: 1, max: 10, step: 1 };
 export const MINUTES_PER_CUE_RANGE: NumberRange = { min: 0.5, max: 30, step: 0.5 };
 export const FOCUS_MINUTES_RANGE: NumberRange = { min: 1, max: 180, step: 5 };
 
-const soundEntries = {
-  cueId: v.picklist(CUE_IDS),
-  ambienceId: v.nullable(v.picklist(AMBIENCE_IDS)),
-};
+export const pagesPerCueSchema = createIntegerSchema(PAGES_PER_CUE_RANGE);
+export const minutesPerCueSchema = createRangeSchema(MINUTES_PER_CUE_RANGE);
+export const focusMinutesSchema = createIntegerSchema(FOCUS_MINUTES_RANGE);
+
+const ambienceIdSchema = v.optional(v.nullable(v.picklist(AMBIENCE_IDS)), null);
 
 export const pacerPreferencesSchema = v.object({
-  pagesPerCue: createIntegerSchema(PAGES_PER_CUE_RANGE),
-  minutesPerCue: createRangeSchema(MINUTES_PER_CUE_RANGE),
-  ...soundEntries,
+  pagesPerCue: v.optional(pagesPerCueSchema, 1),
+  minutesPerCue: v.optional(minutesPerCueSchema, 2),
+  cueId: v.optional(v.picklist(CUE_IDS), 'soft_bell'),
+  ambienceId: ambienceIdSchema,
 });
 
 export const focusPreferencesSchema = v.object({
-  plannedMin: createIntegerSchema(FOCUS_MINUTES_RANGE),
-  ...soundEntries,
+  plannedMin: v.optional(focusMinutesSchema, 25),
+  cueId: v.optional(v.picklist(CUE_IDS), 'chime'),
+  ambienceId: ambienceIdSchema,
 });
-
-export const DEFAULT_PACER_PREFERENCES: v.InferOutput<typeof pacerPreferencesSchema> = {
-  pagesPerCue: 1,
-  minutesPerCue: 2,
-  cueId: 'soft_bell',
-  ambienceId: null,
-};
-
-export const DEFAULT_FOCUS_PREFERENCES: v.InferOutput<typeof focusPreferencesSchema> = {
-  plannedMin: 25,
-  cueId: 'chime',
-  ambienceId: null,
-};

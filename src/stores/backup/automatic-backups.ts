@@ -1,4 +1,4 @@
-import { hasUserRecords } from '@/db/backup/backup-tables';
+import { hasUserRecords } from '@/db/backup/record-counts';
 import { getDayKey } from '@/lib/time/day-key';
 
 import { deleteExpiredBackups, listLocalBackups, saveLocalBackup } from './local-backups';

@@ -1,5 +1,5 @@
 import { readSnapshot } from '@/db/backup/read-snapshot';
-import { serializeBackup } from '@/lib/backup/serialize-backup';
+import { serializeBackup } from '@/db/backup/serialize-backup';
 import { getDayKey } from '@/lib/time/day-key';
 
 import type { CoreRuntime } from '../core-runtime';

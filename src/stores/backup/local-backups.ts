@@ -1,11 +1,11 @@
 import { readSnapshot } from '@/db/backup/read-snapshot';
+import { serializeBackup } from '@/db/backup/serialize-backup';
 import {
   formatBackupFileName,
   parseBackupFileName,
   selectExpiredBackups,
   type LocalBackupMetadata,
 } from '@/lib/backup/local-backup-metadata';
-import { serializeBackup } from '@/lib/backup/serialize-backup';
 import type { BackupKind, BackupStorage } from '@/services/backup-storage/backup-storage';
 import type { PickedFile } from '@/services/files/files';
 

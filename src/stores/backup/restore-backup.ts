@@ -1,9 +1,9 @@
+import type { Backup } from '@/db/backup/backup-schema';
+import { parseBackup } from '@/db/backup/parse-backup';
 import { replaceAllData } from '@/db/backup/replace-all-data';
 import { migrateDatabase } from '@/db/migrate-database';
 import { i18n } from '@/i18n/i18n';
 import { BackupError } from '@/lib/backup/backup-error';
-import type { Backup } from '@/lib/backup/backup-schema';
-import { parseBackup } from '@/lib/backup/parse-backup';
 import { MAX_BACKUP_BYTES } from '@/lib/limits';
 import type { PickedFile } from '@/services/files/files';
 import type { Services } from '@/services/services';

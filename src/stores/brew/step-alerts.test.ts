@@ -1,11 +1,11 @@
-import { DEFAULT_BREW_PREFERENCES } from '@/lib/brew/brew-preferences';
+import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 
 import { GREEN_TEA_RECIPE } from '../../../test/builders/brew-builders';
 import { TEST_START_TIME } from '../../../test/fakes/clock.fake';
 import { advanceSeconds, startBrewRuntime } from '../../../test/support/brew-runtime';
 import { flushPromises, restartRuntime } from '../../../test/support/test-runtime';
 
-const MUTED_SETTINGS = { brew: { ...DEFAULT_BREW_PREFERENCES, isCueEnabled: false } };
+const MUTED_SETTINGS = { brew: { ...DEFAULT_SETTINGS.brew, isCueEnabled: false } };
 
 async function listScheduledSeconds({ services }) {
   await flushPromises();

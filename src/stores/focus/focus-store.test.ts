@@ -1,4 +1,4 @@
-import { focusSessions } from '@/db/schema/activity';
+import { focusSessions } from '@/db/schema/timers';
 import { getDayCounts } from '@/db/stats/day-activities';
 import { writeRunningTimer } from '@/db/timers/running-timers';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/units';

@@ -1,5 +1,5 @@
-import { readingSessions } from '@/db/schema/activity';
 import { runningTimers } from '@/db/schema/running-timers';
+import { readingSessions } from '@/db/schema/timers';
 import { getDayCounts } from '@/db/stats/day-activities';
 import { writeRunningTimer } from '@/db/timers/running-timers';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/units';

@@ -1,5 +1,5 @@
 import { moveCards } from '@/db/library/card-order';
-import { studySessions } from '@/db/schema/activity';
+import { studySessions } from '@/db/schema/study';
 import { getDayCounts } from '@/db/stats/day-activities';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';

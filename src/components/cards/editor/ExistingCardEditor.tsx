@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/buttons/Button';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
-import { updateCardText } from '@/db/cards/cards';
+import { updateCardText } from '@/db/cards/update-note';
 import { findSet } from '@/db/library/sets';
 import type { Card } from '@/db/schema/library';
 import { useCardForm } from '@/hooks/cards/use-card-form';

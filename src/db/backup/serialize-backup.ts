@@ -1,7 +1,8 @@
-import { BackupError } from './backup-error';
+import { BackupError } from '@/lib/backup/backup-error';
+import { MAX_BACKUP_BYTES } from '@/lib/limits';
+
 import { BACKUP_HEADER, type Snapshot } from './backup-schema';
 import { validateBackup } from './validate-backup';
-import { MAX_BACKUP_BYTES } from '../limits';
 
 /**
  * Returns the text of a backup file.

@@ -20,8 +20,6 @@ function buildEditedText(path, value) {
   return JSON.stringify(backup);
 }
 
-const TRASH_PATH = ['trashEntries', 0, 'contents'];
-
 test.each([
   ['a BOM', `\uFEFF${BACKUP_TEXT}`],
   ['other indentation', INDENTED_TEXT],
@@ -55,9 +53,9 @@ test('refuses a backup that ends early, at any byte, as truncated', () => {
 });
 
 test('refuses a newer format regardless of its contents', () => {
-  expect(getValidationFailure('{"app":"nuthatch","formatVersion":2}')).toEqual({
+  expect(getValidationFailure('{"app":"nuthatch","formatVersion":3}')).toEqual({
     cause: 'newerFormat',
-    formatVersion: 2,
+    formatVersion: 3,
   });
 });
 
@@ -80,18 +78,18 @@ test.each([
   ['outOfRange', ['brewLogs', 0, 'rating'], 6],
   ['outOfRange', ['soundMixes', 0, 'volumes', 'rain'], 1.5],
   ['outOfRange', ['settings', 'enabledModules'], []],
-  ['outOfRange', [...TRASH_PATH, 'sets', 0, 'flockSize'], 51],
+  ['outOfRange', ['trashedSets', 0, 'flockSize'], 51],
   ['danglingReference', ['sets', 0, 'folderId'], 'unknown'],
   ['danglingReference', ['cards', 2, 'setId'], 'unknown'],
   ['danglingReference', ['srsStates', 0, 'cardId'], 'unknown'],
   ['danglingReference', ['studySessions', 0, 'setId'], 'unknown'],
-  ['danglingReference', [...TRASH_PATH, 'sets', 0, 'folderId'], 'unknown'],
-  ['danglingReference', [...TRASH_PATH, 'cards', 0, 'setId'], 'unknown'],
-  ['danglingReference', [...TRASH_PATH, 'srsStates', 0, 'cardId'], readBackupFixture().cards[1].id],
-  ['duplicateId', [...TRASH_PATH, 'cards', 0, 'id'], readBackupFixture().cards[1].id],
+  ['danglingReference', ['trashedSets', 0, 'folderId'], 'unknown'],
+  ['danglingReference', ['trashedCards', 0, 'setId'], 'unknown'],
+  ['danglingReference', ['trashedSrsStates', 0, 'cardId'], readBackupFixture().cards[1].id],
+  ['duplicateId', ['trashedCards', 0, 'id'], readBackupFixture().cards[1].id],
   ['stageMismatch', ['cards', 0, 'stage'], 'studied'],
   ['stageMismatch', ['cards', 1, 'stage'], 'scheduled'],
-  ['stageMismatch', [...TRASH_PATH, 'cards', 0, 'stage'], 'studied'],
+  ['stageMismatch', ['trashedCards', 0, 'stage'], 'studied'],
 ])('reports %s when %j is %j', (cause, path, value) => {
   expect(getValidationFailure(buildEditedText(path, value))).toEqual({ cause, path });
 });
@@ -115,6 +113,10 @@ test.each([
     cause: 'duplicateId',
     path: [tableName, 1, field],
   });
+});
+
+test.each([1.3, 3])('accepts an ease of %d', (ease) => {
+  expect(getValidationFailure(buildEditedText(['srsStates', 0, 'ease'], ease))).toBeNull();
 });
 
 test('accepts a front of 2,000 characters', () => {

@@ -1,6 +1,7 @@
-import { BackupError } from './backup-error';
+import { BackupError } from '@/lib/backup/backup-error';
+import { isTruncatedJson } from '@/lib/backup/is-truncated-json';
+
 import type { Backup } from './backup-schema';
-import { isTruncatedJson } from './is-truncated-json';
 import { validateBackup } from './validate-backup';
 
 function decodeText(bytes: Uint8Array): string {

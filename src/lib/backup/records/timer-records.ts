@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+
+import { soundVolumesSchema } from '@/lib/ambience/volumes';
+import {
+  countSchema,
+  createTextSchema,
+  idSchema,
+  mediaFileNameSchema,
+  timestampSchema,
+} from '@/lib/backup/value-schemas';
+import { MAX_MIX_NAME_LENGTH } from '@/lib/limits';
+import {
+  focusMinutesSchema,
+  minutesPerCueSchema,
+  pagesPerCueSchema,
+} from '@/lib/timer/timer-preferences';
+
+export const bookSchema = v.object({
+  id: idSchema,
+  title: v.string(),
+  author: v.nullable(v.string()),
+  pageCount: v.nullable(countSchema),
+  coverFileName: v.nullable(mediaFileNameSchema),
+  currentPage: countSchema,
+  pagesPerCue: pagesPerCueSchema,
+  minutesPerCue: minutesPerCueSchema,
+  createdAt: timestampSchema,
+  lastReadAt: v.nullable(timestampSchema),
+  finishedAt: v.nullable(timestampSchema),
+});
+
+export const readingSessionSchema = v.object({
+  id: idSchema,
+  bookId: v.nullable(idSchema),
+  pagesPerCue: pagesPerCueSchema,
+  minutesPerCue: minutesPerCueSchema,
+  startedAt: timestampSchema,
+  durationSec: countSchema,
+  cues: countSchema,
+  // Cues can advance the page past `MAX_PAGE`, which limits only typed input.
+  startPage: countSchema,
+  expectedPage: countSchema,
+  actualPage: v.nullable(countSchema),
+});
+
+export const focusSessionSchema = v.object({
+  id: idSchema,
+  label: v.nullable(v.string()),
+  plannedMin: focusMinutesSchema,
+  actualSec: countSchema,
+  completed: v.boolean(),
+  startedAt: timestampSchema,
+});
+
+export const soundMixSchema = v.object({
+  id: idSchema,
+  name: createTextSchema(1, MAX_MIX_NAME_LENGTH),
+  volumes: soundVolumesSchema,
+  createdAt: timestampSchema,
+});
