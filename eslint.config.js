@@ -34,6 +34,12 @@ const dateFnsRootImport = {
   message: 'Import by subpath, such as date-fns/addDays.',
 };
 
+const nativePressableImport = {
+  name: 'react-native',
+  importNames: ['Pressable'],
+  message: 'Use components/ui/buttons/Pressable, which guards against double taps.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     '**/dist',
@@ -105,7 +111,7 @@ module.exports = defineConfig([
         'process',
         'window',
       ],
-      'no-restricted-imports': ['error', { paths: [dateFnsRootImport] }],
+      'no-restricted-imports': ['error', { paths: [dateFnsRootImport, nativePressableImport] }],
       'no-restricted-properties': ['error', ...missingHermesApis],
       'no-restricted-syntax': [
         'error',
@@ -128,4 +134,5 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/components/ui/buttons/Pressable.tsx'], rules: { 'no-restricted-imports': 'off' } },
 ]);

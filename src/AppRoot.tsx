@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { DatabaseErrorScreen } from '@/components/backup/DatabaseErrorScreen';
+import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { fontSources } from '@/constants/typography';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
@@ -38,9 +39,11 @@ export function AppRoot({ services, launchStore, children }: Props): ReactNode {
         </RuntimeContext>
       ) : (
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <OverlayProvider>
-            <DatabaseErrorScreen services={services} onRetry={launchApp} />
-          </OverlayProvider>
+          <DoubleTapGuard>
+            <OverlayProvider>
+              <DatabaseErrorScreen services={services} onRetry={launchApp} />
+            </OverlayProvider>
+          </DoubleTapGuard>
         </SafeAreaProvider>
       )}
     </I18nextProvider>

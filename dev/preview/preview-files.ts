@@ -2,16 +2,13 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { Files } from '@/services/files/files';
 
+import { createBlobFile } from '../blob-file';
+
 /** Uploads in place of the document picker, and downloads in place of the share sheet. */
 export const previewFiles: Files = {
   async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    if (!file) return null;
-    return {
-      name: file.name,
-      sizeBytes: file.size,
-      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-    };
+    return file ? createBlobFile(file.name, file) : null;
   },
   async shareFile({ name, mimeType, text }) {
     const link = document.createElement('a');
@@ -20,4 +17,6 @@ export const previewFiles: Files = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+
+  getFreeSpaceBytes: () => Infinity,
 };

@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 import { createPreviewBackupStorage } from './preview-backup-storage';
 import { previewDatabaseFile } from './preview-database-file';
 import { previewFiles } from './preview-files';
+import { createPreviewMediaStorage } from './preview-media-storage';
 import { createPreviewNotifier } from './preview-notifier';
 
 export function createPreviewServices(): Omit<Services, 'billing'> {
@@ -18,6 +19,7 @@ export function createPreviewServices(): Omit<Services, 'billing'> {
     },
     files: previewFiles,
     haptics: { play: () => {} },
+    mediaStorage: createPreviewMediaStorage(),
     notificationTaps: { subscribe: () => () => {} },
     notifier: createPreviewNotifier(),
   };

@@ -1,8 +1,11 @@
 import { createInstance } from 'i18next';
 
+import { adaptive } from './en/adaptive';
 import { ambience } from './en/ambience';
+import { anki } from './en/anki';
 import { backup } from './en/backup';
 import { brew } from './en/brew';
+import { cards } from './en/cards';
 import { common } from './en/common';
 import { focus } from './en/focus';
 import { home } from './en/home';
@@ -11,6 +14,7 @@ import { library } from './en/library';
 import { memorize } from './en/memorize';
 import { pacer } from './en/pacer';
 import { paywall } from './en/paywall';
+import { practiceExam } from './en/practice-exam';
 import { review } from './en/review';
 import { search } from './en/search';
 import { setDetail } from './en/set-detail';
@@ -21,9 +25,12 @@ import { study } from './en/study';
 import { trash } from './en/trash';
 
 const translation = {
+  adaptive,
   ambience,
+  anki,
   backup,
   brew,
+  cards,
   common,
   focus,
   home,
@@ -32,6 +39,7 @@ const translation = {
   memorize,
   pacer,
   paywall,
+  practiceExam,
   review,
   search,
   setDetail,

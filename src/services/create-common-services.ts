@@ -4,11 +4,19 @@ import { randomUUID } from 'expo-crypto';
 import { createExpoAudioService } from './audio/expo-audio-service';
 import { expoDevice } from './device/expo-device';
 import { expoHaptics } from './haptics/expo-haptics';
+import { createScheduler } from './scheduler/scheduler';
 import type { Services } from './services';
 
 type CommonServices = Pick<
   Services,
-  'audio' | 'clock' | 'device' | 'generateId' | 'haptics' | 'keyValueStorage' | 'logError'
+  | 'audio'
+  | 'clock'
+  | 'device'
+  | 'generateId'
+  | 'haptics'
+  | 'keyValueStorage'
+  | 'logError'
+  | 'scheduler'
 >;
 
 /** Creates the services that need no file system, notification centre or store. */
@@ -21,5 +29,6 @@ export function createCommonServices(): CommonServices {
     haptics: expoHaptics,
     keyValueStorage: AsyncStorage,
     logError: console.warn,
+    scheduler: createScheduler(),
   };
 }

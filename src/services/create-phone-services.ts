@@ -3,6 +3,7 @@ import { unavailableBilling } from './billing/unavailable-billing';
 import { createCommonServices } from './create-common-services';
 import { createExpoDatabaseFile } from './database/expo-database-file';
 import { expoFiles } from './files/expo-files';
+import { expoMediaStorage } from './media/expo-media-storage';
 import { expoNotificationTaps } from './notifications/expo-notification-taps';
 import { createExpoNotifier } from './notifications/expo-notifier';
 import type { Services } from './services';
@@ -14,6 +15,7 @@ export function createPhoneServices(): Services {
     billing: unavailableBilling,
     databaseFile: createExpoDatabaseFile(),
     files: expoFiles,
+    mediaStorage: expoMediaStorage,
     notificationTaps: expoNotificationTaps,
     notifier: createExpoNotifier(),
   };

@@ -5,7 +5,9 @@ import type { DatabaseFile } from './database/database-file';
 import type { Device } from './device/device';
 import type { Files } from './files/files';
 import type { Haptics } from './haptics/haptics';
+import type { MediaStorage } from './media/media-storage';
 import type { NotificationTaps, Notifier } from './notifications/notifier';
+import type { Scheduler } from './scheduler/scheduler';
 
 /** Every device capability that the app uses. Each entry point injects its own implementations. */
 export type Services = {
@@ -24,6 +26,8 @@ export type Services = {
   };
   /** Records an error that the app has handled. Nothing leaves the device. */
   logError: (error: unknown) => void;
+  mediaStorage: MediaStorage;
   notificationTaps: NotificationTaps;
   notifier: Notifier;
+  scheduler: Scheduler;
 };

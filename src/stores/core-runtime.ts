@@ -3,6 +3,7 @@ import type { Entitlement } from '@/lib/pro/entitlement';
 import type { Services } from '@/services/services';
 
 import { createCommit, type Commit } from './commit';
+import { createJobStore, type JobStore } from './job-store';
 import { createLifecycle, type Lifecycle } from './lifecycle';
 import { createNotificationStore, type NotificationStore } from './notification-store';
 import { createEntitlementStore, type EntitlementStore } from './pro/entitlement-store';
@@ -18,6 +19,7 @@ export type CoreRuntime = {
   showToast: (toast: Toast) => void;
   lifecycle: Lifecycle;
   entitlementStore: EntitlementStore;
+  jobStore: JobStore;
   notificationStore: NotificationStore;
   revisionStore: RevisionStore;
   settingsStore: SettingsStore;
@@ -48,6 +50,7 @@ export function createCoreRuntime(
     showToast,
     lifecycle,
     entitlementStore,
+    jobStore: createJobStore(services),
     notificationStore,
     revisionStore,
     settingsStore,

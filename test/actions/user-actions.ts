@@ -28,13 +28,15 @@ export async function fireButtonEvent(name, eventName, event?) {
   await runAndSettle(() => fireEvent(button, eventName, event));
 }
 
-/** Presses a button twice before React renders again. */
+/** Taps a button twice before React renders again, then lets the double-tap timeout pass. */
 export async function doublePressControl(name) {
   const control = screen.getByRole('button', { name });
+  const event = { nativeEvent: { pageX: 100, pageY: 100 } };
   await runAndSettle(() => {
-    fireEvent.press(control);
-    fireEvent.press(control);
+    fireEvent.press(control, event);
+    fireEvent.press(control, event);
   });
+  await runAndSettle(() => jest.advanceTimersByTime(350));
 }
 
 export async function enterText(label, text) {

@@ -19,6 +19,7 @@ export function createFakeDevice() {
       if (isEnabled) device.keepAwakeTags.add(tag);
       else device.keepAwakeTags.delete(tag);
     },
+    readClipboardText: jest.fn(async () => ''),
     openSystemSettings: jest.fn(async () => {}),
   };
   return device;

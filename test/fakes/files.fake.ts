@@ -1,3 +1,13 @@
+/** Returns a `ReadableFile` over `content`, a string or bytes. */
+export function createMemoryFile(name, content, sizeBytes?) {
+  const bytes = new Uint8Array(Buffer.from(content));
+  return {
+    name,
+    sizeBytes: sizeBytes ?? bytes.length,
+    readBytes: jest.fn(async (startOffset, endOffset) => bytes.slice(startOffset, endOffset)),
+  };
+}
+
 export function createFakeFiles() {
   let pickedFile = null;
   const sharedFiles = [];
@@ -5,14 +15,10 @@ export function createFakeFiles() {
     sharedFiles,
     /** Sets the file that the picker returns. `content` is a string or a `Uint8Array`. */
     setPickedFile(name, content, sizeBytes?) {
-      const bytes = Uint8Array.from(Buffer.from(content));
-      pickedFile = {
-        name,
-        sizeBytes: sizeBytes ?? bytes.length,
-        readBytes: jest.fn(async () => bytes),
-      };
+      pickedFile = createMemoryFile(name, content, sizeBytes);
       return pickedFile;
     },
+    getFreeSpaceBytes: jest.fn(() => Infinity),
     pickFile: jest.fn(async () => pickedFile),
     shareFile: jest.fn(async (file) => {
       sharedFiles.push(file);

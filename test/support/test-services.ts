@@ -5,6 +5,7 @@ import { createFakeClock } from '../fakes/clock.fake';
 import { createFakeDatabaseFile } from '../fakes/database-file.fake';
 import { createFakeDevice } from '../fakes/device.fake';
 import { createFakeFiles } from '../fakes/files.fake';
+import { createFakeMediaStorage } from '../fakes/media-storage.fake';
 import { createFakeNotificationTaps, createFakeNotifier } from '../notifier.fake';
 
 function createFakeKeyValueStorage() {
@@ -32,7 +33,9 @@ export function createTestServices({ now, isPro = false, databaseBytes } = {}) {
     haptics: { play: jest.fn() },
     keyValueStorage: createFakeKeyValueStorage(),
     logError: jest.fn(),
+    mediaStorage: createFakeMediaStorage(),
     notificationTaps: createFakeNotificationTaps(),
     notifier: createFakeNotifier(),
+    scheduler: { yieldToInterface: jest.fn(async () => {}) },
   };
 }

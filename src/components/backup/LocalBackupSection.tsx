@@ -6,10 +6,10 @@ import { TaskRow } from '@/components/ui/lists/TaskRow';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
 import type { BackupListing } from '@/hooks/backup/use-local-backups';
+import type { ReadableFile } from '@/lib/files/readable-file';
 import { formatDate } from '@/lib/time/format-date';
 import type { BackupKind } from '@/services/backup-storage/backup-storage';
 import type { DeviceLocale } from '@/services/device/device';
-import type { PickedFile } from '@/services/files/files';
 
 const KIND_SYMBOLS = { automatic: icons.history, beforeRestore: icons.undo };
 
@@ -18,7 +18,7 @@ type Props = {
   listing: BackupListing;
   locale: DeviceLocale;
   loadingFileName?: string;
-  onSelect: (file: PickedFile) => void;
+  onSelect: (file: ReadableFile) => void;
 };
 
 export function LocalBackupSection({

@@ -9,7 +9,7 @@ import type { Backup } from '@/db/backup/backup-schema';
 import type { RecordCounts } from '@/db/backup/record-counts';
 import type { BackupTasks } from '@/hooks/backup/use-backup-tasks';
 import { useLocalBackups } from '@/hooks/backup/use-local-backups';
-import type { PickedFile } from '@/services/files/files';
+import type { ReadableFile } from '@/lib/files/readable-file';
 import type { Services } from '@/services/services';
 import { readBackupFile } from '@/stores/backup/restore-backup';
 
@@ -41,7 +41,7 @@ export function RestoreOptions({ services, tasks, currentCounts, onRestore }: Pr
     });
   }
 
-  function openLocalFile(file: PickedFile): Promise<void> {
+  function openLocalFile(file: ReadableFile): Promise<void> {
     return runTask({ kind: 'read', fileName: file.name }, async () =>
       setPendingBackup(await readBackupFile(file)),
     );

@@ -7,7 +7,7 @@ import { importCards } from '@/db/import/import-cards';
 import type { ImportDraft } from '@/hooks/import/use-import-draft';
 import { useRequirePro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { useSubmitOnce } from '@/hooks/ui/use-submit-once';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 
 type Props = { draft: ImportDraft; onSaved: (setId: string) => void };
 
@@ -18,7 +18,7 @@ export function SaveButton({ draft: { preview, destination, format }, onSaved }:
   const requirePro = useRequirePro();
   const [isOverLimit, setIsOverLimit] = useState(false);
 
-  const saveCards = useSubmitOnce(() => {
+  const saveCards = useSingleFlight(() => {
     const cards = preview.getCardsToSave();
     if (cards.length === 0) return false;
     const result = commit((transaction) => importCards(transaction, destination, cards, format));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
-import { useSubmitOnce } from '@/hooks/ui/use-submit-once';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 
 type Props = {
   name: string;
@@ -16,7 +16,7 @@ type Props = {
 /** Confirms the deletion of the folder or set called `name`. */
 export function DeleteDialog({ name, message, confirmLabel, onDelete, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const confirmDeletion = useSubmitOnce(() => {
+  const confirmDeletion = useSingleFlight(() => {
     const isDeleted = onDelete();
     if (isDeleted) onClose();
     return isDeleted;

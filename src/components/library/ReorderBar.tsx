@@ -25,6 +25,7 @@ export function ReorderBar({ isDisabled, onReorder }: Props): ReactNode {
             symbol={reorderIcons[direction]}
             label={t(`library.reorder.${direction}`)}
             isDisabled={isDisabled}
+            isRepeatable
             onPress={() => onReorder(direction)}
           />
         ))}

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Text } from '@/components/ui/content/Text';
 import { applyOpacity, colors, moduleColors, spacing } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
@@ -60,6 +61,7 @@ export const WordCell = memo(function WordCell({
         </Text>
         {isHidden && (
           <Pressable
+            isRepeatable
             role="button"
             aria-label={maskLabel}
             disabled={!onPressMask}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { RevealButton } from '@/components/study/RevealButton';
 import { Button } from '@/components/ui/buttons/Button';
-import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { icons } from '@/constants/icons';
 import type { ReviewSession } from '@/stores/review/review-session';
 
@@ -31,7 +30,6 @@ export function ReviewFooter({ session, onClose }: Props): ReactNode {
           <Button label={t('common.done')} onPress={onClose} />
         </>
       )}
-      <DoubleTapGuard key={String(isRevealed)} />
     </>
   );
 }

@@ -12,7 +12,7 @@ import {
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { spacing } from '@/constants/theme';
 import { useLocale } from '@/hooks/ui/use-locale';
-import { useSubmitOnce } from '@/hooks/ui/use-submit-once';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { parseReminderTime, serializeReminderTime } from '@/lib/reminders/reminder-time';
 
@@ -71,7 +71,7 @@ export function ReminderTimeSheet({ initialTime, onSave, onClose }: Props): Reac
     { label: t('settings.timePicker.pm'), value: HOURS_PER_PERIOD },
   ];
 
-  const saveTime = useSubmitOnce(() => {
+  const saveTime = useSingleFlight(() => {
     const isSaved = onSave(serializeReminderTime({ hour, minute }));
     if (isSaved) onClose();
     return isSaved;

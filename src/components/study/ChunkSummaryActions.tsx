@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
-import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
 import type { StudyController } from '@/hooks/study/use-study-session';
 import { listMissedCards } from '@/lib/study/study-session';
@@ -39,7 +38,6 @@ export function ChunkSummaryActions({
           <Button label={t('common.done')} onPress={goBack} />
         </ButtonRow>
       )}
-      <DoubleTapGuard />
     </>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/buttons/Button';
-import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
 import { radii, sizes, spacing } from '@/constants/theme';
@@ -28,6 +27,7 @@ export function StudyControls({ controller }: Props): ReactNode {
         symbol={icons.arrowLeft}
         label={t('study.previous')}
         isDisabled={session.cardIndex === 0}
+        isRepeatable
         onPress={showPreviousCard}
         style={arrowStyle}
       />
@@ -45,15 +45,14 @@ export function StudyControls({ controller }: Props): ReactNode {
         ) : (
           <RevealButton onReveal={revealCard} />
         )}
-        <DoubleTapGuard key={String(session.isRevealed)} />
       </View>
       <IconButton
         symbol={icons.arrowRight}
         label={t('study.next')}
+        isRepeatable
         onPress={showNextCard}
         style={arrowStyle}
       />
-      <DoubleTapGuard />
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Text } from '@/components/ui/content/Text';
 import { Overlay } from '@/components/ui/overlays/Overlay';
 import { SheetHandle } from '@/components/ui/overlays/SheetHandle';

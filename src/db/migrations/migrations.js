@@ -11,4 +11,4 @@ import m0001 from './0001_format_v2.sql';
 m0001
     }
   }
-  
+// 26e6191b99513fcdb2b3b36800d83662db250f69

@@ -6,7 +6,7 @@ import type { BrewLog } from '@/db/schema/brew';
 import { useLeaveGuard, type LeaveGuard } from '@/hooks/navigation/use-leave-guard';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting } from '@/hooks/settings/use-settings';
-import { useSubmitOnce } from '@/hooks/ui/use-submit-once';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import { formatRangeError } from '@/i18n/brew-text';
 import { getLengthError } from '@/i18n/text-errors';
 import { parseAmount } from '@/lib/brew/parse-amount';
@@ -52,7 +52,7 @@ export function useBrewLogForm(log: BrewLog, onSaved: () => void): BrewLogForm {
       : parseAmount(fields.yieldText, yieldUnit, YIELD_RANGE_ML);
   const isValid = noteError === undefined && yieldMl !== undefined;
 
-  const submitForm = useSubmitOnce(() => {
+  const submitForm = useSingleFlight(() => {
     if (!isValid) return false;
     if (isDirty) {
       const changes = { rating: fields.rating, taste: fields.taste, note: note || null, yieldMl };

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 
 import { useRuntime } from '@/hooks/runtime/use-runtime';
+import type { ReadableFile } from '@/lib/files/readable-file';
 import { decodeNotesFile } from '@/lib/import/decode-notes-file';
 import { createNotes, editNotes, type Notes } from '@/lib/import/draft/notes';
 import { isNotesTextTooLarge } from '@/lib/import/import-limits';
 import { MAX_NOTES_BYTES } from '@/lib/limits';
-import type { PickedFile } from '@/services/files/files';
 
 type NotesError = 'pasteTooLarge' | 'tooLarge' | 'binary' | 'notUtf8' | 'empty' | 'unreadable';
 
@@ -23,7 +23,7 @@ export type NotesInput = {
   cancelReplacement: () => void;
 };
 
-async function readNotesFile(file: PickedFile): Promise<Notes | NotesError> {
+async function readNotesFile(file: ReadableFile): Promise<Notes | NotesError> {
   if (file.sizeBytes > MAX_NOTES_BYTES) return 'tooLarge';
   const result = decodeNotesFile(await file.readBytes());
   if (result.status !== 'ok') return result.status;

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import {
   requestPurchase,
   type PurchaseFailure,
@@ -16,18 +17,13 @@ type Purchase = {
 export function usePurchase(onFailure: (failure: PurchaseFailure) => void): Purchase {
   const runtime = useRuntime();
   const [pendingMethod, setPendingMethod] = useState<PurchaseMethod | null>(null);
-  // The second tap of a double tap can arrive before `pendingMethod` renders.
-  const isPendingRef = useRef(false);
 
-  async function startPurchase(method: PurchaseMethod): Promise<void> {
-    if (isPendingRef.current) return;
-    isPendingRef.current = true;
+  const startPurchase = useSingleFlight(async (method: PurchaseMethod) => {
     setPendingMethod(method);
     const failure = await requestPurchase(runtime, method);
-    isPendingRef.current = false;
     setPendingMethod(null);
     if (failure) onFailure(failure);
-  }
+  });
 
   return { pendingMethod, startPurchase };
 }

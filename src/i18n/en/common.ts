@@ -17,6 +17,7 @@ export const common = {
   decrease: 'Decrease {{label}}',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  percent: '{{percent}}%',
   cardCount_one: '{{count, number}} card',
   cardCount_other: '{{count, number}} cards',
   nameRequired: 'Enter a name.',

@@ -110,3 +110,11 @@ export function renderCard(card: CardContent, shouldSwapSides: boolean = false):
       return renderOcclusionCard(card);
   }
 }
+
+/** Returns the stored `text` with every deletion highlighted, for editors and previews. */
+export function renderNoteText(text: string): TextSegment[] {
+  return parseCloze(text).map((part) => ({
+    kind: part.kind === 'deletion' ? 'highlight' : 'text',
+    text: part.text,
+  }));
+}

@@ -14,5 +14,7 @@ export type Device = {
   subscribeToForeground: (listener: (isForeground: boolean) => void) => () => void;
   /** Prevents the screen timeout while any `tag` is enabled. */
   setKeepAwake: (tag: string, isEnabled: boolean) => Promise<void>;
+  /** Resolves to an empty string when the clipboard has no text or the user denies access. */
+  readClipboardText: () => Promise<string>;
   openSystemSettings: () => Promise<void>;
 };

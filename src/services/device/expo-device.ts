@@ -1,3 +1,4 @@
+import { getStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
@@ -39,5 +40,6 @@ export const expoDevice: Device = {
   subscribeToForeground,
   setKeepAwake: (tag, isEnabled) =>
     isEnabled ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag),
+  readClipboardText: () => getStringAsync(),
   openSystemSettings: openSettings,
 };

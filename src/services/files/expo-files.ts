@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { createExpoReadableFile } from './expo-readable-file';
 import type { Files } from './files';
 
 export const expoFiles: Files = {
@@ -10,8 +11,7 @@ export const expoFiles: Files = {
     const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
     const asset = result.assets?.[0];
     if (!asset) return null;
-    const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    return createExpoReadableFile(new File(asset.uri), asset.name);
   },
   async shareFile({ name, mimeType, text }) {
     const file = new File(Paths.cache, name);
@@ -19,4 +19,6 @@ export const expoFiles: Files = {
     await file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
+
+  getFreeSpaceBytes: () => Paths.availableDiskSpace,
 };

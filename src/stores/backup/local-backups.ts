@@ -6,12 +6,12 @@ import {
   selectExpiredBackups,
   type LocalBackupMetadata,
 } from '@/lib/backup/local-backup-metadata';
+import type { ReadableFile } from '@/lib/files/readable-file';
 import type { BackupKind, BackupStorage } from '@/services/backup-storage/backup-storage';
-import type { PickedFile } from '@/services/files/files';
 
 import type { CoreRuntime } from '../core-runtime';
 
-export type LocalBackup = LocalBackupMetadata & { file: PickedFile };
+export type LocalBackup = LocalBackupMetadata & { file: ReadableFile };
 
 /** Returns the backups of `kind`, newest first. */
 export async function listLocalBackups(

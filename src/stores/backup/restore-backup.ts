@@ -4,15 +4,15 @@ import { replaceAllData } from '@/db/backup/replace-all-data';
 import { migrateDatabase } from '@/db/migrate-database';
 import { i18n } from '@/i18n/i18n';
 import { BackupError } from '@/lib/backup/backup-error';
+import type { ReadableFile } from '@/lib/files/readable-file';
 import { MAX_BACKUP_BYTES } from '@/lib/limits';
-import type { PickedFile } from '@/services/files/files';
 import type { Services } from '@/services/services';
 
 import { deleteExpiredBackups, saveLocalBackup } from './local-backups';
 import type { CoreRuntime } from '../core-runtime';
 
 /** Rejects with a `BackupError` when `file` is invalid. An oversized file is not read. */
-export async function readBackupFile(file: PickedFile): Promise<Backup> {
+export async function readBackupFile(file: ReadableFile): Promise<Backup> {
   if (file.sizeBytes > MAX_BACKUP_BYTES) throw new BackupError({ cause: 'fileTooLarge' });
   return parseBackup(await file.readBytes());
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Star } from '@/components/ui/content/Star';
 import { Text } from '@/components/ui/content/Text';
 import { ListRow } from '@/components/ui/lists/ListRow';
 import { moduleColors, spacing } from '@/constants/theme';
@@ -11,7 +12,6 @@ import { useLocale } from '@/hooks/ui/use-locale';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { formatDose, getMethodName, joinDetails } from '@/i18n/brew-text';
 
-import { Star } from './Star';
 import { BrewerDrawing } from '../drawings/BrewerDrawing';
 
 type Props = { log: BrewLog };

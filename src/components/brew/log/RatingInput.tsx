@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
+import { Star } from '@/components/ui/content/Star';
 import { sizes, spacing } from '@/constants/theme';
-
-import { Star } from './Star';
 
 const STAR_COUNTS = [1, 2, 3, 4, 5];
 

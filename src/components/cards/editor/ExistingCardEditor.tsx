@@ -11,7 +11,7 @@ import { useCardForm } from '@/hooks/cards/use-card-form';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useTrashActions } from '@/hooks/trash/use-trash-actions';
-import { useSubmitOnce } from '@/hooks/ui/use-submit-once';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 
 import { CardEditor } from './CardEditor';
 
@@ -32,7 +32,7 @@ export function ExistingCardEditor({ card }: Props): ReactNode {
     if (isSaved) form.closeForm();
   }
 
-  const deleteCard = useSubmitOnce(() => {
+  const deleteCard = useSingleFlight(() => {
     const isDeleted = trashCards([card.id]);
     if (isDeleted) form.closeForm();
     return isDeleted;

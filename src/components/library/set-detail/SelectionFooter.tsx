@@ -9,7 +9,7 @@ import { reorderCards } from '@/db/library/card-order';
 import type { CardSet } from '@/db/schema/library';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useTrashActions } from '@/hooks/trash/use-trash-actions';
-import { useSubmitOnce } from '@/hooks/ui/use-submit-once';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import type { ReorderDirection } from '@/lib/library/reorder-ids';
 
 import { MoveCardsSheet } from './MoveCardsSheet';
@@ -45,7 +45,7 @@ export function SelectionFooter({
     onReordered(result.value);
   }
 
-  const deleteSelection = useSubmitOnce(() => {
+  const deleteSelection = useSingleFlight(() => {
     const isDeleted = trashCards([...selectedIds]);
     if (isDeleted) onEndSelection();
     return isDeleted;

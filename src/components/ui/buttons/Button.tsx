@@ -1,11 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
@@ -13,6 +7,7 @@ import type { IconSymbol } from '@/constants/icons';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 
+import type { PressableProps } from './Pressable';
 import { ScalePressable } from './ScalePressable';
 
 type Variant = 'primary' | 'secondary' | 'danger' | 'text';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
@@ -7,6 +7,7 @@ import type { IconSymbol } from '@/constants/icons';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 
+import type { PressableProps } from './Pressable';
 import { ScalePressable } from './ScalePressable';
 
 type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {

@@ -15,6 +15,7 @@ type Props = {
   variant?: 'primary' | 'secondary' | 'plain';
   iconSize?: number;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -25,6 +26,7 @@ export function IconButton({
   variant = 'secondary',
   iconSize,
   isDisabled,
+  isRepeatable,
   style,
 }: Props): ReactNode {
   const { accent, translucentFill } = useTheme();
@@ -38,6 +40,7 @@ export function IconButton({
     <ScalePressable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, variantStyles[variant], style]}
     >

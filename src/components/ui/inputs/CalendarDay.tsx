@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Text } from '@/components/ui/content/Text';
 import { colors, DISABLED_OPACITY, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';

@@ -55,6 +55,7 @@ export function MonthCalendar({
           iconSize={16}
           label={t('common.previousMonth')}
           isDisabled={monthKey <= getMonthKey(minDayKey)}
+          isRepeatable
           onPress={() => onChangeMonth(shiftMonthKey(monthKey, -1))}
         />
         <IconButton
@@ -63,6 +64,7 @@ export function MonthCalendar({
           iconSize={16}
           label={t('common.nextMonth')}
           isDisabled={monthKey >= getMonthKey(maxDayKey)}
+          isRepeatable
           onPress={() => onChangeMonth(shiftMonthKey(monthKey, 1))}
         />
       </View>

@@ -49,6 +49,7 @@ export function NumberStepper({
           symbol={icons.subtract}
           label={t('common.decrease', { label })}
           isDisabled={value === range.min}
+          isRepeatable
           onPress={() => onChangeText(String(stepNumber(value, -1, range)))}
         />
         <View style={styles.field}>
@@ -73,6 +74,7 @@ export function NumberStepper({
           symbol={icons.add}
           label={t('common.increase', { label })}
           isDisabled={value === range.max}
+          isRepeatable
           onPress={() => onChangeText(String(stepNumber(value, 1, range)))}
         />
       </View>

@@ -3,7 +3,6 @@ import { useMemo, useRef, type ReactNode } from 'react';
 import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { scenes } from '@/constants/scenes';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
@@ -64,10 +63,7 @@ export function Screen({ header, footer, isSceneProminent, children }: Props): R
           {header}
           <View style={styles.content}>{children}</View>
           {footer && (
-            <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
-              {footer}
-              <DoubleTapGuard />
-            </View>
+            <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
           )}
         </KeyboardAvoidingView>
       </ScreenContext>

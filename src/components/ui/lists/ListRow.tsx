@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { Pressable, type PressableProps } from '@/components/ui/buttons/Pressable';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { icons, type IconSymbol } from '@/constants/icons';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import { TextField } from '@/components/ui/inputs/TextField';
-import { useSubmitOnce } from '@/hooks/ui/use-submit-once';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import { getNameError } from '@/i18n/text-errors';
 
 import { Dialog } from './Dialog';
@@ -35,7 +35,7 @@ function NameForm({
   const name = text.trim();
   const error = getNameError(name, maxLength);
 
-  const submitName = useSubmitOnce(() => {
+  const submitName = useSingleFlight(() => {
     setHasAttemptedSubmit(true);
     const isSaved = error === undefined && onSubmit(name);
     if (isSaved) onClose();

@@ -1,9 +1,10 @@
 import { Portal } from '@gorhom/portal';
 import { use, useEffect, useId, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { Pressable } from '@/components/ui/buttons/Pressable';
 import { colors } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/navigation/use-android-back';
 
