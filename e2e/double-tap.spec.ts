@@ -1,7 +1,9 @@
+import { expect } from '@playwright/test';
+
 import { moveSetToTrash } from '@/db/trash/move-to-trash';
 
 import { openApp } from './support/open-app';
-import { expect, test } from './support/test';
+import { test } from './support/test';
 import { buildCards, seedSet, seedTwoFolders } from '../test/builders/library-builders';
 
 test('a double tap on Restore restores one entry', async ({ page }) => {
