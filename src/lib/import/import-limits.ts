@@ -13,3 +13,11 @@ export function isNotesTextTooLarge(text: string): boolean {
 export function hasTooManyCards({ cards }: ParseResult): boolean {
   return cards.length > MAX_IMPORT_CARD_COUNT;
 }
+
+/** Thrown by the parser at the first card past `MAX_IMPORT_CARD_COUNT`. */
+export class TooManyCardsError extends Error {
+  constructor() {
+    super(`text must contain at most ${MAX_IMPORT_CARD_COUNT} cards`);
+    this.name = 'TooManyCardsError';
+  }
+}

@@ -4,7 +4,11 @@ export const NOTE_FORMATS = ['auto', 'qa', 'list', 'verse'] as const;
 
 export type NoteFormat = (typeof NOTE_FORMATS)[number];
 
-export type ParsedCard = Omit<NoteDraft, 'occlusionBoxes'>;
+/** The 0-based input lines from `startIndex` up to, but excluding, `endIndex`. */
+export type LineRange = { startIndex: number; endIndex: number };
+
+/** Ranges can overlap: verses share a line, and a parent's range can span its children's cards. */
+export type ParsedCard = Omit<NoteDraft, 'occlusionBoxes'> & { lineRange?: LineRange };
 
 export type SkipReason =
   'unrecognized' | 'unevenColumns' | 'emptyFront' | 'frontTooLong' | 'backTooLong';
@@ -16,7 +20,39 @@ export type SkippedLine = {
   reason: SkipReason;
 };
 
-export type ParseResult = { cards: ParsedCard[]; skippedLines: SkippedLine[] };
+/** 0-based column indexes. The cells of `backIndexes` are joined by line breaks. */
+export type TableColumns = { frontIndex: number; backIndexes: number[]; topicIndex: number | null };
+
+/** Overrides what the parser detects in a table. */
+export type TableOptions = { hasHeader?: boolean; columns?: TableColumns };
+
+export type ParseOptions = {
+  table?: TableOptions;
+  /** Whether "1. term - definition" gives the front "term" instead of "Item 1". */
+  shouldSplitListItems?: boolean;
+};
+
+export type DetectedTable = {
+  hasHeader: boolean;
+  /** One label per column: its header cell if `hasHeader`, otherwise its first non-empty cell. */
+  columnLabels: string[];
+  columns: TableColumns;
+};
+
+export type ParseResult = {
+  cards: ParsedCard[];
+  skippedLines: SkippedLine[];
+  /** The table that `ParseOptions.table` applies to. Null if the text has none, or several. */
+  table?: DetectedTable | null;
+  /** Whether `ParseOptions.shouldSplitListItems` changes the cards. */
+  canSplitListItems?: boolean;
+  title?: string | null;
+  /** The number of pictures and sounds that the text names but that are not stored. */
+  missingMediaCount?: number;
+};
+
+/** Yields the completed fraction, from 0 to 1, after each short step and returns a `Result`. */
+export type Steps<Result> = Generator<number, Result, void>;
 
 /**
  * The lines from `startIndex` up to, but excluding, `endIndex` that a parser consumed.
