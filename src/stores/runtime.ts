@@ -1,6 +1,4 @@
 import { migrateDatabase } from '@/db/migrate-database';
-import { isInOvertime } from '@/lib/brew/step-timer';
-import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 import type { Services } from '@/services/services';
 
 import { startAutomaticBackups } from './backup/automatic-backups';
@@ -14,20 +12,6 @@ import { startTrashExpiry } from './trash/trash-expiry';
 
 /** One running instance of the app, outside React. */
 export type Runtime = CoreRuntime & TimerStores & BrewStores;
-
-/** A coffee or tea timer in overtime has no further cue, and can stay there for days. */
-function hasUpcomingTimerCue(runtime: Runtime): boolean {
-  const stepTimers = [
-    runtime.coffeeTimerStore.getState().timer,
-    runtime.teaTimerStore.getState().timer,
-  ];
-  const timers = [
-    runtime.pacerStore.getState().session,
-    runtime.focusStore.getState().session,
-    ...stepTimers.filter((timer) => timer !== null && !isInOvertime(timer)),
-  ];
-  return timers.some((timer) => timer !== null && isStopwatchRunning(timer.stopwatch));
-}
 
 /** Refreshes the state that other processes own. Start-up does not wait for it. */
 function refreshExternalState({ entitlementStore, notificationStore }: CoreRuntime): void {
@@ -49,7 +33,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     startNewCardQueue(core);
     startTrashExpiry(core);
     startDailyReminder(core);
-    startAutomaticBackups(core, () => hasUpcomingTimerCue(runtime));
+    startAutomaticBackups(core);
     refreshExternalState(core);
     core.lifecycle.onForeground(() => refreshExternalState(core));
     return runtime;

@@ -15,13 +15,12 @@ async function isBackupDue({ database, services }: CoreRuntime): Promise<boolean
  * Saves at most one backup per local day, when the app enters the background. It awaits no
  * JavaScript timer, because Android suspends them there.
  */
-export function startAutomaticBackups(core: CoreRuntime, hasUpcomingTimerCue: () => boolean): void {
+export function startAutomaticBackups(core: CoreRuntime): void {
   const { backupStorage, logError } = core.services;
   let isSaving = false;
 
   async function saveBackupIfDue(): Promise<void> {
-    // A backup blocks the JavaScript thread, which would delay a timer's cues.
-    if (isSaving || hasUpcomingTimerCue()) return;
+    if (isSaving) return;
     isSaving = true;
     try {
       if (!(await isBackupDue(core))) return;
