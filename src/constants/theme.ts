@@ -31,6 +31,12 @@ export const moduleColors: Record<ModuleId, string> = {
   brew: '#F5C07A',
 };
 
+export const masteryColors = {
+  known: moduleColors.study,
+  learning: colors.warning,
+  new: colors.textTertiary,
+} as const;
+
 export const radii = { control: 16, panel: 24, card: 32, pill: 999 } as const;
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28 } as const;

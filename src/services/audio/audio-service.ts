@@ -22,12 +22,22 @@ export type PlaybackEvent =
 
 export type PlaybackListener = (event: PlaybackEvent) => void;
 
-/** No method throws. A failure ends playback and emits `failed`. */
+/** `ended` also covers a clip that was stopped, replaced or interrupted. */
+export type ClipResult = { type: 'ended' } | { type: 'failed'; error: unknown };
+
+/** No method throws. Any failure but a clip's ends playback and emits `failed`. */
 export type AudioService = {
   /** Plays `cueId` once without interrupting other apps' audio. */
   playCue: (cueId: CueId) => void;
+  /**
+   * Plays the file at `uri` once, over any playback and in place of the previous clip. Calls `onEnd`
+   * exactly once, and returns the function that stops the clip.
+   */
+  playClip: (uri: string, onEnd: (result: ClipResult) => void) => () => void;
   /** `null` releases the players and removes the lock-screen controls. */
   setPlayback: (playback: Playback | null) => void;
   /** Returns the function that unsubscribes `listener`. */
   subscribe: (listener: PlaybackListener) => () => void;
+  /** Calls `listener` whenever playback pauses or ends, for any reason. */
+  subscribeToIdle: (listener: () => void) => () => void;
 };

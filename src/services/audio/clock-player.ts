@@ -2,6 +2,7 @@ import type { AudioStatus } from 'expo-audio';
 
 import type { LockScreenMetadata, PlaybackListener } from './audio-service';
 import { createPlayerHandle, type ErrorListener } from './player-handle';
+import { soundSources } from './sound-sources';
 
 const STALL_TIMEOUT_MS = 10_000;
 
@@ -17,7 +18,10 @@ export type ClockPlayer = {
  * Android has stopped JavaScript timers.
  */
 export function createClockPlayer(onEvent: PlaybackListener, onError: ErrorListener): ClockPlayer {
-  const { player, release } = createPlayerHandle('silence', { onError, onStatus: handleStatus });
+  const { player, release } = createPlayerHandle(soundSources.silence, {
+    onError,
+    onStatus: handleStatus,
+  });
   let state: 'paused' | 'starting' | 'playing' = 'paused';
   let shownMetadata: LockScreenMetadata | null = null;
   let stallTimeout: ReturnType<typeof setTimeout> | undefined;

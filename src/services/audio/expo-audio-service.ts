@@ -1,19 +1,28 @@
-import { setAudioModeAsync, type InterruptionMode } from 'expo-audio';
-
-import type { CueId } from '@/lib/ambience/catalog';
+import type { AudioSource } from 'expo-audio';
 
 import { createAmbiencePlayers } from './ambience-players';
-import type { AudioService, Playback, PlaybackEvent, PlaybackListener } from './audio-service';
+import type {
+  AudioService,
+  ClipResult,
+  Playback,
+  PlaybackEvent,
+  PlaybackListener,
+} from './audio-service';
+import { createAudioSession } from './audio-session';
 import { createClockPlayer, type ClockPlayer } from './clock-player';
-import { createPlayerHandle } from './player-handle';
+import { createOneShotPlayer } from './one-shot-player';
+import { soundSources } from './sound-sources';
 
 /** Owns every player. It makes no native call until something has to play. */
 export function createExpoAudioService(): AudioService {
   const listeners = new Set<PlaybackListener>();
-  const ambiencePlayers = createAmbiencePlayers(handleError);
+  const idleListeners = new Set<() => void>();
+  const session = createAudioSession();
+  const ambiencePlayers = createAmbiencePlayers(() => emitEvent({ type: 'paused' }), handleError);
   let clockPlayer: ClockPlayer | null = null;
   let playback: Playback | null = null;
-  let currentMode: InterruptionMode | null = null;
+  let oneShotCount = 0;
+  let stopClip: (() => void) | null = null;
   let lastTask = Promise.resolve();
 
   function emitEvent(event: PlaybackEvent): void {
@@ -21,39 +30,41 @@ export function createExpoAudioService(): AudioService {
   }
 
   /** Runs tasks one at a time, so that no player starts before its audio mode is in effect. */
-  function enqueueTask(task: () => Promise<void>): void {
-    lastTask = lastTask.then(task).catch(handleError);
+  function enqueueTask(task: () => Promise<void>, onError = handleError): void {
+    lastTask = lastTask.then(task).catch(onError);
+  }
+
+  function setPlayback(nextPlayback: Playback | null): void {
+    const hasStopped = playback?.isPlaying && !nextPlayback?.isPlaying;
+    playback = nextPlayback;
+    enqueueTask(applyPlayback);
+    if (hasStopped) idleListeners.forEach((listener) => listener());
   }
 
   function releasePlayers(): void {
-    ambiencePlayers.setMix({});
-    clockPlayer?.release();
+    const releasedPlayer = clockPlayer;
     clockPlayer = null;
+    ambiencePlayers.setMix({});
+    releasedPlayer?.release();
   }
 
   function handleError(error: unknown): void {
-    playback = null;
+    setPlayback(null);
     releasePlayers();
     emitEvent({ type: 'failed', error });
   }
 
-  async function setInterruptionMode(interruptionMode: InterruptionMode): Promise<void> {
-    if (interruptionMode === currentMode) return;
-    // iOS rejects `shouldPlayInBackground` unless `playsInSilentMode` is set.
-    await setAudioModeAsync({
-      interruptionMode,
-      playsInSilentMode: true,
-      shouldPlayInBackground: true,
-    });
-    currentMode = interruptionMode;
+  async function deactivateUnusedSession(): Promise<void> {
+    if (playback === null && clockPlayer === null && oneShotCount === 0) await session.deactivate();
   }
 
   async function applyPlayback(): Promise<void> {
     if (playback?.isPlaying) {
-      await setInterruptionMode(playback.isExclusive ? 'doNotMix' : 'mixWithOthers');
+      await session.setInterruptionMode(playback.isExclusive ? 'doNotMix' : 'mixWithOthers');
     }
     if (playback === null) {
       releasePlayers();
+      await deactivateUnusedSession();
     } else if (playback.isPlaying) {
       clockPlayer ??= createClockPlayer(emitEvent, handleError);
       clockPlayer.setMetadata(playback.metadata);
@@ -66,29 +77,40 @@ export function createExpoAudioService(): AudioService {
     }
   }
 
-  async function startCue(cueId: CueId): Promise<void> {
-    if (!playback?.isPlaying) await setInterruptionMode('mixWithOthers');
-    const { player, release } = createPlayerHandle(cueId, {
-      onStatus({ didJustFinish }) {
-        if (didJustFinish) release();
-      },
-      onError(error) {
-        release();
-        handleError(error);
-      },
+  /** Returns the function that stops the sound. */
+  function playOnce(source: AudioSource, onEnd: (result: ClipResult) => void): () => void {
+    oneShotCount += 1;
+    const player = createOneShotPlayer(source, (result) => {
+      oneShotCount -= 1;
+      enqueueTask(deactivateUnusedSession);
+      onEnd(result);
     });
-    player.play();
+    enqueueTask(async () => {
+      if (!playback?.isPlaying) await session.setInterruptionMode('mixWithOthers');
+      player.start();
+    }, player.fail);
+    return player.stop;
   }
 
   return {
-    playCue: (cueId) => enqueueTask(() => startCue(cueId)),
-    setPlayback(nextPlayback) {
-      playback = nextPlayback;
-      enqueueTask(applyPlayback);
+    playCue(cueId) {
+      playOnce(soundSources[cueId], (result) => {
+        if (result.type === 'failed') handleError(result.error);
+      });
     },
+    playClip(uri, onEnd) {
+      stopClip?.();
+      stopClip = playOnce({ uri }, onEnd);
+      return stopClip;
+    },
+    setPlayback,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
+    },
+    subscribeToIdle(listener) {
+      idleListeners.add(listener);
+      return () => idleListeners.delete(listener);
     },
   };
 }

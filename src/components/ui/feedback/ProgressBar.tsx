@@ -1,17 +1,48 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
-import { colors, radii } from '@/constants/theme';
+import { colors, masteryColors, radii } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 
 const MAX_SEGMENT_COUNT = 30;
 
-type Props = { label: string; value: number; total: number; color?: string };
+type Props = {
+  label: string;
+  value: number;
+  total: number;
+  color?: string;
+  /** A second, amber share that follows `value`. It makes the bar continuous. */
+  secondaryValue?: number;
+  /** Draws one bar even for a small `total`. */
+  isContinuous?: boolean;
+  /** Overrides the color of each segment for which it has an entry. */
+  segmentColors?: readonly (string | undefined)[];
+};
+
+function getShareWidth(value: number, total: number): DimensionValue {
+  return `${total > 0 ? Math.min(100, (100 * value) / total) : 0}%`;
+}
 
 /** One segment per unit for a small `total`, and a continuous bar for a large one. */
-export function ProgressBar({ label, value, total, color }: Props): ReactNode {
+export function ProgressBar({
+  label,
+  value,
+  total,
+  color,
+  secondaryValue,
+  isContinuous = secondaryValue !== undefined,
+  segmentColors,
+}: Props): ReactNode {
   const { accent } = useTheme();
-  const fillStyle = { backgroundColor: color ?? accent };
+  const fillColor = color ?? accent;
+  const shares = [
+    { value, color: fillColor },
+    { value: secondaryValue ?? 0, color: masteryColors.learning },
+  ].filter((share) => share.value > 0);
+
+  function getSegmentColor(index: number): string {
+    return segmentColors?.[index] ?? (index < value ? fillColor : colors.track);
+  }
 
   return (
     <View
@@ -21,22 +52,21 @@ export function ProgressBar({ label, value, total, color }: Props): ReactNode {
       aria-valuemin={0}
       aria-valuemax={total}
       aria-valuenow={Math.min(value, total)}
-      style={styles.bar}
+      style={[styles.bar, isContinuous && styles.thickBar]}
     >
-      {total <= MAX_SEGMENT_COUNT ? (
-        Array.from({ length: total }, (_, index) => (
-          <View key={index} style={[styles.segment, index < value && fillStyle]} />
-        ))
-      ) : (
-        <View style={styles.segment}>
-          <View
-            style={[
-              styles.segment,
-              fillStyle,
-              { width: `${Math.min(100, (100 * value) / total)}%` },
-            ]}
-          />
+      {isContinuous || total > MAX_SEGMENT_COUNT ? (
+        <View style={[styles.segment, styles.track]}>
+          {shares.map((share, index) => (
+            <View
+              key={index}
+              style={{ width: getShareWidth(share.value, total), backgroundColor: share.color }}
+            />
+          ))}
         </View>
+      ) : (
+        Array.from({ length: total }, (_, index) => (
+          <View key={index} style={[styles.segment, { backgroundColor: getSegmentColor(index) }]} />
+        ))
       )}
     </View>
   );
@@ -44,5 +74,7 @@ export function ProgressBar({ label, value, total, color }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', height: 4, gap: 3 },
-  segment: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.track },
+  thickBar: { height: 6 },
+  segment: { flex: 1, borderRadius: radii.pill },
+  track: { flexDirection: 'row', gap: 2, overflow: 'hidden', backgroundColor: colors.track },
 });

@@ -1,5 +1,5 @@
 import { BlurTargetView } from 'expo-blur';
-import { useMemo, useRef, type ReactNode } from 'react';
+import { use, useMemo, useRef, type ReactNode } from 'react';
 import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/ui/use-theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 
 import { ScreenContext } from './screen-context';
+import { ScreenSlotsContext } from './screen-slots';
 
 /** A wider screen crops the bottom of the scene, so that its dark sky stays behind the header. */
 const SCENE_ASPECT_RATIO = 0.5;
@@ -19,11 +20,20 @@ type Props = {
   footer?: ReactNode;
   /** Shows the scene almost undimmed. */
   isSceneProminent?: boolean;
+  /** Dims the scene to a trace, so that it does not compete with a timer. */
+  isSceneCalm?: boolean;
   children: ReactNode;
 };
 
 /** The opaque root of every screen: the scene, safe areas, keyboard avoidance and tablet width. */
-export function Screen({ header, footer, isSceneProminent, children }: Props): ReactNode {
+export function Screen({
+  header,
+  footer,
+  isSceneProminent,
+  isSceneCalm,
+  children,
+}: Props): ReactNode {
+  const slots = use(ScreenSlotsContext);
   const { sceneId } = useTheme();
   const { width } = useViewport();
   const insets = useSafeAreaInsets();
@@ -45,7 +55,13 @@ export function Screen({ header, footer, isSceneProminent, children }: Props): R
           fadeDuration={0}
           style={[styles.scene, { minHeight: width / SCENE_ASPECT_RATIO }]}
         />
-        <View style={[styles.dimmer, isSceneProminent && styles.lightDimmer]} />
+        <View
+          style={[
+            styles.dimmer,
+            isSceneProminent && styles.lightDimmer,
+            isSceneCalm && styles.heavyDimmer,
+          ]}
+        />
       </BlurTargetView>
       <ScreenContext value={context}>
         <KeyboardAvoidingView
@@ -60,6 +76,7 @@ export function Screen({ header, footer, isSceneProminent, children }: Props): R
             },
           ]}
         >
+          {slots.status}
           {header}
           <View style={styles.content}>{children}</View>
           {footer && (
@@ -76,6 +93,7 @@ const styles = StyleSheet.create({
   scene: { width: '100%', height: '100%' },
   dimmer: { ...StyleSheet.absoluteFill, backgroundColor: colors.shadow, opacity: 0.4 },
   lightDimmer: { opacity: 0.18 },
+  heavyDimmer: { opacity: 0.72 },
   column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
   content: { flex: 1 },
   footer: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md, gap: spacing.md },
