@@ -16,7 +16,8 @@ async function buildDatabaseBytes({ seed, settings = {}, now }) {
 
 /**
  * Opens the preview at `path` on a seeded device. `seed(transaction)` inserts rows, `databaseBytes`
- * replaces the whole file, and `now` starts Playwright's controllable clock at that time.
+ * replaces the whole file, `media` maps file names to their bytes or text, and `now` starts
+ * Playwright's controllable clock at that time.
  */
 export async function openApp(page, options = {}) {
   const {
@@ -24,10 +25,11 @@ export async function openApp(page, options = {}) {
     isPro = false,
     notificationPermission = 'granted',
     now = Date.now(),
+    media,
   } = options;
   const databaseBytes = options.databaseBytes ?? (await buildDatabaseBytes({ ...options, now }));
 
-  await seedPreview(page, { databaseBytes, isPro, notificationPermission, now });
+  await seedPreview(page, { databaseBytes, isPro, notificationPermission, now, media });
   if (options.now) await page.clock.install({ time: now });
   await page.goto(path);
   await page.getByRole('heading').first().waitFor();

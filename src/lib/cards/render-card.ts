@@ -1,5 +1,5 @@
 import type { CardContent, OcclusionBox } from './card-content';
-import { parseCloze, type ClozePart } from './cloze';
+import { decodeCloze, parseCloze, splitClozeText, type ClozePart } from './cloze';
 
 /** The `text` of a `blank` is its hint or an ellipsis. A `highlight` is a revealed blank. */
 export type TextSegment = { kind: 'text' | 'blank' | 'highlight'; text: string };
@@ -54,11 +54,12 @@ function renderTwoSidedCard(card: CardContent, shouldSwapSides: boolean): Render
 }
 
 function renderClozeCard(card: CardContent): RenderedCard {
-  const parts = parseCloze(card.front);
-  const isAsked = (part: ClozePart): boolean =>
-    part.kind === 'deletion' && part.clozeNumber === card.variant;
+  const { text, deletions } = decodeCloze(card.front);
+  const askedDeletions = deletions.filter(({ clozeNumber }) => clozeNumber === card.variant);
+  const parts = splitClozeText({ text, deletions: askedDeletions });
+  const isAsked = (part: ClozePart): boolean => part.kind === 'deletion';
   const promptSegments = parts.map((part): TextSegment =>
-    part.kind === 'deletion' && isAsked(part)
+    part.kind === 'deletion'
       ? { kind: 'blank', text: part.hint || '…' }
       : { kind: 'text', text: part.text },
   );
@@ -74,7 +75,7 @@ function renderClozeCard(card: CardContent): RenderedCard {
     answer: buildSide('front', answerSegments, [...card.frontMedia, ...card.backMedia]),
     expectedText: parts
       .filter(isAsked)
-      .map(({ text }) => text)
+      .map((part) => part.text)
       .join(', '),
     isAnswerInline: true,
   };

@@ -19,6 +19,10 @@ export function getMediaKind(fileName: string): MediaKind | null {
   return SOUND_EXTENSIONS.includes(extension) ? 'sound' : null;
 }
 
+export function isImageFile(fileName: string): boolean {
+  return getMediaKind(fileName) === 'image';
+}
+
 /** Names a stored file. Only the extension of `sourceName`, which must be supported, is kept. */
 export function buildMediaFileName(id: string, sourceName: string): string {
   if (getMediaKind(sourceName) === null) {

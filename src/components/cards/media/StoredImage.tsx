@@ -1,0 +1,72 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/ui/content/Icon';
+import { Text } from '@/components/ui/content/Text';
+import { icons } from '@/constants/icons';
+import { colors, spacing } from '@/constants/theme';
+import { useMediaUri } from '@/hooks/cards/use-media-uri';
+import type { ImageSize } from '@/lib/media/image-size';
+
+type Props = {
+  fileName: string;
+  contentFit: 'contain' | 'cover';
+  /** Shown under the placeholder's icon. */
+  missingLabel?: string;
+  onLoad?: (size: ImageSize) => void;
+  style: StyleProp<ViewStyle>;
+};
+
+/** A file of `MediaStorage` on a light backing, or a placeholder when it is missing or damaged. */
+export function StoredImage({
+  fileName,
+  contentFit,
+  missingLabel,
+  onLoad,
+  style,
+}: Props): ReactNode {
+  const uri = useMediaUri(fileName);
+  const [failedFileName, setFailedFileName] = useState<string>();
+
+  if (uri === null || failedFileName === fileName) {
+    return (
+      <View style={[styles.frame, style]}>
+        <Icon symbol={icons.imageMissing} color={colors.textSecondary} />
+        {missingLabel && (
+          <Text variant="footnote" isCentered>
+            {missingLabel}
+          </Text>
+        )}
+      </View>
+    );
+  }
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      {uri && (
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          contentFit={contentFit}
+          cachePolicy="memory"
+          // A whole image can be zoomed, so it keeps its resolution.
+          allowDownscaling={contentFit === 'cover'}
+          onLoad={({ source }) => onLoad?.({ width: source.width, height: source.height })}
+          onError={() => setFailedFileName(fileName)}
+          style={styles.image}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    overflow: 'hidden',
+    backgroundColor: colors.fill,
+  },
+  image: { ...StyleSheet.absoluteFill, backgroundColor: colors.text },
+});

@@ -1,0 +1,42 @@
+import formulaWords from '@/content/formula-words.json';
+
+import { splitTextRuns } from './text-runs';
+
+/** A square or cube, a reaction arrow, a command, a number, a word or one character. */
+const TEX_TOKEN =
+  /\^[23](?![\d+-])|\^\{[23]\}|\^\\circ|<=>|->|\\(?:begin|end|color|textcolor)\{[^{}]*\}|\\[a-z]+|\\.|\d+(?:\.\d+)?|\p{L}+|\S/giu;
+
+/** A token that only affects layout: "\,", "\\" or "\begin{cases}". */
+const LAYOUT_TOKEN = /^\\(?:[^a-z]|[a-z]+\{)/i;
+
+/** Each "#" of a phrase stands for one argument of its token. */
+const phrases = new Map<string, string>(Object.entries(formulaWords));
+
+/** Consumes one token of `tokens`, with its arguments, or one group. */
+function describeTerm(tokens: string[]): string {
+  const token = tokens.shift() ?? '';
+  if (token === '{') return describeGroup(tokens);
+  const phrase = phrases.get(token);
+  if (phrase !== undefined) return phrase.replace(/#/g, () => describeTerm(tokens));
+  return LAYOUT_TOKEN.test(token) ? '' : token.replace('\\', '');
+}
+
+/** Consumes `tokens` through the closing brace of the current group. */
+function describeGroup(tokens: string[]): string {
+  const words: string[] = [];
+  while (tokens.length > 0 && tokens[0] !== '}') words.push(describeTerm(tokens));
+  tokens.shift();
+  return words.filter(Boolean).join(' ');
+}
+
+/** Returns "a over b" for "\frac{a}{b}". */
+export function describeFormula(tex: string): string {
+  return describeGroup([...(tex.match(TEX_TOKEN) ?? [])]);
+}
+
+/** Returns `text` for speech and screen readers: formulas as words, and no furigana brackets. */
+export function getSpokenText(text: string): string {
+  return splitTextRuns(text)
+    .map((run) => (run.kind === 'formula' ? describeFormula(run.tex) : run.text))
+    .join('');
+}
