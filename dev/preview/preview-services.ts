@@ -4,8 +4,10 @@ import type { Services } from '@/services/services';
 import { createPreviewBackupStorage } from './preview-backup-storage';
 import { previewDatabaseFile } from './preview-database-file';
 import { previewFiles } from './preview-files';
+import { previewImagePicker } from './preview-image-picker';
 import { createPreviewMediaStorage } from './preview-media-storage';
 import { createPreviewNotifier } from './preview-notifier';
+import { createPreviewSpeech } from './preview-speech';
 
 export function createPreviewServices(): Omit<Services, 'billing'> {
   const commonServices = createCommonServices();
@@ -19,8 +21,10 @@ export function createPreviewServices(): Omit<Services, 'billing'> {
     },
     files: previewFiles,
     haptics: { play: () => {} },
+    imagePicker: previewImagePicker,
     mediaStorage: createPreviewMediaStorage(),
     notificationTaps: { subscribe: () => () => {} },
     notifier: createPreviewNotifier(),
+    speech: createPreviewSpeech(),
   };
 }

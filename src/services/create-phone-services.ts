@@ -3,10 +3,12 @@ import { unavailableBilling } from './billing/unavailable-billing';
 import { createCommonServices } from './create-common-services';
 import { createExpoDatabaseFile } from './database/expo-database-file';
 import { expoFiles } from './files/expo-files';
+import { expoImagePicker } from './image-picker/expo-image-picker';
 import { expoMediaStorage } from './media/expo-media-storage';
 import { expoNotificationTaps } from './notifications/expo-notification-taps';
 import { createExpoNotifier } from './notifications/expo-notifier';
 import type { Services } from './services';
+import { createExpoSpeech } from './speech/expo-speech';
 
 export function createPhoneServices(): Services {
   return {
@@ -15,8 +17,10 @@ export function createPhoneServices(): Services {
     billing: unavailableBilling,
     databaseFile: createExpoDatabaseFile(),
     files: expoFiles,
+    imagePicker: expoImagePicker,
     mediaStorage: expoMediaStorage,
     notificationTaps: expoNotificationTaps,
     notifier: createExpoNotifier(),
+    speech: createExpoSpeech(),
   };
 }

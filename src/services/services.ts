@@ -5,9 +5,11 @@ import type { DatabaseFile } from './database/database-file';
 import type { Device } from './device/device';
 import type { Files } from './files/files';
 import type { Haptics } from './haptics/haptics';
+import type { ImagePicker } from './image-picker/image-picker';
 import type { MediaStorage } from './media/media-storage';
 import type { NotificationTaps, Notifier } from './notifications/notifier';
 import type { Scheduler } from './scheduler/scheduler';
+import type { Speech } from './speech/speech';
 
 /** Every device capability that the app uses. Each entry point injects its own implementations. */
 export type Services = {
@@ -20,6 +22,7 @@ export type Services = {
   files: Files;
   generateId: () => string;
   haptics: Haptics;
+  imagePicker: ImagePicker;
   keyValueStorage: {
     getItem: (key: string) => Promise<string | null>;
     setItem: (key: string, value: string) => Promise<void>;
@@ -30,4 +33,5 @@ export type Services = {
   notificationTaps: NotificationTaps;
   notifier: Notifier;
   scheduler: Scheduler;
+  speech: Speech;
 };

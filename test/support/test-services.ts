@@ -5,7 +5,9 @@ import { createFakeClock } from '../fakes/clock.fake';
 import { createFakeDatabaseFile } from '../fakes/database-file.fake';
 import { createFakeDevice } from '../fakes/device.fake';
 import { createFakeFiles } from '../fakes/files.fake';
+import { createFakeImagePicker } from '../fakes/image-picker.fake';
 import { createFakeMediaStorage } from '../fakes/media-storage.fake';
+import { createFakeSpeech } from '../fakes/speech.fake';
 import { createFakeNotificationTaps, createFakeNotifier } from '../notifier.fake';
 
 function createFakeKeyValueStorage() {
@@ -31,11 +33,13 @@ export function createTestServices({ now, isPro = false, databaseBytes } = {}) {
     files: createFakeFiles(),
     generateId: () => `id-${++idCount}`,
     haptics: { play: jest.fn() },
+    imagePicker: createFakeImagePicker(),
     keyValueStorage: createFakeKeyValueStorage(),
     logError: jest.fn(),
     mediaStorage: createFakeMediaStorage(),
     notificationTaps: createFakeNotificationTaps(),
     notifier: createFakeNotifier(),
     scheduler: { yieldToInterface: jest.fn(async () => {}) },
+    speech: createFakeSpeech(),
   };
 }
