@@ -48,6 +48,55 @@ CREATE TABLE `practice_exams` (
 --> statement-breakpoint
 CREATE INDEX `practice_exams_by_scope` ON `practice_exams` (`scope_id`,`finished_at`);
 --> statement-breakpoint
+CREATE TABLE `staged_cards` (
+	`id` text NOT NULL,
+	`set_id` text NOT NULL,
+	`position` integer NOT NULL,
+	`stage` text NOT NULL,
+	`studied_at` integer,
+	`search_text` text NOT NULL,
+	`front` text NOT NULL,
+	`back` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	`kind` text DEFAULT 'basic' NOT NULL,
+	`note_id` text,
+	`variant` integer DEFAULT 0 NOT NULL,
+	`topic` text DEFAULT '' NOT NULL,
+	`front_media` text DEFAULT '[]' NOT NULL,
+	`back_media` text DEFAULT '[]' NOT NULL,
+	`occlusion_boxes` text DEFAULT '[]' NOT NULL,
+	`sequence_number` integer,
+	`import_key` text,
+	`mastery_level` text DEFAULT 'new' NOT NULL,
+	`miss_bitmask` integer DEFAULT 0 NOT NULL,
+	`is_weak` integer DEFAULT false NOT NULL,
+	`is_starred` integer DEFAULT false NOT NULL,
+	`is_suspended` integer DEFAULT false NOT NULL,
+	`last_session_id` text,
+	`last_studied_date` text
+);
+--> statement-breakpoint
+CREATE INDEX `staged_cards_by_set` ON `staged_cards` (`set_id`);
+--> statement-breakpoint
+CREATE TABLE `staged_srs_states` (
+	`card_id` text NOT NULL,
+	`set_id` text NOT NULL,
+	`is_suspended` integer DEFAULT false NOT NULL,
+	`ease` real NOT NULL,
+	`interval_days` real NOT NULL,
+	`reps` integer NOT NULL,
+	`lapses` integer NOT NULL,
+	`due_at` integer NOT NULL,
+	`last_grade` text,
+	`state` text NOT NULL,
+	`last_reviewed_at` integer,
+	`stability` real,
+	`difficulty` real
+);
+--> statement-breakpoint
+CREATE INDEX `staged_srs_states_by_set` ON `staged_srs_states` (`set_id`);
+--> statement-breakpoint
 CREATE TABLE `answer_logs` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`card_id` text NOT NULL,
