@@ -4,12 +4,14 @@ import { ActiveFocus } from '@/components/focus/ActiveFocus';
 import { FocusCompletion } from '@/components/focus/FocusCompletion';
 import { FocusSetup } from '@/components/focus/FocusSetup';
 import { useFocusStore } from '@/hooks/timers/use-timer-stores';
+import { hasUnsavedSteps } from '@/lib/focus/focus-session';
+import { isInOvertime } from '@/lib/timer/step-timer';
 
 export default function FocusScreen(): ReactNode {
   const session = useFocusStore((state) => state.session);
-  const completedMin = useFocusStore((state) => state.completedMin);
 
-  if (session) return <ActiveFocus session={session} />;
-  if (completedMin !== null) return <FocusCompletion completedMin={completedMin} />;
-  return <FocusSetup />;
+  if (!session) return <FocusSetup />;
+  if (isInOvertime(session) && !hasUnsavedSteps(session))
+    return <FocusCompletion completedMin={session.plannedMin} />;
+  return <ActiveFocus session={session} />;
 }

@@ -25,7 +25,7 @@ export default function CoffeeTimerRoute(): ReactNode {
   const { label, detail, instruction } = describeCoffeeStep(timer, unitSystem);
   return (
     <StepTimerScreen
-      title={getMethodName(timer.recipe.methodId)}
+      title={getMethodName(timer.plan.methodId)}
       subtitle={<TotalProgress timer={timer} />}
       ring={<CountdownRing timer={timer} label={label} detail={detail} color={moduleColors.brew} />}
       instruction={instruction}
@@ -33,7 +33,7 @@ export default function CoffeeTimerRoute(): ReactNode {
       guard={guard}
       onDiscard={coffeeTimerStore.getState().discardTimer}
     >
-      <BrewStepList recipe={timer.recipe} currentIndex={timer.stepIndex} />
+      <BrewStepList recipe={timer.plan} currentIndex={timer.stepIndex} />
     </StepTimerScreen>
   );
 }

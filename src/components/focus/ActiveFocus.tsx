@@ -10,14 +10,19 @@ import { NotificationsDeniedNotice } from '@/components/ui/feedback/Notification
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useFocusStore, useMixerStore } from '@/hooks/timers/use-timer-stores';
 import { useLocale } from '@/hooks/ui/use-locale';
-import { getEndTime, getRemainingMs, type Countdown } from '@/lib/timer/countdown';
-import { FOCUS_EXTENSION_MIN, isFocusExtendable } from '@/lib/timer/focus';
+import {
+  FOCUS_EXTENSION_MIN,
+  hasUnsavedSteps,
+  isFocusExtendable,
+  type FocusSession,
+} from '@/lib/focus/focus-session';
+import { getEndTime } from '@/lib/timer/countdown';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
 import { FocusControls } from './FocusControls';
 import { FocusReadout } from './FocusReadout';
 
-type Props = { session: Countdown };
+type Props = { session: FocusSession };
 
 export function ActiveFocus({ session }: Props): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +34,7 @@ export function ActiveFocus({ session }: Props): ReactNode {
   const resumeMixer = useMixerStore((state) => state.resumeMixer);
   const isPaused = !isStopwatchRunning(session.stopwatch);
   // A session stays at 0:00 only when saving it has failed.
-  const isUnsaved = isPaused && getRemainingMs(session, now) <= 0;
+  const isUnsaved = hasUnsavedSteps(session);
   const endTime = formatDate(getEndTime(session, now), 'time');
 
   return (

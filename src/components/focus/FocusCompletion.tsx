@@ -19,7 +19,7 @@ export function FocusCompletion({ completedMin }: Props): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const todayMin = useFocusMinutesToday();
-  const dismissCompletion = useFocusStore((state) => state.dismissCompletion);
+  const dismissCompletion = useFocusStore((state) => state.endFocus);
   // Leaving by any route dismisses the completion, so that the next visit opens the setup.
   useEffect(() => dismissCompletion, [dismissCompletion]);
 

@@ -19,7 +19,7 @@ export function RunningBrewRows(): ReactNode {
         <RunningStepRow
           timerStore={coffeeTimerStore}
           timer={coffeeTimer}
-          title={getMethodName(coffeeTimer.recipe.methodId)}
+          title={getMethodName(coffeeTimer.plan.methodId)}
           stepLabel={describeCoffeeStep(coffeeTimer, unitSystem).label}
           timerHref="/brew/timer"
         />
@@ -28,7 +28,7 @@ export function RunningBrewRows(): ReactNode {
         <RunningStepRow
           timerStore={teaTimerStore}
           timer={teaTimer}
-          title={getTeaName(teaTimer.recipe.teaId)}
+          title={getTeaName(teaTimer.plan.teaId)}
           stepLabel={describeTeaStep(teaTimer, unitSystem).label}
           timerHref="/brew/tea/timer"
         />

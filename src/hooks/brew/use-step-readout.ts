@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
-import { getPositionMs, type StepTimer } from '@/lib/brew/step-timer';
-import { getStepProgress, getTotalMs } from '@/lib/brew/timeline';
 import { formatCountdown, formatElapsed } from '@/lib/time/format-duration';
+import { getPositionMs, type StepTimer } from '@/lib/timer/step-timer';
+import { getStepProgress, getTotalMs } from '@/lib/timer/timeline';
 
 /** Returns the ticking countdown or overtime of `timer`, and the elapsed share of its step. */
 export function useStepReadout(timer: StepTimer): { readout: string; fraction: number } {

@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useLeaveGuard, type LeaveGuard } from '@/hooks/navigation/use-leave-guard';
-import type { StepTimer } from '@/lib/brew/step-timer';
-import type { StepTimerStore } from '@/stores/brew/step-timer-store';
+import type { StepTimer } from '@/lib/timer/step-timer';
+import type { StepTimerStore } from '@/stores/timers/step-timer-state';
 
 /**
  * Returns the timer to display and the guard that asks before leaving it. A timer that has just

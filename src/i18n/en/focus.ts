@@ -28,8 +28,21 @@ export const focus = {
   },
   permissionDenied:
     'The timer still runs, but you may not hear it end if you lock your phone or leave Nuthatch.',
+  notification: {
+    round: {
+      started: 'Round {{number}} has started.',
+      ready: 'Round {{number}} is ready when you are.',
+    },
+    break: {
+      started: 'Your {{minutes}}-minute break has started.',
+      ready: 'Your {{minutes}}-minute break is ready when you are.',
+    },
+    cycleEnded: 'That was the whole cycle. Well done.',
+  },
   completion: {
     title: 'Focus complete',
+    roundTitle: 'Round {{number}} done',
+    breakTitle: 'Break’s over',
     message_one: 'You focused for {{count}} minute. Take a break.',
     message_other: 'You focused for {{count}} minutes. Take a break.',
     session: 'This session',

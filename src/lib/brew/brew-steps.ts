@@ -1,6 +1,7 @@
+import type { Timeline } from '@/lib/timer/timeline';
+
 import { getBrewMethod } from './methods';
 import type { CoffeeRecipe } from './recipe';
-import type { Timeline } from './timeline';
 import { SECOND_MS } from '../time/units';
 
 const LEAD_IN_MS = 3 * SECOND_MS;

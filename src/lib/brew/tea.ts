@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 
+import type { Timeline } from '@/lib/timer/timeline';
+
 import { TEA_IDS, type TeaId } from './catalog';
 import { WATER_RANGE_ML } from './ranges';
 import { roundToTenth } from './round-to-tenth';
-import type { Timeline } from './timeline';
 import teasJson from '../../content/teas.json';
 import { createRangeSchema } from '../number/range';
 import { SECOND_MS } from '../time/units';

@@ -1,7 +1,7 @@
 import { getElapsedMs, type Stopwatch } from './stopwatch';
 import { MINUTE_MS } from '../time/units';
 
-/** A focus session or a sleep timer. */
+/** The sleep timer's length and progress. */
 export type Countdown = { plannedMin: number; stopwatch: Stopwatch };
 
 /** Returns the time until the end, which is negative once the end has passed. */

@@ -11,6 +11,8 @@ export const stopwatchSchema = v.object({
 /** The timestamps from which every timer derives its elapsed time. */
 export type Stopwatch = v.InferOutput<typeof stopwatchSchema>;
 
+export type Interval = Stopwatch['intervals'][number];
+
 export function startStopwatch(now: number): Stopwatch {
   return { startedAt: now, intervals: [], resumedAt: now };
 }
@@ -31,9 +33,29 @@ export function resumeStopwatch(stopwatch: Stopwatch, now: number): Stopwatch {
   return isStopwatchRunning(stopwatch) ? stopwatch : { ...stopwatch, resumedAt: now };
 }
 
-export function getElapsedMs(stopwatch: Stopwatch, now: number): number {
-  const { intervals } = pauseStopwatch(stopwatch, now);
+export function sumIntervalsMs(intervals: Interval[]): number {
   return intervals.reduce((totalMs, { startedAt, endedAt }) => totalMs + endedAt - startedAt, 0);
+}
+
+export function getElapsedMs(stopwatch: Stopwatch, now: number): number {
+  return sumIntervalsMs(pauseStopwatch(stopwatch, now).intervals);
+}
+
+/** Returns the periods during which the elapsed time was between `startMs` and `endMs`. */
+export function sliceIntervals(
+  stopwatch: Stopwatch,
+  { startMs, endMs }: { startMs: number; endMs: number },
+  now: number,
+): Interval[] {
+  const slices: Interval[] = [];
+  let elapsedMs = 0;
+  for (const interval of pauseStopwatch(stopwatch, now).intervals) {
+    const startedAt = interval.startedAt + Math.max(0, startMs - elapsedMs);
+    const endedAt = Math.min(interval.endedAt, interval.startedAt + endMs - elapsedMs);
+    if (startedAt < endedAt) slices.push({ startedAt, endedAt });
+    elapsedMs += interval.endedAt - interval.startedAt;
+  }
+  return slices;
 }
 
 /** Two consecutive readings of the system clock, where `currentTime < previousTime`. */

@@ -1,9 +1,9 @@
 import type { CoffeeRecipe } from '@/lib/brew/recipe';
 import type { TeaRecipe } from '@/lib/brew/tea';
+import type { StepTimerStore } from '@/stores/timers/step-timer-state';
 
 import type { CoreRuntime } from '../core-runtime';
 import { createCoffeeTimerStore } from './coffee-timer';
-import type { StepTimerStore } from './step-timer-store';
 import { createTeaTimerStore } from './tea-timer';
 
 export type BrewStores = {

@@ -4,11 +4,13 @@ import { i18n } from '@/i18n/i18n';
 import { buildBrewTimeline, listBrewSteps } from '@/lib/brew/brew-steps';
 import { coffeeRecipeSchema, type CoffeeRecipe } from '@/lib/brew/recipe';
 import type { UnitSystem } from '@/lib/brew/units';
+import { createVersion1BrewSchema } from '@/lib/timer/saved-step-timer';
 import type { NotificationMessage } from '@/services/notifications/notifier';
+import type { StepTimerStore } from '@/stores/timers/step-timer-state';
+import { createStepTimerStore } from '@/stores/timers/step-timer-store';
 
 import type { CoreRuntime } from '../core-runtime';
-import { startStepCues, startStepNotifications } from './step-alerts';
-import { createStepTimerStore, type StepTimerStore } from './step-timer-store';
+import { getBrewCueId } from './brew-cue';
 
 function buildStepMessage(
   recipe: CoffeeRecipe,
@@ -26,14 +28,15 @@ function buildStepMessage(
 }
 
 export function createCoffeeTimerStore(core: CoreRuntime): StepTimerStore<CoffeeRecipe> {
-  const timerStore = createStepTimerStore(core, {
+  return createStepTimerStore(core, {
     kind: 'brew',
-    recipeSchema: coffeeRecipeSchema,
+    planSchema: coffeeRecipeSchema,
+    version1Schema: createVersion1BrewSchema(coffeeRecipeSchema, buildBrewTimeline),
     buildTimeline: buildBrewTimeline,
+    buildMessage: ({ plan }, stepIndex) =>
+      buildStepMessage(plan, stepIndex, core.settingsStore.getState().settings.units),
+    getCueId: () => getBrewCueId(core),
   });
-  startStepNotifications(core, timerStore, buildStepMessage);
-  startStepCues(core, timerStore);
-  return timerStore;
 }
 
 /**
@@ -43,7 +46,7 @@ export function createCoffeeTimerStore(core: CoreRuntime): StepTimerStore<Coffee
 export function finishBrew(timerStore: StepTimerStore<CoffeeRecipe>): string | null {
   return timerStore
     .getState()
-    .finishTimer((transaction, { recipe, stopwatch }) =>
-      insertBrewLog(transaction, recipe, Math.min(stopwatch.startedAt, transaction.now)),
+    .finishTimer((transaction, { plan, stopwatch }) =>
+      insertBrewLog(transaction, plan, Math.min(stopwatch.startedAt, transaction.now)),
     );
 }

@@ -1,11 +1,13 @@
 import { getTeaName } from '@/i18n/brew-text';
 import { i18n } from '@/i18n/i18n';
 import { buildTeaTimeline, teaRecipeSchema, type TeaRecipe } from '@/lib/brew/tea';
+import { createVersion1BrewSchema } from '@/lib/timer/saved-step-timer';
 import type { NotificationMessage } from '@/services/notifications/notifier';
+import type { StepTimerStore } from '@/stores/timers/step-timer-state';
+import { createStepTimerStore } from '@/stores/timers/step-timer-store';
 
 import type { CoreRuntime } from '../core-runtime';
-import { startStepCues, startStepNotifications } from './step-alerts';
-import { createStepTimerStore, type StepTimerStore } from './step-timer-store';
+import { getBrewCueId } from './brew-cue';
 
 function buildReadyMessage({ teaId }: TeaRecipe): NotificationMessage {
   return {
@@ -16,12 +18,12 @@ function buildReadyMessage({ teaId }: TeaRecipe): NotificationMessage {
 }
 
 export function createTeaTimerStore(core: CoreRuntime): StepTimerStore<TeaRecipe> {
-  const timerStore = createStepTimerStore(core, {
+  return createStepTimerStore(core, {
     kind: 'tea',
-    recipeSchema: teaRecipeSchema,
+    planSchema: teaRecipeSchema,
+    version1Schema: createVersion1BrewSchema(teaRecipeSchema, buildTeaTimeline),
     buildTimeline: buildTeaTimeline,
+    buildMessage: ({ plan }) => buildReadyMessage(plan),
+    getCueId: () => getBrewCueId(core),
   });
-  startStepNotifications(core, timerStore, buildReadyMessage);
-  startStepCues(core, timerStore);
-  return timerStore;
 }

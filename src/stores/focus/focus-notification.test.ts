@@ -72,9 +72,10 @@ test('keeps the notification when the session ends while locked', async () => {
     settings: buildTimerSettings({ ambienceId: 'rain' }),
   });
   services.device.setForeground(false);
+  services.audio.advancePlayback(25 * MINUTE_MS - 1000);
   await flushPromises();
 
-  services.audio.advancePlayback(25 * MINUTE_MS);
+  services.audio.advancePlayback(1000);
   await flushPromises();
 
   expect(services.notifier.scheduled).toMatchObject([{ date: new Date(2027, 2, 1, 9, 25) }]);

@@ -1,132 +1,93 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Transaction } from '@/db/database';
-import { saveFocusSession } from '@/db/focus/focus-sessions';
+import { saveFocusRounds } from '@/db/focus/focus-sessions';
 import { writeSettings } from '@/db/settings/settings';
-import { readRunningTimer, writeRunningTimer } from '@/db/timers/running-timers';
-import { getEndTime, getRemainingMs, type Countdown } from '@/lib/timer/countdown';
+import { buildFocusTimeline, focusPlanSchema, version1FocusSchema } from '@/lib/focus/focus-plan';
 import {
+  deriveFocusSession,
   FOCUS_EXTENSION_MIN,
+  hasUnsavedSteps,
   isFocusExtendable,
-  restoreFocusSession,
-  savedFocusSchema,
-} from '@/lib/timer/focus';
-import {
-  applyClockRollback,
-  pauseStopwatch,
-  resumeStopwatch,
-  startStopwatch,
-} from '@/lib/timer/stopwatch';
+  listUnsavedRounds,
+  type FocusSession,
+} from '@/lib/focus/focus-session';
+import { MINUTE_MS } from '@/lib/time/units';
+import { isInOvertime } from '@/lib/timer/step-timer';
 import type { MixerStore } from '@/stores/ambience/mixer-store';
 import type { CoreRuntime } from '@/stores/core-runtime';
-import type { ClockMonitor } from '@/stores/timers/clock-monitor';
+import { createStepTimerStore } from '@/stores/timers/step-timer-store';
+import { getTimerCueId } from '@/stores/timers/timer-cue';
 
+import { buildFocusMessage } from './focus-message';
+
+/** A failed write leaves `session` unchanged. */
 type FocusState = {
-  session: Countdown | null;
-  /** The length of the completed session, until its completion screen is dismissed. */
-  completedMin: number | null;
-  startFocus: (plannedMin: number) => void;
+  /** Stays, in overtime, from the end of a phase until the next one starts or `endFocus` runs. */
+  session: FocusSession | null;
+  startFocus: (roundMin: number) => void;
   pauseFocus: () => void;
   resumeFocus: () => void;
   extendFocus: () => void;
-  /** Saves the session, as completed if no time is left. When the write fails, it stays paused. */
+  /** Saves the time spent in an unfinished round and removes the session. */
   endFocus: () => void;
-  dismissCompletion: () => void;
 };
 
 export type FocusStore = StoreApi<FocusState>;
 
-function writeSession(transaction: Transaction, session: Countdown): void {
-  writeRunningTimer(transaction, 'focus', { ...session, savedAt: transaction.now });
-}
-
-export function createFocusStore(
-  core: CoreRuntime,
-  mixerStore: MixerStore,
-  { readTime, onRollback }: ClockMonitor,
-): FocusStore {
-  const { commit, database, lifecycle, notificationStore, settingsStore } = core;
-  const savedSession = readRunningTimer(database, 'focus', savedFocusSchema);
-  const restoredSession = savedSession && restoreFocusSession(savedSession, readTime());
-
-  return createStore<FocusState>((set, get) => {
-    /** Applies `getChanges` to a session that has time left, unless the write fails. */
-    function updateSession(
-      getChanges: (session: Countdown, now: number) => Partial<Countdown>,
-    ): void {
-      const now = readTime();
-      const { session } = get();
-      if (!session || getRemainingMs(session, now) <= 0) return;
-      const nextSession = { ...session, ...getChanges(session, now) };
-      if (saveProgress(nextSession)) set({ session: nextSession });
-    }
-
-    function saveProgress(session: Countdown): boolean {
-      return commit((transaction) => writeSession(transaction, session)).isCommitted;
-    }
-
-    onRollback((rollback) => {
-      const { session } = get();
-      if (!session) return;
-      const nextSession = {
-        ...session,
-        stopwatch: applyClockRollback(session.stopwatch, rollback),
-      };
-      set({ session: nextSession });
-      saveProgress(nextSession);
-    });
-
-    // A recent `savedAt` lets the next process detect a clock that was set back in between.
-    lifecycle.onBackground(() => {
-      const { session } = get();
-      if (session) saveProgress(session);
-    });
-
-    return {
-      session: restoredSession,
-      completedMin: null,
-      startFocus(plannedMin) {
-        if (get().session) return;
-        const session = { plannedMin, stopwatch: startStopwatch(readTime()) };
-        const { settings, reloadSettings } = settingsStore.getState();
-        const { isCommitted } = commit((transaction) => {
-          writeSettings(transaction, { focus: { ...settings.focus, plannedMin } });
-          writeSession(transaction, session);
-        });
-        if (!isCommitted) return;
-        reloadSettings();
-        set({ session, completedMin: null });
-        mixerStore.getState().setTimerSound('focus', settings.focus.ambienceId);
-        void notificationStore.getState().requestPermission();
-      },
-      pauseFocus: () =>
-        updateSession(({ stopwatch }, now) => ({ stopwatch: pauseStopwatch(stopwatch, now) })),
-      resumeFocus: () =>
-        updateSession(({ stopwatch }, now) => ({ stopwatch: resumeStopwatch(stopwatch, now) })),
-      extendFocus: () =>
-        updateSession((session) =>
-          isFocusExtendable(session)
-            ? { plannedMin: session.plannedMin + FOCUS_EXTENSION_MIN }
-            : {},
-        ),
-      endFocus() {
-        const now = readTime();
-        const { session } = get();
-        if (!session) return;
-        const endedAt = Math.min(now, getEndTime(session, now));
-        const endedSession = { ...session, stopwatch: pauseStopwatch(session.stopwatch, endedAt) };
-        const commitResult = commit((transaction) => saveFocusSession(transaction, endedSession));
-        if (commitResult.isCommitted) {
-          set({
-            session: null,
-            completedMin: commitResult.value.completed ? session.plannedMin : null,
-          });
-        } else {
-          set({ session: endedSession });
-        }
-        mixerStore.getState().setTimerSound('focus', null);
-      },
-      dismissCompletion: () => set({ completedMin: null }),
-    };
+export function createFocusStore(core: CoreRuntime, mixerStore: MixerStore): FocusStore {
+  const timerStore = createStepTimerStore(core, {
+    kind: 'focus',
+    planSchema: focusPlanSchema,
+    version1Schema: version1FocusSchema,
+    buildTimeline: buildFocusTimeline,
+    buildMessage: buildFocusMessage,
+    getCueId: () => getTimerCueId(core, 'focus'),
   });
+  const { startTimer, updatePlan, pauseTimer, resumeTimer, adjustStep, finishTimer } =
+    timerStore.getState();
+
+  const focusStore = createStore<FocusState>((_, get) => ({
+    session: null,
+    startFocus(roundMin) {
+      const { settings, reloadSettings } = core.settingsStore.getState();
+      const plan = { roundMin, label: null, cycle: null, firstPhaseIndex: 0, savedStepCount: 0 };
+      const isStarted = startTimer(plan, (transaction) =>
+        writeSettings(transaction, { focus: { ...settings.focus, plannedMin: roundMin } }),
+      );
+      if (!isStarted) return;
+      reloadSettings();
+      mixerStore.getState().setTimerSound('focus', settings.focus.ambienceId);
+    },
+    pauseFocus: pauseTimer,
+    resumeFocus: resumeTimer,
+    extendFocus() {
+      const { session } = get();
+      if (session && isFocusExtendable(session)) {
+        adjustStep(session.stepIndex, FOCUS_EXTENSION_MIN * MINUTE_MS);
+      }
+    },
+    endFocus() {
+      finishTimer((transaction, timer) =>
+        saveFocusRounds(transaction, listUnsavedRounds(timer, transaction.now)),
+      );
+    },
+  }));
+
+  function handleTimerChange(): void {
+    const { timer } = timerStore.getState();
+    focusStore.setState({ session: deriveFocusSession(timer) });
+    if (!timer || isInOvertime(timer)) mixerStore.getState().setTimerSound('focus', null);
+    if (!timer || !hasUnsavedSteps(timer)) return;
+    updatePlan({ ...timer.plan, savedStepCount: timer.stepIndex }, (transaction) => {
+      const rounds = listUnsavedRounds(timer, transaction.now);
+      saveFocusRounds(
+        transaction,
+        rounds.filter(({ isCompleted }) => isCompleted),
+      );
+    });
+  }
+
+  timerStore.subscribe(handleTimerChange);
+  handleTimerChange();
+  return focusStore;
 }

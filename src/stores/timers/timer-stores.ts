@@ -1,7 +1,5 @@
 import { createMixerStore, type MixerStore } from '@/stores/ambience/mixer-store';
 import { createSleepTimerStore, type SleepTimerStore } from '@/stores/ambience/sleep-timer-store';
-import { startFocusCompletion } from '@/stores/focus/focus-completion';
-import { startFocusNotification } from '@/stores/focus/focus-notification';
 import { createFocusStore, type FocusStore } from '@/stores/focus/focus-store';
 import { createPacerStore, type PacerStore } from '@/stores/pacer/pacer-store';
 
@@ -21,10 +19,8 @@ export function createTimerStores(core: CoreRuntime): TimerStores {
   const mixerStore = createMixerStore(core);
   const sleepTimerStore = createSleepTimerStore(mixerStore, clockMonitor);
   const pacerStore = createPacerStore(core, mixerStore, clockMonitor);
-  const focusStore = createFocusStore(core, mixerStore, clockMonitor);
+  const focusStore = createFocusStore(core, mixerStore);
 
   startPlaybackSync(core, { mixerStore, pacerStore, sleepTimerStore });
-  startFocusNotification(core, focusStore);
-  startFocusCompletion(core, focusStore, clockMonitor);
   return { focusStore, mixerStore, pacerStore, sleepTimerStore };
 }

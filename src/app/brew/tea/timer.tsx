@@ -12,9 +12,9 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting } from '@/hooks/settings/use-settings';
 import { useKeepAwake } from '@/hooks/timers/use-keep-awake';
 import { getTeaName } from '@/i18n/brew-text';
-import { isInOvertime } from '@/lib/brew/step-timer';
 import { getTeaType, listInfusionDurationsMs } from '@/lib/brew/tea';
 import { formatElapsed } from '@/lib/time/format-duration';
+import { isInOvertime } from '@/lib/timer/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
 /** Has no `ProGuard`, so that an infusion can finish after Pro lapses. */
@@ -26,7 +26,7 @@ export default function TeaTimerRoute(): ReactNode {
   useKeepAwake(timer !== null && isStopwatchRunning(timer.stopwatch) && !isInOvertime(timer));
   if (!timer) return null;
 
-  const { teaId, infusionIndex } = timer.recipe;
+  const { teaId, infusionIndex } = timer.plan;
   const durationsMs = listInfusionDurationsMs(teaId);
   const { label, detail, instruction } = describeTeaStep(timer, unitSystem);
   return (

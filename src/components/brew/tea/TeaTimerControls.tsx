@@ -7,8 +7,8 @@ import { useGoBack } from '@/hooks/navigation/use-go-back';
 import type { LeaveGuard } from '@/hooks/navigation/use-leave-guard';
 import { useIsPro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
 import { getNextInfusion, type TeaRecipe } from '@/lib/brew/tea';
+import { isInOvertime, type StepTimer } from '@/lib/timer/step-timer';
 
 import { StepControls } from '../timer/StepControls';
 
@@ -20,7 +20,7 @@ export function TeaTimerControls({ timer, guard }: Props): ReactNode {
   const isPro = useIsPro();
   const goBack = useGoBack();
   const { discardTimer, replaceTimer } = teaTimerStore.getState();
-  const nextInfusion = isPro ? getNextInfusion(timer.recipe) : null;
+  const nextInfusion = isPro ? getNextInfusion(timer.plan) : null;
 
   function finishTea(): void {
     if (!discardTimer()) return;

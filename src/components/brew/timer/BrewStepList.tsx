@@ -5,8 +5,8 @@ import { useSetting } from '@/hooks/settings/use-settings';
 import { formatAmount } from '@/i18n/brew-text';
 import { listBrewSteps } from '@/lib/brew/brew-steps';
 import { getLiquidUnit, type CoffeeRecipe } from '@/lib/brew/recipe';
-import { LEAD_IN_STEP_INDEX } from '@/lib/brew/timeline';
 import { formatElapsed } from '@/lib/time/format-duration';
+import { LEAD_IN_STEP_INDEX } from '@/lib/timer/timeline';
 
 import { StepRow } from './StepRow';
 

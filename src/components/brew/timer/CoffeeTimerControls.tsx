@@ -8,7 +8,7 @@ import type { LeaveGuard } from '@/hooks/navigation/use-leave-guard';
 import { useIsPro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { CoffeeRecipe } from '@/lib/brew/recipe';
-import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
+import { isInOvertime, type StepTimer } from '@/lib/timer/step-timer';
 import { finishBrew } from '@/stores/brew/coffee-timer';
 
 import { StepControls } from './StepControls';

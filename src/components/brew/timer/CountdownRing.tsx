@@ -5,7 +5,7 @@ import { TimerRing } from '@/components/timers/TimerRing';
 import { useStepReadout } from '@/hooks/brew/use-step-readout';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { joinDetails } from '@/i18n/brew-text';
-import type { StepTimer } from '@/lib/brew/step-timer';
+import type { StepTimer } from '@/lib/timer/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
 type Props = { timer: StepTimer; label: string; detail: string; color: string };

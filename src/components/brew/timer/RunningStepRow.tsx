@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { RunningRow } from '@/components/timers/RunningRow';
 import { useStepReadout } from '@/hooks/brew/use-step-readout';
 import { joinDetails } from '@/i18n/brew-text';
-import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
+import { isInOvertime, type StepTimer } from '@/lib/timer/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
-import type { StepTimerStore } from '@/stores/brew/step-timer-store';
+import type { StepTimerStore } from '@/stores/timers/step-timer-state';
 
 type Props<Recipe> = {
   timerStore: StepTimerStore<Recipe>;

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/buttons/Button';
 import { icons } from '@/constants/icons';
-import type { StepTimerStore } from '@/stores/brew/step-timer-store';
+import type { StepTimerStore } from '@/stores/timers/step-timer-state';
 
 import { TimerChoiceDialog } from './TimerChoiceDialog';
 
@@ -58,7 +58,7 @@ export function StartTimerButton<Recipe>({
       {isPrompting && existingTimer && (
         <TimerChoiceDialog
           title={t('brew.timer.conflict.title')}
-          message={t('brew.timer.conflict.message', { name: getRecipeName(existingTimer.recipe) })}
+          message={t('brew.timer.conflict.message', { name: getRecipeName(existingTimer.plan) })}
           keepAction={{ label: t('brew.timer.conflict.open'), onPress: openTimer }}
           discardAction={{ label: t('brew.timer.conflict.replace'), onPress: replaceExistingTimer }}
           cancelAction={{ label: t('common.cancel'), onPress: () => setIsPrompting(false) }}

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { PauseButton } from '@/components/timers/PauseButton';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
-import type { StepTimer } from '@/lib/brew/step-timer';
+import type { StepTimer } from '@/lib/timer/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
-import type { StepTimerStore } from '@/stores/brew/step-timer-store';
+import type { StepTimerStore } from '@/stores/timers/step-timer-state';
 
 type Props<Recipe> = {
   timerStore: StepTimerStore<Recipe>;

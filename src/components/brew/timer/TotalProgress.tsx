@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
-import { getPositionMs, type StepTimer } from '@/lib/brew/step-timer';
-import { getTotalMs } from '@/lib/brew/timeline';
 import { formatElapsed } from '@/lib/time/format-duration';
+import { getPositionMs, type StepTimer } from '@/lib/timer/step-timer';
+import { getTotalMs } from '@/lib/timer/timeline';
 
 type Props = { timer: StepTimer };
 

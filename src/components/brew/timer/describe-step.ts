@@ -9,9 +9,9 @@ import {
 import { i18n } from '@/i18n/i18n';
 import { listBrewSteps } from '@/lib/brew/brew-steps';
 import type { CoffeeRecipe } from '@/lib/brew/recipe';
-import { isInOvertime, type StepTimer } from '@/lib/brew/step-timer';
 import { getNextInfusion, getTeaType, type TeaRecipe } from '@/lib/brew/tea';
 import { getVolumeUnit, type UnitSystem } from '@/lib/brew/units';
+import { isInOvertime, type StepTimer } from '@/lib/timer/step-timer';
 
 /** `label` and `detail` surround the countdown, and `instruction` appears under the ring. */
 type StepDescription = { label: string; detail: string; instruction: string };
@@ -27,7 +27,7 @@ export function describeCoffeeStep(
       instruction: i18n.t('brew.timer.overtimeInstruction'),
     };
   }
-  const { recipe, stepIndex } = timer;
+  const { plan: recipe, stepIndex } = timer;
   const steps = listBrewSteps(recipe);
   const step = steps[stepIndex];
   if (!step) {
@@ -52,7 +52,7 @@ export function describeTeaStep(
   timer: StepTimer<TeaRecipe>,
   unitSystem: UnitSystem,
 ): StepDescription {
-  const { recipe } = timer;
+  const recipe = timer.plan;
   if (isInOvertime(timer)) {
     return {
       label: i18n.t('brew.tea.ready'),

@@ -1,7 +1,9 @@
 import { writeRunningTimer } from '@/db/timers/running-timers';
 import { DAY_MS, HOUR_MS } from '@/lib/time/units';
+import { getCurrentPositionMs } from '@/lib/timer/step-timer';
+import { isStopwatchRunning } from '@/lib/timer/stopwatch';
+import { finishBrew } from '@/stores/brew/coffee-timer';
 
-import { finishBrew } from './coffee-timer';
 import {
   ESPRESSO_RECIPE,
   GREEN_TEA_RECIPE,
@@ -58,7 +60,7 @@ describe('steps', () => {
 
     runtime.coffeeTimerStore.getState().startTimer(ESPRESSO_RECIPE);
 
-    expect(getTimer(runtime).recipe.methodId).toBe('v60');
+    expect(getTimer(runtime).plan.methodId).toBe('v60');
   });
 
   test('keeps its progress when the clock is set back', async () => {
@@ -71,6 +73,63 @@ describe('steps', () => {
     advanceSeconds(runtime, 25);
 
     expect(getTimer(runtime).stepIndex).toBe(2);
+  });
+});
+
+describe('changing a step', () => {
+  function getPositionSec(runtime) {
+    return getCurrentPositionMs(getTimer(runtime), runtime.services.clock.now()) / 1000;
+  }
+
+  test('goes back to the start of the previous step', async () => {
+    const runtime = await startBrewRuntime();
+    advanceSeconds(runtime, 80);
+
+    runtime.coffeeTimerStore.getState().rewindStep(2);
+
+    expect(getPositionSec(runtime)).toBe(45);
+  });
+
+  test('does not go back from the first step', async () => {
+    const runtime = await startBrewRuntime();
+    advanceSeconds(runtime, 13);
+
+    runtime.coffeeTimerStore.getState().rewindStep(0);
+
+    expect(getPositionSec(runtime)).toBe(10);
+  });
+
+  test.each([
+    [5000, 50_000],
+    [-5000, 40_000],
+    [-60_000, 10_000],
+  ])('a change of %i ms after 10 seconds makes the step %i ms', async (changeMs, expectedMs) => {
+    const runtime = await startBrewRuntime();
+    advanceSeconds(runtime, 13);
+
+    runtime.coffeeTimerStore.getState().adjustStep(0, changeMs);
+
+    expect(getTimer(runtime).timeline.stepDurationsMs[0]).toBe(expectedMs);
+  });
+
+  test('restores its own step durations after a killed process', async () => {
+    const runtime = await startBrewRuntime();
+    advanceSeconds(runtime, 13);
+    runtime.coffeeTimerStore.getState().adjustStep(0, 5000);
+
+    const restartedRuntime = await restartRuntime(runtime);
+
+    expect(getTimer(restartedRuntime).timeline.stepDurationsMs[0]).toBe(50_000);
+  });
+
+  test('is no longer paused after the last step ends early', async () => {
+    const runtime = await startBrewRuntime();
+    advanceSeconds(runtime, 130);
+    runtime.coffeeTimerStore.getState().pauseTimer();
+
+    runtime.coffeeTimerStore.getState().skipStep(5);
+
+    expect(isStopwatchRunning(getTimer(runtime).stopwatch)).toBe(true);
   });
 });
 
@@ -114,6 +173,16 @@ describe('after a killed process', () => {
     finishBrew(runtime.coffeeTimerStore);
 
     expect(getTimer(await restartRuntime(runtime))).toBeNull();
+  });
+
+  test('keeps its progress when the clock was set back', async () => {
+    const runtime = await startBrewRuntime();
+    advanceSeconds(runtime, 90);
+    runtime.services.device.setForeground(false);
+
+    const restartedRuntime = await restartRuntime(runtime, -HOUR_MS);
+
+    expect(getTimer(restartedRuntime).stepIndex).toBe(2);
   });
 
   test('keeps counting when the clock was set back', async () => {
@@ -167,6 +236,6 @@ describe('on a full disk', () => {
 
     finishBrew(runtime.coffeeTimerStore);
 
-    expect(getTimer(await restartRuntime(runtime)).recipe).toEqual(V60_RECIPE);
+    expect(getTimer(await restartRuntime(runtime)).plan).toEqual(V60_RECIPE);
   });
 });
