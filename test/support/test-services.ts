@@ -22,13 +22,14 @@ function createFakeKeyValueStorage() {
 
 export function createTestServices({ now, isPro = false, databaseBytes } = {}) {
   const clock = createFakeClock(now);
+  const backupStorage = createFakeBackupStorage();
   let idCount = 0;
   return {
     audio: createFakeAudio(clock),
-    backupStorage: createFakeBackupStorage(),
+    backupStorage,
     billing: createFakeBilling(clock, isPro),
     clock,
-    databaseFile: createFakeDatabaseFile(databaseBytes),
+    databaseFile: createFakeDatabaseFile(databaseBytes, backupStorage),
     device: createFakeDevice(),
     files: createFakeFiles(),
     generateId: () => `id-${++idCount}`,
