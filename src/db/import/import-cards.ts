@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { type CardText } from '@/db/cards/cards';
 import { insertCards } from '@/db/cards/insert-cards';
 import type { Database, Transaction } from '@/db/database';
-import { createFolder } from '@/db/library/folders';
+import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
 import { createSet, updateSet } from '@/db/library/sets';
 import { cards } from '@/db/schema/library';
 import type { Destination } from '@/lib/import/draft/destination';
@@ -22,7 +22,7 @@ export function listExistingCardTexts(database: Database, setId: string | null):
 function resolveSetId(transaction: Transaction, destination: Destination): string {
   if (destination.kind === 'existingSet') return destination.setId;
   const { folder, setName } = destination;
-  return createSet(transaction, folder.id ?? createFolder(transaction, folder.name), setName);
+  return createSet(transaction, findOrCreateFolder(transaction, folder), setName);
 }
 
 /** Appends `cardTexts` to `destination`, creating it if it is new, and returns its `setId`. */

@@ -28,6 +28,11 @@ CREATE TABLE `custom_teas` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `import_draft_entries` (
+	`key` text PRIMARY KEY NOT NULL,
+	`json` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `passage_progress` (
 	`first_card_id` text NOT NULL,
 	`last_card_id` text NOT NULL,

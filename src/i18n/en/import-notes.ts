@@ -48,6 +48,81 @@ export const importNotes = {
     folderButton: 'Folder, {{name}}',
     folderTitle: 'Folder for the new set',
   },
+  failures: {
+    pdf: {
+      title: 'PDF files can’t be opened',
+      message:
+        'Select the text in your PDF reader, copy it and paste it here. If you have the Word or PowerPoint original, open that instead.',
+    },
+    legacyWord: {
+      title: 'That’s an older Word file (.doc)',
+      message: 'Open it in Word, Pages or Google Docs, save it as .docx, and open that copy here.',
+    },
+    legacyExcel: {
+      title: 'That’s an older Excel file (.xls)',
+      message:
+        'Open it in Excel, Numbers or Google Sheets, save it as .xlsx, and open that copy here.',
+    },
+    legacyPowerPoint: {
+      title: 'That’s an older PowerPoint file (.ppt)',
+      message:
+        'Open it in PowerPoint, Keynote or Google Slides, save it as .pptx, and open that copy here.',
+    },
+    unsupported: {
+      title: 'That kind of file can’t be opened',
+      message:
+        'Save it as Word (.docx), PowerPoint (.pptx), Excel (.xlsx), CSV or plain text, or copy the text and paste it here.',
+    },
+    passwordProtected: {
+      title: 'That file has a password',
+      message:
+        'Open it in Word, PowerPoint or Excel, save a copy without the password, and open that copy here.',
+    },
+    damaged: {
+      title: 'That file is damaged',
+      message: 'It may not have finished downloading. Download or save it again, then try again.',
+    },
+    notUtf8: {
+      title: 'That file isn’t saved as UTF-8',
+      message:
+        'Save it again with UTF-8 encoding (“CSV UTF-8” in Excel), or copy the text and paste it here.',
+    },
+    empty: {
+      title: 'That file is empty',
+      message: 'Choose another file, or paste your notes here.',
+    },
+    textTooLarge: {
+      title: 'That file is too large',
+      message:
+        'Notes can be up to {{textMegabytes}} MB of text. Split the file and import each part.',
+    },
+    officeFileTooLarge: {
+      title: 'That file is too large',
+      message:
+        'Word, PowerPoint and Excel files can be up to {{fileMegabytes}} MB. Remove its videos or split it, then try again.',
+    },
+    officeXmlTooLarge: {
+      title: 'That file holds too much',
+      message:
+        'Its text and formatting come to over {{xmlMegabytes}} MB once unpacked. Split the file and import each part.',
+    },
+    pasteTooLarge: {
+      title: 'That’s too much text',
+      message: 'Notes can be up to {{textMegabytes}} MB. Paste them in smaller parts.',
+    },
+    clipboardEmpty: {
+      title: 'Nothing to paste',
+      message: 'Copy your notes in another app first. If your phone asks, allow pasting.',
+    },
+    storageFull: {
+      title: 'Not enough storage',
+      message: 'There’s no room for this file’s pictures. Free up some storage and try again.',
+    },
+    unreadable: {
+      title: 'Couldn’t open that file',
+      message: 'Save or download it to this device, then choose it with the file button above.',
+    },
+  },
   errors: {
     pasteTooLarge: {
       title: 'That’s too much text',

@@ -1,0 +1,68 @@
+import { formatTable } from '@/lib/import/office/markdown';
+import type { OfficePackage } from '@/lib/import/office/office-package';
+import { findChild, findDescendants, parseBoolean, type XmlElement } from '@/lib/import/office/xml';
+
+import { readListItems, readText } from './read-text-body';
+
+export type Slide = {
+  title: string;
+  isTitleSlide: boolean;
+  subtitle: string;
+  listItems: string[];
+  tableLines: string[];
+  /** An image that is linked instead of embedded has no part name. */
+  imagePartNames: (string | undefined)[];
+};
+
+const TITLE_TYPES = ['title', 'ctrTitle'];
+/** Titles, and the date, footer, header and slide number that every slide repeats. */
+const NON_BODY_TYPES = [...TITLE_TYPES, 'subTitle', 'dt', 'ftr', 'hdr', 'sldNum'];
+
+function getPlaceholderType(shape: XmlElement): string {
+  return findChild(shape, 'nvSpPr', 'nvPr', 'ph')?.attributes.type ?? 'body';
+}
+
+function readTable(table: XmlElement): string[] {
+  const rowTexts: string[][] = [];
+  for (const row of findDescendants(table, 'tr')) {
+    const texts = findDescendants(row, 'tc').map((cell, index) =>
+      parseBoolean(cell.attributes.vMerge) ? (rowTexts.at(-1)?.[index] ?? '') : readText(cell),
+    );
+    rowTexts.push(texts);
+  }
+  return formatTable(rowTexts, parseBoolean(findChild(table, 'tblPr')?.attributes.firstRow));
+}
+
+export async function readSlide(
+  { readElements, readRelationships }: OfficePackage,
+  slidePartName: string,
+): Promise<Slide> {
+  const { byId } = await readRelationships(slidePartName);
+  const elements = await readElements(slidePartName, ['sp', 'tbl', 'pic', 'relIds']);
+  const listElements = (name: string): XmlElement[] =>
+    elements.filter((element) => element.name === name);
+  const shapes = listElements('sp');
+  const readPlaceholders = (types: string[]): string =>
+    shapes
+      .filter((shape) => types.includes(getPlaceholderType(shape)))
+      .map(readText)
+      .join('\n')
+      .trim();
+
+  const textBodies = shapes.filter((shape) => !NON_BODY_TYPES.includes(getPlaceholderType(shape)));
+  // The text of a SmartArt diagram is in a part of its own.
+  for (const { attributes } of listElements('relIds')) {
+    textBodies.push(...(await readElements(byId.get(attributes['r:dm']), ['ptLst'])));
+  }
+
+  return {
+    title: readPlaceholders(TITLE_TYPES),
+    isTitleSlide: shapes.some((shape) => getPlaceholderType(shape) === 'ctrTitle'),
+    subtitle: readPlaceholders(['subTitle']),
+    listItems: textBodies.flatMap(readListItems),
+    tableLines: listElements('tbl').flatMap(readTable),
+    imagePartNames: listElements('pic').map((picture) =>
+      byId.get(findChild(picture, 'blipFill', 'blip')?.attributes['r:embed']),
+    ),
+  };
+}
