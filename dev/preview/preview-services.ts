@@ -22,6 +22,7 @@ export function createPreviewServices(): Omit<Services, 'billing'> {
     files: previewFiles,
     haptics: { play: () => {} },
     imagePicker: previewImagePicker,
+    incomingShares: { subscribe: () => () => {} },
     mediaStorage: createPreviewMediaStorage(),
     notificationTaps: { subscribe: () => () => {} },
     notifier: createPreviewNotifier(),

@@ -4,6 +4,7 @@ import { createCommonServices } from './create-common-services';
 import { createExpoDatabaseFile } from './database/expo-database-file';
 import { expoFiles } from './files/expo-files';
 import { expoImagePicker } from './image-picker/expo-image-picker';
+import { createExpoIncomingShares } from './incoming-shares/expo-incoming-shares';
 import { expoMediaStorage } from './media/expo-media-storage';
 import { expoNotificationTaps } from './notifications/expo-notification-taps';
 import { createExpoNotifier } from './notifications/expo-notifier';
@@ -18,6 +19,7 @@ export function createPhoneServices(): Services {
     databaseFile: createExpoDatabaseFile(),
     files: expoFiles,
     imagePicker: expoImagePicker,
+    incomingShares: createExpoIncomingShares(),
     mediaStorage: expoMediaStorage,
     notificationTaps: expoNotificationTaps,
     notifier: createExpoNotifier(),

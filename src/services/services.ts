@@ -6,6 +6,7 @@ import type { Device } from './device/device';
 import type { Files } from './files/files';
 import type { Haptics } from './haptics/haptics';
 import type { ImagePicker } from './image-picker/image-picker';
+import type { IncomingShares } from './incoming-shares/incoming-shares';
 import type { MediaStorage } from './media/media-storage';
 import type { NotificationTaps, Notifier } from './notifications/notifier';
 import type { Scheduler } from './scheduler/scheduler';
@@ -23,6 +24,7 @@ export type Services = {
   generateId: () => string;
   haptics: Haptics;
   imagePicker: ImagePicker;
+  incomingShares: IncomingShares;
   keyValueStorage: {
     getItem: (key: string) => Promise<string | null>;
     setItem: (key: string, value: string) => Promise<void>;

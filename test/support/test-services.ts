@@ -6,6 +6,7 @@ import { createFakeDatabaseFile } from '../fakes/database-file.fake';
 import { createFakeDevice } from '../fakes/device.fake';
 import { createFakeFiles } from '../fakes/files.fake';
 import { createFakeImagePicker } from '../fakes/image-picker.fake';
+import { createFakeIncomingShares } from '../fakes/incoming-shares.fake';
 import { createFakeMediaStorage } from '../fakes/media-storage.fake';
 import { createFakeSpeech } from '../fakes/speech.fake';
 import { createFakeNotificationTaps, createFakeNotifier } from '../notifier.fake';
@@ -35,6 +36,7 @@ export function createTestServices({ now, isPro = false, databaseBytes } = {}) {
     generateId: () => `id-${++idCount}`,
     haptics: { play: jest.fn() },
     imagePicker: createFakeImagePicker(),
+    incomingShares: createFakeIncomingShares(),
     keyValueStorage: createFakeKeyValueStorage(),
     logError: jest.fn(),
     mediaStorage: createFakeMediaStorage(),
