@@ -19,6 +19,10 @@ export const colors = {
   sheen: 'rgba(255, 255, 255, 0.06)',
   fill: 'rgba(255, 255, 255, 0.1)',
   track: 'rgba(255, 255, 255, 0.18)',
+  /** Behind a card's picture, which may be a transparent diagram with dark lines. */
+  imageBacking: '#F8F4EC',
+  occlusionMask: '#4B5563',
+  occlusionHighlight: '#2FBF88',
   shadow: '#000000',
   scrim: 'rgba(0, 0, 0, 0.6)',
 } as const;
@@ -49,8 +53,13 @@ export const sizes = {
   maxContentWidth: 720,
   maxSheetWidth: 560,
   maxDialogWidth: 340,
+  /** Seven touch targets and the panel's border. */
+  minCalendarWidth: 310,
   tabletShortEdge: 600,
 } as const;
+
+/** The opacity of the black layer over the scene. */
+export const sceneDimOpacities = { prominent: 0.18, standard: 0.4, calm: 0.72 } as const;
 
 export const DISABLED_OPACITY = 0.45;
 

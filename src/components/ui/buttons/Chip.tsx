@@ -14,6 +14,7 @@ type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   label: string;
   onPress: () => void;
   symbol?: IconSymbol;
+  trailingSymbol?: IconSymbol;
   color?: string;
   symbolColor?: string;
   /** Makes the chip a radio button. Omit it for a chip that performs an action. */
@@ -25,6 +26,7 @@ export function Chip({
   label,
   onPress,
   symbol,
+  trailingSymbol,
   color = colors.text,
   symbolColor,
   isSelected,
@@ -53,6 +55,7 @@ export function Chip({
         >
           {label}
         </Text>
+        {trailingSymbol && <Icon symbol={trailingSymbol} size={14} color={contentColor} />}
       </View>
     </ScalePressable>
   );

@@ -6,6 +6,10 @@ import { getMaxFontScale, textVariants, type TextVariant } from '@/constants/typ
 
 const SECONDARY_VARIANTS: TextVariant[] = ['secondary', 'caption', 'footnote', 'label'];
 
+export function getVariantColor(variant: TextVariant): string {
+  return SECONDARY_VARIANTS.includes(variant) ? colors.textSecondary : colors.text;
+}
+
 type Props = TextProps & { variant?: TextVariant; color?: string; isCentered?: boolean };
 
 export function Text({
@@ -15,13 +19,12 @@ export function Text({
   style,
   ...textProps
 }: Props): ReactNode {
-  const defaultColor = SECONDARY_VARIANTS.includes(variant) ? colors.textSecondary : colors.text;
   return (
     <NativeText
       maxFontSizeMultiplier={getMaxFontScale(textVariants[variant].fontSize)}
       style={[
         textVariants[variant],
-        { color: color ?? defaultColor },
+        { color: color ?? getVariantColor(variant) },
         isCentered && styles.centered,
         style,
       ]}
