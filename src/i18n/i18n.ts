@@ -22,6 +22,7 @@ import { settings } from './en/settings';
 import { sounds } from './en/sounds';
 import { stats } from './en/stats';
 import { study } from './en/study';
+import { timers } from './en/timers';
 import { trash } from './en/trash';
 
 const translation = {
@@ -47,6 +48,7 @@ const translation = {
   sounds,
   stats,
   study,
+  timers,
   trash,
 };
 
