@@ -5,9 +5,9 @@ import { ArchiveError, readDataOffset, readZipDirectory, type ZipEntry } from '.
 
 const READ_CHUNK_BYTES = 1024 * 1024;
 /** Deflate expands at most 1,032 times, so one slice yields at most 17 MB. */
-const INFLATE_SLICE_BYTES = 16 * 1024;
+const SLICE_BYTES = 16 * 1024;
 
-type ReadOptions = {
+export type ReadOptions = {
   /** The limit on unpacked bytes, which are counted as they arrive. */
   maxBytes: number;
   /** Awaited between slices, with the fraction of the entry that has been unpacked. */
@@ -19,61 +19,94 @@ export type ZipArchive = {
   entries: ReadonlyMap<string, ZipEntry>;
   /** Rejects with an `ArchiveError` when the entry is absent, damaged or too large. */
   readEntry: (name: string, options: ReadOptions) => Promise<Uint8Array>;
+  /** Like `readEntry`, but passes the bytes to `onChunk` in order instead of holding them all. */
+  streamEntry: (
+    name: string,
+    options: ReadOptions,
+    onChunk: (chunk: Uint8Array) => void,
+  ) => Promise<void>;
 };
 
-async function inflateEntry(
+type UnpackSlice = (slice: Uint8Array, isLastSlice: boolean) => Uint8Array[];
+
+function createSliceUnpacker({ name, isDeflated }: ZipEntry): UnpackSlice {
+  if (!isDeflated) return (slice) => [slice];
+  const chunks: Uint8Array[] = [];
+  const inflater = new Inflate((chunk) => chunks.push(chunk));
+  return (slice, isLastSlice) => {
+    try {
+      inflater.push(slice, isLastSlice);
+    } catch (error) {
+      throw new ArchiveError('damaged', `entry "${name}" failed to inflate: ${error}`);
+    }
+    return chunks.splice(0);
+  };
+}
+
+function createSizeError({ name, sizeBytes }: ZipEntry): ArchiveError {
+  return new ArchiveError('damaged', `entry "${name}" does not unpack to ${sizeBytes} bytes`);
+}
+
+async function streamEntryData(
   file: ReadableFile,
   entry: ZipEntry,
-  dataOffset: number,
   onProgress: ReadOptions['onProgress'],
-): Promise<Uint8Array> {
-  const output = new Uint8Array(entry.sizeBytes);
-  let outputBytes = 0;
-  // `set` throws as soon as the data exceeds its declared size.
-  const inflater = new Inflate((chunk) => {
-    output.set(chunk, outputBytes);
-    outputBytes += chunk.length;
-  });
-
+  onChunk: (chunk: Uint8Array, outputOffset: number) => void,
+): Promise<void> {
+  const unpackSlice = createSliceUnpacker(entry);
+  const dataOffset = await readDataOffset(file, entry);
   const endOffset = dataOffset + entry.packedBytes;
+  let outputBytes = 0;
+
   for (let offset = dataOffset; offset < endOffset; offset += READ_CHUNK_BYTES) {
-    const chunk = await file.readBytes(offset, Math.min(offset + READ_CHUNK_BYTES, endOffset));
-    for (let index = 0; index < chunk.length; index += INFLATE_SLICE_BYTES) {
-      const isLastSlice = offset + index + INFLATE_SLICE_BYTES >= endOffset;
-      try {
-        inflater.push(chunk.subarray(index, index + INFLATE_SLICE_BYTES), isLastSlice);
-      } catch (error) {
-        throw new ArchiveError('damaged', `entry "${entry.name}" failed to inflate: ${error}`);
+    const packed = await file.readBytes(offset, Math.min(offset + READ_CHUNK_BYTES, endOffset));
+    for (let index = 0; index < packed.length; index += SLICE_BYTES) {
+      const isLastSlice = offset + index + SLICE_BYTES >= endOffset;
+      for (const chunk of unpackSlice(packed.subarray(index, index + SLICE_BYTES), isLastSlice)) {
+        if (outputBytes + chunk.length > entry.sizeBytes) throw createSizeError(entry);
+        onChunk(chunk, outputBytes);
+        outputBytes += chunk.length;
       }
       await onProgress?.(outputBytes / Math.max(1, entry.sizeBytes));
     }
   }
-  return output.subarray(0, outputBytes);
+  if (outputBytes < entry.sizeBytes) throw createSizeError(entry);
+}
+
+async function readEntryData(
+  file: ReadableFile,
+  entry: ZipEntry,
+  onProgress: ReadOptions['onProgress'],
+): Promise<Uint8Array> {
+  if (entry.isDeflated) {
+    const output = new Uint8Array(entry.sizeBytes);
+    await streamEntryData(file, entry, onProgress, (chunk, offset) => output.set(chunk, offset));
+    return output;
+  }
+  const dataOffset = await readDataOffset(file, entry);
+  const bytes = await file.readBytes(dataOffset, dataOffset + entry.sizeBytes);
+  if (bytes.length !== entry.sizeBytes) throw createSizeError(entry);
+  return bytes;
 }
 
 /** Reads only the directory of `file`. Rejects with an `ArchiveError` unless it is a whole ZIP. */
 export async function openZipArchive(file: ReadableFile): Promise<ZipArchive> {
   const entries = await readZipDirectory(file);
 
-  async function readEntry(
-    name: string,
-    { maxBytes, onProgress }: ReadOptions,
-  ): Promise<Uint8Array> {
+  function getEntry(name: string, maxBytes: number): ZipEntry {
     const entry = entries.get(name);
     if (!entry) throw new ArchiveError('damaged', `entry "${name}" is absent`);
     if (entry.sizeBytes > maxBytes) {
       throw new ArchiveError('tooLarge', `entry "${name}" exceeds maxBytes ${maxBytes}`);
     }
-
-    const dataOffset = await readDataOffset(file, entry);
-    const bytes = entry.isDeflated
-      ? await inflateEntry(file, entry, dataOffset, onProgress)
-      : await file.readBytes(dataOffset, dataOffset + entry.sizeBytes);
-    if (bytes.length !== entry.sizeBytes) {
-      throw new ArchiveError('damaged', `entry "${name}" is shorter than ${entry.sizeBytes} bytes`);
-    }
-    return bytes;
+    return entry;
   }
 
-  return { entries, readEntry };
+  return {
+    entries,
+    readEntry: async (name, { maxBytes, onProgress }) =>
+      readEntryData(file, getEntry(name, maxBytes), onProgress),
+    streamEntry: async (name, { maxBytes, onProgress }, onChunk) =>
+      streamEntryData(file, getEntry(name, maxBytes), onProgress, onChunk),
+  };
 }

@@ -33,6 +33,8 @@ export type ZipEntry = {
   packedBytes: number;
   headerOffset: number;
   isDeflated: boolean;
+  /** The declared checksum, which reading does not verify. */
+  crc32: number;
 };
 
 async function readView(file: ReadableFile, offset: number, sizeBytes: number): Promise<DataView> {
@@ -105,6 +107,7 @@ function parseEntry(view: DataView, offset: number): { entry: ZipEntry; nextOffs
   const entry = {
     name: new TextDecoder().decode(nameBytes),
     isDeflated: view.getUint16(offset + 10, true) !== STORED_METHOD,
+    crc32: view.getUint32(offset + 16, true),
     packedBytes: view.getUint32(offset + 20, true),
     sizeBytes: view.getUint32(offset + 24, true),
     headerOffset: view.getUint32(offset + 42, true),

@@ -1,0 +1,3 @@
+export function isAnkiPackageName(fileName: string): boolean {
+  return /\.(?:apkg|colpkg)$/i.test(fileName);
+}

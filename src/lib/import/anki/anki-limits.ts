@@ -1,0 +1,6 @@
+import { BYTES_PER_MEGABYTE } from '@/lib/limits';
+
+export const MAX_PACKAGE_GIGABYTES = 2;
+export const MAX_COLLECTION_BYTES = 500 * BYTES_PER_MEGABYTE;
+export const MAX_ANKI_MEDIA_BYTES = 20 * BYTES_PER_MEGABYTE;
+export const MAX_ANKI_CARD_COUNT = 100_000;
