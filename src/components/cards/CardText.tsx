@@ -1,32 +1,30 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/content/Text';
-import { applyOpacity, moduleColors } from '@/constants/theme';
 import type { TextSegment } from '@/lib/cards/render-card';
+import { getSpokenText } from '@/lib/cards/spoken-text';
+import { buildStyledRuns } from '@/lib/cards/styled-runs';
 
-export type CardTextProps = Pick<
-  ComponentProps<typeof Text>,
-  'variant' | 'color' | 'isCentered' | 'numberOfLines' | 'style'
->;
+import type { FlowTextProps } from './text/flow-font';
+import { FlowText } from './text/FlowText';
+
+export type CardTextProps = FlowTextProps;
 
 type Props = CardTextProps & { segments: TextSegment[] };
 
-/** Draws the text of a card in every mode, list and preview. */
+/** Draws the text of a card, with its blanks, formulas and furigana, in every mode and list. */
 export function CardText({ segments, ...textProps }: Props): ReactNode {
-  return (
-    <Text {...textProps}>
-      {segments.map(({ kind, text }, index) =>
-        kind === 'text' ? (
-          text
-        ) : (
-          <NativeText key={index} style={styles.blank}>{` ${text} `}</NativeText>
-        ),
-      )}
-    </Text>
-  );
-}
+  const { t } = useTranslation();
+  const runs = useMemo(() => buildStyledRuns(segments), [segments]);
 
-const styles = StyleSheet.create({
-  blank: { color: moduleColors.study, backgroundColor: applyOpacity(moduleColors.study, 0.16) },
-});
+  if (runs.every(({ kind, style }) => kind === 'plain' && style === 'text')) {
+    return <Text {...textProps}>{runs.map(({ text }) => text).join('')}</Text>;
+  }
+
+  const labels = segments.map(({ kind, text }) => {
+    if (kind !== 'blank') return text;
+    return text === '…' ? t('cards.blank') : t('cards.blankWithHint', { hint: text });
+  });
+  return <FlowText runs={runs} label={getSpokenText(labels.join(''))} {...textProps} />;
+}

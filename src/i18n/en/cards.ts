@@ -1,4 +1,27 @@
 export const cards = {
+  blank: 'blank',
+  blankWithHint: 'blank ({{hint}})',
+  image: {
+    title: 'Picture',
+    enlarge: 'Enlarge picture',
+    close: 'Close picture',
+    missing: 'This picture is missing',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    zoomHint: 'Pinch or double-tap to zoom',
+    pan: { left: 'Look left', up: 'Look up', down: 'Look down', right: 'Look right' },
+  },
+  sound: {
+    play: 'Play sound',
+    playNumbered: 'Play sound {{soundNumber}}',
+    stop: 'Stop sound',
+    failed: 'This device can’t play that sound. It may be damaged or in another format.',
+    missing: 'Sound missing',
+    missingHelp: 'This sound isn’t on the device. You can remove it by editing the card.',
+  },
+  occlusion: {
+    defaultPrompt: 'Name the hidden part',
+  },
   picker: {
     camera: 'Take a photo',
     library: 'Choose from your photos',

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { createExpoReadableFile } from '@/services/files/expo-readable-file';
 
@@ -19,6 +20,10 @@ export const expoMediaStorage: MediaStorage = {
     try {
       file.create({ intermediates: true, overwrite: true });
       await file.write(bytes);
+      // On a nearly full disk, Android can write only a part without throwing.
+      if (file.size !== bytes.length) {
+        throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to "${fileName}"`);
+      }
     } catch (error) {
       if (file.exists) file.delete();
       throw error;
@@ -34,7 +39,8 @@ export const expoMediaStorage: MediaStorage = {
 
   async listFileNames() {
     const directory = getDirectory();
-    return directory.exists ? directory.list().map(({ name }) => name) : [];
+    // `Directory.list` blocks while it builds a native object for each file.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
 
   deleteFile: async (fileName) => findFile(fileName)?.delete(),

@@ -11,11 +11,13 @@ import type { ImageSize } from '@/lib/media/image-size';
 
 type Props = {
   fileName: string;
-  contentFit: 'contain' | 'cover';
+  contentFit: 'contain' | 'cover' | 'fill';
   /** Shown under the placeholder's icon. */
   missingLabel?: string;
   onLoad?: (size: ImageSize) => void;
   style: StyleProp<ViewStyle>;
+  /** Drawn over the image, but not over the placeholder. */
+  children?: ReactNode;
 };
 
 /** A file of `MediaStorage` on a light backing, or a placeholder when it is missing or damaged. */
@@ -25,6 +27,7 @@ export function StoredImage({
   missingLabel,
   onLoad,
   style,
+  children,
 }: Props): ReactNode {
   const uri = useMediaUri(fileName);
   const [failedFileName, setFailedFileName] = useState<string>();
@@ -56,6 +59,7 @@ export function StoredImage({
           style={styles.image}
         />
       )}
+      {children}
     </View>
   );
 }
@@ -68,5 +72,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.fill,
   },
-  image: { ...StyleSheet.absoluteFill, backgroundColor: colors.text },
+  image: { ...StyleSheet.absoluteFill, backgroundColor: colors.imageBacking },
 });
