@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/content/Text';
 import type { TextSegment } from '@/lib/cards/render-card';
 import { getSpokenText } from '@/lib/cards/spoken-text';
-import { buildStyledRuns } from '@/lib/cards/styled-runs';
+import { buildStyledRuns, isPlainRun } from '@/lib/cards/styled-runs';
 
 import type { FlowTextProps } from './text/flow-font';
 import { FlowText } from './text/FlowText';
@@ -18,7 +18,7 @@ export function CardText({ segments, ...textProps }: Props): ReactNode {
   const { t } = useTranslation();
   const runs = useMemo(() => buildStyledRuns(segments), [segments]);
 
-  if (runs.every(({ kind, style }) => kind === 'plain' && style === 'text')) {
+  if (runs.every(isPlainRun)) {
     return <Text {...textProps}>{runs.map(({ text }) => text).join('')}</Text>;
   }
 

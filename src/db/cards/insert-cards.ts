@@ -1,10 +1,10 @@
-import type { Transaction } from '@/db/database';
+import type { Database, Transaction } from '@/db/database';
 import { findSet } from '@/db/library/sets';
 import { CardLimitError } from '@/db/pro/card-limit-error';
 import { cards, type Card } from '@/db/schema/library';
 import { prepareInsert } from '@/db/sql/prepare-insert';
 import { replaceNulCharacters } from '@/db/sql/replace-nul-characters';
-import type { NoteContent, NoteDraft } from '@/lib/cards/card-content';
+import type { CardVariant, NoteContent, NoteDraft } from '@/lib/cards/card-content';
 import { listCardVariants } from '@/lib/cards/card-variants';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 import { buildCardSearchText } from '@/lib/search/normalize-search-text';
@@ -41,7 +41,7 @@ export function buildCardRows(
   { now, generateId }: Pick<Transaction, 'now' | 'generateId'>,
   note: NoteDraft,
   hasReverse: boolean,
-): NewCardRow[] {
+): (NewCardRow & CardVariant)[] {
   const variants = listCardVariants(note, hasReverse);
   const noteId = variants.length > 1 ? generateId() : null;
   const contentColumns = buildContentColumns(note);
@@ -58,6 +58,12 @@ export function buildCardRows(
   }));
 }
 
+export function appendCardRows(database: Database, setId: string, rows: NewCardRow[]): void {
+  const firstPosition = getNextPosition(database, setId);
+  const insertCard = prepareInsert(database, cards);
+  rows.forEach((row, index) => insertCard({ setId, position: firstPosition + index, ...row }));
+}
+
 /**
  * Appends the cards of `notes` to `setId`.
  * @throws CardLimitError when the total would exceed `FREE_CARD_LIMIT` without Pro.
@@ -71,8 +77,5 @@ export function insertCards(
   const hasReverse = findSet(database, setId)?.hasReverseCards ?? false;
   const rows = notes.flatMap((note) => buildCardRows(transaction, note, hasReverse));
   assertCardLimit(transaction, rows.length);
-
-  const firstPosition = getNextPosition(database, setId);
-  const insertCard = prepareInsert(database, cards);
-  rows.forEach((row, index) => insertCard({ setId, position: firstPosition + index, ...row }));
+  appendCardRows(database, setId, rows);
 }

@@ -1,68 +1,87 @@
-import { useRef, useState } from 'react';
+import type { Href } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CardText } from '@/db/cards/cards';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
 import { useLeaveGuard, type LeaveGuard } from '@/hooks/navigation/use-leave-guard';
-import { getLengthError } from '@/i18n/text-errors';
-import { MAX_BACK_LENGTH, MAX_FRONT_LENGTH } from '@/lib/limits';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
+import { getNoteErrors, type NoteErrors } from '@/i18n/note-errors';
+import type { NoteContent, NoteDraft } from '@/lib/cards/card-content';
+import {
+  buildNoteContent,
+  createEditorDraft,
+  type EditorDraft,
+} from '@/lib/cards/editor/editor-draft';
+
+/** Receives a valid, trimmed note and returns whether it was saved. */
+type SaveNote = (note: NoteContent) => boolean;
 
 export type CardForm = {
-  draft: CardText;
-  errors: Partial<CardText>;
+  draft: EditorDraft;
+  initialDraft: EditorDraft;
+  /** `draft` as it would be saved. */
+  note: NoteContent;
+  errors: NoteErrors;
+  /** The number of times that `saveAndReset` has emptied the form. */
+  resetCount: number;
+  fallbackHref: Href;
   leaveGuard: LeaveGuard;
-  updateDraft: (changes: Partial<CardText>) => void;
-  resetDraft: () => void;
-  /** Passes a valid, trimmed draft to `save` until that succeeds once. Returns whether it did. */
-  submitDraft: (save: (cardText: CardText) => boolean) => boolean;
-  /** Leaves the screen, after a prompt if the draft has changes. */
-  requestClose: () => void;
+  updateDraft: (changes: Partial<EditorDraft>) => void;
+  saveAndClose: (saveNote: SaveNote) => void;
+  saveAndReset: (saveNote: SaveNote) => void;
   /** Leaves the screen without a prompt. */
   closeForm: () => void;
 };
 
-/** The state of the editor for a card of `setId`. */
-export function useCardForm(setId: string, initialText: CardText): CardForm {
+/** The state of the card editor. Leaving it leads to `fallbackHref` after a deep link. */
+export function useCardForm(initialNote: NoteDraft, fallbackHref: Href): CardForm {
   const { t } = useTranslation();
-  const goBack = useGoBack({ pathname: '/sets/[setId]', params: { setId } });
-  const [draft, setDraft] = useState(initialText);
-  const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false);
-  const savedDraftRef = useRef<CardText | null>(null);
-  const leaveGuard = useLeaveGuard(
-    draft.front !== initialText.front || draft.back !== initialText.back,
-  );
+  const goBack = useGoBack(fallbackHref);
+  const [initialDraft] = useState(() => createEditorDraft(initialNote));
+  const [draft, setDraft] = useState(initialDraft);
+  const [hasAttemptedSave, setHasAttemptedSave] = useState(false);
+  const [resetCount, setResetCount] = useState(0);
+  const leaveGuard = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(initialDraft));
 
-  const front = draft.front.trim();
-  const back = draft.back.trim();
-  const errors = {
-    front:
-      hasAttemptedSubmit && front === ''
-        ? t('setDetail.editor.frontRequired')
-        : getLengthError(front, MAX_FRONT_LENGTH),
-    back: getLengthError(back, MAX_BACK_LENGTH),
-  };
-  const isValid = front !== '' && !errors.front && !errors.back;
+  const note = buildNoteContent(draft);
+  const errors = getNoteErrors(note, draft.deletions.length);
+  const isFrontEmpty = note.front === '' && note.frontMedia.length === 0;
+  if (isFrontEmpty && hasAttemptedSave) errors.front = t('cards.editor.frontRequired');
+
+  function submitNote(saveNote: SaveNote): boolean {
+    setHasAttemptedSave(true);
+    return !isFrontEmpty && !Object.values(errors).some(Boolean) && saveNote(note);
+  }
+
+  function closeForm(): void {
+    leaveGuard.allowLeave();
+    goBack();
+  }
+
+  const saveAndClose = useSingleFlight((saveNote: SaveNote) => {
+    const isSaved = submitNote(saveNote);
+    if (isSaved) closeForm();
+    return isSaved;
+  });
+
+  function saveAndReset(saveNote: SaveNote): void {
+    if (!submitNote(saveNote)) return;
+    setDraft(initialDraft);
+    setHasAttemptedSave(false);
+    setResetCount(resetCount + 1);
+  }
 
   return {
     draft,
+    initialDraft,
+    note,
     errors,
+    resetCount,
+    fallbackHref,
     leaveGuard,
     updateDraft: (changes) => setDraft((previousDraft) => ({ ...previousDraft, ...changes })),
-    resetDraft() {
-      setDraft(initialText);
-      setHasAttemptedSubmit(false);
-    },
-    submitDraft(save) {
-      if (savedDraftRef.current === draft) return false;
-      setHasAttemptedSubmit(true);
-      const isSaved = isValid && save({ front, back });
-      if (isSaved) savedDraftRef.current = draft;
-      return isSaved;
-    },
-    requestClose: goBack,
-    closeForm() {
-      leaveGuard.allowLeave();
-      goBack();
-    },
+    saveAndClose,
+    saveAndReset,
+    closeForm,
   };
 }

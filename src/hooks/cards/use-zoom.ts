@@ -96,7 +96,11 @@ export function useZoom(contentSize: ImageSize, frameSize: ImageSize): Zoom {
     zoomOut: () => zoomTo(settledScale / SCALE_STEP),
     panToward(direction) {
       const { x, y } = transform.get();
-      animateTo({ x: x - direction.x * centerX, y: y - direction.y * centerY, scale: settledScale });
+      animateTo({
+        x: x - direction.x * centerX,
+        y: y - direction.y * centerY,
+        scale: settledScale,
+      });
     },
   };
 }

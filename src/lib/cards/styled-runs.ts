@@ -14,6 +14,10 @@ type TexMode = 'math' | 'chemistry' | 'text';
 
 export type StyledRun = TextRun & { style: TextSegment['kind'] };
 
+export function isPlainRun({ kind, style }: StyledRun): boolean {
+  return kind === 'plain' && style === 'text';
+}
+
 /** Returns the mode in which TeX reads whatever follows `tex`. */
 function getTexMode(tex: string): TexMode {
   const modes: TexMode[] = [];

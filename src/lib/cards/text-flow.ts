@@ -87,7 +87,11 @@ function buildParagraph(line: Fragment[]): Paragraph {
     if (isSpace(fragment)) {
       if (word) word.hasTrailingSpace = true;
       else paragraph.indentLength = fragment.text.length;
-    } else if (word && previous?.style === fragment.style && [fragment, previous].every(isOpposite)) {
+    } else if (
+      word &&
+      previous?.style === fragment.style &&
+      [fragment, previous].every(isOpposite)
+    ) {
       // A phrase in the opposite direction stays one text, in which the platform orders the words.
       previous.text += (word.hasTrailingSpace ? ' ' : '') + fragment.text;
       previous.isPillEnd = fragment.isPillEnd;
@@ -103,7 +107,9 @@ function buildParagraph(line: Fragment[]): Paragraph {
 
 /** Groups `runs` into the paragraphs and words of a wrapping layout. */
 export function buildParagraphs(runs: StyledRun[]): Paragraph[] {
-  return splitAtLineBreaks(buildFragments(runs)).flatMap(isolateDisplayFormulas).map(buildParagraph);
+  return splitAtLineBreaks(buildFragments(runs))
+    .flatMap(isolateDisplayFormulas)
+    .map(buildParagraph);
 }
 
 /** Prepares `runs` for a list row: one paragraph of about `maxLength` characters, without readings. */

@@ -2,7 +2,7 @@
 const FORMULA_TOKEN = /\\[\\()[\]]/g;
 
 /** Kanji with any kana ending, then a kana reading in brackets: "食[た]" or "食べる[たべる]". */
-const FURIGANA = /([\d０-９々〆ヶ\u3400-\u9fff]{1,12}[ぁ-ゖ]{0,4})\[([ぁ-ゖァ-ー]{1,30})\]/g;
+export const FURIGANA = /([\d０-９々〆ヶ\u3400-\u9fff]{1,12}[ぁ-ゖ]{0,4})\[([ぁ-ゖァ-ー]{1,30})\]/g;
 
 /** Anki puts a space before each word with a reading: the one in "お 茶[ちゃ]". */
 const FURIGANA_SEPARATOR = /(^|[\u3000-\u9fff\uff00-\uffef]) $/;

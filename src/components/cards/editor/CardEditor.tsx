@@ -1,73 +1,70 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { TextField } from '@/components/ui/inputs/TextField';
+import { Button } from '@/components/ui/buttons/Button';
+import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
-import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { DiscardDialog } from '@/components/ui/overlays/DiscardDialog';
 import { spacing } from '@/constants/theme';
+import type { CardSet } from '@/db/schema/library';
 import type { CardForm } from '@/hooks/cards/use-card-form';
 
+import { NoteFields } from './NoteFields';
+import { NoteSummary } from './NoteSummary';
+
 type Props = {
-  setName: string;
-  subtitle: string;
+  title: string;
   form: CardForm;
-  footer: ReactNode;
+  set?: CardSet;
   headerAction?: ReactNode;
-  frontInputRef?: Ref<TextInput>;
+  onSave: () => void;
+  onSaveAndAdd?: () => void;
 };
 
-/** The screen layout that adding and editing a card share. */
+/** The screen for a new, saved or previewed card. It does not use the database. */
 export function CardEditor({
-  setName,
-  subtitle,
+  title,
   form,
-  footer,
+  set,
   headerAction,
-  frontInputRef,
+  onSave,
+  onSaveAndAdd,
 }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen
       header={
-        <SessionHeader title={setName} subtitle={subtitle} onClose={form.requestClose}>
+        <Header title={title} fallbackHref={form.fallbackHref}>
           {headerAction}
-        </SessionHeader>
+        </Header>
       }
-      footer={footer}
+      footer={
+        <View style={styles.buttons}>
+          {onSaveAndAdd && (
+            <Button
+              label={t('cards.editor.saveAndAdd')}
+              variant="secondary"
+              onPress={onSaveAndAdd}
+              style={styles.button}
+            />
+          )}
+          <Button label={t('common.save')} onPress={onSave} style={styles.button} />
+        </View>
+      }
     >
-      <ScrollContent contentStyle={styles.content}>
-        <TextField
-          ref={frontInputRef}
-          label={t('setDetail.editor.front')}
-          placeholder={t('setDetail.editor.frontPlaceholder')}
-          value={form.draft.front}
-          onChangeText={(front) => form.updateDraft({ front })}
-          error={form.errors.front}
-          autoFocus={form.draft.front === ''}
-          multiline
-          style={styles.frontInput}
-        />
-        <TextField
-          label={t('setDetail.editor.back')}
-          placeholder={t('setDetail.editor.backPlaceholder')}
-          value={form.draft.back}
-          onChangeText={(back) => form.updateDraft({ back })}
-          error={form.errors.back}
-          multiline
-          style={styles.backInput}
-        />
+      <ScrollContent>
+        <NoteFields key={form.resetCount} form={form} />
+        <NoteSummary note={form.note} set={set} />
       </ScrollContent>
       <DiscardDialog guard={form.leaveGuard} />
     </Screen>
   );
 }
 
-// Past `maxHeight` a field scrolls, which keeps its error in view.
+// The buttons size to their labels, since the longer one would wrap at half the width.
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl },
-  frontInput: { minHeight: 104, maxHeight: 180 },
-  backInput: { minHeight: 152, maxHeight: 280 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1 },
 });

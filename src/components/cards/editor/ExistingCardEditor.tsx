@@ -1,17 +1,19 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/buttons/Button';
+import { CardLimitDialog } from '@/components/pro/CardLimitDialog';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
-import { updateCardText } from '@/db/cards/update-note';
+import { countAddedCards, updateNote } from '@/db/cards/update-note';
 import { findSet } from '@/db/library/sets';
 import type { Card } from '@/db/schema/library';
 import { useCardForm } from '@/hooks/cards/use-card-form';
+import { useRequirePro } from '@/hooks/pro/use-pro';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useTrashActions } from '@/hooks/trash/use-trash-actions';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
+import type { NoteContent } from '@/lib/cards/card-content';
 
 import { CardEditor } from './CardEditor';
 
@@ -19,17 +21,23 @@ type Props = { card: Card };
 
 export function ExistingCardEditor({ card }: Props): ReactNode {
   const { t } = useTranslation();
-  const { commit } = useRuntime();
+  const { commit, database, showToast } = useRuntime();
   const { trashCards } = useTrashActions();
+  const requirePro = useRequirePro();
   const set = useQuery(findSet, card.setId);
-  const form = useCardForm(card.setId, card);
+  const form = useCardForm(card, { pathname: '/sets/[setId]', params: { setId: card.setId } });
+  const [isOverLimit, setIsOverLimit] = useState(false);
 
-  function saveCard(): void {
-    const isSaved = form.submitDraft(
-      (cardText) =>
-        commit((transaction) => updateCardText(transaction, card.id, cardText)).isCommitted,
-    );
-    if (isSaved) form.closeForm();
+  function saveNote(note: NoteContent): boolean {
+    const result = commit((transaction) => updateNote(transaction, card.id, note));
+    if (!result.isCommitted) {
+      setIsOverLimit(result.cause === 'cardLimit');
+      return false;
+    }
+    const { trashedCount } = result.value;
+    if (trashedCount > 0)
+      showToast({ message: t('cards.editor.trashed', { count: trashedCount }) });
+    return true;
   }
 
   const deleteCard = useSingleFlight(() => {
@@ -39,18 +47,23 @@ export function ExistingCardEditor({ card }: Props): ReactNode {
   });
 
   return (
-    <CardEditor
-      subtitle={t('setDetail.editor.edit')}
-      setName={set?.name ?? ''}
-      form={form}
-      headerAction={
-        <IconButton
-          symbol={icons.trash}
-          label={t('setDetail.editor.delete')}
-          onPress={deleteCard}
+    <>
+      <CardEditor
+        title={t('cards.editor.edit')}
+        form={form}
+        set={set}
+        headerAction={
+          <IconButton symbol={icons.trash} label={t('cards.editor.delete')} onPress={deleteCard} />
+        }
+        onSave={() => form.saveAndClose(saveNote)}
+      />
+      {isOverLimit && (
+        <CardLimitDialog
+          addedCount={countAddedCards(database, card, form.note)}
+          onOpenPaywall={() => requirePro('cardLimit', () => form.saveAndClose(saveNote))}
+          onClose={() => setIsOverLimit(false)}
         />
-      }
-      footer={<Button label={t('common.save')} onPress={saveCard} />}
-    />
+      )}
+    </>
   );
 }

@@ -1,22 +1,19 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { CardLimitDialog } from '@/components/pro/CardLimitDialog';
-import { Button } from '@/components/ui/buttons/Button';
-import { spacing } from '@/constants/theme';
-import { type CardText } from '@/db/cards/cards';
 import { insertCards } from '@/db/cards/insert-cards';
 import type { CardSet } from '@/db/schema/library';
 import { useCardForm } from '@/hooks/cards/use-card-form';
 import { useRequirePro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { listCardVariants } from '@/lib/cards/card-variants';
 
 import { CardEditor } from './CardEditor';
 
-const EMPTY_CARD_TEXT: CardText = { front: '', back: '' };
+const EMPTY_NOTE = { front: '', back: '' };
 
-type NextStep = 'close' | 'addAnother';
+type SaveAction = 'saveAndClose' | 'saveAndReset';
 
 type Props = { set: CardSet };
 
@@ -24,63 +21,38 @@ export function NewCardEditor({ set }: Props): ReactNode {
   const { t } = useTranslation();
   const { commit, showToast } = useRuntime();
   const requirePro = useRequirePro();
-  const form = useCardForm(set.id, EMPTY_CARD_TEXT);
-  const frontInputRef = useRef<TextInput>(null);
-  const [blockedStep, setBlockedStep] = useState<NextStep | null>(null);
+  const form = useCardForm(EMPTY_NOTE, { pathname: '/sets/[setId]', params: { setId: set.id } });
+  const [blockedAction, setBlockedAction] = useState<SaveAction | null>(null);
+  const cardCount = listCardVariants(form.note, set.hasReverseCards).length;
 
-  function saveCard(nextStep: NextStep): void {
-    const isSaved = form.submitDraft((cardText) => {
-      const result = commit((transaction) => insertCards(transaction, set.id, [cardText]));
-      if (!result.isCommitted && result.cause === 'cardLimit') setBlockedStep(nextStep);
+  function saveNote(action: SaveAction): void {
+    form[action]((note) => {
+      const result = commit((transaction) => insertCards(transaction, set.id, [note]));
+      if (result.isCommitted) {
+        showToast({ message: t('cards.editor.added', { count: cardCount }), tone: 'success' });
+      } else if (result.cause === 'cardLimit') {
+        setBlockedAction(action);
+      }
       return result.isCommitted;
     });
-    if (!isSaved) return;
-
-    showToast({ message: t('setDetail.editor.added'), tone: 'success' });
-    if (nextStep === 'close') {
-      form.closeForm();
-    } else {
-      form.resetDraft();
-      frontInputRef.current?.focus();
-    }
   }
 
   return (
     <>
       <CardEditor
-        subtitle={t('setDetail.editor.new')}
-        setName={set.name}
+        title={t('cards.editor.new')}
         form={form}
-        frontInputRef={frontInputRef}
-        footer={
-          <View style={styles.buttons}>
-            <Button
-              label={t('setDetail.editor.saveAndAdd')}
-              variant="secondary"
-              onPress={() => saveCard('addAnother')}
-              style={styles.button}
-            />
-            <Button
-              label={t('common.save')}
-              onPress={() => saveCard('close')}
-              style={styles.button}
-            />
-          </View>
-        }
+        set={set}
+        onSave={() => saveNote('saveAndClose')}
+        onSaveAndAdd={() => saveNote('saveAndReset')}
       />
-      {blockedStep && (
+      {blockedAction && (
         <CardLimitDialog
-          addedCount={1}
-          onOpenPaywall={() => requirePro('cardLimit', () => saveCard(blockedStep))}
-          onClose={() => setBlockedStep(null)}
+          addedCount={cardCount}
+          onOpenPaywall={() => requirePro('cardLimit', () => saveNote(blockedAction))}
+          onClose={() => setBlockedAction(null)}
         />
       )}
     </>
   );
 }
-
-// The buttons size to their labels, since the longer one would wrap at half the width.
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1 },
-});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
-import type { Point } from '@/lib/cards/occlusion-boxes';
+import type { Point } from '@/lib/cards/editor/occlusion-boxes';
 
 const DIRECTIONS = [
   { name: 'left', symbol: icons.arrowLeft, x: -1, y: 0 },
@@ -13,19 +13,17 @@ const DIRECTIONS = [
 
 type Props = {
   getLabel: (directionName: (typeof DIRECTIONS)[number]['name']) => string;
-  isDisabled: boolean;
   /** Receives a unit vector. */
   onPress: (direction: Point) => void;
 };
 
 /** The four buttons that replace a drag. */
-export function ArrowButtons({ getLabel, isDisabled, onPress }: Props): ReactNode {
+export function ArrowButtons({ getLabel, onPress }: Props): ReactNode {
   return DIRECTIONS.map(({ name, symbol, x, y }) => (
     <IconButton
       key={name}
       symbol={symbol}
       label={getLabel(name)}
-      isDisabled={isDisabled}
       isRepeatable
       onPress={() => onPress({ x, y })}
     />

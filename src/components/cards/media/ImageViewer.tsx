@@ -61,7 +61,6 @@ export function ImageViewer({ fileName, masks, size, onClose }: Props): ReactNod
         {zoom.canZoomOut ? (
           <ArrowButtons
             getLabel={(directionName) => t(`cards.image.pan.${directionName}`)}
-            isDisabled={false}
             onPress={zoom.panToward}
           />
         ) : (

@@ -53,5 +53,10 @@ export function MaskedImage({ masks, ...imageProps }: Props): ReactNode {
 const styles = StyleSheet.create({
   covered: { backgroundColor: colors.occlusionMask },
   asked: { zIndex: 1, backgroundColor: colors.occlusionHighlight },
-  revealed: { zIndex: 1, outlineWidth: 2.5, outlineStyle: 'solid', outlineColor: colors.occlusionHighlight },
+  revealed: {
+    zIndex: 1,
+    outlineWidth: 2.5,
+    outlineStyle: 'solid',
+    outlineColor: colors.occlusionHighlight,
+  },
 });

@@ -62,7 +62,9 @@ function convertElement(element: LiteElement): FormulaShape[] {
     case 'g': {
       // Each shape is a native view, so a group without effect is omitted.
       const shapes = convertSvgNodes(children);
-      return Object.keys(props).length === 0 ? shapes : [{ kind: 'group', props, children: shapes }];
+      return Object.keys(props).length === 0
+        ? shapes
+        : [{ kind: 'group', props, children: shapes }];
     }
     case 'text': {
       const text = children.map((child) => ('value' in child ? child.value : '')).join('');

@@ -1,6 +1,5 @@
+import type { OcclusionBox } from '@/lib/cards/card-content';
 import { clampNumber } from '@/lib/number/clamp-number';
-
-import type { OcclusionBox } from './card-content';
 
 const MIN_BOX_EDGE = 0.02;
 const DEFAULT_BOX_SIZE = { width: 0.3, height: 0.12 };

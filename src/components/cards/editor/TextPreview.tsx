@@ -1,0 +1,36 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardText } from '@/components/cards/CardText';
+import { Text } from '@/components/ui/content/Text';
+import { applyOpacity, colors, radii, spacing } from '@/constants/theme';
+import { removeClozeMarks } from '@/lib/cards/cloze';
+import { typesetFormula } from '@/lib/cards/formula/typeset-formula';
+import { renderNoteText } from '@/lib/cards/render-card';
+import { findFormulas } from '@/lib/cards/text-runs';
+
+type Props = { storedText: string };
+
+/** Shows the text being typed as the card will draw it. */
+export const TextPreview = memo(function TextPreview({ storedText }: Props): ReactNode {
+  const { t } = useTranslation();
+  const areFormulasValid = findFormulas(removeClozeMarks(storedText)).every(typesetFormula);
+
+  return (
+    <View style={styles.preview}>
+      <Text variant="label">{t('cards.editor.preview')}</Text>
+      <CardText segments={renderNoteText(storedText)} />
+      {!areFormulasValid && <Text variant="footnote">{t('cards.formula.invalid')}</Text>}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  preview: {
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: applyOpacity(colors.shadow, 0.28),
+  },
+});

@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ArrowButtons } from '@/components/cards/media/ArrowButtons';
+import { Chip } from '@/components/ui/buttons/Chip';
+import { ChipGroup } from '@/components/ui/buttons/ChipGroup';
+import { Text } from '@/components/ui/content/Text';
+import { sizes, spacing } from '@/constants/theme';
+import type { OcclusionBox } from '@/lib/cards/card-content';
+import { moveBox, resizeBox } from '@/lib/cards/editor/occlusion-boxes';
+
+const MODES = ['move', 'resize'] as const;
+/** The distance of one press, as a fraction of the image. */
+const STEP_FRACTION = 0.02;
+
+type Props = { box: OcclusionBox | undefined; onChange: (box: OcclusionBox) => void };
+
+/** Adjusts the selected box without a drag. Without one, it explains the gestures. */
+export function BoxControls({ box, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [selectedMode, setSelectedMode] = useState<(typeof MODES)[number]>('move');
+  const adjustBox = selectedMode === 'move' ? moveBox : resizeBox;
+
+  if (!box) {
+    return (
+      <View style={styles.controls}>
+        <Text variant="secondary" maxFontSizeMultiplier={1.2} isCentered>
+          {t('cards.occlusion.instruction')}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.controls}>
+      <ChipGroup label={t('cards.occlusion.mode')}>
+        {MODES.map((mode) => (
+          <Chip
+            key={mode}
+            label={t(`cards.occlusion.${mode}.label`)}
+            isSelected={mode === selectedMode}
+            onPress={() => setSelectedMode(mode)}
+          />
+        ))}
+      </ChipGroup>
+      <View style={styles.arrows}>
+        <ArrowButtons
+          getLabel={(directionName) => t(`cards.occlusion.${selectedMode}.${directionName}`)}
+          onPress={({ x, y }) =>
+            onChange(adjustBox(box, { x: x * STEP_FRACTION, y: y * STEP_FRACTION }))
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Both states have one height, so that selecting a box does not move the image.
+  controls: {
+    height: 2 * sizes.touchTarget + spacing.md,
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  arrows: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
+});
