@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 import { isInOvertime } from '@/lib/timer/step-timer';
 
-import { flushPromises, restartRuntime } from '../../../test/support/test-runtime';
+import { restartRuntime } from '../../../test/support/test-runtime';
 import {
   buildTimerSettings,
   denyNotifications,
