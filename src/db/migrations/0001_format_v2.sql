@@ -124,9 +124,20 @@ CREATE TABLE `books` (
 	`pages_per_cue` integer NOT NULL,
 	`minutes_per_cue` real NOT NULL,
 	`created_at` integer NOT NULL,
-	`last_read_at` integer,
+	`last_opened_at` integer NOT NULL,
 	`finished_at` integer
 );
+--> statement-breakpoint
+CREATE INDEX `books_by_shelf` ON `books` (`finished_at`,`last_opened_at`);
+--> statement-breakpoint
+CREATE TABLE `focus_birds` (
+	`id` text PRIMARY KEY NOT NULL,
+	`species_id` text NOT NULL,
+	`day_key` text NOT NULL,
+	`earned_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `focus_birds_by_day` ON `focus_birds` (`day_key`,`earned_at`);
 --> statement-breakpoint
 CREATE TABLE `trashed_cards` (
 	`entry_id` text NOT NULL,
@@ -229,9 +240,13 @@ ALTER TABLE `day_activities` ADD `known_count_change` integer DEFAULT 0 NOT NULL
 --> statement-breakpoint
 ALTER TABLE `focus_sessions` ADD `label` text;
 --> statement-breakpoint
+ALTER TABLE `focus_sessions` ADD `seconds_by_day` text;
+--> statement-breakpoint
 CREATE INDEX `focus_sessions_by_start` ON `focus_sessions` (`started_at`);
 --> statement-breakpoint
 ALTER TABLE `reading_sessions` ADD `book_id` text REFERENCES books(id) ON DELETE set null;
+--> statement-breakpoint
+ALTER TABLE `reading_sessions` ADD `seconds_by_day` text;
 --> statement-breakpoint
 CREATE INDEX `reading_sessions_by_book` ON `reading_sessions` (`book_id`,`started_at`);
 --> statement-breakpoint

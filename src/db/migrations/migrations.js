@@ -11,4 +11,4 @@ import m0001 from './0001_format_v2.sql';
 m0001
     }
   }
-// c364bd6cacb21d652003dc37403d65a37f441943
+// 010bbb0aa051f796a0ea7a688f68a82581ea4606

@@ -16,7 +16,12 @@ export function saveReadingSession(
   session: PacerSession,
 ): ReadingSession {
   const { database, now, generateId } = transaction;
-  const row = { id: generateId(), bookId: null, ...buildReadingResult(session, now) };
+  const row = {
+    id: generateId(),
+    bookId: null,
+    secondsByDay: null,
+    ...buildReadingResult(session, now),
+  };
   database.insert(readingSessions).values(row).run();
   for (const [dayKey, readingSec] of splitSecondsByDay(session.stopwatch.intervals)) {
     incrementDayCounts(transaction, dayKey, { readingSec });

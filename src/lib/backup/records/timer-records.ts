@@ -4,16 +4,20 @@ import { soundVolumesSchema } from '@/lib/ambience/volumes';
 import {
   countSchema,
   createTextSchema,
+  dayKeySchema,
   idSchema,
   mediaFileNameSchema,
   timestampSchema,
 } from '@/lib/backup/value-schemas';
 import { MAX_MIX_NAME_LENGTH } from '@/lib/limits';
+import { PALETTE_IDS } from '@/lib/settings/settings';
 import {
   focusMinutesSchema,
   minutesPerCueSchema,
   pagesPerCueSchema,
 } from '@/lib/timer/timer-preferences';
+
+const secondsByDaySchema = v.nullable(v.record(dayKeySchema, countSchema));
 
 export const bookSchema = v.object({
   id: idSchema,
@@ -25,7 +29,7 @@ export const bookSchema = v.object({
   pagesPerCue: pagesPerCueSchema,
   minutesPerCue: minutesPerCueSchema,
   createdAt: timestampSchema,
-  lastReadAt: v.nullable(timestampSchema),
+  lastOpenedAt: timestampSchema,
   finishedAt: v.nullable(timestampSchema),
 });
 
@@ -41,6 +45,7 @@ export const readingSessionSchema = v.object({
   startPage: countSchema,
   expectedPage: countSchema,
   actualPage: v.nullable(countSchema),
+  secondsByDay: secondsByDaySchema,
 });
 
 export const focusSessionSchema = v.object({
@@ -50,6 +55,14 @@ export const focusSessionSchema = v.object({
   actualSec: countSchema,
   completed: v.boolean(),
   startedAt: timestampSchema,
+  secondsByDay: secondsByDaySchema,
+});
+
+export const focusBirdSchema = v.object({
+  id: idSchema,
+  speciesId: v.picklist(PALETTE_IDS),
+  dayKey: dayKeySchema,
+  earnedAt: timestampSchema,
 });
 
 export const soundMixSchema = v.object({

@@ -1,0 +1,2 @@
+/** The seconds that a session added to each day key, in the order in which they passed. */
+export type SecondsByDay = Record<string, number>;
