@@ -1,6 +1,9 @@
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
+
 import { createCommonServices } from '@/services/create-common-services';
 import type { Services } from '@/services/services';
 
+import { createSqlJsScratchDatabases } from '../sql-js-scratch-databases';
 import { createPreviewBackupStorage } from './preview-backup-storage';
 import { previewDatabaseFile } from './preview-database-file';
 import { previewFiles } from './preview-files';
@@ -26,6 +29,7 @@ export function createPreviewServices(): Omit<Services, 'billing'> {
     mediaStorage: createPreviewMediaStorage(),
     notificationTaps: { subscribe: () => () => {} },
     notifier: createPreviewNotifier(),
+    scratchDatabases: createSqlJsScratchDatabases(initSqlJs),
     speech: createPreviewSpeech(),
   };
 }

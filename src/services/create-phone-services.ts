@@ -8,6 +8,7 @@ import { createExpoIncomingShares } from './incoming-shares/expo-incoming-shares
 import { expoMediaStorage } from './media/expo-media-storage';
 import { expoNotificationTaps } from './notifications/expo-notification-taps';
 import { createExpoNotifier } from './notifications/expo-notifier';
+import { expoScratchDatabases } from './scratch-database/expo-scratch-databases';
 import type { Services } from './services';
 import { createExpoSpeech } from './speech/expo-speech';
 
@@ -23,6 +24,7 @@ export function createPhoneServices(): Services {
     mediaStorage: expoMediaStorage,
     notificationTaps: expoNotificationTaps,
     notifier: createExpoNotifier(),
+    scratchDatabases: expoScratchDatabases,
     speech: createExpoSpeech(),
   };
 }

@@ -10,6 +10,7 @@ import type { IncomingShares } from './incoming-shares/incoming-shares';
 import type { MediaStorage } from './media/media-storage';
 import type { NotificationTaps, Notifier } from './notifications/notifier';
 import type { Scheduler } from './scheduler/scheduler';
+import type { ScratchDatabases } from './scratch-database/scratch-databases';
 import type { Speech } from './speech/speech';
 
 /** Every device capability that the app uses. Each entry point injects its own implementations. */
@@ -35,5 +36,6 @@ export type Services = {
   notificationTaps: NotificationTaps;
   notifier: Notifier;
   scheduler: Scheduler;
+  scratchDatabases: ScratchDatabases;
   speech: Speech;
 };

@@ -8,6 +8,7 @@ import { createFakeFiles } from '../fakes/files.fake';
 import { createFakeImagePicker } from '../fakes/image-picker.fake';
 import { createFakeIncomingShares } from '../fakes/incoming-shares.fake';
 import { createFakeMediaStorage } from '../fakes/media-storage.fake';
+import { createFakeScratchDatabases } from '../fakes/scratch-databases.fake';
 import { createFakeSpeech } from '../fakes/speech.fake';
 import { createFakeNotificationTaps, createFakeNotifier } from '../notifier.fake';
 
@@ -43,6 +44,7 @@ export function createTestServices({ now, isPro = false, databaseBytes } = {}) {
     notificationTaps: createFakeNotificationTaps(),
     notifier: createFakeNotifier(),
     scheduler: { yieldToInterface: jest.fn(async () => {}) },
+    scratchDatabases: createFakeScratchDatabases(),
     speech: createFakeSpeech(),
   };
 }
