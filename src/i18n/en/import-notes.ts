@@ -178,6 +178,16 @@ export const importNotes = {
   },
   partialCount_one: '{{includedCount, number}} of {{count, number}} card',
   partialCount_other: '{{includedCount, number}} of {{count, number}} cards',
+  csv: {
+    preparing: 'Preparing your file',
+    cardsOmitted_one:
+      'A CSV holds only text, so {{count, number}} picture or sound card was left out.',
+    cardsOmitted_other:
+      'A CSV holds only text, so {{count, number}} picture or sound cards were left out.',
+    mediaOmitted: 'A CSV holds only text, so pictures and sounds were left out.',
+    onlyMedia:
+      'These cards need their pictures or sounds, which a CSV can’t hold. Export a backup instead.',
+  },
   skipped: {
     count_one: '{{count, number}} line skipped',
     count_other: '{{count, number}} lines skipped',
