@@ -1,9 +1,11 @@
 import { migrateDatabase } from '@/db/migrate-database';
 import type { Services } from '@/services/services';
 
+import { createAnkiImportStore, type AnkiImportStore } from './anki/anki-import-store';
 import { startAutomaticBackups } from './backup/automatic-backups';
 import { createBrewStores, type BrewStores } from './brew/brew-stores';
 import { createCoreRuntime, type CoreRuntime } from './core-runtime';
+import { createImportStores, type ImportStores } from './import/import-stores';
 import { readCachedEntitlement } from './pro/entitlement-store';
 import { startDailyReminder } from './reminders/daily-reminder';
 import { startNewCardQueue } from './review/new-card-queue';
@@ -11,7 +13,10 @@ import { createTimerStores, type TimerStores } from './timers/timer-stores';
 import { startTrashExpiry } from './trash/trash-expiry';
 
 /** One running instance of the app, outside React. */
-export type Runtime = CoreRuntime & TimerStores & BrewStores;
+export type Runtime = CoreRuntime &
+  TimerStores &
+  BrewStores &
+  ImportStores & { ankiImportStore: AnkiImportStore };
 
 /** Refreshes the state that other processes own. Start-up does not wait for it. */
 function refreshExternalState({ entitlementStore, notificationStore }: CoreRuntime): void {
@@ -29,7 +34,13 @@ export async function startRuntime(services: Services): Promise<Runtime> {
 
   const core = createCoreRuntime(services, database, cachedEntitlement);
   try {
-    const runtime = { ...core, ...createTimerStores(core), ...createBrewStores(core) };
+    const runtime = {
+      ...core,
+      ...createTimerStores(core),
+      ...createBrewStores(core),
+      ...createImportStores(core),
+      ankiImportStore: createAnkiImportStore(core),
+    };
     startNewCardQueue(core);
     startTrashExpiry(core);
     startDailyReminder(core);
