@@ -11,12 +11,11 @@ export const anki = {
     title: 'Bring your Anki decks',
     message: 'In Anki, choose Export and save an .apkg or .colpkg file. Then open it here.',
   },
-  deckCount_one: '{{count, number}} deck',
-  deckCount_other: '{{count, number}} decks',
   mediaCount_one: '{{count, number}} media file',
   mediaCount_other: '{{count, number}} media files',
   schedule: {
     title: 'Keep review schedule',
+    on_zero: 'None of these cards has been studied',
     on_one: '{{count, number}} studied card keeps its due date',
     on_other: '{{count, number}} studied cards keep their due dates',
     off: 'Every card starts as new',

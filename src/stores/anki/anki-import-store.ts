@@ -8,7 +8,7 @@ import type { ImportResult } from '@/stores/import/import-job';
 import { openAnkiPackage, type AnkiPackage, type AnkiRuntime } from './anki-package';
 import { importAnkiDecks, type DeckSelection, type SkippedItems } from './import-anki-decks';
 
-export type AnkiImportReport = SkippedItems & { cardCount: number; setIds: string[] };
+export type AnkiImportReport = SkippedItems & { cardCount: number; setIds: ReadonlySet<string> };
 
 type AnkiImportStep =
   | { kind: 'idle' }
@@ -66,7 +66,7 @@ export function createAnkiImportStore(runtime: AnkiRuntime): AnkiImportStore {
           const { value, cardCount, setIds } = result;
           enterStep({
             kind: 'finished',
-            report: { ...value, cardCount, setIds: [...new Set(setIds)] },
+            report: { ...value, cardCount, setIds: new Set(setIds) },
           });
         } else if (result.status === 'readFailed') {
           const failure = getAnkiFailure(result.error);

@@ -9,12 +9,15 @@ import { publishStagedSets } from '@/db/import/staged-sets';
 import { i18n } from '@/i18n/i18n';
 import { scaleProgress, type ReportProgress } from '@/lib/jobs/report-progress';
 import { buildMediaFileName } from '@/lib/media/media-file-name';
+import type { MediaStorage } from '@/services/media/media-storage';
 import type { CoreRuntime } from '@/stores/core-runtime';
 
 const STAGING_PROGRESS_FRACTION = 0.95;
 
 export type ImportRuntime = Pick<CoreRuntime, 'database' | 'commit' | 'showToast' | 'jobStore'> & {
-  services: Pick<CoreRuntime['services'], 'clock' | 'generateId' | 'logError' | 'mediaStorage'>;
+  services: Pick<CoreRuntime['services'], 'clock' | 'generateId' | 'logError'> & {
+    mediaStorage: Pick<MediaStorage, 'writeFile' | 'deleteFile'>;
+  };
 };
 
 /** Stores the parts of an import where no screen shows them. */

@@ -1,26 +1,47 @@
-import type { NoteContent } from '@/lib/cards/card-content';
+import type { NoteContent, OcclusionBox } from '@/lib/cards/card-content';
 import { getMediaKind } from '@/lib/media/media-file-name';
 
 import type { AnkiArchive } from './archive/anki-archive';
 import { parseOcclusionMask } from './notes/occlusion-mask';
+import { readPixelSize } from './notes/read-pixel-size';
+import { fitBoxToImage, isInPixels } from './notes/shape-bounds';
 import type { CardSkipReason, ConvertedNote, SkippedMedia } from './types';
 
-export type MediaImporter = {
+const UNIT_SIZE = { width: 1, height: 1 };
+
+type MediaImporter = {
   /** Stores the files of `note`. Resolves to its final content, or to the reason for skipping it. */
   importNoteMedia: (note: ConvertedNote) => Promise<NoteContent | CardSkipReason>;
   skippedMedia: SkippedMedia[];
 };
 
+/** Returns the boxes of an occlusion note in fractions of its image. */
+async function resolveOcclusionBoxes(
+  { readMedia }: AnkiArchive,
+  { content: { occlusionBoxes, frontMedia }, maskName }: ConvertedNote,
+): Promise<OcclusionBox[]> {
+  if (maskName !== undefined) {
+    const mask = await readMedia(maskName);
+    return typeof mask === 'string' ? [] : parseOcclusionMask(new TextDecoder().decode(mask));
+  }
+  if (!occlusionBoxes.some(isInPixels))
+    return occlusionBoxes.map((box) => fitBoxToImage(box, UNIT_SIZE));
+
+  const image = await readMedia(frontMedia[0] ?? '');
+  const size = typeof image === 'string' ? null : readPixelSize(image);
+  return size ? occlusionBoxes.map((box) => fitBoxToImage(box, size)) : [];
+}
+
 /** Holds one file in memory at a time, and stores a file that several notes share once. */
 export function createMediaImporter(
-  { readMedia }: AnkiArchive,
+  archive: AnkiArchive,
   writeMedia: (sourceName: string, bytes: Uint8Array) => Promise<string>,
 ): MediaImporter {
   const storedNames = new Map<string, string | null>();
   const skippedMedia: SkippedMedia[] = [];
 
   async function copyFile(name: string): Promise<string | null> {
-    const result = await readMedia(name);
+    const result = await archive.readMedia(name);
     if (typeof result !== 'string') return writeMedia(name, result);
     skippedMedia.push({ reason: result, name });
     return null;
@@ -33,34 +54,26 @@ export function createMediaImporter(
     return names.flatMap((name) => storedNames.get(name) ?? []);
   }
 
-  async function importContent(
-    content: NoteContent,
-    isBackRequired: boolean,
-  ): Promise<NoteContent | CardSkipReason> {
-    if (content.occlusionBoxes.length > 0) {
+  async function importNoteMedia(note: ConvertedNote): Promise<NoteContent | CardSkipReason> {
+    const content = { ...note.content };
+    const kind = note.cards[0]?.kind;
+    if (kind === 'occlusion') {
       const [imageName = ''] = await importFiles(content.frontMedia.slice(0, 1));
       if (getMediaKind(imageName) !== 'image') return 'missingMedia';
+      content.occlusionBoxes = await resolveOcclusionBoxes(archive, note);
+      if (content.occlusionBoxes.length === 0) return 'unreadableTemplate';
     }
-    if (content.frontMedia.length === 0 && content.backMedia.length === 0) return content;
-
-    const frontMedia = await importFiles(content.frontMedia);
-    if (content.front === '' && frontMedia.length === 0) return 'missingMedia';
-    const backMedia = await importFiles(content.backMedia);
-    if (isBackRequired && content.back === '' && backMedia.length === 0) return 'missingMedia';
-    return { ...content, frontMedia, backMedia };
+    if (content.frontMedia.length > 0) {
+      content.frontMedia = await importFiles(content.frontMedia);
+      if (content.front === '' && content.frontMedia.length === 0) return 'missingMedia';
+    }
+    if (content.backMedia.length > 0) {
+      content.backMedia = await importFiles(content.backMedia);
+      const isBackEmpty = content.back === '' && content.backMedia.length === 0;
+      if (kind === 'basic' && isBackEmpty) return 'missingMedia';
+    }
+    return content;
   }
 
-  return {
-    skippedMedia,
-    async importNoteMedia({ content, cards, maskName }) {
-      if (maskName === undefined) {
-        return importContent(content, cards[0]?.kind === 'basic' && content.backMedia.length > 0);
-      }
-      const mask = await readMedia(maskName);
-      if (typeof mask === 'string') return 'missingMedia';
-      const occlusionBoxes = parseOcclusionMask(new TextDecoder().decode(mask));
-      if (occlusionBoxes.length === 0) return 'unreadableTemplate';
-      return importContent({ ...content, occlusionBoxes }, false);
-    },
-  };
+  return { importNoteMedia, skippedMedia };
 }

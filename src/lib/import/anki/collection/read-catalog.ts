@@ -56,8 +56,16 @@ async function readJsonCatalog(selectRows: SelectRows): Promise<AnkiCatalog> {
 type NamedRow = { id: string; name: string };
 type ConfiguredRow = NamedRow & { config: Uint8Array };
 
-/** Reads schema 18. Its names use Anki's own collation, so no query may compare or sort them. */
+/** SQLite refuses some tables whose columns declare `unicase`, which only Anki implements. */
+async function replaceUnicaseCollation(selectRows: SelectRows): Promise<void> {
+  await selectRows('pragma writable_schema = on');
+  await selectRows("update sqlite_master set sql = replace(sql, 'unicase', 'nocase')");
+  await selectRows('pragma writable_schema = reset');
+}
+
+/** Reads schema 18. No query may search by name, because the indexes keep their `unicase` order. */
 async function readTableCatalog(selectRows: SelectRows): Promise<AnkiCatalog> {
+  await replaceUnicaseCollation(selectRows);
   const decks = await selectRows<NamedRow>('select cast(id as text) as id, name from decks');
   const noteTypes = await selectRows<ConfiguredRow>(
     'select cast(id as text) as id, name, config from notetypes',

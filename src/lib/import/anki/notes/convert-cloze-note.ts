@@ -1,29 +1,60 @@
-import { listClozeNumbers, removeClozeMarks } from '@/lib/cards/cloze';
+import {
+  decodeCloze,
+  listClozeNumbers,
+  splitClozeText,
+  type ClozeDeletion,
+  type ClozePart,
+} from '@/lib/cards/cloze';
 
-import { replaceClozeDeletions, type ClozeDeletion } from './cloze-deletions';
 import type { CardLayout } from '../template/card-layout';
 import { renderContent, type FieldValues } from '../template/render-content';
 import type { AnkiCard, ConvertedNote } from '../types';
 
 const MEDIA_REFERENCE = /<img\b|<audio\b|\[sound:/i;
-/** Stands for the end of a mark until the character after it is known. */
-const MARK_END = '\uFFFF';
+/** A deletion that is asked on several cards: "{{c1,2::Paris}}". */
+const SHARED_DELETION = /\{\{c(\d+(?:,\d+)+)::([^{}]*)\}\}/g;
 
 export function getClozeNumber({ ordinal }: AnkiCard): number {
   return ordinal + 1;
 }
 
-/** Writes the deletions of `clozeNumbers` as marks that `parseCloze` reads, and reveals the rest. */
+/** Rewrites each shared deletion of `html` as one nested deletion per number. */
+export function nestSharedDeletions(html: string): string {
+  if (!html.includes('{{c')) return html;
+  return html.replace(SHARED_DELETION, (_mark, numberList: string, content: string) =>
+    numberList.split(',').reduce((inner, clozeNumber) => `{{c${clozeNumber}::${inner}}}`, content),
+  );
+}
+
+/** Reveals every deletion of `html` but those of `clozeNumbers`, which keep their marks. */
 function keepDeletions(html: string, clozeNumbers: number[]): string {
-  const markedHtml = replaceClozeDeletions(html, ({ numbers, answer, hint }) => {
-    const clozeNumber = numbers.find((number) => clozeNumbers.includes(number));
-    if (clozeNumber === undefined || answer === '') return answer;
-    const flatAnswer = removeClozeMarks(answer.replaceAll(MARK_END, '}}'));
-    const hintSuffix = hint === '' ? '' : `::${hint.replace(/[{}]/g, '')}`;
-    return `{{c${clozeNumber}::${flatAnswer}${hintSuffix}${MARK_END}`;
-  });
-  // `parseCloze` would take a brace that follows a mark, as in a formula, into the answer.
-  return markedHtml.replaceAll(`${MARK_END}}`, '}} }').replaceAll(MARK_END, '}}');
+  const { text, deletions } = decodeCloze(html);
+  const keptDeletions = deletions.filter(({ clozeNumber }) => clozeNumbers.includes(clozeNumber));
+  return keptDeletions.length === deletions.length
+    ? html
+    : writeMarks(text, keptDeletions, 0, text.length);
+}
+
+/** Returns `text` from `start` up to `end` with marks, and consumes the `deletions` in that range. */
+function writeMarks(text: string, deletions: ClozeDeletion[], start: number, end: number): string {
+  const deletion = deletions[0];
+  if (!deletion || deletion.start >= end) return text.slice(start, end);
+  deletions.shift();
+  const answer = writeMarks(text, deletions, deletion.start, deletion.end);
+  const mark = `{{c${deletion.clozeNumber}::${answer}${deletion.hint && `::${deletion.hint}`}}}`;
+  return text.slice(start, deletion.start) + mark + writeMarks(text, deletions, deletion.end, end);
+}
+
+function splitAtCardDeletions(html: string, card: AnkiCard): ClozePart[] {
+  const { text, deletions } = decodeCloze(html);
+  const cardDeletions = deletions.filter(({ clozeNumber }) => clozeNumber === getClozeNumber(card));
+  return splitClozeText({ text, deletions: cardDeletions });
+}
+
+function getAnswerHtml(html: string, card: AnkiCard): string {
+  return splitAtCardDeletions(html, card)
+    .flatMap((part) => (part.kind === 'deletion' ? part.text : []))
+    .join('<br>');
 }
 
 function convertToSiblings(
@@ -49,37 +80,33 @@ function convertToBasicCard(
   layout: CardLayout,
   fieldValues: FieldValues,
   card: AnkiCard,
-  answers: string[],
 ): ConvertedNote {
   const content = renderContent(layout, fieldValues, {
     front: (html) =>
-      replaceClozeDeletions(html, ({ numbers, answer, hint }) =>
-        numbers.includes(getClozeNumber(card)) ? `[${hint || '…'}]` : answer,
-      ),
-    back: () => answers.join('<br>'),
+      splitAtCardDeletions(html, card)
+        .map((part) => (part.kind === 'deletion' ? `[${part.hint || '…'}]` : part.text))
+        .join(''),
+    back: (html) => getAnswerHtml(html, card),
   });
   return { content, cards: [{ kind: 'basic', variant: 0, source: card }] };
 }
 
-/** `cards` become siblings, unless one text cannot mark all `deletions` of their note. */
+/**
+ * Makes siblings of `cards`. The note's other cards are in another deck or an earlier import, so
+ * their deletions lose their marks.
+ */
 export function convertClozeNote(
   layout: CardLayout,
   fieldValues: FieldValues,
   cards: AnkiCard[],
-  deletions: ClozeDeletion[],
 ): ConvertedNote[] {
-  const canShareText = deletions.every(
-    ({ numbers, answer, isNested }) =>
-      numbers.length === 1 && !isNested && !MEDIA_REFERENCE.test(answer),
+  const mediaFields = [...fieldValues.values()].filter((html) => MEDIA_REFERENCE.test(html));
+  const mediaCards = cards.filter((card) =>
+    mediaFields.some((html) => MEDIA_REFERENCE.test(getAnswerHtml(html, card))),
   );
-  if (canShareText) return [convertToSiblings(layout, fieldValues, cards)];
-
-  return cards.map((card) => {
-    const answers = deletions
-      .filter(({ numbers }) => numbers.includes(getClozeNumber(card)))
-      .map(({ answer }) => answer);
-    return answers.some((answer) => MEDIA_REFERENCE.test(answer))
-      ? convertToBasicCard(layout, fieldValues, card, answers)
-      : convertToSiblings(layout, fieldValues, [card]);
-  });
+  const textCards = cards.filter((card) => !mediaCards.includes(card));
+  return [
+    convertToSiblings(layout, fieldValues, textCards),
+    ...mediaCards.map((card) => convertToBasicCard(layout, fieldValues, card)),
+  ];
 }

@@ -1,15 +1,15 @@
 import type { OcclusionBox } from '@/lib/cards/card-content';
+import { parseCloze, type ClozePart } from '@/lib/cards/cloze';
 
-import type { ClozeDeletion } from './cloze-deletions';
 import { getClozeNumber } from './convert-cloze-note';
-import { clipBounds, getPolygonBounds, type Bounds } from './shape-bounds';
+import { getPolygonBounds, hasArea, type Bounds } from './shape-bounds';
 import type { CardLayout } from '../template/card-layout';
 import { renderContent, type FieldValues } from '../template/render-content';
 import type { AnkiCard, ConvertedNote } from '../types';
 
-/** A shape is written as "image-occlusion:rect:left=.1:top=.2:width=.3:height=.4". */
-export function isOcclusionShape({ answer }: ClozeDeletion): boolean {
-  return answer.startsWith('image-occlusion:');
+/** A shape is a deletion: "{{c1::image-occlusion:rect:left=.1:top=.2:width=.3:height=.4}}". */
+export function hasOcclusionShapes(html: string): boolean {
+  return html.includes('::image-occlusion:');
 }
 
 /** Returns `null` for a text label, which hides nothing. */
@@ -22,31 +22,31 @@ function parseShapeBounds(shape: string): Bounds | null {
   const origin = { x: Number(left), y: Number(top) };
   switch (shapeKind) {
     case 'rect':
-      return clipBounds({ ...origin, width: Number(width), height: Number(height) });
+      return { ...origin, width: Number(width), height: Number(height) };
     case 'ellipse':
-      return clipBounds({ ...origin, width: 2 * Number(rx), height: 2 * Number(ry) });
+      return { ...origin, width: 2 * Number(rx), height: 2 * Number(ry) };
     case 'polygon':
-      return clipBounds(getPolygonBounds(points));
+      return getPolygonBounds(points);
     default:
       return null;
   }
 }
 
-function convertShape({ numbers, answer }: ClozeDeletion): OcclusionBox[] {
-  const bounds = parseShapeBounds(answer);
-  return bounds ? numbers.map((variant) => ({ variant, ...bounds })) : [];
+function convertShape(part: ClozePart): OcclusionBox[] {
+  if (part.kind !== 'deletion') return [];
+  const bounds = parseShapeBounds(part.text);
+  return bounds && hasArea(bounds) ? [{ variant: part.clozeNumber, ...bounds }] : [];
 }
 
-/** Converts a note of Anki's own Image Occlusion type, whose `deletions` are shapes. */
+/** Converts a note of Anki's own Image Occlusion type. Its boxes keep Anki's units. */
 export function convertOcclusionNote(
   layout: CardLayout,
   fieldValues: FieldValues,
   cards: AnkiCard[],
-  deletions: ClozeDeletion[],
 ): ConvertedNote {
   const cardNumbers = cards.map(getClozeNumber);
-  const occlusionBoxes = deletions
-    .filter(isOcclusionShape)
+  const occlusionBoxes = [...fieldValues.values()]
+    .flatMap(parseCloze)
     .flatMap(convertShape)
     .filter(({ variant }) => cardNumbers.includes(variant));
   const content = renderContent(layout, fieldValues, { front: () => '', back: () => '' });

@@ -3,9 +3,8 @@ import { convertHtmlToCardText } from '@/lib/import/html/convert-html-to-card-te
 import { MAX_BACK_LENGTH, MAX_FRONT_LENGTH } from '@/lib/limits';
 import { collapseWhitespace } from '@/lib/search/normalize-search-text';
 
-import { listClozeDeletions } from './cloze-deletions';
-import { convertClozeNote } from './convert-cloze-note';
-import { convertOcclusionNote, isOcclusionShape } from './convert-occlusion-note';
+import { convertClozeNote, nestSharedDeletions } from './convert-cloze-note';
+import { convertOcclusionNote, hasOcclusionShapes } from './convert-occlusion-note';
 import { mergeReverseCards } from './merge-reverse-cards';
 import { separateOcclusionMask } from './occlusion-mask';
 import { buildCardLayout, type CardLayout } from '../template/card-layout';
@@ -36,10 +35,9 @@ function convertClozeCards(
   fieldValues: FieldValues,
   cards: AnkiCard[],
 ): ConvertedNote[] {
-  const deletions = [...fieldValues.values()].flatMap(listClozeDeletions);
-  return deletions.some(isOcclusionShape)
-    ? [convertOcclusionNote(layout, fieldValues, cards, deletions)]
-    : convertClozeNote(layout, fieldValues, cards, deletions);
+  return [...fieldValues.values()].some(hasOcclusionShapes)
+    ? [convertOcclusionNote(layout, fieldValues, cards)]
+    : convertClozeNote(layout, fieldValues, cards);
 }
 
 function convertStandardCards(
@@ -68,7 +66,9 @@ function convertNote(
   fields: string[],
   cards: AnkiCard[],
 ): Conversion {
-  const fieldValues = new Map(fieldNames.map((name, index) => [name, fields[index] ?? '']));
+  const fieldValues = new Map(
+    fieldNames.map((name, index) => [name, nestSharedDeletions(fields[index] ?? '')]),
+  );
   const notes =
     isCloze && layouts[0]
       ? convertClozeCards(layouts[0], fieldValues, cards)

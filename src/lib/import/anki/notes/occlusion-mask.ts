@@ -3,7 +3,7 @@ import { Parser } from 'htmlparser2';
 import type { OcclusionBox } from '@/lib/cards/card-content';
 import type { HtmlAttributes } from '@/lib/import/html/html-elements';
 
-import { clipBounds, getPolygonBounds, type Bounds } from './shape-bounds';
+import { fitBoxToImage, getPolygonBounds, hasArea, type Bounds } from './shape-bounds';
 import type { ConvertedNote } from '../types';
 
 // The Image Occlusion Enhanced add-on makes one note per box, and lays an SVG over each side's image.
@@ -64,13 +64,7 @@ export function parseOcclusionMask(svg: string): OcclusionBox[] {
     const bounds = getElementBounds(tagName, attributes);
     canvas ??= bounds;
     if (!bounds || !canvas || !openClassNames.includes(ASKED_SHAPE_CLASS)) return;
-    const clippedBounds = clipBounds({
-      x: bounds.x / canvas.width,
-      y: bounds.y / canvas.height,
-      width: bounds.width / canvas.width,
-      height: bounds.height / canvas.height,
-    });
-    if (clippedBounds) boxes.push({ variant: MASK_VARIANT, ...clippedBounds });
+    if (hasArea(bounds)) boxes.push(fitBoxToImage({ variant: MASK_VARIANT, ...bounds }, canvas));
   }
 
   const handler = { onopentag: openTag, onclosetag: () => openClassNames.pop() };

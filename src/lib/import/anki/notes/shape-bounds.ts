@@ -2,7 +2,12 @@ import type { OcclusionBox } from '@/lib/cards/card-content';
 import { clampNumber } from '@/lib/number/clamp-number';
 import { removeFloatError } from '@/lib/number/remove-float-error';
 
+import type { PixelSize } from './read-pixel-size';
+
 export type Bounds = Omit<OcclusionBox, 'variant'>;
+
+/** A shape in fractions may overhang its image, but not by this much. */
+const MAX_FRACTION = 2;
 
 /** Returns the bounding box of `points`, which lists coordinates as "x,y x,y". */
 export function getPolygonBounds(points: string): Bounds {
@@ -17,11 +22,27 @@ export function getPolygonBounds(points: string): Bounds {
   return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
 }
 
-/** Returns the part of the fractional `bounds` that lies on the image, or `null` if none does. */
-export function clipBounds(bounds: Bounds): Bounds | null {
-  const x = clampNumber(bounds.x, 0, 1);
-  const y = clampNumber(bounds.y, 0, 1);
-  const width = removeFloatError(clampNumber(bounds.x + bounds.width, 0, 1) - x);
-  const height = removeFloatError(clampNumber(bounds.y + bounds.height, 0, 1) - y);
-  return width > 0 && height > 0 ? { x, y, width, height } : null;
+export function hasArea({ x, y, width, height }: Bounds): boolean {
+  return [x, y, width, height].every(Number.isFinite) && width > 0 && height > 0;
+}
+
+/** The first versions of Anki's image occlusion stored pixels instead of fractions. */
+export function isInPixels({ width, height }: Bounds): boolean {
+  return Math.max(width, height) > MAX_FRACTION;
+}
+
+/**
+ * Returns the part of `box` that lies on an image of `size`, in fractions. A box that misses the
+ * image covers all of it, so that its card still hides the answer.
+ */
+export function fitBoxToImage(box: OcclusionBox, size: PixelSize): OcclusionBox {
+  const x = clampNumber(box.x / size.width, 0, 1);
+  const y = clampNumber(box.y / size.height, 0, 1);
+  const width = removeFloatError(clampNumber((box.x + box.width) / size.width, 0, 1) - x);
+  const height = removeFloatError(clampNumber((box.y + box.height) / size.height, 0, 1) - y);
+  const bounds = { x, y, width, height };
+  return {
+    variant: box.variant,
+    ...(hasArea(bounds) ? bounds : { x: 0, y: 0, width: 1, height: 1 }),
+  };
 }

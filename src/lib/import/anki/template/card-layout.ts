@@ -15,6 +15,8 @@ export type CardLayout = {
   name: string;
   front: TemplateNode[];
   back: TemplateNode[];
+  /** The fields that Anki reveals through a hint, a button or a script. They follow the back. */
+  extraFields: { name: string; hasLabel: boolean }[];
   frontFieldNames: ReadonlySet<string>;
   /** The back prints a field of the front again. */
   isFrontRepeated: boolean;
@@ -26,6 +28,8 @@ const COMMENT = /<!--.*?(?:-->|$)/gs;
 const SCRIPT_OR_STYLE = /<(script|style)\b.*?(?:<\/\1\s*>|$)/gis;
 /** An underscore marks a file that belongs to the template, such as its author's logo. */
 const DECORATIVE_IMAGE = /<img\s[^<>]*\bsrc\s*=\s*["']?_[^<>{}]*>/gi;
+/** A link whose content has no field is a control, which would do nothing here. */
+const STATIC_LINK = /<a\s[^<>]*>[^{}]*?<\/a>/gi;
 const FIRST_PRIVATE_USE_CODE_POINT = 0xf0000;
 
 /** Returns what follows `<hr id=answer>`, or all of `html` if it has no such divider. */
@@ -35,7 +39,10 @@ export function extractAnswerHtml(html: string): string {
 }
 
 function parseSide(source: string, fieldNames: string[]): TemplateNode[] | null {
-  const visibleSource = source.replace(SCRIPT_OR_STYLE, '').replace(DECORATIVE_IMAGE, '');
+  const visibleSource = source
+    .replace(SCRIPT_OR_STYLE, '')
+    .replace(DECORATIVE_IMAGE, '')
+    .replace(STATIC_LINK, '');
   const hasUnknownField = listFieldNodes(visibleSource).some(
     ({ name }) => name !== '' && !fieldNames.includes(name) && !BUILT_IN_FIELD_NAMES.includes(name),
   );
@@ -66,18 +73,7 @@ function isFieldComplete({ filters }: FieldNode): boolean {
   return !filters.includes('kanji') && !filters.includes('kana');
 }
 
-function buildFieldParagraph(name: string, hasLabel: boolean): TemplateNode {
-  const nodes: TemplateNode[] = [
-    { kind: 'html', html: hasLabel ? `<p>${name}: ` : '<p>' },
-    { kind: 'field', name, filters: [] },
-  ];
-  return { kind: 'section', name, isNegated: false, nodes };
-}
-
-/**
- * Returns `null` for a malformed template. A field that Anki reveals through a hint, a button or a
- * script is appended to the back. If that applies to the whole front, its first field is the front.
- */
+/** Returns `null` for a malformed template. A front that shows no field becomes its first field. */
 export function buildCardLayout(template: AnkiTemplate, fieldNames: string[]): CardLayout | null {
   const frontSource = template.question.replace(COMMENT, '');
   const backSource = template.answer.replace(COMMENT, '');
@@ -95,19 +91,21 @@ export function buildCardLayout(template: AnkiTemplate, fieldNames: string[]): C
   const shownNames = [...frontFields.filter(isFieldComplete), ...backFields].map(
     ({ name }) => name,
   );
-  const hiddenNames = listFieldNodes(frontSource + backSource)
+  const hiddenNames = listFieldNodes(backSource + frontSource)
     .filter((field) => isNoteField(field) && isFieldComplete(field))
     .filter(({ name, filters }) => !shownNames.includes(name) && !filters.includes('cloze'))
     .map(({ name }) => name);
-  const paragraphs = [...new Set(hiddenNames)].map((name, index) =>
-    buildFieldParagraph(name, index > 0 || backFields.length > 0),
-  );
+  const extraFields = [...new Set(hiddenNames)].map((name, index) => ({
+    name,
+    hasLabel: index > 0 || backFields.length > 0,
+  }));
 
   const frontFieldNames = new Set(frontFields.map(({ name }) => name));
   return {
     name: template.name,
     front,
-    back: [...backNodes, ...paragraphs],
+    back: backNodes,
+    extraFields,
     frontFieldNames,
     isFrontRepeated: backFields.some(({ name }) => frontFieldNames.has(name)),
   };

@@ -9,7 +9,7 @@ const DOCUMENT_TAG = /\[\/?latex\]/i;
 
 const MATH_ENVIRONMENT = String.raw`\{(?:align|alignat|displaymath|eqnarray|equation|gather|multline)\*?\}`;
 const MATH_PATTERNS = [
-  String.raw`\$\$[^$]+\$\$`,
+  String.raw`\$\$.{1,4000}?\$\$`,
   String.raw`(?<!\\)\$[^$]+\$`,
   String.raw`(?<!\\)\\\(.{1,4000}?\\\)`,
   String.raw`(?<!\\)\\\[.{1,4000}?\\\]`,

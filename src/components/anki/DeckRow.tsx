@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/buttons/IconButton';
+import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { icons } from '@/constants/icons';
+import { colors, moduleColors, spacing } from '@/constants/theme';
+import type { DeckSelectionState } from '@/hooks/anki/use-deck-selection';
+import type { DeckPlan } from '@/lib/import/anki/plan-decks';
+
+type Props = {
+  deck: DeckPlan;
+  selection: DeckSelectionState;
+  isExpanded: boolean;
+  onToggleSamples: () => void;
+};
+
+export function DeckRow({ deck, selection, isExpanded, onToggleSamples }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { setName: name, cardCount, newCardCount: newCount } = deck;
+  const isSelected = selection.isSelected(deck);
+
+  if (newCount === 0) {
+    return (
+      <ListRow
+        title={name}
+        subtitle={t('anki.decks.imported')}
+        titleColor={colors.textSecondary}
+        symbol={icons.check}
+        symbolColor={moduleColors.study}
+        maxLineCount={3}
+      />
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <ListRow
+        role="checkbox"
+        aria-checked={isSelected}
+        title={name}
+        subtitle={
+          newCount < cardCount
+            ? t('anki.decks.partlyImported', { newCount, importedCount: cardCount - newCount })
+            : t('common.cardCount', { count: cardCount })
+        }
+        maxLineCount={3}
+        leading={<View style={styles.disclosureSpacer} />}
+        trailing={<CheckIndicator isChecked={isSelected} />}
+        hasChevron={false}
+        onPress={() => selection.setSelected([deck], !isSelected)}
+      />
+      {/* Lies over the row, because screen readers cannot reach a control inside another. */}
+      <View style={styles.disclosure}>
+        <IconButton
+          variant="plain"
+          symbol={isExpanded ? icons.chevronDown : icons.chevronRight}
+          iconSize={14}
+          label={t(isExpanded ? 'anki.decks.hideSamples' : 'anki.decks.showSamples', { name })}
+          onPress={onToggleSamples}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+  disclosureSpacer: { width: 22 },
+  disclosure: { position: 'absolute', left: spacing.xs },
+});
