@@ -1,14 +1,24 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const createProductionConfig = require('../app.config');
+
+/** Removes the push and time-sensitive entitlements, which a free Apple account cannot sign. */
+const withoutEntitlements = (config) =>
+  withEntitlementsPlist(config, (modConfig) => ({ ...modConfig, modResults: {} }));
 
 /** @param {import('expo/config').ConfigContext} context */
 module.exports = (context) => {
-  const config = createProductionConfig(context);
+  const config = createProductionConfig(context, { hasShareExtension: false });
   return {
     ...config,
     name: 'Nuthatch Dev',
     scheme: 'nuthatch-dev',
     platforms: [...config.platforms, 'web'],
-    ios: { ...config.ios, bundleIdentifier: `${config.ios.bundleIdentifier}.dev` },
+    ios: {
+      ...config.ios,
+      bundleIdentifier: `${config.ios.bundleIdentifier}.dev`,
+      entitlements: {},
+    },
     android: {
       ...config.android,
       package: `${config.android.package}.dev`,
@@ -17,6 +27,8 @@ module.exports = (context) => {
         (permission) => permission !== 'android.permission.INTERNET',
       ),
     },
+    // The first plugin's mod runs last.
+    plugins: [withoutEntitlements, ...config.plugins],
     web: {
       name: config.name,
       output: 'single',

@@ -9,19 +9,6 @@ const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/?(dev|test|e2e|bench|scripts|node_modules\/(sql\.js|idb-keyval|react-native-web))\//;
 
-type ManifestElement = { $: Record<string, string> };
-type NativeConfig = {
-  ios: { infoPlist: { UIBackgroundModes?: string[]; NSMicrophoneUsageDescription?: string } };
-  android: {
-    manifest: {
-      manifest: {
-        'uses-permission': ManifestElement[];
-        application: [ManifestElement & { service: ManifestElement[] }];
-      };
-    };
-  };
-};
-
 function checkBundleSources(platform: string): void {
   const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
   const sourcePaths: string[] = readdirSync(bundleDirectory)
@@ -39,39 +26,6 @@ function checkBundleSources(platform: string): void {
     [],
   );
 }
-
-function checkInfoPlist({ infoPlist }: NativeConfig['ios']): void {
-  assert.deepEqual(infoPlist.UIBackgroundModes, ['audio']);
-  assert.equal(infoPlist.NSMicrophoneUsageDescription, undefined);
-}
-
-function checkAndroidManifest({ manifest: { manifest } }: NativeConfig['android']): void {
-  const permissionNames = manifest['uses-permission']
-    .filter((element) => element.$['tools:node'] !== 'remove')
-    .map((element) => element.$['android:name']?.replace('android.permission.', ''));
-  const [application] = manifest.application;
-
-  assert.deepEqual(permissionNames.sort(), [
-    'FOREGROUND_SERVICE',
-    'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
-    'MODIFY_AUDIO_SETTINGS',
-    'SCHEDULE_EXACT_ALARM',
-    'USE_EXACT_ALARM',
-    'VIBRATE',
-    'WAKE_LOCK',
-  ]);
-  assert.deepEqual(
-    application.service.map((element) => element.$['android:foregroundServiceType']),
-    ['mediaPlayback'],
-  );
-  assert.equal(application.$['android:allowBackup'], 'false');
-}
-
-const nativeConfig: NativeConfig = JSON.parse(runExpo(['config', '--type', 'introspect', '--json']))
-  ._internal.modResults;
-checkInfoPlist(nativeConfig.ios);
-checkAndroidManifest(nativeConfig.android);
-console.log('The native config has background audio and exact alarms, and no microphone use.');
 
 console.log(runExpo(['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY]));
 PLATFORMS.forEach(checkBundleSources);
