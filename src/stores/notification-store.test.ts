@@ -1,4 +1,5 @@
 import { createNotificationStore } from './notification-store';
+import { flushPromises } from '../../test/support/test-runtime';
 import { createTestServices } from '../../test/support/test-services';
 
 const message = { title: 'Title', body: 'Body', route: '/' };
@@ -80,4 +81,52 @@ test('logs a failed permission request instead of rejecting', async () => {
   await requestPermission();
 
   expect(logError).toHaveBeenCalledWith(new Error('request failed'));
+});
+
+describe('a timer cue', () => {
+  /** Plays audio for `durationMs` under a timer that ends after 60 seconds. */
+  async function playUnderTimer(durationMs, permissionStatus = 'granted') {
+    const store = createTestStore(permissionStatus, []);
+    const fireAt = store.clock.now() + 60_000;
+    store.addSource(() => [{ kind: 'once', fireAt, message: { ...message, cueId: 'chime' } }]);
+    await store.syncNotifications();
+    store.audio.setPlayback({ isPlaying: true });
+    store.audio.advancePlayback(durationMs);
+    await flushPromises();
+    return { ...store, fireAt };
+  }
+
+  function getCuePlayers({ notifier, shouldAppPlayCue, fireAt }) {
+    return {
+      app: shouldAppPlayCue(fireAt),
+      notification: notifier.scheduled.some((notification) => notification.message.cueId),
+    };
+  }
+
+  test('stays with its notification until 10 seconds before the end', async () => {
+    const store = await playUnderTimer(49_000);
+
+    expect(getCuePlayers(store)).toEqual({ app: false, notification: true });
+  });
+
+  test('moves to the app for the last 10 seconds of playback', async () => {
+    const store = await playUnderTimer(55_000);
+
+    expect(getCuePlayers(store)).toEqual({ app: true, notification: false });
+  });
+
+  test('returns to its notification when playback stops first', async () => {
+    const store = await playUnderTimer(55_000);
+
+    store.audio.setPlayback(null);
+    await flushPromises();
+
+    expect(getCuePlayers(store)).toEqual({ app: false, notification: true });
+  });
+
+  test('belongs to the app without permission', async () => {
+    const store = await playUnderTimer(0, 'denied');
+
+    expect(getCuePlayers(store)).toEqual({ app: true, notification: false });
+  });
 });

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { SECOND_MS } from '@/lib/time/units';
 import type {
+  DailyMessage,
   NotificationMessage,
   Notifier,
   PermissionStatus,
@@ -14,7 +15,7 @@ const MAX_MUTE_LEAD_MS = 10 * SECOND_MS;
 const MIN_MUTE_LEAD_MS = 2 * SECOND_MS;
 
 export type PendingNotification =
-  | { kind: 'daily'; time: string; message: NotificationMessage }
+  | { kind: 'daily'; time: string; message: DailyMessage }
   | { kind: 'once'; fireAt: number; message: NotificationMessage };
 
 /** Derives a feature's pending notifications from its current state. */

@@ -1,10 +1,15 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import { createExpoAudioService } from './expo-audio-service';
 import { createFakeAudioPlayer } from '../../../test/fakes/audio-player.fake';
 import { flushPromises } from '../../../test/support/test-runtime';
 
-jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: jest.fn(),
+}));
 // Jest resolves every asset to the same value, so each source is replaced by its identifier.
 jest.mock('./sound-sources', () => ({
   soundSources: { silence: 'silence', rain: 'rain', fireplace: 'fireplace', chime: 'chime' },
@@ -43,9 +48,10 @@ beforeEach(() => {
   players = {};
   eventTypes = [];
   setAudioModeAsync.mockReset();
+  setIsAudioActiveAsync.mockReset().mockResolvedValue();
   createAudioPlayer
     .mockReset()
-    .mockImplementation((source) => (players[source] = createFakeAudioPlayer()));
+    .mockImplementation((source) => (players[source.uri ?? source] = createFakeAudioPlayer()));
   service = createExpoAudioService();
   service.subscribe(({ type }) => eventTypes.push(type));
 });
@@ -244,6 +250,23 @@ describe('ambience', () => {
     expect(rainPlayer).toMatchObject({ volume: 0.9, calledMethods: ['play'] });
   });
 
+  test('reports a loop that a headset paused', async () => {
+    await startPlayback({ mix: { rain: 0.2 } });
+    players.rain.emitTransition('playing');
+
+    players.rain.emitTransition('paused');
+
+    expect(eventTypes).toEqual(['paused']);
+  });
+
+  test('ignores a paused status while a loop loads', async () => {
+    await startPlayback({ mix: { rain: 0.2 } });
+
+    players.rain.emitTransition('paused');
+
+    expect(eventTypes).toEqual([]);
+  });
+
   test('releases only the sound that left the mix', async () => {
     await startPlayback({ mix: { fireplace: 0.7, rain: 0.2 } });
 
@@ -271,6 +294,115 @@ describe('cues', () => {
       expect(players.chime.release).toHaveBeenCalledTimes(1);
     },
   );
+});
+
+describe('clips', () => {
+  async function playClip(uri = 'clip') {
+    const onEnd = jest.fn();
+    const stopClip = service.playClip(uri, onEnd);
+    await flushPromises();
+    return { onEnd, stopClip };
+  }
+
+  test('reports its end once', async () => {
+    const { onEnd, stopClip } = await playClip();
+
+    players.clip.emitStatus({ didJustFinish: true });
+    stopClip();
+
+    expect(onEnd.mock.calls).toEqual([[{ type: 'ended' }]]);
+  });
+
+  test('ends when a call pauses it', async () => {
+    const { onEnd } = await playClip();
+    players.clip.emitTransition('playing');
+
+    players.clip.emitTransition('paused');
+
+    expect(onEnd).toHaveBeenCalledWith({ type: 'ended' });
+  });
+
+  test('never starts when it is stopped at once', async () => {
+    const stopClip = service.playClip('clip', jest.fn());
+
+    stopClip();
+    await flushPromises();
+
+    expect(createAudioPlayer).not.toHaveBeenCalled();
+  });
+
+  test('replaces the previous clip', async () => {
+    await playClip();
+
+    await playClip('nextClip');
+
+    expect(players.clip.release).toHaveBeenCalledTimes(1);
+  });
+
+  test('reports a file that cannot be played', async () => {
+    const { onEnd } = await playClip();
+
+    players.clip.emitStatus({ error: 'Source error' });
+
+    expect(onEnd.mock.calls).toMatchObject([[{ type: 'failed' }]]);
+  });
+
+  test('leaves the ambience playing when it fails', async () => {
+    await startPlayback({ mix: { rain: 0.5 } });
+    await playClip();
+
+    players.clip.emitStatus({ error: 'Source error' });
+    await flushPromises();
+
+    expect(players.rain.calledMethods).toEqual(['play']);
+  });
+});
+
+describe('the end of playback', () => {
+  const EXPECTED_DEACTIVATIONS = Platform.select({ ios: [[false]], android: [] });
+
+  async function endPlayback() {
+    service.setPlayback(null);
+    await flushPromises();
+  }
+
+  test('notifies idle listeners', async () => {
+    const onIdle = jest.fn();
+    service.subscribeToIdle(onIdle);
+    await startPlayback();
+
+    await endPlayback();
+
+    expect(onIdle).toHaveBeenCalledTimes(1);
+  });
+
+  test('deactivates the session on iOS only', async () => {
+    await startPlayback();
+
+    await endPlayback();
+
+    expect(setIsAudioActiveAsync.mock.calls).toEqual(EXPECTED_DEACTIVATIONS);
+  });
+
+  test('keeps the session under a cue', async () => {
+    await startPlayback();
+    await playCue();
+
+    await endPlayback();
+
+    expect(setIsAudioActiveAsync).not.toHaveBeenCalled();
+  });
+
+  test('deactivates the session after the last cue', async () => {
+    await startPlayback();
+    await playCue();
+    await endPlayback();
+
+    players.chime.emitStatus({ didJustFinish: true });
+    await flushPromises();
+
+    expect(setIsAudioActiveAsync.mock.calls).toEqual(EXPECTED_DEACTIVATIONS);
+  });
 });
 
 describe('failures', () => {

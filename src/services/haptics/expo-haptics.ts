@@ -5,8 +5,12 @@ import {
   NotificationFeedbackType,
   selectionAsync,
 } from 'expo-haptics';
+import { Platform, Vibration } from 'react-native';
 
 import type { HapticPattern, Haptics } from './haptics';
+
+/** Alternating pause and vibration durations. */
+const ANDROID_ALERT_PATTERN_MS = [0, 300, 150, 300];
 
 const PATTERN_PLAYERS: Record<HapticPattern, () => Promise<void>> = {
   selection: () => selectionAsync(),
@@ -18,6 +22,9 @@ const PATTERN_PLAYERS: Record<HapticPattern, () => Promise<void>> = {
 
 export const expoHaptics: Haptics = {
   play(pattern) {
-    PATTERN_PLAYERS[pattern]().catch(console.warn);
+    // On Android, expo-haptics vibrates at no more than 60 of 255, which is too faint for an alert.
+    if (pattern === 'alert' && Platform.OS === 'android')
+      Vibration.vibrate(ANDROID_ALERT_PATTERN_MS);
+    else PATTERN_PLAYERS[pattern]().catch(console.warn);
   },
 };

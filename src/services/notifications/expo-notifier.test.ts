@@ -8,9 +8,12 @@ import { getCueFileName } from './notification-channels';
 import createAppConfig from '../../../app.config';
 
 jest.mock('expo-notifications', () => ({
+  AndroidAudioContentType: { SONIFICATION: 4 },
+  AndroidAudioUsage: { ALARM: 4 },
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-  SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
+  SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date', WEEKLY: 'weekly' },
   cancelAllScheduledNotificationsAsync: jest.fn(),
+  deleteNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ status: 'granted' })),
   scheduleNotificationAsync: jest.fn(),
@@ -80,6 +83,18 @@ test('schedules a daily trigger at the local hour and minute', async () => {
   });
 });
 
+test('repeats each body of a list weekly on its own weekday', async () => {
+  const body = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
+
+  await createExpoNotifier().scheduleDaily('08:05', { ...reminderMessage, body });
+
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(7);
+  expect(getScheduledRequest()).toMatchObject({
+    content: { body: 'Sat' },
+    trigger: { type: 'weekly', weekday: 7, hour: 8, minute: 5 },
+  });
+});
+
 test('schedules a timer notification with its cue', async () => {
   await createExpoNotifier().scheduleAt(FUTURE_DATE, timerMessage);
 
@@ -88,9 +103,10 @@ test('schedules a timer notification with its cue', async () => {
       title: 'Done',
       body: '25 minutes',
       sound: 'soft_bell.wav',
+      interruptionLevel: 'timeSensitive',
       data: { route: '/focus', isTimer: true },
     },
-    trigger: { type: 'date', channelId: 'timer_soft_bell', date: 1_060_000 },
+    trigger: { type: 'date', channelId: 'alarm_soft_bell', date: 1_060_000 },
   });
 });
 
@@ -99,7 +115,7 @@ test('schedules a timer notification without a cue silently', async () => {
 
   expect(getScheduledRequest()).toMatchObject({
     content: { sound: false },
-    trigger: { channelId: 'timer_silent' },
+    trigger: { channelId: 'alarm_silent' },
   });
 });
 
@@ -154,19 +170,26 @@ if (Platform.OS === 'android') {
   test('creates a named channel with the sound of the cue', async () => {
     await createExpoNotifier().scheduleAt(FUTURE_DATE, timerMessage);
 
-    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith('timer_soft_bell', {
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith('alarm_soft_bell', {
       name: 'Timer alerts: Soft bell',
       importance: 6,
       sound: 'soft_bell.wav',
+      audioAttributes: { usage: 4, contentType: 4 },
       enableVibrate: true,
     });
+  });
+
+  test('deletes the channel that version 1.0 created for the cue', async () => {
+    await createExpoNotifier().scheduleAt(FUTURE_DATE, timerMessage);
+
+    expect(Notifications.deleteNotificationChannelAsync).toHaveBeenCalledWith('timer_soft_bell');
   });
 
   test('creates a channel without sound for a timer without a cue', async () => {
     await createExpoNotifier().scheduleAt(FUTURE_DATE, { ...timerMessage, cueId: undefined });
 
     expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
-      'timer_silent',
+      'alarm_silent',
       expect.objectContaining({ name: 'Timer alerts: No sound', sound: null }),
     );
   });

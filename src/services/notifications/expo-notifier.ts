@@ -65,14 +65,25 @@ export function createExpoNotifier(): Notifier {
     },
     async scheduleDaily(time, { title, body, route }) {
       const channelId = await ensureReminderChannel();
-      await scheduleRequest({
-        content: { title, body, sound: true, data: { route } },
-        trigger: {
-          type: SchedulableTriggerInputTypes.DAILY,
-          channelId,
-          ...parseReminderTime(time),
-        },
-      });
+      const content = { title, sound: true, data: { route } };
+      const trigger = { channelId, ...parseReminderTime(time) };
+      if (typeof body === 'string') {
+        await scheduleRequest({
+          content: { ...content, body },
+          trigger: { ...trigger, type: SchedulableTriggerInputTypes.DAILY },
+        });
+        return;
+      }
+      for (const [weekdayIndex, weekdayBody] of body.entries()) {
+        await scheduleRequest({
+          content: { ...content, body: weekdayBody },
+          trigger: {
+            ...trigger,
+            type: SchedulableTriggerInputTypes.WEEKLY,
+            weekday: weekdayIndex + 1,
+          },
+        });
+      }
     },
     async scheduleAt(date, { title, body, route, cueId }) {
       // A past date has already been announced, by its notification or by the app.
@@ -83,6 +94,7 @@ export function createExpoNotifier(): Notifier {
           title,
           body,
           sound: cueId ? getCueFileName(cueId) : false,
+          interruptionLevel: 'timeSensitive',
           data: { route, isTimer: true },
         },
         trigger: {

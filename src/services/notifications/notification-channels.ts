@@ -1,5 +1,8 @@
 import {
+  AndroidAudioContentType,
+  AndroidAudioUsage,
   AndroidImportance,
+  deleteNotificationChannelAsync,
   setNotificationChannelAsync,
   type NotificationChannelInput,
 } from 'expo-notifications';
@@ -29,13 +32,24 @@ export function ensureReminderChannel(): Promise<string> {
   });
 }
 
-/** Android fixes a channel's sound at its creation, so each cue has a channel of its own. */
-export function ensureTimerChannel(cueId: CueId | undefined): Promise<string> {
+/**
+ * Android fixes a channel's sound and audio usage at its creation, so each cue has a channel of its
+ * own. Alarm usage makes it sound on a muted phone and in Do Not Disturb.
+ */
+export async function ensureTimerChannel(cueId: CueId | undefined): Promise<string> {
+  const channelSuffix = cueId ?? 'silent';
+  // Version 1.0 created this channel with notification usage.
+  if (Platform.OS === 'android') await deleteNotificationChannelAsync(`timer_${channelSuffix}`);
+
   const cueName = i18n.t(cueId ? `sounds.names.${cueId}` : 'settings.notifications.noCue');
-  return ensureChannel(`timer_${cueId ?? 'silent'}`, {
+  return ensureChannel(`alarm_${channelSuffix}`, {
     name: i18n.t('settings.notifications.timerChannel', { cueName }),
     importance: AndroidImportance.HIGH,
     sound: cueId ? getCueFileName(cueId) : null,
+    audioAttributes: {
+      usage: AndroidAudioUsage.ALARM,
+      contentType: AndroidAudioContentType.SONIFICATION,
+    },
     enableVibrate: true,
   });
 }

@@ -11,11 +11,16 @@ export type NotificationMessage = {
   cueId?: CueId;
 };
 
+export type DailyMessage = Pick<NotificationMessage, 'title' | 'route'> & {
+  /** One text for every day, or seven: one for each weekday, starting with Sunday. */
+  body: string | string[];
+};
+
 export type Notifier = {
   requestPermission: () => Promise<PermissionStatus>;
   permissionStatus: () => Promise<PermissionStatus>;
   /** `time` is local `HH:mm`. */
-  scheduleDaily: (time: string, message: NotificationMessage) => Promise<void>;
+  scheduleDaily: (time: string, message: DailyMessage) => Promise<void>;
   scheduleAt: (date: Date, message: NotificationMessage) => Promise<void>;
   cancelAll: () => Promise<void>;
 };
