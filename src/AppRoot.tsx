@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -33,19 +34,21 @@ export function AppRoot({ services, launchStore, children }: Props): ReactNode {
   return (
     <I18nextProvider i18n={i18n}>
       <StatusBar style="light" />
-      {runtime ? (
-        <RuntimeContext value={runtime}>
-          <DatabaseCheckContext value={checkDatabase}>{children}</DatabaseCheckContext>
-        </RuntimeContext>
-      ) : (
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <DoubleTapGuard>
-            <OverlayProvider>
-              <DatabaseErrorScreen services={services} onRetry={launchApp} />
-            </OverlayProvider>
-          </DoubleTapGuard>
-        </SafeAreaProvider>
-      )}
+      <KeyboardProvider preload={false}>
+        {runtime ? (
+          <RuntimeContext value={runtime}>
+            <DatabaseCheckContext value={checkDatabase}>{children}</DatabaseCheckContext>
+          </RuntimeContext>
+        ) : (
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <DoubleTapGuard>
+              <OverlayProvider>
+                <DatabaseErrorScreen services={services} onRetry={launchApp} />
+              </OverlayProvider>
+            </DoubleTapGuard>
+          </SafeAreaProvider>
+        )}
+      </KeyboardProvider>
     </I18nextProvider>
   );
 }

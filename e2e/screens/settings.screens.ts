@@ -17,6 +17,16 @@ defineScreen(
   (page) => scrollToText(page, 'Reminders'),
 );
 
+defineScreen('settings-plain-theme', {
+  path,
+  settings: { themeId: 'plain', paletteId: 'blueJay' },
+});
+
+defineScreen('settings-toast-over-sheet', { path, settings }, async (page) => {
+  await page.getByRole('button', { name: 'Restore purchases' }).click();
+  await page.getByRole('button', { name: /^Remind me at/ }).click();
+});
+
 defineScreen('settings-time-picker', { path, settings }, (page) =>
   page.getByRole('button', { name: /^Remind me at/ }).click(),
 );

@@ -22,10 +22,12 @@ export default function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
   const { reason, nextHref } = parsePaywallParameters(useLocalSearchParams());
   const goBack = useGoBack();
-  const { toastStore } = useRuntime();
+  const { entitlementStore, toastStore } = useRuntime();
   const isFocused = useIsFocused();
   const isPro = useIsPro();
-  const [proState] = useState<'alreadyPro' | 'success'>(isPro ? 'alreadyPro' : 'success');
+  // An owner whose cache has expired is confirmed, not welcomed.
+  const [wasOwner] = useState(entitlementStore.getState().entitlement?.isPro);
+  const proState = wasOwner ? 'alreadyPro' : 'success';
 
   const finishPurchase = useEffectEvent(() => {
     // With no feature to continue to, the success state replaces the success toast.

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { SECOND_MS } from '@/lib/time/units';
+import { DAY_MS, SECOND_MS } from '@/lib/time/units';
 import { unavailableBilling } from '@/services/billing/unavailable-billing';
 
 import {
@@ -48,6 +48,21 @@ test('shows the usage of the free plan', async () => {
 
 test('tells a Pro user that they have Pro', async () => {
   await renderPaywall({ isPro: true });
+
+  expect(screen.getByRole('heading', { name: 'You have Pro' })).toBeOnTheScreen();
+});
+
+test('confirms Pro on Retry for an owner who was offline for 31 days', async () => {
+  const { services } = await renderPaywall({
+    isPro: true,
+    configure({ billing, clock }) {
+      billing.setOutcome('offline');
+      clock.advance(31 * DAY_MS);
+    },
+  });
+  services.billing.setOutcome('succeed');
+
+  await pressControl('Retry');
 
   expect(screen.getByRole('heading', { name: 'You have Pro' })).toBeOnTheScreen();
 });

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '@/lib/time/units';
 
-import { pressControl, suspendApp } from '../actions/user-actions';
+import { enterText, pressControl, suspendApp } from '../actions/user-actions';
+import { seedBrewLog } from '../builders/brew-builders';
 import { buildCards, seedSet } from '../builders/library-builders';
 import { renderApp } from '../support/render-app';
 
@@ -82,6 +83,19 @@ describe('a guarded route', () => {
     await resumeWithOwnership(services, false);
 
     expect(screen).toHavePathname('/paywall');
+  });
+
+  test('keeps unsaved text on a lapse', async () => {
+    const { services } = await renderApp({
+      path: '/brew/log/log-1',
+      isPro: true,
+      seed: seedBrewLog,
+    });
+    await enterText('Note', 'Blackcurrant');
+
+    await resumeWithOwnership(services, false);
+
+    expect(screen.getByDisplayValue('Blackcurrant')).toBeOnTheScreen();
   });
 
   test('opens one Paywall for a stack of guarded screens', async () => {

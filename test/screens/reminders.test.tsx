@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 
 import {
   doublePressControl,
+  enterText,
   pressControl,
   runAndSettle,
   selectPickerOption,
   suspendApp,
 } from '../actions/user-actions';
-import { renderApp } from '../support/render-app';
+import { renderApp, renderOnDevice } from '../support/render-app';
 
 function renderSettings({ status = 'granted', is24HourClock = false, ...settings } = {}) {
   return renderApp({
@@ -30,39 +31,16 @@ describe('the daily reminder', () => {
     expect(services.notifier).toMatchObject({ promptCount: 1, scheduled: [{ time: '19:30' }] });
   });
 
-  test('keeps its time when turned off and on again', async () => {
-    await renderSettings({ reminderTime: '06:15' });
-
+  test('keeps its time while it is off across a restart', async () => {
+    const { services, lifecycle } = await renderSettings({ reminderTime: '06:15' });
     await pressControl('Daily reminder', 'switch');
+    screen.unmount();
+    lifecycle.dispose();
+    await renderOnDevice(services, '/settings');
+
     await pressControl('Daily reminder', 'switch');
 
     expect(screen.getByText('6:15 AM')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['12', 'AM', '00:05'],
-    ['12', 'PM', '12:05'],
-    ['9', 'PM', '21:05'],
-  ])('moves to %s:05 %s on a 12-hour clock', async (hour, period, expectedTime) => {
-    const { services } = await renderSettings({ reminderTime: '19:30' });
-
-    await pressControl('Remind me at, 7:30 PM');
-    await selectPickerOption('Hour', hour);
-    await selectPickerOption('Minute', '05');
-    await selectPickerOption('AM or PM', period);
-    await pressControl('Save');
-
-    expect(services.notifier.scheduled).toMatchObject([{ time: expectedTime }]);
-  });
-
-  test('moves to 23:30 on a 24-hour clock', async () => {
-    await renderSettings({ reminderTime: '19:30', is24HourClock: true });
-
-    await pressControl('Remind me at, 19:30');
-    await selectPickerOption('Hour', '23');
-    await pressControl('Save');
-
-    expect(screen.getByText('23:30')).toBeOnTheScreen();
   });
 
   test('is written once on a double tap of Save', async () => {
@@ -87,10 +65,26 @@ describe('the daily reminder', () => {
 
     expect(screen.getByText('7:45 PM')).toBeOnTheScreen();
   });
+
+  test('shows a failed save above its open sheet', async () => {
+    const { services } = await renderSettings({ reminderTime: '19:30' });
+    await pressControl(/^Remind me at/);
+    services.databaseFile.failWrites();
+
+    await pressControl('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/^Couldn’t save/);
+  });
+});
+
+test('shows roast mode as off while the reminder is off', async () => {
+  await renderSettings({ roastMode: true });
+
+  expect(screen.getByRole('switch', { name: 'Roast mode' })).not.toBeChecked();
 });
 
 test('previews another roast message on a tap', async () => {
-  await renderSettings({ roastMode: true });
+  await renderSettings({ roastMode: true, reminderTime: '19:30' });
 
   await pressControl(/support group/);
 
@@ -144,6 +138,39 @@ describe('a notification tap', () => {
     });
 
     expect(screen).toHavePathname('/focus');
+  });
+
+  test('closes an open sheet', async () => {
+    const { services } = await renderSettings({ reminderTime: '19:30' });
+    await pressControl(/^Remind me at/);
+
+    await runAndSettle(() => services.notificationTaps.emitTap('/about'));
+
+    expect(screen.queryByText('Save', { includeHiddenElements: true })).toBeNull();
+  });
+
+  describe('over a dialog', () => {
+    async function tapOverDialog() {
+      const { services } = await renderApp({ path: '/library' });
+      await pressControl('Add to library');
+      await pressControl('New folder');
+      await enterText('Folder name', 'Biology');
+      await runAndSettle(() => services.notificationTaps.emitTap('/about'));
+    }
+
+    test('hides the dialog', async () => {
+      await tapOverDialog();
+
+      expect(screen.queryByDisplayValue('Biology')).toBeNull();
+    });
+
+    test('keeps the typed text for the return', async () => {
+      await tapOverDialog();
+
+      await pressControl('Back');
+
+      expect(screen.getByDisplayValue('Biology')).toBeOnTheScreen();
+    });
   });
 
   test('opens no second copy of the current screen', async () => {

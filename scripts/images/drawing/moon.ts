@@ -3,18 +3,18 @@ import { getSmoothstep } from './interpolation';
 import type { Layer, Point } from './layer';
 import { createFractalNoise } from './noise';
 
-/** Draws a full moon with maria and a halo. */
+/** Draws a full moon behind haze, dim enough that text over it keeps a contrast of 4.5:1. */
 export function createMoonLayer([centerX, centerY]: Point, radius: number): Layer {
   const noise = createFractalNoise(5, 4);
-  const highlandColor = parseColor('#F4F0E0');
-  const mariaColor = parseColor('#D2D4D2');
+  const highlandColor = parseColor('#7C8698');
+  const mariaColor = parseColor('#66748C');
   const haloColor = parseColor('#B4CCE8');
   return (backdrop, x, y) => {
     const distance = Math.hypot(x - centerX, y - centerY);
     const halo = addLight(
       backdrop,
       haloColor,
-      0.26 * Math.exp((radius - distance) / (radius * 1.6)),
+      0.06 * Math.exp((radius - distance) / (radius * 1.6)),
     );
     if (distance > radius + 1) return halo;
     const mariaOpacity = getSmoothstep(-0.2, 0.6, noise((1.3 * x) / radius, (1.3 * y) / radius));

@@ -14,7 +14,7 @@ export function createSeaLayer(horizonY: number, moonX: number): Layer {
     [SCENE_HEIGHT, '#07192E'],
   ]);
   const skyColor = parseColor('#6C9CD4');
-  const specularColor = parseColor('#B9C6CF');
+  const specularColor = parseColor('#94A2B6');
   return (backdrop, x, y) => {
     const offsetY = y - horizonY;
     if (offsetY < 0) return backdrop;

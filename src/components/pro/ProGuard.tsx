@@ -1,7 +1,9 @@
 import { router, useFocusEffect, useUnstableGlobalHref } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
+import { UnsavedWorkContext } from '@/hooks/navigation/use-unsaved-work';
 import { useIsPro } from '@/hooks/pro/use-pro';
+import { useRegistrationCount } from '@/hooks/ui/use-registration-count';
 import type { PaywallReason } from '@/lib/pro/paywall-reasons';
 
 type Props = { reason: PaywallReason; children: ReactNode };
@@ -23,7 +25,13 @@ function PaywallRedirect({ reason }: Pick<Props, 'reason'>): ReactNode {
   return null;
 }
 
-/** Replaces a Pro route with the Paywall for a free user. A purchase continues to the route. */
+/**
+ * Replaces a Pro route with the Paywall for a free user. A purchase continues to the route. After a
+ * lapse the route stays for as long as it has an enabled leave guard or an open overlay.
+ */
 export function ProGuard({ reason, children }: Props): ReactNode {
-  return useIsPro() ? children : <PaywallRedirect reason={reason} />;
+  const isPro = useIsPro();
+  const [unsavedWorkCount, registerWork] = useRegistrationCount();
+  if (!isPro && unsavedWorkCount === 0) return <PaywallRedirect reason={reason} />;
+  return <UnsavedWorkContext value={registerWork}>{children}</UnsavedWorkContext>;
 }

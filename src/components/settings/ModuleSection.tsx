@@ -5,8 +5,10 @@ import { ListSection } from '@/components/ui/lists/ListSection';
 import { SwitchRow } from '@/components/ui/lists/SwitchRow';
 import { moduleIcons } from '@/constants/icons';
 import { moduleColors } from '@/constants/theme';
+import { useIsPro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
+import { findRequiredModule } from '@/lib/settings/required-module';
 import { MODULE_IDS, type ModuleId } from '@/lib/settings/settings';
 
 export function ModuleSection(): ReactNode {
@@ -14,12 +16,16 @@ export function ModuleSection(): ReactNode {
   const { showToast } = useRuntime();
   const enabledModules = useSetting('enabledModules');
   const updateSettings = useUpdateSettings();
-  const lastModuleId = enabledModules.length === 1 ? enabledModules[0] : undefined;
+  const requiredModuleId = findRequiredModule(enabledModules, useIsPro());
+  const requiredModuleHint = t(
+    enabledModules.length === 1 ? 'settings.modules.lastModule' : 'settings.modules.lastFreeModule',
+  );
 
   function setModuleEnabled(moduleId: ModuleId, isEnabled: boolean): void {
     const otherModules = enabledModules.filter((enabledId) => enabledId !== moduleId);
     const nextModules = isEnabled ? [...otherModules, moduleId] : otherModules;
-    if (nextModules.length === 0) showToast({ message: t('settings.modules.lastModuleToast') });
+    if (moduleId === requiredModuleId)
+      showToast({ message: t('settings.modules.lastModuleToast') });
     else updateSettings({ enabledModules: nextModules });
   }
 
@@ -29,7 +35,7 @@ export function ModuleSection(): ReactNode {
         <SwitchRow
           key={moduleId}
           title={t(`common.modules.${moduleId}`)}
-          subtitle={moduleId === lastModuleId ? t('settings.modules.lastModule') : undefined}
+          subtitle={moduleId === requiredModuleId ? requiredModuleHint : undefined}
           symbol={moduleIcons[moduleId]}
           symbolColor={moduleColors[moduleId]}
           isOn={enabledModules.includes(moduleId)}

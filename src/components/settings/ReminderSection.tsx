@@ -8,11 +8,7 @@ import { SwitchRow } from '@/components/ui/lists/SwitchRow';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
 import { useLocale } from '@/hooks/ui/use-locale';
-import {
-  convertToDate,
-  DEFAULT_REMINDER_TIME,
-  parseReminderTime,
-} from '@/lib/reminders/reminder-time';
+import { convertToDate, parseReminderTime } from '@/lib/reminders/reminder-time';
 import { getRoastMessage } from '@/lib/reminders/roast-messages';
 
 import { PermissionNotice } from './PermissionNotice';
@@ -24,20 +20,26 @@ export function ReminderSection(): ReactNode {
   const { formatDate } = useLocale();
   const { permissionStatus, requestPermission } = useStore(useRuntime().notificationStore);
   const reminderTime = useSetting('reminderTime');
-  const isRoastMode = useSetting('roastMode');
+  const lastReminderTime = useSetting('lastReminderTime');
+  const roastMode = useSetting('roastMode');
   const updateSettings = useUpdateSettings();
-  const [lastReminderTime, setLastReminderTime] = useState(DEFAULT_REMINDER_TIME);
   const [isPickingTime, setIsPickingTime] = useState(false);
   const hasReminder = reminderTime !== null;
+  const isRoastMode = hasReminder && roastMode;
+
+  function enableReminder(nextRoastMode: boolean): void {
+    const isSaved = updateSettings({ reminderTime: lastReminderTime, roastMode: nextRoastMode });
+    if (isSaved) void requestPermission();
+  }
 
   function toggleReminder(): void {
-    if (hasReminder) {
-      setLastReminderTime(reminderTime);
-      updateSettings({ reminderTime: null });
-      return;
-    }
-    const isSaved = updateSettings({ reminderTime: lastReminderTime });
-    if (isSaved) void requestPermission();
+    if (hasReminder) updateSettings({ reminderTime: null, lastReminderTime: reminderTime });
+    else enableReminder(roastMode);
+  }
+
+  function toggleRoastMode(): void {
+    if (hasReminder) updateSettings({ roastMode: !roastMode });
+    else enableReminder(true);
   }
 
   return (
@@ -63,7 +65,7 @@ export function ReminderSection(): ReactNode {
               : t('settings.reminders.roastSample', { message: getRoastMessage(0) })
           }
           isOn={isRoastMode}
-          onChange={(roastMode) => updateSettings({ roastMode })}
+          onChange={toggleRoastMode}
         />
         {isRoastMode && <RoastPreviewRow />}
         <ListRow

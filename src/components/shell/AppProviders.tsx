@@ -3,24 +3,30 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
+import { ScreenSlotsContext, type ScreenSlots } from '@/components/ui/layout/screen-slots';
 import { JobDialog } from '@/components/ui/overlays/JobDialog';
 import { OverlayProvider } from '@/components/ui/overlays/OverlayProvider';
-import { ToastLayer } from '@/components/ui/overlays/ToastLayer';
+import { OverlayToast } from '@/components/ui/toasts/OverlayToast';
+import { ScreenToast } from '@/components/ui/toasts/ScreenToast';
 import { colors } from '@/constants/theme';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting } from '@/hooks/settings/use-settings';
 import { buildTheme, ThemeContext } from '@/hooks/ui/use-theme';
+import { useToastTimeout } from '@/hooks/ui/use-toast-timeout';
 import { ViewportContext, type ViewportSize } from '@/hooks/ui/use-viewport';
+
+const SCREEN_SLOTS: ScreenSlots = { toast: <ScreenToast /> };
 
 type Props = { children: ReactNode };
 
 /** Provides the theme, the viewport size, gestures, overlays and toasts to every route. */
 export function AppProviders({ children }: Props): ReactNode {
   const { jobStore } = useRuntime();
-  const sceneId = useSetting('themeId');
+  const themeId = useSetting('themeId');
   const paletteId = useSetting('paletteId');
-  const theme = useMemo(() => buildTheme(sceneId, paletteId), [sceneId, paletteId]);
+  const theme = useMemo(() => buildTheme(themeId, paletteId), [themeId, paletteId]);
   const [viewportSize, setViewportSize] = useState<ViewportSize | null>(null);
+  useToastTimeout();
 
   return (
     <GestureHandlerRootView
@@ -30,11 +36,10 @@ export function AppProviders({ children }: Props): ReactNode {
       <ThemeContext value={theme}>
         <ViewportContext value={viewportSize}>
           <DoubleTapGuard>
-            <OverlayProvider>
-              {children}
+            <OverlayProvider banner={<OverlayToast />}>
+              <ScreenSlotsContext value={SCREEN_SLOTS}>{children}</ScreenSlotsContext>
               <JobDialog jobStore={jobStore} />
             </OverlayProvider>
-            <ToastLayer />
           </DoubleTapGuard>
         </ViewportContext>
       </ThemeContext>

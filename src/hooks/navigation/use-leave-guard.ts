@@ -2,6 +2,8 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
+import { useUnsavedWork } from './use-unsaved-work';
+
 export type LeaveGuard = {
   isPrompting: boolean;
   confirmLeave: () => void;
@@ -16,6 +18,7 @@ export function useLeaveGuard(isEnabled: boolean): LeaveGuard {
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeaveAllowedRef = useRef(false);
 
+  useUnsavedWork(isEnabled);
   usePreventRemove(isEnabled, ({ data }) => {
     if (isLeaveAllowedRef.current) navigation.dispatch(data.action);
     else setBlockedAction(data.action);

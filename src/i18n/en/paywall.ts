@@ -27,7 +27,7 @@ export const paywall = {
   failures: {
     unavailable: {
       title: 'Purchases are unavailable',
-      message: 'Pro can’t be bought right now. The free plan keeps working.',
+      message: 'Pro can’t be bought or restored right now. The free plan keeps working.',
     },
     timeout: {
       title: 'The store didn’t answer',

@@ -4,6 +4,8 @@ export const settings = {
     scene: 'Scene',
     palette: 'Bird palette',
     scenes: { aurora: 'Aurora', mountains: 'Mountains', forest: 'Forest', coast: 'Coast' },
+    plain: 'Plain',
+    plainHint: 'No picture behind your work',
     palettes: {
       snowyOwl: 'Snowy owl',
       kingfisher: 'Kingfisher',
@@ -43,6 +45,7 @@ export const settings = {
     title: 'On your Home screen',
     footnote: 'Hidden tools keep all your data.',
     lastModule: 'Home needs at least one tool.',
+    lastFreeModule: 'Home needs at least one free tool.',
     lastModuleToast: 'Turn on another tool first.',
   },
   preferences: {
@@ -135,7 +138,8 @@ export const settings = {
     statements: {
       local: {
         title: 'It stays on this device',
-        subtitle: 'Your cards, stats and progress leave only when you export them.',
+        subtitle:
+          'Nuthatch sends your cards, stats and progress nowhere. They leave only when you export or share them, or as part of an iPhone or iPad’s own backup.',
       },
       anonymous: {
         title: 'No account, no tracking',

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { soundVolumesSchema } from '@/lib/ambience/volumes';
 
 import { brewPreferencesSchema } from '../brew/brew-preferences';
+import { DEFAULT_REMINDER_TIME } from '../reminders/reminder-time';
 import { DEFAULT_STUDY_OPTIONS, studyOptionsSchema } from '../study/study-options';
 import { focusPreferencesSchema, pacerPreferencesSchema } from '../timer/timer-preferences';
 
@@ -11,6 +12,9 @@ export type ModuleId = (typeof MODULE_IDS)[number];
 
 export const SCENE_IDS = ['aurora', 'mountains', 'forest', 'coast'] as const;
 export type SceneId = (typeof SCENE_IDS)[number];
+
+const THEME_IDS = [...SCENE_IDS, 'plain'] as const;
+export type ThemeId = (typeof THEME_IDS)[number];
 
 export const PALETTE_IDS = [
   'snowyOwl',
@@ -24,12 +28,14 @@ export type PaletteId = (typeof PALETTE_IDS)[number];
 
 /** Every field, nested ones too, has a default, so that stored settings survive a new field. */
 export const settingsSchema = v.object({
-  themeId: v.optional(v.picklist(SCENE_IDS), 'aurora'),
+  themeId: v.optional(v.picklist(THEME_IDS), 'aurora'),
   paletteId: v.optional(v.picklist(PALETTE_IDS), 'snowyOwl'),
   enabledModules: v.optional(v.pipe(v.array(v.picklist(MODULE_IDS)), v.minLength(1)), [
     ...MODULE_IDS,
   ]),
   reminderTime: v.optional(v.nullable(v.pipe(v.string(), v.isoTime())), null),
+  /** The time that the reminder takes when it is switched on. */
+  lastReminderTime: v.optional(v.pipe(v.string(), v.isoTime()), DEFAULT_REMINDER_TIME),
   roastMode: v.optional(v.boolean(), false),
   units: v.optional(v.picklist(['g_ml', 'oz']), 'g_ml'),
   soundVolumes: v.optional(soundVolumesSchema, {}),

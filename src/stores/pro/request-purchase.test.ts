@@ -100,3 +100,11 @@ test.each(['buy', 'restore'])('grants no Pro on %s with unavailableBilling', asy
 
   expect(runtime.entitlementStore.getState().isPro).toBe(false);
 });
+
+test('reports that purchases are unavailable for a restore without a store', async () => {
+  const runtime = await startTestRuntime({
+    configure: (services) => (services.billing = unavailableBilling),
+  });
+
+  expect(await requestPurchase(runtime, 'restore')).toBe('unavailable');
+});

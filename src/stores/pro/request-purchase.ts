@@ -1,4 +1,5 @@
 import { i18n } from '@/i18n/i18n';
+import { fetchProduct } from '@/services/billing/fetch-product';
 import {
   settleBillingRequest,
   type BillingFailure,
@@ -6,7 +7,8 @@ import {
 import type { CoreRuntime } from '@/stores/core-runtime';
 
 export type PurchaseMethod = 'buy' | 'restore';
-export type PurchaseFailure = Exclude<BillingFailure, 'cancelled'> | 'nothingToRestore';
+export type PurchaseFailure =
+  Exclude<BillingFailure, 'cancelled'> | 'nothingToRestore' | 'unavailable';
 
 /** Applies the store's answer whenever it arrives, and returns whether it grants Pro. */
 async function fetchEntitlement(
@@ -27,6 +29,14 @@ async function fetchEntitlement(
   return billingEntitlement.isPro;
 }
 
+/** A store that is not connected also rejects with `refused`, but it offers no product. */
+async function classifyRefusal({ services }: CoreRuntime): Promise<PurchaseFailure> {
+  const product = await fetchProduct(services.billing, services.logError);
+  return product.status === 'failed' && product.failure === 'unavailable'
+    ? 'unavailable'
+    : 'refused';
+}
+
 /**
  * Buys or restores Pro. Resolves to the failure to present, or to `null` after a success or a
  * cancellation. A success that arrives after the timeout still unlocks Pro. Never rejects.
@@ -37,6 +47,7 @@ export async function requestPurchase(
 ): Promise<PurchaseFailure | null> {
   const result = await settleBillingRequest(fetchEntitlement(core, method), core.services.logError);
   if (result.status === 'cancelled') return null;
+  if (result.status === 'refused') return classifyRefusal(core);
   if (result.status !== 'answered') return result.status;
   if (result.value) return null;
   return method === 'restore' ? 'nothingToRestore' : 'refused';

@@ -22,10 +22,10 @@ export function Pressable({
   const acceptPress = use(AcceptPressContext);
 
   function forwardPress(event: GestureResponderEvent): void {
-    // A press by a screen reader or a keyboard has no position.
+    // TalkBack and keyboards send a click without a position. VoiceOver synthesizes a touch.
     const { pageX, pageY } = event?.nativeEvent ?? {};
     if (!pageX || acceptPress({ pageX, pageY, isRepeatable })) onPress?.(event);
   }
 
-  return <NativePressable onPress={forwardPress} {...nativeProps} />;
+  return <NativePressable onPress={onPress && forwardPress} {...nativeProps} />;
 }

@@ -6,8 +6,10 @@ import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { icons } from '@/constants/icons';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useLocale } from '@/hooks/ui/use-locale';
+import { useViewport } from '@/hooks/ui/use-viewport';
+import { clampNumber } from '@/lib/number/clamp-number';
 import { parseDayKey } from '@/lib/time/day-key';
 import { buildMonthGrid, getMonthKey, shiftMonthKey } from '@/lib/time/month-grid';
 
@@ -42,10 +44,16 @@ export function MonthCalendar({
   const { t } = useTranslation();
   const { weekStartsOn, formatDate } = useLocale();
   const weeks = buildMonthGrid(monthKey, weekStartsOn);
+  const { contentWidth } = useViewport();
+  const marginOverlap = clampNumber(
+    (sizes.minCalendarWidth - contentWidth) / 2,
+    0,
+    sizes.screenMargin,
+  );
 
   return (
-    <BlurSurface style={styles.panel}>
-      <View style={styles.row}>
+    <BlurSurface style={[styles.panel, { marginHorizontal: -marginOverlap }]}>
+      <View style={[styles.row, styles.header]}>
         <Text role="heading" variant="bodyStrong" style={styles.title}>
           {formatDate(parseDayKey(`${monthKey}-01`), 'monthYear')}
         </Text>
@@ -99,7 +107,8 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  panel: { paddingVertical: spacing.sm },
+  header: { paddingHorizontal: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1, marginLeft: spacing.md },
   cell: { flex: 1 },

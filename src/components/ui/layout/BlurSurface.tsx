@@ -8,8 +8,10 @@ import { useTheme } from '@/hooks/ui/use-theme';
 import { ScreenContext } from './screen-context';
 
 const MIN_ANDROID_BLUR_API_LEVEL = 31;
-const IS_BLUR_SUPPORTED =
-  Platform.OS !== 'android' || Platform.Version >= MIN_ANDROID_BLUR_API_LEVEL;
+
+function isBlurSupported(): boolean {
+  return Platform.OS !== 'android' || Platform.Version >= MIN_ANDROID_BLUR_API_LEVEL;
+}
 
 type Props = ViewProps & { radius?: number; isPadded?: boolean };
 
@@ -23,7 +25,7 @@ export function BlurSurface({
 }: Props): ReactNode {
   const { blurTargetRef } = use(ScreenContext);
   const { tint } = useTheme();
-  const hasBlur = IS_BLUR_SUPPORTED && blurTargetRef !== null;
+  const hasBlur = isBlurSupported() && blurTargetRef !== null;
 
   return (
     <View

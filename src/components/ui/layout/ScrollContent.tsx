@@ -1,21 +1,26 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
-import { useKeyboardScroll } from '@/hooks/ui/use-keyboard-scroll';
 
 import { useScrollStyles } from './use-scroll-styles';
+
+/** Space between the caret and the keyboard, for the field's error and the footer. */
+const KEYBOARD_CLEARANCE = 128;
 
 type Props = { contentStyle?: StyleProp<ViewStyle>; children: ReactNode };
 
 /** The scrolling body of a `Screen`, with the standard margins and gaps. */
 export function ScrollContent({ contentStyle, children }: Props): ReactNode {
   const scrollStyles = useScrollStyles();
-  const keyboardScrollProps = useKeyboardScroll();
+  const keyboardHeight = useKeyboardState((state) => state.height);
 
   return (
-    <ScrollView
-      {...keyboardScrollProps}
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      // `Screen` already ends above the keyboard, so this cancels the inset of the same height.
+      extraKeyboardSpace={-keyboardHeight}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
@@ -23,7 +28,7 @@ export function ScrollContent({ contentStyle, children }: Props): ReactNode {
       contentContainerStyle={[scrollStyles.content, styles.content, contentStyle]}
     >
       {children}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

@@ -2,6 +2,7 @@ import { use } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 import { ScreenContext } from './screen-context';
 
@@ -10,10 +11,14 @@ type ScrollStyles = { viewport: StyleProp<ViewStyle>; content: StyleProp<ViewSty
 /** Styles the scrolling body of a `Screen`. Its rounded viewport rounds a panel that it cuts off. */
 export function useScrollStyles(): ScrollStyles {
   const { hasFooter, bottomPadding } = use(ScreenContext);
-  return {
-    viewport: [styles.viewport, hasFooter && styles.viewportAboveFooter],
-    content: [styles.content, { paddingBottom: hasFooter ? spacing.xs : bottomPadding }],
-  };
+  const { contentWidth } = useViewport();
+  const content = [styles.content, { paddingBottom: hasFooter ? spacing.xs : bottomPadding }];
+
+  // On a narrow screen the margins are inside the viewport, so that a calendar can extend into them.
+  if (contentWidth < sizes.minCalendarWidth) {
+    return { viewport: null, content: [content, styles.contentWithMargins] };
+  }
+  return { viewport: [styles.viewport, hasFooter && styles.viewportAboveFooter], content };
 }
 
 const styles = StyleSheet.create({
@@ -27,4 +32,5 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.control,
   },
   content: { flexGrow: 1, paddingTop: spacing.xs },
+  contentWithMargins: { paddingHorizontal: sizes.screenMargin },
 });

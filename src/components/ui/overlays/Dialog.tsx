@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/content/Text';
@@ -17,7 +18,7 @@ export function Dialog({ title, message, onClose, children }: Props): ReactNode 
 
   return (
     <Overlay label={title} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.container}>
         <View
           style={[
             styles.dialog,

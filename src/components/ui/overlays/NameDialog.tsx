@@ -15,6 +15,8 @@ type FormProps = {
   maxLength: number;
   initialName?: string;
   placeholder?: string;
+  /** Validates the trimmed name beyond its length, for example against duplicates. */
+  getError?: (name: string) => string | undefined;
   /** Receives the trimmed, valid name. The dialog closes when this returns `true`. */
   onSubmit: (name: string) => boolean;
   onClose: () => void;
@@ -26,6 +28,7 @@ function NameForm({
   maxLength,
   initialName = '',
   placeholder,
+  getError,
   onSubmit,
   onClose,
 }: FormProps): ReactNode {
@@ -33,7 +36,7 @@ function NameForm({
   const [text, setText] = useState(initialName);
   const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false);
   const name = text.trim();
-  const error = getNameError(name, maxLength);
+  const error = getNameError(name, maxLength) ?? getError?.(name);
 
   const submitName = useSingleFlight(() => {
     setHasAttemptedSubmit(true);

@@ -7,8 +7,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { Pressable } from '@/components/ui/buttons/Pressable';
 import { colors } from '@/constants/theme';
 import { useAndroidBack } from '@/hooks/navigation/use-android-back';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
+import { useUnsavedWork } from '@/hooks/navigation/use-unsaved-work';
 
-import { OverlayContext } from './OverlayProvider';
+import { RegisterOverlayContext } from './OverlayProvider';
 
 const FADE_DURATION_MS = 140;
 
@@ -18,31 +20,36 @@ type Props = { label: string; onClose: () => void; children: ReactNode };
  * A modal layer that is open while mounted. It uses a portal instead of `Modal`, because iOS cannot
  * present a second modal, a share sheet or a document picker while one is closing. A portal updates
  * one render late, so a text field's state belongs in a component inside `children`.
+ *
+ * While a notification or a link puts another screen in front, it is hidden and keeps its state.
  */
 export function Overlay({ label, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const registerOverlay = use(OverlayContext);
+  const registerOverlay = use(RegisterOverlayContext);
+  const isVisible = useIsScreenFocused();
   // Without a key, the portal host would give this overlay the state of the one that it replaces.
   const overlayId = useId();
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useAndroidBack(onClose);
+  useUnsavedWork(true);
   useEffect(() => {
+    if (!isVisible) return;
     Keyboard.dismiss();
     opacity.set(withTiming(1, { duration: FADE_DURATION_MS }));
     return registerOverlay?.();
-  }, [opacity, registerOverlay]);
+  }, [isVisible, opacity, registerOverlay]);
 
   return (
     <Portal>
       <Animated.View
         key={overlayId}
         role="dialog"
-        aria-modal
+        aria-modal={isVisible}
         aria-label={label}
         onAccessibilityEscape={onClose}
-        style={[styles.overlay, fadeStyle]}
+        style={[styles.overlay, !isVisible && styles.hidden, fadeStyle]}
       >
         <Pressable
           role="button"
@@ -58,5 +65,6 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  hidden: { display: 'none' },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
 });

@@ -1,29 +1,42 @@
-import { PortalProvider } from '@gorhom/portal';
-import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { PortalHost, PortalProvider } from '@gorhom/portal';
+import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-/** Registers an open overlay and returns the function that unregisters it. */
-export const OverlayContext = createContext<(() => () => void) | null>(null);
+import { useRegistrationCount, type Register } from '@/hooks/ui/use-registration-count';
 
-type Props = { children: ReactNode };
+export const RegisterOverlayContext = createContext<Register | null>(null);
+export const HasOverlayContext = createContext(false);
+
+type Props = {
+  /** Takes the top of the window from the overlays while one is open. */
+  banner?: ReactNode;
+  children: ReactNode;
+};
 
 /** Renders overlays above `children`, which screen readers skip while an overlay is open. */
-export function OverlayProvider({ children }: Props): ReactNode {
-  const [overlayCount, setOverlayCount] = useState(0);
-  const registerOverlay = useCallback(() => {
-    setOverlayCount((count) => count + 1);
-    return () => setOverlayCount((count) => count - 1);
-  }, []);
+export function OverlayProvider({ banner, children }: Props): ReactNode {
+  const [overlayCount, registerOverlay] = useRegistrationCount();
+  const hasOverlay = overlayCount > 0;
 
   return (
-    <OverlayContext value={registerOverlay}>
-      <PortalProvider>
-        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
-          {children}
+    <RegisterOverlayContext value={registerOverlay}>
+      <PortalProvider shouldAddRootHost={false}>
+        <View aria-hidden={hasOverlay} collapsable={false} style={styles.content}>
+          <HasOverlayContext value={hasOverlay}>{children}</HasOverlayContext>
+        </View>
+        <View style={styles.layer}>
+          {hasOverlay && banner}
+          <View collapsable={false} style={styles.host}>
+            <PortalHost name="root" />
+          </View>
         </View>
       </PortalProvider>
-    </OverlayContext>
+    </RegisterOverlayContext>
   );
 }
 
-const styles = StyleSheet.create({ content: { flex: 1 } });
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  host: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/content/Text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useTheme } from '@/hooks/ui/use-theme';
 
 import { Overlay } from './Overlay';
@@ -24,6 +25,13 @@ type Props = {
 export function Sheet({ title, onClose, hasVirtualList = false, children }: Props): ReactNode {
   const { overlay } = useTheme();
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsScreenFocused();
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (!isScreenFocused) closeSheet();
+  }, [isScreenFocused]);
+
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
   const content = (
     <>
