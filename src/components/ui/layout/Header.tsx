@@ -23,11 +23,13 @@ type Props = {
   title: string;
   /** Where Back leads when a deep link opened the screen. */
   fallbackHref?: Href;
+  /** Names the back button on a screen where another control is named "Back". */
+  backLabel?: string;
   /** The actions on the right. */
   children?: ReactNode;
 };
 
-export function Header({ title, fallbackHref, children }: Props): ReactNode {
+export function Header({ title, fallbackHref, backLabel, children }: Props): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack(fallbackHref);
   const { isCompact } = useViewport();
@@ -37,7 +39,7 @@ export function Header({ title, fallbackHref, children }: Props): ReactNode {
       <IconButton
         symbol={icons.chevronLeft}
         iconSize={16}
-        label={t('common.back')}
+        label={backLabel ?? t('common.back')}
         onPress={goBack}
       />
       <Text
