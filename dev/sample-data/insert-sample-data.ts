@@ -55,7 +55,6 @@ function insertSampleSet(
   scheduleCards(transaction, setId, studiedCount);
   updateSet(transaction, setId, {
     flockSize,
-    resumeCardIndex: studiedCount,
     lastStudiedAt: studiedCount > 0 ? studiedAt : null,
   });
 }

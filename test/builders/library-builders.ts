@@ -1,6 +1,10 @@
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
 import { buildCardSearchText } from '@/lib/search/normalize-search-text';
 
+export const LEARNING_CARD = { stage: 'studied', masteryLevel: 'learning' };
+export const KNOWN_CARD = { stage: 'studied', masteryLevel: 'known' };
+export const MISSED_CARD = { ...LEARNING_CARD, missBitmask: 1, isWeak: true };
+
 /** Returns `cardCount` cards from "Question 1" / "Answer 1" upward, each with `overrides`. */
 export function buildCards(cardCount, overrides = {}) {
   return Array.from({ length: cardCount }, (_, index) => ({

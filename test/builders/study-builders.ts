@@ -1,5 +1,3 @@
-import { DEFAULT_STUDY_OPTIONS } from '@/lib/study/study-options';
-
 import { seedSet } from './library-builders';
 
 const VERSE_CARDS = [
@@ -26,8 +24,7 @@ export function buildLongText(length) {
 export function buildStudyDevice(path, { options = {}, ...setOptions } = {}) {
   return {
     path,
-    settings: { studyOptions: { ...DEFAULT_STUDY_OPTIONS, ...options } },
     seed: (transaction) =>
-      seedSet(transaction, { name: 'Winter Song', cards: VERSE_CARDS, ...setOptions }),
+      seedSet(transaction, { name: 'Winter Song', cards: VERSE_CARDS, ...options, ...setOptions }),
   };
 }

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { SetDetail } from '@/components/library/set-detail/SetDetail';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { findSetSummary } from '@/db/library/library-summary';
+import { findSetDetails } from '@/db/library/set-details';
 import { useQuery } from '@/hooks/runtime/use-query';
 
 export default function SetScreen(): ReactNode {
   const { setId } = useLocalSearchParams();
-  const set = useQuery(findSetSummary, String(setId));
+  const set = useQuery(findSetDetails, String(setId));
   return set ? <SetDetail key={set.id} set={set} /> : <NotFoundScreen />;
 }

@@ -13,8 +13,6 @@ function describeStatus(status: StudyStatus, t: TFunction): string {
   switch (status.kind) {
     case 'exam':
       return `${formatDailyTarget(status.plan)}\n${formatExamCountdown(status.plan.daysUntilExam)}`;
-    case 'resume':
-      return t('library.tile.resume', status.position);
     case 'idle':
       return status.setCount > 0
         ? t('library.tile.setCount', { count: status.setCount })

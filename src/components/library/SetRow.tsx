@@ -10,7 +10,6 @@ import { useViewport } from '@/hooks/ui/use-viewport';
 import { formatExamCountdown } from '@/i18n/exam-labels';
 import { i18n } from '@/i18n/i18n';
 import { getDaysUntilExam } from '@/lib/study/exam-plan';
-import { getResumePosition } from '@/lib/study/resume-position';
 
 import { SetMenu } from './SetMenu';
 
@@ -20,10 +19,7 @@ function describeSet(set: SetSummary, todayKey: string): string {
   if (set.examDate !== null && set.examDate >= todayKey) {
     return `${cardCountLabel} · ${formatExamCountdown(getDaysUntilExam(set.examDate, todayKey))}`;
   }
-  const position = getResumePosition(set);
-  return position
-    ? `${cardCountLabel} · ${i18n.t('library.progress.chunk', position)}`
-    : cardCountLabel;
+  return cardCountLabel;
 }
 
 type Props = { set: SetSummary; dueCount: number; todayKey: string };

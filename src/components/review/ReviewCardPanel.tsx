@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,19 +12,18 @@ import { useQuery } from '@/hooks/runtime/use-query';
 
 type Props = { card: ReviewCard; isRevealed: boolean; onReveal: () => void };
 
-/** The card under review, above the buttons that edit it and open the study options. */
+/** The card under review, above the button that opens the study options. */
 export function ReviewCardPanel({ card, isRevealed, onReveal }: Props): ReactNode {
   const { t } = useTranslation();
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
-  const { id: cardId, front, back, folderName, setName } = card;
+  const { id: cardId, setId, folderName, setName } = card;
   const previousExcerpt = useQuery(findPreviousExcerpt, cardId);
 
   return (
     <View style={styles.panel}>
       <StudyCard
         key={cardId}
-        front={front}
-        back={back}
+        card={card}
         contextLabel={t('review.cardLocation', { folderName, setName })}
         previousExcerpt={previousExcerpt}
         isRevealed={isRevealed}
@@ -33,17 +31,14 @@ export function ReviewCardPanel({ card, isRevealed, onReveal }: Props): ReactNod
       />
       <View style={styles.actions}>
         <Chip
-          label={t('review.editCard')}
-          symbol={icons.edit}
-          onPress={() => router.navigate({ pathname: '/cards/[cardId]', params: { cardId } })}
-        />
-        <Chip
           label={t('study.options.title')}
           symbol={icons.options}
           onPress={() => setIsOptionsSheetOpen(true)}
         />
       </View>
-      {isOptionsSheetOpen && <StudyOptionsSheet onClose={() => setIsOptionsSheetOpen(false)} />}
+      {isOptionsSheetOpen && (
+        <StudyOptionsSheet setId={setId} onClose={() => setIsOptionsSheetOpen(false)} />
+      )}
     </View>
   );
 }
@@ -51,6 +46,7 @@ export function ReviewCardPanel({ card, isRevealed, onReveal }: Props): ReactNod
 const styles = StyleSheet.create({
   panel: {
     flex: 1,
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.lg,

@@ -17,7 +17,7 @@ export function ReviewFooter({ session, onClose }: Props): ReactNode {
 
   return (
     <>
-      {card && !isRevealed && <RevealButton onReveal={revealCard} />}
+      {card && !isRevealed && <RevealButton setId={card.setId} onReveal={revealCard} />}
       {card && isRevealed && <GradeButtons srsState={card.srsState} onGrade={gradeCard} />}
       {!card && (
         <>

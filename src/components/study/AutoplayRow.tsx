@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
 import { ListRow } from '@/components/ui/lists/ListRow';
+import { SwitchRow } from '@/components/ui/lists/SwitchRow';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 import type { Autoplay } from '@/hooks/study/use-autoplay';
@@ -37,6 +38,14 @@ export function AutoplayRow({ autoplay }: Props): ReactNode {
           onChange={autoplay.selectInterval}
         />
       </View>
+      {autoplay.intervalSec !== null && (
+        <SwitchRow
+          title={t('study.autoplay.speak')}
+          symbol={icons.speaker}
+          isOn={autoplay.shouldSpeak}
+          onChange={autoplay.setShouldSpeak}
+        />
+      )}
     </>
   );
 }

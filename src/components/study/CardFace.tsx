@@ -1,121 +1,105 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Text } from '@/components/ui/content/Text';
-import { colors, radii, spacing } from '@/constants/theme';
-import { useSetting } from '@/hooks/settings/use-settings';
+import { colors, spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
-import type { CardSides } from '@/lib/study/card-sides';
+import { isSideEmpty } from '@/lib/cards/render-card';
+import { getSpokenText } from '@/lib/cards/spoken-text';
+import type { FaceContent } from '@/lib/study/card-faces';
 
-import { CardSection } from './CardSection';
+import { CardPanel } from './card/CardPanel';
+import { FittedSide } from './card/FittedSide';
 import { RevealArea } from './RevealArea';
 
 const ANSWER_ANIMATION = FadeIn.duration(200);
 /** How much of a long prompt stays visible above the answer after a reveal. */
 const MAX_ANSWER_OFFSET = 140;
-const INDICATOR_INSETS = { top: radii.card, bottom: radii.card };
 
-type Props = {
-  sides: CardSides;
-  isRevealed: boolean;
-  onReveal: () => void;
-  contextLabel?: string;
+type FaceAction = { hint: string; isLongPress: boolean; onActivate: () => void };
+
+type Props = Omit<ComponentProps<typeof CardPanel>, 'children' | 'scrollViewRef'> & {
+  face: FaceContent;
+  isAnswer: boolean;
   previousExcerpt?: string;
+  /** What pressing the face does. A face with media has none, because the media take the press. */
+  action?: FaceAction;
 };
 
-/** The scrolling content of a card. The answer is not in the tree until `isRevealed`. */
 export function CardFace({
-  sides,
-  isRevealed,
-  onReveal,
-  contextLabel,
+  face: { context, main, isMasked },
+  isAnswer,
   previousExcerpt,
+  action,
+  ...panelProps
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isTablet } = useViewport();
-  const { shouldHideAnswer } = useSetting('studyOptions');
   const scrollViewRef = useRef<ScrollView>(null);
-  const { prompt, answer, firstLetters } = sides;
-  const hint = t(
-    `study.card.hints.${shouldHideAnswer ? 'longPress' : 'tap'}.${firstLetters === '' ? 'answer' : 'fullText'}`,
-  );
+  const hasMedia = main.media.length > 0 || Boolean(context?.media.length);
   const faceStyle = [styles.face, isCompact && styles.compactFace, isTablet && styles.tabletFace];
 
   function scrollToAnswer({ nativeEvent }: LayoutChangeEvent): void {
     scrollViewRef.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - MAX_ANSWER_OFFSET) });
   }
 
-  const promptContent = (
+  const mainSide = isSideEmpty(main) ? (
+    <Text variant="secondary" isCentered>
+      {t('study.card.noAnswer')}
+    </Text>
+  ) : (
+    <FittedSide side={main} emphasis={isMasked ? 'firstLetters' : 'primary'} />
+  );
+  const content = (
     <>
-      <View style={styles.header}>
-        {contextLabel !== undefined && (
-          <Text variant="caption" numberOfLines={2}>
-            {contextLabel}
-          </Text>
-        )}
-      </View>
       {previousExcerpt ? (
         <View style={styles.excerpt}>
           <Text variant="label">{t('study.card.previousExcerpt')}</Text>
           <Text variant="secondary">{previousExcerpt}</Text>
         </View>
       ) : null}
-      {prompt !== '' && <CardSection kind="prompt" text={prompt} />}
-      {prompt !== '' && (isRevealed || firstLetters !== '') && <View style={styles.divider} />}
+      {context && <FittedSide side={context} emphasis="secondary" />}
+      {context && <View style={styles.divider} />}
+      {isAnswer && context ? (
+        <Animated.View entering={ANSWER_ANIMATION} onLayout={scrollToAnswer}>
+          {mainSide}
+        </Animated.View>
+      ) : (
+        mainSide
+      )}
     </>
   );
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      tabIndex={0}
-      alwaysBounceVertical={false}
-      indicatorStyle="white"
-      scrollIndicatorInsets={INDICATOR_INSETS}
-      contentContainerStyle={styles.scrollContent}
-    >
-      {isRevealed ? (
-        <View style={faceStyle}>
-          {promptContent}
-          <Animated.View entering={ANSWER_ANIMATION} onLayout={scrollToAnswer}>
-            {answer === '' ? (
-              <Text variant="secondary">{t('study.card.noAnswer')}</Text>
-            ) : (
-              <CardSection kind="answer" text={answer} />
-            )}
-          </Animated.View>
-          <View style={styles.footer} />
-        </View>
-      ) : (
+    <CardPanel scrollViewRef={scrollViewRef} {...panelProps}>
+      {action && !hasMedia ? (
         <RevealArea
-          aria-label={[contextLabel, previousExcerpt, prompt, firstLetters]
-            .filter(Boolean)
-            .join(', ')}
-          accessibilityHint={hint}
-          style={faceStyle}
-          onReveal={onReveal}
+          aria-label={getSpokenText(
+            [previousExcerpt, context?.text, main.text].filter(Boolean).join(', '),
+          )}
+          accessibilityHint={action.hint}
+          isLongPress={action.isLongPress}
+          onReveal={action.onActivate}
         >
-          {promptContent}
-          {firstLetters !== '' && <CardSection kind="firstLetters" text={firstLetters} />}
-          <View style={styles.footer}>
-            <Text variant="caption" isCentered>
-              {hint}
-            </Text>
-          </View>
+          <View style={faceStyle}>{content}</View>
+          <Text variant="footnote" isCentered style={styles.hint}>
+            {action.hint}
+          </Text>
         </RevealArea>
+      ) : (
+        <View style={[faceStyle, !hasMedia && styles.unhintedFace]}>{content}</View>
       )}
-    </ScrollView>
+    </CardPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
-  face: { flexGrow: 1, padding: spacing.xxl, gap: spacing.xl },
-  compactFace: { padding: spacing.xl, gap: spacing.md },
-  tabletFace: { paddingHorizontal: 2 * spacing.xxl, gap: spacing.xxl },
-  header: { flexGrow: 1 },
+  face: { minHeight: 132, justifyContent: 'center', gap: spacing.xl, paddingTop: spacing.sm },
+  compactFace: { minHeight: 96, gap: spacing.md },
+  tabletFace: { minHeight: 240, gap: spacing.xxl },
+  unhintedFace: { marginBottom: spacing.lg },
   excerpt: {
     gap: spacing.xs,
     paddingLeft: spacing.md,
@@ -123,5 +107,5 @@ const styles = StyleSheet.create({
     borderColor: colors.track,
   },
   divider: { height: 1, backgroundColor: colors.border },
-  footer: { flexGrow: 1, justifyContent: 'flex-end', minHeight: spacing.xl },
+  hint: { marginTop: spacing.xl },
 });

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 
-import { BlurSurface } from '@/components/ui/layout/BlurSurface';
-import { radii } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 
 const FLIP_TIMING = { duration: 420 };
@@ -13,34 +11,32 @@ const PERSPECTIVE_RATIO = 5;
 type Props = { frontFace: ReactNode; backFace: ReactNode; isFlipped: boolean };
 
 /**
- * A glass card that turns over. The faces switch while it is edge-on, where its rotation jumps from
- * 90 to -90 degrees. One blur view therefore serves both faces, and its backface is never drawn.
+ * A card that turns over in either direction. The faces switch while it is edge-on, where its
+ * rotation jumps from 90 to -90 degrees, so a backface is never drawn.
  */
 export function FlipSurface({ frontFace, backFace, isFlipped }: Props): ReactNode {
   const perspective = useViewport().contentWidth * PERSPECTIVE_RATIO;
-  const angleDeg = useDerivedValue<number>(() => (isFlipped ? withTiming(180, FLIP_TIMING) : 0));
+  const angleDeg = useDerivedValue<number>(() => withTiming(isFlipped ? 180 : 0, FLIP_TIMING));
   const rotationStyle = useAnimatedStyle(() => {
     const rotationDeg = angleDeg.get() < 90 ? angleDeg.get() : angleDeg.get() - 180;
     return { transform: [{ perspective }, { rotateY: `${rotationDeg}deg` }] };
   });
   const frontStyle = useAnimatedStyle(() => ({ display: angleDeg.get() < 90 ? 'flex' : 'none' }));
-  const backStyle = useAnimatedStyle(() => ({ opacity: angleDeg.get() < 90 ? 0 : 1 }));
+  const backStyle = useAnimatedStyle(() => ({ display: angleDeg.get() < 90 ? 'none' : 'flex' }));
 
   return (
     // Without a native parent of its own, iOS would draw the far half of the card behind the scene.
-    <View collapsable={false} style={styles.fill}>
-      <Animated.View style={[styles.fill, rotationStyle]}>
-        <BlurSurface radius={radii.card} style={styles.fill}>
-          <Animated.View aria-hidden={isFlipped} style={[styles.fill, frontStyle]}>
-            {frontFace}
-          </Animated.View>
-          {isFlipped && (
-            <Animated.View style={[StyleSheet.absoluteFill, backStyle]}>{backFace}</Animated.View>
-          )}
-        </BlurSurface>
+    <View collapsable={false} style={styles.layer}>
+      <Animated.View style={[styles.layer, rotationStyle]}>
+        <Animated.View aria-hidden={isFlipped} style={[styles.layer, frontStyle]}>
+          {frontFace}
+        </Animated.View>
+        <Animated.View aria-hidden={!isFlipped} style={[styles.layer, backStyle]}>
+          {backFace}
+        </Animated.View>
       </Animated.View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ layer: { flexShrink: 1 } });

@@ -8,15 +8,19 @@ import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import { getCurrentCard, type StudySession } from '@/lib/study/study-session';
+import type { SessionCard } from '@/lib/study/study-session';
 
-type Props = { mode: 'recite' | 'fade'; session: StudySession; onNavigate: () => void };
+type Props = {
+  mode: 'recite' | 'fade';
+  card: SessionCard;
+  chunkIndex?: number;
+  onNavigate: () => void;
+};
 
-/** Opens `mode` on the session's current card or on its whole chunk. */
-export function MemorizeRow({ mode, session, onNavigate }: Props): ReactNode {
+/** Opens `mode` on `card`, or on the whole chunk at `chunkIndex`. */
+export function MemorizeRow({ mode, card, chunkIndex, onNavigate }: Props): ReactNode {
   const { t } = useTranslation();
-  const { setId, chunkIndex } = session.chunk;
-  const card = getCurrentCard(session);
+  const { setId } = card;
   const title = t(`memorize.${mode}.title`);
 
   function renderChip(
@@ -37,8 +41,8 @@ export function MemorizeRow({ mode, session, onNavigate }: Props): ReactNode {
         {title}
       </Text>
       <View style={styles.chips}>
-        {card && renderChip(t('memorize.cardScope'), { cardId: card.id })}
-        {renderChip(t('memorize.chunkScope'), { chunkIndex })}
+        {renderChip(t('memorize.cardScope'), { cardId: card.id })}
+        {chunkIndex !== undefined && renderChip(t('memorize.chunkScope'), { chunkIndex })}
       </View>
     </View>
   );

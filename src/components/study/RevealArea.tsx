@@ -7,12 +7,12 @@ import { useRevealProps } from '@/hooks/study/use-reveal-props';
 
 const MAX_TAP_DISTANCE = 10;
 
-type Props = ViewProps & { onReveal: () => void };
+type Props = ViewProps & { isLongPress: boolean; onReveal: () => void };
 
 /** Reveals like `RevealButton`, but through gestures, which a swipe or a scroll cancels. */
-export function RevealArea({ onReveal, ...viewProps }: Props): ReactNode {
+export function RevealArea({ isLongPress, onReveal, ...viewProps }: Props): ReactNode {
   const { t } = useTranslation();
-  const { onPress, onLongPress, accessibilityActions } = useRevealProps(onReveal);
+  const { onPress, onLongPress, accessibilityActions } = useRevealProps(onReveal, isLongPress);
   const gesture = onLongPress
     ? Gesture.LongPress().runOnJS(true).onStart(onLongPress)
     : Gesture.Tap().maxDistance(MAX_TAP_DISTANCE).runOnJS(true).onStart(onPress);

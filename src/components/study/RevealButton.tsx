@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/buttons/Button';
-import { useSetting } from '@/hooks/settings/use-settings';
 import { useRevealProps } from '@/hooks/study/use-reveal-props';
+import { useStudyOptions } from '@/hooks/study/use-study-options';
 
-type Props = { onReveal: () => void };
+type Props = { setId: string; onReveal: () => void };
 
-export function RevealButton({ onReveal }: Props): ReactNode {
+export function RevealButton({ setId, onReveal }: Props): ReactNode {
   const { t } = useTranslation();
-  const { shouldHideAnswer } = useSetting('studyOptions');
-  const revealProps = useRevealProps(onReveal);
+  const { shouldHideAnswer } = useStudyOptions(setId);
+  const revealProps = useRevealProps(onReveal, shouldHideAnswer);
 
   if (shouldHideAnswer)
     return <Button label={t('study.longPressReveal')} variant="secondary" {...revealProps} />;

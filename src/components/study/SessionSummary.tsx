@@ -12,22 +12,30 @@ import { SummaryIllustration } from './SummaryIllustration';
 type Props = ComponentProps<typeof MetricPanel> & {
   title: string;
   message: string;
+  /** Defaults to `true`. Pass `false` after a poor result, which gets no birds and no vibration. */
+  isCelebration?: boolean;
   /** Further panels under the metrics. */
   children?: ReactNode;
 };
 
 /** The scrolling body of a `Screen` at the end of a session. Its buttons belong in the footer. */
-export function SessionSummary({ title, message, metrics, children }: Props): ReactNode {
+export function SessionSummary({
+  title,
+  message,
+  metrics,
+  isCelebration = true,
+  children,
+}: Props): ReactNode {
   const { haptics } = useRuntime().services;
 
   useEffect(() => {
-    haptics.play('success');
+    if (isCelebration) haptics.play('success');
     AccessibilityInfo.announceForAccessibility(title);
-  }, [haptics, title]);
+  }, [haptics, isCelebration, title]);
 
   return (
     <ScrollContent contentStyle={styles.content}>
-      <SummaryIllustration />
+      {isCelebration && <SummaryIllustration />}
       <View style={styles.labels}>
         <Text role="heading" variant="title" isCentered>
           {title}

@@ -1,68 +1,85 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { BlurSurface } from '@/components/ui/layout/BlurSurface';
-import { radii } from '@/constants/theme';
-import { useSetting } from '@/hooks/settings/use-settings';
+import { icons } from '@/constants/icons';
+import { useStudyOptions } from '@/hooks/study/use-study-options';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
-import { getCardSides } from '@/lib/study/card-sides';
+import type { CardContent } from '@/lib/cards/card-content';
+import { getSpokenText } from '@/lib/cards/spoken-text';
+import { buildCardFaces } from '@/lib/study/card-faces';
 
+import { CardActionButton } from './card/CardActionButton';
 import { CardFace } from './CardFace';
 import { FlipSurface } from './FlipSurface';
 
 type Props = {
-  front: string;
-  back: string;
+  card: CardContent & { id: string; setId: string };
   isRevealed: boolean;
   onReveal: () => void;
-  /** Shown in the top corner, such as the names of the folder and the set. */
+  /** Shown before the topic, such as the names of the folder and the set. */
   contextLabel?: string;
   /** The end of the preceding card, shown above the prompt. */
   previousExcerpt?: string;
 };
 
-/** A card that fills its parent and follows `studyOptions`. Give each card its own `key`. */
+/**
+ * A card that fits its content and follows the toggles of its own set. The answer is not in the
+ * tree until `isRevealed`. Give each card its own `key`.
+ */
 export function StudyCard({
-  front,
-  back,
+  card,
   isRevealed,
   onReveal,
   contextLabel,
   previousExcerpt,
 }: Props): ReactNode {
-  const options = useSetting('studyOptions');
-  const sides = getCardSides({ front, back }, options);
-  const faceProps = { onReveal, contextLabel };
+  const { t } = useTranslation();
+  const options = useStudyOptions(card.setId);
+  const [isTurnedBack, setIsTurnedBack] = useState(false);
+  if (isTurnedBack && !isRevealed) setIsTurnedBack(false);
+  const { front, back, prompt } = buildCardFaces(card, options);
+  const isAnswerShown = isRevealed && !(options.isFlipMode && isTurnedBack);
+  const turnCard = (): void => setIsTurnedBack(!isTurnedBack);
 
   // Screen reader focus stays on the buttons below the card.
-  useAnnouncement(isRevealed ? sides.answer : sides.prompt);
+  useAnnouncement(getSpokenText((isAnswerShown ? back.main : (front.context ?? front.main)).text));
 
-  if (options.isFlipMode) {
-    return (
-      <FlipSurface
-        isFlipped={isRevealed}
-        frontFace={
-          <CardFace
-            {...faceProps}
-            sides={sides}
-            previousExcerpt={previousExcerpt}
-            isRevealed={false}
-          />
-        }
-        backFace={<CardFace {...faceProps} sides={{ ...sides, prompt: '' }} isRevealed />}
-      />
-    );
+  const gesture = options.shouldHideAnswer ? 'longPress' : 'tap';
+  const revealAction = {
+    hint: t(`study.card.hints.${gesture}.${options.isFirstLetterMode ? 'fullText' : 'answer'}`),
+    isLongPress: options.shouldHideAnswer,
+    onActivate: isRevealed ? turnCard : onReveal,
+  };
+  const actions = options.isFlipMode && isRevealed && (
+    <CardActionButton symbol={icons.flip} label={t('study.card.turn')} onPress={turnCard} />
+  );
+  const panelProps = { card, contextLabel, actions };
+  const backProps = { ...panelProps, spokenSide: back.main, isAnswer: true };
+  const frontFace = (
+    <CardFace
+      {...panelProps}
+      face={front}
+      spokenSide={prompt}
+      isAnswer={false}
+      previousExcerpt={previousExcerpt}
+      action={revealAction}
+    />
+  );
+
+  if (!options.isFlipMode) {
+    if (!isRevealed) return frontFace;
+    return <CardFace {...backProps} face={back} previousExcerpt={previousExcerpt} />;
   }
+  const turnAction = { hint: t('study.card.hints.turn'), isLongPress: false, onActivate: turnCard };
   return (
-    <BlurSurface radius={radii.card} style={styles.surface}>
-      <CardFace
-        {...faceProps}
-        sides={sides}
-        previousExcerpt={previousExcerpt}
-        isRevealed={isRevealed}
-      />
-    </BlurSurface>
+    <FlipSurface
+      isFlipped={isAnswerShown}
+      frontFace={frontFace}
+      backFace={
+        isRevealed && (
+          <CardFace {...backProps} face={{ ...back, context: null }} action={turnAction} />
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({ surface: { flex: 1 } });

@@ -5,20 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/buttons/Button';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
-import { radii, sizes, spacing } from '@/constants/theme';
-import type { StudyController } from '@/hooks/study/use-study-session';
+import { sizes, spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
+import type { StudyState } from '@/stores/study/study-store';
 
 import { RevealButton } from './RevealButton';
 
-type Props = { controller: StudyController };
+type Props = { setId: string; study: StudyState };
 
-export function StudyControls({ controller }: Props): ReactNode {
+export function StudyControls({ setId, study }: Props): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isLargeText } = useViewport();
-  const { session, revealCard, markCard, showNextCard, showPreviousCard } = controller;
+  const { session, revealCard, markCard, showNextCard, showPreviousCard } = study;
   const rowStyle = [styles.row, isCompact && styles.compactRow];
-  const arrowStyle = [styles.arrow, isCompact && styles.compactArrow];
   const markStyle = !isLargeText && styles.mark;
 
   return (
@@ -29,7 +28,7 @@ export function StudyControls({ controller }: Props): ReactNode {
         isDisabled={session.cardIndex === 0}
         isRepeatable
         onPress={showPreviousCard}
-        style={arrowStyle}
+        style={styles.arrow}
       />
       <View style={styles.center}>
         {session.isRevealed ? (
@@ -43,7 +42,7 @@ export function StudyControls({ controller }: Props): ReactNode {
             <Button label={t('study.correct')} onPress={() => markCard(true)} style={markStyle} />
           </View>
         ) : (
-          <RevealButton onReveal={revealCard} />
+          <RevealButton setId={setId} onReveal={revealCard} />
         )}
       </View>
       <IconButton
@@ -51,7 +50,7 @@ export function StudyControls({ controller }: Props): ReactNode {
         label={t('study.next')}
         isRepeatable
         onPress={showNextCard}
-        style={arrowStyle}
+        style={styles.arrow}
       />
     </View>
   );
@@ -61,8 +60,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   compactRow: { gap: spacing.sm },
   stack: { gap: spacing.sm },
-  arrow: { width: 60, height: sizes.buttonHeight, borderRadius: radii.control },
-  compactArrow: { width: sizes.touchTarget },
+  arrow: { marginBottom: (sizes.buttonHeight - sizes.touchTarget) / 2 },
   center: { flex: 1 },
   mark: { flex: 1, paddingHorizontal: spacing.xxs },
 });

@@ -3,22 +3,26 @@ import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/components/ui/lists/SwitchRow';
 import { studyOptionIcons } from '@/constants/icons';
-import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
+import { updateSet } from '@/db/library/sets';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useStudyOptions } from '@/hooks/study/use-study-options';
 import type { StudyOptions } from '@/lib/study/study-options';
 
-type Props = { optionKey: keyof StudyOptions };
+type Props = { setId: string; optionKey: keyof StudyOptions };
 
-export function StudyOptionRow({ optionKey }: Props): ReactNode {
+export function StudyOptionRow({ setId, optionKey }: Props): ReactNode {
   const { t } = useTranslation();
-  const options = useSetting('studyOptions');
-  const updateSettings = useUpdateSettings();
+  const { commit } = useRuntime();
+  const options = useStudyOptions(setId);
   return (
     <SwitchRow
       title={t(`study.options.${optionKey}.title`)}
       subtitle={t(`study.options.${optionKey}.subtitle`)}
       symbol={studyOptionIcons[optionKey]}
       isOn={options[optionKey]}
-      onChange={(isOn) => updateSettings({ studyOptions: { ...options, [optionKey]: isOn } })}
+      onChange={(isOn) =>
+        commit((transaction) => updateSet(transaction, setId, { [optionKey]: isOn }))
+      }
     />
   );
 }

@@ -8,13 +8,14 @@ import { StudyOptionRow } from './StudyOptionRow';
 import { TopSheet } from './TopSheet';
 
 type Props = {
+  setId: string;
   onClose: () => void;
   /** Further rows under the four toggles. */
   children?: ReactNode;
 };
 
-/** The toggles of `StudyCard`, open while mounted. */
-export function StudyOptionsSheet({ onClose, children }: Props): ReactNode {
+/** The toggles of `setId`, open while mounted. */
+export function StudyOptionsSheet({ setId, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <TopSheet
@@ -22,13 +23,13 @@ export function StudyOptionsSheet({ onClose, children }: Props): ReactNode {
       closeLabel={t('study.options.close')}
       onClose={onClose}
     >
-      <StudyOptionRow optionKey="shouldHideAnswer" />
+      <StudyOptionRow setId={setId} optionKey="shouldHideAnswer" />
       <Divider />
-      <StudyOptionRow optionKey="shouldSwapSides" />
+      <StudyOptionRow setId={setId} optionKey="shouldSwapSides" />
       <Divider />
-      <StudyOptionRow optionKey="isFlipMode" />
+      <StudyOptionRow setId={setId} optionKey="isFlipMode" />
       <Divider />
-      <StudyOptionRow optionKey="isFirstLetterMode" />
+      <StudyOptionRow setId={setId} optionKey="isFirstLetterMode" />
       <DividedRows>{children}</DividedRows>
     </TopSheet>
   );

@@ -4,92 +4,91 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Screen } from '@/components/ui/layout/Screen';
 import { icons } from '@/constants/icons';
+import type { Database } from '@/db/database';
 import type { CardSet } from '@/db/schema/library';
+import type { StudyBatch } from '@/db/study/study-batches';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
 import { useAutoplay } from '@/hooks/study/use-autoplay';
 import { useStudySession } from '@/hooks/study/use-study-session';
-import { getCurrentCard, isRepeatRound } from '@/lib/study/study-session';
+import { getCurrentCard } from '@/lib/study/study-session';
 
 import { AutoplayChip } from './AutoplayChip';
 import { AutoplayRow } from './AutoplayRow';
-import { ChunkSummary } from './ChunkSummary';
-import { ChunkSummaryActions } from './ChunkSummaryActions';
 import { MemorizeRow } from './MemorizeRow';
 import { StudyCard } from './StudyCard';
 import { StudyControls } from './StudyControls';
-import { StudyHeader } from './StudyHeader';
 import { StudyOptionRow } from './StudyOptionRow';
 import { StudyOptionsSheet } from './StudyOptionsSheet';
+import { StudyProgressHeader } from './StudyProgressHeader';
+import { StudySummary } from './StudySummary';
+import { StudySummaryActions } from './StudySummaryActions';
 import { SwipeableCard } from './SwipeableCard';
 
-type Props = { set: CardSet; initialChunkIndex: number };
+type Props = {
+  title: string;
+  /** Omit it for cards of several sets. */
+  set?: CardSet;
+  /** Names the cards of a session that is not over a chunk, such as "Weak cards". */
+  selectionLabel?: string;
+  readFirstBatch: (database: Database) => StudyBatch;
+};
 
-export function StudyScreen({ set, initialChunkIndex }: Props): ReactNode {
+export function StudyScreen({ title, set, selectionLabel, readFirstBatch }: Props): ReactNode {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const controller = useStudySession(set, initialChunkIndex);
-  const autoplay = useAutoplay(controller, isSheetOpen);
-  const { session } = controller;
-  const { chunk, queue, cardIndex, isRevealed } = session;
+  const goBack = useGoBack(set ? `/sets/${set.id}` : '/library');
+  const study = useStudySession(readFirstBatch, set?.shouldShuffle ?? false);
+  const autoplay = useAutoplay(study, isSheetOpen);
+  const { batch, session } = study;
   const card = getCurrentCard(session);
+  const chunkIndex = batch.kind === 'chunk' ? batch.chunkIndex : undefined;
+  const closeSheet = (): void => setIsSheetOpen(false);
 
-  const roundLabel = isRepeatRound(session)
-    ? t('study.repeatPosition')
-    : t('study.chunkPosition', { chunkNumber: chunk.chunkIndex + 1, chunkCount: chunk.chunkCount });
-  const cardLabel = t('study.cardPosition', { cardNumber: cardIndex + 1, cardCount: queue.length });
-
-  function closeSheet(): void {
-    setIsSheetOpen(false);
-  }
-
-  return (
-    <Screen
-      header={
-        <StudyHeader
-          set={set}
-          subtitle={card ? `${roundLabel} · ${cardLabel}` : roundLabel}
-          progress={{ label: t('study.progress'), value: cardIndex + 1, total: queue.length }}
-        >
-          <IconButton
-            symbol={icons.options}
-            label={t('study.options.title')}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        </StudyHeader>
-      }
-      footer={
-        card ? (
-          <StudyControls controller={controller} />
-        ) : (
-          <ChunkSummaryActions controller={controller} />
-        )
-      }
+  const header = (
+    <StudyProgressHeader
+      title={title}
+      selectionLabel={selectionLabel}
+      study={study}
+      onClose={goBack}
     >
-      {card ? (
-        <>
-          <SwipeableCard
-            cardIndex={cardIndex}
-            onNext={controller.showNextCard}
-            onPrevious={controller.showPreviousCard}
-          >
-            <StudyCard
-              key={card.id}
-              front={card.front}
-              back={card.back}
-              isRevealed={isRevealed}
-              onReveal={controller.revealCard}
-            />
-          </SwipeableCard>
-          <AutoplayChip autoplay={autoplay} />
-        </>
-      ) : (
-        <ChunkSummary session={session} />
+      {card && (
+        <IconButton
+          symbol={icons.options}
+          label={t('study.options.title')}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
+    </StudyProgressHeader>
+  );
+  if (!card) {
+    const footer = <StudySummaryActions set={set} study={study} onDone={goBack} />;
+    return (
+      <Screen header={header} footer={footer}>
+        <StudySummary study={study} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen header={header} footer={<StudyControls setId={card.setId} study={study} />}>
+      <SwipeableCard
+        cardIndex={session.cardIndex}
+        onNext={study.showNextCard}
+        onPrevious={study.showPreviousCard}
+      >
+        <StudyCard
+          key={card.id}
+          card={card}
+          isRevealed={session.isRevealed}
+          onReveal={study.revealCard}
+        />
+      </SwipeableCard>
+      <AutoplayChip autoplay={autoplay} />
       {isSheetOpen && (
-        <StudyOptionsSheet onClose={closeSheet}>
-          <StudyOptionRow optionKey="shouldShuffle" />
+        <StudyOptionsSheet setId={card.setId} onClose={closeSheet}>
+          {set && <StudyOptionRow setId={set.id} optionKey="shouldShuffle" />}
           <AutoplayRow autoplay={autoplay} />
-          <MemorizeRow mode="recite" session={session} onNavigate={closeSheet} />
-          <MemorizeRow mode="fade" session={session} onNavigate={closeSheet} />
+          <MemorizeRow mode="recite" card={card} chunkIndex={chunkIndex} onNavigate={closeSheet} />
+          <MemorizeRow mode="fade" card={card} chunkIndex={chunkIndex} onNavigate={closeSheet} />
         </StudyOptionsSheet>
       )}
     </Screen>

@@ -23,9 +23,9 @@ const EXIT_TIMING = { duration: 140 };
 
 type SurfaceProps = {
   hasPrevious: boolean;
-  /** The card returns to the center when this returns `false`. */
+  /** The card returns to the center when `onNext` or `onPrevious` returns `false`. */
   onNext: () => boolean;
-  onPrevious: () => void;
+  onPrevious: () => boolean;
   children: ReactNode;
 };
 
@@ -43,8 +43,9 @@ function SwipeSurface({
     offset.set(withSpring(0, SPRING_CONFIG));
   }, [offset]);
 
-  function showNextOrReturn(): void {
-    if (!onNext()) offset.set(withSpring(0, SPRING_CONFIG));
+  function finishSwipe(isForward: boolean): void {
+    const hasMoved = isForward ? onNext() : onPrevious();
+    if (!hasMoved) offset.set(withSpring(0, SPRING_CONFIG));
   }
 
   const panGesture = Gesture.Pan()
@@ -54,9 +55,9 @@ function SwipeSurface({
     .onEnd(({ translationX, velocityX }, isReleased) => {
       const distance = isReleased ? translationX + velocityX * PROJECTION_SEC : 0;
       if (distance < -MIN_SWIPE_DISTANCE) {
-        offset.set(withTiming(-width, EXIT_TIMING, () => scheduleOnRN(showNextOrReturn)));
+        offset.set(withTiming(-width, EXIT_TIMING, () => scheduleOnRN(finishSwipe, true)));
       } else if (distance > MIN_SWIPE_DISTANCE && hasPrevious) {
-        offset.set(withTiming(width, EXIT_TIMING, () => scheduleOnRN(onPrevious)));
+        offset.set(withTiming(width, EXIT_TIMING, () => scheduleOnRN(finishSwipe, false)));
       } else {
         offset.set(withSpring(0, SPRING_CONFIG));
       }
@@ -98,6 +99,7 @@ export function SwipeableCard({ cardIndex, ...surfaceProps }: Props): ReactNode 
 const styles = StyleSheet.create({
   card: {
     flex: 1,
+    justifyContent: 'center',
     marginHorizontal: sizes.screenMargin,
     marginTop: spacing.lg,
     marginBottom: spacing.xs,

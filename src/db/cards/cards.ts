@@ -4,6 +4,7 @@ import type { Database } from '@/db/database';
 import { cards, type Card } from '@/db/schema/library';
 import { trashedCards } from '@/db/schema/trash';
 import { countRows } from '@/db/sql/count-rows';
+import { matchIds } from '@/db/sql/match-ids';
 
 export type CardText = Pick<Card, 'front' | 'back'>;
 
@@ -39,6 +40,13 @@ export function listCards(
     .limit(limit)
     .offset(offset)
     .all();
+}
+
+/** Returns the cards in the order of `cardIds`, without those that are deleted or suspended. */
+export function listActiveCardsByIds(database: Database, cardIds: readonly string[]): Card[] {
+  const rows = database.select().from(cards).where(matchIds(cards.id, cardIds)).all();
+  const cardsById = new Map(rows.map((card) => [card.id, card]));
+  return cardIds.flatMap((id) => cardsById.get(id) ?? []).filter((card) => !card.isSuspended);
 }
 
 /** Returns the first `limit` cards of `setId`, with each side cut to `PREVIEW_LENGTH`. */

@@ -9,6 +9,10 @@ export function listFolders(database: Database): Folder[] {
   return database.select().from(folders).orderBy(folders.sortIndex).all();
 }
 
+export function findFolder(database: Database, folderId: string): Folder | undefined {
+  return database.select().from(folders).where(eq(folders.id, folderId)).get();
+}
+
 /** Appends a folder to the library and returns its identifier. */
 export function createFolder({ database, now, generateId }: Transaction, name: string): string {
   const id = generateId();

@@ -192,7 +192,6 @@ CREATE TABLE `trashed_sets` (
 	`sort_index` integer DEFAULT 0 NOT NULL,
 	`default_format` text NOT NULL,
 	`flock_size` integer NOT NULL,
-	`resume_card_index` integer DEFAULT 0 NOT NULL,
 	`resume_card_id` text,
 	`resume_mode` text DEFAULT 'study' NOT NULL,
 	`last_studied_at` integer,
@@ -386,4 +385,6 @@ AND (lower(rtrim(`front`, '0123456789')) IN ('item ', 'verse ', 'part ') OR rtri
 DELETE FROM `setting_entries` WHERE `key` = 'studyOptions';
 --> statement-breakpoint
 -- Drops the converted columns.
+ALTER TABLE `sets` DROP COLUMN `resume_card_index`;
+--> statement-breakpoint
 ALTER TABLE `trash_entries` DROP COLUMN `contents`;

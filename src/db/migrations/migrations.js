@@ -11,4 +11,4 @@ import m0001 from './0001_format_v2.sql';
 m0001
     }
   }
-// 010bbb0aa051f796a0ea7a688f68a82581ea4606
+// b35a1827bd5b5dbe6e567b9871cbeba4b8581ef3

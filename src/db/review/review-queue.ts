@@ -1,21 +1,14 @@
-import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
 
 import { findCard } from '@/db/cards/cards';
 import type { Database } from '@/db/database';
-import { cards, folders, sets, srsStates } from '@/db/schema/library';
+import { cards, folders, sets, srsStates, type Card } from '@/db/schema/library';
 import { extractEndExcerpt, isSequenceContinuation } from '@/lib/memorization/previous-excerpt';
 import type { SrsState } from '@/lib/srs/types';
 
 import { matchDueCards, matchReviewScope } from './due-counts';
 
-export type ReviewCard = {
-  id: string;
-  front: string;
-  back: string;
-  setName: string;
-  folderName: string;
-  srsState: SrsState;
-};
+export type ReviewCard = Card & { setName: string; folderName: string; srsState: SrsState };
 
 /** Cards with the same `dueAt` keep the order in which they entered review. */
 function findFirstReviewCard(
@@ -24,9 +17,7 @@ function findFirstReviewCard(
 ): ReviewCard | undefined {
   return database
     .select({
-      id: cards.id,
-      front: cards.front,
-      back: cards.back,
+      ...getTableColumns(cards),
       setName: sets.name,
       folderName: folders.name,
       srsState: srsStates,

@@ -1,9 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 
-import type { Database, Transaction } from '@/db/database';
+import type { Transaction } from '@/db/database';
 import { updateSet } from '@/db/library/sets';
 import { cards } from '@/db/schema/library';
-import { countRows } from '@/db/sql/count-rows';
 import { incrementDayCounts } from '@/db/stats/day-activities';
 import { getDayKey } from '@/lib/time/day-key';
 
@@ -14,14 +13,12 @@ type StudyProgress = {
   /** The cards that the session has studied since its last save. */
   newCardIds: string[];
   totals: Omit<StudySessionTotals, 'setId' | 'kind'>;
-  /** Stays unchanged when omitted. */
-  resumeCardIndex?: number;
 };
 
 /** Saves one step of a study session to its cards, its set, its row and today's counts. */
 export function saveStudyProgress(
   transaction: Transaction,
-  { setId, newCardIds, totals, resumeCardIndex }: StudyProgress,
+  { setId, newCardIds, totals }: StudyProgress,
 ): void {
   const { database, now } = transaction;
   for (const cardId of newCardIds) {
@@ -31,11 +28,7 @@ export function saveStudyProgress(
       .where(and(eq(cards.id, cardId), eq(cards.stage, 'unstudied')))
       .run();
   }
-  updateSet(transaction, setId, { lastStudiedAt: now, resumeCardIndex });
+  updateSet(transaction, setId, { lastStudiedAt: now });
   saveStudySession(transaction, { ...totals, setId, kind: 'study' });
   incrementDayCounts(transaction, getDayKey(now), { cardsStudied: newCardIds.length });
-}
-
-export function countUnstudiedCards(database: Database, setId: string): number {
-  return countRows(database, cards, and(eq(cards.stage, 'unstudied'), eq(cards.setId, setId)));
 }

@@ -5,14 +5,16 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useKeepAwake } from '@/hooks/timers/use-keep-awake';
 import { getCurrentCard } from '@/lib/study/study-session';
 import { SECOND_MS } from '@/lib/time/units';
-
-import type { StudyController } from './use-study-session';
+import { startAutoplayStep } from '@/stores/study/autoplay-step';
+import type { StudyState } from '@/stores/study/study-store';
 
 export type Autoplay = {
   /** `null` while autoplay is off. */
   intervalSec: number | null;
   isPaused: boolean;
+  shouldSpeak: boolean;
   selectInterval: (intervalSec: number | null) => void;
+  setShouldSpeak: (shouldSpeak: boolean) => void;
   togglePause: () => void;
 };
 
@@ -21,36 +23,47 @@ export type Autoplay = {
  * interval, and a step that cannot be saved pauses autoplay.
  */
 export function useAutoplay(
-  { session, revealCard, showNextCard }: StudyController,
+  { session, revealCard, showNextCard }: StudyState,
   isSuspended: boolean,
 ): Autoplay {
-  const { device } = useRuntime().services;
+  const runtime = useRuntime();
+  const { device } = runtime.services;
   const [intervalSec, setIntervalSec] = useState<number | null>(null);
   const [isPaused, setIsPaused] = useState(false);
+  const [shouldSpeak, setShouldSpeak] = useState(false);
   const isForeground = useSyncExternalStore(device.subscribeToForeground, device.isForeground);
-  const isCardVisible =
-    useIsFocused() && isForeground && !isSuspended && getCurrentCard(session) !== undefined;
+  const card = getCurrentCard(session);
+  const { isRevealed } = session;
+  const isCardVisible = useIsFocused() && isForeground && !isSuspended && card !== undefined;
   const isRunning = intervalSec !== null && !isPaused && isCardVisible;
   useKeepAwake(isRunning);
 
-  const runStep = useEffectEvent(() => {
-    const isSaved = session.isRevealed ? showNextCard() : revealCard();
+  const advanceSession = useEffectEvent(() => {
+    const isSaved = isRevealed ? showNextCard() : revealCard();
     if (!isSaved) setIsPaused(true);
   });
 
   useEffect(() => {
     if (!isRunning) return;
-    const timeout = setTimeout(runStep, intervalSec * SECOND_MS);
-    return () => clearTimeout(timeout);
-  }, [isRunning, intervalSec, session]);
+    return startAutoplayStep(runtime, {
+      card,
+      isRevealed,
+      shouldSpeak,
+      intervalMs: intervalSec * SECOND_MS,
+      onTimeout: () => advanceSession(),
+      onSpeechFailure: () => setShouldSpeak(false),
+    });
+  }, [runtime, isRunning, intervalSec, card, isRevealed, shouldSpeak]);
 
   return {
     intervalSec,
     isPaused,
+    shouldSpeak,
     selectInterval(nextIntervalSec) {
       setIntervalSec(nextIntervalSec);
       setIsPaused(false);
     },
+    setShouldSpeak,
     togglePause: () => setIsPaused(!isPaused),
   };
 }

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import type { SetSummary } from '@/db/library/library-summary';
+import type { SetDetails } from '@/db/library/set-details';
 import { updateSet } from '@/db/library/sets';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { getResumeChunkIndex } from '@/lib/study/chunks';
 
-type ChunkPathname = '/study/[setId]' | '/recite/[setId]' | '/fade/[setId]';
+type ChunkPathname = '/study/[setId]' | '/learn/[setId]' | '/recite/[setId]' | '/fade/[setId]';
 
 export type ChunkChoice = {
   chunkSize: number;
@@ -19,7 +18,7 @@ export type ChunkChoice = {
 };
 
 /** The chunk size and the chosen chunk of `set`. Studying resets the choice to the resume chunk. */
-export function useChunkChoice(set: SetSummary): ChunkChoice {
+export function useChunkChoice(set: SetDetails): ChunkChoice {
   const { commit } = useRuntime();
   const [previewSize, setPreviewSize] = useState<number | null>(null);
   const [choice, setChoice] = useState<{ cardIndex: number; lastStudiedAt: number | null } | null>(
@@ -27,9 +26,10 @@ export function useChunkChoice(set: SetSummary): ChunkChoice {
   );
 
   const chunkSize = previewSize ?? set.flockSize;
-  const cardIndex =
-    choice?.lastStudiedAt === set.lastStudiedAt ? choice.cardIndex : set.resumeCardIndex;
-  const chunkIndex = getResumeChunkIndex(cardIndex, set.cardCount, chunkSize);
+  const isChoiceValid =
+    choice?.lastStudiedAt === set.lastStudiedAt && choice.cardIndex < set.cardCount;
+  const cardIndex = isChoiceValid ? choice.cardIndex : set.resumeCardIndex;
+  const chunkIndex = Math.floor(cardIndex / chunkSize);
 
   function saveChunkSize(flockSize: number): boolean {
     setPreviewSize(null);

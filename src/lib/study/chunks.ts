@@ -17,12 +17,3 @@ export function getChunkRange(
   const startIndex = chunkIndex * chunkSize;
   return { startIndex, endIndex: Math.min(startIndex + chunkSize, cardCount) };
 }
-
-/** Returns the index of the chunk that contains `resumeCardIndex`, or 0 past the last card. */
-export function getResumeChunkIndex(
-  resumeCardIndex: number,
-  cardCount: number,
-  chunkSize: number,
-): number {
-  return resumeCardIndex < cardCount ? Math.floor(resumeCardIndex / chunkSize) : 0;
-}

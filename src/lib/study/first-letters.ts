@@ -1,10 +1,15 @@
 import { tokenizeWords, type Token } from './tokenize-words';
+import { removeFurigana, splitTextRuns, type TextRun } from '../cards/text-runs';
 
 function maskToken(token: Token): string {
   return token.kind === 'word' ? token.firstLetter : token.text;
 }
 
-/** Replaces each word of `text` with its first letter. Punctuation and whitespace are kept. */
+function maskRun({ kind, text }: TextRun): string {
+  return kind === 'formula' ? text : tokenizeWords(text).map(maskToken).join('');
+}
+
+/** Replaces each word of `text` with its first letter. Punctuation, spacing and formulas stay. */
 export function extractFirstLetters(text: string): string {
-  return tokenizeWords(text).map(maskToken).join('');
+  return splitTextRuns(removeFurigana(text)).map(maskRun).join('');
 }

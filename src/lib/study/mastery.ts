@@ -1,3 +1,5 @@
+import { clampNumber } from '../number/clamp-number';
+
 export const MASTERY_LEVELS = ['new', 'learning', 'known'] as const;
 export type MasteryLevel = (typeof MASTERY_LEVELS)[number];
 export type MasteryCounts = Record<MasteryLevel, number>;
@@ -38,4 +40,28 @@ export function applyAnswerResult(previousMissBitmask: number, result: AnswerRes
     missBitmask,
     isWeak: isMiss || countSetBits(missBitmask) >= 2,
   };
+}
+
+export function isLastAnswerMissed({ missBitmask }: Mastery): boolean {
+  return (missBitmask & 1) === 1;
+}
+
+export function countMasteryLevels(
+  cards: readonly { masteryLevel: MasteryLevel }[],
+): MasteryCounts {
+  const counts = { new: 0, learning: 0, known: 0 };
+  for (const { masteryLevel } of cards) counts[masteryLevel] += 1;
+  return counts;
+}
+
+export function sumMasteryCounts(counts: MasteryCounts): number {
+  return counts.new + counts.learning + counts.known;
+}
+
+/** Rounds to a whole percent, but gives 0 only when no card is known and 100 only when all are. */
+export function getKnownPercent(counts: MasteryCounts): number {
+  const total = sumMasteryCounts(counts);
+  if (counts.known === 0) return 0;
+  if (counts.known === total) return 100;
+  return clampNumber(Math.round((100 * counts.known) / total), 1, 99);
 }

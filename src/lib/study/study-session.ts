@@ -1,102 +1,112 @@
+import type { CardContent } from '@/lib/cards/card-content';
+import { clampNumber } from '@/lib/number/clamp-number';
+import { MINUTE_MS } from '@/lib/time/units';
+
+import { isLastAnswerMissed, type Mastery } from './mastery';
+import { separateSiblings } from './separate-siblings';
 import { shuffleItems } from './shuffle-items';
-import { clampNumber } from '../number/clamp-number';
-import { MINUTE_MS } from '../time/units';
 
 /** The longest gap between two actions that counts toward `elapsedMs`. */
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
+/** From this fraction of missed cards, repeating them is the summary's main action. */
+const MANY_MISSES_FRACTION = 0.25;
 
 export type ChunkCard = { id: string; position: number; front: string; back: string };
 
-export type StudyChunk = {
-  setId: string;
-  chunkIndex: number;
-  chunkCount: number;
-  /** The index of the chunk's first card in its set. */
-  startIndex: number;
-  setCardCount: number;
-  cards: ChunkCard[];
-};
+export type SessionCard = CardContent &
+  Mastery & { id: string; setId: string; noteId: string | null };
 
-/** One pass through a chunk, followed by any number of rounds that repeat its missed cards. */
+/** One pass through `cards`, followed by any number of rounds that repeat the missed ones. */
 export type StudySession = {
-  id: string;
-  chunk: StudyChunk;
-  startedAt: number;
-  lastActionAt: number;
-  elapsedMs: number;
+  cards: SessionCard[];
   /** The cards of the current round, in display order. */
-  queue: ChunkCard[];
+  queue: SessionCard[];
   /** Equals `queue.length` once the round is finished. */
   cardIndex: number;
   isRevealed: boolean;
   isShuffled: boolean;
-  studiedCardIds: ReadonlySet<string>;
-  /** Maps a card's identifier to whether its latest mark is correct. */
+  isRepeatRound: boolean;
+  /** Maps a card's identifier to whether its latest mark, in any round, is correct. */
   marks: ReadonlyMap<string, boolean>;
-  /** The number of incorrect marks that `repeatMissedCards` has removed from `marks`. */
-  repeatedCardCount: number;
+  lastActionAt: number;
+  elapsedMs: number;
 };
 
-export function startSession(id: string, chunk: StudyChunk, now: number): StudySession {
+export type SessionStart = {
+  cards: SessionCard[];
+  resumeCardId: string | null;
+  shouldShuffle: boolean;
+};
+
+/** Returns the cards that precede the resume card. A new card is never among them. */
+export function listPassedCards({
+  cards,
+  resumeCardId,
+  shouldShuffle,
+}: SessionStart): SessionCard[] {
+  const resumeIndex = cards.findIndex(({ id }) => id === resumeCardId);
+  if (resumeIndex < 0) return [];
+  const isStudied = (card: SessionCard): boolean => card.masteryLevel !== 'new';
+  if (!shouldShuffle) return cards.slice(0, resumeIndex).filter(isStudied);
+  // The shuffled order is not stored, so only a first pass shows which cards came earlier.
+  return cards.every(isStudied)
+    ? []
+    : cards.filter((card) => isStudied(card) && card.id !== resumeCardId);
+}
+
+function restoreMarks(passedCards: SessionCard[]): Map<string, boolean> {
+  const markedCards = passedCards.filter(
+    (card) => card.masteryLevel === 'known' || isLastAnswerMissed(card),
+  );
+  return new Map(markedCards.map((card) => [card.id, card.masteryLevel === 'known']));
+}
+
+/** Starts at `resumeCardId`. The cards before it keep their last answers as marks. */
+export function startSession(start: SessionStart, now: number): StudySession {
+  const { cards, resumeCardId, shouldShuffle } = start;
+  const passedCards = listPassedCards(start);
+  const resumeCards = cards.filter(({ id }) => id === resumeCardId);
+  const otherCards = cards.filter(
+    (card) => card.id !== resumeCardId && !passedCards.includes(card),
+  );
+  const laterCards = shouldShuffle ? separateSiblings(shuffleItems(otherCards, now)) : otherCards;
   return {
-    id,
-    chunk,
-    startedAt: now,
+    cards,
+    queue: [...passedCards, ...resumeCards, ...laterCards],
+    cardIndex: passedCards.length,
+    isRevealed: false,
+    isShuffled: shouldShuffle,
+    isRepeatRound: false,
+    marks: restoreMarks(passedCards),
     lastActionAt: now,
     elapsedMs: 0,
-    queue: chunk.cards,
-    cardIndex: 0,
-    isRevealed: false,
-    isShuffled: false,
-    studiedCardIds: new Set(),
-    marks: new Map(),
-    repeatedCardCount: 0,
   };
 }
 
 /** Returns `undefined` once the round is finished. */
-export function getCurrentCard({ queue, cardIndex }: StudySession): ChunkCard | undefined {
+export function getCurrentCard({ queue, cardIndex }: StudySession): SessionCard | undefined {
   return queue[cardIndex];
 }
 
-export function isRepeatRound(session: StudySession): boolean {
-  return session.repeatedCardCount > 0;
+export function countCorrectCards({ cards, marks }: StudySession): number {
+  return cards.filter((card) => marks.get(card.id) === true).length;
 }
 
-export function countCorrectCards({ marks }: StudySession): number {
-  return [...marks.values()].filter(Boolean).length;
+export function listMissedCards({ cards, marks }: StudySession): SessionCard[] {
+  return cards.filter((card) => marks.get(card.id) === false);
 }
 
-export function listMissedCards({ chunk, marks }: StudySession): ChunkCard[] {
-  return chunk.cards.filter((card) => marks.get(card.id) === false);
+export function hasManyMisses(session: StudySession): boolean {
+  return listMissedCards(session).length / session.cards.length >= MANY_MISSES_FRACTION;
 }
 
-/** Returns the start of the session's chunk, or of the next chunk after the first round. */
-export function getResumeCardIndex(session: StudySession): number {
-  const { startIndex, cards } = session.chunk;
-  const isChunkFinished = isRepeatRound(session) || !getCurrentCard(session);
-  return isChunkFinished ? startIndex + cards.length : startIndex;
-}
-
-export function revealCard(session: StudySession): StudySession {
-  const card = getCurrentCard(session);
-  if (!card) return session;
-  return {
-    ...session,
-    isRevealed: true,
-    studiedCardIds: new Set(session.studiedCardIds).add(card.id),
-  };
-}
-
-/** The card that is left counts as studied, as if it had been revealed. */
 export function showNextCard(session: StudySession): StudySession {
-  if (!getCurrentCard(session)) return session;
-  return { ...revealCard(session), cardIndex: session.cardIndex + 1, isRevealed: false };
+  const cardIndex = Math.min(session.cardIndex + 1, session.queue.length);
+  return { ...session, cardIndex, isRevealed: false };
 }
 
 export function showPreviousCard(session: StudySession): StudySession {
-  if (session.cardIndex === 0) return session;
-  return { ...session, cardIndex: session.cardIndex - 1, isRevealed: false };
+  return { ...session, cardIndex: Math.max(session.cardIndex - 1, 0), isRevealed: false };
 }
 
 /** Replaces any earlier mark of the current card, and advances. */
@@ -106,28 +116,40 @@ export function markCard(session: StudySession, isCorrect: boolean): StudySessio
   return { ...showNextCard(session), marks: new Map(session.marks).set(card.id, isCorrect) };
 }
 
-/** Shuffles the cards that are still ahead, or sorts them by position. A revealed card stays. */
+/** Shuffles the cards that are still ahead, or restores their order. A revealed card stays. */
 export function setShuffled(session: StudySession, isShuffled: boolean): StudySession {
-  const fixedCount = session.cardIndex + (session.isRevealed ? 1 : 0);
-  const sortedCards = session.queue
-    .slice(fixedCount)
-    .sort((first, second) => first.position - second.position);
-  const upcomingCards = isShuffled ? shuffleItems(sortedCards, session.lastActionAt) : sortedCards;
+  const { cards, queue, cardIndex, isRevealed, lastActionAt } = session;
+  const fixedCount = cardIndex + (isRevealed ? 1 : 0);
+  const laterCards = cards.filter((card) => queue.includes(card, fixedCount));
+  const orderedCards = isShuffled ? shuffleItems(laterCards, lastActionAt) : laterCards;
   return {
     ...session,
     isShuffled,
-    queue: [...session.queue.slice(0, fixedCount), ...upcomingCards],
+    queue: [...queue.slice(0, fixedCount), ...separateSiblings(orderedCards)],
   };
 }
 
+/** A card stays missed until it is marked correct, also when the round passes it unmarked. */
 export function repeatMissedCards(session: StudySession): StudySession {
-  const queue = listMissedCards(session);
-  const marks = new Map([...session.marks].filter(([, isCorrect]) => isCorrect));
-  const repeatedCardCount = session.repeatedCardCount + queue.length;
   return setShuffled(
-    { ...session, queue, cardIndex: 0, marks, repeatedCardCount },
+    { ...session, queue: listMissedCards(session), cardIndex: 0, isRepeatRound: true },
     session.isShuffled,
   );
+}
+
+/** Replaces each card with its version in `currentCards`, and removes those that are absent. */
+export function replaceCards(session: StudySession, currentCards: SessionCard[]): StudySession {
+  const cardsById = new Map(currentCards.map((card) => [card.id, card]));
+  const updateCards = (cards: SessionCard[]): SessionCard[] =>
+    cards.flatMap(({ id }) => cardsById.get(id) ?? []);
+  const shownCard = getCurrentCard(session);
+  return {
+    ...session,
+    cards: updateCards(session.cards),
+    queue: updateCards(session.queue),
+    cardIndex: updateCards(session.queue.slice(0, session.cardIndex)).length,
+    isRevealed: session.isRevealed && shownCard !== undefined && cardsById.has(shownCard.id),
+  };
 }
 
 export function addElapsedTime(session: StudySession, now: number): StudySession {

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/layout/Screen';
-import type { SetSummary } from '@/db/library/library-summary';
+import type { SetDetails } from '@/db/library/set-details';
 import { useCardSelection } from '@/hooks/library/use-card-selection';
 import { useChunkChoice } from '@/hooks/study/use-chunk-choice';
 
@@ -15,7 +15,7 @@ import { SelectionHeader } from './SelectionHeader';
 import { SetHeader } from './SetHeader';
 import { StudyButtons } from './StudyButtons';
 
-type Props = { set: SetSummary };
+type Props = { set: SetDetails };
 
 export function SetDetail({ set }: Props): ReactNode {
   const choice = useChunkChoice(set);

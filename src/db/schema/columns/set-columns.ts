@@ -11,7 +11,6 @@ export const setColumns = {
   sortIndex: integer('sort_index').notNull().default(0),
   defaultFormat: text('default_format', { enum: NOTE_FORMATS }).notNull(),
   flockSize: integer('flock_size').notNull(),
-  resumeCardIndex: integer('resume_card_index').notNull().default(0),
   /** The card and the mode that Continue opens. The card may since have left the set. */
   resumeCardId: text('resume_card_id'),
   resumeMode: text('resume_mode', { enum: ANSWER_MODES }).notNull().default('study'),

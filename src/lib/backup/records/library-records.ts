@@ -40,7 +40,6 @@ export const setSchema = v.object({
   sortIndex: countSchema,
   defaultFormat: v.picklist(NOTE_FORMATS),
   flockSize: createIntegerSchema({ min: MIN_CHUNK_SIZE, max: MAX_CHUNK_SIZE }),
-  resumeCardIndex: countSchema,
   resumeCardId: v.nullable(idSchema),
   resumeMode: v.picklist(ANSWER_MODES),
   lastStudiedAt: v.nullable(timestampSchema),

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CardSideView } from '@/components/cards/CardSideView';
+import { colors, spacing } from '@/constants/theme';
+import { fonts, textVariants, type TextVariant } from '@/constants/typography';
+import { useViewport } from '@/hooks/ui/use-viewport';
+import type { CardSide } from '@/lib/cards/render-card';
+
+/** `secondary` is for a prompt above its answer. */
+type Emphasis = 'primary' | 'secondary' | 'firstLetters';
+type TextLength = 'term' | 'short' | 'medium' | 'long';
+
+const TEXT_VARIANTS: Record<Emphasis, Record<TextLength, TextVariant>> = {
+  primary: { term: 'title', short: 'title', medium: 'lead', long: 'body' },
+  secondary: { term: 'heading', short: 'bodyStrong', medium: 'body', long: 'secondary' },
+  firstLetters: { term: 'title', short: 'title', medium: 'lead', long: 'body' },
+};
+
+/** Characters per point of content width: 21, 56 and 245 characters on a 390-point phone. */
+const MAX_TERM_DENSITY = 0.06;
+const MAX_SHORT_DENSITY = 0.16;
+const MAX_MEDIUM_DENSITY = 0.7;
+const TERM_SCALE = 1.2;
+const TABLET_SCALE = 1.35;
+/** The average width of a bold character, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.6;
+const MIN_FONT_SIZE = textVariants.secondary.fontSize;
+const PANEL_PADDING = 2 * spacing.xl;
+/** Scripts from U+0E00 on mostly wrap between any two characters. */
+const UNBREAKABLE_WORD = /[a-z\u00c0-\u0dff]+/gi;
+
+function classifyLength({ text, media }: CardSide, contentWidth: number): TextLength {
+  const density = text.length / contentWidth;
+  if (density > MAX_MEDIUM_DENSITY) return 'long';
+  if (density > MAX_SHORT_DENSITY || text.includes('\n')) return 'medium';
+  if (density <= MAX_TERM_DENSITY) return media.length > 0 ? 'short' : 'term';
+  return media.length > 0 ? 'medium' : 'short';
+}
+
+/** Returns the largest font size at which the longest word of `text` fits `lineWidth`. */
+function getMaxFontSize(text: string, lineWidth: number): number {
+  const wordLengths = (text.match(UNBREAKABLE_WORD) ?? []).map((word) => word.length);
+  const fontSize = lineWidth / (CHARACTER_WIDTH_RATIO * Math.max(1, ...wordLengths));
+  return Math.max(fontSize, MIN_FONT_SIZE);
+}
+
+type Props = { side: CardSide; emphasis?: Emphasis };
+
+/** One side of a card. Short text is large and centered; long text is smaller and left-aligned. */
+export function FittedSide({ side, emphasis = 'primary' }: Props): ReactNode {
+  const { contentWidth, isTablet } = useViewport();
+  const deviceScale = isTablet ? TABLET_SCALE : 1;
+  const length = classifyLength(side, contentWidth / deviceScale);
+  const variant = TEXT_VARIANTS[emphasis][length];
+  const { fontSize, lineHeight } = textVariants[variant];
+  const scale = Math.min(
+    deviceScale * (length === 'term' && emphasis === 'primary' ? TERM_SCALE : 1),
+    getMaxFontSize(side.text, contentWidth - PANEL_PADDING) / fontSize,
+  );
+
+  return (
+    <View>
+      <CardSideView
+        side={side}
+        variant={variant}
+        color={emphasis === 'secondary' ? colors.textSecondary : colors.text}
+        isCentered={length === 'term' || length === 'short'}
+        style={[
+          { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+          variant === 'title' && { fontFamily: fonts.bold, lineHeight: 1.3 * fontSize * scale },
+          emphasis === 'firstLetters' && styles.firstLetters,
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Inter's second stylistic set distinguishes a capital I from a lowercase l.
+  firstLetters: { fontFamily: fonts.semiBold, fontVariant: ['stylistic-two'], letterSpacing: 3 },
+});

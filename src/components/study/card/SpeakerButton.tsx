@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { icons } from '@/constants/icons';
+import { useSpeech } from '@/hooks/study/use-speech';
+import type { CardSide } from '@/lib/cards/render-card';
+
+import { CardActionButton } from './CardActionButton';
+
+type Props = { setId: string; side: CardSide };
+
+export function SpeakerButton({ setId, side }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isSpeaking, startSpeaking, stopSpeaking } = useSpeech(setId);
+  return (
+    <CardActionButton
+      symbol={isSpeaking ? icons.stop : icons.speaker}
+      label={t(isSpeaking ? 'study.speech.stop' : 'study.speech.start')}
+      onPress={isSpeaking ? stopSpeaking : () => void startSpeaking(side)}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { Database } from '@/db/database';
+import { countFilteredCards, getMasteryCounts } from '@/db/study/card-filters';
+import { getResumeCardIndex } from '@/db/study/resume-point';
+import { sumMasteryCounts, type MasteryCounts } from '@/lib/study/mastery';
+
+import type { SetSummary } from './library-summary';
+import { findSet } from './sets';
+
+export type FilterCounts = MasteryCounts & Record<'all' | 'weak' | 'starred' | 'suspended', number>;
+
+export type SetDetails = SetSummary & { counts: FilterCounts; resumeCardIndex: number };
+
+export function findSetDetails(database: Database, setId: string): SetDetails | undefined {
+  const set = findSet(database, setId);
+  if (!set) return undefined;
+  const masteryCounts = getMasteryCounts(database, setId);
+  const suspendedCount = countFilteredCards(database, setId, 'suspended');
+  const cardCount = sumMasteryCounts(masteryCounts) + suspendedCount;
+  return {
+    ...set,
+    cardCount,
+    resumeCardIndex: getResumeCardIndex(database, set),
+    counts: {
+      ...masteryCounts,
+      all: cardCount,
+      weak: countFilteredCards(database, setId, 'weak'),
+      starred: countFilteredCards(database, setId, 'starred'),
+      suspended: suspendedCount,
+    },
+  };
+}

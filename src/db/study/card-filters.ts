@@ -1,0 +1,74 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { cards, sets } from '@/db/schema/library';
+import { countRows } from '@/db/sql/count-rows';
+import type { MasteryCounts, MasteryLevel } from '@/lib/study/mastery';
+
+export type CardFilter = MasteryLevel | 'all' | 'active' | 'weak' | 'starred' | 'suspended';
+
+/** A suspended card matches only `all` and `suspended`. */
+function matchFilter(filter: CardFilter): SQL | undefined {
+  // SQLite uses a partial index only when the condition repeats its expression. The negation keeps
+  // it from choosing `cards_by_mastery` instead.
+  const isActive = sql`not ${cards.isSuspended}`;
+  switch (filter) {
+    case 'all':
+      return undefined;
+    case 'active':
+      return isActive;
+    case 'weak':
+      return and(sql`${cards.isWeak}`, isActive);
+    case 'starred':
+      return and(sql`${cards.isStarred}`, isActive);
+    case 'suspended':
+      return eq(cards.isSuspended, true);
+    default:
+      return and(eq(cards.isSuspended, false), eq(cards.masteryLevel, filter));
+  }
+}
+
+export function matchSetCards(setId: string, filter: CardFilter): SQL | undefined {
+  return and(eq(cards.setId, setId), matchFilter(filter));
+}
+
+export function countFilteredCards(database: Database, setId: string, filter: CardFilter): number {
+  return countRows(database, cards, matchSetCards(setId, filter));
+}
+
+/** Suspended cards are not counted. */
+export function getMasteryCounts(database: Database, setId: string): MasteryCounts {
+  return {
+    new: countFilteredCards(database, setId, 'new'),
+    learning: countFilteredCards(database, setId, 'learning'),
+    known: countFilteredCards(database, setId, 'known'),
+  };
+}
+
+/** Returns the identifiers of the matching cards of `setId` in position order. */
+export function listSetCardIds(database: Database, setId: string, filter: CardFilter): string[] {
+  return database
+    .select({ id: cards.id })
+    .from(cards)
+    .where(matchSetCards(setId, filter))
+    .orderBy(cards.position)
+    .all()
+    .map(({ id }) => id);
+}
+
+/** Returns the identifiers of the matching cards of `folderId` in library order. */
+export function listFolderCardIds(
+  database: Database,
+  folderId: string,
+  filter: CardFilter,
+): string[] {
+  // A cross join fixes the loop order, so SQLite reads only the sets of the folder.
+  return database
+    .select({ id: cards.id })
+    .from(sets)
+    .crossJoin(cards)
+    .where(and(eq(sets.folderId, folderId), eq(cards.setId, sets.id), matchFilter(filter)))
+    .orderBy(sets.sortIndex, sets.createdAt, sets.id, cards.position)
+    .all()
+    .map(({ id }) => id);
+}
