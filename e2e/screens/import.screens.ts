@@ -1,32 +1,73 @@
 import { insertSampleData } from '../../dev/sample-data/insert-sample-data';
 import { buildCards, seedSet } from '../../test/builders/library-builders';
+import { buildXlsx } from '../../test/builders/office-builders';
+import { clickButtons } from '../support/click-buttons';
 import { defineScreen } from '../support/define-screen';
 
+const OUTLINE = `# Heart failure
+
+## Left-sided failure
+- Signs
+  - Crackles
+  - Orthopnea
+  - Pink frothy sputum
+
+## Digoxin
+- Class: cardiac glycoside
+- Therapeutic range: 0.5–2 ng/mL
+- Antidote?
+
+## Conduction
+The {{c1::SA node}} fires at {{c2::60–100}} bpm`;
 const NOTES =
-  'Week 3 notes\n\nWhat do ribosomes build?\nProteins\n\nNucleus – holds the cell’s DNA\nLysosome: digests waste';
+  'Nucleus – holds the cell’s DNA\nLysosome – digests waste\nLysosome – digests waste\n\nWe ran out of time before the Golgi apparatus.';
 const POEM =
   'The frost lies thick on fence and gate\nThe small birds gather, small and late\n\nOne hides a seed beneath the bark\nAnd finds it later in the dark';
+const SHEET_ROWS = [
+  ['Spanish', 'English', 'Example'],
+  ['el nido', 'nest', 'El nido está vacío.'],
+  ['el ala', 'wing', 'Tiene un ala rota.'],
+  ['el pico', 'beak', 'Abre el pico.'],
+]
+  .map((cells) => `<row>${cells.map((text) => `<c><is><t>${text}</t></is></c>`).join('')}</row>`)
+  .join('');
+const WORKBOOK = buildXlsx(['Birds', 'Trees'].map((name) => ({ name, rows: SHEET_ROWS })));
+const BLANK_IMPORT = { path: '/import' };
 
 function enterNotes(page, text) {
-  return page.getByRole('textbox', { name: 'Notes' }).fill(text);
+  return page.getByRole('textbox', { name: 'Your notes' }).fill(text);
 }
 
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).click();
+async function previewNotes(page, text) {
+  await enterNotes(page, text);
+  await page.getByRole('radio', { name: /^\d+ cards$/ }).click();
 }
 
-async function openFile(page, name, text) {
+async function openFile(page, name, content) {
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Open a file');
-  await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+  await clickButtons('Open a file')(page);
+  const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+  await (await fileChooser).setFiles(file);
 }
 
-defineScreen('import-blank', { path: '/import' });
+defineScreen('import-blank', BLANK_IMPORT);
 
-defineScreen('import-example', { path: '/import?example=true' });
+defineScreen('import-typing', BLANK_IMPORT, (page) => enterNotes(page, OUTLINE));
+
+defineScreen('import-cards', BLANK_IMPORT, (page) => previewNotes(page, OUTLINE));
+
+defineScreen('import-card-menu', BLANK_IMPORT, async (page) => {
+  await previewNotes(page, OUTLINE);
+  await clickButtons(/^Class/)(page);
+});
+
+defineScreen('import-split', BLANK_IMPORT, async (page) => {
+  await previewNotes(page, OUTLINE);
+  await clickButtons(/^Signs/, 'Split in two')(page);
+});
 
 defineScreen(
-  'import-duplicates',
+  'import-flagged',
   {
     path: '/import?setId=set-1',
     seed: (transaction) =>
@@ -34,44 +75,39 @@ defineScreen(
   },
   async (page) => {
     await enterNotes(page, NOTES);
-    await page.getByRole('checkbox').first().click();
+    await clickButtons(/to check$/)(page);
   },
 );
 
-defineScreen('import-no-cards', { path: '/import' }, (page) =>
-  enterNotes(page, 'Everything that came up in the revision lecture before the spring exam'),
+defineScreen('import-no-cards', BLANK_IMPORT, (page) =>
+  enterNotes(page, 'Everything that came up in the revision lecture before the spring exam.'),
 );
 
-defineScreen('import-verse-suggestion', { path: '/import' }, (page) => enterNotes(page, POEM));
+defineScreen('import-verse-suggestion', BLANK_IMPORT, (page) => enterNotes(page, POEM));
 
-defineScreen('import-skipped-lines', { path: '/import' }, async (page) => {
-  await enterNotes(page, `${NOTES}\n\nMitosis – ${'a very long answer '.repeat(250)}`);
-  await clickButton(page, '2 lines skipped');
+defineScreen('import-workbook', BLANK_IMPORT, async (page) => {
+  await openFile(page, 'Spanish.xlsx', WORKBOOK);
+  await page.getByRole('radio', { name: '3 cards' }).waitFor();
+  await page.getByRole('radio', { name: 'Notes' }).click();
+});
+
+defineScreen('import-columns', BLANK_IMPORT, async (page) => {
+  await openFile(page, 'Spanish.xlsx', WORKBOOK);
+  await clickButtons('Columns')(page);
 });
 
 defineScreen(
   'import-destination',
   { path: '/import?example=true', seed: insertSampleData },
-  (page) => clickButton(page, /^Save to/),
+  clickButtons(/^Save to/),
 );
 
-defineScreen('import-folder', { path: '/import?example=true' }, (page) =>
-  clickButton(page, /^Folder/),
-);
+defineScreen('import-pdf', BLANK_IMPORT, (page) => openFile(page, 'notes.pdf', '%PDF-1.7'));
 
-defineScreen('import-long-file', { path: '/import' }, (page) =>
-  openFile(
-    page,
-    'spanish-vocabulary.tsv',
-    buildCards(1500)
-      .map(({ front, back }) => `${front}\t${back}`)
-      .join('\n'),
-  ),
-);
-
-defineScreen('import-binary-file', { path: '/import' }, (page) =>
-  openFile(page, 'notes.pdf', '%PDF-1.7'),
-);
+defineScreen('import-replace', BLANK_IMPORT, async (page) => {
+  await enterNotes(page, NOTES);
+  await openFile(page, 'poem.txt', POEM);
+});
 
 defineScreen(
   'import-card-limit',
@@ -79,5 +115,5 @@ defineScreen(
     path: '/import?example=true',
     seed: (transaction) => seedSet(transaction, { cards: buildCards(1995) }),
   },
-  (page) => clickButton(page, 'Save 6 cards'),
+  clickButtons('Save 6 cards'),
 );

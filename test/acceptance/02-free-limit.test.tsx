@@ -38,7 +38,7 @@ test('keeps the notes when the Paywall is closed', async () => {
 
   await pressControl('Close');
 
-  expect(screen.getByLabelText('Notes')).toHaveProp('value', NOTES);
+  expect(screen.getByLabelText('Your notes')).toHaveProp('value', NOTES);
 });
 
 test('completes the save after a purchase', async () => {

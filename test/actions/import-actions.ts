@@ -6,7 +6,7 @@ import { buildCards } from '../builders/library-builders';
 
 const PREVIEW_TIMEOUT_MS = 500;
 
-function waitForPreview() {
+export function waitForPreview() {
   return runAndSettle(() => jest.advanceTimersByTime(PREVIEW_TIMEOUT_MS));
 }
 
@@ -18,7 +18,7 @@ export function buildNotes(cardCount) {
 }
 
 export async function pasteNotes(text) {
-  await enterText('Notes', text);
+  await enterText('Your notes', text);
   await waitForPreview();
 }
 

@@ -10,18 +10,25 @@ import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 
-const TOPICS = ['questions', 'terms', 'verses', 'tables'] as const;
+const TOPICS = ['questions', 'terms', 'outlines', 'verses'] as const;
 
-type Props = { onLoadExample: () => void };
+type Props = { onLoadExample: () => void; onPickFile: () => void };
 
 /** Shows the accepted kinds of notes in place of an empty preview. */
-export function FormatGuide({ onLoadExample }: Props): ReactNode {
+export function FormatGuide({ onLoadExample, onPickFile }: Props): ReactNode {
   const { t } = useTranslation();
   const { isLargeText, isTablet } = useViewport();
   const columnCount = isTablet ? 4 : 2;
 
   return (
     <ListSection>
+      <ListRow
+        title={t('importNotes.guide.chooseFile')}
+        subtitle={t('importNotes.guide.fileTypes')}
+        symbol={icons.document}
+        symbolColor={moduleColors.study}
+        onPress={onPickFile}
+      />
       <ListRow
         title={t('importNotes.tryExample')}
         symbol={icons.lightbulb}

@@ -1,59 +1,64 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconBadge } from '@/components/ui/content/IconBadge';
 import { TextField } from '@/components/ui/inputs/TextField';
 import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
 import { icons } from '@/constants/icons';
-import { colors, moduleColors, sizes } from '@/constants/theme';
+import { moduleColors, sizes, spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
-import type { NotesInput } from '@/hooks/import/use-notes-input';
-import { useViewport } from '@/hooks/ui/use-viewport';
+import { useDraft } from '@/hooks/import/use-import-stores';
 
-const REGULAR_HEIGHT = 188;
-const COMPACT_HEIGHT = 122;
+type Props = { onChangeText: (text: string) => void };
 
-type Props = {
-  input: NotesInput;
-  isParsing: boolean;
-  /** The visible height of the list, which the keyboard reduces. */
-  maxHeight: number | undefined;
-};
-
-/** The text box, or a summary row for text that is too long for one. */
-export function NotesField({ input: { notes, editText }, isParsing, maxHeight }: Props): ReactNode {
+/** The text box, or a summary row for an Office file and for text that is too long for a box. */
+export function NotesField({ onChangeText }: Props): ReactNode {
   const { t } = useTranslation();
-  const height = useViewport().isCompact ? COMPACT_HEIGHT : REGULAR_HEIGHT;
+  const { text, fileName, isSummarized } = useDraft(({ notes }) => notes);
+  const [height, setHeight] = useState<number>(sizes.buttonHeight);
 
-  if (notes.isSummarized) {
+  if (isSummarized) {
     return (
-      <ListSection>
-        <ListRow
-          title={notes.fileName ?? t('importNotes.summary.pastedTitle')}
-          subtitle={t('importNotes.summary.subtitle', { length: notes.text.length })}
-          maxLineCount={3}
-          leading={<IconBadge symbol={icons.document} color={moduleColors.study} />}
-          trailing={isParsing && <ActivityIndicator aria-hidden color={colors.text} />}
-        />
-      </ListSection>
+      <View key="summary" style={styles.container}>
+        <ListSection>
+          <ListRow
+            title={fileName ?? t('importNotes.summary.pastedTitle')}
+            subtitle={
+              fileName === null
+                ? t('importNotes.summary.pastedSubtitle', { length: text.length })
+                : t('importNotes.summary.fileSubtitle')
+            }
+            maxLineCount={3}
+            leading={<IconBadge symbol={icons.document} color={moduleColors.study} />}
+          />
+        </ListSection>
+      </View>
     );
   }
   return (
-    <TextField
-      label={t('importNotes.notesLabel')}
-      isLabelHidden
-      placeholder={t('importNotes.placeholder')}
-      value={notes.text}
-      onChangeText={editText}
-      multiline
-      autoCorrect={false}
-      style={[styles.input, { height, maxHeight }]}
-    />
+    <View
+      key="textBox"
+      style={[styles.container, styles.textBox]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      <TextField
+        label={t('importNotes.notesLabel')}
+        isLabelHidden
+        placeholder={t('importNotes.placeholder')}
+        value={text}
+        onChangeText={onChangeText}
+        multiline
+        autoCorrect={false}
+        style={[styles.input, { height }]}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { marginHorizontal: sizes.screenMargin, marginVertical: spacing.xs },
+  textBox: { flex: 3 },
   input: { ...textVariants.secondary, minHeight: sizes.buttonHeight },
 });

@@ -3,45 +3,47 @@ import { useTranslation } from 'react-i18next';
 
 import { CardLimitDialog } from '@/components/pro/CardLimitDialog';
 import { Button } from '@/components/ui/buttons/Button';
-import { importCards } from '@/db/import/import-cards';
-import type { ImportDraft } from '@/hooks/import/use-import-draft';
+import { useDestination } from '@/hooks/import/use-destination';
+import { useInclusionPredicate, usePreview } from '@/hooks/import/use-import-stores';
 import { useRequirePro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
+import { countCards } from '@/lib/import/draft/inclusion';
+import { saveDraft } from '@/stores/import/save-draft';
 
-type Props = { draft: ImportDraft; onSaved: (setId: string) => void };
+type Props = { onSaved: (setId: string) => void };
 
-/** Saves `draft` whole or not at all. A save over the free limit continues after a purchase. */
-export function SaveButton({ draft: { preview, destination, format }, onSaved }: Props): ReactNode {
+/** Saves the draft. A save over the free limit continues after a purchase. */
+export function SaveButton({ onSaved }: Props): ReactNode {
   const { t } = useTranslation();
-  const { commit, showToast, services } = useRuntime();
+  const runtime = useRuntime();
   const requirePro = useRequirePro();
+  const destination = useDestination();
+  const isIncluded = useInclusionPredicate();
+  const cardCount = countCards(usePreview().entries.filter(isIncluded));
   const [isOverLimit, setIsOverLimit] = useState(false);
 
-  const saveCards = useSingleFlight(() => {
-    const cards = preview.getCardsToSave();
-    if (cards.length === 0) return false;
-    const result = commit((transaction) => importCards(transaction, destination, cards, format));
-    if (!result.isCommitted) {
-      setIsOverLimit(result.cause === 'cardLimit');
-      return false;
-    }
-    services.haptics.play('success');
-    showToast({ message: t('importNotes.saved', { count: cards.length }), tone: 'success' });
-    onSaved(result.value);
-    return true;
+  const saveCards = useSingleFlight(async () => {
+    const result = await saveDraft(runtime, destination);
+    setIsOverLimit(result.status === 'cardLimit');
+    if (result.status !== 'saved') return;
+    const message = t('importNotes.saved', { count: result.cardCount });
+    runtime.services.haptics.play('success');
+    runtime.showToast({ message, tone: 'success' });
+    const [setId] = result.setIds;
+    if (setId) onSaved(setId);
   });
 
   return (
     <>
       <Button
-        label={t('importNotes.save', { count: preview.includedCount })}
-        isDisabled={preview.includedCount === 0}
+        label={t('importNotes.save', { count: cardCount })}
+        isDisabled={cardCount === 0}
         onPress={saveCards}
       />
       {isOverLimit && (
         <CardLimitDialog
-          addedCount={preview.includedCount}
+          addedCount={cardCount}
           onOpenPaywall={() => requirePro('cardLimit', saveCards)}
           onClose={() => setIsOverLimit(false)}
         />

@@ -1,85 +1,131 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useOpenAnkiPackage } from '@/hooks/anki/use-open-anki-package';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import type { ReadableFile } from '@/lib/files/readable-file';
-import { decodeNotesFile } from '@/lib/import/decode-notes-file';
-import { createNotes, editNotes, type Notes } from '@/lib/import/draft/notes';
+import { isAnkiPackageName } from '@/lib/import/anki/anki-file-name';
+import {
+  createTextNotes,
+  editNotes,
+  hasUserInput,
+  isBlank,
+  replaceNotes,
+  type LoadedNotes,
+} from '@/lib/import/draft/notes';
 import { isNotesTextTooLarge } from '@/lib/import/import-limits';
-import { MAX_NOTES_BYTES } from '@/lib/limits';
-
-type NotesError = 'pasteTooLarge' | 'tooLarge' | 'binary' | 'notUtf8' | 'empty' | 'unreadable';
+import type { NotesFailure } from '@/lib/import/read-notes-error';
+import type { ReadShare } from '@/services/incoming-shares/incoming-shares';
+import { loadNotesFile } from '@/stores/import/load-notes-file';
 
 export type NotesInput = {
-  notes: Notes;
-  /** Why the last paste or file was refused. A refusal leaves `notes` unchanged. */
-  error: NotesError | null;
-  /** Notes that would overwrite edited text, and wait for the user's confirmation. */
-  pendingNotes: Notes | null;
+  /** Why the last paste or file was refused. A refusal leaves the draft unchanged. */
+  failure: NotesFailure | null;
+  /** Notes that would overwrite the user's input, and wait for confirmation. */
+  pendingNotes: LoadedNotes | null;
   editText: (text: string) => void;
-  replaceText: (text: string) => void;
-  openFile: () => Promise<void>;
-  dismissError: () => void;
-  confirmReplacement: () => void;
-  cancelReplacement: () => void;
+  clearNotes: () => void;
+  loadExample: () => void;
+  pasteText: () => Promise<void>;
+  pickFile: () => Promise<void>;
+  receiveShare: (readShare: ReadShare) => Promise<void>;
+  applyNotes: (loadedNotes: LoadedNotes) => void;
+  appendText: (text: string) => void;
+  dismissDialog: () => void;
 };
 
-async function readNotesFile(file: ReadableFile): Promise<Notes | NotesError> {
-  if (file.sizeBytes > MAX_NOTES_BYTES) return 'tooLarge';
-  const result = decodeNotesFile(await file.readBytes());
-  if (result.status !== 'ok') return result.status;
-  return result.text.trim() === '' ? 'empty' : createNotes(result.text, file.name);
-}
+/** Every way in which notes enter the draft. `onReplaced` follows each change of the whole text. */
+export function useNotesInput(onReplaced: (hasText: boolean) => void): NotesInput {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const { importDraftStore, services } = runtime;
+  const { updateDraft } = importDraftStore.getState();
+  const openAnkiPackage = useOpenAnkiPackage();
+  const [failure, setFailure] = useState<NotesFailure | null>(null);
+  const [pendingNotes, setPendingNotes] = useState<LoadedNotes | null>(null);
 
-/** Holds the text to import, whether typed, pasted or loaded from a file. */
-export function useNotesInput(initialText: string): NotesInput {
-  const { files, logError } = useRuntime().services;
-  const [notes, setNotes] = useState(() => createNotes(initialText));
-  const [error, setError] = useState<NotesError | null>(null);
-  const [pendingNotes, setPendingNotes] = useState<Notes | null>(null);
-  const isPickingRef = useRef(false);
-
-  function applyNotes(nextNotes: Notes): void {
-    setNotes(nextNotes);
+  function dismissDialog(): void {
+    setFailure(null);
     setPendingNotes(null);
   }
 
-  function replaceNotes(nextNotes: Notes): void {
-    if (notes.isEdited) setPendingNotes(nextNotes);
-    else applyNotes(nextNotes);
+  function applyNotes(loadedNotes: LoadedNotes): void {
+    dismissDialog();
+    updateDraft((draft) => replaceNotes(draft, loadedNotes));
+    onReplaced(loadedNotes.notes.text !== '');
+  }
+
+  function requestReplacement(loadedNotes: LoadedNotes): void {
+    if (hasUserInput(importDraftStore.getState().draft)) setPendingNotes(loadedNotes);
+    else applyNotes(loadedNotes);
   }
 
   function editText(text: string): void {
-    if (isNotesTextTooLarge(text)) setError('pasteTooLarge');
-    else applyNotes(editNotes(notes, text));
+    if (isNotesTextTooLarge(text)) setFailure('pasteTooLarge');
+    else updateDraft((draft) => editNotes(draft, text));
   }
 
-  async function openFile(): Promise<void> {
-    // The document picker rejects a second request while it is open.
-    if (isPickingRef.current) return;
-    isPickingRef.current = true;
+  function loadText(text: string): void {
+    if (isNotesTextTooLarge(text)) setFailure('pasteTooLarge');
+    else if (!isBlank(text)) requestReplacement(createTextNotes(text, true));
+  }
+
+  async function loadFile(file: ReadableFile): Promise<void> {
+    if (isAnkiPackageName(file.name)) return openAnkiPackage(file);
+    const result = await loadNotesFile(runtime, file);
+    if (result.status === 'completed') requestReplacement(result.value);
+    if (result.status === 'refused') setFailure(result.failure);
+  }
+
+  function reportFailure(error: unknown, notesFailure: NotesFailure): void {
+    services.logError(error);
+    setFailure(notesFailure);
+  }
+
+  const pasteText = useSingleFlight(async () => {
     try {
-      const file = await files.pickFile();
-      if (!file) return;
-      const result = await readNotesFile(file);
-      if (typeof result === 'string') setError(result);
-      else replaceNotes(result);
-    } catch (readError) {
-      logError(readError);
-      setError('unreadable');
-    } finally {
-      isPickingRef.current = false;
+      const text = await services.device.readClipboardText();
+      if (isBlank(text)) setFailure('clipboardEmpty');
+      else loadText(text);
+    } catch (error) {
+      reportFailure(error, 'clipboardEmpty');
+    }
+  });
+
+  const pickFile = useSingleFlight(async () => {
+    try {
+      const file = await services.files.pickFile();
+      if (file) await loadFile(file);
+    } catch (error) {
+      reportFailure(error, 'unreadable');
+    }
+  });
+
+  async function receiveShare(readShare: ReadShare): Promise<void> {
+    try {
+      const share = await readShare();
+      if (share.kind === 'text') loadText(share.text);
+      else await loadFile(share.file);
+    } catch (error) {
+      reportFailure(error, 'unreadable');
     }
   }
 
   return {
-    notes,
-    error,
+    failure,
     pendingNotes,
     editText,
-    replaceText: (text) => replaceNotes(createNotes(text)),
-    openFile,
-    dismissError: () => setError(null),
-    confirmReplacement: () => applyNotes(pendingNotes ?? notes),
-    cancelReplacement: () => setPendingNotes(null),
+    clearNotes: () => requestReplacement(createTextNotes('', false)),
+    loadExample: () => requestReplacement(createTextNotes(t('importNotes.example'), false)),
+    pasteText,
+    pickFile,
+    receiveShare,
+    applyNotes,
+    appendText(text) {
+      dismissDialog();
+      editText(`${importDraftStore.getState().draft.notes.text.trimEnd()}\n\n${text}`);
+    },
+    dismissDialog,
   };
 }

@@ -1,7 +1,19 @@
 export const importNotes = {
   title: 'Import',
-  notesLabel: 'Notes',
-  placeholder: 'Paste or type your notes here, or open a .txt, .md, .csv or .tsv file.',
+  notesLabel: 'Your notes',
+  placeholder: 'Paste or type your notes here. Cards appear as you go.',
+  tabs: {
+    label: 'Show',
+    notes: 'Notes',
+    cards_zero: 'Cards',
+    cards_one: '{{count, number}} card',
+    cards_other: '{{count, number}} cards',
+  },
+  paste: 'Paste',
+  reading: 'Reading your file',
+  parsing: 'Making cards…',
+  saving: 'Saving your cards',
+  draftKept: 'Your notes are kept in Import',
   openFile: 'Open a file',
   tryExample: 'Try an example',
   clear: 'Clear notes',
@@ -23,17 +35,21 @@ export const importNotes = {
     'Molt – to swap worn feathers for new',
   ].join('\n'),
   guide: {
+    chooseFile: 'Choose a file',
+    fileTypes: 'Word, PowerPoint, Excel, Anki, CSV or text',
     questions: { title: 'Questions', sample: 'Largest bird?\nThe ostrich' },
     terms: { title: 'Terms', sample: 'nido – nest\nala: wing' },
     verses: { title: 'Lists and verses', sample: '1. First step\n3:16 A verse' },
-    tables: { title: 'Tables', sample: 'Spreadsheets,\nAnki, Quizlet' },
+    outlines: { title: 'Outlines', sample: 'Feather types\n• Down' },
   },
   summary: {
     pastedTitle: 'Pasted notes',
-    subtitle: '{{length, number}} characters, too long to edit here',
+    pastedSubtitle: '{{length, number}} characters, too long to edit here',
+    fileSubtitle: 'Tap a card to change it. Your file stays as it is.',
   },
+  unsavedMessage: 'The notes here haven’t been saved as cards yet.',
   clearDialog: { title: 'Clear your notes?', confirm: 'Clear' },
-  replaceDialog: { title: 'Replace your notes with this file?', confirm: 'Replace' },
+  replaceDialog: { title: 'Replace your notes?', confirm: 'Replace', append: 'Keep both' },
   format: {
     label: 'Format',
     auto: 'Auto',
@@ -42,11 +58,45 @@ export const importNotes = {
     verse: 'Verses',
   },
   destination: {
-    label: 'Save to',
-    nameButton: 'Set name, {{name}}',
+    title: 'Save to',
+    button: 'Save to, {{name}}',
+    newSetIn: 'New set in {{name}}',
+    rename: 'Rename',
     nameTitle: 'Name the new set',
-    folderButton: 'Folder, {{name}}',
+    folder: 'Folder',
     folderTitle: 'Folder for the new set',
+  },
+  options: {
+    sheet: 'Sheet',
+    sheetName: '{{name}} ({{number}} of {{total}})',
+    columns: 'Columns',
+    column: 'Column {{number}}',
+    header: 'First row is a header',
+    roles: { front: 'Front', back: 'Back', topic: 'Topic', unused: 'Leave out' },
+    showCards: 'Show cards',
+    swapAll: 'Swap all sides',
+    splitListItems: 'Split into terms and definitions',
+    keepListItems: 'Keep as a numbered list',
+  },
+  entry: {
+    picture: 'Picture',
+    hint: 'Edit, swap, split or join this card',
+    include: 'Include {{front}}',
+    edit: 'Edit card',
+    addAnswer: 'Add an answer',
+    swap: 'Swap front and back',
+    split: 'Split in two',
+    splitTitle: 'Where should it split?',
+    splitHere: 'Split here',
+    splitBefore: 'Split here, before {{text}}',
+    join: 'Join to the card above',
+    revert: 'Undo my changes',
+  },
+  flagged: {
+    count: '{{count, number}} to check',
+    noAnswer: 'No answer yet. Tap to add one.',
+    repeat: 'Repeats an earlier card',
+    existing: 'Already in this set',
   },
   failures: {
     pdf: {
@@ -123,34 +173,6 @@ export const importNotes = {
       message: 'Save or download it to this device, then choose it with the file button above.',
     },
   },
-  errors: {
-    pasteTooLarge: {
-      title: 'That’s too much text',
-      message: 'Notes can be up to {{megabytes}} MB. Paste them in smaller parts.',
-    },
-    tooLarge: {
-      title: 'That file is too large',
-      message: 'Notes can be up to {{megabytes}} MB. Split the file and import each part.',
-    },
-    binary: {
-      title: 'That isn’t a text file',
-      message:
-        'PDFs, pictures and Word or Excel files can’t be read. Copy the text and paste it here, or save the file as .txt or .csv.',
-    },
-    notUtf8: {
-      title: 'That file isn’t saved as UTF-8',
-      message:
-        'Save it again with UTF-8 encoding (“CSV UTF-8” in Excel), or copy the text and paste it here.',
-    },
-    empty: {
-      title: 'That file is empty',
-      message: 'Choose another file, or paste your notes here.',
-    },
-    unreadable: {
-      title: 'Couldn’t open that file',
-      message: 'If it’s stored in the cloud, download it to this device and try again.',
-    },
-  },
   tooManyCards: {
     title: 'That’s too many cards at once',
     message:
@@ -168,16 +190,16 @@ export const importNotes = {
     message: 'The Verses format turns each stanza or paragraph into a card.',
     action: 'Use Verses',
   },
-  duplicates: {
-    badge: 'In set',
-    label: 'already in this set',
+  existing: {
     message_one: '{{count, number}} card is already in this set.',
     message_other: '{{count, number}} cards are already in this set.',
     action_one: 'Leave it out',
     action_other: 'Leave them out',
   },
-  partialCount_one: '{{includedCount, number}} of {{count, number}} card',
-  partialCount_other: '{{includedCount, number}} of {{count, number}} cards',
+  missingMedia_one:
+    '{{count, number}} picture or sound couldn’t be brought along. You can add a picture when you edit a card.',
+  missingMedia_other:
+    '{{count, number}} pictures or sounds couldn’t be brought along. You can add a picture when you edit a card.',
   csv: {
     preparing: 'Preparing your file',
     cardsOmitted_one:
@@ -189,12 +211,13 @@ export const importNotes = {
       'These cards need their pictures or sounds, which a CSV can’t hold. Export a backup instead.',
   },
   skipped: {
+    makeCard: 'Make a card',
+    makeCardLabel: 'Make a card from line {{lineNumber, number}}',
     count_one: '{{count, number}} line skipped',
     count_other: '{{count, number}} lines skipped',
     line: 'Line {{lineNumber, number}} · {{reason}}',
     reasons: {
-      title: 'A title, not a card',
-      unrecognized: 'Doesn’t make a card in this format',
+      unrecognized: 'No card found',
       unevenColumns: 'The rows have different numbers of columns',
       emptyFront: 'The front is empty',
       frontTooLong: 'The front is over {{maxFrontLength, number}} characters',

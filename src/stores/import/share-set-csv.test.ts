@@ -1,3 +1,5 @@
+import { insertCards } from '@/db/cards/insert-cards';
+
 import { shareSetCsv } from './share-set-csv';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
 import { startTestRuntime } from '../../../test/support/test-runtime';
@@ -5,9 +7,12 @@ import { startTestRuntime } from '../../../test/support/test-runtime';
 const TEXT_CARD = { front: 'nido', back: 'nest' };
 const PICTURE_CARD = { front: '', back: 'heron', frontMedia: ['heron.png'] };
 
-async function shareSet(setOptions) {
+async function shareSet({ cards, hasReverseCards = false }) {
   const runtime = await startTestRuntime({
-    seed: (transaction) => seedSet(transaction, setOptions),
+    seed(transaction) {
+      seedSet(transaction, { hasReverseCards });
+      insertCards(transaction, 'set-1', cards);
+    },
   });
   await shareSetCsv(runtime, { id: 'set-1', name: 'Birds' });
   return {

@@ -1,79 +1,104 @@
-import { hasTooManyCards } from '@/lib/import/import-limits';
-import { parseNotes } from '@/lib/import/parse-notes';
-import { shouldSuggestVerseFormat } from '@/lib/import/suggest-format';
-import type { NoteFormat, ParsedCard, ParseResult, SkippedLine } from '@/lib/import/types';
+import type { NoteDraft } from '@/lib/cards/card-content';
+import { listCardVariants } from '@/lib/cards/card-variants';
+import type { Steps } from '@/lib/import/types';
+import { MAX_IMPORT_CARD_COUNT } from '@/lib/limits';
 
-import { findTitle } from './set-name';
+import {
+  createNoteGroup,
+  indexCorrections,
+  type Correction,
+  type NoteLocation,
+} from './corrections';
+import { hasAnswer } from './note-edits';
+import { createEmptyParse, type ParsedDraft } from './parse-draft';
+import { SOURCES_PER_STEP, type Source } from './sources';
 
-/** `key` depends on the card's text, so it stays the same while other lines are edited. */
-export type PreviewCard = ParsedCard & { key: string };
-
-type PreviewStatus = 'blank' | 'ready' | 'noCards' | 'verseSuggested' | 'tooManyCards';
-
-export type Preview = {
-  status: PreviewStatus;
-  cards: PreviewCard[];
-  skippedLines: SkippedLine[];
-  title: string | null;
+/** A note as it would be saved. */
+export type Entry = NoteLocation & {
+  kind: 'entry';
+  key: string;
+  lineIndex: number;
+  note: NoteDraft;
+  /** One per cloze deletion, and two for a note with a reverse card. */
+  cardCount: number;
+  /** `repeat` equals an earlier entry, and `existing` equals a card of the destination set. */
+  flag: 'noAnswer' | 'repeat' | 'existing' | null;
 };
 
-function getTextKey({ front, back }: ParsedCard): string {
-  return `${front.length}:${front}${back}`;
+export type SkippedSource = Extract<Source, { kind: 'skippedLine' }>;
+
+export type Preview = {
+  parsedDraft: ParsedDraft;
+  entries: Entry[];
+  /** The skipped lines that the user has not made into cards. */
+  skippedSources: SkippedSource[];
+};
+
+/** What the preview needs to know of the set that receives the cards. */
+type DestinationContent = { hasReverse: boolean; contentKeys: ReadonlySet<string> };
+
+export function createEmptyPreview(parsedDraft: ParsedDraft): Preview {
+  return { parsedDraft, entries: [], skippedSources: [] };
 }
 
-function addKeys(cards: ParsedCard[]): PreviewCard[] {
-  const occurrenceCounts = new Map<string, number>();
-  return cards.map((card) => {
-    const textKey = getTextKey(card);
-    const occurrenceCount = (occurrenceCounts.get(textKey) ?? 0) + 1;
-    occurrenceCounts.set(textKey, occurrenceCount);
-    return { front: card.front, back: card.back, key: `${occurrenceCount}:${textKey}` };
-  });
+/** Two notes with equal keys make the same cards. */
+export function getContentKey(note: NoteDraft): string {
+  const { topic = '', front, back, frontMedia = [], backMedia = [] } = note;
+  return [topic, front, back, frontMedia.join(), backMedia.join()].join('\0');
 }
 
-function isLikelyPassage(text: string, format: NoteFormat, result: ParseResult): boolean {
-  // A single skipped line is usually a title, or a card that the user has not finished typing.
-  if (format !== 'auto' || result.skippedLines.length <= 1) return false;
-  // The rhetorical questions of a poem parse as cards without a back instead of being skipped.
-  const unansweredCards = result.cards.filter(
-    ({ front, back }) => front.endsWith('?') && back === '',
-  );
-  return (
-    unansweredCards.length > result.cards.length / 3 ||
-    shouldSuggestVerseFormat(text, format, result)
-  );
+function* flagEntries(entries: Entry[], existingKeys: ReadonlySet<string>): Steps<void> {
+  const earlierKeys = new Set<string>();
+  const unansweredEntries: Entry[] = [];
+  for (const [index, entry] of entries.entries()) {
+    if (index % SOURCES_PER_STEP === 0) yield index / entries.length;
+    const contentKey = getContentKey(entry.note);
+    if (earlierKeys.has(contentKey)) entry.flag = 'repeat';
+    else if (existingKeys.has(contentKey)) entry.flag = 'existing';
+    earlierKeys.add(contentKey);
+    if (!hasAnswer(entry.note)) unansweredEntries.push(entry);
+  }
+  // Notes without any answer are a list of prompts, not a list of faults.
+  if (unansweredEntries.length === entries.length) return;
+  for (const entry of unansweredEntries) entry.flag = 'noAnswer';
 }
 
-function getStatus(text: string, format: NoteFormat, result: ParseResult): PreviewStatus {
-  if (text.trim() === '') return 'blank';
-  if (isLikelyPassage(text, format, result)) return 'verseSuggested';
-  return result.cards.length === 0 ? 'noCards' : 'ready';
-}
+/** Applies `corrections` to `parsedDraft` and flags the entries that the user should check. */
+export function* buildPreview(
+  parsedDraft: ParsedDraft,
+  corrections: Correction[],
+  { hasReverse, contentKeys }: DestinationContent,
+): Steps<Preview> {
+  const { sources, format } = parsedDraft;
+  const correctionsByKey = indexCorrections(corrections, sources);
+  const preview = createEmptyPreview(parsedDraft);
+  let totalCardCount = 0;
 
-/** Parses `text`. A preview past `MAX_IMPORT_CARD_COUNT` has no cards, so it cannot be saved. */
-export function buildPreview(text: string, format: NoteFormat): Preview {
-  const result = parseNotes(text, format);
-  if (hasTooManyCards(result))
-    return { status: 'tooManyCards', cards: [], skippedLines: [], title: null };
-  return {
-    status: getStatus(text, format, result),
-    cards: addKeys(result.cards),
-    skippedLines: result.skippedLines,
-    title: findTitle(text, result),
-  };
-}
+  for (const [index, source] of sources.entries()) {
+    if (index % SOURCES_PER_STEP === 0) yield index / sources.length;
+    const correction = correctionsByKey.get(source.key);
+    if (correction && correction.sourceKeys[0] !== source.key) continue;
+    if (!correction && source.kind === 'skippedLine') preview.skippedSources.push(source);
 
-/** Returns the keys of the `cards` whose front and back equal those of one of `existingCards`. */
-export function findDuplicateKeys(cards: PreviewCard[], existingCards: ParsedCard[]): Set<string> {
-  const existingTextKeys = new Set(existingCards.map(getTextKey));
-  return new Set(
-    cards.filter((card) => existingTextKeys.has(getTextKey(card))).map(({ key }) => key),
-  );
-}
-
-export function omitExcludedCards(
-  cards: PreviewCard[],
-  excludedKeys: ReadonlySet<string>,
-): PreviewCard[] {
-  return cards.filter(({ key }) => !excludedKeys.has(key));
+    const group = createNoteGroup(source, correction);
+    group.notes.forEach((note, noteIndex) => {
+      const cardCount = listCardVariants(note, hasReverse).length;
+      totalCardCount += cardCount;
+      preview.entries.push({
+        kind: 'entry',
+        key: `${noteIndex}/${source.key}`,
+        lineIndex: source.lineIndex,
+        group,
+        noteIndex,
+        note,
+        cardCount,
+        flag: null,
+      });
+    });
+    if (totalCardCount > MAX_IMPORT_CARD_COUNT) {
+      return createEmptyPreview(createEmptyParse('tooManyCards', format));
+    }
+  }
+  yield* flagEntries(preview.entries, contentKeys);
+  return preview;
 }

@@ -1,10 +1,13 @@
-import { endsInPunctuation, removeMarkup } from '@/lib/import/text/markup';
-import type { ParsedCard, ParseResult } from '@/lib/import/types';
+import type { NoteDraft } from '@/lib/cards/card-content';
 import { MAX_SET_NAME_LENGTH } from '@/lib/limits';
+
+import type { ImportDraft } from './import-draft';
 
 /** Reserves the length of the suffix that `makeNameUnique` appends. */
 const MAX_SUGGESTION_LENGTH = MAX_SET_NAME_LENGTH - ' (9999)'.length;
 const CHAPTER_OF_REFERENCE = /^(.+ \d+):\d+$/;
+/** A sheet name that the spreadsheet program generated: "Sheet1". */
+const DEFAULT_SHEET_NAME = /^Sheet ?\d+$/i;
 const TRAILING_SEPARATOR = /[\s:,;]+$/;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
@@ -19,37 +22,29 @@ function isUsableName(name: string | null | undefined): name is string {
 }
 
 /** Names numbered verses after their chapter, and an unnumbered passage after its first line. */
-function getPassageName({ front, back }: ParsedCard): string | undefined {
+function getPassageName({ front, back }: NoteDraft): string | undefined {
   if (front === 'Part 1') return back.split('\n')[0]?.replace(TRAILING_SEPARATOR, '');
   return CHAPTER_OF_REFERENCE.exec(front)?.[1];
 }
 
-/** Returns the first line of `text` if it precedes the cards and does not read as a sentence. */
-export function findTitle(text: string, { cards, skippedLines }: ParseResult): string | null {
-  const [line] = skippedLines;
-  if (!line || cards.length === 0 || line.text.length > MAX_SET_NAME_LENGTH) return null;
-  const isFirstLine =
-    text
-      .trimStart()
-      .split(/[\r\n]/, 1)[0]
-      ?.trim() === line.text;
-  if (!isFirstLine || line.reason !== 'unrecognized') return null;
-  const title = removeMarkup(line.text).replace(TRAILING_SEPARATOR, '');
-  return isUsableName(title) && !endsInPunctuation(title) ? title : null;
+/** Returns the name of the selected sheet or of the file that `notes` came from, if any. */
+export function getSourceName({
+  fileName,
+  sheets,
+  sheetIndex,
+}: ImportDraft['notes']): string | null {
+  const sheetName = sheets[sheetIndex]?.name;
+  if (sheetName && !DEFAULT_SHEET_NAME.test(sheetName)) return sheetName;
+  return fileName && formatFileName(fileName);
 }
 
-/** Suggests a set name from the first usable one of `fileName`, `title` and `firstCard`. */
+/** Suggests a set name from the first usable one of `sourceName`, `title` and `firstNote`. */
 export function suggestSetName(
-  fileName: string | null,
-  title: string | null,
-  firstCard: ParsedCard | undefined,
+  sourceName: string | null,
+  title: string | null | undefined,
+  firstNote: NoteDraft | undefined,
 ): string | undefined {
-  const candidates = [
-    fileName && formatFileName(fileName),
-    title,
-    firstCard && getPassageName(firstCard),
-  ];
-  return candidates.find(isUsableName);
+  return [sourceName, title, firstNote && getPassageName(firstNote)].find(isUsableName);
 }
 
 /** Appends " (2)", " (3)" and so on to `name` until it is not among `existingNames`. */

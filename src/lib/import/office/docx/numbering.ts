@@ -4,6 +4,7 @@ import { findDescendants, parseInteger, type XmlElement } from '@/lib/import/off
 import { getIndentTwips, getValue } from './styles';
 
 const DEFAULT_LEVEL_INDENT_TWIPS = 720;
+const BLANK_MARKER = '  ';
 
 export type ListItem = { marker: string; indentTwips: number };
 
@@ -16,6 +17,11 @@ function getListFormat(level: XmlElement | undefined): ListFormat {
   return format === 'decimal' || format === 'lowerLetter' || format === 'upperLetter'
     ? format
     : 'bullet';
+}
+
+/** A level with a blank marker holds the further paragraphs of an item. */
+function hasMarker(level: XmlElement | undefined): boolean {
+  return getValue(level, 'numFmt') !== 'none' && getValue(level, 'lvlText') !== ' ';
 }
 
 function findLevel(
@@ -53,7 +59,7 @@ export function createListCounter(elements: XmlElement[]): CountListItem {
     lastNumbersBySequence.set(sequence, new Map([...outerNumbers, [listLevel, itemNumber]]));
 
     return {
-      marker: formatListMarker(getListFormat(level), itemNumber),
+      marker: hasMarker(level) ? formatListMarker(getListFormat(level), itemNumber) : BLANK_MARKER,
       indentTwips: getIndentTwips(level) ?? DEFAULT_LEVEL_INDENT_TWIPS * (listLevel + 1),
     };
   };

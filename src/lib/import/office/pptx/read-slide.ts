@@ -1,6 +1,12 @@
 import { formatTable } from '@/lib/import/office/markdown';
 import type { OfficePackage } from '@/lib/import/office/office-package';
-import { findChild, findDescendants, parseBoolean, type XmlElement } from '@/lib/import/office/xml';
+import {
+  findChild,
+  findDescendants,
+  parseBoolean,
+  parseInteger,
+  type XmlElement,
+} from '@/lib/import/office/xml';
 
 import { readListItems, readText } from './read-text-body';
 
@@ -14,12 +20,28 @@ export type Slide = {
   imagePartNames: (string | undefined)[];
 };
 
+const MAX_TITLE_LENGTH = 80;
 const TITLE_TYPES = ['title', 'ctrTitle'];
 /** Titles, and the date, footer, header and slide number that every slide repeats. */
 const NON_BODY_TYPES = [...TITLE_TYPES, 'subTitle', 'dt', 'ftr', 'hdr', 'sldNum'];
 
 function getPlaceholderType(shape: XmlElement): string {
   return findChild(shape, 'nvSpPr', 'nvPr', 'ph')?.attributes.type ?? 'body';
+}
+
+/** A placeholder that inherits its position from the layout counts as lowest. */
+function getTopOffset(shape: XmlElement): number {
+  const offset = findChild(shape, 'spPr', 'xfrm', 'off');
+  return parseInteger(offset?.attributes.y) ?? Number.MAX_SAFE_INTEGER;
+}
+
+/** Finds a title that the author typed into a plain text box: one short line above all others. */
+function findTitleBox(shapes: XmlElement[]): XmlElement | undefined {
+  const [topShape] = shapes
+    .filter((shape) => readText(shape) !== '')
+    .sort((first, second) => getTopOffset(first) - getTopOffset(second));
+  const text = topShape ? readText(topShape) : '';
+  return text.length <= MAX_TITLE_LENGTH && !text.includes('\n') ? topShape : undefined;
 }
 
 function readTable(table: XmlElement): string[] {
@@ -49,14 +71,17 @@ export async function readSlide(
       .join('\n')
       .trim();
 
-  const textBodies = shapes.filter((shape) => !NON_BODY_TYPES.includes(getPlaceholderType(shape)));
+  const bodyShapes = shapes.filter((shape) => !NON_BODY_TYPES.includes(getPlaceholderType(shape)));
+  const placeholderTitle = readPlaceholders(TITLE_TYPES);
+  const titleBox = placeholderTitle === '' ? findTitleBox(bodyShapes) : undefined;
+  const textBodies = bodyShapes.filter((shape) => shape !== titleBox);
   // The text of a SmartArt diagram is in a part of its own.
   for (const { attributes } of listElements('relIds')) {
     textBodies.push(...(await readElements(byId.get(attributes['r:dm']), ['ptLst'])));
   }
 
   return {
-    title: readPlaceholders(TITLE_TYPES),
+    title: titleBox ? readText(titleBox) : placeholderTitle,
     isTitleSlide: shapes.some((shape) => getPlaceholderType(shape) === 'ctrTitle'),
     subtitle: readPlaceholders(['subTitle']),
     listItems: textBodies.flatMap(readListItems),

@@ -1,27 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { Text } from '@/components/ui/content/Text';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { icons } from '@/constants/icons';
-import type { ImportDraft } from '@/hooks/import/use-import-draft';
+import { colors, spacing } from '@/constants/theme';
+import { useUpdateDraft } from '@/hooks/import/use-import-stores';
+import type { ParsedDraft } from '@/lib/import/draft/parse-draft';
+import type { NoteFormat } from '@/lib/import/types';
 import { MAX_IMPORT_CARD_COUNT } from '@/lib/limits';
 
-import { FormatGuide } from './FormatGuide';
+type Props = { parsedDraft: ParsedDraft };
 
-type Props = { draft: ImportDraft };
-
-/** Tells the user what to do next for each status of the preview. */
-export function PreviewNotice({
-  draft: { input, preview, format, selectFormat },
-}: Props): ReactNode {
+/** Says what to do next when the notes gave no cards, or would suit another format. */
+export function StatusNotice({ parsedDraft: { status, format } }: Props): ReactNode {
   const { t } = useTranslation();
+  const updateDraft = useUpdateDraft();
 
-  switch (preview.status) {
+  function selectFormat(nextFormat: NoteFormat): void {
+    updateDraft((draft) => ({ ...draft, format: nextFormat }));
+  }
+
+  switch (status) {
+    // The draft has text, so its first parse is still running.
     case 'blank':
       return (
-        !input.notes.isSummarized && (
-          <FormatGuide onLoadExample={() => input.replaceText(t('importNotes.example'))} />
-        )
+        <View style={styles.progress}>
+          <ActivityIndicator aria-hidden color={colors.text} />
+          <Text variant="secondary">{t('importNotes.parsing')}</Text>
+        </View>
       );
     case 'tooManyCards':
       return (
@@ -43,7 +51,7 @@ export function PreviewNotice({
           }}
         />
       );
-    case 'noCards':
+    case 'ready':
       return format === 'auto' ? (
         <Notice
           title={t('importNotes.noCards.title')}
@@ -58,21 +66,14 @@ export function PreviewNotice({
           action={{ label: t('importNotes.noCards.action'), onPress: () => selectFormat('auto') }}
         />
       );
-    case 'ready': {
-      const count = [...preview.duplicateKeys].filter(
-        (key) => !preview.excludedKeys.has(key),
-      ).length;
-      if (count === 0) return null;
-      return (
-        <Notice
-          tone="warning"
-          message={t('importNotes.duplicates.message', { count })}
-          action={{
-            label: t('importNotes.duplicates.action', { count }),
-            onPress: preview.excludeDuplicates,
-          }}
-        />
-      );
-    }
   }
 }
+
+const styles = StyleSheet.create({
+  progress: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
+  },
+});

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/ui/buttons/Chip';
+import { PickerRow } from '@/components/ui/lists/PickerRow';
+import { icons } from '@/constants/icons';
+import { moduleColors, spacing } from '@/constants/theme';
+import { useDraft, usePreview, useUpdateDraft } from '@/hooks/import/use-import-stores';
+import { selectSheet } from '@/lib/import/draft/notes';
+
+import { TableOptions } from './TableOptions';
+
+function SheetOption(): ReactNode {
+  const { t } = useTranslation();
+  const updateDraft = useUpdateDraft();
+  const { sheets, sheetIndex } = useDraft(({ notes }) => notes);
+  return (
+    <PickerRow
+      variant="chip"
+      label={t('importNotes.options.sheet')}
+      options={sheets.map(({ name }, index) => ({
+        value: index,
+        label: t('importNotes.options.sheetName', {
+          name,
+          number: index + 1,
+          total: sheets.length,
+        }),
+      }))}
+      value={sheetIndex}
+      onChange={(index) => updateDraft((draft) => selectSheet(draft, index))}
+    />
+  );
+}
+
+function ListSplitOption(): ReactNode {
+  const { t } = useTranslation();
+  const updateDraft = useUpdateDraft();
+  const isSplit = useDraft(({ parseOptions }) => parseOptions.shouldSplitListItems);
+
+  function toggleSplit(): void {
+    updateDraft((draft) => ({
+      ...draft,
+      parseOptions: { ...draft.parseOptions, shouldSplitListItems: !isSplit },
+    }));
+  }
+
+  return (
+    <Chip
+      label={t(`importNotes.options.${isSplit ? 'keepListItems' : 'splitListItems'}`)}
+      symbol={isSplit ? icons.list : icons.scissors}
+      color={isSplit ? undefined : moduleColors.study}
+      onPress={toggleSplit}
+    />
+  );
+}
+
+/** The chips that apply only to some notes. Each one edits the draft's `parseOptions` or `notes`. */
+export function FormatOptions(): ReactNode {
+  const { table, canSplitListItems } = usePreview().parsedDraft;
+  const hasSheets = useDraft(({ notes }) => notes.sheets.length > 0);
+  const options = [
+    hasSheets && <SheetOption key="sheet" />,
+    table && <TableOptions key="table" table={table} />,
+    canSplitListItems && <ListSplitOption key="listSplit" />,
+  ].filter(Boolean);
+
+  return options.length > 0 && <View style={styles.options}>{options}</View>;
+}
+
+const styles = StyleSheet.create({
+  options: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: -spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

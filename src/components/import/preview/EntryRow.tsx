@@ -1,0 +1,105 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardText } from '@/components/cards/CardText';
+import { CardThumbnail } from '@/components/cards/CardThumbnail';
+import { Pressable } from '@/components/ui/buttons/Pressable';
+import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
+import { Text } from '@/components/ui/content/Text';
+import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { useUpdateDraft } from '@/hooks/import/use-import-stores';
+import { removeClozeMarks } from '@/lib/cards/cloze';
+import { renderNoteText } from '@/lib/cards/render-card';
+import { setInclusion } from '@/lib/import/draft/inclusion';
+import type { Entry } from '@/lib/import/draft/preview';
+
+const MAX_LINE_COUNT = 8;
+
+type Props = { entry: Entry; isIncluded: boolean; onOpenMenu: (entryKey: string) => void };
+
+/** One previewed card. Its text opens the corrections, and its circle includes or excludes it. */
+export const EntryRow = memo(function EntryRow({
+  entry,
+  isIncluded,
+  onOpenMenu,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const updateDraft = useUpdateDraft();
+  const { key, note, flag, cardCount } = entry;
+  const flagText = flag && t(`importNotes.flagged.${flag}`);
+  const frontText = removeClozeMarks(note.front) || t('importNotes.entry.picture');
+  const label = [frontText, note.back, flagText].filter(Boolean).join(', ');
+
+  return (
+    <View>
+      <Pressable
+        role="button"
+        aria-label={label}
+        accessibilityHint={t('importNotes.entry.hint')}
+        onPress={() => onOpenMenu(key)}
+        style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+      >
+        <View style={styles.texts}>
+          {note.front !== '' && (
+            <CardText
+              segments={renderNoteText(note.front)}
+              variant="bodyStrong"
+              color={isIncluded || flag ? colors.text : colors.textTertiary}
+              numberOfLines={MAX_LINE_COUNT}
+            />
+          )}
+          {note.back !== '' && (
+            <CardText
+              segments={renderNoteText(note.back)}
+              variant="footnote"
+              numberOfLines={MAX_LINE_COUNT}
+            />
+          )}
+          {cardCount > 1 && (
+            <Text variant="footnote">{t('common.cardCount', { count: cardCount })}</Text>
+          )}
+          {flagText && (
+            <Text variant="footnote" color={colors.warning}>
+              {flagText}
+            </Text>
+          )}
+        </View>
+        <CardThumbnail card={note} />
+      </Pressable>
+      <ScalePressable
+        role="checkbox"
+        aria-label={t('importNotes.entry.include', { front: frontText })}
+        aria-checked={isIncluded}
+        onPress={() => updateDraft((draft) => setInclusion(draft, key, !isIncluded))}
+        style={styles.checkbox}
+      >
+        <CheckIndicator isChecked={isIncluded} />
+      </ScalePressable>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.rowHeight,
+    paddingLeft: spacing.lg,
+    paddingRight: sizes.rowHeight,
+    paddingVertical: spacing.md,
+  },
+  pressed: { backgroundColor: colors.fill },
+  texts: { flex: 1, gap: spacing.xxs },
+  checkbox: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: sizes.rowHeight,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,113 @@
+import { addEventListener, getLinkingURL } from 'expo-linking';
+import {
+  clearSharedPayloads,
+  getResolvedSharedPayloadsAsync,
+  getSharedPayloads,
+} from 'expo-sharing';
+
+import { createExpoIncomingShares } from './expo-incoming-shares';
+
+jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), getLinkingURL: jest.fn() }));
+jest.mock('expo-sharing', () => ({
+  clearSharedPayloads: jest.fn(),
+  getResolvedSharedPayloadsAsync: jest.fn(),
+  getSharedPayloads: jest.fn(),
+}));
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  Directory: class {
+    entries = [];
+    create() {}
+    list() {
+      return this.entries;
+    }
+  },
+  File: class {
+    name = 'Heart.docx';
+    async copy(directory) {
+      directory.entries.push(this);
+    }
+  },
+}));
+
+const SHARE_URL = 'nuthatch://expo-sharing';
+const TEXT_PAYLOAD = { shareType: 'text', value: 'nido – nest', contentUri: null };
+
+function setPayloads(payloads) {
+  getSharedPayloads.mockReturnValue(payloads);
+  getResolvedSharedPayloadsAsync.mockResolvedValue(payloads);
+}
+
+function subscribeAfterLaunch(launchUrl) {
+  getLinkingURL.mockReturnValue(launchUrl);
+  const incomingShares = createExpoIncomingShares();
+  const listener = jest.fn();
+  incomingShares.subscribe(listener);
+  return { incomingShares, listener };
+}
+
+function readLaunchShare(launchUrl) {
+  const [readShare] = subscribeAfterLaunch(launchUrl).listener.mock.lastCall;
+  return readShare();
+}
+
+beforeEach(jest.clearAllMocks);
+
+test('reads the text that launched the app', async () => {
+  setPayloads([TEXT_PAYLOAD]);
+
+  expect(await readLaunchShare(SHARE_URL)).toEqual({ kind: 'text', text: 'nido – nest' });
+});
+
+test('clears the payloads that it has read', async () => {
+  setPayloads([TEXT_PAYLOAD]);
+
+  await readLaunchShare(SHARE_URL);
+
+  expect(clearSharedPayloads).toHaveBeenCalledTimes(1);
+});
+
+test('never resolves a web address', async () => {
+  setPayloads([{ shareType: 'url', value: 'https://example.test' }, TEXT_PAYLOAD]);
+
+  await readLaunchShare(SHARE_URL);
+
+  expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
+});
+
+test('reads a shared file', async () => {
+  setPayloads([{ shareType: 'file', value: 'content://mail/7', contentUri: 'file:///cache/7' }]);
+
+  expect(await readLaunchShare(SHARE_URL)).toMatchObject({ file: { name: 'Heart.docx' } });
+});
+
+test('reads an opened file', async () => {
+  expect(await readLaunchShare('content://mail/7')).toMatchObject({ file: { name: 'Heart.docx' } });
+});
+
+test('rejects a share without payloads', async () => {
+  setPayloads([]);
+
+  await expect(readLaunchShare(SHARE_URL)).rejects.toThrow('no payload');
+});
+
+test('delivers a share that arrives while the app runs', () => {
+  const { listener } = subscribeAfterLaunch(null);
+  const [, emitUrl] = addEventListener.mock.lastCall;
+
+  emitUrl({ url: SHARE_URL });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('delivers a share only once', () => {
+  const { incomingShares, listener } = subscribeAfterLaunch(SHARE_URL);
+
+  incomingShares.subscribe(listener);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('ignores a deep link', () => {
+  expect(subscribeAfterLaunch('nuthatch://library').listener).not.toHaveBeenCalled();
+});
