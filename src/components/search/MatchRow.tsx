@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CardThumbnail } from '@/components/cards/CardThumbnail';
 import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { icons, moduleIcons } from '@/constants/icons';
 import { colors, spacing } from '@/constants/theme';
 import type { SearchMatch } from '@/db/search/search-library';
+import { getSpokenText } from '@/lib/cards/spoken-text';
+import { isImageFile } from '@/lib/media/media-file-name';
 import type { SearchQuery } from '@/lib/search/search-query';
 
 import { Excerpt } from './Excerpt';
@@ -20,15 +24,19 @@ function openMatch({ kind, id }: SearchMatch): void {
 }
 
 export const MatchRow = memo(function MatchRow({ match, query }: Props): ReactNode {
-  const { kind, title, body, parentName } = match;
+  const { t } = useTranslation();
+  const { kind, topic = '', body, frontMedia = [], parentName } = match;
+  const title =
+    match.title || t(frontMedia.some(isImageFile) ? 'search.imageCard' : 'search.soundCard');
   return (
     <Pressable
       role="button"
-      aria-label={[title, body, parentName].filter(Boolean).join(', ')}
+      aria-label={getSpokenText([topic, title, body, parentName].filter(Boolean).join(', '))}
       onPress={() => openMatch(match)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={styles.labels}>
+        {topic !== '' && <Excerpt text={topic} query={query} variant="caption" />}
         <Excerpt text={title} query={query} variant="bodyStrong" />
         {body !== '' && <Excerpt text={body} query={query} variant="secondary" />}
         <View style={styles.parent}>
@@ -42,6 +50,7 @@ export const MatchRow = memo(function MatchRow({ match, query }: Props): ReactNo
           </Text>
         </View>
       </View>
+      <CardThumbnail card={match} />
       <Icon symbol={icons.chevronRight} size={13} color={colors.textSecondary} />
     </Pressable>
   );

@@ -1,21 +1,18 @@
-import { and, sql } from 'drizzle-orm';
-
 import type { Database } from '@/db/database';
 import { listSetChoices } from '@/db/library/set-choices';
-import { cards, type Card } from '@/db/schema/library';
-import {
-  getMatchRank,
-  matchesQuery,
-  parseSearchQuery,
-  type SearchQuery,
-} from '@/lib/search/search-query';
+import type { Card } from '@/db/schema/library';
+import { removeClozeMarks } from '@/lib/cards/cloze';
+import { removeFurigana } from '@/lib/cards/text-runs';
+import { matchesQuery, parseSearchQuery, type SearchQuery } from '@/lib/search/search-query';
+
+import { findBestCards } from './find-best-cards';
 
 const MAX_CARD_MATCH_COUNT = 200;
 
-export type SearchMatch = {
+export type SearchMatch = Partial<Pick<Card, 'topic' | 'frontMedia' | 'backMedia'>> & {
   kind: 'set' | 'card';
   id: string;
-  /** The set's name or the card's front. */
+  /** The set's name or the card's front, without cloze marks or readings. */
   title: string;
   /** The card's back; empty for a set. */
   body: string;
@@ -30,21 +27,6 @@ type SearchResults = {
   /** More than `MAX_CARD_MATCH_COUNT` cards match. */
   isTruncated: boolean;
 };
-
-/** `instr` has no wildcards, so "%" and "_" in `terms` need no escaping. */
-function scanCards(
-  database: Database,
-  terms: string[],
-  limit: number,
-): Pick<Card, 'id' | 'setId' | 'front' | 'back' | 'searchText'>[] {
-  const { id, setId, front, back, searchText } = cards;
-  return database
-    .select({ id, setId, front, back, searchText })
-    .from(cards)
-    .where(and(...terms.map((term) => sql`instr(${searchText}, ${term})`)))
-    .limit(limit)
-    .all();
-}
 
 /** Finds the sets and cards that contain every word of `queryText`, ignoring case and accents. */
 export function searchLibrary(database: Database, queryText: string): SearchResults {
@@ -64,18 +46,17 @@ export function searchLibrary(database: Database, queryText: string): SearchResu
       parentName: folderName,
     }));
 
-  const cardRows = scanCards(database, query.terms, MAX_CARD_MATCH_COUNT + 1);
-  const cardMatches = cardRows
-    .map((row) => ({ ...row, rank: getMatchRank(row.searchText, query) }))
-    .sort((first, second) => first.rank - second.rank)
-    .slice(0, MAX_CARD_MATCH_COUNT)
-    .map(({ id, front, back, setId }): SearchMatch => ({
-      kind: 'card',
-      id,
-      title: front,
-      body: back,
-      parentName: setNames.get(setId) ?? '',
-    }));
+  const cardRows = findBestCards(database, query, MAX_CARD_MATCH_COUNT + 1);
+  const cardMatches = cardRows.slice(0, MAX_CARD_MATCH_COUNT).map((card): SearchMatch => ({
+    kind: 'card',
+    id: card.id,
+    topic: card.topic,
+    title: removeFurigana(removeClozeMarks(card.front)),
+    body: removeFurigana(card.back),
+    frontMedia: card.frontMedia,
+    backMedia: card.backMedia,
+    parentName: setNames.get(card.setId) ?? '',
+  }));
 
   return { query, setMatches, cardMatches, isTruncated: cardRows.length > MAX_CARD_MATCH_COUNT };
 }

@@ -4,7 +4,9 @@ export const search = {
   clear: 'Clear search',
   setCount_one: '{{count, number}} set',
   setCount_other: '{{count, number}} sets',
-  truncatedCount: 'First {{count, number}} cards',
+  imageCard: 'Picture',
+  soundCard: 'Sound',
+  truncatedCount: 'Best {{count, number}} cards',
   truncatedHint: 'More cards match. Add a word to narrow the search.',
   introduction: {
     title: 'Find any card',

@@ -2,9 +2,9 @@ import formulaWords from '@/content/formula-words.json';
 
 import { splitTextRuns } from './text-runs';
 
-/** A square or cube, a reaction arrow, a command, a number, a word or one character. */
+/** In order: "^2", "^\circ", "->", "\sum_", the "i" of "x_i", a command, a number, a word or a sign. */
 const TEX_TOKEN =
-  /\^[23](?![\d+-])|\^\{[23]\}|\^\\circ|<=>|->|\\(?:begin|end|color|textcolor)\{[^{}]*\}|\\[a-z]+|\\.|\d+(?:\.\d+)?|\p{L}+|\S/giu;
+  /\^[23](?![\d+-])|\^\{[23]\}|\^\\circ|<=>|->|\\(?:int|sum|prod|lim)_|(?<=[_^])[\p{L}\d]|\\(?:begin|end|color|textcolor)\{[^{}]*\}|\\[a-z]+|\\.|\d+(?:\.\d+)?|\p{L}+|\S/giu;
 
 /** A token that only affects layout: "\,", "\\" or "\begin{cases}". */
 const LAYOUT_TOKEN = /^\\(?:[^a-z]|[a-z]+\{)/i;
@@ -17,8 +17,14 @@ function describeTerm(tokens: string[]): string {
   const token = tokens.shift() ?? '';
   if (token === '{') return describeGroup(tokens);
   const phrase = phrases.get(token);
-  if (phrase !== undefined) return phrase.replace(/#/g, () => describeTerm(tokens));
-  return LAYOUT_TOKEN.test(token) ? '' : token.replace('\\', '');
+  if (phrase === undefined) return LAYOUT_TOKEN.test(token) ? '' : token.replace('\\', '');
+
+  const words = phrase.replace(/#/g, () => describeTerm(tokens));
+  // After the lower limit of an operator such as "\sum_", a superscript is the upper limit.
+  if (token !== '_' && token.endsWith('_') && tokens[0]?.startsWith('^')) {
+    tokens.splice(0, 1, '\\to', ...tokens[0].slice(1));
+  }
+  return words;
 }
 
 /** Consumes `tokens` through the closing brace of the current group. */

@@ -45,3 +45,10 @@ test('never cuts inside a surrogate pair', () => {
 
   expect(formatExcerpt(text, 'target')).toMatch(/^…🐦+\.\[target\]\.🐦+…$/u);
 });
+
+test('marks the whole formula that contains a match', () => {
+  expect(buildExcerpt('so \\(2\\pi r\\)', parseSearchQuery('pi'))).toEqual([
+    { text: 'so ', isMatch: false },
+    { text: '\\(2\\pi r\\)', isMatch: true },
+  ]);
+});

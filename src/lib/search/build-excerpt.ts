@@ -1,3 +1,5 @@
+import { findFormulas, type FormulaRange } from '@/lib/cards/text-runs';
+
 import { findFirstMatch } from './find-first-match';
 import { collapseWhitespace, normalizeSearchText } from './normalize-search-text';
 import type { SearchQuery } from './search-query';
@@ -19,13 +21,22 @@ function findCutIndex(text: string, index: number): number {
   return LOW_SURROGATE.test(text.charAt(index)) ? index - 1 : index;
 }
 
+/** Widens the range from `start` to `end` so that it cuts no formula of `text`. */
+function includeWholeFormulas(text: string, start: number, end: number): [number, number] {
+  const formulas = findFormulas(text);
+  const findCutFormula = (index: number): FormulaRange | undefined =>
+    formulas.find((formula) => formula.start < index && index < formula.end);
+  return [findCutFormula(start)?.start ?? start, findCutFormula(end)?.end ?? end];
+}
+
 function splitAtMatches(text: string, terms: string[]): ExcerptSpan[] {
   const match = findFirstMatch(text, terms);
   if (!match) return [{ text, isMatch: false }];
+  const [start, end] = includeWholeFormulas(text, match.start, match.end);
   return [
-    { text: text.slice(0, match.start), isMatch: false },
-    { text: text.slice(match.start, match.end), isMatch: true },
-    ...splitAtMatches(text.slice(match.end), terms),
+    { text: text.slice(0, start), isMatch: false },
+    { text: text.slice(start, end), isMatch: true },
+    ...splitAtMatches(text.slice(end), terms),
   ];
 }
 
@@ -41,9 +52,10 @@ export function buildExcerpt(sourceText: string, query: SearchQuery): ExcerptSpa
     : query.terms.filter((term) => normalizedText.includes(term));
   const match = findFirstMatch(text, terms.slice(0, 1)) ?? { start: 0, end: 0 };
 
-  const start =
+  const cutStart =
     match.end > MAX_EXCERPT_LENGTH ? findCutIndex(text, match.start - LEADING_CONTEXT_LENGTH) : 0;
-  const end = Math.max(findCutIndex(text, start + MAX_EXCERPT_LENGTH), match.end);
+  const cutEnd = Math.max(findCutIndex(text, cutStart + MAX_EXCERPT_LENGTH), match.end);
+  const [start, end] = includeWholeFormulas(text, cutStart, cutEnd);
   return [
     { text: start > 0 ? ELLIPSIS : '', isMatch: false },
     ...splitAtMatches(text.slice(start, end).trimEnd(), terms),

@@ -1,5 +1,6 @@
 import type { NoteDraft } from '@/lib/cards/card-content';
 import { removeClozeMarks } from '@/lib/cards/cloze';
+import { removeFurigana, replaceWithReadings } from '@/lib/cards/text-runs';
 
 const NON_ASCII_CHARACTER = /[^\t-~]/;
 const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
@@ -76,12 +77,18 @@ export function normalizeSearchText(text: string): string {
   );
 }
 
-/** Returns the value of the `searchText` column for a card. Its lines are the front, back and any topic. */
+/**
+ * Returns the value of the `searchText` column for a card. Its lines are the front, the back and
+ * any topic, followed by the reading of each of those that has furigana.
+ */
 export function buildCardSearchText({
   front,
   back,
   topic,
 }: Pick<NoteDraft, 'front' | 'back' | 'topic'>): string {
-  const sides = `${normalizeSearchText(removeClozeMarks(front))}\n${normalizeSearchText(back)}`;
-  return topic ? `${sides}\n${normalizeSearchText(topic)}` : sides;
+  const texts = [removeClozeMarks(front), back];
+  if (topic) texts.push(topic);
+  const lines = texts.map(removeFurigana);
+  const readings = texts.filter((text, index) => text !== lines[index]).map(replaceWithReadings);
+  return lines.concat(readings).map(normalizeSearchText).join('\n');
 }

@@ -22,11 +22,3 @@ export function matchesQuery(text: string, { terms }: SearchQuery): boolean {
   const normalizedText = normalizeSearchText(text);
   return terms.every((term) => normalizedText.includes(term));
 }
-
-/** Ranks a matching card by its `searchText`. The best match has the lowest rank. */
-export function getMatchRank(searchText: string, { phrase }: SearchQuery): number {
-  const [front = '', back = ''] = searchText.split('\n');
-  if (front === phrase) return 0;
-  if (front.includes(phrase)) return 1;
-  return back.includes(phrase) ? 2 : 3;
-}

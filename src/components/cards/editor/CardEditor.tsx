@@ -36,7 +36,7 @@ export function CardEditor({
   return (
     <Screen
       header={
-        <Header title={title} fallbackHref={form.fallbackHref}>
+        <Header title={title} backLabel={t('common.close')} fallbackHref={form.fallbackHref}>
           {headerAction}
         </Header>
       }

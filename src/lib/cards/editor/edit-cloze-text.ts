@@ -49,12 +49,23 @@ function mapEnd(end: number, edit: TextEdit, newText: string): number {
   return end >= edit.oldEnd ? end + edit.newEnd - edit.oldEnd : edit.start;
 }
 
-function mapDeletions(deletions: ClozeDeletion[], edit: TextEdit, text: string): ClozeText {
-  const mappedDeletions = deletions.map((deletion) => ({
-    ...deletion,
-    start: mapStart(deletion.start, edit),
-    end: mapEnd(deletion.end, edit, text),
-  }));
+function mapDeletions(oldText: ClozeText, edit: TextEdit, text: string): ClozeText {
+  let searchIndex = edit.start;
+  const mappedDeletions = oldText.deletions.map((deletion): ClozeDeletion => {
+    // An edit can span a deletion and keep its answer, as when a formula is put around it.
+    const answer = oldText.text.slice(deletion.start, deletion.end);
+    const isInsideEdit = deletion.start >= edit.start && deletion.end <= edit.oldEnd;
+    const start = isInsideEdit ? text.slice(0, edit.newEnd).indexOf(answer, searchIndex) : -1;
+    if (start === -1) {
+      return {
+        ...deletion,
+        start: mapStart(deletion.start, edit),
+        end: mapEnd(deletion.end, edit, text),
+      };
+    }
+    searchIndex = start + answer.length;
+    return { ...deletion, start, end: searchIndex };
+  });
   return {
     text,
     deletions: mappedDeletions.filter(({ start, end }) => text.slice(start, end).trim() !== ''),
@@ -72,8 +83,8 @@ export function editClozeText(clozeText: ClozeText, newText: string): ClozeText 
     listAnswers(result).filter((answer) => oldAnswers.has(answer)).length;
 
   const [rightEdit, leftEdit] = findEdits(clozeText.text, newText);
-  const rightResult = mapDeletions(clozeText.deletions, rightEdit, newText);
-  const leftResult = mapDeletions(clozeText.deletions, leftEdit, newText);
+  const rightResult = mapDeletions(clozeText, rightEdit, newText);
+  const leftResult = mapDeletions(clozeText, leftEdit, newText);
   const result =
     countKeptAnswers(leftResult) > countKeptAnswers(rightResult) ? leftResult : rightResult;
 

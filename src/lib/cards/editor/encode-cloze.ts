@@ -1,7 +1,7 @@
 import type { ClozeDeletion, ClozeText } from '@/lib/cards/cloze';
 
 /** What would be read as part of a mark inside a hint: a brace, a leading ":" or "::". */
-const HINT_MARK_CHARACTER = /[{}]|^[:{}]+|:(?=[{}]*:)/g;
+const HINT_MARK_CHARACTER = /^[:{}]+|[{}]|:(?=[{}]*:)/g;
 
 function buildClosingMark(answer: string, hint: string): string {
   const safeHint = hint.trim().replace(HINT_MARK_CHARACTER, '');

@@ -1,0 +1,83 @@
+import { and, desc, gt, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { cards, type Card } from '@/db/schema/library';
+import type { SearchQuery } from '@/lib/search/search-query';
+
+/** A GLOB class for anything but a digit or a letter of a script that separates words. */
+const WORD_BOUNDARY = '[^0-9a-z\u00C0-\u1FFF]';
+const GLOB_WILDCARD = /[*?[]/g;
+
+type MatchedCard = Pick<
+  Card,
+  'id' | 'setId' | 'topic' | 'front' | 'back' | 'frontMedia' | 'backMedia'
+>;
+
+const rowId = sql<number>`cards.rowid`;
+
+/** Siblings have the same content, so the first of them stands for their note. */
+const isFirstSibling = sql`(${cards.noteId} is null or ${rowId} =
+  (select min(sibling.rowid) from cards sibling where sibling.note_id = cards.note_id))`;
+
+/** Returns the position of `text` in a card, or 0. `instr` has no wildcards to escape. */
+function locateText(text: string): SQL {
+  return sql`instr(${cards.searchText}, ${text})`;
+}
+
+/**
+ * Returns one condition per rank, each stricter than the last: all the words, the phrase at the
+ * start of a word, the phrase as whole words, and the phrase as a whole side.
+ */
+function buildRankConditions({ terms, phrase }: SearchQuery): SQL[] {
+  const hasPhrase = locateText(phrase);
+  const pattern = phrase.replace(GLOB_WILDCARD, '[$&]');
+  const words = sql`(' ' || replace(${cards.searchText}, char(10), ' ') || ' ')`;
+  const lines = sql`(char(10) || ${cards.searchText} || char(10))`;
+  return [
+    sql`(${sql.join(terms.map(locateText), sql` and `)} > 0)`,
+    sql`(${hasPhrase} and ${words} glob ${`* ${pattern}*`})`,
+    sql`(${hasPhrase} and ${words} glob ${`* ${pattern}${WORD_BOUNDARY}*`})`,
+    sql`(${hasPhrase} and ${lines} glob ${`*\n${pattern}\n*`})`,
+  ];
+}
+
+/**
+ * Scans the table once. After `limit` cards of one rank, only a better one can enter the results,
+ * so the scan continues under the next condition. Ranking every match would take twice as long.
+ */
+function listCandidateRowIds(database: Database, conditions: SQL[], limit: number): number[] {
+  const rowIds: number[] = [];
+  for (const condition of conditions) {
+    const rows = database
+      .select({ rowId })
+      .from(cards)
+      .where(and(gt(rowId, rowIds.at(-1) ?? 0), condition, isFirstSibling))
+      .orderBy(rowId)
+      .limit(limit)
+      .all();
+    rowIds.push(...rows.map((row) => row.rowId));
+    if (rows.length < limit) break;
+  }
+  return rowIds;
+}
+
+/** Returns the best `limit` matches, one per note. Within a rank, the front precedes the back. */
+export function findBestCards(
+  database: Database,
+  query: SearchQuery,
+  limit: number,
+): MatchedCard[] {
+  const conditions = buildRankConditions(query);
+  const rowIds = listCandidateRowIds(database, conditions, limit);
+  const { id, setId, topic, front, back, frontMedia, backMedia } = cards;
+  return database
+    .select({ id, setId, topic, front, back, frontMedia, backMedia })
+    .from(cards)
+    .where(sql`${rowId} in (select value from json_each(${JSON.stringify(rowIds)}))`)
+    .orderBy(
+      desc(sql.join(conditions, sql` + `)),
+      sql`nullif(${locateText(query.phrase)}, 0) nulls last`,
+    )
+    .limit(limit)
+    .all();
+}
