@@ -6,6 +6,7 @@ import {
   recordAudioElements,
   waitForPlayback,
 } from './support/audio-elements';
+import { clickButtons } from './support/click-buttons';
 import { openApp } from './support/open-app';
 import { test } from './support/test';
 
@@ -48,4 +49,24 @@ test('advances two ambience loops at once', async ({ page }) => {
   await waitForPlayback(page, 'rain');
   await waitForPlayback(page, 'fireplace');
   expect(await listPlayedSounds(page)).toEqual(['silence', 'fireplace', 'rain']);
+});
+
+test('keeps the page question open after a double tap on Stop', async ({ page }) => {
+  await startPacer(page);
+
+  await page.getByRole('button', { name: 'Stop' }).dblclick({ delay: 60 });
+  await page.getByRole('textbox', { name: 'Page reached' }).fill('4');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('heading', { name: '3 pages read' })).toBeVisible();
+});
+
+test('opens a running timer from its countdown on another screen', async ({ page }) => {
+  await openApp(page, { path: '/focus' });
+  await clickButtons('Start', 'Close')(page);
+  await page.getByRole('button', { name: /^Ambiance/ }).click();
+
+  await page.getByRole('button', { name: /^Focus · 2\d:\d\d$/ }).click();
+
+  await expect(page.getByRole('timer')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { MINUTE_MS } from '@/lib/time/units';
 import { pauseStopwatch, startStopwatch } from '@/lib/timer/stopwatch';
 
+import { seedFocusTimer } from '../../test/builders/timer-builders';
 import {
   failPlayback,
   interruptPlayback,
@@ -23,11 +24,6 @@ function seedPacer(transaction) {
     minutesPerCue: 2,
     stopwatch,
   });
-}
-
-function seedFocus(transaction, plannedMin = 25, elapsedMin = 9) {
-  const stopwatch = startStopwatch(transaction.now - elapsedMin * MINUTE_MS);
-  writeRunningTimer(transaction, 'focus', { plannedMin, stopwatch, savedAt: stopwatch.startedAt });
 }
 
 function seedMixes(transaction) {
@@ -63,7 +59,6 @@ async function playMix(page) {
 
 const settings = { pacer: { ...DEFAULT_SETTINGS.pacer, ambienceId: 'fireplace' } };
 const pacerOptions = { path: '/pacer', seed: seedPacer, settings };
-const focusOptions = { path: '/focus', seed: seedFocus };
 const ambienceOptions = { path: '/ambience', seed: seedMixes };
 
 defineScreen('pacer-setup', { path: '/pacer' });
@@ -98,25 +93,6 @@ defineScreen('pacer-summary', pacerOptions, async (page) => {
 defineScreen('pacer-summary-without-page', pacerOptions, async (page) => {
   await clickButton(page, 'Stop');
   await clickButton(page, 'Skip');
-});
-
-defineScreen('focus-setup', { path: '/focus' });
-
-defineScreen('focus-running', focusOptions);
-
-defineScreen(
-  'focus-paused',
-  { path: '/focus', seed: (transaction) => seedFocus(transaction, 180, 40) },
-  (page) => clickButton(page, 'Pause'),
-);
-
-defineScreen('focus-permission-denied', { ...focusOptions, notificationPermission: 'denied' });
-
-defineScreen('focus-cancel-dialog', focusOptions, (page) => clickButton(page, 'Cancel'));
-
-defineScreen('focus-completion', {
-  path: '/focus',
-  seed: (transaction) => seedFocus(transaction, 25, 26),
 });
 
 defineScreen('ambience-empty', { path: '/ambience' });
@@ -156,7 +132,7 @@ defineScreen(
     settings,
     seed(transaction) {
       seedPacer(transaction);
-      seedFocus(transaction);
+      seedFocusTimer(transaction);
     },
   },
   (page) => resumePacer(page, 'Resume Readrunner'),

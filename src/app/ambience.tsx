@@ -10,28 +10,29 @@ import { AudioFailureNotice } from '@/components/timers/AudioFailureNotice';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
-import { listSoundMixes } from '@/db/ambience/sound-mixes';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useMixerStore } from '@/hooks/timers/use-timer-stores';
+import { getMixerStatus } from '@/lib/ambience/channels';
+import { listNamedMixes } from '@/stores/ambience/list-named-mixes';
 
 export default function AmbienceScreen(): ReactNode {
   const { t } = useTranslation();
-  const savedMixes = useQuery(listSoundMixes);
-  const hasAudioFailed = useMixerStore((state) => state.status === 'failed');
+  const mixes = useQuery(listNamedMixes);
+  const hasAudioFailed = useMixerStore((state) => getMixerStatus(state.channels) === 'failed');
 
   return (
     <Screen
       header={
         <Header title={t('common.modules.ambience')}>
-          {savedMixes.length > 0 && <EditMixesButton savedMixes={savedMixes} />}
+          <EditMixesButton mixes={mixes} />
           <SleepTimerButton />
         </Header>
       }
-      footer={<MixerBar />}
+      footer={<MixerBar mixes={mixes} />}
     >
       <ScrollContent>
         {hasAudioFailed && <AudioFailureNotice />}
-        <MixChips savedMixes={savedMixes} />
+        <MixChips mixes={mixes} />
         <SoundGrid />
       </ScrollContent>
     </Screen>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { ActiveFocus } from '@/components/focus/ActiveFocus';
 import { FocusCompletion } from '@/components/focus/FocusCompletion';
@@ -9,9 +9,12 @@ import { isInOvertime } from '@/lib/timer/step-timer';
 
 export default function FocusScreen(): ReactNode {
   const session = useFocusStore((state) => state.session);
+  const dismissCompletion = useFocusStore((state) => state.dismissCompletion);
+  // Leaving by any route dismisses the completion, so that the next visit opens the setup.
+  useEffect(() => dismissCompletion, [dismissCompletion]);
 
   if (!session) return <FocusSetup />;
   if (isInOvertime(session) && !hasUnsavedSteps(session))
-    return <FocusCompletion completedMin={session.plannedMin} />;
+    return <FocusCompletion session={session} />;
   return <ActiveFocus session={session} />;
 }

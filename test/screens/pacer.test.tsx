@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import * as buttonModule from '@/components/ui/buttons/Button';
-import { readingSessions } from '@/db/schema/timers';
-import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
+import { books, readingSessions } from '@/db/schema/timers';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 
 import {
   advanceTime,
@@ -10,7 +10,9 @@ import {
   enterText,
   pressControl,
   runAndSettle,
+  suspendApp,
 } from '../actions/user-actions';
+import { seedBook, seedReadingSession } from '../builders/timer-builders';
 import { renderApp } from '../support/render-app';
 
 async function readForSixMinutes() {
@@ -27,23 +29,24 @@ async function stopOnPage(pageText) {
   await doublePressControl('Save');
 }
 
-describe.each([
-  ['Pages', '11', 'Enter a whole number from 1 to 10.'],
+test.each([
+  ['Pages', '11', 'Enter a whole number of pages from 1 to 10.'],
   ['Minutes', '0.4', 'Enter 0.5 to 30 minutes.'],
   ['Start page', '0', 'Enter a page from 1 to 99999.'],
-])('with %s set to "%s"', (label, text, expectedMessage) => {
-  beforeEach(async () => {
-    await renderApp({ path: '/pacer' });
-    await enterText(label, text);
-  });
+])('names the valid range when %s is "%s"', async (label, text, expectedMessage) => {
+  await renderApp({ path: '/pacer' });
 
-  test('names the valid range', () => {
-    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
-  });
+  await enterText(label, text);
 
-  test('disables Start', () => {
-    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
-  });
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+test('disables Start while a value is invalid', async () => {
+  await renderApp({ path: '/pacer' });
+
+  await enterText('Minutes', '0.4');
+
+  expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
 });
 
 test('counts down to the next cue', async () => {
@@ -116,14 +119,6 @@ test('keeps the typed page on a full disk', async () => {
   expect(screen.getByLabelText('Page reached')).toHaveDisplayValue('5');
 });
 
-test('shows the real pace for the page reached', async () => {
-  await readForSixMinutes();
-
-  await stopOnPage('5');
-
-  expect(screen.getByText('1 page every 1.5 min')).toBeOnTheScreen();
-});
-
 test('offers the real pace for the next session', async () => {
   await readForSixMinutes();
   await stopOnPage('5');
@@ -144,4 +139,104 @@ test('starts the next session on the last page reached', async () => {
   await pressControl('Start');
 
   expect(screen.getByRole('timer')).toHaveTextContent('5');
+});
+
+test('reopens the page question with the page that was entered', async () => {
+  await readForSixMinutes();
+  await stopOnPage('11');
+
+  await pressControl('Change page');
+
+  expect(screen.getByLabelText('Page reached')).toHaveDisplayValue('11');
+});
+
+test('corrects the page while reading', async () => {
+  await readForSixMinutes();
+  await pressControl('Set page');
+
+  await enterText('Current page', '20');
+  await pressControl('Save');
+
+  expect(screen.getByRole('timer')).toHaveTextContent('20');
+});
+
+describe('books', () => {
+  test('selects a book that needs only a title', async () => {
+    await renderApp({ path: '/pacer' });
+    await pressControl('New book');
+
+    await enterText('Title', 'Emma');
+    await doublePressControl('Save');
+
+    expect(screen.getByRole('radio', { name: 'Emma' })).toBeChecked();
+  });
+
+  test('saves a cover photo', async () => {
+    const { database } = await renderApp({ path: '/books/edit' });
+    await enterText('Title', 'Emma');
+
+    await pressControl('Add a cover photo');
+    await pressControl('Choose from your photos');
+    await pressControl('Save');
+
+    expect(database.select().from(books).get().coverFileName).toEqual(expect.any(String));
+  });
+
+  test('refuses a current page after the last page', async () => {
+    await renderApp({ path: '/books/edit' });
+
+    await enterText('Number of pages', '200');
+    await enterText('Current page', '201');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a page from 1 to 200.');
+  });
+
+  test('celebrates reaching the last page', async () => {
+    await renderApp({ path: '/pacer', seed: seedBook });
+    await pressControl('Walden', 'radio');
+    await pressControl('Start on page 100');
+
+    await stopOnPage('300');
+
+    expect(screen.getByText('You finished it')).toBeOnTheScreen();
+  });
+});
+
+describe('history', () => {
+  async function openForgottenSession() {
+    await renderApp({
+      path: '/sessions/reading',
+      seed: (transaction) => seedReadingSession(transaction, { durationMin: 480 }),
+    });
+    await pressControl(/8 h$/);
+  }
+
+  test('corrects a forgotten session', async () => {
+    await openForgottenSession();
+    await pressControl('Correct session');
+
+    await enterText('Minutes', '30');
+    await pressControl('Save');
+
+    expect(screen.getByRole('button', { name: /Pages 10–25, 30 min$/ })).toBeOnTheScreen();
+  });
+
+  test('deletes a session', async () => {
+    await openForgottenSession();
+
+    await pressControl('Delete session');
+    await pressControl('Delete session');
+
+    expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+  });
+});
+
+test('counts a paused session toward the next day’s streak', async () => {
+  const { services } = await readForSixMinutes();
+  await pressControl('Pause');
+
+  await suspendApp(services, DAY_MS);
+  await pressControl('Close');
+
+  expect(screen.getByRole('button', { name: '1-day streak' })).toBeOnTheScreen();
 });

@@ -1,6 +1,15 @@
-import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
+import * as v from 'valibot';
 
-import { flushPromises, startTestRuntime } from './test-runtime';
+import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
+import { createStepTimerStore } from '@/stores/timers/step-timer-store';
+
+import {
+  advanceClockAndTimers,
+  flushPromises,
+  restartRuntime,
+  startTestRuntime,
+} from './test-runtime';
 
 export const PACER_PLAN = { startPage: 10, pagesPerCue: 1, minutesPerCue: 2 };
 
@@ -35,4 +44,45 @@ export function revokePro({ entitlementStore, services }) {
 
 export function denyNotifications({ notifier }) {
   notifier.promptResult = 'denied';
+}
+
+export function advanceSeconds({ services }, durationSec) {
+  advanceClockAndTimers(services.clock, durationSec * SECOND_MS);
+}
+
+/** Backgrounds the app for `durationMin`, during which no JavaScript runs. */
+export function suspendForMinutes({ services: { clock, device } }, durationMin) {
+  device.setForeground(false);
+  clock.advance(durationMin * MINUTE_MS);
+  device.setForeground(true);
+}
+
+/** Adds `timerStore`, whose plan is its step durations in seconds, after a 3-second lead-in. */
+function addStepTimerStore(runtime, overrides = {}) {
+  const timerStore = createStepTimerStore(runtime, {
+    kind: 'tea',
+    planSchema: v.array(v.number()),
+    version1Schema: v.never(),
+    buildTimeline: (plan) => ({
+      leadInMs: 3000,
+      stepDurationsMs: plan.map((seconds) => seconds * SECOND_MS),
+    }),
+    buildMessage: (_, stepIndex) => ({ title: `Step ${stepIndex}`, body: '', route: '/' }),
+    getCueId: () => 'chime',
+    ...overrides,
+  });
+  return { ...runtime, timerStore };
+}
+
+export const STEP_PLAN = [45, 25, 20, 20, 10, 60];
+
+export async function startStepTimerRuntime(overrides?) {
+  const runtime = addStepTimerStore(await startTestRuntime(), overrides);
+  runtime.timerStore.getState().startTimer(STEP_PLAN);
+  await flushPromises();
+  return runtime;
+}
+
+export async function restartStepTimerRuntime(runtime, downtimeMs?) {
+  return addStepTimerStore(await restartRuntime(runtime, downtimeMs));
 }

@@ -7,39 +7,41 @@ import { ListSection } from '@/components/ui/lists/ListSection';
 import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { icons } from '@/constants/icons';
-import { deleteSoundMix, type SoundMix } from '@/db/ambience/sound-mixes';
+import { deleteSoundMix, renameSoundMix } from '@/db/ambience/sound-mixes';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { describeSounds } from '@/i18n/describe-sounds';
 import { listMixSounds } from '@/lib/ambience/mix';
+import type { NamedMix } from '@/lib/ambience/named-mixes';
 
-type Props = { savedMixes: SoundMix[] };
+import { MixNameDialog } from './MixNameDialog';
 
-/** Opens the list of saved mixes, where each can be deleted. */
-export function EditMixesButton({ savedMixes }: Props): ReactNode {
+type Overlay = { kind: 'list' } | { kind: 'rename' | 'delete'; mix: NamedMix };
+
+type Props = { mixes: NamedMix[] };
+
+/** Opens the list of the user's own mixes, where each can be renamed or deleted. */
+export function EditMixesButton({ mixes }: Props): ReactNode {
   const { t } = useTranslation();
   const { commit } = useRuntime();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [mixToDelete, setMixToDelete] = useState<SoundMix | null>(null);
-
-  function requestDeletion(mix: SoundMix): void {
-    setIsSheetOpen(false);
-    setMixToDelete(mix);
-  }
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+  const savedMixes = mixes.filter(({ isPreset }) => !isPreset);
 
   function deleteMix(mixId: string): void {
     commit((transaction) => deleteSoundMix(transaction, mixId));
-    setMixToDelete(null);
+    closeOverlay();
   }
 
+  if (savedMixes.length === 0) return null;
   return (
     <>
       <IconButton
         symbol={icons.edit}
         label={t('ambience.mixes.edit')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => setOverlay({ kind: 'list' })}
       />
-      {isSheetOpen && (
-        <Sheet title={t('ambience.mixes.title')} onClose={() => setIsSheetOpen(false)}>
+      {overlay?.kind === 'list' && (
+        <Sheet title={t('ambience.mixes.title')} onClose={closeOverlay}>
           <ListSection>
             {savedMixes.map((mix) => (
               <ListRow
@@ -48,25 +50,43 @@ export function EditMixesButton({ savedMixes }: Props): ReactNode {
                 subtitle={describeSounds(listMixSounds(mix.volumes))}
                 maxLineCount={2}
                 trailing={
-                  <IconButton
-                    symbol={icons.trash}
-                    label={t('ambience.mixes.delete', { name: mix.name })}
-                    onPress={() => requestDeletion(mix)}
-                  />
+                  <>
+                    <IconButton
+                      symbol={icons.edit}
+                      label={t('ambience.mixes.rename', { name: mix.name })}
+                      onPress={() => setOverlay({ kind: 'rename', mix })}
+                    />
+                    <IconButton
+                      symbol={icons.trash}
+                      label={t('ambience.mixes.delete', { name: mix.name })}
+                      onPress={() => setOverlay({ kind: 'delete', mix })}
+                    />
+                  </>
                 }
               />
             ))}
           </ListSection>
         </Sheet>
       )}
-      {mixToDelete && (
+      {overlay?.kind === 'rename' && (
+        <MixNameDialog
+          title={t('ambience.mixes.renameTitle')}
+          initialName={overlay.mix.name}
+          otherMixes={mixes.filter(({ id }) => id !== overlay.mix.id)}
+          onSubmit={(name) =>
+            commit((transaction) => renameSoundMix(transaction, overlay.mix.id, name)).isCommitted
+          }
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay?.kind === 'delete' && (
         <ConfirmationDialog
-          title={t('ambience.mixes.deleteTitle', { name: mixToDelete.name })}
+          title={t('ambience.mixes.deleteTitle', { name: overlay.mix.name })}
           message={t('ambience.mixes.deleteMessage')}
           confirmLabel={t('ambience.mixes.deleteConfirm')}
           isDestructive
-          onConfirm={() => deleteMix(mixToDelete.id)}
-          onCancel={() => setMixToDelete(null)}
+          onConfirm={() => deleteMix(overlay.mix.id)}
+          onCancel={closeOverlay}
         />
       )}
     </>

@@ -4,31 +4,30 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '@/components/ui/buttons/Chip';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import type { SoundMix } from '@/db/ambience/sound-mixes';
 import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
-import { useMixerStore, useSelectedSounds } from '@/hooks/timers/use-timer-stores';
-import { buildMix, isSameMix, listMixSounds } from '@/lib/ambience/mix';
-import { isPremiumSound } from '@/lib/ambience/premium-sounds';
+import { useMixerStore } from '@/hooks/timers/use-timer-stores';
+import { getSelectedMix } from '@/lib/ambience/channels';
+import { isPremiumMix, isSameMix } from '@/lib/ambience/mix';
+import type { NamedMix } from '@/lib/ambience/named-mixes';
 
 import { SaveMixChip } from './SaveMixChip';
 
-type Props = { savedMixes: SoundMix[] };
+type Props = { mixes: NamedMix[] };
 
-export function MixChips({ savedMixes }: Props): ReactNode {
+export function MixChips({ mixes }: Props): ReactNode {
   const isPro = useIsPro();
   const requirePro = useRequirePro();
   const playMix = useMixerStore((state) => state.playMix);
-  const currentVolumes = useMixerStore((state) => state.volumes);
-  const currentMix = buildMix(useSelectedSounds(), currentVolumes);
+  const channels = useMixerStore((state) => state.channels);
 
-  function renderMix({ id, name, volumes }: SoundMix): ReactNode {
-    const isLocked = !isPro && listMixSounds(volumes).some(isPremiumSound);
+  function renderMix({ id, name, volumes }: NamedMix): ReactNode {
+    const isLocked = !isPro && isPremiumMix(volumes);
     return (
       <Chip
         key={id}
         label={name}
         symbol={isLocked ? icons.lock : undefined}
-        isSelected={isSameMix(volumes, currentMix)}
+        isSelected={isSameMix(volumes, channels.user.mix)}
         onPress={() => (isLocked ? requirePro('sound', () => playMix(volumes)) : playMix(volumes))}
       />
     );
@@ -41,8 +40,8 @@ export function MixChips({ savedMixes }: Props): ReactNode {
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
-      <SaveMixChip mix={currentMix} savedMixCount={savedMixes.length} />
-      {savedMixes.map(renderMix)}
+      <SaveMixChip mix={getSelectedMix(channels)} existingMixes={mixes} />
+      {mixes.map(renderMix)}
     </ScrollView>
   );
 }

@@ -8,30 +8,36 @@ import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { icons } from '@/constants/icons';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
-import {
-  useMixerStore,
-  useSelectedSounds,
-  useSleepTimerStore,
-} from '@/hooks/timers/use-timer-stores';
+import { useMixerStore, useSleepTimerStore } from '@/hooks/timers/use-timer-stores';
 import { describeSounds } from '@/i18n/describe-sounds';
+import { getMixerStatus, getSelectedMix, listChannelIds } from '@/lib/ambience/channels';
+import { isSameMix, listMixSounds } from '@/lib/ambience/mix';
+import type { NamedMix } from '@/lib/ambience/named-mixes';
 import { MINUTE_MS } from '@/lib/time/units';
-import type { Countdown } from '@/lib/timer/countdown';
+import { isStopwatchRunning } from '@/lib/timer/stopwatch';
+import type { SleepCountdown } from '@/stores/ambience/sleep-timer-store';
 
-function SleepReadout({ plannedMin, stopwatch }: Countdown): ReactNode {
+function SleepReadout({ plannedMin, stopwatch }: SleepCountdown): ReactNode {
   const { t } = useTranslation();
   const minutes = Math.max(1, Math.ceil(plannedMin - useElapsedMs(stopwatch) / MINUTE_MS));
   return <Text variant="caption">{t('ambience.sleepTimer.remaining', { minutes })}</Text>;
 }
 
-/** Names what is playing, with the controls that act on every sound. */
-export function MixerBar(): ReactNode {
+type Props = { mixes: NamedMix[] };
+
+/** Names what is playing, or else what is paused, with the controls that act on it. */
+export function MixerBar({ mixes }: Props): ReactNode {
   const { t } = useTranslation();
-  const ambienceIds = useSelectedSounds();
-  const status = useMixerStore((state) => state.status);
+  const channels = useMixerStore((state) => state.channels);
   const pauseMixer = useMixerStore((state) => state.pauseMixer);
   const resumeMixer = useMixerStore((state) => state.resumeMixer);
-  const disableAllSounds = useMixerStore((state) => state.disableAllSounds);
+  const clearChannels = useMixerStore((state) => state.clearChannels);
   const countdown = useSleepTimerStore((state) => state.countdown);
+  const status = getMixerStatus(channels);
+  const channelIds = listChannelIds(channels, status);
+  const mix = getSelectedMix(channels, channelIds);
+  const ambienceIds = listMixSounds(mix);
+  const mixName = mixes.find(({ volumes }) => isSameMix(volumes, mix))?.name;
   const isPlaying = status === 'playing';
 
   if (ambienceIds.length === 0) {
@@ -50,20 +56,26 @@ export function MixerBar(): ReactNode {
     <BlurSurface radius={radii.card} style={styles.bar}>
       <View style={styles.labels}>
         <Text variant="button" color={colors.text} numberOfLines={1}>
-          {describeSounds(ambienceIds)}
+          {mixName ?? describeSounds(ambienceIds)}
         </Text>
-        {isPlaying && countdown ? (
+        {countdown && isStopwatchRunning(countdown.stopwatch) ? (
           <SleepReadout {...countdown} />
         ) : (
-          <Text variant="caption">{t(`ambience.statuses.${status}`)}</Text>
+          <Text variant="caption">
+            {isPlaying && mixName ? describeSounds(ambienceIds) : t(`ambience.statuses.${status}`)}
+          </Text>
         )}
       </View>
-      <IconButton symbol={icons.stop} label={t('ambience.turnAllOff')} onPress={disableAllSounds} />
+      <IconButton
+        symbol={icons.stop}
+        label={t('ambience.turnAllOff')}
+        onPress={() => clearChannels()}
+      />
       <IconButton
         symbol={isPlaying ? icons.pause : icons.play}
         label={t(isPlaying ? 'ambience.pauseAll' : 'ambience.resumeAll')}
         variant="primary"
-        onPress={isPlaying ? pauseMixer : resumeMixer}
+        onPress={() => (isPlaying ? pauseMixer() : resumeMixer(channelIds))}
       />
     </BlurSurface>
   );

@@ -2,18 +2,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/buttons/Chip';
-import { NameDialog } from '@/components/ui/overlays/NameDialog';
 import { icons } from '@/constants/icons';
 import { createSoundMix } from '@/db/ambience/sound-mixes';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { describeSounds } from '@/i18n/describe-sounds';
-import { listMixSounds, MAX_MIX_COUNT } from '@/lib/ambience/mix';
+import { listMixSounds } from '@/lib/ambience/mix';
+import { getDistinctName, MAX_MIX_COUNT, type NamedMix } from '@/lib/ambience/named-mixes';
 import type { SoundVolumes } from '@/lib/ambience/volumes';
-import { MAX_MIX_NAME_LENGTH } from '@/lib/limits';
 
-type Props = { mix: SoundVolumes; savedMixCount: number };
+import { MixNameDialog } from './MixNameDialog';
 
-export function SaveMixChip({ mix, savedMixCount }: Props): ReactNode {
+type Props = { mix: SoundVolumes; existingMixes: NamedMix[] };
+
+export function SaveMixChip({ mix, existingMixes }: Props): ReactNode {
   const { t } = useTranslation();
   const { commit, showToast } = useRuntime();
   // The dialog keeps its own copy, because a timer that ends meanwhile changes `mix`.
@@ -22,7 +23,7 @@ export function SaveMixChip({ mix, savedMixCount }: Props): ReactNode {
   function openDialog(): void {
     if (listMixSounds(mix).length === 0) {
       showToast({ message: t('ambience.soundRequired') });
-    } else if (savedMixCount >= MAX_MIX_COUNT) {
+    } else if (existingMixes.filter(({ isPreset }) => !isPreset).length >= MAX_MIX_COUNT) {
       showToast({ message: t('ambience.mixes.limit', { limit: MAX_MIX_COUNT }) });
     } else {
       setPendingMix(mix);
@@ -39,12 +40,10 @@ export function SaveMixChip({ mix, savedMixCount }: Props): ReactNode {
     <>
       <Chip label={t('ambience.mixes.save')} symbol={icons.add} onPress={openDialog} />
       {pendingMix && (
-        <NameDialog
+        <MixNameDialog
           title={t('ambience.mixes.save')}
-          fieldLabel={t('ambience.mixes.name')}
-          submitLabel={t('common.save')}
-          maxLength={MAX_MIX_NAME_LENGTH}
-          initialName={describeSounds(listMixSounds(pendingMix))}
+          initialName={getDistinctName(describeSounds(listMixSounds(pendingMix)), existingMixes)}
+          otherMixes={existingMixes}
           onSubmit={(name) => saveMix(name, pendingMix)}
           onClose={() => setPendingMix(null)}
         />

@@ -4,16 +4,25 @@ import { Grid } from '@/components/ui/layout/Grid';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { AMBIENCE_IDS } from '@/lib/ambience/catalog';
 
+import { SCENE_VIEW_BOX } from './artwork/scene-parts';
 import { SoundTile } from './SoundTile';
 
+const MIN_TILE_HEIGHT = 150;
+
 export function SoundGrid(): ReactNode {
-  const { isTablet, isLargeText } = useViewport();
+  const { contentWidth, isTablet, isLargeText } = useViewport();
   const maxColumnCount = isTablet ? 3 : 2;
+  const columnCount = isLargeText ? maxColumnCount - 1 : maxColumnCount;
+  const sceneHeight = ((contentWidth / columnCount) * SCENE_VIEW_BOX.height) / SCENE_VIEW_BOX.width;
 
   return (
-    <Grid columnCount={isLargeText ? maxColumnCount - 1 : maxColumnCount}>
+    <Grid columnCount={columnCount}>
       {AMBIENCE_IDS.map((ambienceId) => (
-        <SoundTile key={ambienceId} ambienceId={ambienceId} />
+        <SoundTile
+          key={ambienceId}
+          ambienceId={ambienceId}
+          height={Math.max(MIN_TILE_HEIGHT, Math.round(sceneHeight))}
+        />
       ))}
     </Grid>
   );

@@ -2,30 +2,34 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProBadge } from '@/components/pro/ProBadge';
+import { GradientDrawing } from '@/components/timers/artwork/GradientDrawing';
 import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
-import { IconBadge } from '@/components/ui/content/IconBadge';
+import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { SwitchIndicator } from '@/components/ui/inputs/SwitchIndicator';
-import { BlurSurface } from '@/components/ui/layout/BlurSurface';
-import { ambienceIcons } from '@/constants/icons';
-import { applyOpacity, colors, moduleColors, spacing } from '@/constants/theme';
+import { icons } from '@/constants/icons';
+import { applyOpacity, colors, moduleColors, radii, spacing } from '@/constants/theme';
 import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
-import { useMixerStore, useSelectedSounds } from '@/hooks/timers/use-timer-stores';
+import { useMixerStore } from '@/hooks/timers/use-timer-stores';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import type { AmbienceId } from '@/lib/ambience/catalog';
+import { getSelectedMix } from '@/lib/ambience/channels';
 import { isPremiumSound } from '@/lib/ambience/premium-sounds';
 
+import { SCENE_VIEW_BOX } from './artwork/scene-parts';
+import { SOUND_SCENES } from './artwork/sound-scenes';
 import { VolumeSlider } from './VolumeSlider';
 
-type Props = { ambienceId: AmbienceId };
+const LABEL_ROW_HEIGHT = 50;
 
-export function SoundTile({ ambienceId }: Props): ReactNode {
+type Props = { ambienceId: AmbienceId; height: number };
+
+export function SoundTile({ ambienceId, height }: Props): ReactNode {
   const { t } = useTranslation();
-  const padding = useViewport().isCompact ? spacing.md : spacing.lg;
+  const { isCompact } = useViewport();
   const requirePro = useRequirePro();
   const isLocked = !useIsPro() && isPremiumSound(ambienceId);
-  const isOn = useSelectedSounds().includes(ambienceId);
+  const isOn = useMixerStore((state) => ambienceId in getSelectedMix(state.channels));
   const enableSound = useMixerStore((state) => state.enableSound);
   const disableSound = useMixerStore((state) => state.disableSound);
   const name = t(`sounds.names.${ambienceId}`);
@@ -37,33 +41,54 @@ export function SoundTile({ ambienceId }: Props): ReactNode {
   }
 
   return (
-    <BlurSurface style={[styles.tile, { paddingHorizontal: padding }, isOn && styles.activeTile]}>
+    <View>
       <ScalePressable
         role={isLocked ? 'button' : 'switch'}
         aria-label={isLocked ? t('sounds.lockedName', { name }) : name}
         aria-checked={isLocked ? undefined : isOn}
         onPress={toggleSound}
-        style={[styles.toggle, { paddingTop: padding }]}
+        style={[styles.tile, { height }]}
       >
-        <View style={styles.topRow}>
-          <IconBadge
-            symbol={ambienceIcons[ambienceId]}
-            color={isOn ? moduleColors.ambience : colors.textSecondary}
-          />
-          {isLocked ? <ProBadge /> : <SwitchIndicator isOn={isOn} />}
+        <GradientDrawing viewBox={SCENE_VIEW_BOX} {...SOUND_SCENES[ambienceId]} />
+        <View style={[styles.frame, isOn ? styles.activeFrame : styles.dimmedFrame]} />
+        <View style={styles.labelRow}>
+          <Text variant={isCompact ? 'caption' : 'button'} color={colors.text} style={styles.name}>
+            {name}
+          </Text>
+          {isLocked ? <Icon symbol={icons.lock} size={18} /> : <SwitchIndicator isOn={isOn} />}
         </View>
-        <Text variant="button" color={colors.text}>
-          {name}
-        </Text>
       </ScalePressable>
-      <VolumeSlider ambienceId={ambienceId} isDisabled={!isOn} />
-    </BlurSurface>
+      {/* The slider sits above the switch, so that the switch never moves under the finger. */}
+      {isOn && (
+        <View style={styles.slider}>
+          <VolumeSlider ambienceId={ambienceId} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1 },
-  activeTile: { borderColor: applyOpacity(moduleColors.ambience, 0.6) },
-  toggle: { flexGrow: 1, gap: spacing.md, marginBottom: -spacing.xs },
-  topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  tile: { justifyContent: 'flex-end', borderRadius: radii.panel, overflow: 'hidden' },
+  frame: { ...StyleSheet.absoluteFill, borderRadius: radii.panel },
+  activeFrame: { borderWidth: 2, borderColor: moduleColors.ambience },
+  dimmedFrame: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: applyOpacity(colors.shadow, 0.3),
+  },
+  labelRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    height: LABEL_ROW_HEIGHT,
+    paddingHorizontal: spacing.md,
+  },
+  name: { flex: 1 },
+  slider: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: LABEL_ROW_HEIGHT - spacing.md,
+  },
 });

@@ -5,17 +5,18 @@ import { Slider } from '@/components/ui/inputs/Slider';
 import { moduleColors } from '@/constants/theme';
 import { useMixerStore } from '@/hooks/timers/use-timer-stores';
 import type { AmbienceId } from '@/lib/ambience/catalog';
+import { getSelectedMix } from '@/lib/ambience/channels';
 import { getVolume } from '@/lib/ambience/mix';
 
 const MAX_PERCENT = 100;
 
-type Props = { ambienceId: AmbienceId; isDisabled: boolean };
+type Props = { ambienceId: AmbienceId };
 
-export function VolumeSlider({ ambienceId, isDisabled }: Props): ReactNode {
+export function VolumeSlider({ ambienceId }: Props): ReactNode {
   const { t } = useTranslation();
-  const volume = useMixerStore((state) => getVolume(state.volumes, ambienceId));
+  const volume = useMixerStore((state) => getVolume(getSelectedMix(state.channels), ambienceId));
   const previewVolume = useMixerStore((state) => state.previewVolume);
-  const saveVolumes = useMixerStore((state) => state.saveVolumes);
+  const saveVolume = useMixerStore((state) => state.saveVolume);
 
   return (
     <Slider
@@ -25,9 +26,8 @@ export function VolumeSlider({ ambienceId, isDisabled }: Props): ReactNode {
       max={MAX_PERCENT}
       step={2}
       color={moduleColors.ambience}
-      isDisabled={isDisabled}
       onChange={(percent) => previewVolume(ambienceId, percent / MAX_PERCENT)}
-      onChangeEnd={(percent) => saveVolumes({ [ambienceId]: percent / MAX_PERCENT })}
+      onChangeEnd={(percent) => saveVolume(ambienceId, percent / MAX_PERCENT)}
     />
   );
 }

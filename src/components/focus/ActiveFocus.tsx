@@ -1,64 +1,76 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { AudioFailureNotice } from '@/components/timers/AudioFailureNotice';
-import { TimerScreen } from '@/components/timers/TimerScreen';
+import { SilentAmbienceNotice } from '@/components/timers/SilentAmbienceNotice';
 import { TimerSoundSection } from '@/components/timers/TimerSoundSection';
-import { Button } from '@/components/ui/buttons/Button';
 import { Chip } from '@/components/ui/buttons/Chip';
 import { NotificationsDeniedNotice } from '@/components/ui/feedback/NotificationsDeniedNotice';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { useFocusStore, useMixerStore } from '@/hooks/timers/use-timer-stores';
-import { useLocale } from '@/hooks/ui/use-locale';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { spacing } from '@/constants/theme';
+import { useFocusStore } from '@/hooks/timers/use-timer-stores';
+import { getRoundId } from '@/lib/focus/focus-plan';
 import {
   FOCUS_EXTENSION_MIN,
-  hasUnsavedSteps,
+  hasRoundsLeft,
   isFocusExtendable,
   type FocusSession,
 } from '@/lib/focus/focus-session';
-import { getEndTime } from '@/lib/timer/countdown';
-import { isStopwatchRunning } from '@/lib/timer/stopwatch';
+import { isCountingDown } from '@/lib/timer/step-timer';
 
+import { BranchPanel } from './birds/BranchPanel';
 import { FocusControls } from './FocusControls';
+import { FocusHeader } from './FocusHeader';
 import { FocusReadout } from './FocusReadout';
+import { RoundProgress } from './RoundProgress';
 
 type Props = { session: FocusSession };
 
 export function ActiveFocus({ session }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useLocale();
-  const now = useRuntime().services.clock.now();
   const extendFocus = useFocusStore((state) => state.extendFocus);
   const endFocus = useFocusStore((state) => state.endFocus);
-  const hasAudioFailed = useMixerStore((state) => state.status === 'failed');
-  const resumeMixer = useMixerStore((state) => state.resumeMixer);
-  const isPaused = !isStopwatchRunning(session.stopwatch);
-  // A session stays at 0:00 only when saving it has failed.
-  const isUnsaved = hasUnsavedSteps(session);
-  const endTime = formatDate(getEndTime(session, now), 'time');
+  const isBreak = session.kind !== 'round';
 
   return (
-    <TimerScreen
-      timerKind="focus"
-      footer={
-        isUnsaved ? (
-          <Button label={t('focus.saveSession')} onPress={endFocus} />
-        ) : (
-          <FocusControls isPaused={isPaused} />
-        )
-      }
+    <Screen
+      header={<FocusHeader label={session.plan.label} />}
+      footer={<FocusControls session={session} />}
+      isSceneCalm
     >
-      <FocusReadout
-        session={session}
-        caption={isPaused ? t('focus.paused') : t('focus.endsAt', { time: endTime })}
-      >
-        {isFocusExtendable(session) && !isUnsaved && (
-          <Chip label={t('focus.extend', { minutes: FOCUS_EXTENSION_MIN })} onPress={extendFocus} />
+      <ScrollContent>
+        {isCountingDown(session) && <SilentAmbienceNotice timerKind="focus" />}
+        <FocusReadout session={session}>
+          <RoundProgress session={session} />
+          <View style={styles.chips}>
+            {isFocusExtendable(session) && (
+              <Chip
+                label={t('focus.extend', { minutes: FOCUS_EXTENSION_MIN })}
+                onPress={extendFocus}
+              />
+            )}
+            {isBreak && hasRoundsLeft(session) && (
+              <Chip label={t('focus.endSession')} onPress={endFocus} />
+            )}
+          </View>
+        </FocusReadout>
+        <NotificationsDeniedNotice message={t('focus.permissionDenied')} />
+        {isBreak ? (
+          <BranchPanel newBirdId={getRoundId(session.plan, session.roundNumber)} />
+        ) : (
+          <TimerSoundSection timerKind="focus" />
         )}
-      </FocusReadout>
-      {hasAudioFailed && <AudioFailureNotice onRetry={resumeMixer} />}
-      <NotificationsDeniedNotice message={t('focus.permissionDenied')} />
-      <TimerSoundSection timerKind="focus" isTimerActive />
-    </TimerScreen>
+      </ScrollContent>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+});

@@ -18,7 +18,7 @@ export function DurationPresets({ selectedMin, onSelect }: Props): ReactNode {
       {PRESET_MINUTES.map((minutes) => (
         <Chip
           key={minutes}
-          label={isCompact ? String(minutes) : t('focus.minutes', { minutes })}
+          label={isCompact ? String(minutes) : t('timers.duration.minutes', { minutes })}
           isSelected={minutes === selectedMin}
           onPress={() => onSelect(minutes)}
         />

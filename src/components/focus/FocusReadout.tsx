@@ -2,28 +2,41 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimerRing } from '@/components/timers/TimerRing';
-import { moduleColors } from '@/constants/theme';
-import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
-import { formatCountdown } from '@/lib/time/format-duration';
-import { MINUTE_MS } from '@/lib/time/units';
-import type { Countdown } from '@/lib/timer/countdown';
+import { colors, moduleColors } from '@/constants/theme';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useStepCountdown } from '@/hooks/timers/use-step-countdown';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useLocale } from '@/hooks/ui/use-locale';
+import { i18n } from '@/i18n/i18n';
+import type { FocusSession } from '@/lib/focus/focus-session';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
-type Props = { session: Countdown; caption: string; children: ReactNode };
+function describePhase({ kind, plan, roundNumber }: FocusSession): string {
+  if (kind !== 'round') return i18n.t(`focus.phases.${kind}`);
+  if (!plan.cycle) return i18n.t('focus.timeLeft');
+  return i18n.t('focus.roundProgress', { number: roundNumber, total: plan.cycle.roundCount });
+}
 
-export function FocusReadout({ session, caption, children }: Props): ReactNode {
+type Props = { session: FocusSession; children: ReactNode };
+
+export function FocusReadout({ session, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const elapsedMs = useElapsedMs(session.stopwatch);
-  const plannedMs = session.plannedMin * MINUTE_MS;
+  const { formatDate } = useLocale();
+  const { clock } = useRuntime().services;
+  const { countdown, remainingMs, fraction } = useStepCountdown(session);
+  const isPaused = !isStopwatchRunning(session.stopwatch);
+  const label = describePhase(session);
+  const time = formatDate(clock.now() + remainingMs, 'time');
+  useAnnouncement(session.plan.cycle ? label : undefined);
 
   return (
     <TimerRing
-      color={moduleColors.focus}
-      progress={elapsedMs / plannedMs}
-      label={t('focus.timeLeft')}
-      value={formatCountdown(plannedMs - elapsedMs)}
-      caption={caption}
-      isPaused={!isStopwatchRunning(session.stopwatch)}
+      color={session.kind === 'round' ? moduleColors.focus : colors.textSecondary}
+      progress={fraction}
+      label={label}
+      value={countdown}
+      caption={isPaused ? t('focus.paused') : t('focus.endsAt', { time })}
+      isPaused={isPaused}
     >
       {children}
     </TimerRing>

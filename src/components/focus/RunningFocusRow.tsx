@@ -3,31 +3,47 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RunningRow } from '@/components/timers/RunningRow';
-import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
+import { useStepCountdown } from '@/hooks/timers/use-step-countdown';
 import { useFocusStore } from '@/hooks/timers/use-timer-stores';
-import { formatCountdown } from '@/lib/time/format-duration';
-import { MINUTE_MS } from '@/lib/time/units';
-import type { Countdown } from '@/lib/timer/countdown';
+import { describePhaseEnd } from '@/i18n/timer-text';
+import type { FocusSession } from '@/lib/focus/focus-session';
+import { isInOvertime } from '@/lib/timer/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
-type Props = { session: Countdown };
+type Props = { session: FocusSession };
 
-export function RunningFocusRow({ session }: Props): ReactNode {
+function openFocus(): void {
+  router.navigate('/focus');
+}
+
+function CountdownRow({ session }: Props): ReactNode {
   const { t } = useTranslation();
   const isPaused = !isStopwatchRunning(session.stopwatch);
   const togglePause = useFocusStore((state) => (isPaused ? state.resumeFocus : state.pauseFocus));
-  const remainingMs = session.plannedMin * MINUTE_MS - useElapsedMs(session.stopwatch);
+  const { countdown } = useStepCountdown(session);
 
   return (
     <RunningRow
       moduleId="focus"
-      title={t('common.modules.focus')}
-      status={t(isPaused ? 'focus.row.paused' : 'focus.row.running', {
-        countdown: formatCountdown(remainingMs),
-      })}
+      title={t(`focus.phases.${session.kind}`)}
+      status={t(isPaused ? 'focus.row.paused' : 'focus.row.running', { countdown })}
       isPaused={isPaused}
-      onOpen={() => router.navigate('/focus')}
-      onTogglePause={remainingMs > 0 ? togglePause : undefined}
+      onOpen={openFocus}
+      onTogglePause={togglePause}
+    />
+  );
+}
+
+export function RunningFocusRow({ session }: Props): ReactNode {
+  const { t } = useTranslation();
+  if (!isInOvertime(session)) return <CountdownRow session={session} />;
+  return (
+    <RunningRow
+      moduleId="focus"
+      title={describePhaseEnd(session.plan, session)}
+      status={t(session.kind === 'round' ? 'focus.row.roundEnded' : 'focus.row.breakEnded')}
+      isPaused={false}
+      onOpen={openFocus}
     />
   );
 }

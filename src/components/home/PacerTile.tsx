@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findLastPage } from '@/db/pacer/reading-sessions';
+import { useSelectedBook } from '@/hooks/pacer/use-selected-book';
 import { useQuery } from '@/hooks/runtime/use-query';
 
 import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 
 export function PacerTile({ isWide }: TileLayoutProps): ReactNode {
   const { t } = useTranslation();
-  const page = useQuery(findLastPage);
+  const lastPage = useQuery(findLastPage);
+  const page = useSelectedBook()?.currentPage ?? lastPage;
   return (
     <ModuleTile
       moduleId="pacer"

@@ -3,29 +3,41 @@ import { useTranslation } from 'react-i18next';
 
 import { AudioFailureNotice } from '@/components/timers/AudioFailureNotice';
 import { PauseButton } from '@/components/timers/PauseButton';
-import { TimerScreen } from '@/components/timers/TimerScreen';
+import { SilentAmbienceNotice } from '@/components/timers/SilentAmbienceNotice';
 import { TimerSoundSection } from '@/components/timers/TimerSoundSection';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import { Notice } from '@/components/ui/feedback/Notice';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { icons } from '@/constants/icons';
+import { findBook } from '@/db/pacer/books';
+import { useGoBack } from '@/hooks/navigation/use-go-back';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { usePacerStore } from '@/hooks/timers/use-timer-stores';
-import type { PacerSession } from '@/lib/timer/pacer';
+import { MAX_PAGE } from '@/lib/pacer/pacer';
+import type { PacerSession } from '@/lib/pacer/pacer-session';
 
+import { PacerAdjustments } from './PacerAdjustments';
 import { PacerReadout } from './PacerReadout';
 
 type Props = { session: PacerSession };
 
 export function ActivePacer({ session }: Props): ReactNode {
   const { t } = useTranslation();
+  const goBack = useGoBack();
+  const book = useQuery(findBook, session.bookId);
   const status = usePacerStore((state) => state.status);
   const pausePacer = usePacerStore((state) => state.pausePacer);
   const resumePacer = usePacerStore((state) => state.resumePacer);
   const stopPacer = usePacerStore((state) => state.stopPacer);
 
   return (
-    <TimerScreen
-      timerKind="pacer"
+    <Screen
+      header={
+        <SessionHeader title={t('common.modules.pacer')} subtitle={book?.title} onClose={goBack} />
+      }
       footer={
         <ButtonRow>
           <Button
@@ -41,13 +53,19 @@ export function ActivePacer({ session }: Props): ReactNode {
           />
         </ButtonRow>
       }
+      isSceneCalm
     >
-      {status === 'failed' && <AudioFailureNotice />}
-      {(status === 'interrupted' || status === 'restored') && (
-        <Notice message={t(`pacer.notices.${status}`)} />
-      )}
-      <PacerReadout session={session} />
-      <TimerSoundSection timerKind="pacer" isTimerActive={status !== 'restored'} />
-    </TimerScreen>
+      <ScrollContent>
+        {status === 'playing' && <SilentAmbienceNotice timerKind="pacer" />}
+        {status === 'failed' && <AudioFailureNotice />}
+        {(status === 'interrupted' || status === 'restored') && (
+          <Notice message={t(`pacer.notices.${status}`)} />
+        )}
+        <PacerReadout session={session}>
+          <PacerAdjustments session={session} lastPage={book?.pageCount ?? MAX_PAGE} />
+        </PacerReadout>
+        <TimerSoundSection timerKind="pacer" />
+      </ScrollContent>
+    </Screen>
   );
 }

@@ -7,19 +7,27 @@ import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
+import { updateBook, type Book } from '@/db/pacer/books';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
+import { getMsPerPage, suggestPace, type Pace } from '@/lib/pacer/pacer';
 import { formatElapsed } from '@/lib/time/format-duration';
-import { getMsPerPage, suggestPace, type Pace } from '@/lib/timer/pacer';
 
-type Props = { plannedPace: Pace; actualMsPerPage: number };
+type Props = { plannedPace: Pace; actualMsPerPage: number; book?: Book };
 
 /** Compares the measured pace with the plan, and offers it for the next session. */
-export function ActualPacePanel({ plannedPace, actualMsPerPage }: Props): ReactNode {
+export function ActualPacePanel({ plannedPace, actualMsPerPage, book }: Props): ReactNode {
   const { t } = useTranslation();
+  const { commit } = useRuntime();
   const preferences = useSetting('pacer');
   const updateSettings = useUpdateSettings();
   const pace = suggestPace(actualMsPerPage, plannedPace.pagesPerCue);
-  const isAdopted = getMsPerPage(pace) === getMsPerPage(preferences);
+  const isAdopted = getMsPerPage(pace) === getMsPerPage(book ?? preferences);
+
+  function adoptPace(): void {
+    if (book) commit((transaction) => updateBook(transaction, book.id, pace));
+    else updateSettings({ pacer: { ...preferences, ...pace } });
+  }
 
   return (
     <BlurSurface isPadded>
@@ -42,7 +50,7 @@ export function ActualPacePanel({ plannedPace, actualMsPerPage }: Props): ReactN
         symbol={isAdopted ? icons.check : undefined}
         variant="secondary"
         isDisabled={isAdopted}
-        onPress={() => updateSettings({ pacer: { ...preferences, ...pace } })}
+        onPress={adoptPace}
       />
     </BlurSurface>
   );

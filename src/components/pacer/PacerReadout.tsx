@@ -5,23 +5,20 @@ import { TimerRing } from '@/components/timers/TimerRing';
 import { MetricPanel } from '@/components/ui/content/MetricPanel';
 import { moduleColors } from '@/constants/theme';
 import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
+import { getCueIntervalMs, getMsPerPage } from '@/lib/pacer/pacer';
+import { getGoalFraction, getSessionProgress, type PacerSession } from '@/lib/pacer/pacer-session';
 import { formatCountdown, formatElapsed } from '@/lib/time/format-duration';
-import {
-  getCueIntervalMs,
-  getMsPerPage,
-  getPacerProgress,
-  type PacerSession,
-} from '@/lib/timer/pacer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
-type Props = { session: PacerSession };
+import { GoalPanel } from './GoalPanel';
 
-export function PacerReadout({ session }: Props): ReactNode {
+type Props = { session: PacerSession; children: ReactNode };
+
+export function PacerReadout({ session, children }: Props): ReactNode {
   const { t } = useTranslation();
   const elapsedMs = useElapsedMs(session.stopwatch);
-  const { cueCount, expectedPage } = getPacerProgress(session, elapsedMs);
+  const { cueCount, expectedPage, sinceLastCueMs } = getSessionProgress(session, elapsedMs);
   const intervalMs = getCueIntervalMs(session);
-  const sinceLastCueMs = elapsedMs % intervalMs;
   const countdown = formatCountdown(intervalMs - sinceLastCueMs);
   const isPaused = !isStopwatchRunning(session.stopwatch);
 
@@ -34,7 +31,12 @@ export function PacerReadout({ session }: Props): ReactNode {
         value={String(expectedPage)}
         caption={isPaused ? t('pacer.paused') : t('pacer.nextCue', { countdown })}
         isPaused={isPaused}
-      />
+      >
+        {children}
+      </TimerRing>
+      {session.goal && (
+        <GoalPanel goal={session.goal} fraction={getGoalFraction(session, elapsedMs)} />
+      )}
       <MetricPanel
         metrics={[
           { label: t('pacer.elapsed'), value: formatElapsed(elapsedMs) },

@@ -1,33 +1,32 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TimerScreen } from '@/components/timers/TimerScreen';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
-import { Icon } from '@/components/ui/content/Icon';
-import { MetricPanel } from '@/components/ui/content/MetricPanel';
-import { EmptyState } from '@/components/ui/feedback/EmptyState';
-import { moduleIcons } from '@/constants/icons';
-import { moduleColors } from '@/constants/theme';
+import { findBook } from '@/db/pacer/books';
+import type { ReadingSession } from '@/db/pacer/reading-sessions';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { usePacerStore } from '@/hooks/timers/use-timer-stores';
-import { formatElapsed } from '@/lib/time/format-duration';
-import { SECOND_MS } from '@/lib/time/units';
-import { getActualMsPerPage, type ReadingResult } from '@/lib/timer/reading-result';
+import { getEndPage, getEndPageRange } from '@/lib/pacer/reading-result';
 
-import { ActualPacePanel } from './ActualPacePanel';
+import { BookFacts } from './books/BookFacts';
+import { BookHero } from './books/BookHero';
 import { PageDialog } from './PageDialog';
+import { SessionResult } from './SessionResult';
 
-type Props = { result: ReadingResult };
+type Props = { result: ReadingSession };
 
 export function PacerSummary({ result }: Props): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { actualPage, cues, durationSec, expectedPage, startPage } = result;
+  const isFocused = useIsFocused();
+  const book = useQuery(findBook, result.bookId);
+  const saveActualPage = usePacerStore((state) => state.saveActualPage);
   const dismissResult = usePacerStore((state) => state.dismissResult);
-  const [isPageDialogOpen, setIsPageDialogOpen] = useState(actualPage === null);
-  const actualMsPerPage = getActualMsPerPage(result);
-  const pageCount = (actualPage ?? startPage) - startPage;
+  const [isPageDialogOpen, setIsPageDialogOpen] = useState(result.actualPage === null);
   // Leaving by any route dismisses the result, so that the next visit opens the setup.
   useEffect(() => dismissResult, [dismissResult]);
 
@@ -45,27 +44,25 @@ export function PacerSummary({ result }: Props): ReactNode {
         </ButtonRow>
       }
     >
-      <EmptyState
-        title={
-          pageCount > 0
-            ? t('pacer.summary.pagesRead', { count: pageCount })
-            : t('pacer.summary.title')
-        }
-        message={t('pacer.summary.message', { page: actualPage ?? expectedPage })}
-        illustration={<Icon symbol={moduleIcons.pacer} size={52} color={moduleColors.pacer} />}
-      />
-      {actualMsPerPage !== null && (
-        <ActualPacePanel plannedPace={result} actualMsPerPage={actualMsPerPage} />
+      {book?.finishedAt ? (
+        <>
+          <BookHero book={book} />
+          <BookFacts book={book} />
+        </>
+      ) : (
+        <SessionResult result={result} book={book} />
       )}
-      <MetricPanel
-        metrics={[
-          { label: t('pacer.summary.readingTime'), value: formatElapsed(durationSec * SECOND_MS) },
-          { label: t('pacer.cuesPlayed'), value: String(cues) },
-          { label: t('pacer.summary.targetPage'), value: String(expectedPage) },
-        ]}
-      />
-      {isPageDialogOpen && (
-        <PageDialog result={result} onClose={() => setIsPageDialogOpen(false)} />
+      {isPageDialogOpen && isFocused && (
+        <PageDialog
+          title={t('pacer.pageDialog.title')}
+          message={t('pacer.pageDialog.message')}
+          fieldLabel={t('pacer.pageDialog.field')}
+          cancelLabel={t(result.actualPage === null ? 'pacer.pageDialog.skip' : 'common.cancel')}
+          initialPage={getEndPage(result, book?.pageCount)}
+          pageRange={getEndPageRange(result, book?.pageCount)}
+          onSubmit={saveActualPage}
+          onClose={() => setIsPageDialogOpen(false)}
+        />
       )}
     </TimerScreen>
   );

@@ -5,61 +5,65 @@ import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import { TextField } from '@/components/ui/inputs/TextField';
 import { Dialog } from '@/components/ui/overlays/Dialog';
-import { usePacerStore } from '@/hooks/timers/use-timer-stores';
-import { MAX_PAGE } from '@/lib/timer/pacer';
-import type { ReadingResult } from '@/lib/timer/reading-result';
-import { parseTimerInput } from '@/lib/timer/timer-input';
+import type { Range } from '@/lib/number/range';
+import { parsePage } from '@/lib/timer/timer-input';
 
-type Props = { result: ReadingResult; onClose: () => void };
+type FormProps = {
+  fieldLabel: string;
+  cancelLabel: string;
+  initialPage: number;
+  pageRange: Range;
+  /** The dialog closes when this returns `true`. */
+  onSubmit: (page: number) => boolean;
+  onClose: () => void;
+};
 
-function PageForm({ result, onClose }: Props): ReactNode {
+function PageForm({
+  fieldLabel,
+  cancelLabel,
+  initialPage,
+  pageRange,
+  onSubmit,
+  onClose,
+}: FormProps): ReactNode {
   const { t } = useTranslation();
-  const saveActualPage = usePacerStore((state) => state.saveActualPage);
-  const [text, setText] = useState(String(result.expectedPage));
+  const [text, setText] = useState(String(initialPage));
   const [hasAttemptedSubmit, setHasAttemptedSubmit] = useState(false);
-  const page = parseTimerInput('page', text);
-  const isValid = page !== null && page >= result.startPage;
+  const page = parsePage(text, pageRange);
 
   function submitPage(): void {
     setHasAttemptedSubmit(true);
-    if (text.trim() === '' || (isValid && saveActualPage(page))) onClose();
+    if (text.trim() === '' || (page !== null && onSubmit(page))) onClose();
   }
 
   return (
     <>
       <TextField
-        label={t('pacer.pageDialog.field')}
+        label={fieldLabel}
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitPage}
-        error={
-          hasAttemptedSubmit && !isValid
-            ? t('pacer.pageError', { min: result.startPage, max: MAX_PAGE })
-            : undefined
-        }
+        error={hasAttemptedSubmit && page === null ? t('pacer.pageError', pageRange) : undefined}
         inputMode="numeric"
         returnKeyType="done"
         autoFocus
         selectTextOnFocus
       />
       <ButtonRow>
-        <Button label={t('pacer.pageDialog.skip')} variant="secondary" onPress={onClose} />
+        <Button label={cancelLabel} variant="secondary" onPress={onClose} />
         <Button label={t('common.save')} onPress={submitPage} />
       </ButtonRow>
     </>
   );
 }
 
-/** Asks for the page reached. The session is already saved, so dismissing it loses nothing. */
-export function PageDialog({ result, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
+type Props = FormProps & { title: string; message: string };
+
+/** Asks for a page number. Submitting an empty field changes nothing. */
+export function PageDialog({ title, message, ...formProps }: Props): ReactNode {
   return (
-    <Dialog
-      title={t('pacer.pageDialog.title')}
-      message={t('pacer.pageDialog.message')}
-      onClose={onClose}
-    >
-      <PageForm result={result} onClose={onClose} />
+    <Dialog title={title} message={message} onClose={formProps.onClose}>
+      <PageForm {...formProps} />
     </Dialog>
   );
 }

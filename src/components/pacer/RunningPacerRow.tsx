@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { RunningRow } from '@/components/timers/RunningRow';
 import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
 import { usePacerStore } from '@/hooks/timers/use-timer-stores';
+import { getSessionProgress, type PacerSession } from '@/lib/pacer/pacer-session';
 import { formatElapsed } from '@/lib/time/format-duration';
-import { getPacerProgress, type PacerSession } from '@/lib/timer/pacer';
 
 type Props = { session: PacerSession };
 
@@ -16,11 +16,14 @@ export function RunningPacerRow({ session }: Props): ReactNode {
   const pausePacer = usePacerStore((state) => state.pausePacer);
   const resumePacer = usePacerStore((state) => state.resumePacer);
   const elapsedMs = useElapsedMs(session.stopwatch);
-  const page = getPacerProgress(session, elapsedMs).expectedPage;
+  const page = getSessionProgress(session, elapsedMs).expectedPage;
   const isPaused = status !== 'playing';
   const progress = isPaused
     ? t('pacer.row.paused', { page })
-    : t('pacer.row.running', { page, elapsed: formatElapsed(elapsedMs) });
+    : t(session.hasReachedGoal ? 'pacer.row.goalReached' : 'pacer.row.running', {
+        page,
+        elapsed: formatElapsed(elapsedMs),
+      });
 
   return (
     <RunningRow

@@ -4,41 +4,37 @@ import { useTranslation } from 'react-i18next';
 import { PickerRow } from '@/components/ui/lists/PickerRow';
 import { moduleIcons } from '@/constants/icons';
 import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
-import { useMixerStore } from '@/hooks/timers/use-timer-stores';
-import { AMBIENCE_IDS, type AmbienceId } from '@/lib/ambience/catalog';
+import { AMBIENCE_IDS } from '@/lib/ambience/catalog';
+import { isPremiumMix } from '@/lib/ambience/mix';
 import { isPremiumSound, resolveAmbienceId } from '@/lib/ambience/premium-sounds';
 import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
+import { listNamedMixes } from '@/stores/ambience/list-named-mixes';
 
-import { buildSoundOptions } from './sound-options';
+import { buildMixOptions, buildSoundOptions } from './sound-options';
 
-type Props = {
-  timerKind: SessionTimerKind;
-  /** Shows and changes the timer's sound in the mixer, in addition to saving the preference. */
-  isTimerActive: boolean;
-};
+type Props = { timerKind: SessionTimerKind };
 
-export function AmbiencePickerRow({ timerKind, isTimerActive }: Props): ReactNode {
+/** An option's value is the identifier of a mix or of a sound. */
+export function AmbiencePickerRow({ timerKind }: Props): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const requirePro = useRequirePro();
   const preferences = useSetting(timerKind);
   const updateSettings = useUpdateSettings();
-  const setTimerSound = useMixerStore((state) => state.setTimerSound);
-  const activeId = useMixerStore(
-    (state) => state.selections.find(({ owner }) => owner === timerKind)?.ambienceId ?? null,
-  );
-  const preferredId = preferences.ambienceId && resolveAmbienceId(preferences.ambienceId, isPro);
+  const mixes = useQuery(listNamedMixes);
+  const selectedMix = mixes.find(({ id }) => id === preferences.mixId);
+  const selectedSoundId =
+    preferences.ambienceId && resolveAmbienceId(preferences.ambienceId, isPro);
 
-  function saveAmbience(ambienceId: AmbienceId | null): void {
-    const isSaved = updateSettings({ [timerKind]: { ...preferences, ambienceId } });
-    if (isSaved && isTimerActive) setTimerSound(timerKind, ambienceId);
-  }
-
-  function selectAmbience(ambienceId: AmbienceId | null): void {
-    if (ambienceId && isPremiumSound(ambienceId))
-      requirePro('sound', () => saveAmbience(ambienceId));
-    else saveAmbience(ambienceId);
+  function selectOption(optionId: string | null): void {
+    const mix = mixes.find(({ id }) => id === optionId);
+    const ambienceId = AMBIENCE_IDS.find((id) => id === optionId) ?? null;
+    const changes = { [timerKind]: { ...preferences, ambienceId, mixId: mix?.id ?? null } };
+    const isPremium = ambienceId ? isPremiumSound(ambienceId) : isPremiumMix(mix?.volumes ?? {});
+    if (isPremium) requirePro('sound', () => updateSettings(changes));
+    else updateSettings(changes);
   }
 
   return (
@@ -47,10 +43,11 @@ export function AmbiencePickerRow({ timerKind, isTimerActive }: Props): ReactNod
       symbol={moduleIcons.ambience}
       options={[
         { label: t('sounds.none'), value: null },
+        ...buildMixOptions(mixes, isPro),
         ...buildSoundOptions(AMBIENCE_IDS, isPro),
       ]}
-      value={isTimerActive ? activeId : preferredId}
-      onChange={selectAmbience}
+      value={selectedMix?.id ?? selectedSoundId}
+      onChange={selectOption}
     />
   );
 }

@@ -6,13 +6,21 @@ import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 
-type Props = { timerKind: SessionTimerKind; footer: ReactNode; children: ReactNode };
+type Props = {
+  timerKind: SessionTimerKind;
+  headerAction?: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+};
 
-/** The frame that the setup, session and result of a timer share. */
-export function TimerScreen({ timerKind, footer, children }: Props): ReactNode {
+/** The frame of a timer's setup and result. */
+export function TimerScreen({ timerKind, headerAction, footer, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen header={<Header title={t(`common.modules.${timerKind}`)} />} footer={footer}>
+    <Screen
+      header={<Header title={t(`common.modules.${timerKind}`)}>{headerAction}</Header>}
+      footer={footer}
+    >
       <ScrollContent>{children}</ScrollContent>
     </Screen>
   );

@@ -7,28 +7,32 @@ import { icons } from '@/constants/icons';
 import { moduleColors } from '@/constants/theme';
 import { useIsPro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { useSetting } from '@/hooks/settings/use-settings';
+import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
 import { resolveCueId } from '@/lib/ambience/premium-sounds';
 import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 
 import { AmbiencePickerRow } from './AmbiencePickerRow';
 import { CuePickerRow } from './CuePickerRow';
 
-type Props = { timerKind: SessionTimerKind; isTimerActive?: boolean; hasCuePreview?: boolean };
+type Props = { timerKind: SessionTimerKind; hasCuePreview?: boolean };
 
-export function TimerSoundSection({
-  timerKind,
-  isTimerActive = false,
-  hasCuePreview = false,
-}: Props): ReactNode {
+export function TimerSoundSection({ timerKind, hasCuePreview = false }: Props): ReactNode {
   const { t } = useTranslation();
   const { audio } = useRuntime().services;
-  const cueId = resolveCueId(useSetting(timerKind).cueId, useIsPro());
+  const preferences = useSetting(timerKind);
+  const updateSettings = useUpdateSettings();
+  const cueId = resolveCueId(preferences.cueId, useIsPro());
 
   return (
     <ListSection>
-      <CuePickerRow timerKind={timerKind} selectedCueId={cueId} />
-      <AmbiencePickerRow timerKind={timerKind} isTimerActive={isTimerActive} />
+      <CuePickerRow
+        label={t(`sounds.cueLabels.${timerKind}`)}
+        cueId={cueId}
+        onChange={(nextCueId) =>
+          updateSettings({ [timerKind]: { ...preferences, cueId: nextCueId } })
+        }
+      />
+      <AmbiencePickerRow timerKind={timerKind} />
       {hasCuePreview && (
         <ListRow
           title={t('sounds.previewCue')}

@@ -5,7 +5,7 @@ import { soundMixes } from '@/db/schema/preferences';
 import { replaceNulCharacters } from '@/db/sql/replace-nul-characters';
 import type { SoundVolumes } from '@/lib/ambience/volumes';
 
-export type SoundMix = typeof soundMixes.$inferSelect;
+type SoundMix = typeof soundMixes.$inferSelect;
 
 export function listSoundMixes(database: Database): SoundMix[] {
   return database.select().from(soundMixes).orderBy(soundMixes.createdAt).all();
@@ -24,4 +24,12 @@ export function createSoundMix(
 
 export function deleteSoundMix({ database }: Transaction, mixId: string): void {
   database.delete(soundMixes).where(eq(soundMixes.id, mixId)).run();
+}
+
+export function renameSoundMix({ database }: Transaction, mixId: string, name: string): void {
+  database
+    .update(soundMixes)
+    .set({ name: replaceNulCharacters(name) })
+    .where(eq(soundMixes.id, mixId))
+    .run();
 }

@@ -2,11 +2,12 @@ import { useStore, type ExtractState } from 'zustand';
 
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { AmbienceId } from '@/lib/ambience/catalog';
-import { listSelectedSounds } from '@/lib/ambience/sound-selection';
+import { getSelectedMix } from '@/lib/ambience/channels';
+import { listMixSounds } from '@/lib/ambience/mix';
 import type { MixerStore } from '@/stores/ambience/mixer-store';
 import type { SleepTimerStore } from '@/stores/ambience/sleep-timer-store';
 import type { FocusStore } from '@/stores/focus/focus-store';
-import type { PacerStore } from '@/stores/pacer/pacer-store';
+import type { PacerStore } from '@/stores/pacer/pacer-state';
 
 export function usePacerStore<Value>(
   selectValue: (state: ExtractState<PacerStore>) => Value,
@@ -34,5 +35,5 @@ export function useSleepTimerStore<Value>(
 
 /** Returns the sounds that are switched on in the mixer, whether or not it is playing. */
 export function useSelectedSounds(): AmbienceId[] {
-  return listSelectedSounds(useMixerStore((state) => state.selections));
+  return listMixSounds(getSelectedMix(useMixerStore((state) => state.channels)));
 }

@@ -22,10 +22,18 @@ export const sounds = {
   pair: '{{first}} and {{second}}',
   several: '{{first}} and {{otherCount, number}} more',
   lockedName: '{{name}} (Pro)',
+  mixName: '{{name}} mix',
   cueLabels: { pacer: 'Cue', focus: 'End cue' },
   previewCue: 'Hear the cue',
   ambience: 'Ambience',
   none: 'None',
+  silent: {
+    playing: 'The ambience is turned all the way down.',
+    paused: 'The ambience is paused.',
+    interrupted: 'A call, another app or the lock screen paused the ambience.',
+    stopped: 'The ambience is switched off.',
+    action: 'Play ambience',
+  },
   failure: {
     title: 'Sound couldn’t play',
     message: 'End any call, check your speaker or headphones, and try again.',

@@ -30,3 +30,12 @@ export function resolveAmbienceId(ambienceId: AmbienceId, isPro: boolean): Ambie
 export function resolveCueId(cueId: CueId, isPro: boolean): CueId {
   return isPro ? cueId : (CUE_FALLBACKS[cueId] ?? cueId);
 }
+
+/** Returns the chosen goal cue, or else a free cue that differs from the page cue `cueId`. */
+export function resolveGoalCueId(
+  { cueId, goalCueId }: { cueId: CueId; goalCueId: CueId | null },
+  isPro: boolean,
+): CueId {
+  if (goalCueId) return resolveCueId(goalCueId, isPro);
+  return resolveCueId(cueId, isPro) === 'chime' ? 'soft_bell' : 'chime';
+}

@@ -5,11 +5,15 @@ import type { NumberRange } from '../number/step-number';
 
 export const ROUND_COUNT_RANGE: NumberRange = { min: 2, max: 8, step: 1 };
 export const SHORT_BREAK_MINUTES_RANGE: NumberRange = { min: 1, max: 30, step: 1 };
-export const LONG_BREAK_MINUTES_RANGE: NumberRange = { min: 1, max: 60, step: 5 };
+export const LONG_BREAK_MINUTES_RANGE: NumberRange = { min: 5, max: 60, step: 5 };
+const DEFAULT_SHORT_BREAK_MIN = 5;
 
 export const focusCycleSchema = v.object({
   roundCount: v.optional(createIntegerSchema(ROUND_COUNT_RANGE), 4),
-  shortBreakMin: v.optional(createIntegerSchema(SHORT_BREAK_MINUTES_RANGE), 5),
+  shortBreakMin: v.optional(
+    createIntegerSchema(SHORT_BREAK_MINUTES_RANGE),
+    DEFAULT_SHORT_BREAK_MIN,
+  ),
   longBreakMin: v.optional(createIntegerSchema(LONG_BREAK_MINUTES_RANGE), 15),
   shouldAutoStartBreaks: v.optional(v.boolean(), false),
   shouldAutoStartRounds: v.optional(v.boolean(), false),
@@ -29,7 +33,17 @@ export type FocusPhase = {
 
 /** The long break is never automatic, so an unattended cycle stops after its last round. */
 export function listFocusPhases(roundMin: number, cycle: FocusCycle | null): FocusPhase[] {
-  if (!cycle) return [{ kind: 'round', roundNumber: 1, plannedMin: roundMin, isAutomatic: false }];
+  if (!cycle) {
+    return [
+      { kind: 'round', roundNumber: 1, plannedMin: roundMin, isAutomatic: false },
+      {
+        kind: 'shortBreak',
+        roundNumber: 1,
+        plannedMin: DEFAULT_SHORT_BREAK_MIN,
+        isAutomatic: false,
+      },
+    ];
+  }
 
   const { roundCount, shortBreakMin, longBreakMin, shouldAutoStartBreaks, shouldAutoStartRounds } =
     cycle;

@@ -5,13 +5,14 @@ import { MINUTE_MS } from '../time/units';
 import type { SavedStepTimerSchema } from '../timer/saved-step-timer';
 import { stopwatchSchema } from '../timer/stopwatch';
 import type { Timeline } from '../timer/timeline';
-import { focusMinutesSchema } from '../timer/timer-preferences';
+import { focusLabelSchema, focusMinutesSchema } from '../timer/timer-preferences';
 
 const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 export const focusPlanSchema = v.object({
+  id: v.string(),
   roundMin: focusMinutesSchema,
-  label: v.nullable(v.string()),
+  label: focusLabelSchema,
   cycle: v.nullable(focusCycleSchema),
   /** The phase of the cycle that is step 0 of the timer. */
   firstPhaseIndex: indexSchema,
@@ -21,6 +22,11 @@ export const focusPlanSchema = v.object({
 
 /** One timer runs a phase and the automatic phases after it. A manual start replaces the timer. */
 export type FocusPlan = v.InferOutput<typeof focusPlanSchema>;
+
+/** Returns the identifier of the saved session, and of the bird, of the round `roundNumber`. */
+export function getRoundId({ id }: FocusPlan, roundNumber: number): string {
+  return `${id}-${roundNumber}`;
+}
 
 /** Returns the phases from step 0 of the timer to the end of the cycle. */
 export function listPlanPhases({ roundMin, cycle, firstPhaseIndex }: FocusPlan): FocusPhase[] {
@@ -38,6 +44,7 @@ export const version1FocusSchema: SavedStepTimerSchema<FocusPlan> = v.pipe(
   v.object({ plannedMin: focusMinutesSchema, stopwatch: stopwatchSchema, savedAt: v.number() }),
   v.transform(({ plannedMin, stopwatch, savedAt }) => {
     const plan = {
+      id: 'version-1-focus',
       roundMin: plannedMin,
       label: null,
       cycle: null,

@@ -1,8 +1,8 @@
 import type { FocusPhase } from './focus-cycle';
-import { listPlanPhases, type FocusPlan } from './focus-plan';
+import { getRoundId, listPlanPhases, type FocusPlan } from './focus-plan';
 import { MINUTE_MS } from '../time/units';
 import { isInOvertime, type StepTimer } from '../timer/step-timer';
-import { sliceIntervals, type Interval } from '../timer/stopwatch';
+import { pauseStopwatch, sliceIntervals, type Interval } from '../timer/stopwatch';
 import { listBoundariesMs } from '../timer/timeline';
 import { FOCUS_MINUTES_RANGE } from '../timer/timer-preferences';
 
@@ -15,6 +15,7 @@ export type FocusSession = FocusTimer & FocusPhase & { phaseIndex: number; nextP
 
 /** The time spent in one round. */
 export type FocusRound = {
+  id: string;
   label: string | null;
   plannedMin: number;
   isCompleted: boolean;
@@ -50,10 +51,11 @@ export function listUnsavedRounds(timer: FocusTimer, now: number): FocusRound[] 
     if (phase?.kind !== 'round' || !isUnsaved) return [];
     const endMs = startMs + phase.plannedMin * MINUTE_MS;
     return {
+      id: getRoundId(plan, phase.roundNumber),
       label: plan.label,
       plannedMin: phase.plannedMin,
       isCompleted: stepIndex < timer.stepIndex,
-      intervals: sliceIntervals(stopwatch, { startMs, endMs }, now),
+      intervals: sliceIntervals(pauseStopwatch(stopwatch, now).intervals, startMs, endMs),
     };
   });
 }
@@ -67,4 +69,8 @@ export function isFocusExtendable(session: FocusSession): boolean {
   return (
     !isInOvertime(session) && session.plannedMin + FOCUS_EXTENSION_MIN <= FOCUS_MINUTES_RANGE.max
   );
+}
+
+export function hasRoundsLeft({ plan, roundNumber }: FocusSession): boolean {
+  return plan.cycle !== null && roundNumber < plan.cycle.roundCount;
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { deriveStepTimer, type StepTimer, type StepTimerFields } from './step-timer';
-import { applyClockRollback, stopwatchSchema } from './stopwatch';
+import { applyClockJump, stopwatchSchema } from './stopwatch';
 import type { Timeline } from './timeline';
 
 /** `savedAt` lets the next process detect a clock that was set back in between. */
@@ -46,7 +46,7 @@ export function restoreStepTimer<Plan>(
 ): StepTimer<Plan> {
   const stopwatch =
     now < savedAt
-      ? applyClockRollback(fields.stopwatch, { previousTime: savedAt, currentTime: now })
+      ? applyClockJump(fields.stopwatch, { previousTime: savedAt, currentTime: now })
       : fields.stopwatch;
   return deriveStepTimer({ ...fields, stopwatch }, now);
 }

@@ -1,5 +1,5 @@
 import { getElapsedMs, isStopwatchRunning, resumeStopwatch, type Stopwatch } from './stopwatch';
-import { getStepProgress, listBoundariesMs, type Timeline } from './timeline';
+import { getStepProgress, getTotalMs, listBoundariesMs, type Timeline } from './timeline';
 
 export type StepTimerFields<Plan> = {
   /** What the feature needs to present and record the timer, copied at the start. */
@@ -77,4 +77,9 @@ export function listTransitions(
     stepIndex,
     startsAt: now + boundaryMs - positionMs,
   }));
+}
+
+/** Returns the time since the last step ended, or 0 before that. */
+export function getOvertimeMs(timer: StepTimer, now: number): number {
+  return Math.max(0, getCurrentPositionMs(timer, now) - getTotalMs(timer.timeline));
 }

@@ -1,5 +1,5 @@
 import {
-  applyClockRollback,
+  applyClockJump,
   getElapsedMs,
   pauseStopwatch,
   resumeStopwatch,
@@ -33,7 +33,7 @@ test('keeps completed intervals when the clock is set backwards', () => {
 });
 
 test('continues from the measured time after a clock rollback', () => {
-  const stopwatch = applyClockRollback(startStopwatch(5000), {
+  const stopwatch = applyClockJump(startStopwatch(5000), {
     previousTime: 8000,
     currentTime: 1000,
   });
@@ -44,7 +44,7 @@ test('continues from the measured time after a clock rollback', () => {
 test('stays paused after a clock rollback', () => {
   const pausedStopwatch = pauseStopwatch(startStopwatch(5000), 7000);
 
-  const stopwatch = applyClockRollback(pausedStopwatch, { previousTime: 8000, currentTime: 1000 });
+  const stopwatch = applyClockJump(pausedStopwatch, { previousTime: 8000, currentTime: 1000 });
 
   expect(getElapsedMs(stopwatch, 2000)).toBe(2000);
 });

@@ -33,23 +33,16 @@ export function resumeStopwatch(stopwatch: Stopwatch, now: number): Stopwatch {
   return isStopwatchRunning(stopwatch) ? stopwatch : { ...stopwatch, resumedAt: now };
 }
 
-export function sumIntervalsMs(intervals: Interval[]): number {
+export function getElapsedMs(stopwatch: Stopwatch, now: number): number {
+  const { intervals } = pauseStopwatch(stopwatch, now);
   return intervals.reduce((totalMs, { startedAt, endedAt }) => totalMs + endedAt - startedAt, 0);
 }
 
-export function getElapsedMs(stopwatch: Stopwatch, now: number): number {
-  return sumIntervalsMs(pauseStopwatch(stopwatch, now).intervals);
-}
-
 /** Returns the periods during which the elapsed time was between `startMs` and `endMs`. */
-export function sliceIntervals(
-  stopwatch: Stopwatch,
-  { startMs, endMs }: { startMs: number; endMs: number },
-  now: number,
-): Interval[] {
+export function sliceIntervals(intervals: Interval[], startMs: number, endMs: number): Interval[] {
   const slices: Interval[] = [];
   let elapsedMs = 0;
-  for (const interval of pauseStopwatch(stopwatch, now).intervals) {
+  for (const interval of intervals) {
     const startedAt = interval.startedAt + Math.max(0, startMs - elapsedMs);
     const endedAt = Math.min(interval.endedAt, interval.startedAt + endMs - elapsedMs);
     if (startedAt < endedAt) slices.push({ startedAt, endedAt });
@@ -58,13 +51,13 @@ export function sliceIntervals(
   return slices;
 }
 
-/** Two consecutive readings of the system clock, where `currentTime < previousTime`. */
-export type ClockRollback = { previousTime: number; currentTime: number };
+/** Two consecutive readings of the system clock, between which it was changed. */
+export type ClockJump = { previousTime: number; currentTime: number };
 
 /** Keeps the time measured up to `previousTime` and continues from `currentTime`. */
-export function applyClockRollback(
+export function applyClockJump(
   stopwatch: Stopwatch,
-  { previousTime, currentTime }: ClockRollback,
+  { previousTime, currentTime }: ClockJump,
 ): Stopwatch {
   if (!isStopwatchRunning(stopwatch)) return stopwatch;
   return resumeStopwatch(pauseStopwatch(stopwatch, previousTime), currentTime);

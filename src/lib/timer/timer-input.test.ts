@@ -1,4 +1,4 @@
-import { parseTimerInput } from './timer-input';
+import { parseCorrectedSec, parseTimerInput } from './timer-input';
 
 test.each([
   ['pagesPerCue', '1', 1],
@@ -26,4 +26,13 @@ test.each([
   ['page', 'xii'],
 ])('rejects %s "%s"', (fieldName, text) => {
   expect(parseTimerInput(fieldName, text)).toBeNull();
+});
+
+test.each([
+  ['12', 754],
+  ['10', 600],
+  ['0', null],
+  ['', null],
+])('corrects 754 seconds with "%s" minutes to %s', (minutesText, expectedSec) => {
+  expect(parseCorrectedSec('readingMin', minutesText, 754)).toBe(expectedSec);
 });

@@ -1,10 +1,16 @@
+import { minutesToSeconds } from 'date-fns/minutesToSeconds';
+import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import * as v from 'valibot';
 
-import { pageSchema } from './pacer';
+import { pageSchema } from '@/lib/pacer/pacer';
+import { readingMinutesSchema } from '@/lib/pacer/pacer-session';
+
 import { focusMinutesSchema, minutesPerCueSchema, pagesPerCueSchema } from './timer-preferences';
 import { parseDecimal } from '../number/parse-decimal';
+import type { Range } from '../number/range';
 
 const FIELD_SCHEMAS = {
+  readingMin: readingMinutesSchema,
   page: pageSchema,
   pagesPerCue: pagesPerCueSchema,
   minutesPerCue: minutesPerCueSchema,
@@ -18,4 +24,20 @@ export function parseTimerInput(
 ): number | null {
   const value = parseDecimal(text);
   return v.is(FIELD_SCHEMAS[fieldName], value) ? value : null;
+}
+
+export function parsePage(text: string, { min, max }: Range): number | null {
+  const page = parseTimerInput('page', text);
+  return page !== null && page >= min && page <= max ? page : null;
+}
+
+/** Returns the seconds for `minutesText`, or `durationSec` itself while the text shows its minutes. */
+export function parseCorrectedSec(
+  fieldName: 'plannedMin' | 'readingMin',
+  minutesText: string,
+  durationSec: number,
+): number | null {
+  if (parseDecimal(minutesText) === secondsToMinutes(durationSec)) return durationSec;
+  const minutes = parseTimerInput(fieldName, minutesText);
+  return minutes === null ? null : minutesToSeconds(minutes);
 }

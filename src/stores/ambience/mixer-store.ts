@@ -1,107 +1,111 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AmbienceId } from '@/lib/ambience/catalog';
-import { listMixSounds } from '@/lib/ambience/mix';
-import { resolveAmbienceId } from '@/lib/ambience/premium-sounds';
-import type { SoundSelection } from '@/lib/ambience/sound-selection';
+import {
+  buildChannel,
+  CHANNEL_IDS,
+  type Channel,
+  type ChannelId,
+  type Channels,
+  type PausedStatus,
+} from '@/lib/ambience/channels';
+import { buildMix, getVolume, listMixSounds, resolveMix, unmuteMix } from '@/lib/ambience/mix';
 import type { SoundVolumes } from '@/lib/ambience/volumes';
 import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 import type { CoreRuntime } from '@/stores/core-runtime';
-import type { PausedStatus, PlaybackStatus } from '@/stores/timers/playback-status';
 
+import { listNamedMixes } from './list-named-mixes';
+
+/** An omitted `channelIds` means every channel. */
 type MixerState = {
-  status: PlaybackStatus;
-  selections: SoundSelection[];
-  /** The `soundVolumes` setting, plus the unsaved value of a slider during a drag. */
-  volumes: SoundVolumes;
+  channels: Channels;
+  /** Adds a sound to the user's channel. */
   enableSound: (ambienceId: AmbienceId) => void;
   disableSound: (ambienceId: AmbienceId) => void;
-  disableAllSounds: () => void;
-  /** Replaces the sound that `timerKind` started. `null` only removes it. */
-  setTimerSound: (timerKind: SessionTimerKind, ambienceId: AmbienceId | null) => void;
+  clearChannels: (channelIds?: readonly ChannelId[]) => void;
+  /** Replaces the sounds of the user's channel. */
   playMix: (mix: SoundVolumes) => void;
+  /** Replaces the sounds of the timer's channel with those of its settings. */
+  playTimerAmbience: (timerKind: SessionTimerKind) => void;
   previewVolume: (ambienceId: AmbienceId, volume: number) => void;
-  /** Returns `false`, and reverts `volumes` to the setting, when the write fails. */
-  saveVolumes: (changes: SoundVolumes) => boolean;
-  /** Silences the mixer and keeps `selections`. `stopped` also releases the lock-screen controls. */
-  pauseMixer: (status?: PausedStatus | 'stopped') => void;
-  resumeMixer: () => void;
+  /** Reverts to the saved volume when the write fails. */
+  saveVolume: (ambienceId: AmbienceId, volume: number) => void;
+  /** Keeps the sounds selected. `stopped` also releases the lock-screen controls. */
+  pauseMixer: (status?: PausedStatus | 'stopped', channelIds?: readonly ChannelId[]) => void;
+  resumeMixer: (channelIds?: readonly ChannelId[]) => void;
 };
 
 export type MixerStore = StoreApi<MixerState>;
 
-export function createMixerStore({ entitlementStore, settingsStore }: CoreRuntime): MixerStore {
+const EMPTY_CHANNEL: Channel = { mix: {}, status: 'stopped' };
+
+export function createMixerStore({
+  database,
+  entitlementStore,
+  settingsStore,
+}: CoreRuntime): MixerStore {
   function getSavedVolumes(): SoundVolumes {
     return settingsStore.getState().settings.soundVolumes;
   }
 
-  function resolveSelections(selections: SoundSelection[]): SoundSelection[] {
-    const { isPro } = entitlementStore.getState();
-    return selections.map(({ ambienceId, owner }) => ({
-      ambienceId: resolveAmbienceId(ambienceId, isPro),
-      owner,
-    }));
+  function getTimerMix(timerKind: SessionTimerKind): SoundVolumes {
+    const { ambienceId, mixId } = settingsStore.getState().settings[timerKind];
+    if (mixId) return listNamedMixes(database).find(({ id }) => id === mixId)?.volumes ?? {};
+    return ambienceId ? buildMix([ambienceId], getSavedVolumes()) : {};
   }
 
-  const mixerStore = createStore<MixerState>((set, get) => {
-    function playSelections(selections: SoundSelection[]): void {
-      set({
-        selections: resolveSelections(selections),
-        status: selections.length > 0 ? 'playing' : 'stopped',
-      });
+  /** Every change passes through here, so no channel holds a premium sound without Pro. */
+  function updateChannels(
+    channelIds: readonly ChannelId[],
+    getChanges: (channel: Channel) => Partial<Channel>,
+  ): void {
+    const channels = { ...mixerStore.getState().channels };
+    for (const channelId of channelIds) {
+      const { mix, status } = { ...channels[channelId], ...getChanges(channels[channelId]) };
+      channels[channelId] = buildChannel(
+        resolveMix(mix, entitlementStore.getState().isPro),
+        status,
+      );
     }
+    mixerStore.setState({ channels });
+  }
 
-    function removeSelections(shouldRemove: (selection: SoundSelection) => boolean): void {
-      const selections = get().selections.filter((selection) => !shouldRemove(selection));
-      set({ selections, status: selections.length > 0 ? get().status : 'stopped' });
-    }
+  function playChannel(channelId: ChannelId, mix: SoundVolumes): void {
+    updateChannels([channelId], () => ({ mix: unmuteMix(mix), status: 'playing' }));
+  }
 
-    return {
-      status: 'stopped',
-      selections: [],
-      volumes: getSavedVolumes(),
-      enableSound: (ambienceId) =>
-        playSelections([...get().selections, { ambienceId, owner: 'user' }]),
-      disableSound: (ambienceId) =>
-        removeSelections((selection) => selection.ambienceId === ambienceId),
-      disableAllSounds: () => set({ selections: [], status: 'stopped' }),
-      setTimerSound(timerKind, ambienceId) {
-        if (ambienceId === null) {
-          removeSelections(({ owner }) => owner === timerKind);
-          return;
-        }
-        // Silent selections are dropped: they would start with this sound and outlast the timer.
-        const audibleSelections = get().status === 'playing' ? get().selections : [];
-        playSelections([
-          ...audibleSelections.filter(({ owner }) => owner !== timerKind),
-          { ambienceId, owner: timerKind },
-        ]);
-      },
-      playMix(mix) {
-        if (!get().saveVolumes(mix)) return;
-        playSelections(listMixSounds(mix).map((ambienceId) => ({ ambienceId, owner: 'user' })));
-      },
-      previewVolume: (ambienceId, volume) =>
-        set({ volumes: { ...get().volumes, [ambienceId]: volume } }),
-      saveVolumes(changes) {
-        const soundVolumes = { ...get().volumes, ...changes };
-        const isSaved = settingsStore.getState().updateSettings({ soundVolumes });
-        if (!isSaved) set({ volumes: getSavedVolumes() });
-        return isSaved;
-      },
-      pauseMixer(status = 'paused') {
-        if (get().status === 'playing') set({ status });
-      },
-      resumeMixer: () => playSelections(get().selections),
-    };
-  });
+  const mixerStore = createStore<MixerState>((_, get) => ({
+    channels: { user: EMPTY_CHANNEL, pacer: EMPTY_CHANNEL, focus: EMPTY_CHANNEL },
+    enableSound(ambienceId) {
+      const addedMix = unmuteMix(buildMix([ambienceId], getSavedVolumes()));
+      playChannel('user', { ...get().channels.user.mix, ...addedMix });
+    },
+    disableSound: (ambienceId) =>
+      updateChannels(CHANNEL_IDS, ({ mix }) => {
+        const remainingIds = listMixSounds(mix).filter((id) => id !== ambienceId);
+        return { mix: buildMix(remainingIds, mix) };
+      }),
+    clearChannels: (channelIds = CHANNEL_IDS) => updateChannels(channelIds, () => EMPTY_CHANNEL),
+    playMix: (mix) => playChannel('user', mix),
+    playTimerAmbience: (timerKind) => playChannel(timerKind, getTimerMix(timerKind)),
+    previewVolume: (ambienceId, volume) =>
+      updateChannels(CHANNEL_IDS, ({ mix }) =>
+        ambienceId in mix ? { mix: { ...mix, [ambienceId]: volume } } : {},
+      ),
+    saveVolume(ambienceId, volume) {
+      settingsStore
+        .getState()
+        .updateSettings({ soundVolumes: { ...getSavedVolumes(), [ambienceId]: volume } });
+      get().previewVolume(ambienceId, getVolume(getSavedVolumes(), ambienceId));
+    },
+    pauseMixer: (status = 'paused', channelIds = CHANNEL_IDS) =>
+      updateChannels(channelIds, (channel) => (channel.status === 'playing' ? { status } : {})),
+    resumeMixer: (channelIds = CHANNEL_IDS) =>
+      updateChannels(channelIds, () => ({ status: 'playing' })),
+  }));
 
-  settingsStore.subscribe(({ settings }) =>
-    mixerStore.setState({ volumes: settings.soundVolumes }),
-  );
   entitlementStore.subscribe(({ isPro }, previous) => {
-    if (isPro || !previous.isPro) return;
-    mixerStore.setState(({ selections }) => ({ selections: resolveSelections(selections) }));
+    if (previous.isPro && !isPro) updateChannels(CHANNEL_IDS, (channel) => channel);
   });
   return mixerStore;
 }

@@ -1,9 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { listChannelIds, type ChannelId } from '@/lib/ambience/channels';
 import { getFadeGain } from '@/lib/ambience/mix';
-import { getRemainingMs, type Countdown } from '@/lib/timer/countdown';
+import { MINUTE_MS } from '@/lib/time/units';
 import {
-  applyClockRollback,
+  applyClockJump,
+  getElapsedMs,
   pauseStopwatch,
   resumeStopwatch,
   startStopwatch,
@@ -13,11 +15,19 @@ import type { ClockMonitor } from '@/stores/timers/clock-monitor';
 
 import type { MixerStore } from './mixer-store';
 
+export type SleepCountdown = {
+  plannedMin: number;
+  /** Runs only while one of `channelIds` plays. */
+  stopwatch: Stopwatch;
+  /** The channels that fade out: those that played at the start and have not stopped since. */
+  channelIds: ChannelId[];
+};
+
 type SleepTimerState = {
-  /** Counts only while the mixer plays. */
-  countdown: Countdown | null;
-  /** The factor on every ambience volume, from 1 down to 0. */
+  countdown: SleepCountdown | null;
+  /** The factor on the volumes of the countdown's channels, from 1 down to 0. */
   fadeGain: number;
+  /** Resumes the mixer if nothing plays. */
   startSleepTimer: (plannedMin: number) => void;
   cancelSleepTimer: () => void;
   handleTick: () => void;
@@ -29,39 +39,56 @@ export function createSleepTimerStore(
   mixerStore: MixerStore,
   { readTime, onRollback }: ClockMonitor,
 ): SleepTimerStore {
+  function listPlayingChannelIds(): ChannelId[] {
+    return listChannelIds(mixerStore.getState().channels, 'playing');
+  }
+
   const sleepTimerStore = createStore<SleepTimerState>((set, get) => ({
     countdown: null,
     fadeGain: 1,
     startSleepTimer(plannedMin) {
-      set({ countdown: { plannedMin, stopwatch: startStopwatch(readTime()) }, fadeGain: 1 });
-      mixerStore.getState().resumeMixer();
+      if (listPlayingChannelIds().length === 0) mixerStore.getState().resumeMixer();
+      const stopwatch = startStopwatch(readTime());
+      set({
+        countdown: { plannedMin, stopwatch, channelIds: listPlayingChannelIds() },
+        fadeGain: 1,
+      });
     },
     cancelSleepTimer: () => set({ countdown: null, fadeGain: 1 }),
     handleTick() {
       const now = readTime();
       const { countdown } = get();
       if (!countdown) return;
-      const fadeGain = getFadeGain(getRemainingMs(countdown, now));
-      if (fadeGain === 0) mixerStore.getState().pauseMixer('stopped');
-      else if (fadeGain < 1) set({ fadeGain });
+      const { plannedMin, stopwatch, channelIds } = countdown;
+      const fadeGain = getFadeGain(plannedMin * MINUTE_MS - getElapsedMs(stopwatch, now));
+      if (fadeGain === 0) {
+        mixerStore.getState().pauseMixer('stopped', channelIds);
+        get().cancelSleepTimer();
+      } else if (fadeGain < 1) {
+        set({ fadeGain });
+      }
     },
   }));
 
-  function updateStopwatch(update: (stopwatch: Stopwatch) => Stopwatch): void {
+  onRollback((rollback) => {
     const { countdown } = sleepTimerStore.getState();
     if (!countdown) return;
     sleepTimerStore.setState({
-      countdown: { ...countdown, stopwatch: update(countdown.stopwatch) },
+      countdown: { ...countdown, stopwatch: applyClockJump(countdown.stopwatch, rollback) },
     });
-  }
+  });
 
-  onRollback((rollback) => updateStopwatch((stopwatch) => applyClockRollback(stopwatch, rollback)));
-  mixerStore.subscribe(({ status }, previous) => {
-    if (status === previous.status) return;
+  mixerStore.subscribe(({ channels }) => {
     const now = readTime();
-    if (status === 'stopped') sleepTimerStore.getState().cancelSleepTimer();
-    else if (status === 'playing') updateStopwatch((stopwatch) => resumeStopwatch(stopwatch, now));
-    else updateStopwatch((stopwatch) => pauseStopwatch(stopwatch, now));
+    const { countdown, cancelSleepTimer } = sleepTimerStore.getState();
+    if (!countdown) return;
+    const channelIds = countdown.channelIds.filter((id) => channels[id].status !== 'stopped');
+    const isPlaying = channelIds.some((id) => channels[id].status === 'playing');
+    const stopwatch = isPlaying
+      ? resumeStopwatch(countdown.stopwatch, now)
+      : pauseStopwatch(countdown.stopwatch, now);
+    if (channelIds.length === 0) cancelSleepTimer();
+    else sleepTimerStore.setState({ countdown: { ...countdown, stopwatch, channelIds } });
   });
   return sleepTimerStore;
 }

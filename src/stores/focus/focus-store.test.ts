@@ -2,13 +2,19 @@ import { focusSessions } from '@/db/schema/timers';
 import { getDayCounts } from '@/db/stats/day-activities';
 import { writeRunningTimer } from '@/db/timers/running-timers';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/units';
-import { getRemainingMs } from '@/lib/timer/countdown';
+import { getElapsedMs } from '@/lib/timer/stopwatch';
 
 import { restartRuntime, startTestRuntime } from '../../../test/support/test-runtime';
-import { startFocusRuntime } from '../../../test/support/timer-runtime';
+import {
+  advanceSeconds,
+  buildTimerSettings,
+  startFocusRuntime,
+  suspendForMinutes,
+} from '../../../test/support/timer-runtime';
 
 function getRemainingMin({ focusStore, services }) {
-  return getRemainingMs(focusStore.getState().session, services.clock.now()) / MINUTE_MS;
+  const { plannedMin, stopwatch } = focusStore.getState().session;
+  return plannedMin - getElapsedMs(stopwatch, services.clock.now()) / MINUTE_MS;
 }
 
 test('ignores a second start', async () => {
@@ -81,6 +87,31 @@ test('keeps its time when the clock is set backwards', async () => {
   clock.advance(MINUTE_MS);
 
   expect(getRemainingMin(runtime)).toBe(14);
+});
+
+test('saves the label of the settings', async () => {
+  const runtime = await startFocusRuntime({ settings: buildTimerSettings({ label: 'Thesis' }) });
+
+  suspendForMinutes(runtime, 25);
+
+  expect(runtime.database.select().from(focusSessions).all()).toMatchObject([{ label: 'Thesis' }]);
+});
+
+test('counts a running round toward its day each minute', async () => {
+  const runtime = await startFocusRuntime();
+
+  advanceSeconds(runtime, 130);
+
+  expect(getDayCounts(runtime.database, '2027-03-01').focusSec).toBe(120);
+});
+
+test('counts a paused round toward its day', async () => {
+  const { database, focusStore, services } = await startFocusRuntime();
+  services.clock.advance(10 * MINUTE_MS);
+
+  focusStore.getState().pauseFocus();
+
+  expect(getDayCounts(database, '2027-03-01').focusSec).toBe(600);
 });
 
 describe('on a full disk', () => {

@@ -1,40 +1,59 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Transaction } from '@/db/database';
 import { saveFocusRounds } from '@/db/focus/focus-sessions';
 import { writeSettings } from '@/db/settings/settings';
 import { buildFocusTimeline, focusPlanSchema, version1FocusSchema } from '@/lib/focus/focus-plan';
 import {
   deriveFocusSession,
   FOCUS_EXTENSION_MIN,
+  hasRoundsLeft,
   hasUnsavedSteps,
   isFocusExtendable,
   listUnsavedRounds,
   type FocusSession,
+  type FocusTimer,
 } from '@/lib/focus/focus-session';
-import { MINUTE_MS } from '@/lib/time/units';
-import { isInOvertime } from '@/lib/timer/step-timer';
-import type { MixerStore } from '@/stores/ambience/mixer-store';
+import { HOUR_MS, MINUTE_MS } from '@/lib/time/units';
+import { getOvertimeMs, isCountingDown, isInOvertime } from '@/lib/timer/step-timer';
 import type { CoreRuntime } from '@/stores/core-runtime';
 import { createStepTimerStore } from '@/stores/timers/step-timer-store';
 import { getTimerCueId } from '@/stores/timers/timer-cue';
 
 import { buildFocusMessage } from './focus-message';
 
+/** How long a session waits for its next phase before it is removed. */
+const IDLE_TIMEOUT_MS = 12 * HOUR_MS;
+
 /** A failed write leaves `session` unchanged. */
 type FocusState = {
   /** Stays, in overtime, from the end of a phase until the next one starts or `endFocus` runs. */
   session: FocusSession | null;
+  /** Takes the label and the cycle from the settings. */
   startFocus: (roundMin: number) => void;
+  /** Starts the break that a finished round offers. */
+  startBreak: () => void;
+  /** Starts the next round, in place of a break that is offered or running. */
+  startNextRound: () => void;
   pauseFocus: () => void;
   resumeFocus: () => void;
   extendFocus: () => void;
-  /** Saves the time spent in an unfinished round and removes the session. */
+  /** Saves the finished rounds and the time spent in the current one. */
+  saveRounds: () => void;
+  /** Saves the rounds and removes the session. */
   endFocus: () => void;
+  /** Removes a finished session that has no round left. */
+  dismissCompletion: () => void;
 };
 
 export type FocusStore = StoreApi<FocusState>;
 
-export function createFocusStore(core: CoreRuntime, mixerStore: MixerStore): FocusStore {
+function writeRounds(transaction: Transaction, timer: FocusTimer): void {
+  saveFocusRounds(transaction, listUnsavedRounds(timer, transaction.now));
+}
+
+export function createFocusStore(core: CoreRuntime): FocusStore {
+  const { lifecycle, services, settingsStore } = core;
   const timerStore = createStepTimerStore(core, {
     kind: 'focus',
     planSchema: focusPlanSchema,
@@ -42,52 +61,87 @@ export function createFocusStore(core: CoreRuntime, mixerStore: MixerStore): Foc
     buildTimeline: buildFocusTimeline,
     buildMessage: buildFocusMessage,
     getCueId: () => getTimerCueId(core, 'focus'),
+    saveProgress: writeRounds,
   });
-  const { startTimer, updatePlan, pauseTimer, resumeTimer, adjustStep, finishTimer } =
-    timerStore.getState();
+  const timerActions = timerStore.getState();
+
+  function saveRounds(): void {
+    const { timer } = timerStore.getState();
+    if (!timer) return;
+    timerActions.updatePlan({ ...timer.plan, savedStepCount: timer.stepIndex }, (transaction) =>
+      writeRounds(transaction, timer),
+    );
+  }
+
+  function startPhase(session: FocusSession, phaseIndex: number): void {
+    const plan = { ...session.plan, firstPhaseIndex: phaseIndex, savedStepCount: 0 };
+    timerActions.replaceTimer(plan, (transaction) => writeRounds(transaction, session));
+  }
+
+  function endFocus(): void {
+    timerActions.finishTimer(writeRounds);
+  }
 
   const focusStore = createStore<FocusState>((_, get) => ({
-    session: null,
+    session: deriveFocusSession(timerActions.timer),
     startFocus(roundMin) {
-      const { settings, reloadSettings } = core.settingsStore.getState();
-      const plan = { roundMin, label: null, cycle: null, firstPhaseIndex: 0, savedStepCount: 0 };
-      const isStarted = startTimer(plan, (transaction) =>
+      const { settings, reloadSettings } = settingsStore.getState();
+      const { label, cycle, isCycleEnabled } = settings.focus;
+      const plan = {
+        id: services.generateId(),
+        roundMin,
+        label,
+        cycle: isCycleEnabled ? cycle : null,
+        firstPhaseIndex: 0,
+        savedStepCount: 0,
+      };
+      const isStarted = timerActions.startTimer(plan, (transaction) =>
         writeSettings(transaction, { focus: { ...settings.focus, plannedMin: roundMin } }),
       );
-      if (!isStarted) return;
-      reloadSettings();
-      mixerStore.getState().setTimerSound('focus', settings.focus.ambienceId);
+      if (isStarted) reloadSettings();
     },
-    pauseFocus: pauseTimer,
-    resumeFocus: resumeTimer,
+    startBreak() {
+      const { session } = get();
+      if (session?.kind === 'round' && isInOvertime(session))
+        startPhase(session, session.phaseIndex + 1);
+    },
+    startNextRound() {
+      const { session } = get();
+      if (!session || !hasRoundsLeft(session)) return;
+      if (session.kind !== 'round') startPhase(session, session.phaseIndex + 1);
+      else if (isInOvertime(session)) startPhase(session, session.phaseIndex + 2);
+    },
+    pauseFocus: timerActions.pauseTimer,
+    resumeFocus: timerActions.resumeTimer,
     extendFocus() {
       const { session } = get();
       if (session && isFocusExtendable(session)) {
-        adjustStep(session.stepIndex, FOCUS_EXTENSION_MIN * MINUTE_MS);
+        timerActions.adjustStep(session.stepIndex, FOCUS_EXTENSION_MIN * MINUTE_MS);
       }
     },
-    endFocus() {
-      finishTimer((transaction, timer) =>
-        saveFocusRounds(transaction, listUnsavedRounds(timer, transaction.now)),
-      );
+    saveRounds,
+    endFocus,
+    dismissCompletion() {
+      const { session } = get();
+      if (session && isInOvertime(session) && !hasRoundsLeft(session)) endFocus();
     },
   }));
 
-  function handleTimerChange(): void {
+  function removeIdleSession(): void {
     const { timer } = timerStore.getState();
-    focusStore.setState({ session: deriveFocusSession(timer) });
-    if (!timer || isInOvertime(timer)) mixerStore.getState().setTimerSound('focus', null);
-    if (!timer || !hasUnsavedSteps(timer)) return;
-    updatePlan({ ...timer.plan, savedStepCount: timer.stepIndex }, (transaction) => {
-      const rounds = listUnsavedRounds(timer, transaction.now);
-      saveFocusRounds(
-        transaction,
-        rounds.filter(({ isCompleted }) => isCompleted),
-      );
-    });
+    if (timer && getOvertimeMs(timer, services.clock.now()) > IDLE_TIMEOUT_MS) endFocus();
   }
 
-  timerStore.subscribe(handleTimerChange);
-  handleTimerChange();
+  timerStore.subscribe(({ timer }) => {
+    focusStore.setState({ session: deriveFocusSession(timer) });
+    if (timer && hasUnsavedSteps(timer)) saveRounds();
+  });
+  // The current round counts toward Stats and the streak minute by minute.
+  lifecycle.onTimeChange(() => {
+    if (isCountingDown(timerStore.getState().timer)) saveRounds();
+  });
+  lifecycle.onTimeChange(removeIdleSession);
+  saveRounds();
+  removeIdleSession();
   return focusStore;
 }

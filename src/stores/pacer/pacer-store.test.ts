@@ -1,3 +1,4 @@
+import { findLastPage } from '@/db/pacer/reading-sessions';
 import { runningTimers } from '@/db/schema/running-timers';
 import { readingSessions } from '@/db/schema/timers';
 import { getDayCounts } from '@/db/stats/day-activities';
@@ -79,6 +80,22 @@ describe('cues', () => {
   });
 });
 
+describe('a clock that is set a day ahead', () => {
+  test.each(['handleTick', 'pausePacer', 'stopPacer'])(
+    'is not reading when %s follows',
+    async (actionName) => {
+      const { pacerStore, services } = await startPacerRuntime();
+      services.audio.advancePlayback(MINUTE_MS);
+
+      services.clock.advance(24 * HOUR_MS);
+      pacerStore.getState()[actionName]();
+      pacerStore.getState().stopPacer();
+
+      expect(pacerStore.getState().result).toMatchObject({ durationSec: 60, expectedPage: 10 });
+    },
+  );
+});
+
 describe('pauses', () => {
   test('excludes the time of a call', async () => {
     const runtime = await startPacerRuntime();
@@ -157,6 +174,16 @@ describe('stopping', () => {
     expect(database.select().from(readingSessions).all()).toMatchObject([
       { durationSec: 300, cues: 2, startPage: 10, expectedPage: 12, actualPage: null },
     ]);
+  });
+
+  test('offers a valid page after reading past the last one', async () => {
+    const { database, pacerStore, services } = await startTestRuntime();
+    pacerStore.getState().startPacer({ ...PACER_PLAN, startPage: 99_999 });
+    services.audio.advancePlayback(5 * MINUTE_MS);
+
+    pacerStore.getState().stopPacer();
+
+    expect(findLastPage(database)).toBe(99_999);
   });
 
   test('clears the saved timer', async () => {

@@ -1,7 +1,7 @@
-import type { ClockRollback } from '@/lib/timer/stopwatch';
+import type { ClockJump } from '@/lib/timer/stopwatch';
 import type { Services } from '@/services/services';
 
-type RollbackListener = (rollback: ClockRollback) => void;
+type RollbackListener = (rollback: ClockJump) => void;
 
 export type ClockMonitor = {
   /** Returns the time. Call it before reading a stopwatch, which a rollback listener may replace. */

@@ -1,14 +1,20 @@
 import { describeSounds } from '@/i18n/describe-sounds';
 import { i18n } from '@/i18n/i18n';
-import { buildMix } from '@/lib/ambience/mix';
-import { listSelectedSounds } from '@/lib/ambience/sound-selection';
-import { getExpectedPage } from '@/lib/timer/pacer';
+import {
+  getMixerStatus,
+  listChannelIds,
+  type PausedStatus,
+  type PlaybackStatus,
+} from '@/lib/ambience/channels';
+import { buildMix, listMixSounds, mergeMixes } from '@/lib/ambience/mix';
+import type { SoundVolumes } from '@/lib/ambience/volumes';
+import { getSessionProgress } from '@/lib/pacer/pacer-session';
+import { getElapsedMs } from '@/lib/timer/stopwatch';
 import type { LockScreenMetadata, Playback, PlaybackEvent } from '@/services/audio/audio-service';
 import type { MixerStore } from '@/stores/ambience/mixer-store';
 import type { SleepTimerStore } from '@/stores/ambience/sleep-timer-store';
-import type { PacerStore } from '@/stores/pacer/pacer-store';
+import type { PacerStore } from '@/stores/pacer/pacer-state';
 
-import type { PausedStatus } from './playback-status';
 import type { CoreRuntime } from '../core-runtime';
 
 type Stores = { mixerStore: MixerStore; pacerStore: PacerStore; sleepTimerStore: SleepTimerStore };
@@ -19,10 +25,14 @@ export function startPlaybackSync(
   { mixerStore, pacerStore, sleepTimerStore }: Stores,
 ): void {
   const { lifecycle, settingsStore, showToast } = core;
-  const { audio, logError } = core.services;
+  const { audio, clock, logError } = core.services;
+
+  function readMixerStatus(): PlaybackStatus {
+    return getMixerStatus(mixerStore.getState().channels);
+  }
 
   function isPlaying(): boolean {
-    return pacerStore.getState().status === 'playing' || mixerStore.getState().status === 'playing';
+    return pacerStore.getState().status === 'playing' || readMixerStatus() === 'playing';
   }
 
   /** The lock screen presents the pacer, unless the user paused it and left the mixer on. */
@@ -31,28 +41,48 @@ export function startPlaybackSync(
     const { session, status } = pacerStore.getState();
     return (
       session !== null &&
-      (activeStatuses.includes(status) || !activeStatuses.includes(mixerStore.getState().status))
+      (activeStatuses.includes(status) || !activeStatuses.includes(readMixerStatus()))
     );
   }
 
+  /** Merges the channels that have `status`, with the sleep timer's fade applied. */
+  function mergeChannels(status: PlaybackStatus): SoundVolumes {
+    const { channels } = mixerStore.getState();
+    const { countdown, fadeGain } = sleepTimerStore.getState();
+    const mixes = listChannelIds(channels, status).map((channelId) => {
+      const { mix } = channels[channelId];
+      return buildMix(
+        listMixSounds(mix),
+        mix,
+        countdown?.channelIds.includes(channelId) ? fadeGain : 1,
+      );
+    });
+    return mergeMixes(mixes);
+  }
+
   function buildMetadata(): LockScreenMetadata {
-    const { session, cueCount } = pacerStore.getState();
+    const { session } = pacerStore.getState();
     if (session && isPacerPresented()) {
-      const title = i18n.t('pacer.page', { page: getExpectedPage(session, cueCount) });
-      return { title, artist: i18n.t('common.modules.pacer') };
+      const { expectedPage } = getSessionProgress(
+        session,
+        getElapsedMs(session.stopwatch, clock.now()),
+      );
+      return {
+        title: i18n.t('pacer.page', { page: expectedPage }),
+        artist: i18n.t('common.modules.pacer'),
+      };
     }
-    const title = describeSounds(listSelectedSounds(mixerStore.getState().selections));
+    const title = describeSounds(listMixSounds(mergeChannels(readMixerStatus())));
     return { title, artist: i18n.t('common.modules.ambience') };
   }
 
   function buildPlayback(): Playback | null {
-    const { status, selections, volumes } = mixerStore.getState();
-    if (status === 'stopped' && pacerStore.getState().status === 'stopped') return null;
-    const ambienceIds = status === 'playing' ? listSelectedSounds(selections) : [];
+    const hasPacerPlayed = !['stopped', 'restored'].includes(pacerStore.getState().status);
+    if (!hasPacerPlayed && readMixerStatus() === 'stopped') return null;
     return {
       isPlaying: isPlaying(),
       isExclusive: !settingsStore.getState().settings.shouldMixWithOtherAudio,
-      mix: buildMix(ambienceIds, volumes, sleepTimerStore.getState().fadeGain),
+      mix: mergeChannels('playing'),
       metadata: buildMetadata(),
     };
   }
@@ -60,6 +90,13 @@ export function startPlaybackSync(
   function pauseAll(status: PausedStatus): void {
     pacerStore.getState().pausePacer(status);
     mixerStore.getState().pauseMixer(status);
+  }
+
+  /** Resumes what the lock screen presents. */
+  function resumePresented(): void {
+    const { channels, resumeMixer } = mixerStore.getState();
+    if (isPacerPresented()) pacerStore.getState().resumePacer();
+    else resumeMixer(listChannelIds(channels, readMixerStatus()));
   }
 
   function handleEvent(event: PlaybackEvent): void {
@@ -72,8 +109,7 @@ export function startPlaybackSync(
         pauseAll('interrupted');
         break;
       case 'resumed':
-        if (isPacerPresented()) pacerStore.getState().resumePacer();
-        else mixerStore.getState().resumeMixer();
+        resumePresented();
         break;
       case 'failed':
         logError(event.error);

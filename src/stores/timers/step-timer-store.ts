@@ -21,7 +21,7 @@ import {
   type StepTimerFields,
 } from '@/lib/timer/step-timer';
 import {
-  applyClockRollback,
+  applyClockJump,
   pauseStopwatch,
   resumeStopwatch,
   startStopwatch,
@@ -39,6 +39,8 @@ type Options<Plan> = StepAlertOptions<Plan> & {
   version1Schema: SavedStepTimerSchema<Plan>;
   /** Called once, at the start. The timer is saved with the result. */
   buildTimeline: (plan: Plan) => Timeline;
+  /** Runs in every transaction that saves the timer. */
+  saveProgress?: (transaction: Transaction, timer: StepTimer<Plan>) => void;
 };
 
 type TimerUpdate<Plan> = (timer: StepTimer<Plan>, now: number) => StepTimerFields<Plan>;
@@ -46,7 +48,7 @@ type TimerUpdate<Plan> = (timer: StepTimer<Plan>, now: number) => StepTimerField
 /** Restores the saved timer of `kind` and starts its cues and notifications. */
 export function createStepTimerStore<Plan>(
   core: CoreRuntime,
-  { kind, planSchema, version1Schema, buildTimeline, ...alertOptions }: Options<Plan>,
+  { kind, planSchema, version1Schema, buildTimeline, saveProgress, ...alertOptions }: Options<Plan>,
 ): StepTimerStore<Plan> {
   const { commit, database, lifecycle, notificationStore, services } = core;
   const { requestPermission, syncNotifications } = notificationStore.getState();
@@ -59,11 +61,13 @@ export function createStepTimerStore<Plan>(
     write?: (transaction: Transaction) => void,
   ): boolean {
     const fields = { plan, timeline, stopwatch, offsetMs };
+    const timer = deriveStepTimer(fields, services.clock.now());
     const { isCommitted } = commit((transaction) => {
       write?.(transaction);
+      saveProgress?.(transaction, timer);
       writeRunningTimer(transaction, kind, { ...fields, savedAt: transaction.now });
     });
-    if (isCommitted) timerStore.setState({ timer: deriveStepTimer(fields, services.clock.now()) });
+    if (isCommitted) timerStore.setState({ timer });
     return isCommitted;
   }
 
@@ -125,7 +129,7 @@ export function createStepTimerStore<Plan>(
   onRollback((rollback) => {
     const { timer } = timerStore.getState();
     if (!timer) return;
-    const correctedTimer = { ...timer, stopwatch: applyClockRollback(timer.stopwatch, rollback) };
+    const correctedTimer = { ...timer, stopwatch: applyClockJump(timer.stopwatch, rollback) };
     // The correction applies even if it cannot be saved.
     timerStore.setState({ timer: correctedTimer });
     saveTimer(correctedTimer);

@@ -1,5 +1,5 @@
 import type { CueId } from '@/lib/ambience/catalog';
-import { resolveCueId } from '@/lib/ambience/premium-sounds';
+import { resolveCueId, resolveGoalCueId } from '@/lib/ambience/premium-sounds';
 import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
 
 import type { CoreRuntime } from '../core-runtime';
@@ -11,6 +11,13 @@ export function getTimerCueId(
 ): CueId {
   return resolveCueId(
     settingsStore.getState().settings[timerKind].cueId,
+    entitlementStore.getState().isPro,
+  );
+}
+
+export function getGoalCueId({ settingsStore, entitlementStore }: CoreRuntime): CueId {
+  return resolveGoalCueId(
+    settingsStore.getState().settings.pacer,
     entitlementStore.getState().isPro,
   );
 }

@@ -1,4 +1,5 @@
 import { runningTimers } from '@/db/schema/running-timers';
+import { getDayCounts } from '@/db/stats/day-activities';
 import { getCurrentPositionMs } from '@/lib/timer/step-timer';
 
 import { startTestRuntime } from '../../../test/support/test-runtime';
@@ -54,4 +55,13 @@ test('opens a version 1 tea timer', async () => {
     timeline: { stepDurationsMs: [120_000] },
     stepIndex: 0,
   });
+});
+
+test('counts the time of a paused version 1 pacer', async () => {
+  const { database } = await startWithSavedTimer(
+    'pacer',
+    '{"startPage":1,"pagesPerCue":1,"minutesPerCue":2,"stopwatch":{"startedAt":1803909600000,"intervals":[{"startedAt":1803909600000,"endedAt":1803909660000}],"resumedAt":null}}',
+  );
+
+  expect(getDayCounts(database, '2027-03-01').readingSec).toBe(60);
 });

@@ -10,8 +10,11 @@ import {
   timestampSchema,
 } from '@/lib/backup/value-schemas';
 import { MAX_MIX_NAME_LENGTH } from '@/lib/limits';
+import { MAX_BOOK_AUTHOR_LENGTH, MAX_BOOK_TITLE_LENGTH } from '@/lib/pacer/book';
+import { pageSchema } from '@/lib/pacer/pacer';
 import { PALETTE_IDS } from '@/lib/settings/settings';
 import {
+  focusLabelSchema,
   focusMinutesSchema,
   minutesPerCueSchema,
   pagesPerCueSchema,
@@ -21,11 +24,11 @@ const secondsByDaySchema = v.nullable(v.record(dayKeySchema, countSchema));
 
 export const bookSchema = v.object({
   id: idSchema,
-  title: v.string(),
-  author: v.nullable(v.string()),
-  pageCount: v.nullable(countSchema),
+  title: createTextSchema(1, MAX_BOOK_TITLE_LENGTH),
+  author: v.nullable(createTextSchema(1, MAX_BOOK_AUTHOR_LENGTH)),
+  pageCount: v.nullable(pageSchema),
   coverFileName: v.nullable(mediaFileNameSchema),
-  currentPage: countSchema,
+  currentPage: pageSchema,
   pagesPerCue: pagesPerCueSchema,
   minutesPerCue: minutesPerCueSchema,
   createdAt: timestampSchema,
@@ -50,7 +53,7 @@ export const readingSessionSchema = v.object({
 
 export const focusSessionSchema = v.object({
   id: idSchema,
-  label: v.nullable(v.string()),
+  label: focusLabelSchema,
   plannedMin: focusMinutesSchema,
   actualSec: countSchema,
   completed: v.boolean(),

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
+import { Text } from '@/components/ui/content/Text';
+import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
+import { colors, moduleColors, spacing } from '@/constants/theme';
+import type { Book } from '@/db/pacer/books';
+import { useLocale } from '@/hooks/ui/use-locale';
+import { describeBookPage } from '@/i18n/timer-text';
+
+import { openBook } from './book-navigation';
+import { BookCover } from './BookCover';
+
+type Props = { book: Book; width: number };
+
+export function BookTile({ book, width }: Props): ReactNode {
+  const { formatDate } = useLocale();
+  const { id, title, currentPage, pageCount, finishedAt } = book;
+  const caption = finishedAt === null ? describeBookPage(book) : formatDate(finishedAt, 'date');
+
+  return (
+    <ScalePressable
+      aria-label={`${title}, ${caption}`}
+      onPress={() => openBook(id)}
+      style={[styles.tile, { width }]}
+    >
+      <BookCover book={book} width={width} />
+      {finishedAt === null && pageCount !== null && (
+        <ProgressBar
+          label={caption}
+          value={currentPage}
+          total={pageCount}
+          color={moduleColors.pacer}
+          isContinuous
+        />
+      )}
+      <View>
+        <Text variant="caption" color={colors.text} numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="footnote">{caption}</Text>
+      </View>
+    </ScalePressable>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { gap: spacing.sm } });

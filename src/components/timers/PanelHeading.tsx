@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/content/Text';
+import { spacing } from '@/constants/theme';
+
+type Props = { title: string; detail?: string };
+
+export function PanelHeading({ title, detail }: Props): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Text role="heading" variant="bodyStrong">
+        {title}
+      </Text>
+      {detail && <Text variant="caption">{detail}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
+import { getCueIntervalMs } from '@/lib/pacer/pacer';
+import { getSessionProgress, type PacerSession } from '@/lib/pacer/pacer-session';
+import { formatCountdown } from '@/lib/time/format-duration';
+
+import { CountdownChip } from './CountdownChip';
+
+type Props = { session: PacerSession };
+
+/** Shows the expected page and the time to the next cue, until the goal is reached. */
+export function PacerCountdown({ session }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { expectedPage, sinceLastCueMs } = getSessionProgress(
+    session,
+    useElapsedMs(session.stopwatch),
+  );
+  const runningLabel = t('timers.countdown.running', {
+    name: t('pacer.page', { page: expectedPage }),
+    countdown: formatCountdown(getCueIntervalMs(session) - sinceLastCueMs),
+  });
+  const label = session.hasReachedGoal ? t('pacer.goal.reached') : runningLabel;
+  return (
+    <CountdownChip moduleId="pacer" label={label} hasEnded={session.hasReachedGoal} href="/pacer" />
+  );
+}
