@@ -9,14 +9,20 @@ export type SqlJsDatabase = {
   exportBytes: () => Uint8Array;
 };
 
+export type SqlJsConnectionWrapper = SqlJsDatabase & {
+  /** Closes the current connection, and keeps `database` valid on `nextConnection`. */
+  replaceConnection: (nextConnection: SqlJsConnection) => void;
+};
+
 /**
- * Wraps `connection` in drizzle with one cached statement per SQL text, as on a phone.
+ * Wraps `initialConnection` in drizzle with one cached statement per SQL text, as on a phone.
  * `onQuery` runs before each query.
  */
 export function wrapSqlJsConnection(
-  connection: SqlJsConnection,
+  initialConnection: SqlJsConnection,
   onQuery?: (source: string) => void,
-): SqlJsDatabase {
+): SqlJsConnectionWrapper {
+  let connection = initialConnection;
   const statements = new Map<string, Statement>();
 
   function prepareStatement(source: string): Partial<Statement> {
@@ -45,6 +51,12 @@ export function wrapSqlJsConnection(
       statements.clear();
       connection.run('PRAGMA foreign_keys = ON');
       return bytes;
+    },
+    replaceConnection(nextConnection) {
+      connection.close();
+      statements.clear();
+      connection = nextConnection;
+      connection.run('PRAGMA foreign_keys = ON');
     },
   };
 }

@@ -1,17 +1,11 @@
 import * as fc from 'fast-check';
 
 import { createSoundMix } from '@/db/ambience/sound-mixes';
-import { parseBackup } from '@/db/backup/parse-backup';
-import { readSnapshot } from '@/db/backup/read-snapshot';
-import { replaceAllData } from '@/db/backup/replace-all-data';
-import { serializeBackup } from '@/db/backup/serialize-backup';
 import { insertBrewLog, updateBrewLog } from '@/db/brew/brew-logs';
 import { insertCards } from '@/db/cards/insert-cards';
-import { saveFocusSession } from '@/db/focus/focus-sessions';
 import { moveCards } from '@/db/library/card-order';
 import { createFolder } from '@/db/library/folders';
 import { createSet } from '@/db/library/sets';
-import { saveReadingSession } from '@/db/pacer/reading-sessions';
 import { enqueueNewCards, listEligibleCards } from '@/db/review/new-card-queue';
 import { saveGrade } from '@/db/review/review-grades';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
@@ -27,12 +21,14 @@ import { PALETTE_IDS } from '@/lib/settings/settings';
 import { buildGradeRecord } from '@/lib/srs/grade-history';
 import { GRADES } from '@/lib/srs/types';
 import { getDayKey } from '@/lib/time/day-key';
-import { DAY_MS } from '@/lib/time/units';
-import { pauseStopwatch, startStopwatch } from '@/lib/timer/stopwatch';
+import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 
 import { seedEveryTable } from './builders/backup-builders';
-import { buildCards, seedSet } from './builders/library-builders';
+import { buildCards } from './builders/library-builders';
+import { seedFocusSession, seedReadingSession } from './builders/timer-builders';
+import { exportFile, restoreContent, startWithFiveCards } from './support/backup-runtime';
 import { dumpTables } from './support/backup-support';
+import { createTestServices } from './support/test-services';
 import { createTestTransaction } from './support/test-transaction';
 
 function selectItem(items, choice) {
@@ -49,10 +45,6 @@ function createRowAction(table, write) {
 
 function buildSessionTotals({ generateId, now }) {
   return { id: generateId(), startedAt: now, cardsSeen: 1, answerCount: 1, correct: 1 };
-}
-
-function buildStopwatch({ now }, elapsedMs) {
-  return pauseStopwatch(startStopwatch(now - elapsedMs), now);
 }
 
 /** Logs a brew at the limits of the calculator. */
@@ -111,16 +103,16 @@ const USER_ACTIONS = {
     restoreFromTrash(transaction, id),
   ),
   finishReading: (transaction, { choice }) =>
-    saveReadingSession(transaction, {
+    seedReadingSession(transaction, {
       startPage: 99_999,
       pagesPerCue: 10,
       minutesPerCue: 1.1,
-      stopwatch: buildStopwatch(transaction, choice),
+      durationMin: choice / MINUTE_MS,
     }),
   finishFocus: (transaction, { choice }) =>
-    saveFocusSession(transaction, {
+    seedFocusSession(transaction, {
       plannedMin: 180,
-      stopwatch: buildStopwatch(transaction, choice),
+      durationMin: choice / MINUTE_MS,
     }),
   logBrew,
   saveMix: (transaction, { choice, text }) =>
@@ -148,16 +140,15 @@ test('export then restore reproduces every table after any sequence of user acti
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { maxLength: 60, size: 'max' }),
     async (steps) => {
-      const source = await createTestTransaction();
+      const services = createTestServices();
+      const source = await createTestTransaction(services);
       seedEveryTable(source);
       for (const { actionName, now, ...input } of steps)
         USER_ACTIONS[actionName]({ ...source, now }, input);
-      const target = await createTestTransaction();
-      seedEveryTable(target);
-      seedSet(target, { cards: buildCards(2) });
+      // No trash entry has expired at this time.
+      const target = await startWithFiveCards({ now: Date.UTC(2020, 0, 1) });
 
-      const text = serializeBackup(readSnapshot(source.database), source.now);
-      replaceAllData(target, parseBackup(Buffer.from(text)));
+      await restoreContent(target, (await exportFile({ ...source, services })).bytes);
 
       expect(dumpTables(target.database)).toEqual(dumpTables(source.database));
     },

@@ -2,16 +2,20 @@ import { readFileSync } from 'node:fs';
 
 import { sql } from 'drizzle-orm';
 
-import { parseBackup } from '@/db/backup/parse-backup';
-import { readSnapshot } from '@/db/backup/read-snapshot';
-import { replaceAllData } from '@/db/backup/replace-all-data';
 import { migrateDatabase } from '@/db/migrate-database';
 import { searchLibrary } from '@/db/search/search-library';
 import { restoreFromTrash } from '@/db/trash/restore-from-trash';
 import { listTrashEntries } from '@/db/trash/trash-entries';
 import { startRuntime } from '@/stores/runtime';
 
-import { BACKUP_FIXTURE_PATH, dumpTables } from './support/backup-support';
+import {
+  listBackups,
+  restoreContent,
+  restoreLocalBackup,
+  storeVersion1Backup,
+} from './support/backup-runtime';
+import { dumpTables } from './support/backup-support';
+import { startTestRuntime } from './support/test-runtime';
 import { createTestServices } from './support/test-services';
 import { createTestTransaction } from './support/test-transaction';
 
@@ -30,9 +34,20 @@ function openDatabaseFixture() {
 }
 
 async function restoreBackupFixture() {
-  const transaction = await createTestTransaction();
-  replaceAllData(transaction, parseBackup(readFileSync(BACKUP_FIXTURE_PATH)));
-  return transaction;
+  const runtime = await startTestRuntime();
+  await restoreContent(runtime);
+  return runtime;
+}
+
+async function restoreStoredBackup(storeBackup) {
+  const runtime = await startTestRuntime({ configure: storeBackup });
+  await restoreLocalBackup(runtime, (await listBackups(runtime))[0]);
+  return runtime;
+}
+
+function storeDatabaseFixture({ backupStorage }) {
+  const bytes = Uint8Array.from(readFileSync(DATABASE_FIXTURE_PATH));
+  backupStorage.storedFiles.set(`automatic/1-${FIXTURE_TIME}-3-1-initial.db`, bytes);
 }
 
 const EXPECTED_CONTENTS = {
@@ -78,11 +93,13 @@ const EXPECTED_CONTENTS = {
 describe.each([
   ['backup', restoreBackupFixture],
   ['database', openDatabaseFixture],
+  ['local backup', () => restoreStoredBackup(storeVersion1Backup)],
+  ['database as a local backup', () => restoreStoredBackup(storeDatabaseFixture)],
 ])('the version 1 %s', (_, loadFixture) => {
   test.each(Object.entries(EXPECTED_CONTENTS))('keeps its %s', async (tableName, expected) => {
     const { database } = await loadFixture();
 
-    expect(readSnapshot(database)[tableName]).toMatchObject(expected);
+    expect(dumpTables(database)[tableName]).toMatchObject(expected);
   });
 });
 
@@ -94,17 +111,22 @@ test('the version 1 database keeps its running focus timer', async () => {
   expect(focusStore.getState().session).toMatchObject({ plannedMin: 50 });
 });
 
-test.each(['sets', 'cards', 'srs_states', 'trashed_sets', 'trashed_cards', 'trashed_srs_states'])(
-  'the migration and the backup upgrade give the same %s',
-  async (tableName) => {
-    const migrated = await openDatabaseFixture();
-    const restored = await restoreBackupFixture();
+test.each([
+  'sets',
+  'cards',
+  'srsStates',
+  'trashEntries',
+  'trashedSets',
+  'trashedCards',
+  'trashedSrsStates',
+])('the migration and the backup upgrade give the same %s', async (tableName) => {
+  const migrated = await openDatabaseFixture();
+  const restored = await restoreBackupFixture();
 
-    expect(dumpTables(migrated.database)[tableName]).toEqual(
-      dumpTables(restored.database)[tableName],
-    );
-  },
-);
+  expect(dumpTables(migrated.database)[tableName]).toEqual(
+    dumpTables(restored.database)[tableName],
+  );
+});
 
 test('search finds a card restored from the version 1 trash', async () => {
   const transaction = await openDatabaseFixture();
@@ -141,6 +163,6 @@ test.each([
 
     await migrateDatabase(database);
 
-    expect(readSnapshot(database)[tableName][0]).toMatchObject(expected);
+    expect(dumpTables(database)[tableName][0]).toMatchObject(expected);
   },
 );

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { colors, spacing } from '@/constants/theme';
 import { DAY_MS } from '@/lib/time/units';
+import { resetDatabase } from '@/stores/backup/recover-database';
 import type { LaunchStore } from '@/stores/launch-store';
 
 import { BILLING_OUTCOMES, type BillingOutcome } from '../billing.fake';
@@ -15,7 +16,7 @@ import { insertSampleData } from '../sample-data/insert-sample-data';
 export type DevMenuProps = { services: DevServices; launchStore: LaunchStore };
 
 export function DevMenu({ services, launchStore }: DevMenuProps): ReactNode {
-  const { billing, clock, databaseFile } = services;
+  const { billing, clock } = services;
   const { runtime, launchApp } = useStore(launchStore);
   const [selectedOutcome, setSelectedOutcome] = useState(billing.getOutcome);
 
@@ -39,7 +40,7 @@ export function DevMenu({ services, launchStore }: DevMenuProps): ReactNode {
     clock.reset();
     billing.setOwnership(false);
     selectOutcome('succeed');
-    await Promise.all([databaseFile.archive(), AsyncStorage.clear()]);
+    await Promise.all([resetDatabase(services), AsyncStorage.clear()]);
     // A remounted router would return to the address at which the page was loaded.
     if (Platform.OS === 'web') location.assign('/');
     else await launchApp();

@@ -1,29 +1,20 @@
-import { Asset } from 'expo-asset';
-import * as indexedDb from 'idb-keyval';
-import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
-import wasmAsset from 'sql.js/dist/sql-wasm-browser.wasm';
-
-import type { DatabaseFile } from '@/services/database/database-file';
-
-import { wrapSqlJsConnection } from '../sql-js-database';
+import { backupStore } from './preview-backup-storage';
+import { createIndexedDbFileStore, loadSqlJs } from './preview-sql-js';
 import { DATABASE_KEY } from './storage-keys';
+import { createSqlJsDatabaseFile } from '../sql-js-storage';
+
+const databaseStore = createIndexedDbFileStore();
+
+function saveAfterCommit(source: string): void {
+  if (!/^commit$/i.test(source)) return;
+  // The microtask runs once the synchronous transaction has ended.
+  queueMicrotask(() => databaseStore.writeFile(DATABASE_KEY, previewDatabaseFile.exportBytes()));
+}
 
 /** SQLite compiled to WebAssembly, saved to IndexedDB after each commit. */
-export const previewDatabaseFile: DatabaseFile = {
-  async open() {
-    const [sqlJs, bytes] = await Promise.all([
-      initSqlJs({ locateFile: () => Asset.fromModule(wasmAsset).uri }),
-      indexedDb.get<Uint8Array>(DATABASE_KEY),
-    ]);
-    const { database, exportBytes } = wrapSqlJsConnection(new sqlJs.Database(bytes), (source) => {
-      // The microtask runs once the synchronous transaction has ended.
-      if (/^commit$/i.test(source))
-        queueMicrotask(() => indexedDb.set(DATABASE_KEY, exportBytes()));
-    });
-    return database;
-  },
-  async archive() {
-    await indexedDb.set(`archived-${Date.now()}.db`, await indexedDb.get(DATABASE_KEY));
-    await indexedDb.del(DATABASE_KEY);
-  },
-};
+export const previewDatabaseFile = createSqlJsDatabaseFile({
+  loadSqlJs,
+  databaseStore,
+  backupStore,
+  onQuery: saveAfterCommit,
+});

@@ -15,6 +15,12 @@ function seed(transaction) {
     folderName: 'Spanish',
     cards: buildCards(120),
   });
+  seedSet(transaction, {
+    id: 'set-4',
+    name: 'Anatomy',
+    cards: [{ front: '', back: 'Femur', frontMedia: ['a.jpg'] }],
+  });
+  moveCardsToTrash(backdate(1), ['set-4-card-1']);
   moveFolderToTrash(backdate(0), 'folder-2');
   moveSetToTrash(backdate(12), 'set-2');
   moveCardsToTrash(backdate(28), ['set-1-card-1', 'set-1-card-2', 'set-1-card-3']);

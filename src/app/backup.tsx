@@ -1,49 +1,46 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupFailureNotice } from '@/components/backup/BackupFailureNotice';
 import { BackupIntro } from '@/components/backup/BackupIntro';
+import { ExportButton } from '@/components/backup/ExportButton';
 import { FailureDialog } from '@/components/backup/FailureDialog';
 import { RestoreOptions } from '@/components/backup/RestoreOptions';
-import { Button } from '@/components/ui/buttons/Button';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
-import { icons } from '@/constants/icons';
-import { countCurrentRecords } from '@/db/backup/record-counts';
+import { countRecords } from '@/db/backup/record-counts';
 import { useBackupTasks } from '@/hooks/backup/use-backup-tasks';
+import { useLocalBackups } from '@/hooks/backup/use-local-backups';
 import { useDatabaseCheck } from '@/hooks/runtime/use-database-check';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { exportBackup } from '@/stores/backup/export-backup';
 import { restoreBackup } from '@/stores/backup/restore-backup';
 
 export default function BackupScreen(): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const currentCounts = useQuery(countCurrentRecords);
-  const tasks = useBackupTasks(runtime.services);
-  const { runningTask, failure, runTask, setFailure } = tasks;
-  useDatabaseCheck(failure !== null && failure.validationFailure === undefined);
+  const { services, backupStore, jobStore } = runtime;
+  const currentCounts = useQuery(countRecords);
+  const localBackups = useLocalBackups(services, backupStore);
+  const tasks = useBackupTasks(services, jobStore);
+  const { failure, setFailure } = tasks;
+  useDatabaseCheck(failure !== null && failure.kind !== 'read');
 
   return (
     <Screen
       header={<Header title={t('backup.title')} fallbackHref="/settings" />}
-      footer={
-        <Button
-          label={t('backup.export')}
-          symbol={icons.share}
-          isLoading={runningTask?.kind === 'export'}
-          onPress={() => runTask({ kind: 'export' }, () => exportBackup(runtime))}
-        />
-      }
+      footer={<ExportButton tasks={tasks} />}
     >
       <ScrollContent>
+        <BackupFailureNotice lastSavedAt={localBackups.listing.automatic[0]?.createdAt} />
         <BackupIntro counts={currentCounts} />
         <RestoreOptions
-          services={runtime.services}
+          services={services}
           tasks={tasks}
+          localBackups={localBackups}
           currentCounts={currentCounts}
-          onRestore={(backup) => restoreBackup(runtime, backup)}
+          onRestore={(backup, reportProgress) => restoreBackup(runtime, backup, reportProgress)}
         />
       </ScrollContent>
       {failure && <FailureDialog failure={failure} onClose={() => setFailure(null)} />}

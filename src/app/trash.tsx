@@ -21,7 +21,7 @@ export default function TrashScreen(): ReactNode {
   return (
     <Screen
       header={<Header title={t('trash.title')} fallbackHref="/library" />}
-      footer={hasEntries && <EmptyTrashButton entryCount={entries.length} />}
+      footer={hasEntries && <EmptyTrashButton entryIds={entries.map(({ id }) => id)} />}
     >
       {hasEntries ? (
         <TrashList entries={entries} />

@@ -5,16 +5,29 @@ import type { Database } from './database';
 import migrations from './migrations/migrations';
 import { backfillSearchText } from './trash/backfill-search-text';
 
+/** Returns the number of migrations that `database` has completed. */
+function readSchemaVersion(database: Database): number {
+  return database.all<{ user_version: number }>(sql`PRAGMA user_version`)[0]?.user_version ?? 0;
+}
+
+/** Returns `false` for a new or empty file. */
+export function hasTables(database: Database): boolean {
+  return database.all(sql`select 1 from sqlite_master where name = 'cards'`).length > 0;
+}
+
+export function hasNewerSchema(database: Database): boolean {
+  return readSchemaVersion(database) > migrations.journal.entries.length;
+}
+
 /**
  * Applies pending migrations and enables foreign keys. Keys stay off during a migration, because
  * rebuilding a parent table would otherwise cascade to its children.
  */
 export async function migrateDatabase(database: Database): Promise<void> {
   const migrationCount = migrations.journal.entries.length;
-  const [versionRow] = database.all<{ user_version: number }>(sql`PRAGMA user_version`);
 
   // `foreign_key_check` reads every row, so an up-to-date database skips it at start-up.
-  if (versionRow?.user_version !== migrationCount) {
+  if (readSchemaVersion(database) !== migrationCount) {
     database.run(sql`PRAGMA foreign_keys = OFF`);
     await migrate(database as Parameters<typeof migrate>[0], migrations);
     database.transaction(() => backfillSearchText(database));

@@ -1,5 +1,5 @@
 import type { TableName } from '@/db/backup/backup-tables';
-import type { BackupValidationFailure, ValuePath } from '@/lib/backup/backup-error';
+import type { BackupErrorDetail, ValuePath } from '@/lib/backup/backup-error';
 import { BYTES_PER_MEGABYTE, MAX_BACKUP_BYTES } from '@/lib/limits';
 
 import { backup } from './en/backup';
@@ -21,20 +21,23 @@ function describeRecord([tableName, index]: ValuePath): string {
   return i18n.t('backup.records.numbered', { name, number });
 }
 
-/** Says what is wrong with a backup, and where. */
-export function describeBackupFailure(validationFailure: BackupValidationFailure): string {
-  if ('path' in validationFailure) {
-    const field = validationFailure.path.findLast((key) => typeof key === 'string') ?? '';
-    return i18n.t(`backup.validationFailures.${validationFailure.cause}`, {
-      record: describeRecord(validationFailure.path),
+/** Says what is wrong, and for an invalid backup also where. */
+export function describeBackupFailure(detail: BackupErrorDetail): string {
+  if ('path' in detail) {
+    const field = detail.path.findLast((key) => typeof key === 'string') ?? '';
+    return i18n.t(`backup.causes.${detail.cause}`, {
+      record: describeRecord(detail.path),
       field: field.slice(0, MAX_FIELD_LENGTH),
     });
   }
-  if (validationFailure.cause === 'newerFormat') {
-    return i18n.t('backup.validationFailures.newerFormat', {
-      formatVersion: validationFailure.formatVersion,
-    });
+  if (detail.cause === 'newerFormat') {
+    return i18n.t('backup.causes.newerFormat', { formatVersion: detail.formatVersion });
   }
-  const limitMb = MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE;
-  return i18n.t(`backup.validationFailures.${validationFailure.cause}`, { limitMb });
+  if (detail.cause === 'insufficientSpace') {
+    const missingMb = Math.ceil(detail.missingBytes / BYTES_PER_MEGABYTE);
+    return i18n.t('backup.causes.insufficientSpace', { missingMb });
+  }
+  return i18n.t(`backup.causes.${detail.cause}`, {
+    limitMb: MAX_BACKUP_BYTES / BYTES_PER_MEGABYTE,
+  });
 }

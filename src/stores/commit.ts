@@ -1,4 +1,6 @@
+import { incrementCommitCount } from '@/db/backup/data-version';
 import type { Database, Transaction } from '@/db/database';
+import { isCorruptionError } from '@/db/is-database-intact';
 import { CardLimitError } from '@/db/pro/card-limit-error';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
@@ -7,12 +9,13 @@ import type { EntitlementStore } from './pro/entitlement-store';
 import type { RevisionStore } from './revision-store';
 import type { Toast } from './toast-store';
 
-type CommitResult<Value> =
+export type CommitResult<Value> =
   { isCommitted: true; value: Value } | { isCommitted: false; cause: 'cardLimit' | 'writeFailed' };
 
 /**
  * Runs the synchronous `write` in one transaction and refreshes the focused screen. A failure rolls
- * everything back. `writeFailed` shows an error toast; the caller presents `cardLimit`.
+ * everything back. `writeFailed` shows an error toast, or the recovery screen if the database is
+ * damaged; the caller presents `cardLimit`.
  */
 export type Commit = <Value>(write: (transaction: Transaction) => Value) => CommitResult<Value>;
 
@@ -22,6 +25,7 @@ type Dependencies = {
   entitlementStore: EntitlementStore;
   revisionStore: RevisionStore;
   showToast: (toast: Toast) => void;
+  reportDatabaseDamage: () => void;
 };
 
 export function createCommit({
@@ -30,17 +34,24 @@ export function createCommit({
   entitlementStore,
   revisionStore,
   showToast,
+  reportDatabaseDamage,
 }: Dependencies): Commit {
   return <Value>(write: (transaction: Transaction) => Value): CommitResult<Value> => {
     const { clock, generateId, logError } = services;
     const { isPro } = entitlementStore.getState();
+    const transaction = { database, now: clock.now(), isPro, generateId };
     let value: Value;
     try {
-      value = database.transaction(() => write({ database, now: clock.now(), isPro, generateId }));
+      value = database.transaction(() => {
+        // Starting with a write also makes SQLite wait for a restore's lock instead of failing.
+        incrementCommitCount(transaction);
+        return write(transaction);
+      });
     } catch (error) {
       if (error instanceof CardLimitError) return { isCommitted: false, cause: 'cardLimit' };
       logError(error);
-      showToast({ message: i18n.t('common.saveFailed'), tone: 'error' });
+      if (isCorruptionError(error)) reportDatabaseDamage();
+      else showToast({ message: i18n.t('common.saveFailed'), tone: 'error' });
       return { isCommitted: false, cause: 'writeFailed' };
     }
     revisionStore.getState().incrementRevision();

@@ -17,6 +17,8 @@ export type CoreRuntime = {
   database: Database;
   commit: Commit;
   showToast: (toast: Toast) => void;
+  /** Stops this runtime and shows the recovery screen. */
+  reportDatabaseDamage: () => void;
   lifecycle: Lifecycle;
   entitlementStore: EntitlementStore;
   jobStore: JobStore;
@@ -30,13 +32,21 @@ export function createCoreRuntime(
   services: Services,
   database: Database,
   cachedEntitlement: Entitlement | null,
+  reportDatabaseDamage: () => void,
 ): CoreRuntime {
   const entitlementStore = createEntitlementStore(services, cachedEntitlement);
   const notificationStore = createNotificationStore(services);
   const revisionStore = createRevisionStore(services);
   const toastStore = createToastStore();
   const { showToast } = toastStore.getState();
-  const commit = createCommit({ services, database, entitlementStore, revisionStore, showToast });
+  const commit = createCommit({
+    services,
+    database,
+    entitlementStore,
+    revisionStore,
+    showToast,
+    reportDatabaseDamage,
+  });
   const settingsStore = createSettingsStore(database, commit);
 
   const lifecycle = createLifecycle(services);
@@ -48,6 +58,7 @@ export function createCoreRuntime(
     database,
     commit,
     showToast,
+    reportDatabaseDamage,
     lifecycle,
     entitlementStore,
     jobStore: createJobStore(services),

@@ -1,8 +1,10 @@
-import { migrateDatabase } from '@/db/migrate-database';
+import { hasTables, migrateDatabase } from '@/db/migrate-database';
 import type { Services } from '@/services/services';
 
 import { createAnkiImportStore, type AnkiImportStore } from './anki/anki-import-store';
-import { startAutomaticBackups } from './backup/automatic-backups';
+import { createBackupStore, type BackupStore } from './backup/backup-store';
+import { assertFirstLaunch } from './backup/recover-database';
+import { startCleaning } from './backup/start-up-cleaning';
 import { createBrewStores, type BrewStores } from './brew/brew-stores';
 import { createCoreRuntime, type CoreRuntime } from './core-runtime';
 import { createImportStores, type ImportStores } from './import/import-stores';
@@ -16,7 +18,7 @@ import { startTrashExpiry } from './trash/trash-expiry';
 export type Runtime = CoreRuntime &
   TimerStores &
   BrewStores &
-  ImportStores & { ankiImportStore: AnkiImportStore };
+  ImportStores & { ankiImportStore: AnkiImportStore; backupStore: BackupStore };
 
 /** Refreshes the state that other processes own. Start-up does not wait for it. */
 function refreshExternalState({ entitlementStore, notificationStore }: CoreRuntime): void {
@@ -25,14 +27,18 @@ function refreshExternalState({ entitlementStore, notificationStore }: CoreRunti
 }
 
 /** Opens and migrates the database, then creates the stores. Rejects if the database fails. */
-export async function startRuntime(services: Services): Promise<Runtime> {
+export async function startRuntime(
+  services: Services,
+  onDatabaseDamage: () => void,
+): Promise<Runtime> {
   const [database, cachedEntitlement] = await Promise.all([
     services.databaseFile.open(),
     readCachedEntitlement(services),
   ]);
+  if (!hasTables(database)) await assertFirstLaunch(services);
   await migrateDatabase(database);
 
-  const core = createCoreRuntime(services, database, cachedEntitlement);
+  const core = createCoreRuntime(services, database, cachedEntitlement, onDatabaseDamage);
   try {
     const runtime = {
       ...core,
@@ -40,11 +46,12 @@ export async function startRuntime(services: Services): Promise<Runtime> {
       ...createBrewStores(core),
       ...createImportStores(core),
       ankiImportStore: createAnkiImportStore(core),
+      backupStore: createBackupStore(core),
     };
     startNewCardQueue(core);
     startTrashExpiry(core);
     startDailyReminder(core);
-    startAutomaticBackups(core);
+    startCleaning(core);
     refreshExternalState(core);
     core.lifecycle.onForeground(() => refreshExternalState(core));
     return runtime;

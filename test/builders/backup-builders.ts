@@ -2,10 +2,8 @@ import { createSoundMix } from '@/db/ambience/sound-mixes';
 import { insertBrewLog, updateBrewLog } from '@/db/brew/brew-logs';
 import { listCards } from '@/db/cards/cards';
 import { insertCards } from '@/db/cards/insert-cards';
-import { saveFocusSession } from '@/db/focus/focus-sessions';
 import { createFolder } from '@/db/library/folders';
 import { createSet, updateSet } from '@/db/library/sets';
-import { saveReadingSession } from '@/db/pacer/reading-sessions';
 import { enqueueNewCards } from '@/db/review/new-card-queue';
 import { saveGrade } from '@/db/review/review-grades';
 import { writeSettings } from '@/db/settings/settings';
@@ -13,8 +11,8 @@ import { saveStudyProgress } from '@/db/study/study-progress';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 import { buildGradeRecord } from '@/lib/srs/grade-history';
 import { createSrsState } from '@/lib/srs/schedule-review';
-import { MINUTE_MS } from '@/lib/time/units';
-import { pauseStopwatch, startStopwatch } from '@/lib/timer/stopwatch';
+
+import { seedFocusSession, seedReadingSession } from './timer-builders';
 
 /** Leaves one card at each stage in the library, and one scheduled card in the trash. */
 function seedLibrary(transaction) {
@@ -53,9 +51,8 @@ export function seedEveryTable(transaction) {
   const { now } = transaction;
   seedLibrary(transaction);
 
-  const stopwatch = pauseStopwatch(startStopwatch(now - 25 * MINUTE_MS), now);
-  saveReadingSession(transaction, { startPage: 40, pagesPerCue: 1, minutesPerCue: 2.5, stopwatch });
-  saveFocusSession(transaction, { plannedMin: 25, stopwatch });
+  seedReadingSession(transaction);
+  seedFocusSession(transaction);
 
   const recipe = { methodId: 'v60', coffeeG: 20, waterMl: 320, yieldMl: 280, ratio: 16 };
   const logId = insertBrewLog(transaction, recipe, now);

@@ -1,20 +1,18 @@
-export function createFakeBackupStorage() {
-  const directories = { automatic: new Map(), beforeRestore: new Map() };
+import initSqlJs from 'sql.js/dist/sql-wasm.js';
 
+import { createWriteFailures, spyOnMethods } from './database-file.fake';
+import { createMemoryFileStore } from '../../dev/memory-file-store';
+import { createSqlJsBackupStorage } from '../../dev/sql-js-storage';
+
+/** `storedFiles` maps each path, such as "automatic/1-0-3.json", to its bytes. */
+export function createFakeBackupStorage() {
+  const storedFiles = new Map();
+  const fileStore = createMemoryFileStore(storedFiles);
+  const { throwOnFailingQuery, failWrites } = createWriteFailures();
   return {
-    listFiles: jest.fn(async (kind) =>
-      [...directories[kind]].map(([name, bytes]) => ({
-        name,
-        sizeBytes: bytes.length,
-        readBytes: async () => bytes,
-      })),
-    ),
-    writeFile: jest.fn(async (kind, fileName, text) => {
-      if (directories[kind].has(fileName)) throw new Error(`File "${fileName}" already exists`);
-      directories[kind].set(fileName, Uint8Array.from(Buffer.from(text)));
-    }),
-    deleteFile: jest.fn(async (kind, fileName) => {
-      directories[kind].delete(fileName);
-    }),
+    ...spyOnMethods(createSqlJsBackupStorage(initSqlJs, fileStore, throwOnFailingQuery)),
+    storedFiles,
+    fileStore,
+    failWrites,
   };
 }

@@ -1,30 +1,23 @@
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
 
-import { wrapSqlJsConnection } from '../../dev/sql-js-database';
+import { createMemoryFileStore } from '../../dev/memory-file-store';
+import { DATABASE_KEY } from '../../dev/preview/storage-keys';
+import { createSqlJsDatabaseFile } from '../../dev/sql-js-storage';
 
 const WRITE_PATTERN = /^(insert|update|delete)/i;
 
-/** An in-memory SQLite file whose contents survive `open`, as across an app restart. */
-export function createFakeDatabaseFile(initialBytes?) {
-  let bytes = initialBytes;
-  let connection = null;
+export function spyOnMethods(service) {
+  return Object.fromEntries(
+    Object.entries(service).map(([name, method]) => [name, jest.fn(method)]),
+  );
+}
+
+export function createWriteFailures() {
   let failingPattern = null;
-
-  function throwOnFailingQuery(source) {
-    if (failingPattern?.test(source)) throw new Error('database or disk is full');
-  }
-
   return {
-    open: jest.fn(async () => {
-      const sqlJs = await initSqlJs();
-      connection ??= wrapSqlJsConnection(new sqlJs.Database(bytes), throwOnFailingQuery);
-      return connection.database;
-    }),
-    archive: jest.fn(async () => {
-      bytes = undefined;
-      connection = null;
-    }),
-    exportBytes: () => connection.exportBytes(),
+    throwOnFailingQuery(source) {
+      if (failingPattern?.test(source)) throw new Error('database or disk is full');
+    },
     /** Makes each statement whose SQL text matches `pattern` fail as on a full disk. */
     failWrites(pattern = WRITE_PATTERN) {
       failingPattern = pattern;
@@ -33,4 +26,16 @@ export function createFakeDatabaseFile(initialBytes?) {
       failingPattern = null;
     },
   };
+}
+
+/** An in-memory SQLite file whose contents survive `open`, as across an app restart. */
+export function createFakeDatabaseFile(initialBytes, backupStorage) {
+  const { throwOnFailingQuery, failWrites, allowWrites } = createWriteFailures();
+  const databaseFile = createSqlJsDatabaseFile({
+    loadSqlJs: initSqlJs,
+    databaseStore: createMemoryFileStore(new Map([[DATABASE_KEY, initialBytes]])),
+    backupStore: backupStorage.fileStore,
+    onQuery: throwOnFailingQuery,
+  });
+  return { ...spyOnMethods(databaseFile), failWrites, allowWrites };
 }

@@ -18,6 +18,15 @@ export function createFakeFiles() {
       pickedFile = createMemoryFile(name, content, sizeBytes);
       return pickedFile;
     },
+    createOutputFile: jest.fn((file) => {
+      const chunks = [];
+      return {
+        appendBytes: (bytes) => chunks.push(bytes),
+        share: async () => sharedFiles.push({ ...file, bytes: Buffer.concat(chunks) }),
+        discard: jest.fn(),
+      };
+    }),
+    clearCache: jest.fn(),
     getFreeSpaceBytes: jest.fn(() => Infinity),
     pickFile: jest.fn(async () => pickedFile),
     shareFile: jest.fn(async (file) => {

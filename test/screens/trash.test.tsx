@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { countSetCards } from '@/db/cards/cards';
-import { moveSetToTrash } from '@/db/trash/move-to-trash';
+import { moveCardsToTrash, moveSetToTrash } from '@/db/trash/move-to-trash';
 import { countTrashEntries, listTrashEntries } from '@/db/trash/trash-entries';
 import { DAY_MS } from '@/lib/time/units';
 
@@ -31,6 +31,18 @@ test('explains an empty trash', async () => {
   await renderApp({ path: '/trash' });
 
   expect(screen.getByText('Nothing to restore')).toBeOnTheScreen();
+});
+
+test('names a card that has only a picture', async () => {
+  await renderApp({
+    path: '/trash',
+    seed(transaction) {
+      seedSet(transaction, { cards: [{ front: '', back: '', frontMedia: ['a.jpg'] }] });
+      moveCardsToTrash(transaction, ['set-1-card-1']);
+    },
+  });
+
+  expect(screen.getByRole('button', { name: 'Restore Card without text' })).toBeOnTheScreen();
 });
 
 test('counts down the remaining days', async () => {

@@ -6,15 +6,19 @@ import { Icon } from '@/components/ui/content/Icon';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
-import { TaskRow } from '@/components/ui/lists/TaskRow';
 import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
+import { JobDialog } from '@/components/ui/overlays/JobDialog';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
-import type { Backup } from '@/db/backup/backup-schema';
 import { useBackupTasks } from '@/hooks/backup/use-backup-tasks';
+import { useLocalBackups } from '@/hooks/backup/use-local-backups';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import type { Services } from '@/services/services';
-import { rebuildDatabase } from '@/stores/backup/restore-backup';
+import { recoverDatabase, resetDatabase } from '@/stores/backup/recover-database';
+import type { StagedBackup } from '@/stores/backup/stage-backup';
+import { createJobStore } from '@/stores/job-store';
 
 import { FailureDialog } from './FailureDialog';
 import { RecoverySuccessScreen } from './RecoverySuccessScreen';
@@ -22,38 +26,40 @@ import { RestoreOptions } from './RestoreOptions';
 
 type Props = { services: Services; onRetry: () => Promise<void> };
 
-/** Shown instead of the app when the database cannot be opened or migrated. */
+/** Shown instead of the app when the database is damaged or lost, or cannot be migrated. */
 export function DatabaseErrorScreen({ services, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
-  const tasks = useBackupTasks(services);
-  const { runningTask, failure, runTask, setFailure } = tasks;
+  const [jobStore] = useState(() => createJobStore(services));
+  const localBackups = useLocalBackups(services);
+  const tasks = useBackupTasks(services, jobStore);
+  const { failure, reportError, setFailure } = tasks;
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   const [isRecovered, setIsRecovered] = useState(false);
-  const isLaunching = runningTask?.kind === 'retry';
+  const [isLaunching, setIsLaunching] = useState(false);
 
-  async function relaunchApp(): Promise<void> {
+  const retryLaunch = useSingleFlight(async () => {
+    setIsLaunching(true);
     await onRetry();
     // A successful launch unmounts this screen, so only a failed one shows the message.
-    setFailure({ kind: 'retry' });
+    setIsLaunching(false);
     setIsRecovered(false);
-  }
+    setFailure({ kind: 'retry' });
+  });
 
-  function retryLaunch(): Promise<void> {
-    return runTask({ kind: 'retry' }, relaunchApp);
-  }
-
-  async function recoverFromBackup(backup: Backup): Promise<void> {
-    await rebuildDatabase(services, backup);
+  async function recoverFromBackup(backup: StagedBackup): Promise<void> {
+    await recoverDatabase(services, backup);
     setIsRecovered(true);
   }
 
-  function confirmReset(): Promise<void> {
+  const confirmReset = useSingleFlight(async () => {
     setIsConfirmingReset(false);
-    return runTask({ kind: 'reset' }, async () => {
-      await services.databaseFile.archive();
-      await relaunchApp();
-    });
-  }
+    try {
+      await resetDatabase(services);
+      await retryLaunch();
+    } catch (error) {
+      reportError('reset', error);
+    }
+  });
 
   if (isRecovered)
     return <RecoverySuccessScreen isLaunching={isLaunching} onLaunch={retryLaunch} />;
@@ -70,15 +76,15 @@ export function DatabaseErrorScreen({ services, onRetry }: Props): ReactNode {
         <RestoreOptions
           services={services}
           tasks={tasks}
+          localBackups={localBackups}
           currentCounts={null}
           onRestore={recoverFromBackup}
         />
         <ListSection>
-          <TaskRow
+          <ListRow
             title={t('backup.databaseError.reset.action')}
             subtitle={t('backup.databaseError.reset.hint')}
             symbol={icons.repeat}
-            isLoading={runningTask?.kind === 'reset'}
             onPress={() => setIsConfirmingReset(true)}
           />
         </ListSection>
@@ -94,6 +100,7 @@ export function DatabaseErrorScreen({ services, onRetry }: Props): ReactNode {
         />
       )}
       {failure && <FailureDialog failure={failure} onClose={() => setFailure(null)} />}
+      <JobDialog jobStore={jobStore} />
     </Screen>
   );
 }

@@ -8,11 +8,9 @@ import { describeBackupFailure } from '@/i18n/describe-backup-failure';
 
 type Props = { failure: BackupFailure; onClose: () => void };
 
-export function FailureDialog({ failure: { kind, validationFailure }, onClose }: Props): ReactNode {
+export function FailureDialog({ failure: { kind, detail }, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const reason = validationFailure
-    ? describeBackupFailure(validationFailure)
-    : t(`backup.failures.${kind}.advice`);
+  const reason = detail ? describeBackupFailure(detail) : t(`backup.failures.${kind}.advice`);
   return (
     <Dialog
       title={t(`backup.failures.${kind}.title`)}

@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
 import { TaskRow } from '@/components/ui/lists/TaskRow';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
 import type { BackupListing } from '@/hooks/backup/use-local-backups';
-import type { ReadableFile } from '@/lib/files/readable-file';
+import type { BackupKind } from '@/lib/backup/retention';
 import { formatDate } from '@/lib/time/format-date';
-import type { BackupKind } from '@/services/backup-storage/backup-storage';
 import type { DeviceLocale } from '@/services/device/device';
+import type { LocalBackup } from '@/stores/backup/local-backups';
 
 const KIND_SYMBOLS = { automatic: icons.history, beforeRestore: icons.undo };
 
@@ -17,17 +18,10 @@ type Props = {
   kind: BackupKind;
   listing: BackupListing;
   locale: DeviceLocale;
-  loadingFileName?: string;
-  onSelect: (file: ReadableFile) => void;
+  onSelect: (backup: LocalBackup) => void;
 };
 
-export function LocalBackupSection({
-  kind,
-  listing,
-  locale,
-  loadingFileName,
-  onSelect,
-}: Props): ReactNode {
+export function LocalBackupSection({ kind, listing, locale, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
   const isLoading = listing.status === 'loading';
   return (
@@ -35,17 +29,16 @@ export function LocalBackupSection({
       title={t(`backup.local.${kind}.title`)}
       footnote={t(`backup.local.${kind}.footnote`)}
     >
-      {listing[kind].map(({ file, createdAt, cardCount }) => (
-        <TaskRow
-          key={file.name}
-          title={formatDate(createdAt, 'date', locale)}
+      {listing[kind].map((backup) => (
+        <ListRow
+          key={backup.path}
+          title={formatDate(backup.createdAt, 'date', locale)}
           subtitle={t('backup.local.details', {
-            time: formatDate(createdAt, 'time', locale),
-            count: cardCount,
+            time: formatDate(backup.createdAt, 'time', locale),
+            count: backup.cardCount,
           })}
           symbol={KIND_SYMBOLS[kind]}
-          isLoading={file.name === loadingFileName}
-          onPress={() => onSelect(file)}
+          onPress={() => onSelect(backup)}
         />
       ))}
       {listing[kind].length === 0 && (

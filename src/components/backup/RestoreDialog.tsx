@@ -6,21 +6,21 @@ import { Button } from '@/components/ui/buttons/Button';
 import { Text } from '@/components/ui/content/Text';
 import { Dialog } from '@/components/ui/overlays/Dialog';
 import { DialogButtons } from '@/components/ui/overlays/DialogButtons';
-import { spacing } from '@/constants/theme';
-import type { Backup } from '@/db/backup/backup-schema';
-import { countBackupRecords, type RecordCounts } from '@/db/backup/record-counts';
+import { colors, spacing } from '@/constants/theme';
+import type { RecordCounts } from '@/db/backup/record-counts';
+import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import { formatDate } from '@/lib/time/format-date';
 import type { DeviceLocale } from '@/services/device/device';
+import type { StagedBackup } from '@/stores/backup/stage-backup';
 
 import { CountComparison } from './CountComparison';
 
 type Props = {
   /** `rebuild` replaces a database that cannot be opened. */
   kind: 'restore' | 'rebuild';
-  backup: Backup;
+  backup: StagedBackup;
   currentCounts: RecordCounts | null;
   locale: DeviceLocale;
-  isRestoring: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 };
@@ -30,15 +30,15 @@ export function RestoreDialog({
   backup,
   currentCounts,
   locale,
-  isRestoring,
   onConfirm,
   onCancel,
 }: Props): ReactNode {
   const { t } = useTranslation();
-
-  function cancelUnlessRestoring(): void {
-    if (!isRestoring) onCancel();
-  }
+  // Only the first choice counts, because cancelling deletes the files that a restore needs.
+  const submitChoice = useSingleFlight((onChoice: () => void) => {
+    onChoice();
+    return true;
+  });
 
   return (
     <Dialog
@@ -47,29 +47,26 @@ export function RestoreDialog({
         date: formatDate(backup.createdAt, 'date', locale),
         time: formatDate(backup.createdAt, 'time', locale),
       })}
-      onClose={cancelUnlessRestoring}
+      onClose={() => submitChoice(onCancel)}
     >
       <View style={styles.details}>
-        <CountComparison backupCounts={countBackupRecords(backup)} currentCounts={currentCounts} />
+        <CountComparison backupCounts={backup.counts} currentCounts={currentCounts} />
+        {backup.missingMediaCount > 0 && (
+          <Text variant="footnote" color={colors.warning} isCentered>
+            {t('backup.confirmation.missingMedia', { count: backup.missingMediaCount })}
+          </Text>
+        )}
         <Text variant="footnote" isCentered>
           {t(`backup.confirmation.${kind}.consequence`)}
         </Text>
       </View>
       <DialogButtons>
         <Button
-          label={t(
-            isRestoring ? 'backup.confirmation.restoring' : `backup.confirmation.${kind}.confirm`,
-          )}
+          label={t(`backup.confirmation.${kind}.confirm`)}
           variant={kind === 'restore' ? 'danger' : 'primary'}
-          isLoading={isRestoring}
-          onPress={onConfirm}
+          onPress={() => submitChoice(onConfirm)}
         />
-        <Button
-          label={t('common.cancel')}
-          variant="text"
-          isDisabled={isRestoring}
-          onPress={onCancel}
-        />
+        <Button label={t('common.cancel')} variant="text" onPress={() => submitChoice(onCancel)} />
       </DialogButtons>
     </Dialog>
   );

@@ -2,16 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/feedback/Notice';
+import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
-import { TaskRow } from '@/components/ui/lists/TaskRow';
 import { icons } from '@/constants/icons';
-import type { Backup } from '@/db/backup/backup-schema';
 import type { RecordCounts } from '@/db/backup/record-counts';
 import type { BackupTasks } from '@/hooks/backup/use-backup-tasks';
-import { useLocalBackups } from '@/hooks/backup/use-local-backups';
-import type { ReadableFile } from '@/lib/files/readable-file';
+import type { LocalBackups } from '@/hooks/backup/use-local-backups';
+import { useStagedBackup } from '@/hooks/backup/use-staged-backup';
+import type { ReportProgress } from '@/lib/jobs/report-progress';
 import type { Services } from '@/services/services';
-import { readBackupFile } from '@/stores/backup/restore-backup';
+import type { StagedBackup } from '@/stores/backup/stage-backup';
 
 import { LocalBackupSection } from './LocalBackupSection';
 import { RestoreDialog } from './RestoreDialog';
@@ -19,58 +19,44 @@ import { RestoreDialog } from './RestoreDialog';
 type Props = {
   services: Services;
   tasks: BackupTasks;
+  localBackups: LocalBackups;
   /** `null` when the database cannot be opened. */
   currentCounts: RecordCounts | null;
   /** Receives a valid backup that the user has confirmed. */
-  onRestore: (backup: Backup) => Promise<void>;
+  onRestore: (backup: StagedBackup, reportProgress: ReportProgress) => Promise<void>;
 };
 
 /** Lets the user choose a file or a local backup, validates it and asks. Needs no runtime. */
-export function RestoreOptions({ services, tasks, currentCounts, onRestore }: Props): ReactNode {
+export function RestoreOptions({
+  services,
+  tasks,
+  localBackups: { listing, reloadListing },
+  currentCounts,
+  onRestore,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const { runningTask, runTask } = tasks;
-  const { listing, reloadListing } = useLocalBackups(services);
   const [locale] = useState(services.device.getLocale);
-  const [pendingBackup, setPendingBackup] = useState<Backup | null>(null);
+  const { stagedBackup, openPickedFile, openLocalBackup, releaseBackup, discardBackup } =
+    useStagedBackup(services, tasks);
   const restoreKind = currentCounts ? 'restore' : 'rebuild';
 
-  function openPickedFile(): Promise<void> {
-    return runTask({ kind: 'read' }, async () => {
-      const file = await services.files.pickFile();
-      if (file) setPendingBackup(await readBackupFile(file));
-    });
-  }
-
-  function openLocalFile(file: ReadableFile): Promise<void> {
-    return runTask({ kind: 'read', fileName: file.name }, async () =>
-      setPendingBackup(await readBackupFile(file)),
-    );
-  }
-
-  function confirmRestore(backup: Backup): Promise<void> {
-    return runTask({ kind: restoreKind }, async () => {
-      await onRestore(backup).finally(() => setPendingBackup(null));
-      await reloadListing();
-    });
+  async function confirmRestore(backup: StagedBackup): Promise<void> {
+    releaseBackup();
+    await tasks.runJob(restoreKind, (reportProgress) => onRestore(backup, reportProgress));
+    await reloadListing();
   }
 
   // The empty section announces future backups, which a damaged database cannot provide.
   const shouldShowAutomaticBackups =
     restoreKind === 'restore' ? listing.status !== 'failed' : listing.automatic.length > 0;
-  const sectionProps = {
-    listing,
-    locale,
-    loadingFileName: runningTask?.fileName,
-    onSelect: openLocalFile,
-  };
+  const sectionProps = { listing, locale, onSelect: openLocalBackup };
   return (
     <>
       <ListSection>
-        <TaskRow
+        <ListRow
           title={t('backup.pickFile.title')}
           subtitle={t('backup.pickFile.subtitle')}
           symbol={icons.folder}
-          isLoading={runningTask?.kind === 'read' && runningTask.fileName === undefined}
           onPress={openPickedFile}
         />
       </ListSection>
@@ -85,15 +71,14 @@ export function RestoreOptions({ services, tasks, currentCounts, onRestore }: Pr
         />
       )}
       {shouldShowAutomaticBackups && <LocalBackupSection kind="automatic" {...sectionProps} />}
-      {pendingBackup && (
+      {stagedBackup && (
         <RestoreDialog
           kind={restoreKind}
-          backup={pendingBackup}
+          backup={stagedBackup}
           currentCounts={currentCounts}
           locale={locale}
-          isRestoring={runningTask?.kind === restoreKind}
-          onConfirm={() => confirmRestore(pendingBackup)}
-          onCancel={() => setPendingBackup(null)}
+          onConfirm={() => confirmRestore(stagedBackup)}
+          onCancel={discardBackup}
         />
       )}
     </>

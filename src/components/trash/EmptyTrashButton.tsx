@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/buttons/Button';
 import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { icons } from '@/constants/icons';
-import { deleteAllTrashEntries } from '@/db/trash/trash-entries';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { usePurgeTrash } from '@/hooks/trash/use-purge-trash';
 
-type Props = { entryCount: number };
+type Props = { entryIds: string[] };
 
-export function EmptyTrashButton({ entryCount }: Props): ReactNode {
+export function EmptyTrashButton({ entryIds }: Props): ReactNode {
   const { t } = useTranslation();
-  const { commit } = useRuntime();
+  const purgeEntries = usePurgeTrash();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function emptyTrash(): void {
     setIsConfirming(false);
-    commit(deleteAllTrashEntries);
+    purgeEntries(entryIds);
   }
 
   return (
@@ -30,7 +29,7 @@ export function EmptyTrashButton({ entryCount }: Props): ReactNode {
       {isConfirming && (
         <ConfirmationDialog
           title={t('trash.deleteAll.title')}
-          message={t('trash.deleteAll.message', { count: entryCount })}
+          message={t('trash.deleteAll.message', { count: entryIds.length })}
           confirmLabel={t('trash.deleteAll.confirm')}
           isDestructive
           onConfirm={emptyTrash}

@@ -8,9 +8,9 @@ import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { spacing } from '@/constants/theme';
-import { deleteTrashEntry, type TrashEntry } from '@/db/trash/trash-entries';
+import type { TrashEntry } from '@/db/trash/trash-entries';
 import { useRequirePro } from '@/hooks/pro/use-pro';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { usePurgeTrash } from '@/hooks/trash/use-purge-trash';
 import { useRestoreFromTrash } from '@/hooks/trash/use-restore-from-trash';
 import { TRASH_RETENTION_DAYS } from '@/lib/trash/retention';
 
@@ -20,7 +20,7 @@ type Props = { entries: TrashEntry[] };
 
 export function TrashList({ entries }: Props): ReactNode {
   const { t } = useTranslation();
-  const { commit } = useRuntime();
+  const purgeEntries = usePurgeTrash();
   const requirePro = useRequirePro();
   const [entryToDelete, setEntryToDelete] = useState<TrashEntry | null>(null);
   const [blockedEntry, setBlockedEntry] = useState<TrashEntry | null>(null);
@@ -28,7 +28,7 @@ export function TrashList({ entries }: Props): ReactNode {
 
   function deleteEntry(entryId: string): void {
     setEntryToDelete(null);
-    commit((transaction) => deleteTrashEntry(transaction, entryId));
+    purgeEntries([entryId]);
   }
 
   return (

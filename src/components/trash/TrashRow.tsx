@@ -20,12 +20,14 @@ const KIND_BADGES = {
   set: { symbol: moduleIcons.study, color: moduleColors.study },
   cards: { symbol: icons.document, color: moduleColors.pacer },
 };
+const MEDIA_CARD_BADGE = { ...KIND_BADGES.cards, symbol: icons.image };
 
 type Props = { entry: TrashEntry; onRestore: () => void; onDelete: () => void };
 
 export function TrashRow({ entry, onRestore, onDelete }: Props): ReactNode {
   const { t } = useTranslation();
-  const { kind, title, parentName, cardCount, deletedAt } = entry;
+  const { kind, parentName, cardCount, deletedAt } = entry;
+  const title = entry.title || t('trash.untitledCard');
   const remainingDays = getRemainingDays(deletedAt, useNow());
   const hasSeveralCards = kind === 'cards' && cardCount > 1;
 
@@ -38,7 +40,7 @@ export function TrashRow({ entry, onRestore, onDelete }: Props): ReactNode {
           cards: t('common.cardCount', { count: cardCount }),
         })}
         maxLineCount={2}
-        leading={<IconBadge {...KIND_BADGES[kind]} size={40} />}
+        leading={<IconBadge {...(entry.title ? KIND_BADGES[kind] : MEDIA_CARD_BADGE)} size={40} />}
       />
       <View style={styles.footer}>
         <Badge

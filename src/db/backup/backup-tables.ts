@@ -1,14 +1,17 @@
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { ObjectEntries, ObjectSchema } from 'valibot';
 
 import { beans, brewLogs, customRecipes, customTeas } from '@/db/schema/brew';
+import { importDraftEntries } from '@/db/schema/import-draft';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
 import { passageProgress } from '@/db/schema/memorization';
 import { practiceExams } from '@/db/schema/practice-exams';
 import { soundMixes } from '@/db/schema/preferences';
+import { runningTimers } from '@/db/schema/running-timers';
+import { stagedCards, stagedSrsStates } from '@/db/schema/staging';
 import { dayActivities } from '@/db/schema/stats';
 import { answerLogs, studySessions } from '@/db/schema/study';
-import { books, focusSessions, readingSessions } from '@/db/schema/timers';
+import { books, focusBirds, focusSessions, readingSessions } from '@/db/schema/timers';
 import {
   trashedCards,
   trashedFolders,
@@ -30,26 +33,41 @@ import * as trashRecords from '@/lib/backup/records/trash-records';
 export type BackupTable = {
   table: SQLiteTable;
   recordSchema: ObjectSchema<ObjectEntries, undefined>;
+  /** The columns that hold a media file name, or a JSON array of them. */
+  mediaColumns?: SQLiteColumn[];
 };
 
 /** The tables that a backup stores as arrays. Each follows the tables that it references. */
 export const BACKUP_TABLES = {
   folders: { table: folders, recordSchema: folderSchema },
   sets: { table: sets, recordSchema: setSchema },
-  cards: { table: cards, recordSchema: cardSchema },
+  cards: {
+    table: cards,
+    recordSchema: cardSchema,
+    mediaColumns: [cards.frontMedia, cards.backMedia],
+  },
   srsStates: { table: srsStates, recordSchema: srsStateSchema },
   trashEntries: { table: trashEntries, recordSchema: trashRecords.trashEntrySchema },
   trashedFolders: { table: trashedFolders, recordSchema: trashRecords.trashedFolderSchema },
   trashedSets: { table: trashedSets, recordSchema: trashRecords.trashedSetSchema },
-  trashedCards: { table: trashedCards, recordSchema: trashRecords.trashedCardSchema },
+  trashedCards: {
+    table: trashedCards,
+    recordSchema: trashRecords.trashedCardSchema,
+    mediaColumns: [trashedCards.frontMedia, trashedCards.backMedia],
+  },
   trashedSrsStates: { table: trashedSrsStates, recordSchema: trashRecords.trashedSrsStateSchema },
   studySessions: { table: studySessions, recordSchema: studySessionSchema },
   answerLogs: { table: answerLogs, recordSchema: answerLogSchema },
   practiceExams: { table: practiceExams, recordSchema: practiceExamSchema },
   passageProgress: { table: passageProgress, recordSchema: passageProgressSchema },
-  books: { table: books, recordSchema: timerRecords.bookSchema },
+  books: {
+    table: books,
+    recordSchema: timerRecords.bookSchema,
+    mediaColumns: [books.coverFileName],
+  },
   readingSessions: { table: readingSessions, recordSchema: timerRecords.readingSessionSchema },
   focusSessions: { table: focusSessions, recordSchema: timerRecords.focusSessionSchema },
+  focusBirds: { table: focusBirds, recordSchema: timerRecords.focusBirdSchema },
   soundMixes: { table: soundMixes, recordSchema: timerRecords.soundMixSchema },
   dayActivities: { table: dayActivities, recordSchema: dayActivitySchema },
   beans: { table: beans, recordSchema: brewRecords.beanSchema },
@@ -57,6 +75,14 @@ export const BACKUP_TABLES = {
   customTeas: { table: customTeas, recordSchema: brewRecords.customTeaSchema },
   brewLogs: { table: brewLogs, recordSchema: brewRecords.brewLogSchema },
 } satisfies Record<string, BackupTable>;
+
+/** Work in progress on this device. An export omits these tables, and a restore keeps their rows. */
+export const DEVICE_TABLES: SQLiteTable[] = [
+  runningTimers,
+  importDraftEntries,
+  stagedCards,
+  stagedSrsStates,
+];
 
 export type TableName = keyof typeof BACKUP_TABLES;
 export type BackupRecord = Record<string, unknown>;

@@ -28,6 +28,12 @@ CREATE TABLE `custom_teas` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `data_versions` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`generation_id` text NOT NULL,
+	`commit_count` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `import_draft_entries` (
 	`key` text PRIMARY KEY NOT NULL,
 	`json` text NOT NULL
@@ -336,6 +342,8 @@ ALTER TABLE `srs_states` ADD `stability` real;
 ALTER TABLE `srs_states` ADD `difficulty` real;
 --> statement-breakpoint
 ALTER TABLE `trash_entries` ADD `expiry_observed_date` text;
+--> statement-breakpoint
+ALTER TABLE `trash_entries` ADD `is_restoring` integer DEFAULT false NOT NULL;
 --> statement-breakpoint
 -- Converts version 1 data.
 INSERT INTO `trashed_folders` (`entry_id`, `id`, `name`, `sort_index`, `created_at`)

@@ -11,4 +11,4 @@ import m0001 from './0001_format_v2.sql';
 m0001
     }
   }
-// b35a1827bd5b5dbe6e567b9871cbeba4b8581ef3
+// 132b885ceb3f5551ce92307c24f553f7d34d7a8f

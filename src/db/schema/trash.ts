@@ -1,6 +1,7 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { cardColumns } from './columns/card-columns';
+import { createFlagColumn } from './columns/column-types';
 import { setColumns } from './columns/set-columns';
 import { srsStateColumns } from './columns/srs-state-columns';
 import { folderColumns } from './library';
@@ -19,6 +20,8 @@ export const trashEntries = sqliteTable('trash_entries', {
   deletedAt: integer('deleted_at').notNull(),
   /** The day key on which the entry was first found expired. */
   expiryObservedDate: text('expiry_observed_date'),
+  /** Some of its cards are back in the library, and the rest must follow. */
+  isRestoring: createFlagColumn('is_restoring'),
 });
 
 const entryId = text('entry_id')

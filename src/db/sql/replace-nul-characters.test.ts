@@ -1,13 +1,13 @@
 import { createSoundMix } from '@/db/ambience/sound-mixes';
-import { readSnapshot } from '@/db/backup/read-snapshot';
 import { updateBrewLog } from '@/db/brew/brew-logs';
 import { insertCards } from '@/db/cards/insert-cards';
-import { updateCardText } from '@/db/cards/update-note';
+import { updateNote } from '@/db/cards/update-note';
 import { createFolder, renameFolder } from '@/db/library/folders';
 import { createSet, updateSet } from '@/db/library/sets';
 
 import { seedBrewLog } from '../../../test/builders/brew-builders';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { dumpTables } from '../../../test/support/backup-support';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
 const TEXT = 'de\0ne';
@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 test.each([
   ['a new card', () => insertCards(transaction, 'set-1', [{ front: TEXT, back: '' }])],
-  ['an edited card', () => updateCardText(transaction, 'set-1-card-1', { front: 'a', back: TEXT })],
+  ['an edited card', () => updateNote(transaction, 'set-1-card-1', { front: 'a', back: TEXT })],
   ['a new folder', () => createFolder(transaction, TEXT)],
   ['a renamed folder', () => renameFolder(transaction, 'folder-1', TEXT)],
   ['a new set', () => createSet(transaction, 'folder-1', TEXT)],
@@ -32,5 +32,5 @@ test.each([
 ])('stores a NUL in %s as U+FFFD', (_, writeText) => {
   writeText();
 
-  expect(JSON.stringify(readSnapshot(transaction.database))).toContain('de\uFFFDne');
+  expect(JSON.stringify(dumpTables(transaction.database))).toContain('de\uFFFDne');
 });

@@ -1,7 +1,7 @@
 import { eq, inArray, type SQL } from 'drizzle-orm';
 
 import { countAllCards } from '@/db/cards/cards';
-import type { Transaction } from '@/db/database';
+import type { Database, Transaction } from '@/db/database';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
 import {
   trashedCards,
@@ -12,45 +12,93 @@ import {
 } from '@/db/schema/trash';
 import { copyRows } from '@/db/sql/copy-rows';
 import { countRows } from '@/db/sql/count-rows';
+import { matchBatch } from '@/db/sql/match-batch';
 import { matchIds } from '@/db/sql/match-ids';
 import { renderCard } from '@/lib/cards/render-card';
 
-import type { TrashEntry } from './trash-entries';
+import { findTrashEntry, type BatchResult, type TrashEntry } from './trash-entries';
 
-type EntryLabels = Pick<TrashEntry, 'kind' | 'title' | 'parentName'>;
+/** Limits a move to one batch. A move with the `entryId` of an earlier one continues it. */
+export type MoveOptions = { entryId?: string; maxCardCount?: number };
 
-/** Matches the deleted rows and their ancestors. */
-type RowFilters = { folderFilter: SQL; setFilter: SQL; cardFilter: SQL };
+export type MoveResult = TrashEntry & BatchResult;
 
-/** Copies the rows that match `filters` into a new entry. The caller then deletes the originals. */
+/** The filters match the deleted rows and their ancestors. */
+type Deletion = Pick<TrashEntry, 'kind' | 'title' | 'parentName'> & {
+  folderFilter: SQL;
+  setFilter: SQL;
+  cardFilter: SQL;
+};
+
+/** Creates an entry that holds copies of the folders and sets, and no cards yet. */
 function insertEntry(
-  { database, now, generateId }: Transaction,
-  labels: EntryLabels,
-  { folderFilter, setFilter, cardFilter }: RowFilters,
+  { database, now }: Transaction,
+  entryId: string,
+  { kind, title, parentName, folderFilter, setFilter }: Deletion,
 ): TrashEntry {
   const entry = {
-    ...labels,
-    id: generateId(),
-    cardCount: countRows(database, cards, cardFilter),
+    id: entryId,
+    kind,
+    title,
+    parentName,
+    cardCount: 0,
     previousCardTotal: countAllCards(database),
     deletedAt: now,
     expiryObservedDate: null,
+    isRestoring: false,
   };
   database.insert(trashEntries).values(entry).run();
-
-  const cardIds = database.select({ id: cards.id }).from(cards).where(cardFilter);
-  const copies = [
-    { source: folders, target: trashedFolders, condition: folderFilter },
-    { source: sets, target: trashedSets, condition: setFilter },
-    { source: cards, target: trashedCards, condition: cardFilter },
-    { source: srsStates, target: trashedSrsStates, condition: inArray(srsStates.cardId, cardIds) },
-  ];
-  for (const copy of copies) copyRows(database, { ...copy, overrides: { entryId: entry.id } });
+  const overrides = { entryId };
+  copyRows(database, {
+    source: folders,
+    target: trashedFolders,
+    condition: folderFilter,
+    overrides,
+  });
+  copyRows(database, { source: sets, target: trashedSets, condition: setFilter, overrides });
   return entry;
 }
 
+function moveCards(database: Database, entryId: string, cardFilter: SQL): void {
+  const overrides = { entryId };
+  const cardIds = database.select({ id: cards.id }).from(cards).where(cardFilter);
+  copyRows(database, { source: cards, target: trashedCards, condition: cardFilter, overrides });
+  copyRows(database, {
+    source: srsStates,
+    target: trashedSrsStates,
+    condition: inArray(srsStates.cardId, cardIds),
+    overrides,
+  });
+  database.delete(cards).where(cardFilter).run();
+}
+
+/** Moves one batch of cards. A deleted folder or set leaves the library with its last card. */
+function moveToTrash(
+  transaction: Transaction,
+  deletion: Deletion,
+  { entryId = transaction.generateId(), maxCardCount = Infinity }: MoveOptions = {},
+): MoveResult {
+  const { database } = transaction;
+  const { kind, folderFilter, setFilter, cardFilter } = deletion;
+  const entry = findTrashEntry(database, entryId) ?? insertEntry(transaction, entryId, deletion);
+  moveCards(database, entryId, matchBatch(database, cards, cardFilter, maxCardCount));
+
+  const cardCount = countRows(database, trashedCards, eq(trashedCards.entryId, entryId));
+  database.update(trashEntries).set({ cardCount }).where(eq(trashEntries.id, entryId)).run();
+  const remainingCardCount = countRows(database, cards, cardFilter);
+  if (remainingCardCount === 0) {
+    if (kind === 'folder') database.delete(folders).where(folderFilter).run();
+    if (kind === 'set') database.delete(sets).where(setFilter).run();
+  }
+  return { ...entry, cardCount, remainingCardCount };
+}
+
 /** Returns `null` when `folderId` does not exist. */
-export function moveFolderToTrash(transaction: Transaction, folderId: string): TrashEntry | null {
+export function moveFolderToTrash(
+  transaction: Transaction,
+  folderId: string,
+  options?: MoveOptions,
+): MoveResult | null {
   const { database } = transaction;
   const folderFilter = eq(folders.id, folderId);
   const folder = database.select().from(folders).where(folderFilter).get();
@@ -61,17 +109,19 @@ export function moveFolderToTrash(transaction: Transaction, folderId: string): T
     cards.setId,
     database.select({ id: sets.id }).from(sets).where(setFilter),
   );
-  const entry = insertEntry(
+  return moveToTrash(
     transaction,
-    { kind: 'folder', title: folder.name, parentName: null },
-    { folderFilter, setFilter, cardFilter },
+    { kind: 'folder', title: folder.name, parentName: null, folderFilter, setFilter, cardFilter },
+    options,
   );
-  database.delete(folders).where(folderFilter).run();
-  return entry;
 }
 
 /** Returns `null` when `setId` does not exist. */
-export function moveSetToTrash(transaction: Transaction, setId: string): TrashEntry | null {
+export function moveSetToTrash(
+  transaction: Transaction,
+  setId: string,
+  options?: MoveOptions,
+): MoveResult | null {
   const { database } = transaction;
   const setFilter = eq(sets.id, setId);
   const row = database
@@ -82,17 +132,26 @@ export function moveSetToTrash(transaction: Transaction, setId: string): TrashEn
     .get();
   if (!row) return null;
 
-  const entry = insertEntry(
+  return moveToTrash(
     transaction,
-    { kind: 'set', title: row.setName, parentName: row.folder.name },
-    { folderFilter: eq(folders.id, row.folder.id), setFilter, cardFilter: eq(cards.setId, setId) },
+    {
+      kind: 'set',
+      title: row.setName,
+      parentName: row.folder.name,
+      folderFilter: eq(folders.id, row.folder.id),
+      setFilter,
+      cardFilter: eq(cards.setId, setId),
+    },
+    options,
   );
-  database.delete(sets).where(setFilter).run();
-  return entry;
 }
 
 /** Returns `null` when none of `cardIds` exists. */
-export function moveCardsToTrash(transaction: Transaction, cardIds: string[]): TrashEntry | null {
+export function moveCardsToTrash(
+  transaction: Transaction,
+  cardIds: string[],
+  options?: MoveOptions,
+): MoveResult | null {
   const { database } = transaction;
   const cardFilter = matchIds(cards.id, cardIds);
   const firstRow = database
@@ -113,11 +172,16 @@ export function moveCardsToTrash(transaction: Transaction, cardIds: string[]): T
     folders.id,
     database.select({ id: sets.folderId }).from(sets).where(setFilter),
   );
-  const entry = insertEntry(
+  return moveToTrash(
     transaction,
-    { kind: 'cards', title: renderCard(firstRow.card).prompt.text, parentName: firstRow.setName },
-    { folderFilter, setFilter, cardFilter },
+    {
+      kind: 'cards',
+      title: renderCard(firstRow.card).prompt.text,
+      parentName: firstRow.setName,
+      folderFilter,
+      setFilter,
+      cardFilter,
+    },
+    options,
   );
-  database.delete(cards).where(cardFilter).run();
-  return entry;
 }

@@ -1,9 +1,19 @@
-import { and, eq, gte, max, min, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gte,
+  inArray,
+  lte,
+  max,
+  min,
+  notInArray,
+  sql,
+} from 'drizzle-orm';
 
 import { countAllCards } from '@/db/cards/cards';
 import type { Database, Transaction } from '@/db/database';
 import { listFolders } from '@/db/library/folders';
-import { findSet } from '@/db/library/sets';
 import { CardLimitError } from '@/db/pro/card-limit-error';
 import { cards, folders, sets, srsStates, type CardSet, type Folder } from '@/db/schema/library';
 import {
@@ -14,21 +24,21 @@ import {
   trashEntries,
 } from '@/db/schema/trash';
 import { copyRows } from '@/db/sql/copy-rows';
+import { matchBatch } from '@/db/sql/match-batch';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 
-import { deleteTrashEntry, type TrashEntry } from './trash-entries';
+import {
+  findTrashEntry,
+  removeTrashedCards,
+  type BatchResult,
+  type TrashEntry,
+} from './trash-entries';
 
 function assertCardLimit({ database, isPro }: Transaction, entry: TrashEntry): void {
   if (isPro || entry.cardCount === 0) return;
   const cardTotal = countAllCards(database) + entry.cardCount;
   const cardLimit = Math.max(FREE_CARD_LIMIT, entry.previousCardTotal);
   if (cardTotal > cardLimit) throw new CardLimitError(cardTotal, cardLimit);
-}
-
-/** An earlier restore may have recreated a deleted set from an older copy than `set`. */
-function shouldWriteSet(database: Database, { kind }: TrashEntry, set: CardSet): boolean {
-  const currentSet = findSet(database, set.id);
-  return !currentSet || (kind !== 'cards' && currentSet.updatedAt <= set.updatedAt);
 }
 
 function restoreFolder(database: Database, { kind }: TrashEntry, folder: Folder): void {
@@ -50,28 +60,38 @@ function restoreFolder(database: Database, { kind }: TrashEntry, folder: Folder)
   database.insert(folders).values(folder).run();
 }
 
-function restoreFoldersAndSets(database: Database, entry: TrashEntry): void {
-  const folderRows = database
-    .select()
-    .from(trashedFolders)
-    .where(eq(trashedFolders.entryId, entry.id))
-    .all();
-  const setRows = database
-    .select()
+/** An earlier restore may have recreated a deleted set from an older copy than the entry's. */
+function listOutdatedSets(database: Database, entry: TrashEntry): CardSet[] {
+  if (entry.kind === 'cards' || entry.isRestoring) return [];
+  const { entryId, ...setColumns } = getTableColumns(trashedSets);
+  return database
+    .select(setColumns)
     .from(trashedSets)
-    .where(eq(trashedSets.entryId, entry.id))
-    .orderBy(sql`rowid`)
-    .all()
-    .filter((set) => shouldWriteSet(database, entry, set));
+    .innerJoin(sets, eq(sets.id, trashedSets.id))
+    .where(and(eq(entryId, entry.id), lte(sets.updatedAt, trashedSets.updatedAt)))
+    .all();
+}
 
-  for (const folder of folderRows) {
-    const isRequired =
-      entry.kind === 'folder' || setRows.some(({ folderId }) => folderId === folder.id);
+function restoreFoldersAndSets(database: Database, entry: TrashEntry): void {
+  const missingSetFilter = and(
+    eq(trashedSets.entryId, entry.id),
+    notInArray(trashedSets.id, database.select({ id: sets.id }).from(sets)),
+  );
+  const missingSetParents = database
+    .selectDistinct({ folderId: trashedSets.folderId })
+    .from(trashedSets)
+    .where(missingSetFilter)
+    .all();
+  const outdatedSets = listOutdatedSets(database, entry);
+  const parentIds = [...missingSetParents, ...outdatedSets].map(({ folderId }) => folderId);
+
+  const folderFilter = eq(trashedFolders.entryId, entry.id);
+  for (const folder of database.select().from(trashedFolders).where(folderFilter).all()) {
+    const isRequired = entry.kind === 'folder' || parentIds.includes(folder.id);
     if (isRequired) restoreFolder(database, entry, folder);
   }
-  for (const { entryId, ...set } of setRows) {
-    database.insert(sets).values(set).onConflictDoUpdate({ target: sets.id, set }).run();
-  }
+  for (const set of outdatedSets) database.update(sets).set(set).where(eq(sets.id, set.id)).run();
+  copyRows(database, { source: trashedSets, target: sets, condition: missingSetFilter });
 }
 
 /** Shifts cards that occupy positions of the entry's cards, so that they follow the restored ones. */
@@ -101,30 +121,42 @@ function shiftCollidingCards(database: Database, entryId: string): void {
   }
 }
 
-/**
- * Moves the rows of `entryId` back into the library, recreating their missing ancestors. Returns
- * `false` when the entry no longer exists.
- * @throws CardLimitError when the total would exceed both `FREE_CARD_LIMIT` and the entry's
- * `previousCardTotal` without Pro.
- */
-export function restoreFromTrash(transaction: Transaction, entryId: string): boolean {
-  const { database } = transaction;
-  const entry = database.select().from(trashEntries).where(eq(trashEntries.id, entryId)).get();
-  if (!entry) return false;
-
-  assertCardLimit(transaction, entry);
-  restoreFoldersAndSets(database, entry);
-  shiftCollidingCards(database, entryId);
-  copyRows(database, {
-    source: trashedCards,
-    target: cards,
-    condition: eq(trashedCards.entryId, entryId),
-  });
+function restoreCards(database: Database, entryId: string, maxCardCount: number): BatchResult {
+  const cardFilter = eq(trashedCards.entryId, entryId);
+  const batchFilter = matchBatch(database, trashedCards, cardFilter, maxCardCount);
+  const cardIds = database.select({ id: trashedCards.id }).from(trashedCards).where(batchFilter);
+  copyRows(database, { source: trashedCards, target: cards, condition: batchFilter });
   copyRows(database, {
     source: trashedSrsStates,
     target: srsStates,
-    condition: eq(trashedSrsStates.entryId, entryId),
+    condition: inArray(trashedSrsStates.cardId, cardIds),
   });
-  deleteTrashEntry(transaction, entryId);
-  return true;
+  return removeTrashedCards(database, entryId, batchFilter);
+}
+
+/**
+ * Moves the rows of `entryId` back into the library, recreating their missing ancestors. Returns
+ * `null` when the entry no longer exists.
+ * @throws CardLimitError when the total would exceed both `FREE_CARD_LIMIT` and the entry's
+ * `previousCardTotal` without Pro.
+ */
+export function restoreFromTrash(
+  transaction: Transaction,
+  entryId: string,
+  maxCardCount: number = Infinity,
+): BatchResult | null {
+  const { database } = transaction;
+  const entry = findTrashEntry(database, entryId);
+  if (!entry) return null;
+
+  const entryFilter = eq(trashEntries.id, entryId);
+  if (!entry.isRestoring) {
+    assertCardLimit(transaction, entry);
+    shiftCollidingCards(database, entryId);
+    database.update(trashEntries).set({ isRestoring: true }).where(entryFilter).run();
+  }
+  restoreFoldersAndSets(database, entry);
+  const result = restoreCards(database, entryId, maxCardCount);
+  if (result.remainingCardCount === 0) database.delete(trashEntries).where(entryFilter).run();
+  return result;
 }

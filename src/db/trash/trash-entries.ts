@@ -1,11 +1,13 @@
-import { desc, eq, lte, sql } from 'drizzle-orm';
+import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
-import type { Database, Transaction } from '@/db/database';
-import { trashEntries } from '@/db/schema/trash';
+import type { Database } from '@/db/database';
+import { trashedCards, trashedSrsStates, trashEntries } from '@/db/schema/trash';
 import { countRows } from '@/db/sql/count-rows';
-import { getExpiryCutoff } from '@/lib/trash/retention';
 
 export type TrashEntry = typeof trashEntries.$inferSelect;
+
+/** The result of a write that is limited to `maxCardCount`. Repeating the write continues it. */
+export type BatchResult = { remainingCardCount: number };
 
 export function countTrashEntries(database: Database): number {
   return countRows(database, trashEntries);
@@ -20,27 +22,27 @@ export function listTrashEntries(database: Database): TrashEntry[] {
     .all();
 }
 
-export function hasExpiredTrashEntries(database: Database, now: number): boolean {
-  const expiredRows = database
-    .select({ id: trashEntries.id })
-    .from(trashEntries)
-    .where(lte(trashEntries.deletedAt, getExpiryCutoff(now)))
-    .limit(1)
-    .all();
-  return expiredRows.length > 0;
+export function findTrashEntry(database: Database, entryId: string): TrashEntry | undefined {
+  return database.select().from(trashEntries).where(eq(trashEntries.id, entryId)).get();
 }
 
-export function deleteExpiredTrashEntries({ database, now }: Transaction): void {
-  database
-    .delete(trashEntries)
-    .where(lte(trashEntries.deletedAt, getExpiryCutoff(now)))
-    .run();
+export function listRestoringEntryIds(database: Database): string[] {
+  const { id, isRestoring } = trashEntries;
+  const rows = database.select({ id }).from(trashEntries).where(eq(isRestoring, true)).all();
+  return rows.map((row) => row.id);
 }
 
-export function deleteTrashEntry({ database }: Transaction, entryId: string): void {
-  database.delete(trashEntries).where(eq(trashEntries.id, entryId)).run();
-}
+/** Deletes the cards of `entryId` that match `cardFilter`, with their review states. */
+export function removeTrashedCards(
+  database: Database,
+  entryId: string,
+  cardFilter: SQL,
+): BatchResult {
+  const cardIds = database.select({ id: trashedCards.id }).from(trashedCards).where(cardFilter);
+  database.delete(trashedSrsStates).where(inArray(trashedSrsStates.cardId, cardIds)).run();
+  database.delete(trashedCards).where(cardFilter).run();
 
-export function deleteAllTrashEntries({ database }: Transaction): void {
-  database.delete(trashEntries).run();
+  const cardCount = countRows(database, trashedCards, eq(trashedCards.entryId, entryId));
+  database.update(trashEntries).set({ cardCount }).where(eq(trashEntries.id, entryId)).run();
+  return { remainingCardCount: cardCount };
 }

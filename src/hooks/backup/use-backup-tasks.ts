@@ -1,51 +1,46 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { BackupError, type BackupValidationFailure } from '@/lib/backup/backup-error';
+import { getBackupErrorDetail, type BackupErrorDetail } from '@/lib/backup/backup-error';
+import type { ReportProgress } from '@/lib/jobs/report-progress';
 import type { Services } from '@/services/services';
+import type { JobStore } from '@/stores/job-store';
 
-/** Several frames, because an indicator inside a dialog renders late through its portal. */
-const PAINT_DELAY_MS = 100;
+type JobKind = 'export' | 'read' | 'restore' | 'rebuild';
+type TaskKind = JobKind | 'reset' | 'retry';
 
-type TaskKind = 'export' | 'read' | 'restore' | 'rebuild' | 'reset' | 'retry';
-
-/** `fileName` identifies the local backup that a `read` task reads. */
-type BackupTask = { kind: TaskKind; fileName?: string };
-
-export type BackupFailure = { kind: TaskKind; validationFailure?: BackupValidationFailure };
+export type BackupFailure = { kind: TaskKind; detail?: BackupErrorDetail };
 
 export type BackupTasks = {
-  runningTask: BackupTask | null;
   failure: BackupFailure | null;
-  /** Does nothing while another task runs. Never rejects: an error becomes `failure`. */
-  runTask: (task: BackupTask, operation: () => Promise<void>) => Promise<void>;
   setFailure: (failure: BackupFailure | null) => void;
+  reportError: (kind: TaskKind, error: unknown) => void;
+  /** Resolves to `undefined` when the job is cancelled, or when it fails and sets `failure`. */
+  runJob: <Value>(
+    kind: JobKind,
+    work: (reportProgress: ReportProgress) => Promise<Value>,
+  ) => Promise<Value | undefined>;
 };
 
-/**
- * Runs one task at a time. A task blocks the JavaScript thread, so it starts only after
- * `runningTask` has been rendered as an activity indicator.
- */
-export function useBackupTasks({ logError }: Services): BackupTasks {
-  const [runningTask, setRunningTask] = useState<BackupTask | null>(null);
+export function useBackupTasks({ logError }: Services, jobStore: JobStore): BackupTasks {
+  const { t } = useTranslation();
   const [failure, setFailure] = useState<BackupFailure | null>(null);
-  const isRunningRef = useRef(false);
 
-  async function runTask(task: BackupTask, operation: () => Promise<void>): Promise<void> {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
-    setRunningTask(task);
-    try {
-      await new Promise((resolve) => setTimeout(resolve, PAINT_DELAY_MS));
-      await operation();
-    } catch (error) {
-      const validationFailure = error instanceof BackupError ? error.validationFailure : undefined;
-      if (!validationFailure) logError(error);
-      setFailure({ kind: task.kind, validationFailure });
-    } finally {
-      isRunningRef.current = false;
-      setRunningTask(null);
-    }
+  function reportError(kind: TaskKind, error: unknown): void {
+    const detail = getBackupErrorDetail(error);
+    if (!detail) logError(error);
+    setFailure({ kind, detail });
   }
 
-  return { runningTask, failure, runTask, setFailure };
+  return {
+    failure,
+    setFailure,
+    reportError,
+    async runJob(kind, work) {
+      const options = { title: t(`backup.jobs.${kind}`), isCancellable: kind !== 'rebuild' };
+      const result = await jobStore.getState().runJob(options, work);
+      if (result.status === 'failed') reportError(kind, result.error);
+      return result.status === 'completed' ? result.value : undefined;
+    },
+  };
 }

@@ -1,12 +1,15 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import type { BackupKind } from '@/services/backup-storage/backup-storage';
+import type { BackupKind } from '@/lib/backup/retention';
 import type { Services } from '@/services/services';
+import type { BackupStore } from '@/stores/backup/backup-store';
 import { listLocalBackups, type LocalBackup } from '@/stores/backup/local-backups';
 
 export type BackupListing = Record<BackupKind, LocalBackup[]> & {
   status: 'loading' | 'loaded' | 'failed';
 };
+
+export type LocalBackups = { listing: BackupListing; reloadListing: () => Promise<void> };
 
 const NO_BACKUPS = { automatic: [], beforeRestore: [] };
 
@@ -23,20 +26,17 @@ async function fetchListing({ backupStorage, logError }: Services): Promise<Back
   }
 }
 
-/** Lists the backups on the device, and again on each return from the background. */
-export function useLocalBackups(services: Services): {
-  listing: BackupListing;
-  reloadListing: () => Promise<void>;
-} {
+/** Lists the backups on the device, and again after each automatic backup of `backupStore`. */
+export function useLocalBackups(services: Services, backupStore?: BackupStore): LocalBackups {
   const [listing, setListing] = useState<BackupListing>({ status: 'loading', ...NO_BACKUPS });
   const reloadListing = useCallback(() => fetchListing(services).then(setListing), [services]);
 
   useEffect(() => {
     void reloadListing();
-    return services.device.subscribeToForeground((isForeground) => {
-      if (isForeground) void reloadListing();
+    return backupStore?.subscribe(({ status }) => {
+      if (!status.isSaving) void reloadListing();
     });
-  }, [reloadListing, services]);
+  }, [backupStore, reloadListing]);
 
   return { listing, reloadListing };
 }

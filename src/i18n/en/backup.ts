@@ -4,9 +4,39 @@ export const backup = {
   title: 'Backup',
   export: 'Export a backup',
   restored: 'Backup restored',
+  jobs: {
+    export: 'Preparing your backup…',
+    read: 'Checking the backup…',
+    restore: 'Restoring…',
+    rebuild: 'Restoring…',
+  },
+  suggestion: { label: 'It’s been a while. Export a backup?', dismiss: 'Hide for 30 days' },
+  stopped: {
+    title: 'Automatic backups stopped',
+    causes: {
+      insufficientSpace:
+        'This device is too full for another. Free up some storage. {{lastSuccess}}',
+      damagedDatabase:
+        'Part of your data is damaged, so it can’t be copied. Recover it from a backup. {{lastSuccess}}',
+      writeFailed: 'The latest couldn’t be saved. Check your free storage. {{lastSuccess}}',
+    },
+    lastSaved: 'The last good one is from {{date}}.',
+    neverSaved: 'You have none yet.',
+    retry: 'Back up now',
+    saving: 'Backing up…',
+    recover: 'Recover my data',
+  },
+  repaired: {
+    title: 'About this backup',
+    message_one:
+      'One item had a faulty value, so the backup corrects it or leaves it out. Everything else is complete, and nothing changed on this device.',
+    message_other:
+      '{{count, number}} items had faulty values, so the backup corrects them or leaves them out. Everything else is complete, and nothing changed on this device.',
+  },
   intro: {
     title: 'Keep your work safe',
-    message: 'It lives only on this device. Export it as one file, and keep that somewhere else.',
+    message:
+      'It lives on this device. Export it as one file, pictures included, and keep that somewhere else.',
   },
   counts: { cards: 'Cards', sets: 'Sets', sessions: 'Sessions', brews: 'Brews' },
   number: '{{value, number}}',
@@ -15,7 +45,7 @@ export const backup = {
     automatic: {
       title: 'Automatic backups',
       footnote:
-        'Made once a day when you leave the app with no timer running. The newest seven stay on this device.',
+        'Made when you leave the app after a change. This device keeps seven daily ones, about a month of weekly ones, and the one with the most cards.',
     },
     beforeRestore: {
       title: 'Saved before a restore',
@@ -35,15 +65,17 @@ export const backup = {
     backupColumn: 'Backup',
     comparedRow: '{{label}}: {{currentCount, number}} now, {{backupCount, number}} in the backup',
     row: '{{label}}: {{backupCount, number}} in the backup',
+    missingMedia_one: '1 picture or sound is missing or damaged, and won’t be restored.',
+    missingMedia_other:
+      '{{count, number}} pictures or sounds are missing or damaged, and won’t be restored.',
     restore: {
-      consequence: 'It replaces everything, settings too. Your current data is saved first.',
+      consequence: 'It replaces everything, settings too. Any new work is saved first.',
       confirm: 'Replace my data',
     },
     rebuild: {
       consequence: 'The data that won’t open is set aside on this device, not deleted.',
       confirm: 'Restore backup',
     },
-    restoring: 'Restoring…',
   },
   failures: {
     export: {
@@ -52,24 +84,25 @@ export const backup = {
       advice: STORAGE_ADVICE,
     },
     read: {
-      title: 'Can’t restore this file',
+      title: 'Can’t restore this backup',
       message: '{{reason}}\n\nYour data hasn’t changed, and you can try another backup.',
-      advice: 'The file couldn’t be read. If it’s in cloud storage, download it and try again.',
+      advice:
+        'The file couldn’t be read. If it’s in cloud storage, download it first. If this device is full, free up some storage.',
     },
     restore: {
       title: 'Nothing was replaced',
-      message: 'A copy of your current data couldn’t be saved first. {{reason}}',
+      message: 'The restore couldn’t be finished, so your data is as it was. {{reason}}',
       advice: STORAGE_ADVICE,
     },
     rebuild: {
       title: 'Couldn’t restore',
       message: 'Your backups are safe. {{reason}}',
-      advice: 'Free up some storage, then restore again, here or from Settings.',
+      advice: STORAGE_ADVICE,
     },
     reset: {
       title: 'Couldn’t start fresh',
       message: 'Your data couldn’t be set aside. {{reason}}',
-      advice: 'Restart this device and try again.',
+      advice: STORAGE_ADVICE,
     },
     retry: {
       title: 'It still won’t open',
@@ -77,12 +110,14 @@ export const backup = {
       advice: 'Free up some storage and restart this device.',
     },
   },
-  validationFailures: {
+  causes: {
     fileTooLarge: 'This file is over the {{limitMb}} MB limit for a backup.',
-    dataTooLarge:
-      'Your data is over the {{limitMb}} MB limit for a backup. Empty Recently deleted, or export some sets and delete them.',
-    notUtf8: 'This file isn’t UTF-8 text. Choose the .json file that Nuthatch exported.',
-    notJson: 'This file isn’t valid JSON. Choose the .json file that Nuthatch exported.',
+    insufficientSpace: 'Free up at least {{missingMb, number}} MB on this device and try again.',
+    damagedArchive: 'This file is damaged or cut short. Download or copy it again.',
+    damagedDatabase: 'Part of the data is damaged.',
+    newerDatabase: 'This backup is from a newer Nuthatch. Update the app to restore it.',
+    notUtf8: 'This file isn’t UTF-8 text. Choose the .json or .zip file that Nuthatch exported.',
+    notJson: 'This file isn’t valid JSON. Choose the .json or .zip file that Nuthatch exported.',
     truncated: 'This file is cut short. Download or copy it again.',
     otherApp: 'This file wasn’t made by Nuthatch. Look for one that starts with “nuthatch-backup”.',
     newerFormat:
@@ -116,6 +151,7 @@ export const backup = {
       studySessions: 'Study session',
       readingSessions: 'Reading session',
       focusSessions: 'Focus session',
+      focusBirds: 'Focus bird',
       dayActivities: 'Day',
       brewLogs: 'Brew',
       soundMixes: 'Sound mix',
@@ -124,7 +160,7 @@ export const backup = {
   },
   databaseError: {
     title: 'Your data won’t open',
-    message: 'Nothing has been deleted. Try again, or restore a backup.',
+    message: 'It may be damaged or missing. Try again, or restore a backup.',
     reset: {
       action: 'Start fresh',
       hint: 'If you have no backup',

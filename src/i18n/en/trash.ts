@@ -4,6 +4,8 @@ export const trash = {
   remainingDays_one: 'Last day',
   remainingDays_other: '{{count, number}} days left',
   moreCards: '{{title}} and {{count, number}} more',
+  untitledCard: 'Card without text',
+  jobs: { delete: 'Deleting…', restore: 'Restoring…' },
   summary: {
     folder: 'Folder · {{cards}}',
     set: 'Set from {{parentName}} · {{cards}}',

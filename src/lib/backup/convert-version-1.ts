@@ -79,10 +79,7 @@ export function convertVersion1(input: unknown): Record<string, object[]> {
     ...tables,
     sets: convertSets(tables),
     cards: convertCards(tables),
-    trashEntries: trashEntries.map((entry) => ({
-      ...entry,
-      cardCount: entry.contents.cards.length,
-    })),
+    trashEntries,
     trashedFolders: listTrashedRecords(({ folders }) => folders),
     trashedSets: listTrashedRecords(convertSets),
     trashedCards: listTrashedRecords(convertCards),

@@ -1,5 +1,13 @@
-const FILE_NAME_PATTERN = /^(\d+)-(\d+)-(\d+)\.json$/;
-const RETAINED_BACKUP_COUNT = 7;
+/** Version 1 wrote JSON files, whose names lack the data version. */
+const FILE_NAME_PATTERN = /^(\d+)-(\d+)-(\d+)(?:\.json|-(\d+)-([\w-]+)\.db)$/;
+
+/** Identifies one state of the data. */
+export type DataVersion = {
+  /** Changes whenever the data is replaced as a whole. */
+  generationId: string;
+  /** The number of commits in this generation. */
+  commitCount: number;
+};
 
 /** Stored in the file name, so that listing backups reads none of them. */
 export type LocalBackupMetadata = {
@@ -7,31 +15,32 @@ export type LocalBackupMetadata = {
   sequenceNumber: number;
   createdAt: number;
   cardCount: number;
+  /** `null` for a JSON backup of version 1. */
+  dataVersion: DataVersion | null;
 };
 
-export function formatBackupFileName(metadata: LocalBackupMetadata): string {
-  return `${metadata.sequenceNumber}-${metadata.createdAt}-${metadata.cardCount}.json`;
+export function isSameDataVersion(first: DataVersion | null, second: DataVersion): boolean {
+  return first?.generationId === second.generationId && first.commitCount === second.commitCount;
 }
 
-/** Returns `null` for any other file, such as the remainder of an interrupted write. */
+export function formatBackupFileName({
+  sequenceNumber,
+  createdAt,
+  cardCount,
+  dataVersion: { commitCount, generationId },
+}: LocalBackupMetadata & { dataVersion: DataVersion }): string {
+  return `${[sequenceNumber, Math.floor(createdAt), cardCount, commitCount, generationId].join('-')}.db`;
+}
+
+/** Returns `null` for any other file, such as a media list. */
 export function parseBackupFileName(fileName: string): LocalBackupMetadata | null {
   const match = FILE_NAME_PATTERN.exec(fileName);
   if (!match) return null;
+  const [, sequenceNumber, createdAt, cardCount, commitCount, generationId] = match;
   return {
-    sequenceNumber: Number(match[1]),
-    createdAt: Number(match[2]),
-    cardCount: Number(match[3]),
+    sequenceNumber: Number(sequenceNumber),
+    createdAt: Number(createdAt),
+    cardCount: Number(cardCount),
+    dataVersion: generationId ? { generationId, commitCount: Number(commitCount) } : null,
   };
-}
-
-/**
- * Returns the members of `backups`, which is ordered newest first, to delete. Only a newer backup
- * with cards can evict a backup with cards.
- */
-export function selectExpiredBackups<Item extends LocalBackupMetadata>(backups: Item[]): Item[] {
-  const retainedBackups = new Set([
-    ...backups.slice(0, RETAINED_BACKUP_COUNT),
-    ...backups.filter(({ cardCount }) => cardCount > 0).slice(0, RETAINED_BACKUP_COUNT),
-  ]);
-  return backups.filter((backup) => !retainedBackups.has(backup));
 }

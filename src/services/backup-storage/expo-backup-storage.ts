@@ -1,39 +1,35 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { BackupKind, BackupStorage } from './backup-storage';
+import type { BackupPath, BackupStorage } from './backup-storage';
+import { openNativeConnection, wrapNativeConnection } from '../database/expo-connection';
+import { createExpoReadableFile } from '../files/expo-readable-file';
 
-/** A fixed name, so that the next write replaces the remainder of an interrupted one. */
-const TEMPORARY_FILE_NAME = 'incomplete.tmp';
+const ROOT_DIRECTORY_NAME = 'backups';
 
-function getDirectory(kind: BackupKind): Directory {
-  return new Directory(Paths.document, 'backups', kind);
+/** Returns the file at `path`, creating its directory if necessary. */
+export function resolveBackupFile(path: BackupPath): File {
+  const file = new File(Paths.document, ROOT_DIRECTORY_NAME, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
 }
 
 export function createExpoBackupStorage(): BackupStorage {
   return {
-    async listFiles(kind) {
-      const directory = getDirectory(kind);
+    async listFiles(directoryName) {
+      const directory = new Directory(Paths.document, ROOT_DIRECTORY_NAME, directoryName);
       if (!directory.exists) return [];
       return directory
         .list()
         .filter((entry) => entry instanceof File)
-        .map((file) => ({ name: file.name, sizeBytes: file.size, readBytes: () => file.bytes() }));
+        .map((file) => createExpoReadableFile(file));
     },
-    async writeFile(kind, fileName, text) {
-      const file = new File(getDirectory(kind), TEMPORARY_FILE_NAME);
-      try {
-        file.create({ intermediates: true, overwrite: true });
-        await file.write(text);
-        // On both platforms `rename` throws instead of replacing an existing file.
-        file.rename(fileName);
-      } catch (error) {
-        // A partial file would occupy the space that the database needs on a nearly full disk.
-        if (file.exists) file.delete();
-        throw error;
-      }
-    },
-    async deleteFile(kind, fileName) {
-      new File(getDirectory(kind), fileName).delete();
-    },
+    writeFile: async (path, text) => resolveBackupFile(path).write(text),
+    copyFile: async (sourcePath, targetPath) =>
+      resolveBackupFile(sourcePath).copy(resolveBackupFile(targetPath)),
+    moveFile: async (sourcePath, targetPath) =>
+      resolveBackupFile(sourcePath).move(resolveBackupFile(targetPath)),
+    deleteFile: async (path) => resolveBackupFile(path).delete(),
+    openDatabase: async (path) =>
+      wrapNativeConnection(await openNativeConnection(resolveBackupFile(path))),
   };
 }

@@ -1,25 +1,31 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { calls, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { expoFiles } from './expo-files';
 
-const mockReadBytes = jest.fn();
-const mockWriteText = jest.fn();
-
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((...pathSegments) => ({
-    uri: pathSegments.join('/'),
-    size: 42,
-    bytes: mockReadBytes,
-    create: () => {},
-    write: mockWriteText,
-  })),
-}));
+jest.mock('expo-file-system', () =>
+  jest.requireActual('../../../test/fakes/expo-file-system.fake'),
+);
 
 const CSV_FILE = { name: 'Cells.csv', mimeType: 'text/csv', text: 'Front,Back' };
+
+function pickFile(size) {
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'notes.txt', uri: 'picked://1', size }] });
+  return expoFiles.pickFile();
+}
+
+function listCalledMethods() {
+  return calls.map(([methodName]) => methodName);
+}
+
+afterEach(() => {
+  calls.length = 0;
+  jest.restoreAllMocks();
+});
 
 test('resolves to null when the user cancels the picker', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
@@ -27,33 +33,64 @@ test('resolves to null when the user cancels the picker', async () => {
   expect(await expoFiles.pickFile()).toBeNull();
 });
 
-test('requests a local copy of a file of any type', async () => {
-  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+test('does not let the picker copy the file', async () => {
+  await pickFile(42);
 
-  await expoFiles.pickFile();
-
-  expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: true });
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: '*/*', copyToCacheDirectory: false });
 });
 
-test('reports the size of a picked file without reading it', async () => {
-  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'notes.txt', uri: 'file:///cache/1' }] });
+test('makes no copy of a picked file before it is read', async () => {
+  await pickFile(42);
 
-  const pickedFile = await expoFiles.pickFile();
+  expect(listCalledMethods()).not.toContain('copy');
+});
 
-  expect(pickedFile.sizeBytes).toBe(42);
-  expect(mockReadBytes).not.toHaveBeenCalled();
+test('caches a picked file once for any number of reads', async () => {
+  const file = await pickFile(42);
+
+  await Promise.all([file.readBytes(), file.readBytes()]);
+
+  expect(listCalledMethods()).toEqual([
+    'delete',
+    Platform.select({ ios: 'move', android: 'copy' }),
+  ]);
+});
+
+test('measures a picked file whose provider reports no size', async () => {
+  expect((await pickFile(undefined)).sizeBytes).toBe(42);
+});
+
+test('deletes the copy of the previous file when another is picked', async () => {
+  await pickFile(42);
+
+  expect(calls[0]).toEqual(['delete', 'file:///cache/DocumentPicker']);
 });
 
 test('shares a cache file with its MIME type', async () => {
   await expoFiles.shareFile(CSV_FILE);
 
-  expect(shareAsync).toHaveBeenCalledWith('file:///cache/Cells.csv', { mimeType: 'text/csv' });
+  expect(shareAsync).toHaveBeenCalledWith('file:///cache/exports/Cells.csv', {
+    mimeType: 'text/csv',
+  });
 });
 
 test('rejects when the shared file cannot be written', async () => {
-  mockWriteText.mockImplementationOnce(() => {
-    throw new Error('ENOSPC');
-  });
+  jest.spyOn(File.prototype, 'write').mockRejectedValue(new Error('ENOSPC'));
 
   await expect(expoFiles.shareFile(CSV_FILE)).rejects.toThrow('ENOSPC');
+});
+
+test('closes an output file before sharing it', async () => {
+  const file = expoFiles.createOutputFile(CSV_FILE);
+  file.appendBytes(Uint8Array.of(1));
+
+  await file.share();
+
+  expect(listCalledMethods()).toEqual(['writeBytes', 'close']);
+});
+
+test('deletes a discarded output file', () => {
+  expoFiles.createOutputFile(CSV_FILE).discard();
+
+  expect(listCalledMethods()).toEqual(['close', 'delete']);
 });

@@ -1,188 +1,232 @@
-import { folders } from '@/db/schema/library';
 import { getDayKey } from '@/lib/time/day-key';
-import { DAY_MS, HOUR_MS } from '@/lib/time/units';
+import { DAY_MS } from '@/lib/time/units';
 
-import { listLocalBackups } from './local-backups';
-import { readBackupFile } from './restore-backup';
-import { seedEveryTable } from '../../../test/builders/backup-builders';
-import { GREEN_TEA_RECIPE } from '../../../test/builders/brew-builders';
+import {
+  addCards,
+  commitSql,
+  cycleBackground,
+  damageTable,
+  listBackupCardCounts,
+  listBackups,
+  restoreContent,
+  startWithFiveCards,
+} from '../../../test/support/backup-runtime';
 import {
   flushPromises,
   restartRuntime,
   startTestRuntime,
 } from '../../../test/support/test-runtime';
 
-function startSeededRuntime() {
-  return startTestRuntime({ seed: seedEveryTable });
-}
+const RESERVED_BYTES = 5_242_880;
 
-/** Enters and leaves the background without firing any JavaScript timer. */
-async function cycleBackground({ services }) {
-  services.device.setForeground(false);
-  await flushPromises();
-  services.device.setForeground(true);
-}
+let runtime;
 
-async function cycleBackgroundDaily(runtime, dayCount) {
+beforeEach(async () => {
+  runtime = await startWithFiveCards();
+});
+
+async function addCardDaily(dayCount) {
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
+    addCards(runtime, 1);
     await cycleBackground(runtime);
     runtime.services.clock.advance(DAY_MS);
   }
 }
 
-function listBackups({ services }) {
-  return listLocalBackups(services.backupStorage, 'automatic');
+function getFailureCause({ backupStore }) {
+  return backupStore.getState().status.failureCause;
 }
 
-async function listBackupDays(runtime) {
-  return (await listBackups(runtime)).map(({ createdAt }) => getDayKey(createdAt));
-}
-
-function deleteLibrary({ commit }) {
-  commit(({ database }) => database.delete(folders).run());
-}
-
-test('saves a valid backup when the app enters the background', async () => {
-  const runtime = await startSeededRuntime();
-
-  await cycleBackground(runtime);
-
+/** Simulates a disk on which `backupCount` backups fit. */
+async function limitDiskSpace(backupCount) {
+  const { backupStorage, files } = runtime.services;
   const [{ file }] = await listBackups(runtime);
-  expect((await readBackupFile(file)).cards).toHaveLength(3);
-});
+  files.getFreeSpaceBytes.mockImplementation(() =>
+    [...backupStorage.storedFiles.values()].reduce(
+      (freeBytes, bytes) => freeBytes - bytes.length,
+      RESERVED_BYTES + backupCount * file.sizeBytes,
+    ),
+  );
+}
 
-test('saves no second backup on the same day, even after a restart', async () => {
-  const runtime = await startSeededRuntime();
+test('saves a backup when the app enters the background', async () => {
   await cycleBackground(runtime);
 
-  await cycleBackground(await restartRuntime(runtime, 14 * HOUR_MS));
-
-  expect(await listBackupDays(runtime)).toEqual(['2027-03-01']);
+  expect(await listBackupCardCounts(runtime)).toEqual([5]);
 });
 
-test('writes once when the app enters the background during a backup', async () => {
-  const runtime = await startSeededRuntime();
+test('saves a backup on each of 30 days on which a focus timer is left running', async () => {
+  const backupDays = new Set();
 
+  for (let dayIndex = 0; dayIndex < 30; dayIndex++) {
+    runtime.focusStore.getState().startFocus(25);
+    await cycleBackground(runtime);
+    backupDays.add(getDayKey((await listBackups(runtime))[0].createdAt));
+    runtime = await restartRuntime(runtime, DAY_MS);
+  }
+
+  expect(backupDays.size).toBe(30);
+});
+
+test('refreshes the backup of the day after an import', async () => {
+  await cycleBackground(runtime);
+  addCards(runtime, 1500);
+
+  await cycleBackground(runtime);
+
+  expect(await listBackupCardCounts(runtime)).toEqual([1505]);
+});
+
+test('does not copy unchanged data again, even after a restart', async () => {
+  await cycleBackground(runtime);
+
+  await cycleBackground(await restartRuntime(runtime, DAY_MS));
+
+  expect(runtime.services.databaseFile.copyTo).toHaveBeenCalledTimes(1);
+});
+
+test('copies once when the app enters the background during a backup', async () => {
   await Promise.all([cycleBackground(runtime), cycleBackground(runtime)]);
 
-  expect(runtime.services.backupStorage.writeFile).toHaveBeenCalledTimes(1);
+  expect(runtime.services.databaseFile.copyTo).toHaveBeenCalledTimes(1);
 });
 
-test('saves nothing while a timer runs', async () => {
-  const runtime = await startSeededRuntime();
-  runtime.focusStore.getState().startFocus(25);
+test('keeps the backup of the day that preceded a restore', async () => {
+  await addCardDaily(1);
+  commitSql(runtime, 'delete from cards where position > 3');
+  await cycleBackground(runtime);
+  await restoreContent(runtime);
+  commitSql(runtime, `update cards set back = 'Edited'`);
 
   await cycleBackground(runtime);
 
-  expect(await listBackups(runtime)).toEqual([]);
-});
-
-test('saves a backup while a timer is paused', async () => {
-  const runtime = await startSeededRuntime();
-  runtime.focusStore.getState().startFocus(25);
-  runtime.focusStore.getState().pauseFocus();
-
-  await cycleBackground(runtime);
-
-  expect(await listBackups(runtime)).toHaveLength(1);
-});
-
-test('saves nothing during a tea infusion', async () => {
-  const runtime = await startSeededRuntime();
-  runtime.teaTimerStore.getState().startTimer(GREEN_TEA_RECIPE);
-
-  await cycleBackground(runtime);
-
-  expect(await listBackups(runtime)).toEqual([]);
-});
-
-test('saves a backup while a tea timer is in overtime', async () => {
-  const runtime = await startSeededRuntime();
-  runtime.teaTimerStore.getState().startTimer(GREEN_TEA_RECIPE);
-
-  await cycleBackground(await restartRuntime(runtime, HOUR_MS));
-
-  expect(await listBackups(runtime)).toHaveLength(1);
+  expect(await listBackupCardCounts(runtime)).toEqual([3, 4, 6]);
 });
 
 test('saves nothing when only settings exist', async () => {
-  const runtime = await startTestRuntime({ settings: { themeId: 'coast' } });
+  const emptyRuntime = await startTestRuntime({ settings: { themeId: 'coast' } });
+
+  await cycleBackground(emptyRuntime);
+
+  expect(await listBackups(emptyRuntime)).toEqual([]);
+});
+
+test('saves the records of a user without cards', async () => {
+  commitSql(runtime, 'delete from cards');
 
   await cycleBackground(runtime);
 
-  expect(await listBackups(runtime)).toEqual([]);
-});
-
-test('saves the history of a user without cards', async () => {
-  const runtime = await startSeededRuntime();
-  deleteLibrary(runtime);
-
-  await cycleBackground(runtime);
-
-  expect(await listBackups(runtime)).toHaveLength(1);
-});
-
-test('keeps the newest seven', async () => {
-  const runtime = await startSeededRuntime();
-
-  await cycleBackgroundDaily(runtime, 9);
-
-  expect(await listBackupDays(runtime)).toEqual([
-    '2027-03-09',
-    '2027-03-08',
-    '2027-03-07',
-    '2027-03-06',
-    '2027-03-05',
-    '2027-03-04',
-    '2027-03-03',
-  ]);
-});
-
-test('never evicts a backup with cards for one without', async () => {
-  const runtime = await startSeededRuntime();
-  await cycleBackgroundDaily(runtime, 7);
-  deleteLibrary(runtime);
-
-  await cycleBackgroundDaily(runtime, 10);
-
-  const cardCounts = (await listBackups(runtime)).map(({ cardCount }) => cardCount);
-  expect(cardCounts).toEqual([0, 0, 0, 0, 0, 0, 0, 3, 3, 3, 3, 3, 3, 3]);
-});
-
-test('evicts nothing when the write fails', async () => {
-  const runtime = await startSeededRuntime();
-  await cycleBackgroundDaily(runtime, 7);
-  runtime.services.backupStorage.writeFile.mockRejectedValue(new Error('ENOSPC'));
-
-  await cycleBackground(runtime);
-
-  expect(await listBackups(runtime)).toHaveLength(7);
-});
-
-test('retries a failed write on the same day', async () => {
-  const runtime = await startSeededRuntime();
-  runtime.services.backupStorage.writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
-  await cycleBackground(runtime);
-
-  await cycleBackground(runtime);
-
-  expect(await listBackups(runtime)).toHaveLength(1);
-});
-
-test('does not list the remainder of an interrupted write', async () => {
-  const runtime = await startSeededRuntime();
-
-  await runtime.services.backupStorage.writeFile('automatic', 'incomplete.tmp', '{"app":');
-
-  expect(await listBackups(runtime)).toEqual([]);
+  expect(await listBackupCardCounts(runtime)).toEqual([0]);
 });
 
 test('treats a backup as the newest after the clock is set backwards', async () => {
-  const runtime = await startSeededRuntime();
-  await cycleBackgroundDaily(runtime, 7);
+  await addCardDaily(2);
   runtime.services.clock.setTime(new Date(2026, 0, 15, 9).getTime());
+
+  await addCardDaily(1);
+
+  expect(await listBackupCardCounts(runtime)).toEqual([8, 7, 6]);
+});
+
+describe('on a full disk', () => {
+  test('deletes the oldest backup when that makes room', async () => {
+    await addCardDaily(3);
+    await limitDiskSpace(3.5);
+
+    await addCardDaily(1);
+
+    expect(await listBackupCardCounts(runtime)).toEqual([9, 8, 7]);
+  });
+
+  test('deletes nothing when that cannot make room', async () => {
+    await addCardDaily(3);
+    await limitDiskSpace(1.5);
+
+    await addCardDaily(1);
+
+    expect(await listBackupCardCounts(runtime)).toEqual([8, 7, 6]);
+  });
+
+  test('reports the lack of space', async () => {
+    runtime.services.files.getFreeSpaceBytes.mockReturnValue(0);
+
+    await cycleBackground(runtime);
+
+    expect(getFailureCause(runtime)).toBe('insufficientSpace');
+  });
+
+  test('still reports it after a restart', async () => {
+    runtime.services.files.getFreeSpaceBytes.mockReturnValue(0);
+    await cycleBackground(runtime);
+
+    expect(getFailureCause(await restartRuntime(runtime))).toBe('insufficientSpace');
+  });
+
+  test('clears the report once a backup succeeds', async () => {
+    runtime.services.files.getFreeSpaceBytes.mockReturnValueOnce(0);
+    await cycleBackground(runtime);
+
+    await cycleBackground(runtime);
+
+    expect(getFailureCause(runtime)).toBeNull();
+  });
+});
+
+test('saves data of over 100 MB', async () => {
+  commitSql(runtime, `update cards set search_text = hex(zeroblob(10600000))`);
 
   await cycleBackground(runtime);
 
-  expect((await listBackupDays(runtime))[0]).toBe('2026-01-15');
+  expect((await listBackups(runtime))[0].file.sizeBytes).toBeGreaterThan(104_857_600);
+});
+
+test('saves data with an invalid row', async () => {
+  commitSql(runtime, 'update sets set flock_size = 0');
+
+  await cycleBackground(runtime);
+
+  expect(await listBackupCardCounts(runtime)).toEqual([5]);
+});
+
+describe('with a corrupt page', () => {
+  beforeEach(async () => {
+    await cycleBackground(runtime);
+    addCards(runtime, 1);
+    await damageTable(runtime, 'sound_mixes');
+    await cycleBackground(runtime);
+  });
+
+  test('reports the damage', () => {
+    expect(getFailureCause(runtime)).toBe('damagedDatabase');
+  });
+
+  test('keeps the last good backup', async () => {
+    expect(await listBackupCardCounts(runtime)).toEqual([5]);
+  });
+});
+
+describe('when the copy is cut short', () => {
+  beforeEach(async () => {
+    const { backupStorage, databaseFile } = runtime.services;
+    databaseFile.copyTo.mockImplementation(async (path) => {
+      backupStorage.storedFiles.set(path, databaseFile.exportBytes().slice(0, 8192));
+    });
+    await cycleBackground(runtime);
+  });
+
+  test('leaves no file', () => {
+    expect(runtime.services.backupStorage.storedFiles.size).toBe(0);
+  });
+
+  test('reports a failed write', () => {
+    expect(getFailureCause(runtime)).toBe('writeFailed');
+  });
+});
+
+test('repeats a killed backup at the next start', async () => {
+  runtime.services.backupStorage.moveFile.mockReturnValueOnce(new Promise(() => {}));
+  runtime.services.device.setForeground(false);
+  await flushPromises();
+
+  expect(await listBackupCardCounts(await restartRuntime(runtime))).toEqual([5]);
 });

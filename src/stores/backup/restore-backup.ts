@@ -1,52 +1,87 @@
-import type { Backup } from '@/db/backup/backup-schema';
-import { parseBackup } from '@/db/backup/parse-backup';
-import { replaceAllData } from '@/db/backup/replace-all-data';
-import { migrateDatabase } from '@/db/migrate-database';
+import { readDataVersion, startGeneration } from '@/db/backup/data-version';
+import { getDatabaseSizeBytes } from '@/db/backup/database-size';
+import { replaceDeviceRows } from '@/db/backup/device-state';
+import { hasUserRecords } from '@/db/backup/record-counts';
 import { i18n } from '@/i18n/i18n';
-import { BackupError } from '@/lib/backup/backup-error';
-import type { ReadableFile } from '@/lib/files/readable-file';
-import { MAX_BACKUP_BYTES } from '@/lib/limits';
-import type { Services } from '@/services/services';
+import { isSameDataVersion } from '@/lib/backup/local-backup-metadata';
+import type { ReportProgress } from '@/lib/jobs/report-progress';
 
-import { deleteExpiredBackups, saveLocalBackup } from './local-backups';
+import { deleteExpiredBackups, listLocalBackups, saveLocalBackup } from './local-backups';
+import {
+  assertStagedDatabaseExists,
+  discardStagedBackup,
+  STAGED_DATABASE_PATH,
+  type StagedBackup,
+} from './stage-backup';
+import { assertFreeSpace, deleteTemporaryFiles, runWithDatabase } from './temporary-files';
 import type { CoreRuntime } from '../core-runtime';
 
-/** Rejects with a `BackupError` when `file` is invalid. An oversized file is not read. */
-export async function readBackupFile(file: ReadableFile): Promise<Backup> {
-  if (file.sizeBytes > MAX_BACKUP_BYTES) throw new BackupError({ cause: 'fileTooLarge' });
-  return parseBackup(await file.readBytes());
+/** An automatic backup of the same data does not count, because later ones evict it sooner. */
+async function hasUncopiedWork({ database, services }: CoreRuntime): Promise<boolean> {
+  const currentVersion = readDataVersion(database);
+  if (currentVersion.commitCount === 0 || !hasUserRecords(database)) return false;
+  const copies = await listLocalBackups(services.backupStorage, 'beforeRestore');
+  return !copies.some(({ dataVersion }) => isSameDataVersion(dataVersion, currentVersion));
+}
+
+/** Runs every step that can be cancelled. None of them changes the current data. */
+async function prepareSwap(
+  core: CoreRuntime,
+  backup: StagedBackup,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  const { database, services } = core;
+  await assertStagedDatabaseExists(services);
+  const shouldSaveCopy = await hasUncopiedWork(core);
+  const currentBytes = getDatabaseSizeBytes(database);
+  // The swap writes every page to the write-ahead log, and then grows the database file.
+  const swapBytes = backup.sizeBytes + Math.max(0, backup.sizeBytes - currentBytes);
+  assertFreeSpace(services, swapBytes + (shouldSaveCopy ? currentBytes : 0));
+
+  if (shouldSaveCopy) await saveLocalBackup(core, 'beforeRestore');
+  await reportProgress(1 / 2);
+  await runWithDatabase(services, STAGED_DATABASE_PATH, async (staged) =>
+    staged.database.transaction(() => replaceDeviceRows(staged.database, database)),
+  );
+}
+
+function refreshRuntime(core: CoreRuntime): void {
+  core.settingsStore.getState().reloadSettings();
+  core.revisionStore.getState().incrementRevision();
+  core.lifecycle.emitTimeChange();
+  // The review queue and the trash react to those events with commits that are not the user's work.
+  core.commit(startGeneration);
+
+  if (core.settingsStore.getState().settings.reminderTime !== null) {
+    void core.notificationStore.getState().requestPermission();
+  }
+  core.services.haptics.play('success');
+  core.showToast({ message: i18n.t('backup.restored'), tone: 'success' });
 }
 
 /**
- * Saves a copy of the current data, replaces the data with `backup` in one commit, and reports
- * the result of that commit in a toast. Rejects, replacing nothing, when the copy fails.
+ * Saves a copy of any new work, then atomically replaces everything but the `DEVICE_TABLES` with
+ * `backup`. Rejects, replacing nothing, when either step fails. The free card limit does not apply.
  */
-export async function restoreBackup(core: CoreRuntime, backup: Backup): Promise<void> {
-  const { backupStorage, haptics, logError } = core.services;
-  const copyFileName = await saveLocalBackup(core, 'beforeRestore');
-
-  const { isCommitted } = core.commit((transaction) => replaceAllData(transaction, backup));
-  if (!isCommitted) {
-    // The data is unchanged, and redundant copies would later evict those of earlier restores.
-    await backupStorage.deleteFile('beforeRestore', copyFileName).catch(logError);
-    return;
+export async function restoreBackup(
+  core: CoreRuntime,
+  backup: StagedBackup,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  const { services } = core;
+  try {
+    await prepareSwap(core, backup, reportProgress);
+  } catch (error) {
+    await discardStagedBackup(services, backup);
+    throw error;
   }
 
-  core.settingsStore.getState().reloadSettings();
-  haptics.play('success');
-  core.showToast({ message: i18n.t('backup.restored'), tone: 'success' });
-  await deleteExpiredBackups(backupStorage, 'beforeRestore').catch(logError);
-}
-
-/** Archives a database file that cannot be opened, and writes `backup` into a new one. */
-export async function rebuildDatabase(
-  { clock, databaseFile, generateId }: Services,
-  backup: Backup,
-): Promise<void> {
-  await databaseFile.archive();
-  const database = await databaseFile.open();
-  await migrateDatabase(database);
-  database.transaction(() =>
-    replaceAllData({ database, now: clock.now(), isPro: false, generateId }, backup),
-  );
+  try {
+    await services.databaseFile.replaceWith(STAGED_DATABASE_PATH);
+    refreshRuntime(core);
+  } finally {
+    // After a failed swap, start-up cleaning decides from the database which media to delete.
+    await deleteTemporaryFiles(services, STAGED_DATABASE_PATH).catch(services.logError);
+  }
+  await deleteExpiredBackups(services.backupStorage, 'beforeRestore').catch(services.logError);
 }

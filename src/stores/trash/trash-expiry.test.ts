@@ -1,6 +1,6 @@
 import { moveSetToTrash } from '@/db/trash/move-to-trash';
 import { countTrashEntries } from '@/db/trash/trash-entries';
-import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time/units';
 
 import { seedSet } from '../../../test/builders/library-builders';
 import { restartRuntime, startTestRuntime } from '../../../test/support/test-runtime';
@@ -22,21 +22,43 @@ function advanceClock(durationMs) {
 }
 
 test('keeps an entry until 30 days have passed', () => {
-  advanceClock(30 * DAY_MS - 1);
+  advanceClock(29 * DAY_MS);
+  advanceClock(DAY_MS - 1);
 
   expect(countTrashEntries(runtime.database)).toBe(1);
 });
 
-test('deletes an entry after 30 days', () => {
+test('keeps an entry throughout the first day on which it is found expired', async () => {
+  advanceClock(31 * DAY_MS);
+
+  const { database } = await restartRuntime(runtime, 10 * HOUR_MS);
+
+  expect(countTrashEntries(database)).toBe(1);
+});
+
+test('deletes an entry on the second day on which it is found expired', () => {
   advanceClock(30 * DAY_MS);
+
+  advanceClock(DAY_MS);
 
   expect(countTrashEntries(runtime.database)).toBe(0);
 });
 
-test('deletes an entry that expired while the app was closed', async () => {
-  const { database } = await restartRuntime(runtime, 31 * DAY_MS);
+test('remembers the first day across a restart', async () => {
+  advanceClock(30 * DAY_MS);
+
+  const { database } = await restartRuntime(runtime, DAY_MS);
 
   expect(countTrashEntries(database)).toBe(0);
+});
+
+test('discounts a day on which the date was wrongly set ahead', () => {
+  advanceClock(31 * DAY_MS);
+  advanceClock(-31 * DAY_MS);
+
+  advanceClock(40 * DAY_MS);
+
+  expect(countTrashEntries(runtime.database)).toBe(1);
 });
 
 test('keeps an entry when the clock is set backwards', () => {
@@ -57,6 +79,7 @@ test('does not repeat a failed deletion each minute', () => {
   runtime.services.databaseFile.failWrites(/^delete from "trash_entries"/);
 
   advanceClock(30 * DAY_MS);
+  advanceClock(DAY_MS);
   advanceClock(MINUTE_MS);
 
   expect(runtime.services.logError).toHaveBeenCalledTimes(1);

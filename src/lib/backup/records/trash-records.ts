@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { countSchema, dayKeySchema, idSchema, timestampSchema } from '@/lib/backup/value-schemas';
+import { countSchema, idSchema, timestampSchema } from '@/lib/backup/value-schemas';
 
 import { cardSchema, folderSchema, setSchema } from './library-records';
 import { srsStateSchema } from './review-records';
@@ -11,10 +11,9 @@ export const trashEntrySchema = v.object({
   // The prompt of a reverse card is its back.
   title: cardSchema.entries.back,
   parentName: v.nullable(setSchema.entries.name),
-  cardCount: countSchema,
   previousCardTotal: countSchema,
   deletedAt: timestampSchema,
-  expiryObservedDate: v.nullable(dayKeySchema),
+  isRestoring: v.boolean(),
 });
 
 export const trashedFolderSchema = v.object({ entryId: idSchema, ...folderSchema.entries });

@@ -1,0 +1,37 @@
+import { sql } from 'drizzle-orm';
+
+import type { Database, Transaction } from '@/db/database';
+import { dataVersions } from '@/db/schema/data-version';
+import type { DataVersion } from '@/lib/backup/local-backup-metadata';
+
+const ROW_ID = 1;
+
+/** A database without the row may hold data from version 1, so its `commitCount` is not zero. */
+const INITIAL_VERSION: DataVersion = { generationId: 'initial', commitCount: 1 };
+
+export function readDataVersion(database: Database): DataVersion {
+  return database.select().from(dataVersions).get() ?? INITIAL_VERSION;
+}
+
+export function incrementCommitCount({ database }: Transaction): void {
+  database
+    .insert(dataVersions)
+    .values({ id: ROW_ID, ...INITIAL_VERSION, commitCount: INITIAL_VERSION.commitCount + 1 })
+    .onConflictDoUpdate({
+      target: dataVersions.id,
+      set: { commitCount: sql`${dataVersions.commitCount} + 1` },
+    })
+    .run();
+}
+
+/** Marks the data as replaced, and as unchanged since. */
+export function startGeneration({
+  database,
+  generateId,
+}: Pick<Transaction, 'database' | 'generateId'>): void {
+  database.delete(dataVersions).run();
+  database
+    .insert(dataVersions)
+    .values({ id: ROW_ID, generationId: generateId(), commitCount: 0 })
+    .run();
+}

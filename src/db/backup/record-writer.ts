@@ -1,0 +1,81 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import type { Card } from '@/db/schema/library';
+import { trashedCards, trashEntries } from '@/db/schema/trash';
+import { prepareInsert } from '@/db/sql/prepare-insert';
+import { BackupError } from '@/lib/backup/backup-error';
+import { parseBackupValue } from '@/lib/backup/parse-backup-value';
+import { buildCardSearchText } from '@/lib/search/normalize-search-text';
+
+import {
+  BACKUP_TABLES,
+  mapBackupTables,
+  type BackupRecord,
+  type BackupTable,
+  type TableName,
+} from './backup-tables';
+
+/** Captures the last column of SQLite's message. */
+const UNIQUE_VIOLATION = /UNIQUE constraint failed: (?:\w+\.\w+, )*\w+\.(\w+)/;
+
+type RecordWriter = {
+  /** @throws BackupError when `input` is invalid or repeats a key. */
+  insertRecord: (tableName: TableName, input: unknown) => void;
+  /** Derives `trashEntries.cardCount`, once every record has been inserted. */
+  updateTrashCounts: () => void;
+};
+
+/** Returns `undefined` unless `error` reports a repeated key. */
+function findDuplicateField({ table }: BackupTable, error: unknown): string | undefined {
+  const columnName = UNIQUE_VIOLATION.exec(String(error))?.[1];
+  return Object.entries(getTableColumns(table)).find(([, { name }]) => name === columnName)?.[0];
+}
+
+/**
+ * Validates records and inserts them, with their derived columns, into the empty `database`. A card
+ * must precede its review state. `checkIntegrity` checks the other references afterwards.
+ */
+export function createRecordWriter(database: Database): RecordWriter {
+  const rowInserters = mapBackupTables(({ table }) => prepareInsert(database, table));
+  const recordCounts = mapBackupTables(() => 0);
+  const srsColumnsByCardId = new Map<unknown, Pick<Card, 'setId' | 'isSuspended'>>();
+
+  function addDerivedColumns(tableName: TableName, index: number, record: BackupRecord): void {
+    if (tableName === 'cards' || tableName === 'trashedCards') {
+      const card = record as Card;
+      card.searchText = buildCardSearchText(card);
+      srsColumnsByCardId.set(card.id, { setId: card.setId, isSuspended: card.isSuspended });
+    } else if (tableName === 'srsStates' || tableName === 'trashedSrsStates') {
+      const srsColumns = srsColumnsByCardId.get(record.cardId);
+      if (!srsColumns) {
+        throw new BackupError({ cause: 'danglingReference', path: [tableName, index, 'cardId'] });
+      }
+      Object.assign(record, srsColumns);
+    } else if (tableName === 'trashEntries') {
+      record.cardCount = 0;
+    }
+  }
+
+  return {
+    insertRecord(tableName, input) {
+      const backupTable: BackupTable = BACKUP_TABLES[tableName];
+      const index = recordCounts[tableName]++;
+      const record = parseBackupValue(backupTable.recordSchema, input, [tableName, index]);
+      addDerivedColumns(tableName, index, record);
+      try {
+        rowInserters[tableName](record);
+      } catch (error) {
+        const field = findDuplicateField(backupTable, error);
+        if (!field) throw error;
+        throw new BackupError({ cause: 'duplicateId', path: [tableName, index, field] });
+      }
+    },
+
+    updateTrashCounts() {
+      const cardCount = sql`(select count(*) from ${trashedCards}
+        where ${trashedCards.entryId} = ${trashEntries.id})`;
+      database.update(trashEntries).set({ cardCount }).run();
+    },
+  };
+}
