@@ -27,7 +27,7 @@ test('mounts under 200 rows while scrolling past the first pages of 10,000 cards
 });
 
 test('scrolls the resume chunk into view', async ({ page }) => {
-  await openSet(page, { cards: buildCards(2000), resumeCardIndex: 1500 });
+  await openSet(page, { cards: buildCards(2000), resumeCardId: 'set-1-card-1501' });
 
   await expect(page.getByRole('radio', { name: /^Flock 76,/ })).toBeInViewport({ ratio: 1 });
 });

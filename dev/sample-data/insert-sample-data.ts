@@ -6,9 +6,11 @@ import type { Transaction } from '@/db/database';
 import { createFolder } from '@/db/library/folders';
 import { createSet, updateSet } from '@/db/library/sets';
 import { cards, srsStates } from '@/db/schema/library';
+import { applyAnswerResult } from '@/lib/study/mastery';
 import { DAY_MS, HOUR_MS } from '@/lib/time/units';
 
 import { insertSampleHistory } from './insert-sample-history';
+import { insertSampleStudy } from './insert-sample-study';
 import { SAMPLE_LIBRARY, type SampleSet } from './sample-library';
 
 const HISTORY_DAY_COUNT = 60;
@@ -17,9 +19,10 @@ const HISTORY_DAY_COUNT = 60;
 function scheduleCards({ database, now }: Transaction, setId: string, cardCount: number): void {
   listCards(database, setId, cardCount).forEach(({ id: cardId }, index) => {
     const dueAt = index % 2 === 0 ? now - (index + 1) * HOUR_MS : now + index * DAY_MS;
+    const mastery = applyAnswerResult(0, index % 5 === 2 ? 'missed' : 'recalled');
     database
       .update(cards)
-      .set({ stage: 'scheduled', studiedAt: now - 5 * DAY_MS })
+      .set({ ...mastery, stage: 'scheduled', studiedAt: now - 5 * DAY_MS })
       .where(eq(cards.id, cardId))
       .run();
     database
@@ -59,7 +62,7 @@ function insertSampleSet(
   });
 }
 
-/** Inserts three folders of cards, their review state and two months of activity. */
+/** Inserts folders of cards, their review state and two months of activity. */
 export function insertSampleData(transaction: Transaction): void {
   let studiedAt = transaction.now;
   for (const [folderName, sampleSets] of Object.entries(SAMPLE_LIBRARY)) {
@@ -70,4 +73,5 @@ export function insertSampleData(transaction: Transaction): void {
     }
   }
   insertSampleHistory(transaction, HISTORY_DAY_COUNT);
+  insertSampleStudy(transaction);
 }

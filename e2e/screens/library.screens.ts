@@ -44,6 +44,12 @@ defineScreen(
 );
 
 defineScreen(
+  'library-reorder-sets',
+  SAMPLE_LIBRARY,
+  clickButtons('Options for Biology', 'Reorder sets', 'Move down'),
+);
+
+defineScreen(
   'library-delete-folder',
   SAMPLE_LIBRARY,
   clickButtons('Options for Biology', 'Delete folder'),

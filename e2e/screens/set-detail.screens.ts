@@ -1,5 +1,5 @@
 import { SAMPLE_LIBRARY } from '../../dev/sample-data/sample-library';
-import { buildCards, seedSet } from '../../test/builders/library-builders';
+import { buildCards, KNOWN_CARD, MISSED_CARD, seedSet } from '../../test/builders/library-builders';
 import { TEST_START_TIME } from '../../test/fakes/clock.fake';
 import { clickButtons } from '../support/click-buttons';
 import { defineScreen } from '../support/define-screen';
@@ -8,13 +8,14 @@ const SAMPLE_LINES = SAMPLE_LIBRARY.Biology[0].lines.split('\n');
 const LONG_TEXT =
   'The membrane lets water and small molecules pass, and keeps the rest out. '.repeat(26);
 
-/** Repeats the sample cards up to `cardCount`. The first `studiedCount` were studied today. */
+/** Repeats the sample cards up to `cardCount`. The first `studiedCount` have been studied. */
 function buildSampleCards(cardCount, studiedCount = 0) {
   return Array.from({ length: cardCount }, (_, index) => {
     const [front, back] = SAMPLE_LINES[index % SAMPLE_LINES.length].split(' | ');
-    return index < studiedCount
-      ? { front, back, studiedAt: TEST_START_TIME, srs: {} }
-      : { front, back };
+    if (index >= studiedCount) return { front, back };
+    const mastery = index % 4 === 1 ? MISSED_CARD : KNOWN_CARD;
+    const srs = index < 12 ? {} : undefined;
+    return { front, back, ...mastery, isStarred: index % 9 === 1, srs };
   });
 }
 
@@ -38,14 +39,17 @@ async function selectTwoCards(page) {
   await page.getByRole('checkbox').nth(2).click();
 }
 
-const STARTED_SET = { cards: buildSampleCards(45, 20), resumeCardIndex: 20 };
-const EXAM_SET = { cards: buildSampleCards(300), examDate: '2027-03-06' };
+const STARTED_SET = {
+  cards: buildSampleCards(120, 98),
+  resumeCardId: 'set-1-card-25',
+  lastStudiedAt: 1000,
+};
+const EXAM_SET = { ...STARTED_SET, examDate: '2027-03-07' };
 const LONG_SET = {
   name: 'Pharmacokinetics and pharmacodynamics of the autonomic nervous system, weeks 1–9',
   cards: [{ front: LONG_TEXT, back: LONG_TEXT }, ...buildCards(1999)],
-  resumeCardIndex: 1500,
+  resumeCardId: 'set-1-card-1501',
 };
-const NEW_CARD_PATH = '/cards/new?setId=set-1';
 
 defineScreen('set-detail-started', buildOptions(STARTED_SET));
 
@@ -74,14 +78,14 @@ defineScreen('set-detail-selection', buildOptions(STARTED_SET), selectTwoCards);
 defineScreen(
   'set-detail-move-cards',
   buildOptions(STARTED_SET),
-  clickButtons('Select', 'Select all', 'Move 45'),
+  clickButtons('Select', 'Select all', 'Move 120'),
 );
 
 defineScreen('set-detail-exam-plan', buildOptions(EXAM_SET));
 
 defineScreen(
   'set-detail-exam-done',
-  buildOptions({ ...EXAM_SET, cards: buildSampleCards(300, 60), resumeCardIndex: 60 }),
+  buildOptions({ ...EXAM_SET, cards: buildCards(40, KNOWN_CARD) }),
 );
 
 defineScreen('set-detail-exam-passed', buildOptions({ ...STARTED_SET, examDate: '2027-02-26' }));
@@ -94,21 +98,24 @@ defineScreen(
 
 defineScreen('set-detail-exam-tile', buildOptions(EXAM_SET, { path: '/' }));
 
-defineScreen('card-editor-new', buildOptions(STARTED_SET, { path: NEW_CARD_PATH }));
-
-defineScreen('card-editor-existing', buildOptions(STARTED_SET, { path: '/cards/set-1-card-1' }));
-
 defineScreen(
-  'card-editor-too-long',
-  buildOptions(LONG_SET, { path: '/cards/set-1-card-1' }),
-  (page) => page.getByRole('textbox', { name: 'Front' }).fill(LONG_TEXT.repeat(2)),
+  'set-detail-exam-eve',
+  buildOptions({ cards: buildCards(12, KNOWN_CARD), examDate: '2027-03-02', lastStudiedAt: 1000 }),
 );
 
+defineScreen('set-detail-filters', buildOptions(STARTED_SET), clickButtons('Filter: All 120'));
+
+defineScreen('set-detail-filtered', buildOptions(STARTED_SET), clickButtons('Starred 11'));
+
+const openLanguages = clickButtons('Set options', 'Languages, Voices and both directions');
+
 defineScreen(
-  'card-editor-card-limit',
-  buildOptions(LONG_SET, { path: NEW_CARD_PATH, isPro: false }),
-  async (page) => {
-    await page.getByRole('textbox', { name: 'Front' }).fill('Vacuole');
-    await clickButtons('Save')(page);
-  },
+  'set-detail-languages',
+  buildOptions({ ...STARTED_SET, backLanguage: 'es-ES' }),
+  openLanguages,
 );
+
+defineScreen('set-detail-language-choice', buildOptions(STARTED_SET), async (page) => {
+  await openLanguages(page);
+  await clickButtons('Back, Device language')(page);
+});

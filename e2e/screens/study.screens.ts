@@ -4,7 +4,11 @@ import { defineScreen } from '../support/define-screen';
 
 const QUESTION_SET = {
   name: 'Cell structure',
-  cards: buildCards(45, { front: 'Where is ATP made?', back: 'Mostly in the mitochondria' }),
+  cards: buildCards(45, {
+    topic: 'Organelles',
+    front: 'Where is ATP made?',
+    back: 'Mostly in the mitochondria',
+  }),
 };
 
 /** Declares the state that pressing `buttonNames` in order reaches. */
@@ -43,6 +47,27 @@ defineStudyScreen('study-summary', { ...QUESTION_SET, flockSize: 5 }, [
 ]);
 
 defineStudyScreen('study-set-finished', {}, ['Next', 'Next', 'Reveal', 'Got it']);
+
+defineStudyScreen('study-many-misses', { ...QUESTION_SET, flockSize: 5 }, [
+  ...Array(3).fill(['Reveal', 'Missed it']).flat(),
+  'Next',
+  'Next',
+]);
+
+defineStudyScreen('study-blanks', {
+  options: { isFirstLetterMode: true },
+  cards: [
+    {
+      kind: 'cloze',
+      variant: 1,
+      topic: 'Circulation',
+      front: String.raw`In \(CO = HR \times SV\), SV is the {{c1::stroke volume}}.`,
+      back: '',
+    },
+  ],
+});
+
+defineStudyScreen('study-suspended', { cards: buildCards(2, { isSuspended: true }) });
 
 defineStudyScreen('study-empty', { cards: [] });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AddMenuButton } from '@/components/library/AddMenuButton';
 import { EmptyLibrary } from '@/components/library/EmptyLibrary';
+import { LibraryBanners } from '@/components/library/LibraryBanners';
 import { LibraryList } from '@/components/library/LibraryList';
 import { Button } from '@/components/ui/buttons/Button';
 import { IconButton } from '@/components/ui/buttons/IconButton';
@@ -11,12 +12,16 @@ import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { icons } from '@/constants/icons';
 import { listFolderSummaries } from '@/db/library/library-summary';
+import { findContinuation } from '@/db/study/continuation';
 import { useQuery } from '@/hooks/runtime/use-query';
 
 export default function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
   const folders = useQuery(listFolderSummaries);
   const hasFolders = folders.length > 0;
+  const continuation = useQuery(findContinuation);
+  const canContinue = continuation?.kind === 'resume';
+  const banners = <LibraryBanners continuation={canContinue ? continuation : undefined} />;
 
   return (
     <Screen
@@ -37,12 +42,13 @@ export default function LibraryScreen(): ReactNode {
           <Button
             label={t('library.importNotes')}
             symbol={icons.paste}
+            variant={canContinue ? 'secondary' : 'primary'}
             onPress={() => router.navigate('/import')}
           />
         )
       }
     >
-      {hasFolders ? <LibraryList folders={folders} /> : <EmptyLibrary />}
+      {hasFolders ? <LibraryList folders={folders} banners={banners} /> : <EmptyLibrary />}
     </Screen>
   );
 }

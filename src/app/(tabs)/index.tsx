@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { Greeting } from '@/components/home/Greeting';
 import { ModuleGrid } from '@/components/home/ModuleGrid';
-import { ReviewBanner } from '@/components/home/ReviewBanner';
 import { RunningBrewRows } from '@/components/home/RunningBrewRows';
 import { RunningTimerRows } from '@/components/home/RunningTimerRows';
+import { StudyBanners } from '@/components/home/StudyBanners';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { TopTabBar } from '@/components/ui/layout/TopTabBar';
@@ -19,7 +19,7 @@ export default function HomeScreen(): ReactNode {
         <Greeting />
         <RunningTimerRows />
         <RunningBrewRows />
-        {enabledModules.includes('study') && <ReviewBanner />}
+        {enabledModules.includes('study') && <StudyBanners />}
         <ModuleGrid enabledModules={enabledModules} />
       </ScrollContent>
     </Screen>

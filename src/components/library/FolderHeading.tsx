@@ -8,11 +8,15 @@ import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
 import type { FolderSummary } from '@/db/library/library-summary';
 
-import { FolderMenuButton } from './FolderMenuButton';
+type Props = {
+  folder: FolderSummary;
+  dueCount: number;
+  isFirst: boolean;
+  /** The menu button. */
+  children: ReactNode;
+};
 
-type Props = { folder: FolderSummary; dueCount: number; isFirst: boolean; onReorder?: () => void };
-
-export function FolderHeading({ folder, dueCount, isFirst, onReorder }: Props): ReactNode {
+export function FolderHeading({ folder, dueCount, isFirst, children }: Props): ReactNode {
   const { t } = useTranslation();
   const counts: string[] = [t('common.cardCount', { count: folder.cardCount })];
   if (dueCount > 0) counts.push(t('library.dueCount', { count: dueCount }));
@@ -26,7 +30,7 @@ export function FolderHeading({ folder, dueCount, isFirst, onReorder }: Props): 
         </Text>
         <Text variant="caption">{counts.join(' · ')}</Text>
       </View>
-      <FolderMenuButton folder={folder} onReorder={onReorder} />
+      {children}
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/buttons/IconButton';
-import { ActionSheet, type MenuAction } from '@/components/ui/overlays/ActionSheet';
+import type { MenuAction } from '@/components/ui/overlays/ActionSheet';
 import { icons } from '@/constants/icons';
 import { renameFolder } from '@/db/library/folders';
 import type { FolderSummary } from '@/db/library/library-summary';
@@ -11,21 +11,28 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useTrashActions } from '@/hooks/trash/use-trash-actions';
 
 import { DeleteDialog } from './DeleteDialog';
+import { FolderActionSheet } from './FolderActionSheet';
 import { LibraryNameDialog } from './LibraryNameDialog';
 import { NewSetDialog } from './NewSetDialog';
+import type { ReorderTarget } from './ReorderSheet';
 
 type Props = {
   folder: FolderSummary;
-  /** Omit it for the only folder. */
-  onReorder?: () => void;
+  isOnlyFolder: boolean;
+  onReorder: (target: ReorderTarget) => void;
 };
 
-export function FolderMenuButton({ folder, onReorder }: Props): ReactNode {
+export function FolderMenuButton({ folder, isOnlyFolder, onReorder }: Props): ReactNode {
   const { t } = useTranslation();
   const { commit } = useRuntime();
   const { trashFolder } = useTrashActions();
   const [overlay, setOverlay] = useState<'menu' | 'newSet' | 'rename' | 'delete' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
+
+  const [firstSet, secondSet] = folder.sets;
+  const reorderTargets: ReorderTarget[] = [];
+  if (firstSet && secondSet) reorderTargets.push({ kind: 'set', id: firstSet.id });
+  if (!isOnlyFolder) reorderTargets.push({ kind: 'folder', id: folder.id });
 
   const actions: MenuAction[] = [
     {
@@ -39,9 +46,11 @@ export function FolderMenuButton({ folder, onReorder }: Props): ReactNode {
       onPress: () => setOverlay('newSet'),
     },
     { label: t('library.rename'), symbol: icons.edit, onPress: () => setOverlay('rename') },
-    ...(onReorder
-      ? [{ label: t('library.folder.reorder'), symbol: icons.reorder, onPress: onReorder }]
-      : []),
+    ...reorderTargets.map((target) => ({
+      label: t(`library.${target.kind}.reorder`),
+      symbol: icons.reorder,
+      onPress: () => onReorder(target),
+    })),
     {
       label: t('library.folder.delete'),
       symbol: icons.trash,
@@ -59,7 +68,7 @@ export function FolderMenuButton({ folder, onReorder }: Props): ReactNode {
         onPress={() => setOverlay('menu')}
       />
       {overlay === 'menu' && (
-        <ActionSheet title={folder.name} actions={actions} onClose={closeOverlay} />
+        <FolderActionSheet folder={folder} editActions={actions} onClose={closeOverlay} />
       )}
       {overlay === 'newSet' && <NewSetDialog folderId={folder.id} onClose={closeOverlay} />}
       {overlay === 'rename' && (

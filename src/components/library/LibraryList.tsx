@@ -13,8 +13,9 @@ import { useIsPro } from '@/hooks/pro/use-pro';
 import { useNow, useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 
 import { FolderHeading } from './FolderHeading';
+import { FolderMenuButton } from './FolderMenuButton';
 import { LibraryLinks } from './LibraryLinks';
-import { ReorderFoldersSheet } from './ReorderFoldersSheet';
+import { ReorderSheet, type ReorderTarget } from './ReorderSheet';
 import { SetRow } from './SetRow';
 
 type LibraryItem =
@@ -37,15 +38,15 @@ function buildFolderItems(folder: FolderSummary): LibraryItem[] {
   return [heading, ...setItems];
 }
 
-type Props = { folders: FolderSummary[] };
+type Props = { folders: FolderSummary[]; banners: ReactElement };
 
-export function LibraryList({ folders }: Props): ReactNode {
+export function LibraryList({ folders, banners }: Props): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const todayKey = useTodayKey();
   const dueCounts = useQuery(countDueCardsBySet, useNow());
-  // Reordering can unmount a folder's heading, so the list owns that sheet.
-  const [reorderFolderId, setReorderFolderId] = useState<string | null>(null);
+  // Reordering can unmount the row that started it, so the list owns that sheet.
+  const [reorderTarget, setReorderTarget] = useState<ReorderTarget | null>(null);
 
   function getDueCount(set: SetSummary): number {
     return isPro ? (dueCounts.get(set.id) ?? 0) : 0;
@@ -59,13 +60,27 @@ export function LibraryList({ folders }: Props): ReactNode {
             folder={item.folder}
             dueCount={item.folder.sets.reduce((total, set) => total + getDueCount(set), 0)}
             isFirst={index === 0}
-            onReorder={folders.length > 1 ? () => setReorderFolderId(item.folder.id) : undefined}
-          />
+          >
+            <FolderMenuButton
+              folder={item.folder}
+              isOnlyFolder={folders.length === 1}
+              onReorder={setReorderTarget}
+            />
+          </FolderHeading>
         );
       case 'set':
         return (
           <RowSurface isFirst={item.isFirst} isLast={item.isLast}>
-            <SetRow set={item.set} dueCount={getDueCount(item.set)} todayKey={todayKey} />
+            <SetRow
+              set={item.set}
+              dueCount={getDueCount(item.set)}
+              todayKey={todayKey}
+              onReorder={
+                item.isFirst && item.isLast
+                  ? undefined
+                  : () => setReorderTarget({ kind: 'set', id: item.set.id })
+              }
+            />
           </RowSurface>
         );
       case 'placeholder':
@@ -89,13 +104,15 @@ export function LibraryList({ folders }: Props): ReactNode {
       <VirtualList
         data={folders.flatMap(buildFolderItems)}
         renderItem={({ item, index }) => renderItem(item, index)}
+        ListHeaderComponent={banners}
         ListFooterComponent={<LibraryLinks isLibraryEmpty={false} />}
         ListFooterComponentStyle={styles.links}
       />
-      {reorderFolderId !== null && (
-        <ReorderFoldersSheet
-          initialFolderId={reorderFolderId}
-          onClose={() => setReorderFolderId(null)}
+      {reorderTarget && (
+        <ReorderSheet
+          folders={folders}
+          target={reorderTarget}
+          onClose={() => setReorderTarget(null)}
         />
       )}
     </>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createFolder, listFolders } from '@/db/library/folders';
-import { updateSet } from '@/db/library/sets';
+import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
+import { findFolder } from '@/db/library/folders';
+import { moveSet } from '@/db/library/sets';
 import type { CardSet } from '@/db/schema/library';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
@@ -15,14 +16,13 @@ type Props = { set: CardSet; onClose: () => void };
 export function MoveSetSheet({ set, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { commit, showToast } = useRuntime();
-  const currentFolder = useQuery(listFolders).find(({ id }) => id === set.folderId);
+  const currentFolder = useQuery(findFolder, set.folderId);
 
   function moveToFolder(folder: DestinationFolder): boolean {
     if (folder.id === set.folderId) return true;
-    const { isCommitted } = commit((transaction) => {
-      const folderId = folder.id ?? createFolder(transaction, folder.name);
-      updateSet(transaction, set.id, { folderId });
-    });
+    const { isCommitted } = commit((transaction) =>
+      moveSet(transaction, set.id, findOrCreateFolder(transaction, folder)),
+    );
     if (isCommitted) {
       showToast({ message: t('library.set.moved', { name: folder.name }), tone: 'success' });
     }

@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createFolder, listFolders } from '@/db/library/folders';
+import { ChoiceSheet } from '@/components/ui/overlays/ChoiceSheet';
+import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
+import { listFolders } from '@/db/library/folders';
 import { createSet } from '@/db/library/sets';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 
-import { FolderChoiceSheet } from './FolderChoiceSheet';
 import { LibraryNameDialog } from './LibraryNameDialog';
 
 type Props = { folderId?: string; onClose: () => void };
@@ -20,13 +21,13 @@ export function NewSetDialog({ folderId, onClose }: Props): ReactNode {
   const [chosenFolderId, setChosenFolderId] = useState(folderId);
 
   function saveSet(name: string): boolean {
-    const result = commit((transaction) => {
-      const parentId =
-        chosenFolderId ??
-        folders[0]?.id ??
-        createFolder(transaction, t('importNotes.defaultFolderName'));
-      return createSet(transaction, parentId, name);
-    });
+    const folder = {
+      id: chosenFolderId ?? folders[0]?.id ?? null,
+      name: t('importNotes.defaultFolderName'),
+    };
+    const result = commit((transaction) =>
+      createSet(transaction, findOrCreateFolder(transaction, folder), name),
+    );
     if (result.isCommitted)
       router.navigate({ pathname: '/sets/[setId]', params: { setId: result.value } });
     return result.isCommitted;
@@ -34,9 +35,10 @@ export function NewSetDialog({ folderId, onClose }: Props): ReactNode {
 
   if (chosenFolderId === undefined && folders.length > 1) {
     return (
-      <FolderChoiceSheet
+      <ChoiceSheet
         title={t('library.set.chooseFolder')}
-        onSelect={(folder) => setChosenFolderId(folder.id)}
+        choices={folders.map(({ id, name }) => ({ id, title: name }))}
+        onSelect={setChosenFolderId}
         onClose={onClose}
       />
     );

@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DividedRows } from '@/components/ui/lists/DividedRows';
 import { Divider } from '@/components/ui/lists/Divider';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { icons } from '@/constants/icons';
 
+import { LanguageSheet } from './LanguageSheet';
 import { StudyOptionRow } from './StudyOptionRow';
 import { TopSheet } from './TopSheet';
 
@@ -17,6 +20,9 @@ type Props = {
 /** The toggles of `setId`, open while mounted. */
 export function StudyOptionsSheet({ setId, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
+  const [isChoosingLanguages, setIsChoosingLanguages] = useState(false);
+  if (isChoosingLanguages) return <LanguageSheet setId={setId} onClose={onClose} />;
+
   return (
     <TopSheet
       title={t('study.options.title')}
@@ -31,6 +37,12 @@ export function StudyOptionsSheet({ setId, onClose, children }: Props): ReactNod
       <Divider />
       <StudyOptionRow setId={setId} optionKey="isFirstLetterMode" />
       <DividedRows>{children}</DividedRows>
+      <Divider />
+      <ListRow
+        title={t('study.speech.title')}
+        symbol={icons.globe}
+        onPress={() => setIsChoosingLanguages(true)}
+      />
     </TopSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { eq, max, sql } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { cards, type Card } from '@/db/schema/library';
@@ -7,11 +7,6 @@ import { countRows } from '@/db/sql/count-rows';
 import { matchIds } from '@/db/sql/match-ids';
 
 export type CardText = Pick<Card, 'front' | 'back'>;
-
-export type CardPreview = Pick<Card, 'id' | 'front' | 'back'>;
-
-/** More characters than two lines of a list row hold on a tablet. */
-const PREVIEW_LENGTH = 300;
 
 export function countAllCards(database: Database): number {
   return countRows(database, cards);
@@ -47,21 +42,6 @@ export function listActiveCardsByIds(database: Database, cardIds: readonly strin
   const rows = database.select().from(cards).where(matchIds(cards.id, cardIds)).all();
   const cardsById = new Map(rows.map((card) => [card.id, card]));
   return cardIds.flatMap((id) => cardsById.get(id) ?? []).filter((card) => !card.isSuspended);
-}
-
-/** Returns the first `limit` cards of `setId`, with each side cut to `PREVIEW_LENGTH`. */
-export function listCardPreviews(database: Database, setId: string, limit: number): CardPreview[] {
-  return database
-    .select({
-      id: cards.id,
-      front: sql<string>`substr(${cards.front}, 1, ${PREVIEW_LENGTH})`,
-      back: sql<string>`substr(${cards.back}, 1, ${PREVIEW_LENGTH})`,
-    })
-    .from(cards)
-    .where(eq(cards.setId, setId))
-    .orderBy(cards.position)
-    .limit(limit)
-    .all();
 }
 
 export function listCardPositions(

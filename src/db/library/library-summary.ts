@@ -8,20 +8,15 @@ import { listFolders } from './folders';
 export type SetSummary = CardSet & { cardCount: number };
 export type FolderSummary = Folder & { cardCount: number; sets: SetSummary[] };
 
-function listSetSummaries(database: Database, setId?: string): SetSummary[] {
+function listSetSummaries(database: Database): SetSummary[] {
   return database
     .select({
       ...getTableColumns(sets),
       cardCount: database.$count(cards, eq(cards.setId, sets.id)),
     })
     .from(sets)
-    .where(setId === undefined ? undefined : eq(sets.id, setId))
-    .orderBy(sets.createdAt)
+    .orderBy(sets.sortIndex, sets.createdAt)
     .all();
-}
-
-export function findSetSummary(database: Database, setId: string): SetSummary | undefined {
-  return listSetSummaries(database, setId)[0];
 }
 
 /** Returns every folder with its sets and card counts, in library order. */

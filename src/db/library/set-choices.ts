@@ -11,6 +11,6 @@ export function listSetChoices(database: Database): SetChoice[] {
     .select({ id: sets.id, name: sets.name, folderName: folders.name })
     .from(sets)
     .innerJoin(folders, eq(folders.id, sets.folderId))
-    .orderBy(folders.sortIndex, sets.createdAt)
+    .orderBy(folders.sortIndex, sets.sortIndex, sets.createdAt)
     .all();
 }

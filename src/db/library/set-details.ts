@@ -1,12 +1,13 @@
 import type { Database } from '@/db/database';
-import { countFilteredCards, getMasteryCounts } from '@/db/study/card-filters';
+import { countFilteredCards, getMasteryCounts, type CardFilter } from '@/db/study/card-filters';
 import { getResumeCardIndex } from '@/db/study/resume-point';
-import { sumMasteryCounts, type MasteryCounts } from '@/lib/study/mastery';
+import { sumMasteryCounts } from '@/lib/study/mastery';
 
 import type { SetSummary } from './library-summary';
 import { findSet } from './sets';
 
-export type FilterCounts = MasteryCounts & Record<'all' | 'weak' | 'starred' | 'suspended', number>;
+export type ListFilter = Exclude<CardFilter, 'active'>;
+export type FilterCounts = Record<ListFilter, number>;
 
 export type SetDetails = SetSummary & { counts: FilterCounts; resumeCardIndex: number };
 

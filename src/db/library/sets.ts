@@ -1,9 +1,10 @@
-import { desc, eq, isNotNull } from 'drizzle-orm';
+import { eq, max } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
 import { sets, type CardSet } from '@/db/schema/library';
 import { countRows } from '@/db/sql/count-rows';
 import { replaceNulCharacters } from '@/db/sql/replace-nul-characters';
+import { reorderIds, type ReorderDirection } from '@/lib/library/reorder-ids';
 import { DEFAULT_CHUNK_SIZE } from '@/lib/study/chunks';
 
 type SetChanges = Partial<Omit<CardSet, 'id' | 'createdAt' | 'updatedAt'>>;
@@ -12,21 +13,20 @@ export function findSet(database: Database, setId: string): CardSet | undefined 
   return database.select().from(sets).where(eq(sets.id, setId)).get();
 }
 
-export function findLastStudiedSet(database: Database): CardSet | undefined {
-  return database
-    .select()
-    .from(sets)
-    .where(isNotNull(sets.lastStudiedAt))
-    .orderBy(desc(sets.lastStudiedAt))
-    .limit(1)
-    .get();
-}
-
 export function countSets(database: Database): number {
   return countRows(database, sets);
 }
 
-/** Creates an empty set in `folderId` and returns its identifier. */
+function getNextSortIndex(database: Database, folderId: string): number {
+  const lastRow = database
+    .select({ sortIndex: max(sets.sortIndex) })
+    .from(sets)
+    .where(eq(sets.folderId, folderId))
+    .get();
+  return (lastRow?.sortIndex ?? -1) + 1;
+}
+
+/** Appends an empty set to `folderId` and returns its identifier. */
 export function createSet(
   { database, now, generateId }: Transaction,
   folderId: string,
@@ -39,6 +39,7 @@ export function createSet(
       id,
       folderId,
       name: replaceNulCharacters(name),
+      sortIndex: getNextSortIndex(database, folderId),
       defaultFormat: 'auto',
       flockSize: DEFAULT_CHUNK_SIZE,
       createdAt: now,
@@ -59,4 +60,29 @@ export function updateSet(
     .set({ ...changes, name, updatedAt: now })
     .where(eq(sets.id, setId))
     .run();
+}
+
+/** Appends `setId` to the sets of `folderId`. */
+export function moveSet(transaction: Transaction, setId: string, folderId: string): void {
+  const sortIndex = getNextSortIndex(transaction.database, folderId);
+  updateSet(transaction, setId, { folderId, sortIndex });
+}
+
+export function reorderSet(
+  { database }: Transaction,
+  setId: string,
+  direction: ReorderDirection,
+): void {
+  const set = findSet(database, setId);
+  if (!set) return;
+  const setIds = database
+    .select({ id: sets.id })
+    .from(sets)
+    .where(eq(sets.folderId, set.folderId))
+    .orderBy(sets.sortIndex, sets.createdAt)
+    .all()
+    .map(({ id }) => id);
+  reorderIds(setIds, new Set([setId]), direction).forEach((id, sortIndex) => {
+    database.update(sets).set({ sortIndex }).where(eq(sets.id, id)).run();
+  });
 }

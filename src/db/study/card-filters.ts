@@ -45,15 +45,28 @@ export function getMasteryCounts(database: Database, setId: string): MasteryCoun
   };
 }
 
-/** Returns the identifiers of the matching cards of `setId` in position order. */
-export function listSetCardIds(database: Database, setId: string, filter: CardFilter): string[] {
+/** Returns the identifiers of up to `limit` cards that match `condition`, in position order. */
+export function listCardIds(
+  database: Database,
+  condition: SQL | undefined,
+  limit: number = Number.MAX_SAFE_INTEGER,
+): string[] {
   return database
     .select({ id: cards.id })
     .from(cards)
-    .where(matchSetCards(setId, filter))
+    .where(condition)
     .orderBy(cards.position)
-    .all()
-    .map(({ id }) => id);
+    .limit(limit)
+    .values()
+    .map(([id]) => String(id));
+}
+
+export function listSetCardIds(database: Database, setId: string, filter: CardFilter): string[] {
+  return listCardIds(database, matchSetCards(setId, filter));
+}
+
+export function hasActiveCards(database: Database, setId: string): boolean {
+  return listCardIds(database, matchSetCards(setId, 'active'), 1).length > 0;
 }
 
 /** Returns the identifiers of the matching cards of `folderId` in library order. */

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import { listCardPositions } from '@/db/cards/cards';
+import { listSetCardIds, type CardFilter } from '@/db/study/card-filters';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { toggleItem } from '@/lib/collection/toggle-item';
 
@@ -15,7 +15,8 @@ export type CardSelection = {
   endSelection: () => void;
 };
 
-export function useCardSelection(setId: string): CardSelection {
+/** `selectAll` selects the cards of `setId` that match `filter`. */
+export function useCardSelection(setId: string, filter: CardFilter): CardSelection {
   const { database, services } = useRuntime();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
 
@@ -30,8 +31,7 @@ export function useCardSelection(setId: string): CardSelection {
   return {
     selectedIds,
     toggleCard,
-    selectAll: () =>
-      setSelectedIds(new Set(listCardPositions(database, setId).map(({ id }) => id))),
+    selectAll: () => setSelectedIds(new Set(listSetCardIds(database, setId, filter))),
     selectNone: () => setSelectedIds(new Set()),
     endSelection: () => setSelectedIds(null),
   };

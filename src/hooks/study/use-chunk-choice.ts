@@ -5,7 +5,7 @@ import type { SetDetails } from '@/db/library/set-details';
 import { updateSet } from '@/db/library/sets';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 
-type ChunkPathname = '/study/[setId]' | '/learn/[setId]' | '/recite/[setId]' | '/fade/[setId]';
+type ChunkPathname = '/study/[setId]' | '/learn/[setId]';
 
 export type ChunkChoice = {
   chunkSize: number;

@@ -37,6 +37,12 @@ export const study = {
     examPlan: 'Today’s work',
   },
   speech: {
+    title: 'Languages',
+    frontLanguage: { label: 'Front', question: 'Language of the front' },
+    backLanguage: { label: 'Back', question: 'Language of the back' },
+    deviceLanguage: 'Device language',
+    noVoice: 'No voice installed',
+    footnote: 'Cards are read aloud with the voices on this device, even offline.',
     start: 'Read aloud',
     stop: 'Stop reading',
     missingVoice:

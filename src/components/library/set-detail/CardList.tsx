@@ -4,36 +4,40 @@ import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { spacing } from '@/constants/theme';
-import { listCardPreviews, type CardPreview } from '@/db/cards/cards';
-import type { SetSummary } from '@/db/library/library-summary';
+import { listCardRows, type ListedCard } from '@/db/library/card-rows';
+import type { ListFilter, SetDetails } from '@/db/library/set-details';
 import type { CardSelection } from '@/hooks/library/use-card-selection';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 
-import { CardListHeading } from './CardListHeading';
 import { CardRow } from './CardRow';
 
-const FIRST_PAGE_SIZE = 100;
+const FIRST_PAGE_SIZE = 50;
 
 export type CardListHandle = {
   /** Centers the card at `cardIndex`, or names its position if no row was rendered that far. */
   scrollToCard: (cardIndex: number) => void;
+  scrollToHeading: () => void;
 };
 
 type Props = {
-  set: SetSummary;
+  set: SetDetails;
+  filter: ListFilter;
   selection: CardSelection;
   ref: Ref<CardListHandle>;
-  /** The panels that scroll above the cards. */
+  heading: ReactNode;
+  /** The panels that scroll above `heading`. */
   children: ReactNode;
 };
 
-export function CardList({ set, selection, ref, children }: Props): ReactNode {
+export function CardList({ set, filter, selection, ref, heading, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useRuntime();
-  const listRef = useRef<FlatList<CardPreview>>(null);
+  const listRef = useRef<FlatList<ListedCard>>(null);
+  const [panelsHeight, setPanelsHeight] = useState(0);
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
-  const cards = useQuery(listCardPreviews, set.id, limit);
+  const cards = useQuery(listCardRows, set.id, filter, limit);
+  const cardCount = set.counts[filter];
 
   function showCardPosition(index: number): void {
     showToast({ message: t('setDetail.selection.reordered', { cardNumber: index + 1 }) });
@@ -44,11 +48,12 @@ export function CardList({ set, selection, ref, children }: Props): ReactNode {
       if (index < cards.length) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
       else showCardPosition(index);
     },
+    scrollToHeading: () => listRef.current?.scrollToOffset({ offset: panelsHeight }),
   }));
 
   /** Doubling `limit` keeps the total number of rows read linear in the scroll distance. */
   function loadNextPage(): void {
-    if (limit < set.cardCount) setLimit(2 * limit);
+    if (limit < cardCount) setLimit(2 * limit);
   }
 
   return (
@@ -59,15 +64,20 @@ export function CardList({ set, selection, ref, children }: Props): ReactNode {
       onScrollToIndexFailed={({ index }) => showCardPosition(index)}
       ListHeaderComponent={
         <View style={styles.header}>
-          {children}
-          <CardListHeading set={set} selection={selection} />
+          <View
+            onLayout={({ nativeEvent }) => setPanelsHeight(nativeEvent.layout.height)}
+            style={styles.panels}
+          >
+            {children}
+          </View>
+          {heading}
         </View>
       }
       renderItem={({ item, index }) => (
         <CardRow
-          {...item}
+          card={item}
           isFirst={index === 0}
-          isLast={index === set.cardCount - 1}
+          isLast={index === cardCount - 1}
           isSelected={selection.selectedIds?.has(item.id)}
           onToggle={selection.toggleCard}
         />
@@ -76,4 +86,7 @@ export function CardList({ set, selection, ref, children }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  panels: { gap: spacing.md },
+});

@@ -1,46 +1,91 @@
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { CardPreviewLines } from '@/components/study/card/CardPreviewLines';
+import { StarButton } from '@/components/study/card/StarButton';
+import { MasteryIcon } from '@/components/study/mastery/MasteryIcon';
+import { Pressable } from '@/components/ui/buttons/Pressable';
+import { Icon } from '@/components/ui/content/Icon';
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
-import { ListRow } from '@/components/ui/lists/ListRow';
 import { RowSurface } from '@/components/ui/lists/RowSurface';
-import type { CardPreview } from '@/db/cards/cards';
+import { icons } from '@/constants/icons';
+import { colors, sizes, spacing } from '@/constants/theme';
+import type { ListedCard } from '@/db/library/card-rows';
+import { renderCard } from '@/lib/cards/render-card';
+import { getSpokenText } from '@/lib/cards/spoken-text';
 
-type Props = CardPreview & {
+type Props = {
+  card: ListedCard;
   isFirst: boolean;
   isLast: boolean;
   /** `undefined` outside multi-select mode. */
   isSelected: boolean | undefined;
+  /** Must have a stable identity. */
   onToggle: (cardId: string) => void;
 };
 
+function describeCard(card: ListedCard, t: TFunction): string {
+  const { topic, prompt, expectedText } = renderCard(card);
+  const status = t(`setDetail.filters.${card.isSuspended ? 'suspended' : card.masteryLevel}`);
+  return getSpokenText([topic, prompt.text, expectedText, status].filter(Boolean).join(', '));
+}
+
+function StatusIcon({ card }: Pick<Props, 'card'>): ReactNode {
+  if (card.isSuspended) return <Icon symbol={icons.pauseCircle} color={colors.textTertiary} />;
+  return <MasteryIcon masteryLevel={card.masteryLevel} />;
+}
+
+/** Each commit reads new `card` objects, so they are compared by value. */
+function arePropsEqual(previousProps: Props, nextProps: Props): boolean {
+  return JSON.stringify(previousProps) === JSON.stringify(nextProps);
+}
+
 export const CardRow = memo(function CardRow({
-  id,
-  front,
-  back,
+  card,
   isFirst,
   isLast,
   isSelected,
   onToggle,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const isSelecting = isSelected !== undefined;
-  const toggleCard = (): void => onToggle(id);
+  const toggleCard = (): void => onToggle(card.id);
   const openEditor = (): void =>
-    router.navigate({ pathname: '/cards/[cardId]', params: { cardId: id } });
+    router.navigate({ pathname: '/cards/[cardId]', params: { cardId: card.id } });
 
   return (
     <RowSurface isFirst={isFirst} isLast={isLast}>
-      <ListRow
+      <Pressable
         role={isSelecting ? 'checkbox' : 'button'}
+        aria-label={describeCard(card, t)}
         aria-checked={isSelected}
-        title={front}
-        subtitle={back}
-        maxLineCount={2}
-        leading={isSelecting && <CheckIndicator isChecked={isSelected} />}
-        hasChevron={false}
         onPress={isSelecting ? toggleCard : openEditor}
         onLongPress={toggleCard}
-      />
+        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      >
+        {isSelecting ? <CheckIndicator isChecked={isSelected} /> : <StatusIcon card={card} />}
+        <CardPreviewLines card={card} />
+      </Pressable>
+      <View style={styles.star}>
+        <StarButton cardId={card.id} isStarred={card.isStarred} />
+      </View>
     </RowSurface>
   );
+}, arePropsEqual);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.rowHeight,
+    paddingVertical: 10,
+    paddingLeft: spacing.lg,
+    paddingRight: sizes.touchTarget + spacing.xs,
+  },
+  pressed: { backgroundColor: colors.fill },
+  star: { position: 'absolute', top: 0, right: spacing.xs, bottom: 0, justifyContent: 'center' },
 });

@@ -2,16 +2,19 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MasteryRing } from '@/components/study/mastery/MasteryRing';
 import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
-import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
-import { icons } from '@/constants/icons';
-import { colors, moduleColors, radii, sizes, spacing } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
 import type { SetSummary } from '@/db/library/library-summary';
-import { isChunkFinished } from '@/db/study/chunk-progress';
+import { getChunkMasteryCounts } from '@/db/study/chunk-progress';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { getChunkRange } from '@/lib/study/chunks';
+import { getKnownPercent } from '@/lib/study/mastery';
+
+export const CHUNK_OPTION_SIZE = 50;
+const RING_DIAMETER = 42;
 
 type Props = {
   set: SetSummary;
@@ -24,45 +27,47 @@ type Props = {
 export function ChunkOption({ set, chunkIndex, chunkSize, isSelected, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { accent } = useTheme();
-  const isFinished = useQuery(isChunkFinished, set.id, chunkIndex, chunkSize);
-
+  const counts = useQuery(getChunkMasteryCounts, set.id, chunkIndex, chunkSize);
+  const percent = getKnownPercent(counts);
+  const chunkNumber = chunkIndex + 1;
   const { startIndex, endIndex } = getChunkRange(chunkIndex, set.cardCount, chunkSize);
-  const first = startIndex + 1;
-  const last = endIndex;
   const description = t('setDetail.chunks.description', {
     count: endIndex - startIndex,
-    chunkNumber: chunkIndex + 1,
-    first,
-    last,
+    chunkNumber,
+    first: startIndex + 1,
+    last: endIndex,
   });
-  const unselectedColor = isFinished ? moduleColors.study : colors.text;
-  const color = isSelected ? colors.onAccent : unselectedColor;
 
   return (
     <ScalePressable
       role="radio"
-      aria-label={isFinished ? t('setDetail.chunks.finished', { description }) : description}
+      aria-label={
+        percent > 0 ? `${description}, ${t('library.progress.known', { percent })}` : description
+      }
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, isSelected && { backgroundColor: accent }]}
+      style={[styles.option, { borderColor: isSelected ? accent : 'transparent' }]}
     >
-      <Icon symbol={isFinished ? icons.check : icons.bird} size={16} color={color} />
-      <Text variant="caption" color={color} numberOfLines={1}>
-        {first === last ? first : `${first}–${last}`}
-      </Text>
+      <MasteryRing counts={counts} diameter={RING_DIAMETER}>
+        <Text
+          variant={chunkNumber < 100 ? 'button' : 'label'}
+          color={colors.text}
+          maxFontSizeMultiplier={1}
+        >
+          {chunkNumber}
+        </Text>
+      </MasteryRing>
     </ScalePressable>
   );
 }
 
 const styles = StyleSheet.create({
   option: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    alignSelf: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    minHeight: sizes.touchTarget,
-    marginHorizontal: spacing.xs,
-    borderRadius: radii.control,
-    backgroundColor: colors.fill,
+    width: CHUNK_OPTION_SIZE,
+    height: CHUNK_OPTION_SIZE,
+    borderRadius: radii.pill,
+    borderWidth: 2,
   },
 });

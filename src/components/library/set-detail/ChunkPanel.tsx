@@ -8,50 +8,75 @@ import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { spacing } from '@/constants/theme';
 import type { SetSummary } from '@/db/library/library-summary';
 import type { ChunkChoice } from '@/hooks/study/use-chunk-choice';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { getChunkCount, MAX_CHUNK_SIZE, MIN_CHUNK_SIZE } from '@/lib/study/chunks';
 
 import { ChunkPicker } from './ChunkPicker';
+
+const HEADING_CHARACTER_WIDTH = 8.5;
 
 type Props = { set: SetSummary; choice: ChunkChoice };
 
 export function ChunkPanel({ set, choice }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useViewport();
   const { chunkSize } = choice;
   const chunkCount = getChunkCount(set.cardCount, chunkSize);
+  // Both labels keep their widest size, so that the slider does not move during a drag.
+  const widestHeading = t('setDetail.chunks.count', {
+    count: getChunkCount(set.cardCount, MIN_CHUNK_SIZE),
+  });
+
+  const slider = (
+    <Slider
+      label={t('setDetail.chunks.sizeLabel')}
+      value={chunkSize}
+      min={MIN_CHUNK_SIZE}
+      max={MAX_CHUNK_SIZE}
+      step={1}
+      onChange={choice.previewChunkSize}
+      onChangeEnd={choice.saveChunkSize}
+    />
+  );
 
   return (
-    <BlurSurface isPadded style={styles.panel}>
+    <BlurSurface style={styles.panel}>
       <View style={styles.summary}>
-        <Text role="heading" variant="heading">
+        <Text
+          role="heading"
+          variant="bodyStrong"
+          style={{ minWidth: widestHeading.length * HEADING_CHARACTER_WIDTH }}
+        >
           {t('setDetail.chunks.count', { count: chunkCount })}
         </Text>
-        <Text variant="secondary">
+        {!isLargeText && <View style={styles.slider}>{slider}</View>}
+        <Text variant="footnote" style={styles.size}>
           {t(chunkCount === 1 ? 'setDetail.chunks.maxSize' : 'setDetail.chunks.size', {
             chunkSize,
           })}
         </Text>
       </View>
-      <Slider
-        label={t('setDetail.chunks.sizeLabel')}
-        value={chunkSize}
-        min={MIN_CHUNK_SIZE}
-        max={MAX_CHUNK_SIZE}
-        step={1}
-        onChange={choice.previewChunkSize}
-        onChangeEnd={choice.saveChunkSize}
-      />
+      {isLargeText && slider}
       {chunkCount > 1 && <ChunkPicker set={set} choice={choice} />}
+      {set.lastStudiedAt === null && (
+        <Text variant="footnote" style={styles.explanation}>
+          {t('setDetail.chunks.explanation')}
+        </Text>
+      )}
     </BlurSurface>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 0 },
+  panel: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.md,
+    columnGap: spacing.xs,
   },
+  slider: { flex: 1 },
+  size: { minWidth: 56, textAlign: 'right' },
+  explanation: { marginBottom: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, VirtualizedList } from 'react-native';
+import { StyleSheet, View, VirtualizedList } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { SetSummary } from '@/db/library/library-summary';
@@ -9,18 +9,17 @@ import { useViewport } from '@/hooks/ui/use-viewport';
 import { clampNumber } from '@/lib/number/clamp-number';
 import { getChunkCount } from '@/lib/study/chunks';
 
-import { ChunkOption } from './ChunkOption';
+import { CHUNK_OPTION_SIZE, ChunkOption } from './ChunkOption';
 
-const LABEL_CHARACTER_WIDTH = 8;
-/** The icon, the padding and the margins around an option's label. */
-const OPTION_FRAME_WIDTH = 44;
+const MAX_OPTION_WIDTH = 64;
 /** The list's padding and the panel's border, on both sides. */
 const TOTAL_INSET = 2 * (spacing.md + 1);
 
-/** Returns the width that fits the longest label of a set, such as `281–300`. */
-function getMinOptionWidth(cardCount: number, fontScale: number): number {
-  const labelLength = `${cardCount}–${cardCount}`.length;
-  return labelLength * LABEL_CHARACTER_WIDTH * fontScale + OPTION_FRAME_WIDTH;
+/** When the options overflow, half of one shows at the edge to signal that the list scrolls. */
+function getOptionWidth(chunkCount: number, listWidth: number): number {
+  const visibleCount = Math.floor(listWidth / CHUNK_OPTION_SIZE);
+  if (chunkCount > visibleCount) return listWidth / (visibleCount - 0.6);
+  return Math.min(listWidth / chunkCount, MAX_OPTION_WIDTH);
 }
 
 type Props = { set: SetSummary; choice: ChunkChoice };
@@ -28,16 +27,15 @@ type Props = { set: SetSummary; choice: ChunkChoice };
 /** A horizontal list of chunks that keeps the chosen one centered. */
 export function ChunkPicker({ set, choice }: Props): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const listWidth = useViewport().contentWidth - TOTAL_INSET;
   const listRef = useRef<VirtualizedList<number>>(null);
 
   const { chunkIndex, chunkSize, selectChunk } = choice;
   const chunkCount = getChunkCount(set.cardCount, chunkSize);
-  const optionWidth = Math.max(getMinOptionWidth(set.cardCount, fontScale), listWidth / chunkCount);
+  const optionWidth = getOptionWidth(chunkCount, listWidth);
   const centeredOffset = (chunkIndex + 0.5) * optionWidth - listWidth / 2;
   const scrollOffset = Math.round(
-    clampNumber(centeredOffset, 0, chunkCount * optionWidth - listWidth),
+    clampNumber(centeredOffset, 0, Math.max(0, chunkCount * optionWidth - listWidth)),
   );
 
   const previousOffsetRef = useRef(scrollOffset);
@@ -63,7 +61,7 @@ export function ChunkPicker({ set, choice }: Props): ReactNode {
       keyExtractor={String}
       initialScrollIndex={Math.floor(scrollOffset / optionWidth)}
       initialNumToRender={Math.ceil(listWidth / optionWidth) + 1}
-      windowSize={5}
+      windowSize={3}
       onContentSizeChange={() =>
         listRef.current?.scrollToOffset({ offset: scrollOffset, animated: false })
       }
@@ -85,6 +83,6 @@ export function ChunkPicker({ set, choice }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.lg },
+  list: { marginHorizontal: -spacing.lg, marginBottom: spacing.sm },
   content: { paddingHorizontal: spacing.md },
 });

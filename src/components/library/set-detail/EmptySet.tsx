@@ -7,9 +7,9 @@ import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { icons } from '@/constants/icons';
 
-type Props = { setId: string };
+type Props = { setId: string; onAddPhotos: () => void };
 
-export function EmptySet({ setId }: Props): ReactNode {
+export function EmptySet({ setId, onAddPhotos }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollContent>
@@ -24,6 +24,7 @@ export function EmptySet({ setId }: Props): ReactNode {
           variant="text"
           onPress={() => router.navigate({ pathname: '/cards/new', params: { setId } })}
         />
+        <Button label={t('setDetail.addPhotos')} variant="text" onPress={onAddPhotos} />
       </EmptyState>
     </ScrollContent>
   );

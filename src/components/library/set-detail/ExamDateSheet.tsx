@@ -27,8 +27,9 @@ export function ExamDateSheet({ set, onClose }: Props): ReactNode {
   );
 
   function saveExamDate(examDate: string | null): void {
-    if (commit((transaction) => updateSet(transaction, set.id, { examDate })).isCommitted)
-      onClose();
+    const examPlanStartDate = examDate === set.examDate ? set.examPlanStartDate : todayKey;
+    const changes = { examDate, examPlanStartDate };
+    if (commit((transaction) => updateSet(transaction, set.id, changes)).isCommitted) onClose();
   }
 
   function describeDay(dayKey: string): string {

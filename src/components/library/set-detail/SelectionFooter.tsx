@@ -1,22 +1,29 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { ReorderBar } from '@/components/library/ReorderBar';
-import { SelectionBar } from '@/components/ui/lists/SelectionBar';
+import { Icon } from '@/components/ui/content/Icon';
 import { icons } from '@/constants/icons';
+import { colors } from '@/constants/theme';
+import type { Transaction } from '@/db/database';
 import { reorderCards } from '@/db/library/card-order';
 import type { CardSet } from '@/db/schema/library';
+import { getCommonFlags, setCardsStarred, setCardsSuspended } from '@/db/study/card-flags';
+import { useAndroidBack } from '@/hooks/navigation/use-android-back';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useTrashActions } from '@/hooks/trash/use-trash-actions';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import type { ReorderDirection } from '@/lib/library/reorder-ids';
 
+import { ActionTiles } from './ActionTiles';
 import { MoveCardsSheet } from './MoveCardsSheet';
 
 type Props = {
   set: CardSet;
   selectedIds: ReadonlySet<string>;
+  /** A filtered list hides the neighbors of a card, so it cannot be reordered. */
+  isFiltered: boolean;
   /** Receives the new index of the first selected card. */
   onReordered: (cardIndex: number) => void;
   onEndSelection: () => void;
@@ -25,14 +32,23 @@ type Props = {
 export function SelectionFooter({
   set,
   selectedIds,
+  isFiltered,
   onReordered,
   onEndSelection,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { commit } = useRuntime();
+  const { database, commit, showToast } = useRuntime();
   const { trashCards } = useTrashActions();
   const [isMoving, setIsMoving] = useState(false);
-  const count = selectedIds.size;
+  const cardIds = useMemo(() => [...selectedIds], [selectedIds]);
+  const { isStarred, isSuspended } = useMemo(
+    () => getCommonFlags(database, cardIds),
+    [database, cardIds],
+  );
+  const count = cardIds.length;
+  const starKey = isStarred ? 'unstar' : 'star';
+  const suspendKey = isSuspended ? 'unsuspend' : 'suspend';
+  useAndroidBack(onEndSelection);
 
   function reorderSelection(direction: ReorderDirection): void {
     const result = commit((transaction) =>
@@ -45,36 +61,58 @@ export function SelectionFooter({
     onReordered(result.value);
   }
 
+  function saveFlag(write: (transaction: Transaction) => void, message: string): void {
+    if (!commit(write).isCommitted) return;
+    showToast({ message, tone: 'success' });
+    onEndSelection();
+  }
+
   const deleteSelection = useSingleFlight(() => {
-    const isDeleted = trashCards([...selectedIds]);
+    const isDeleted = trashCards(cardIds);
     if (isDeleted) onEndSelection();
     return isDeleted;
   });
 
+  const tiles = [
+    {
+      label: t(`setDetail.selection.${starKey}`, { count }),
+      icon: <Icon symbol={icons.star} />,
+      onPress: () =>
+        saveFlag(
+          (transaction) => setCardsStarred(transaction, cardIds, !isStarred),
+          t(`setDetail.selection.saved.${starKey}`, { count }),
+        ),
+    },
+    {
+      label: t(`setDetail.selection.${suspendKey}`, { count }),
+      icon: <Icon symbol={isSuspended ? icons.playCircle : icons.pauseCircle} />,
+      onPress: () =>
+        saveFlag(
+          (transaction) => setCardsSuspended(transaction, cardIds, !isSuspended),
+          t(`setDetail.selection.saved.${suspendKey}`, { count }),
+        ),
+    },
+    {
+      label: t('setDetail.selection.move', { count }),
+      icon: <Icon symbol={icons.move} />,
+      onPress: () => setIsMoving(true),
+    },
+    {
+      label: t('setDetail.selection.delete', { count }),
+      icon: <Icon symbol={icons.trash} color={colors.dangerText} />,
+      color: colors.dangerText,
+      onPress: deleteSelection,
+    },
+  ];
+
   return (
     <>
-      <ReorderBar isDisabled={count === 0} onReorder={reorderSelection} />
-      <SelectionBar
-        selectedCount={count}
-        actions={[
-          {
-            label: t('setDetail.selection.move', { count }),
-            symbol: icons.move,
-            onPress: () => setIsMoving(true),
-          },
-          {
-            label: t('setDetail.selection.delete', { count }),
-            symbol: icons.trash,
-            isDestructive: true,
-            onPress: deleteSelection,
-          },
-        ]}
-        onCancel={onEndSelection}
-      />
+      {!isFiltered && <ReorderBar isDisabled={count === 0} onReorder={reorderSelection} />}
+      <ActionTiles tiles={tiles} isDisabled={count === 0} />
       {isMoving && (
         <MoveCardsSheet
           sourceSet={set}
-          cardIds={[...selectedIds]}
+          cardIds={cardIds}
           onMoved={onEndSelection}
           onClose={() => setIsMoving(false)}
         />

@@ -2,40 +2,85 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openFilteredStudy } from '@/components/study/study-navigation';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
+import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
+import type { ListFilter, SetDetails } from '@/db/library/set-details';
 import { countDueCards } from '@/db/review/due-counts';
 import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
 import { useNow, useQuery } from '@/hooks/runtime/use-query';
+import type { ChunkChoice } from '@/hooks/study/use-chunk-choice';
 import { useViewport } from '@/hooks/ui/use-viewport';
 
-type Props = { setId: string; onStudy: () => void };
-
-export function StudyButtons({ setId, onStudy }: Props): ReactNode {
+function ReviewButton({ setId }: { setId: string }): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useViewport();
   const isPro = useIsPro();
   const requirePro = useRequirePro();
   const dueCount = useQuery(countDueCards, useNow(), setId);
   const hasDueCount = isPro && dueCount > 0;
-  const reviewLabel = hasDueCount
-    ? t('setDetail.reviewDue', { count: dueCount })
-    : t('setDetail.review');
-  const reviewSymbol = isPro ? icons.bolt : icons.lock;
+  const label = hasDueCount ? t('setDetail.reviewDue', { count: dueCount }) : t('setDetail.review');
+  const symbol = isPro ? icons.bolt : icons.lock;
 
   return (
-    <ButtonRow>
+    <Button
+      label={label}
+      aria-label={isPro ? label : t('setDetail.reviewLocked')}
+      symbol={isCompact && hasDueCount ? undefined : symbol}
+      variant="secondary"
+      onPress={() =>
+        requirePro('review', () => router.navigate({ pathname: '/review', params: { setId } }))
+      }
+    />
+  );
+}
+
+type Props = {
+  set: SetDetails;
+  choice: ChunkChoice;
+  filter: ListFilter;
+  /** The exam panel then has the primary button. */
+  hasExamWork: boolean;
+};
+
+/** Studies the filtered cards, or else the chosen chunk. */
+function StudyButton({ set, choice, filter, hasExamWork }: Props): ReactNode {
+  const { t } = useTranslation();
+  const variant = hasExamWork ? 'secondary' : 'primary';
+
+  if (filter !== 'all' && filter !== 'suspended') {
+    return (
       <Button
-        label={reviewLabel}
-        aria-label={isPro ? reviewLabel : t('setDetail.reviewLocked')}
-        symbol={isCompact && hasDueCount ? undefined : reviewSymbol}
-        variant="secondary"
-        onPress={() =>
-          requirePro('review', () => router.navigate({ pathname: '/review', params: { setId } }))
-        }
+        label={t('setDetail.studyFiltered', { count: set.counts[filter] })}
+        variant={variant}
+        onPress={() => openFilteredStudy({ setId: set.id }, filter)}
       />
-      <Button label={t('setDetail.study')} onPress={onStudy} />
-    </ButtonRow>
+    );
+  }
+  const label =
+    set.cardCount > choice.chunkSize
+      ? t('setDetail.studyChunk', { chunkNumber: choice.chunkIndex + 1 })
+      : t('setDetail.study');
+  return (
+    <Button label={label} variant={variant} onPress={() => choice.openChunk('/study/[setId]')} />
+  );
+}
+
+export function StudyButtons(props: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {props.set.lastStudiedAt === null && (
+        <Text variant="footnote" maxFontSizeMultiplier={1.3} isCentered>
+          {t('setDetail.reviewExplanation')}
+        </Text>
+      )}
+      <ButtonRow>
+        <ReviewButton setId={props.set.id} />
+        <StudyButton {...props} />
+      </ButtonRow>
+    </>
   );
 }

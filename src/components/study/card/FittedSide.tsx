@@ -6,6 +6,7 @@ import { colors, spacing } from '@/constants/theme';
 import { fonts, textVariants, type TextVariant } from '@/constants/typography';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import type { CardSide } from '@/lib/cards/render-card';
+import { getMaxFontSize } from '@/lib/study/max-font-size';
 
 /** `secondary` is for a prompt above its answer. */
 type Emphasis = 'primary' | 'secondary' | 'firstLetters';
@@ -23,12 +24,8 @@ const MAX_SHORT_DENSITY = 0.16;
 const MAX_MEDIUM_DENSITY = 0.7;
 const TERM_SCALE = 1.2;
 const TABLET_SCALE = 1.35;
-/** The average width of a bold character, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.6;
 const MIN_FONT_SIZE = textVariants.secondary.fontSize;
 const PANEL_PADDING = 2 * spacing.xl;
-/** Scripts from U+0E00 on mostly wrap between any two characters. */
-const UNBREAKABLE_WORD = /[a-z\u00c0-\u0dff]+/gi;
 
 function classifyLength({ text, media }: CardSide, contentWidth: number): TextLength {
   const density = text.length / contentWidth;
@@ -36,13 +33,6 @@ function classifyLength({ text, media }: CardSide, contentWidth: number): TextLe
   if (density > MAX_SHORT_DENSITY || text.includes('\n')) return 'medium';
   if (density <= MAX_TERM_DENSITY) return media.length > 0 ? 'short' : 'term';
   return media.length > 0 ? 'medium' : 'short';
-}
-
-/** Returns the largest font size at which the longest word of `text` fits `lineWidth`. */
-function getMaxFontSize(text: string, lineWidth: number): number {
-  const wordLengths = (text.match(UNBREAKABLE_WORD) ?? []).map((word) => word.length);
-  const fontSize = lineWidth / (CHARACTER_WIDTH_RATIO * Math.max(1, ...wordLengths));
-  return Math.max(fontSize, MIN_FONT_SIZE);
 }
 
 type Props = { side: CardSide; emphasis?: Emphasis };
@@ -56,7 +46,7 @@ export function FittedSide({ side, emphasis = 'primary' }: Props): ReactNode {
   const { fontSize, lineHeight } = textVariants[variant];
   const scale = Math.min(
     deviceScale * (length === 'term' && emphasis === 'primary' ? TERM_SCALE : 1),
-    getMaxFontSize(side.text, contentWidth - PANEL_PADDING) / fontSize,
+    Math.max(getMaxFontSize(side.text, contentWidth - PANEL_PADDING), MIN_FONT_SIZE) / fontSize,
   );
 
   return (

@@ -1,46 +1,58 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ProBadge } from '@/components/pro/ProBadge';
-import { describeReviewStatus } from '@/components/review/describe-review-status';
 import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
-import { icons } from '@/constants/icons';
+import { icons, type IconSymbol } from '@/constants/icons';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { getReviewStatus } from '@/db/review/review-status';
-import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
-import { useNow, useQuery } from '@/hooks/runtime/use-query';
-import { useLocale } from '@/hooks/ui/use-locale';
+import { useNameLineCount } from '@/hooks/library/use-name-line-count';
 import { useTheme } from '@/hooks/ui/use-theme';
 
-/** Opens the review of all sets. It takes the accent color only while cards are due. */
-export function ReviewBanner(): ReactNode {
+/** The padding, the circle and the arrow beside the labels. */
+const RESERVED_WIDTH = 124;
+
+type Props = {
+  symbol: IconSymbol;
+  title: string;
+  caption: string;
+  /** Fills the banner with the accent color, as the main action of its screen. */
+  isPrimary: boolean;
+  isLocked?: boolean;
+  onPress: () => void;
+};
+
+export function ActionBanner({
+  symbol,
+  title,
+  caption,
+  isPrimary,
+  isLocked,
+  onPress,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { accent } = useTheme();
-  const requirePro = useRequirePro();
-  const now = useNow();
-  const status = useQuery(getReviewStatus, now, useIsPro());
-  const title = t('review.allSetsTitle');
-  const caption = describeReviewStatus(status, now, useLocale());
-  const isDue = status.kind === 'due';
-  const isLocked = status.kind === 'locked';
+  const titleLineCount = useNameLineCount(title, RESERVED_WIDTH);
 
   const content = (
     <>
-      <View style={[styles.circle, { backgroundColor: isDue ? colors.onAccent : colors.fill }]}>
-        <Icon symbol={icons.bolt} size={24} color={accent} />
+      <View style={[styles.circle, { backgroundColor: isPrimary ? colors.onAccent : colors.fill }]}>
+        <Icon symbol={symbol} size={24} color={accent} />
       </View>
       <View style={styles.labels}>
-        <Text variant="bodyStrong" color={isDue ? colors.onAccent : undefined}>
+        <Text
+          variant="bodyStrong"
+          color={isPrimary ? colors.onAccent : undefined}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         <Text
-          variant={isDue ? 'caption' : 'footnote'}
-          color={isDue ? colors.onAccentSecondary : undefined}
+          variant={isPrimary ? 'caption' : 'footnote'}
+          color={isPrimary ? colors.onAccentSecondary : undefined}
         >
           {caption}
         </Text>
@@ -51,9 +63,9 @@ export function ReviewBanner(): ReactNode {
   return (
     <ScalePressable
       aria-label={[title, caption, isLocked && t('common.pro')].filter(Boolean).join(', ')}
-      onPress={() => requirePro('review', () => router.navigate('/review'))}
+      onPress={() => onPress()}
     >
-      {isDue ? (
+      {isPrimary ? (
         <View
           style={[styles.row, styles.filledRow, { backgroundColor: accent, borderColor: accent }]}
         >

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeReviewStatus } from '@/components/review/describe-review-status';
+import { ActionBanner } from '@/components/study/ActionBanner';
+import { ContinueBanner } from '@/components/study/ContinueBanner';
+import { icons } from '@/constants/icons';
+import { getReviewStatus } from '@/db/review/review-status';
+import { findContinuation } from '@/db/study/continuation';
+import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useNow, useQuery } from '@/hooks/runtime/use-query';
+import { useLocale } from '@/hooks/ui/use-locale';
+
+/** Continues a set, or invites an import when there is no card to study. */
+function NextStudyBanner({ isPrimary }: { isPrimary: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const continuation = useQuery(findContinuation);
+  if (continuation) return <ContinueBanner continuation={continuation} isPrimary={isPrimary} />;
+  return (
+    <ActionBanner
+      symbol={icons.paste}
+      title={t('home.importBanner.title')}
+      caption={t('home.importBanner.caption')}
+      isPrimary={isPrimary}
+      onPress={() => router.navigate('/import')}
+    />
+  );
+}
+
+/** The review of all sets leads while cards are due. Otherwise Continue does. */
+export function StudyBanners(): ReactNode {
+  const { t } = useTranslation();
+  const requirePro = useRequirePro();
+  const locale = useLocale();
+  const now = useNow();
+  const status = useQuery(getReviewStatus, now, useIsPro());
+  const isDue = status.kind === 'due';
+
+  return (
+    <>
+      {!isDue && <NextStudyBanner isPrimary />}
+      <ActionBanner
+        symbol={icons.bolt}
+        title={t('review.allSetsTitle')}
+        caption={describeReviewStatus(status, now, locale)}
+        isPrimary={isDue}
+        isLocked={status.kind === 'locked'}
+        onPress={() => requirePro('review', () => router.navigate('/review'))}
+      />
+      {isDue && <NextStudyBanner isPrimary={false} />}
+    </>
+  );
+}
