@@ -4,7 +4,6 @@ import { soundVolumesSchema } from '@/lib/ambience/volumes';
 
 import { brewPreferencesSchema } from '../brew/brew-preferences';
 import { DEFAULT_REMINDER_TIME } from '../reminders/reminder-time';
-import { DEFAULT_STUDY_OPTIONS, studyOptionsSchema } from '../study/study-options';
 import { focusPreferencesSchema, pacerPreferencesSchema } from '../timer/timer-preferences';
 
 export const MODULE_IDS = ['study', 'pacer', 'focus', 'ambience', 'brew'] as const;
@@ -40,7 +39,6 @@ export const settingsSchema = v.object({
   units: v.optional(v.picklist(['g_ml', 'oz']), 'g_ml'),
   soundVolumes: v.optional(soundVolumesSchema, {}),
   shouldMixWithOtherAudio: v.optional(v.boolean(), false),
-  studyOptions: v.optional(studyOptionsSchema, DEFAULT_STUDY_OPTIONS),
   pacer: v.optional(pacerPreferencesSchema, {}),
   focus: v.optional(focusPreferencesSchema, {}),
   brew: v.optional(brewPreferencesSchema, {}),
