@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,17 +7,10 @@ import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
-import type { TextVariant } from '@/constants/typography';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
 import { useViewport } from '@/hooks/ui/use-viewport';
 
-const MAX_LARGE_TITLE_LENGTH = 16;
-
-function getTitleVariant(title: string, isCompact: boolean): TextVariant {
-  const isLong = title.length > MAX_LARGE_TITLE_LENGTH;
-  if (isLong && isCompact) return 'bodyStrong';
-  return isLong || isCompact ? 'heading' : 'title';
-}
+import { getTitleLayout } from './get-title-layout';
 
 type Props = {
   title: string;
@@ -32,7 +25,8 @@ type Props = {
 export function Header({ title, fallbackHref, backLabel, children }: Props): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack(fallbackHref);
-  const { isCompact } = useViewport();
+  const { contentWidth, isCompact } = useViewport();
+  const [titleWidth, setTitleWidth] = useState(contentWidth);
 
   return (
     <View style={styles.header}>
@@ -44,8 +38,8 @@ export function Header({ title, fallbackHref, backLabel, children }: Props): Rea
       />
       <Text
         role="heading"
-        variant={getTitleVariant(title, isCompact)}
-        numberOfLines={2}
+        {...getTitleLayout(title, titleWidth, isCompact)}
+        onLayout={({ nativeEvent }) => setTitleWidth(nativeEvent.layout.width)}
         maxFontSizeMultiplier={1}
         style={styles.title}
       >
