@@ -96,11 +96,10 @@ defineScreen('import-columns', BLANK_IMPORT, async (page) => {
   await clickButtons('Columns')(page);
 });
 
-defineScreen(
-  'import-destination',
-  { path: '/import?example=true', seed: insertSampleData },
-  clickButtons(/^Save to/),
-);
+defineScreen('import-destination', { path: '/import', seed: insertSampleData }, async (page) => {
+  await previewNotes(page, OUTLINE);
+  await clickButtons(/^Save to/)(page);
+});
 
 defineScreen('import-pdf', BLANK_IMPORT, (page) => openFile(page, 'notes.pdf', '%PDF-1.7'));
 
@@ -112,8 +111,11 @@ defineScreen('import-replace', BLANK_IMPORT, async (page) => {
 defineScreen(
   'import-card-limit',
   {
-    path: '/import?example=true',
-    seed: (transaction) => seedSet(transaction, { cards: buildCards(1995) }),
+    path: '/import',
+    seed: (transaction) => seedSet(transaction, { cards: buildCards(1999) }),
   },
-  clickButtons('Save 6 cards'),
+  async (page) => {
+    await enterNotes(page, NOTES);
+    await clickButtons('Save 2 cards')(page);
+  },
 );

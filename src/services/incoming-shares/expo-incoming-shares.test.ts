@@ -1,13 +1,20 @@
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, getInitialURL, getLinkingURL } from 'expo-linking';
 import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
   getSharedPayloads,
 } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { createExpoIncomingShares } from './expo-incoming-shares';
 
-jest.mock('expo-linking', () => ({ addEventListener: jest.fn(), getLinkingURL: jest.fn() }));
+const { setImmediate: flushPromises } = jest.requireActual('node:timers/promises');
+
+jest.mock('expo-linking', () => ({
+  addEventListener: jest.fn(),
+  getInitialURL: jest.fn(),
+  getLinkingURL: jest.fn(),
+}));
 jest.mock('expo-sharing', () => ({
   clearSharedPayloads: jest.fn(),
   getResolvedSharedPayloadsAsync: jest.fn(),
@@ -38,16 +45,19 @@ function setPayloads(payloads) {
   getResolvedSharedPayloadsAsync.mockResolvedValue(payloads);
 }
 
-function subscribeAfterLaunch(launchUrl) {
-  getLinkingURL.mockReturnValue(launchUrl);
+async function subscribeAfterLaunch(launchUrl) {
+  if (Platform.OS === 'ios') getLinkingURL.mockReturnValue(launchUrl);
+  else getInitialURL.mockResolvedValue(launchUrl);
   const incomingShares = createExpoIncomingShares();
   const listener = jest.fn();
   incomingShares.subscribe(listener);
+  await flushPromises();
   return { incomingShares, listener };
 }
 
-function readLaunchShare(launchUrl) {
-  const [readShare] = subscribeAfterLaunch(launchUrl).listener.mock.lastCall;
+async function readLaunchShare(launchUrl) {
+  const { listener } = await subscribeAfterLaunch(launchUrl);
+  const [readShare] = listener.mock.lastCall;
   return readShare();
 }
 
@@ -91,8 +101,8 @@ test('rejects a share without payloads', async () => {
   await expect(readLaunchShare(SHARE_URL)).rejects.toThrow('no payload');
 });
 
-test('delivers a share that arrives while the app runs', () => {
-  const { listener } = subscribeAfterLaunch(null);
+test('delivers a share that arrives while the app runs', async () => {
+  const { listener } = await subscribeAfterLaunch(null);
   const [, emitUrl] = addEventListener.mock.lastCall;
 
   emitUrl({ url: SHARE_URL });
@@ -100,14 +110,28 @@ test('delivers a share that arrives while the app runs', () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('delivers a share only once', () => {
-  const { incomingShares, listener } = subscribeAfterLaunch(SHARE_URL);
+test('delivers an opened file only once', async () => {
+  const { incomingShares, listener } = await subscribeAfterLaunch('content://mail/7');
 
   incomingShares.subscribe(listener);
+  await flushPromises();
 
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('ignores a deep link', () => {
-  expect(subscribeAfterLaunch('nuthatch://library').listener).not.toHaveBeenCalled();
+test('ignores a deep link', async () => {
+  const { listener } = await subscribeAfterLaunch('nuthatch://library');
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('delivers a second share that arrives without an event', async () => {
+  setPayloads([]);
+  const { incomingShares, listener } = await subscribeAfterLaunch(SHARE_URL);
+  setPayloads([TEXT_PAYLOAD]);
+
+  incomingShares.subscribe(listener);
+  await flushPromises();
+
+  expect(listener).toHaveBeenCalledTimes(2);
 });

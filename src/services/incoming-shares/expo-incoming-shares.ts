@@ -1,10 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, getInitialURL, getLinkingURL } from 'expo-linking';
 import {
   clearSharedPayloads,
   getResolvedSharedPayloadsAsync,
   getSharedPayloads,
 } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { createExpoReadableFile } from '@/services/files/expo-readable-file';
 
@@ -50,7 +51,13 @@ async function readShareSheet(): Promise<IncomingShare> {
   }
 }
 
+/** Reads the URL as the router does. On Android only `getInitialURL` sees a rewritten share intent. */
+async function getLaunchUrl(): Promise<string> {
+  return (Platform.OS === 'ios' ? getLinkingURL() : await getInitialURL()) ?? '';
+}
+
 export function createExpoIncomingShares(): IncomingShares {
+  const receivedUrls = new Set<string>();
   let listener: ((readShare: ReadShare) => void) | null = null;
   let pendingShare: ReadShare | null = null;
 
@@ -64,17 +71,26 @@ export function createExpoIncomingShares(): IncomingShares {
   function receiveUrl(url: string): void {
     const kind = getIncomingUrlKind(url);
     if (kind === null) return;
+    receivedUrls.add(url);
     pendingShare = kind === 'file' ? () => readOpenedFile(url) : readShareSheet;
     deliverPendingShare();
   }
 
-  receiveUrl(getLinkingURL() ?? '');
+  /** Runs per subscriber: Android can start a new activity in a living process, without an event. */
+  async function receiveLaunchUrl(): Promise<void> {
+    const url = await getLaunchUrl();
+    const hasUnreadPayload =
+      getIncomingUrlKind(url) === 'shareSheet' && getSharedPayloads().length > 0;
+    if (hasUnreadPayload || !receivedUrls.has(url)) receiveUrl(url);
+  }
+
   addEventListener('url', ({ url }) => receiveUrl(url));
 
   return {
     subscribe(nextListener) {
       listener = nextListener;
-      deliverPendingShare();
+      if (pendingShare) deliverPendingShare();
+      else void receiveLaunchUrl();
       return () => {
         if (listener === nextListener) listener = null;
       };
