@@ -15,7 +15,7 @@ import { listCardVariants } from '@/lib/cards/card-variants';
 import { renderCard } from '@/lib/cards/render-card';
 import type { ReadableFile } from '@/lib/files/readable-file';
 import { isAnkiPackageName } from '@/lib/import/anki/anki-file-name';
-import { hasTooManyCards } from '@/lib/import/import-limits';
+import { TooManyCardsError } from '@/lib/import/import-limits';
 import { parseNotes } from '@/lib/import/parse-notes';
 import { NotesFileError } from '@/lib/import/read-notes-error';
 import { readNotesFile } from '@/lib/import/read-notes-file';
@@ -34,6 +34,12 @@ type Output = { sets: { name: string; cards: PrintedCard[] }[]; skipped: unknown
 
 function formatRefusal({ title, message }: { title: string; message: string }): string {
   return `${title}. ${message}`;
+}
+
+function describeError(error: Error): string {
+  if (error instanceof NotesFileError) return formatRefusal(describeNotesFailure(error.failure));
+  if (!(error instanceof TooManyCardsError)) return error.message;
+  return `One import holds up to ${MAX_IMPORT_CARD_COUNT.toLocaleString('en')} cards.`;
 }
 
 /** Returns the sides as a student sees them, so each cloze sibling has its own blank. */
@@ -78,11 +84,6 @@ async function parseNotesFile(file: ReadableFile): Promise<Output> {
     storeImage: async (sourceName) => buildMediaFileName(randomUUID(), sourceName),
   });
   const results = sections.map(({ name, text }) => ({ ...parseNotes(text, 'auto'), name }));
-  if (results.some(hasTooManyCards)) {
-    throw new RangeError(
-      `One import holds up to ${MAX_IMPORT_CARD_COUNT.toLocaleString('en')} cards.`,
-    );
-  }
   return {
     sets: results.map(({ name, cards: notes }) => ({
       name: name || path.parse(file.name).name,
@@ -105,10 +106,7 @@ async function parseFile(filePath: string | undefined): Promise<Output> {
 parseFile(process.argv[2]).then(
   (output) => console.log(JSON.stringify(output, null, 2)),
   (error: Error) => {
-    const isNotesRefusal = error instanceof NotesFileError;
-    console.error(
-      isNotesRefusal ? formatRefusal(describeNotesFailure(error.failure)) : error.message,
-    );
+    console.error(describeError(error));
     process.exitCode = 1;
   },
 );

@@ -52,10 +52,10 @@ export function DeckRow({ deck, selection, isExpanded, onToggleSamples }: Props)
         onPress={() => selection.setSelected([deck], !isSelected)}
       />
       {/* Lies over the row, because screen readers cannot reach a control inside another. */}
-      <View style={styles.disclosure}>
+      <View style={[styles.disclosure, isExpanded && styles.expanded]}>
         <IconButton
           variant="plain"
-          symbol={isExpanded ? icons.chevronDown : icons.chevronRight}
+          symbol={icons.chevronRight}
           iconSize={14}
           label={t(isExpanded ? 'anki.decks.hideSamples' : 'anki.decks.showSamples', { name })}
           onPress={onToggleSamples}
@@ -69,4 +69,5 @@ const styles = StyleSheet.create({
   row: { justifyContent: 'center' },
   disclosureSpacer: { width: 22 },
   disclosure: { position: 'absolute', left: spacing.xs },
+  expanded: { transform: [{ rotate: '90deg' }] },
 });

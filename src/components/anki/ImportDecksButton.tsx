@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { CardLimitDialog } from '@/components/pro/CardLimitDialog';
 import { Button } from '@/components/ui/buttons/Button';
-import { Notice } from '@/components/ui/feedback/Notice';
+import { Text } from '@/components/ui/content/Text';
+import { colors } from '@/constants/theme';
 import { countAllCards } from '@/db/cards/cards';
 import type { DeckSelectionState } from '@/hooks/anki/use-deck-selection';
 import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
@@ -40,13 +41,17 @@ export function ImportDecksButton({ selection }: Props): ReactNode {
   return (
     <>
       {isOverLimit && (
-        <Notice
-          tone="warning"
-          message={t(
-            hasDeckWithinLimit ? 'anki.overLimit.fewerDecks' : 'anki.overLimit.noDeckFits',
-            { count: remainingCount },
-          )}
-        />
+        <Text
+          role="alert"
+          variant="caption"
+          color={colors.warning}
+          maxFontSizeMultiplier={1.5}
+          isCentered
+        >
+          {t(`anki.overLimit.${hasDeckWithinLimit ? 'fewerDecks' : 'noDeckFits'}`, {
+            count: remainingCount,
+          })}
+        </Text>
       )}
       <Button
         label={t('anki.import', { count: selectedCardCount })}

@@ -2,8 +2,12 @@ import type { NoteContent } from '@/lib/cards/card-content';
 
 import type { ConvertedNote } from '../types';
 
-function isFrontEqualToBack(first: NoteContent, second: NoteContent): boolean {
-  return first.front === second.back && first.frontMedia.join() === second.backMedia.join();
+function isFrontEqualToBack(
+  { front, frontMedia }: NoteContent,
+  { back, backMedia }: NoteContent,
+): boolean {
+  const hasFront = front !== '' || frontMedia.length > 0;
+  return hasFront && front === back && frontMedia.join() === backMedia.join();
 }
 
 /** Makes siblings of two single cards whose sides are each other's opposites. */
