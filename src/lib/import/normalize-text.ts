@@ -1,23 +1,42 @@
-const LINE_ENDING = /\r\n?|[\v\u2028\u2029]/g;
-// Excludes U+200C and U+200D, which are significant in Persian, Indic scripts and emoji.
-const ZERO_WIDTH_SPACE = /[\u200B\u2060\uFEFF]/g;
-const NO_BREAK_SPACE = /[\u00A0\u2007\u202F]/g;
-const CHARACTER_TO_NORMALIZE = new RegExp(
-  [LINE_ENDING, ZERO_WIDTH_SPACE, NO_BREAK_SPACE].map(({ source }) => source).join('|'),
-);
-const SPACE_AT_LINE_BREAK = /\n\s|\s\n/;
+import { getProgress } from './steps';
+import type { Steps } from './types';
 
-export function normalizeText(text: string): string {
-  if (!CHARACTER_TO_NORMALIZE.test(text)) return text;
-  return text.replace(ZERO_WIDTH_SPACE, '').replace(LINE_ENDING, '\n').replace(NO_BREAK_SPACE, ' ');
+const STEP_CHARACTER_COUNT = 50_000;
+
+/** "\r\n" */
+const CARRIAGE_RETURN = /\r\n?/g;
+/** A word processor's line or paragraph separator: U+2028. */
+const LINE_SEPARATOR = /[\v\u2028\u2029]/g;
+/**
+ * A byte order mark, a zero-width space, a direction override or a noncharacter. Excludes U+200C
+ * and U+200D, which are significant in Persian, Indic scripts and emoji.
+ */
+const INVISIBLE_CHARACTER = /[\u200B\u202A-\u202E\u2060\u2066-\u2069\uFDD0-\uFDEF\uFEFF]/g;
+/** The space in French "Quoi ?". */
+const NO_BREAK_SPACE = /[\u00A0\u2007\u202F]/g;
+
+export function normalizeLineEndings(text: string): string {
+  return text.includes('\r') ? text.replace(CARRIAGE_RETURN, '\n') : text;
 }
 
-/** Trims `text` and each of its lines. Inner blank lines are kept. */
-export function trimLines(text: string): string {
-  if (!text.includes('\n') || !SPACE_AT_LINE_BREAK.test(text)) return text.trim();
-  return text
-    .trim()
-    .split('\n')
-    .map((line) => line.trim())
-    .join('\n');
+/** Normalizes `text` in chunks of whole lines, and returns its lines. */
+export function* splitLines(text: string, normalize: (text: string) => string): Steps<string[]> {
+  const chunks: string[][] = [];
+  for (let start = 0; start < text.length;) {
+    const end = text.indexOf('\n', start + STEP_CHARACTER_COUNT) + 1 || text.length;
+    const lines = normalize(text.slice(start, end)).split('\n');
+    // The empty string after a chunk's last line break is not a line.
+    if (end < text.length) lines.pop();
+    chunks.push(lines);
+    start = end;
+    yield getProgress('normalize', end / text.length);
+  }
+  return ([] as string[]).concat(...chunks);
+}
+
+export function normalizeText(text: string): string {
+  return normalizeLineEndings(text)
+    .replace(INVISIBLE_CHARACTER, '')
+    .replace(LINE_SEPARATOR, '\n')
+    .replace(NO_BREAK_SPACE, ' ');
 }

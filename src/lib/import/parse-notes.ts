@@ -1,21 +1,111 @@
-import { buildResult } from './build-result';
-import { normalizeText } from './normalize-text';
-import { parseTable } from './table/parse-table';
-import { parseText } from './text/parse-text';
+import type { ReaderContext } from './blocks/block';
+import { findAnswerKeyIndex } from './blocks/read-answer-key';
+import { addDraftCards } from './cards/add-draft-cards';
+import { assignTopics } from './cards/assign-topics';
+import { buildDrafts } from './cards/build-drafts';
+import { findOutlineTitle, findSkippedTitle } from './find-title';
+import { createLineStream, isAlignmentRow } from './lines/line-stream';
+import { normalizeLineEndings, normalizeText, splitLines } from './normalize-text';
+import { buildOutline } from './outline/build-outline';
+import type { OutlineNode } from './outline/outline-node';
+import { createResultBuilder, type ResultBuilder } from './result-builder';
+import { addTableCards } from './table/add-table-cards';
+import { detectTable } from './table/detect-table';
 import type { NoteFormat, ParseOptions, ParseResult, Steps } from './types';
+import { addPartCards } from './verses/add-part-cards';
 
-/** Converts notes to cards by the rules in docs/import-formats.md. Accepts any string. */
+/** The first row that `formatCardsCsv` writes: "Front,Back,Topic" and CRLF. */
+const CSV_EXPORT_HEADER = /^\uFEFF?Front,Back(?:,Topic)?\r\n/;
+
+type Source = { text: string; lines: string[]; format: NoteFormat; options: ParseOptions };
+type Description = Required<Pick<ParseResult, 'table' | 'title' | 'canSplitListItems'>>;
+
+/** Returns whether the verses among `nodes` hold less than a third of their text. */
+function isMostlyUnnumbered(nodes: OutlineNode[]): boolean {
+  const verseLength = nodes.reduce(
+    (sum, { card }) => sum + (card ? card.front.length + card.back.length : 0),
+    0,
+  );
+  const otherLength = nodes.reduce((sum, { card, line }) => sum + (card ? 0 : line.text.length), 0);
+  return verseLength < otherLength / 2;
+}
+
+function* addNotesCards(
+  { text, lines, format, options }: Source,
+  result: ResultBuilder,
+): Steps<Description> {
+  const hasOneTable = options.table !== undefined && lines.filter(isAlignmentRow).length <= 1;
+  const context: ReaderContext = {
+    ...createLineStream(lines, result),
+    format,
+    result,
+    tableOptions: hasOneTable ? options.table : undefined,
+    nodes: [],
+    openNode: null,
+    previousBlock: null,
+    markdownTables: [],
+    answerKeyIndex: findAnswerKeyIndex(text, lines),
+    keyedNodeCount: 0,
+    optionSearchIndex: 0,
+  };
+  yield* buildOutline(context, lines.length);
+  const { nodes, markdownTables } = context;
+  const title = findOutlineTitle(nodes);
+  if (format === 'verse' && isMostlyUnnumbered(nodes)) {
+    yield* addPartCards(context, lines.length, result);
+    return {
+      table: null,
+      title: nodes[0]?.line.kind === 'heading' ? title : null,
+      canSplitListItems: false,
+    };
+  }
+
+  const { drafts, canSplitListItems } = yield* buildDrafts(
+    nodes,
+    format,
+    options.shouldSplitListItems ?? false,
+  );
+  yield* assignTopics(drafts);
+  yield* addDraftCards(drafts, result);
+  const table = markdownTables.length === 1 ? (markdownTables[0]?.layout ?? null) : null;
+  return { table, title, canSplitListItems };
+}
+
+/**
+ * Converts notes to cards by the rules in docs/import-formats.md. Accepts any string, and throws
+ * only `TooManyCardsError`. A text that is one delimited table is read row by row. Any other text
+ * passes through four stages: normalize, classify lines, build the outline, make cards.
+ */
 export function* parseNotesInSteps(
   text: string,
   format: NoteFormat,
-  _options: ParseOptions = {},
+  options: ParseOptions = {},
 ): Steps<ParseResult> {
-  const normalizedText = normalizeText(text);
-  const lines = normalizedText.split('\n');
-  yield 0;
-  const shouldDetectTable = format === 'auto' || format === 'qa';
-  const tableSegments = shouldDetectTable ? parseTable(normalizedText, lines, format) : null;
-  return buildResult(lines, tableSegments ?? parseText(lines, format));
+  const isVerbatim = CSV_EXPORT_HEADER.test(text);
+  const lines = yield* splitLines(text, isVerbatim ? normalizeLineEndings : normalizeText);
+  const result = createResultBuilder(lines);
+
+  const table = detectTable(lines);
+  const isTable = table !== null && (table.isDeclared || format === 'auto' || format === 'qa');
+  const description: Description = isTable
+    ? {
+        table: yield* addTableCards(table, { options: options.table, isVerbatim }, result),
+        title: null,
+        canSplitListItems: false,
+      }
+    : yield* addNotesCards({ text, lines, format, options }, result);
+
+  const { cards } = result;
+  const skippedLines = yield* result.listSkippedLines();
+  const skippedTitle = cards.length > 0 ? findSkippedTitle(skippedLines[0], lines) : null;
+  if (skippedTitle !== null) skippedLines.shift();
+  return {
+    ...description,
+    cards,
+    skippedLines,
+    title: skippedTitle ?? description.title,
+    missingMediaCount: result.getMissingMediaCount(),
+  };
 }
 
 /** Runs `parseNotesInSteps` to its end. */

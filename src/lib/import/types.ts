@@ -54,8 +54,4 @@ export type ParseResult = {
 /** Yields the completed fraction, from 0 to 1, after each short step and returns a `Result`. */
 export type Steps<Result> = Generator<number, Result, void>;
 
-/**
- * The lines from `startIndex` up to, but excluding, `endIndex` that a parser consumed.
- * `card` is null for structure, such as a header row or a chapter heading.
- */
-export type Segment = { startIndex: number; endIndex: number; card: ParsedCard | null };
+export type Segment = LineRange & { card: ParsedCard | null };

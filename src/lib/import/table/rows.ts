@@ -1,6 +1,5 @@
 import Papa from 'papaparse';
 
-import { trimLines } from '../normalize-text';
 import type { ParsedCard, Segment } from '../types';
 
 /** Untrimmed cells, and their line range. A quoted cell can span several lines. */
@@ -72,7 +71,7 @@ export function isHeaderRow(cells: string[]): boolean {
 }
 
 function cleanCell(cell: string): string {
-  const text = trimLines(cell);
+  const text = cell.trim();
   return FORMULA_GUARD.test(text) ? text.slice(1) : text;
 }
 

@@ -1,0 +1,90 @@
+import { getTextWithMarker, isBlockBoundary, type Line } from '../lines/line';
+import type { LineStream } from '../lines/line-stream';
+import type { Block, OutlineNode } from '../outline/outline-node';
+import type { ResultBuilder } from '../result-builder';
+import type { DetectedTable, LineRange, NoteFormat, ParsedCard, TableOptions } from '../types';
+
+/** More lines than a valid card can have. It bounds the time that reading one block takes. */
+export const MAX_BLOCK_LINE_COUNT = 2002;
+
+export type MarkdownTable = { layout: DetectedTable; shouldLabelCells: boolean };
+
+/** What the block readers know of the text above the current line. */
+export type ReaderContext = LineStream & {
+  format: NoteFormat;
+  result: ResultBuilder;
+  tableOptions: TableOptions | undefined;
+  /** The outline so far, in the order of the text. */
+  nodes: OutlineNode[];
+  /** The node that the next line may nest under, directly or through an ancestor. */
+  openNode: OutlineNode | null;
+  /** Null if an outline line followed it. */
+  previousBlock: Block | null;
+  markdownTables: MarkdownTable[];
+  /** The input index of the last "Answers" heading, or -1. */
+  answerKeyIndex: number;
+  /** The number of `nodes` that an earlier answer section has served. */
+  keyedNodeCount: number;
+  /** No line between the current one and this index starts a list of options. */
+  optionSearchIndex: number;
+};
+
+/** Returns the block that starts with `line`, at `index`, or null if the line starts none. */
+export type BlockReader = (context: ReaderContext, line: Line, index: number) => Block | null;
+
+/** Returns the index of the first line from `startIndex` on that is a boundary or matches `isEnd`. */
+export function findBlockEnd(
+  { getLine }: LineStream,
+  startIndex: number,
+  isEnd?: (line: Line, index: number) => boolean,
+): number {
+  let index = startIndex;
+  for (; index < startIndex + MAX_BLOCK_LINE_COUNT; index++) {
+    const line = getLine(index);
+    if (isBlockBoundary(line) || isEnd?.(line, index)) break;
+  }
+  return index;
+}
+
+/** Returns the non-blank lines from `startIndex` up to, but excluding, `endIndex`. */
+export function listLines({ getLine }: LineStream, startIndex: number, endIndex: number): Line[] {
+  const lines: Line[] = [];
+  for (let index = startIndex; index < endIndex; index++) {
+    const line = getLine(index);
+    if (line.kind !== 'blank') lines.push(line);
+  }
+  return lines;
+}
+
+export function joinLines(
+  stream: LineStream,
+  startIndex: number,
+  endIndex: number,
+  separator: string,
+): string {
+  return listLines(stream, startIndex, endIndex).map(getTextWithMarker).join(separator);
+}
+
+/** Returns the input lines of the classified lines from `startIndex` up to `endIndex`. */
+export function getSourceRange(
+  { getLine }: LineStream,
+  startIndex: number,
+  endIndex: number,
+): LineRange {
+  const lastLine = getLine(endIndex - 1);
+  return {
+    startIndex: getLine(startIndex).startIndex,
+    endIndex: (lastLine.kind === 'blank' ? getLine(endIndex - 2) : lastLine).endIndex,
+  };
+}
+
+/** Appends the stored pictures of `lines` to one side of `card`. */
+export function attachMedia(
+  card: ParsedCard,
+  side: 'frontMedia' | 'backMedia',
+  lines: Pick<Line, 'media'>[],
+): void {
+  lines.forEach(({ media }) => {
+    if (media.length > 0) card[side] = [...(card[side] ?? []), ...media];
+  });
+}

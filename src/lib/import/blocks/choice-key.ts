@@ -1,0 +1,51 @@
+const CODE_OF_A = 'A'.charCodeAt(0);
+
+/** "B", "(b)", "Option B", "B, C", "B and C" or "DE", but not the article of "A cell wall". */
+const KEY_LETTERS =
+  /^(?:(?:[Oo]ptions?|[Mm]ultiple answers:) )?\(?([A-H]{2,5}$|[A-Ha-h](?:\)?(?:, ?|,? and | ?[&/] ?)\(?[A-Ha-h]\b)*)(?:\)\.?|[.:,](?= |$)|$| [-–—]|(?= \()|(?<=[B-H]) (?=[A-Z]))/;
+/** The "B" and the "C" of "B and C". */
+const KEY_LETTER = /[A-H]|\b[a-h]\b/g;
+/** The " - " before an explanation. */
+const LEADING_PUNCTUATION = /^[\s.,:;–—-]+/;
+/** The " makes" of the key "B. Pancreas makes insulin", whose option is "Pancreas". */
+const CONTINUED_SENTENCE = /^ ?\w/;
+
+function formatOption(text: string, index: number): string {
+  return `${String.fromCharCode(CODE_OF_A + index)}) ${text}`;
+}
+
+/** Returns the "A) …" lines of the `options` at `indexes`, or of all of them. */
+export function formatOptions(options: string[], indexes?: number[]): string {
+  const lines = options.map(formatOption);
+  return (indexes ? indexes.map((index) => lines[index]) : lines).join('\n');
+}
+
+/** Returns 0 for "A" and "a", 1 for "B" and "b", and so on. */
+export function getLetterIndex(letter: string): number {
+  return letter.toUpperCase().charCodeAt(0) - CODE_OF_A;
+}
+
+function simplifyText(text: string): string {
+  return (text.endsWith('.') ? text.slice(0, -1) : text).toLowerCase();
+}
+
+/** Returns the options that `key` names, in full, and then whatever else `key` says. */
+export function formatKeyedAnswer(options: string[], key: string): string {
+  // A single letter is a key even if an option, such as the vitamin "C", has the same text.
+  const simpleKey = simplifyText(key);
+  const textIndex =
+    simpleKey.length > 1 ? options.findIndex((option) => simplifyText(option) === simpleKey) : -1;
+  if (textIndex !== -1) return formatOptions(options, [textIndex]);
+
+  const match = KEY_LETTERS.exec(key);
+  const indexes = match?.[1]?.match(KEY_LETTER)?.map(getLetterIndex) ?? [];
+  if (!match || indexes.some((index) => index >= options.length)) return key;
+  const firstOption = simplifyText(options[indexes[0] ?? 0] ?? '');
+  const remainder = key.slice(match[0].length).trim();
+  const afterOption = remainder.slice(firstOption.length);
+  const repeatsOption =
+    remainder.toLowerCase().startsWith(firstOption) && !CONTINUED_SENTENCE.test(afterOption);
+  const explanation = (repeatsOption ? afterOption : remainder).replace(LEADING_PUNCTUATION, '');
+  const answer = formatOptions(options, indexes);
+  return explanation ? `${answer}\n${explanation}` : answer;
+}

@@ -1,0 +1,78 @@
+import { getLetterIndex } from './choice-key';
+import { isFullyEmphasized, isIndentedBelow, type Line } from '../lines/line';
+import type { LineStream } from '../lines/line-stream';
+import { startsInLowerCase } from '../lines/text-patterns';
+
+const MAX_OPTION_COUNT = 8;
+
+/** The letter of "b)", "(B)" or "*B.". */
+const MARKER_LETTER = /^\*?\(?([a-h])[.)]$/i;
+/** "✓ Whale", "Whale ✅", "Whale (correct)", "Whale *" */
+const TICK =
+  /^[✓✔✅]\uFE0F? *|(?:[✓✔✅]\uFE0F?|[([]correct(?: answer)?[)\]]| [-–—] correct|(?<=[a-z]{3}) \*)$/i;
+const TICKED_CHECKBOXES = ['[x]', '[X]', '☑', '☒'];
+
+export type OptionList = { options: string[]; tickedIndexes: number[]; endIndex: number };
+
+/** Returns 0 for the first lettered option, "A. Liver" or "A: Liver", 1 for the second, else -1. */
+export function getOptionIndex({ kind, marker, pair }: Line): number {
+  if (kind === 'lettered') return getLetterIndex(MARKER_LETTER.exec(marker)?.[1] ?? '@');
+  const isLetterPair = pair?.front.length === 1 && pair.separator !== 'equals';
+  return isLetterPair ? getLetterIndex(pair.front) : -1;
+}
+
+function isOptionContinuation(line: Line, option: Line): boolean {
+  if (line.kind === 'code') return true;
+  if (line.kind !== 'text' || line.isAfterBlank || line.label || line.pair) return false;
+  return isIndentedBelow(line, option) || (startsInLowerCase(line.text) && line.text.length > 1);
+}
+
+function listMarkedIndexes(isMarked: boolean[]): number[] {
+  // A mark that every option has distinguishes none.
+  if (!isMarked.includes(true) || !isMarked.includes(false)) return [];
+  return isMarked.flatMap((value, index) => (value ? [index] : []));
+}
+
+/** Reads the lettered or checkbox options that start at `startIndex`. */
+export function readOptions({ getLine, skipBlank }: LineStream, startIndex: number): OptionList {
+  const isCheckboxList = getLine(startIndex).kind === 'checkbox';
+  const optionLines: Line[] = [];
+  const texts: string[] = [];
+  let endIndex = startIndex;
+  while (texts.length < MAX_OPTION_COUNT) {
+    const index = skipBlank(endIndex);
+    const option = getLine(index);
+    if (isCheckboxList ? option.kind !== 'checkbox' : getOptionIndex(option) !== texts.length)
+      break;
+    let text =
+      isCheckboxList || option.kind === 'lettered' ? option.text : (option.pair?.back ?? '');
+    endIndex = index + 1;
+    for (let next = getLine(skipBlank(endIndex)); isOptionContinuation(next, option);) {
+      text = `${text}${next.kind === 'code' ? '\n' : ' '}${next.text}`.trimStart();
+      endIndex = skipBlank(endIndex) + 1;
+      next = getLine(skipBlank(endIndex));
+    }
+    optionLines.push(option);
+    texts.push(text);
+  }
+
+  if (isCheckboxList) {
+    const tickedIndexes = optionLines.flatMap(({ marker }, index) =>
+      TICKED_CHECKBOXES.includes(marker) ? [index] : [],
+    );
+    return { options: texts, tickedIndexes, endIndex };
+  }
+  const tickedIndexes = listMarkedIndexes(
+    texts.map(
+      (text, index) => TICK.test(text) || optionLines[index]?.marker.startsWith('*') === true,
+    ),
+  );
+  if (tickedIndexes.length > 0) {
+    return { options: texts.map((text) => text.replace(TICK, '').trim()), tickedIndexes, endIndex };
+  }
+  return {
+    options: texts,
+    tickedIndexes: listMarkedIndexes(optionLines.map(isFullyEmphasized)),
+    endIndex,
+  };
+}

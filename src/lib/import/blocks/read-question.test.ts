@@ -1,0 +1,69 @@
+import { parseNotes } from '../parse-notes';
+
+function listFronts(text) {
+  return parseNotes(text, 'auto').cards.map(({ front }) => front);
+}
+
+describe('a question mark inside quotation marks', () => {
+  test.each([
+    'Who said "Et tu, Brute?"',
+    'Who wrote “Quo Vadis?”',
+    "In which play is the line 'Et tu, Brute?'",
+    'In Hamlet, who asks "Who’s there?"',
+  ])('ends the front %s', (front) => {
+    expect(parseNotes(`${front}\nSomeone`, 'auto').cards).toMatchObject([
+      { front, back: 'Someone' },
+    ]);
+  });
+
+  test('ends the answer above it', () => {
+    const text = 'Who wrote Emma?\nAusten\nWho asked "What is truth?"\nPilate';
+
+    expect(listFronts(text)).toEqual(['Who wrote Emma?', 'Who asked "What is truth?"']);
+  });
+
+  test('precedes an answer on the same line', () => {
+    expect(parseNotes('1. Who said "Et tu?" Caesar', 'auto').cards).toMatchObject([
+      { front: 'Who said "Et tu?"', back: 'Caesar' },
+    ]);
+  });
+
+  test.each(['"What is truth?"', 'He asked, "What is truth?"'])('stays in the back %s', (back) => {
+    expect(parseNotes(`What did Pilate say?\n${back}`, 'auto').cards).toMatchObject([
+      { front: 'What did Pilate say?', back },
+    ]);
+  });
+
+  test('stays in the back of a pair', () => {
+    expect(parseNotes('How are you: "¿Qué tal?"', 'auto').cards).toMatchObject([
+      { front: 'How are you', back: '"¿Qué tal?"' },
+    ]);
+  });
+});
+
+describe('"Q:"', () => {
+  test.each([
+    ['first', 'Q: heat\nW: work\nm: mass', ['Q', 'W', 'm']],
+    ['in the middle', '- W: Work\n- Q: Heat\n- m: Mass', ['W', 'Q', 'm']],
+    ['last', 'V: volume\nt: time\nQ: flow rate', ['V', 't', 'Q']],
+  ])('is a front when it is %s among symbols', (_, text, expectedFronts) => {
+    expect(listFronts(text)).toEqual(expectedFronts);
+  });
+
+  test.each([
+    [
+      'above an answer label',
+      'F: force\nm: mass\nQ: inertia\nA: resistance',
+      ['F', 'm', 'inertia'],
+    ],
+    [
+      'above an unlabelled answer',
+      'F: force\nm: mass\nQ: inertia\nresistance',
+      ['F', 'm', 'inertia'],
+    ],
+    ['among French answer labels', 'Q: chat\nR: cat\nQ: chien\nR: dog', ['chat', 'chien']],
+    ['before a sentence', 'Q: Name the symbols\nF: force\nm: mass', ['Name the symbols']],
+  ])('is a label %s', (_, text, expectedFronts) => {
+    expect(listFronts(text)).toEqual(expectedFronts);
+  });
+});

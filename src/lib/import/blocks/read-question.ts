@@ -1,0 +1,165 @@
+import { attachMedia, findBlockEnd, getSourceRange, listLines, type ReaderContext } from './block';
+import { findAnswerEnd, findWrappedQuestionEnd, formatAnswerLines } from './read-answer';
+import { hasAnswerWordLabel } from '../lines/classify-question';
+import {
+  getTextWithMarker,
+  getTextWithoutLabel,
+  isBlockBoundary,
+  isIndentedBelow,
+  type Line,
+} from '../lines/line';
+import {
+  countWords,
+  endsInColon,
+  isInstruction,
+  startsWithInterrogative,
+} from '../lines/text-patterns';
+import { findParent } from '../outline/find-parent';
+import type { Block } from '../outline/outline-node';
+
+const MAX_FRONT_LINE_COUNT = 10;
+const MAX_TERM_WORD_COUNT = 3;
+
+/** The " A: " of "Q: Largest ocean A: Pacific". */
+const INLINE_ANSWER_LABEL = / (?:A|Ans|Answer): /;
+/** The "W" of "W: work". "A" and "R" label answers. */
+const SYMBOL = /^[^AQR]\S?$/;
+
+/** "Q: heat" among "W: work" and "m: mass" defines a symbol. */
+function isSymbolDefinition({ getLine }: ReaderContext, line: Line, index: number): boolean {
+  const next = getLine(index + 1);
+  if (next.label?.kind === 'answer' || line.pair?.front !== 'Q') return false;
+  if (line.isQuestion || isInstruction(line.pair.back)) return false;
+  const neighbour = isBlockBoundary(next) ? getLine(index - 1) : next;
+  return SYMBOL.test(neighbour.pair?.front ?? '');
+}
+
+/** Distinguishes the pair "ça va - how are you?" from the question "Rome - who founded it?". */
+function isPairWithQuestionBack(
+  context: ReaderContext,
+  { pair, text }: Line,
+  index: number,
+): boolean {
+  if (!pair) return false;
+  const next = context.getLine(context.skipBlank(index + 1));
+  const isInterrogative = startsWithInterrogative(text);
+  if (next.label?.kind === 'answer') return false;
+  if (
+    isInterrogative &&
+    (pair.separator === 'equals' || countWords(pair.front) > MAX_TERM_WORD_COUNT)
+  )
+    return false;
+  const isAmongPairs = [context.getLine(index - 1), next].some(
+    (line) => line.pair?.separator === pair.separator,
+  );
+  return isAmongPairs || (!isInterrogative && (isBlockBoundary(next) || next.isQuestion));
+}
+
+/** In an outline, a question's answer is its children and never the lines beside it. */
+function isInOutline(context: ReaderContext, line: Line, next: Line): boolean {
+  if (line.kind === 'heading') return true;
+  if (next.label?.kind === 'answer') return false;
+  if (line.kind === 'bullet' || line.kind === 'checkbox')
+    return next.kind !== 'text' || next.isAfterBlank || isIndentedBelow(next, line);
+  if (line.indent === 0) return false;
+  const parentLine = findParent(context.openNode, line)?.line;
+  return parentLine?.headingLevel === null && isIndentedBelow(line, parentLine);
+}
+
+/** Returns the index of the answer label in the block below `line`, or -1. */
+function findAnswerLabel(context: ReaderContext, line: Line, index: number): number {
+  const labelIndex = findBlockEnd(
+    context,
+    index + 1,
+    (next, nextIndex) =>
+      next.label !== null ||
+      (next.marker === 'A.' && line.label !== null) ||
+      (next.kind === line.kind && next.kind !== 'text') ||
+      (next.isQuestion && line.isQuestion) ||
+      nextIndex > index + MAX_FRONT_LINE_COUNT,
+  );
+  const labelLine = context.getLine(labelIndex);
+  if (labelLine.marker === 'A.') return labelIndex;
+  const isBulletAmongOthers = labelLine.kind === 'bullet' && labelIndex > index + 1;
+  const isAnswer = line.label ? labelLine.label?.kind === 'answer' : hasAnswerWordLabel(labelLine);
+  return isAnswer && !isBulletAmongOthers ? labelIndex : -1;
+}
+
+/** Returns the index after the front that starts with `line`, or -1 if `line` asks nothing. */
+function findFrontEnd(context: ReaderContext, line: Line, index: number, next: Line): number {
+  if (line.label?.kind === 'front') return next.label?.kind === 'answer' ? index + 1 : -1;
+  const isAsked =
+    line.label?.kind === 'question'
+      ? !isSymbolDefinition(context, line, index)
+      : line.isQuestion && !isPairWithQuestionBack(context, line, index);
+  if (isAsked) {
+    const labelIndex = findAnswerLabel(context, line, index);
+    if (labelIndex !== -1) return labelIndex;
+    // "Question 1" alone on its line.
+    if (getTextWithoutLabel(line) === '')
+      return isBlockBoundary(next) ? -1 : context.skipBlank(index + 1) + 1;
+    return line.isQuestion
+      ? index + 1
+      : Math.max(index + 1, findWrappedQuestionEnd(context, index));
+  }
+  if (next.label && !line.label && hasAnswerWordLabel(next) && getTextWithoutLabel(next) !== '')
+    return index + 1;
+  if (next.kind !== 'text' || next.isAfterBlank) return -1;
+  const isAmongPairs = line.pair !== null && next.pair !== null;
+  if (
+    !isAmongPairs &&
+    isInstruction(line.text) &&
+    !endsInColon(line.text) &&
+    !isInstruction(next.text)
+  )
+    return index + 1;
+  return findWrappedQuestionEnd(context, index);
+}
+
+function formatFront(lines: Line[]): string {
+  return lines
+    .reduce((front, line, index) => {
+      if (index === 0) return getTextWithoutLabel(line);
+      return `${front}${line.kind === 'text' ? ' ' : '\n'}${getTextWithMarker(line)}`;
+    }, '')
+    .trim();
+}
+
+/** Splits "Q: Capital of Peru? Lima" and "Q: Largest ocean A: Pacific", or returns null. */
+function splitInlineAnswer(line: Line, next: Line): { front: string; back: string } | null {
+  if (line.label?.kind !== 'question' || next.label?.kind === 'answer') return null;
+  const text = getTextWithoutLabel(line);
+  const label = INLINE_ANSWER_LABEL.exec(text);
+  if (label)
+    return { front: text.slice(0, label.index), back: text.slice(label.index + label[0].length) };
+  if (line.pair?.separator !== 'questionMark') return null;
+  return { front: line.pair.front.slice(line.label.text.length), back: line.pair.back };
+}
+
+/** Reads a question or an instruction outside an outline, with its answer as typed. */
+export function readQuestion(context: ReaderContext, line: Line, index: number): Block | null {
+  const next = context.getLine(context.skipBlank(index + 1));
+  const frontEndIndex = findFrontEnd(context, line, index, next);
+  if (frontEndIndex === -1 || isInOutline(context, line, next)) return null;
+
+  const endIndex = findAnswerEnd(context, line, frontEndIndex);
+  const inlineCard = frontEndIndex === index + 1 ? splitInlineAnswer(line, next) : null;
+  if (endIndex === frontEndIndex && !line.label) {
+    const isListItem = line.kind !== 'text' && context.format === 'auto';
+    if (isListItem || !context.getLine(endIndex - 1).isQuestion || next.kind === 'tableRow')
+      return null;
+  }
+
+  const frontLines = listLines(context, index, frontEndIndex);
+  const answerLines = listLines(context, frontEndIndex, endIndex);
+  const answer = formatAnswerLines(answerLines);
+  const card = {
+    front: inlineCard?.front ?? formatFront(frontLines),
+    back: inlineCard ? `${inlineCard.back}\n${answer}`.trim() : answer,
+    lineRange: getSourceRange(context, index, endIndex),
+  };
+  attachMedia(card, 'frontMedia', frontLines);
+  attachMedia(card, 'backMedia', answerLines);
+  const hasCode = answerLines.some(({ kind }) => kind === 'code');
+  return { kind: hasCode ? 'codeQuestion' : 'question', cards: [card], endIndex };
+}

@@ -1,0 +1,102 @@
+import { isListLine, type Line } from '../lines/line';
+import { isAsideLabel } from '../lines/split-pair';
+import {
+  endsInColon,
+  removeFinalColon,
+  startsWithInterrogative,
+  startsWithSectionLabel,
+} from '../lines/text-patterns';
+import { MAX_PARENT_LENGTH } from '../outline/find-parent';
+import type { OutlineNode } from '../outline/outline-node';
+import type { NoteFormat } from '../types';
+
+/**
+ * - `parent`: its text is a front, and its plain children are the back.
+ * - `question`: as `parent`, but all of its children are the back, which may be empty.
+ * - `pair`: it has a front and a back, which its plain children join.
+ * - `item`: it is the back of "Item n", with all of its descendants.
+ * - `point`: it is part of its parent's back.
+ */
+export type NodeRole = 'parent' | 'question' | 'pair' | 'item' | 'point';
+
+/** What a node's role depends on besides the node. */
+export type Siblings = {
+  parentRole: NodeRole | null;
+  /** Whether the numbered nodes are sections or points of an outline, not a list to memorize. */
+  isNumberedOutline: boolean;
+};
+
+function hasListChildren({ children }: OutlineNode): boolean {
+  return children.some(({ line, card }) => card !== null || isListLine(line));
+}
+
+/** Returns whether numbered `nodes` nest in another list, or mostly have lists of their own. */
+export function isNumberedOutline(nodes: OutlineNode[], parent: OutlineNode | null): boolean {
+  if (parent && isListLine(parent.line) && parent.line.headingLevel === null) return true;
+  const numberedNodes = nodes.filter(({ line }) => line.kind === 'numbered');
+  return numberedNodes.filter(hasListChildren).length > numberedNodes.length / 2;
+}
+
+/** In a Markdown document, "1. **Term**: definition" is an entry of a glossary. */
+function isGlossaryEntry(node: OutlineNode): boolean {
+  const separator = node.line.pair?.separator;
+  if ((separator !== 'bold' && separator !== 'verb') || node.line.pair?.isAmbiguous) return false;
+  let ancestor = node.parent;
+  while (ancestor && ancestor.line.kind !== 'heading') ancestor = ancestor.parent;
+  return ancestor !== null;
+}
+
+function isListItem(node: OutlineNode, siblings: Siblings, format: NoteFormat): boolean {
+  const { line, children } = node;
+  if (format === 'qa' || line.kind !== 'numbered') return false;
+  if (line.pair?.separator === 'questionMark' || isGlossaryEntry(node)) return false;
+  if (siblings.parentRole !== null && siblings.parentRole !== 'parent') return false;
+  if (children.length === 0) return !siblings.isNumberedOutline || siblings.parentRole === null;
+  if (line.headingLevel !== null || line.isQuestion) return false;
+  return (
+    line.text.length > MAX_PARENT_LENGTH || !(siblings.isNumberedOutline || endsInColon(line.text))
+  );
+}
+
+function isQuestion({ isQuestion: endsInMark, pair, label, text }: Line): boolean {
+  if (label?.kind === 'question' && label.text !== text && pair?.front !== 'Q') return true;
+  return endsInMark && (pair === null || label !== null || startsWithInterrogative(text));
+}
+
+function getLeafRole(line: Line, { parentRole }: Siblings): NodeRole {
+  const { pair } = line;
+  const isHeading =
+    line.kind === 'heading' || (line.headingLevel !== null && startsWithSectionLabel(line.text));
+  if (isHeading) {
+    if (line.isQuestion) return 'question';
+    // "### Weight gain: **25 lb**" states a fact, and "## Unit 2: Genes" does not.
+    return pair && line.emphasisRanges.length > 0 ? 'pair' : 'parent';
+  }
+  if (parentRole === 'question') return 'point';
+  if (pair && (!pair.isAmbiguous || parentRole === null)) return 'pair';
+  return line.isQuestion && parentRole === null ? 'question' : 'point';
+}
+
+function getBranchRole({ line }: OutlineNode, { parentRole }: Siblings): NodeRole {
+  if (isQuestion(line) || (line.isQuestion && line.headingLevel !== null)) return 'question';
+  if (line.kind === 'heading') return 'parent';
+  if (line.pair && !line.pair.isAmbiguous && line.headingLevel === null) return 'pair';
+  // "For example:" and a whole paragraph are no fronts, so their children join the back above.
+  const isPoorFront =
+    line.text.length > MAX_PARENT_LENGTH || isAsideLabel(removeFinalColon(line.text));
+  if (isPoorFront && parentRole !== null) return 'point';
+  const isUnmarkedQuestion = line.kind === 'bullet' && startsWithInterrogative(line.text);
+  return isUnmarkedQuestion ? 'question' : 'parent';
+}
+
+export function getNodeRole(node: OutlineNode, siblings: Siblings, format: NoteFormat): NodeRole {
+  if (siblings.parentRole === 'item') return 'point';
+  if (format === 'list' || format === 'verse') {
+    if (format === 'list' && node.line.number !== null && node.line.marker !== '') return 'item';
+    return node.children.length > 0 || node.line.kind === 'heading' ? 'parent' : 'point';
+  }
+  if (isListItem(node, siblings, format)) return 'item';
+  return node.children.length === 0
+    ? getLeafRole(node.line, siblings)
+    : getBranchRole(node, siblings);
+}

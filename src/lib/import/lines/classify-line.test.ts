@@ -1,0 +1,30 @@
+import { convertLineToCardText } from './classify-line';
+
+test.each([
+  ['- ***bold italic*** and _italic_', 'bold italic and italic'],
+  ['**3. ==Bold== item**', 'Bold item'],
+  ['see [[Birds#Owls]] and [[Birds|them]]', 'see Owls and them'],
+  ['4 × 10<sup>9</sup>/L of H<sub>2</sub>O', '4 × 10⁹/L of H₂O'],
+  ['<span style="color: red">red</span> &rarr; stop', 'red → stop'],
+  ['\\*star\\* \\$5 \\<b\\> &#91;1&#93;', '*star* $5 <b> [1]'],
+  ['1\\. no item', '1. no item'],
+  ['`**kwargs` and $a_1 * b_1 * c$', '**kwargs and \\(a_1 * b_1 * c\\)'],
+  ['$$x^2$$', '\\[x^2\\]'],
+  ['~~five~~ four toes[^1]', 'four toes'],
+])('converts %s', (source, expectedText) => {
+  expect(convertLineToCardText(source)).toBe(expectedText);
+});
+
+test.each([
+  '2*3*4',
+  'a == b == c',
+  'snake_case_name',
+  '$5-$10',
+  '> 100 bpm',
+  'the <div> element',
+  'grid[0](x)',
+  '-ing',
+  'fill in ____ and ____',
+])('leaves %s unchanged', (source) => {
+  expect(convertLineToCardText(source)).toBe(source);
+});

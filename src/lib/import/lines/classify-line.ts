@@ -1,0 +1,75 @@
+import { classifyQuestion, getLabelNumber, matchLabel } from './classify-question';
+import { convertInlineMarkup } from './convert-inline-markup';
+import { createLine, HEADING_LEVELS, isFullyEmphasized, type Line } from './line';
+import { readBlockMarkers, readSequenceMarker } from './markers';
+import { splitPair } from './split-pair';
+import { isTitleText, removeFinalColon } from './text-patterns';
+
+/** Two letters, as in "Osmosis", with which no marker starts except a Roman numeral. */
+const UNMARKED_START = /^(?:[A-HJ-UWYZa-hj-uwyz][A-Za-z]|[IVXivx][a-hj-uwyz])/;
+/** A character that inline markup, a pair separator or a question needs. Most lines have none. */
+const SIGNIFICANT_CHARACTER = /[-*_`$<&[\\=~^%#:?\t–—：？؟]/;
+/** A character that inline markup needs: the "*" of "*term*". */
+const MARKUP_CHARACTER = /[*_`$<&[\\~^#]|==|%%/;
+/** "https://example.org", "Source: <https://example.org>", "[Reference](https://…)", "[^1]: …" */
+const LINK_LINE =
+  /^(?:(?:sources?|references?|explanation|link|see(?: also)?):? *)?(?:<?https?:\/\/\S+|\[[^[\]]*\]\((?:https?:\/\/|#)\S*\)\.?)$|^\[\^[\w-]+\]:/i;
+
+/** Returns whether `line` has a character that can separate a front from a back. */
+function readInlineMarkup(line: Line, content: string): boolean {
+  line.text = content;
+  line.mask = content;
+  const offset = content.search(SIGNIFICANT_CHARACTER);
+  if (offset === -1) return false;
+  if (line.kind !== 'heading' && line.kind !== 'checkbox' && LINK_LINE.test(content))
+    line.kind = 'link';
+  if (MARKUP_CHARACTER.test(content.slice(offset)))
+    Object.assign(line, convertInlineMarkup(content));
+  if (content.includes('\t')) line.text = line.text.replaceAll('\t', ' ');
+  return line.kind !== 'link';
+}
+
+function isBoldHeading(line: Line): boolean {
+  return (
+    line.kind === 'text' &&
+    line.indent === 0 &&
+    isFullyEmphasized(line) &&
+    isTitleText(removeFinalColon(line.text))
+  );
+}
+
+/** Classifies `source`, which is line `index` of `sourceLines` and outside every code block. */
+export function classifyLine(source: string, index = 0, sourceLines: string[] = []): Line {
+  const line = createLine('text', '', index);
+  const isUnmarked = UNMARKED_START.test(source);
+  const content = isUnmarked ? source.trimEnd() : readBlockMarkers(line, source);
+  const canSplit = readInlineMarkup(line, content);
+  if (line.emphasisRanges.length > 0 && isBoldHeading(line))
+    line.headingLevel = HEADING_LEVELS.bold;
+  if (!isUnmarked && line.kind !== 'checkbox' && line.kind !== 'link')
+    readSequenceMarker(line, sourceLines);
+
+  const { mask } = line;
+  line.label = matchLabel(mask);
+  if (line.label?.kind === 'question') line.number ??= getLabelNumber(line.label);
+  if (canSplit) {
+    line.pair = splitPair(line);
+    if (mask.includes('?') || mask.includes('？') || mask.includes('؟')) classifyQuestion(line);
+  }
+  return line;
+}
+
+/** Converts a cell of a Markdown table to card text. */
+export function convertCellMarkup(
+  cell: string,
+): Pick<Line, 'text' | 'media' | 'missingMediaCount'> {
+  const text = cell.trim();
+  return MARKUP_CHARACTER.test(text)
+    ? convertInlineMarkup(text)
+    : { text, media: [], missingMediaCount: 0 };
+}
+
+/** Returns the text of one input line without its list marker and inline markup. */
+export function convertLineToCardText(source: string): string {
+  return classifyLine(source).text;
+}

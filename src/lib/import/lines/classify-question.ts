@@ -1,0 +1,90 @@
+import type { Label, Line } from './line';
+import { matchLeadingSeparator } from './split-pair';
+import {
+  countWords,
+  isInstruction,
+  startsInLowerCase,
+  startsWithInterrogative,
+} from './text-patterns';
+
+const MAX_INLINE_QUESTION_LENGTH = 160;
+
+/** "Q:", "Question 2)", "Q. 4." or "Question 3" alone, capturing the number. */
+const QUESTION_LABEL =
+  /^q(?:uestion|ues)?(?:\.? ?#?(\d{1,4}) ?(?:[:：.)]|[-–—] |$)| ?(?:[:：](?!:)|[.)](?![a-z]\.)))\s*/i;
+/** "Front: " */
+const FRONT_LABEL = /^(?:front|term): +/i;
+/** "A2:", "A.", "Back:" */
+const SHORT_ANSWER_LABEL = /^(?:a ?\d* ?(?:[:：]|[.)](?= |$))|(?:back|definition):)\s*/i;
+/** "Ans.", "Correct answer:", "Answer - ", "The correct answer is ", or "Answer" alone. */
+const ANSWER_WORD_LABEL =
+  /^(?:(?:the )?correct answer is:? |(?:(?:correct |show )?ans(?:wers?)?|correct(?: option)?(?=:)) ?\d* ?(?:[:：]-?|[-–—=.)](?= |$)|$))\s*/i;
+/** The first letters of the labels above. */
+const LABEL_HINT = /^(?:q|a(?:ns|\b|\d)|front|term|back|defin|correct|the correct|show)/i;
+/** A question mark that ends the line or precedes an answer. "?q=1" and "a ? b : c" do not match. */
+const QUESTION_MARK = /[?؟](?=$|::|: | (?![^?]{1,40} : ))|？(?![」』”）])/g;
+/** The end of `Who said "Et tu?"`. */
+const QUOTED_QUESTION_MARK = /\?["”'’](?=$| \P{Ll})/u;
+/** "(2 marks)", "(Choose two)", "Select all that apply.", "Explain." */
+const QUESTION_SUFFIX =
+  /^(?:[([]\d+ ?(?:marks?|points?|pts?)[)\]]|[([]?(?:choose|select|pick) (?:all|one|two|three|\d)\b.*|explain\.?)$/i;
+
+export function hasAnswerWordLabel({ label }: Line): boolean {
+  return label?.kind === 'answer' && ANSWER_WORD_LABEL.test(label.text);
+}
+
+export function matchLabel(text: string): Label | null {
+  if (!LABEL_HINT.test(text)) return null;
+  const question = QUESTION_LABEL.exec(text);
+  if (question) return { kind: 'question', text: question[0] };
+  const front = FRONT_LABEL.exec(text);
+  if (front) return { kind: 'front', text: front[0] };
+  const answer = SHORT_ANSWER_LABEL.exec(text) ?? ANSWER_WORD_LABEL.exec(text);
+  return answer && { kind: 'answer', text: answer[0] };
+}
+
+export function getLabelNumber({ text }: Label): number | null {
+  const digits = QUESTION_LABEL.exec(text)?.[1];
+  return digits ? Number(digits) : null;
+}
+
+/** Returns the offset after the first question mark before a separator, else the last, else 0. */
+function findQuestionEnd({ mask, pair }: Line): number {
+  if (mask.indexOf('?') === mask.length - 1) return mask.length;
+  let end = 0;
+  QUESTION_MARK.lastIndex = 0;
+  while (QUESTION_MARK.test(mask)) {
+    end = QUESTION_MARK.lastIndex;
+    if (matchLeadingSeparator(mask.slice(end, end + 3)) !== null) break;
+  }
+  if (end > 0 || pair || !startsWithInterrogative(mask)) return end;
+  const quotedMark = QUOTED_QUESTION_MARK.exec(mask);
+  return quotedMark ? quotedMark.index + quotedMark[0].length : 0;
+}
+
+/** Sets `line.isQuestion`, or `line.pair` if an answer follows the question on the same line. */
+export function classifyQuestion(line: Line): void {
+  const end = findQuestionEnd(line);
+  if (end === 0) return;
+  const front = line.text.slice(0, end);
+  const remainder = line.text.slice(end).trim();
+  if (remainder === '' || QUESTION_SUFFIX.test(remainder) || isInstruction(remainder)) {
+    line.isQuestion = true;
+    return;
+  }
+
+  const separatedAnswer = matchLeadingSeparator(remainder);
+  const isExplicit = separatedAnswer !== null || startsWithInterrogative(front);
+  const isInsideDefinition = line.pair !== null && line.pair.front.length < end;
+  if (isInsideDefinition && !isExplicit && !line.label) return;
+  const answer = separatedAnswer ?? remainder;
+  const label = matchLabel(answer);
+  const isFragment = startsInLowerCase(front) || countWords(front) === 1;
+  line.pair = {
+    front,
+    back: label?.kind === 'answer' ? answer.slice(label.text.length) : answer,
+    separator: 'questionMark',
+    isAmbiguous:
+      end > MAX_INLINE_QUESTION_LENGTH || (!isExplicit && isFragment && front.endsWith('?')),
+  };
+}

@@ -1,0 +1,128 @@
+import { decode } from 'html-entities';
+
+import { MEDIA_FILE_NAME } from '@/lib/media/media-file-name';
+
+import { convertDollarFormula } from './formulas';
+import {
+  ANNOTATION,
+  EMPHASIS,
+  EMPHASIS_ELEMENT,
+  HTML_USAGE,
+  ITALIC,
+  LINE_BREAK_TAG,
+  LINK,
+  LITERAL_SPAN,
+  MEDIA_EMBED,
+  WIKI_LINK,
+  WRAPPER_TAG,
+} from './inline-patterns';
+import type { InlineText, TextRange } from './line';
+import { formatScriptText } from '../html/format-script-text';
+
+// Unicode noncharacters, which `normalizeText` removes from the input.
+const EMPHASIS_START = '\uFDD0';
+const EMPHASIS_END = '\uFDD1';
+const LITERAL_DELIMITER = '\uFDD2';
+/** An emphasis mark, or the index of a literal between two `LITERAL_DELIMITER`s. */
+const PLACEHOLDER = /([\uFDD0\uFDD1]|\uFDD2\d+\uFDD2)/;
+
+const STORED_MEDIA_SCHEME = 'media:';
+
+function decodeEntities(text: string): string {
+  return text.includes('&') ? decode(text, { scope: 'strict' }).replaceAll('\u00A0', ' ') : text;
+}
+
+function convertLiteralSpan(span: string): string {
+  if (span.startsWith('`')) return span.replaceAll('`', '');
+  if (span.startsWith('$')) return convertDollarFormula(span);
+  if (span.startsWith('\\')) return span.length === 2 ? span.charAt(1) : span;
+  const content = convertInlineMarkup(span.slice('<sup>'.length, -'</sup>'.length)).text;
+  return formatScriptText(content, span.startsWith('<sup') ? 'superscript' : 'subscript');
+}
+
+/** Returns the alias of "Note|alias", else the section of "Note#Section", else the note's name. */
+function getWikiLinkText(target: string): string {
+  const [path = '', alias] = target.split('|');
+  const [noteName = '', section] = path.split('#');
+  return alias ?? (section && !section.startsWith('^') ? section : noteName);
+}
+
+function markEmphasis(content: string): string {
+  const phrase = content.trim();
+  return content.replace(phrase, () => EMPHASIS_START + phrase + EMPHASIS_END);
+}
+
+function convertHtml(text: string): string {
+  if (!text.includes('<') || !HTML_USAGE.test(text)) return text;
+  return text
+    .replace(LINE_BREAK_TAG, '\n')
+    .replace(EMPHASIS_ELEMENT, (_element, content: string) => markEmphasis(content))
+    .replace(WRAPPER_TAG, '');
+}
+
+function convertEmphasis(text: string): string {
+  return text
+    .replace(EMPHASIS, (_span, bold?: string, underscored?: string, highlighted?: string) =>
+      markEmphasis(bold ?? underscored ?? highlighted ?? ''),
+    )
+    .replace(ITALIC, '$1$2');
+}
+
+function resolvePlaceholders(
+  markedText: string,
+  literals: string[],
+): Pick<InlineText, 'text' | 'mask' | 'emphasisRanges'> {
+  const emphasisRanges: TextRange[] = [];
+  const openOffsets: number[] = [];
+  let text = '';
+  let mask = '';
+  for (const part of markedText.split(PLACEHOLDER)) {
+    if (part === EMPHASIS_START) {
+      openOffsets.push(text.length);
+    } else if (part === EMPHASIS_END) {
+      const start = openOffsets.pop() ?? 0;
+      if (openOffsets.length === 0) emphasisRanges.push({ start, end: text.length });
+    } else if (part.startsWith(LITERAL_DELIMITER)) {
+      const literal = literals[Number(part.slice(1, -1))] ?? '';
+      text += literal;
+      mask += 'x'.repeat(literal.length);
+    } else {
+      const decodedPart = decodeEntities(part);
+      text += decodedPart;
+      mask += decodedPart;
+    }
+  }
+  return { text, mask, emphasisRanges };
+}
+
+/** Converts the Markdown and HTML inside one line or table cell to card text. */
+export function convertInlineMarkup(source: string): InlineText {
+  const literals: string[] = [];
+  const media: string[] = [];
+  let missingMediaCount = 0;
+
+  function storeLiteral(literal: string): string {
+    if (literal.includes(LITERAL_DELIMITER)) return literal;
+    literals.push(literal);
+    return `${LITERAL_DELIMITER}${literals.length - 1}${LITERAL_DELIMITER}`;
+  }
+
+  function extractMedia(_embed: string, target = ''): string {
+    const fileName = target.slice(STORED_MEDIA_SCHEME.length);
+    const isStored = target.startsWith(STORED_MEDIA_SCHEME) && MEDIA_FILE_NAME.test(fileName);
+    if (isStored) media.push(fileName);
+    else missingMediaCount++;
+    return '';
+  }
+
+  const unlinkedText = source
+    .replace(LITERAL_SPAN, (span) => storeLiteral(convertLiteralSpan(span)))
+    .replace(ANNOTATION, '')
+    .replace(MEDIA_EMBED, extractMedia)
+    .replace(WIKI_LINK, (_link, target: string) => storeLiteral(getWikiLinkText(target)))
+    .replace(LINK, '$1$2');
+  const outerMarkedText = convertEmphasis(convertHtml(unlinkedText));
+  const hasNestedEmphasis = outerMarkedText.includes('**') || outerMarkedText.includes('==');
+  const markedText = hasNestedEmphasis ? convertEmphasis(outerMarkedText) : outerMarkedText;
+  return { ...resolvePlaceholders(markedText.trim(), literals), media, missingMediaCount };
+}

@@ -1,0 +1,116 @@
+import { classifyLine } from './classify-line';
+import { createLine, HEADING_LEVELS, type Line } from './line';
+import { getLinePrefix, measureIndent } from './markers';
+
+const MAX_CODE_LINE_COUNT = 2000;
+const MAX_OTHER_LINE_COUNT = 60;
+
+/** "```ts" or "> ~~~", capturing the fence and the language. */
+const CODE_FENCE = /^[\s>]*(?:[-*] )?(`{3,}|~{3}(?!~)) *([\w+#-]*)(?: [^`]*)?$/;
+/** A fence around notes, not code: "markdown", or Obsidian's "ad-note". */
+const NOTES_LANGUAGE = /^(?:markdown|md|ad-\w+)$/i;
+/** The source of a diagram or a query: "mermaid". */
+const DIAGRAM_LANGUAGE =
+  /^(?:mermaid|dataview(?:js)?|plantuml|tikz|desmos-graph|compressed-json|toc|table-of-contents)$/i;
+/** "tags: [biology]" */
+const FRONT_MATTER_PROPERTY = /^[\w -]{1,40}:(?: |$)/;
+/** `title: "Cells"`, capturing the value. */
+const TITLE_PROPERTY = /^title: *["']?([^"' ].{0,200}?)["']? *$/i;
+
+/** The input lines up to `endIndex`. Without a `line`, they are structure or are skipped. */
+export type FencedBlock = { endIndex: number; line: Line | null; isStructure: boolean };
+
+/** Returns the index after the first line below `startIndex` that contains `fence`, or -1. */
+function findFenceEnd(
+  sourceLines: string[],
+  startIndex: number,
+  fence: string,
+  maxLineCount: number,
+): number {
+  const limit = Math.min(sourceLines.length, startIndex + maxLineCount);
+  for (let index = startIndex + 1; index < limit; index++) {
+    if (sourceLines[index]?.includes(fence)) return index + 1;
+  }
+  return -1;
+}
+
+/** Reads the YAML properties at the start of a note. Their `title` becomes the top heading. */
+export function readFrontMatter(sourceLines: string[]): FencedBlock | null {
+  if (sourceLines[0]?.trim() !== '---') return null;
+  const closingIndex = sourceLines
+    .slice(0, MAX_OTHER_LINE_COUNT)
+    .findIndex((source, index) => index > 0 && source.trim() === '---');
+  if (closingIndex === -1) return null;
+  const properties = sourceLines.slice(1, closingIndex).filter((source) => source.trim() !== '');
+  const hasBody = sourceLines.some((source, index) => index > closingIndex && source.trim() !== '');
+  const [firstProperty = ''] = properties;
+  if (!hasBody || !FRONT_MATTER_PROPERTY.test(firstProperty)) return null;
+  // Chat assistants put rules around "Q: …" and "A: …".
+  if (classifyLine(firstProperty).label) return null;
+
+  const title = properties.map((source) => TITLE_PROPERTY.exec(source)?.[1]).find(Boolean);
+  const line = title
+    ? { ...createLine('heading', title, 0), headingLevel: HEADING_LEVELS.title }
+    : null;
+  return { endIndex: closingIndex + 1, line, isStructure: true };
+}
+
+function readCodeBlock(sourceLines: string[], startIndex: number): FencedBlock | null {
+  const source = sourceLines[startIndex] ?? '';
+  const [, fence, language = ''] = CODE_FENCE.exec(source.trimEnd()) ?? [];
+  if (!fence) return null;
+  const endIndex = findFenceEnd(sourceLines, startIndex, fence, MAX_CODE_LINE_COUNT);
+  if (
+    endIndex === -1 ||
+    (startIndex === 0 && !DIAGRAM_LANGUAGE.test(language)) ||
+    NOTES_LANGUAGE.test(language)
+  ) {
+    // Clearing the closing fence keeps it from opening another block.
+    if (endIndex !== -1)
+      sourceLines[endIndex - 1] = sourceLines[endIndex - 1]?.replace(fence, '') ?? '';
+    return { endIndex: startIndex + 1, line: null, isStructure: true };
+  }
+  if (DIAGRAM_LANGUAGE.test(language)) return { endIndex, line: null, isStructure: false };
+
+  const prefix = getLinePrefix(source);
+  const code = sourceLines
+    .slice(startIndex + 1, endIndex)
+    .map((codeLine) => codeLine.slice(Math.min(prefix.length, getLinePrefix(codeLine).length)))
+    .join('\n')
+    .replace(fence, '')
+    .trimEnd();
+  const line = { ...createLine('code', code, startIndex), endIndex, indent: measureIndent(prefix) };
+  return { endIndex, line: code ? line : null, isStructure: code === '' };
+}
+
+/** Joins the lines of a display formula, so that it is classified as one line. */
+function readFormulaBlock(
+  sourceLines: string[],
+  startIndex: number,
+  fence: string,
+): FencedBlock | null {
+  const endIndex = findFenceEnd(sourceLines, startIndex, fence, MAX_OTHER_LINE_COUNT);
+  if (endIndex === -1) return null;
+  const source = sourceLines
+    .slice(startIndex, endIndex)
+    .map((part, index) => (index === 0 ? part : part.slice(getLinePrefix(part).length)))
+    .join(' ');
+  return { endIndex, line: { ...classifyLine(source, startIndex), endIndex }, isStructure: false };
+}
+
+function readComment(sourceLines: string[], startIndex: number, fence: string): FencedBlock | null {
+  const endIndex = findFenceEnd(sourceLines, startIndex, fence, MAX_OTHER_LINE_COUNT);
+  return endIndex === -1 ? null : { endIndex, line: null, isStructure: false };
+}
+
+/** Reads the code block, display formula or comment that opens on line `startIndex`. */
+export function readFencedBlock(sourceLines: string[], startIndex: number): FencedBlock | null {
+  const content = sourceLines[startIndex]?.trim() ?? '';
+  if (content.includes('```') || content.includes('~~~'))
+    return readCodeBlock(sourceLines, startIndex);
+  if (content.split('$$').length % 2 === 0) return readFormulaBlock(sourceLines, startIndex, '$$');
+  if (content === '\\[') return readFormulaBlock(sourceLines, startIndex, '\\]');
+  if (content === '%%') return readComment(sourceLines, startIndex, '%%');
+  const opensComment = content.startsWith('<!--') && !content.includes('-->');
+  return opensComment ? readComment(sourceLines, startIndex, '-->') : null;
+}

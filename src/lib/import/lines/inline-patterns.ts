@@ -1,0 +1,71 @@
+import { DOLLAR_FORMULA } from './formulas';
+
+function joinPatterns(patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map(({ source }) => source).join('|'), 'g');
+}
+
+/** "`a = b`" */
+const CODE_SPAN = /```[^`]+```|``[^`]+``(?!\w)|(?<!`)`[^`]+`(?!`)/;
+/** "\(x\)" */
+const INLINE_TEX = /\\\((?:[^\\]|\\[^()])+\\\)/;
+/** "\[x = 1\]", but not the escaped brackets of "\[sic\]". */
+const DISPLAY_TEX = /\\\[(?![A-Za-z\d ,.]*\\\])(?:[^\\]|\\[^[\]])+\\\]/;
+/** "\*", or the period of "1\." */
+const BACKSLASH_ESCAPE = /\\[-\\*_`[\]<>$|~&=#+!]|\\(?<=\d\\)[.)]/;
+/** "<sup>2</sup>" */
+const SCRIPT_ELEMENT = /<su[bp]>[^<>]*<\/su[bp]>/;
+
+/** A span whose content no other pattern may change. */
+export const LITERAL_SPAN = joinPatterns([
+  CODE_SPAN,
+  INLINE_TEX,
+  DISPLAY_TEX,
+  BACKSLASH_ESCAPE,
+  DOLLAR_FORMULA,
+  SCRIPT_ELEMENT,
+]);
+
+/** "<!-- todo -->", "%% todo %%" */
+const COMMENT = /<!--[^<>]*-->|%%[^%]+%%/;
+/** "[^1]" */
+const FOOTNOTE_MARK = /\[\^[\w-]{1,20}\]/;
+/** " ^summary", " {#intro}" or " #flashcard" at the end of a line. */
+const BLOCK_IDENTIFIER = /(?:^| )(?:\^[\w-]{4,30}|\{#[\w-]{1,60}\}|#(?:flash)?card)$/;
+/** "~~wrong~~" */
+const STRUCK_TEXT = /~~[^~]+~~ ?/;
+
+/** Markup that is removed together with its content. */
+export const ANNOTATION = joinPatterns([COMMENT, FOOTNOTE_MARK, BLOCK_IDENTIFIER, STRUCK_TEXT]);
+
+/** "![heart](media:a1.png)", capturing the target. */
+const MARKDOWN_IMAGE = /!\[[^[\]]*\]\(((?:[^()]|\([^()]*\))*)\)/;
+/** "![[heart.png]]", `<img src="heart.png">`, "[sound:perro.mp3]" */
+const OTHER_EMBED = /!\[\[[^[\]]+\]\]|<img [^<>]*>|\[sound:[^[\]]+\]/;
+
+export const MEDIA_EMBED = joinPatterns([MARKDOWN_IMAGE, OTHER_EMBED]);
+
+/** "[[Proteins|protein]]", but not the array "[[1, 2]]". */
+export const WIKI_LINK = /\[\[(?!\d+,)([^[\]]+)\]\]/g;
+/** "[text](https://example.org)" or "<https://example.org>", but not the call "list[0](x)". */
+export const LINK = /\[([^[\]]*)\]\((?=[^()]*[./#])(?:[^()]|\([^()]*\))*\)|<(https?:\/\/[^<> ]+)>/g;
+/** "</span>", `<div class="a">`, "one<br>two": HTML in use, as opposed to a tag as the subject. */
+export const HTML_USAGE = /<\/[a-z]+\d?>|<[a-z]+ [a-z-]+=|\S ?<br ?\/?>(?! tag| elem)/i;
+/** "<br/>" */
+export const LINE_BREAK_TAG = / ?(?:<br ?\/?>|<\/li>(?=<li>)) ?/gi;
+/** "<b>term</b>" */
+export const EMPHASIS_ELEMENT = /<(?:b|strong|mark)\b[^<>]*>([^<>]+)<\/(?:b|strong|mark)>/gi;
+/** `<span style="color: red">`, "</details>" */
+export const WRAPPER_TAG =
+  /<\/?(?:a|aside|b|big|blockquote|center|code|details|div|em|font|h[1-6]|i|iframe|ins|kbd|li|mark|ol|p|pre|small|span|strong|summary|table|tbody|td|th|thead|tr|u|ul)(?: [^<>]*)?>/gi;
+/** "**term**", but not "2**3**2" or "a ** b ** c". */
+const ASTERISK_BOLD = /\*\*(?!(?<=\w\*\*)\d|(?<= \*\*) )(.{1,2000}?)\*\*(?!\*)/;
+/** "__Term__", but not "__init__". */
+const UNDERSCORE_BOLD = /__(?<!\w__)(?![a-z]+__| )([^_]+)__(?!\w)/;
+/** "==term==", but not "a == b == c". */
+const HIGHLIGHT = /==(?<![\w=]==)(?! )([^=]+)==/;
+
+export const EMPHASIS = joinPatterns([ASTERISK_BOLD, UNDERSCORE_BOLD, HIGHLIGHT]);
+
+/** "*term*" or "_term_", but not "2*3*4" or "snake_case_name". */
+export const ITALIC =
+  /\*(?<![\w*]\*)(?! )([^*]+)(?<! )\*(?![\d*])|_(?<!\w_)(?! )([^_]+)(?<! )_(?!\w)/g;

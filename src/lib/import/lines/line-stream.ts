@@ -1,0 +1,153 @@
+import { classifyLine } from './classify-line';
+import { readFencedBlock, readFrontMatter, type FencedBlock } from './fenced-blocks';
+import { BLANK_LINE, createLine, END_LINE, type Line } from './line';
+import { getLinePrefix } from './markers';
+import { splitInlineOptions } from './split-inline-options';
+import { isTitleText } from './text-patterns';
+import type { ResultBuilder } from '../result-builder';
+
+/** Longer than any paragraph or chapter. It bounds the time that one line takes. */
+export const MAX_LINE_LENGTH = 20_000;
+
+/** The start of a fence, a rule, a table row, a tag or a quote: "```", "---", "|", "<", ">". */
+const BLOCK_SYNTAX_START = /^\s*(?:[`~|<>%\\]|#\S|[-*_=—] ?[-*_=—`])/;
+/** "---", "* * *" */
+const HORIZONTAL_RULE = /^(?:[-*_=—][-*_=— ]{2,}|<hr ?\/?>)$/;
+/** The row under a Markdown table's header: "|:--|--:|". */
+const ALIGNMENT_ROW = /^(?=.*\|)(?=.*-)[|:\-\s>]+$/;
+/** "<details>", "</div>" or "<br>" alone on a line. */
+const WRAPPER_LINE =
+  /^(?:<\/?(?:aside|br|center|details|div|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$/i;
+/** "tags: #icu", "- related: [[Shock]]", "Created: 3 May 2021", "#biology #exam" */
+const METADATA_LINE =
+  /^(?:- )?(?:(?:tags?|links?|related|up|parent)::? *(?:#|\[\[|$)|(?:created|modified|last edited|updated)(?: time)?::? .{0,20}\d[-/:]\d\d)|^(?:#[a-z][\w/-]+(?: +|$))+$/i;
+/** The second option of "A) x B) y", or the last of "C) x D) y". */
+const INLINE_OPTION_HINT = /\S\s+\(?[bdBD][.)] /;
+
+/** Classifies lines on demand, so that the parser can stop before the end of a long text. */
+export type LineStream = {
+  /** Runs of blank lines count as one line. Lines that hold no content are left out. */
+  getLine: (index: number) => Line;
+  /** Returns `index`, or the next index if that line is blank. */
+  skipBlank: (index: number) => number;
+};
+
+export function isAlignmentRow(source: string): boolean {
+  return source.includes('|') && ALIGNMENT_ROW.test(source);
+}
+
+export function createLineStream(sourceLines: string[], result: ResultBuilder): LineStream {
+  const lines: Line[] = [];
+  let lastLine = BLANK_LINE;
+  let sourceIndex = 0;
+
+  function addLine(line: Line): void {
+    if (line === BLANK_LINE && lastLine === BLANK_LINE) return;
+    if (line !== BLANK_LINE) line.isAfterBlank = lastLine === BLANK_LINE;
+    lines.push(line);
+    lastLine = line;
+  }
+
+  function addClassifiedLine(line: Line): void {
+    if (line.missingMediaCount > 0) result.addMissingMedia(line.missingMediaCount);
+    const isEmpty = line.text === '' && line.media.length === 0;
+    if (!isEmpty || (line.marker !== '' && line.kind !== 'bullet')) addLine(line);
+    else if (line.missingMediaCount === 0) result.markUsed(line);
+  }
+
+  function addFencedBlock({ endIndex, line, isStructure }: FencedBlock, startIndex: number): void {
+    if (isStructure) result.markUsed({ startIndex, endIndex });
+    if (line) addClassifiedLine(line);
+    sourceIndex = endIndex;
+  }
+
+  /** A rule of "=" or "-" directly under a title underlines it, which makes it a heading. */
+  function addRule(content: string, index: number): void {
+    const rule = createLine('rule', '', index);
+    result.markUsed(rule);
+    const isTitleAbove =
+      lastLine.kind === 'text' && lastLine.isAfterBlank && isTitleText(lastLine.text);
+    const isCardAbove = lastLine.pair !== null || lines.at(-3)?.isQuestion;
+    if (isTitleAbove && (content.startsWith('==') || (content.startsWith('--') && !isCardAbove))) {
+      lastLine.kind = 'heading';
+      lastLine.headingLevel = content.startsWith('==') ? 1 : 2;
+    } else {
+      addLine(rule);
+    }
+  }
+
+  function isTableRow(content: string, index: number): boolean {
+    return (
+      content.includes('|') &&
+      (lastLine.kind === 'tableRow' ||
+        (content.startsWith('|') && content.endsWith('|') && content.split('|').length > 3) ||
+        isAlignmentRow(sourceLines[index + 1] ?? ''))
+    );
+  }
+
+  /** Returns whether line `index` is block syntax, as opposed to text. */
+  function addBlockSyntax(source: string, index: number): boolean {
+    const content = source.slice(getLinePrefix(source).length).trimEnd();
+    const block = readFencedBlock(sourceLines, index);
+    if (block) addFencedBlock(block, index);
+    else if (content === '') addBlankQuoteLine(index);
+    else if (HORIZONTAL_RULE.test(content)) addRule(content, index);
+    else if (isTableRow(content, index)) addLine(createLine('tableRow', content, index));
+    else if (WRAPPER_LINE.test(content) && !isWholeAnswer(index)) markStructure(index);
+    else return false;
+    return true;
+  }
+
+  function markStructure(index: number): void {
+    result.markUsed({ startIndex: index, endIndex: index + 1 });
+  }
+
+  function addBlankQuoteLine(index: number): void {
+    markStructure(index);
+    addLine(BLANK_LINE);
+  }
+
+  /** The answer to "Which tag breaks a line?" is "<br>", which is markup anywhere else. */
+  function isWholeAnswer(index: number): boolean {
+    return lastLine.isQuestion && !sourceLines[index + 1]?.trim();
+  }
+
+  function classifyNextLine(): void {
+    const index = sourceIndex++;
+    const source = sourceLines[index] ?? '';
+    if (source.trim() === '') return addLine(BLANK_LINE);
+    if (source.length > MAX_LINE_LENGTH) {
+      result.skipLines({ startIndex: index, endIndex: index + 1 }, 'backTooLong');
+      return addLine(createLine('rule', '', index));
+    }
+    const mayBeBlockSyntax =
+      BLOCK_SYNTAX_START.test(source) || source.includes('|') || source.includes('$$');
+    if (mayBeBlockSyntax && addBlockSyntax(source, index)) return;
+    if (METADATA_LINE.test(source) && !isWholeAnswer(index)) return markStructure(index);
+
+    const line = classifyLine(source, index, sourceLines);
+    const mayHaveOptions =
+      line.kind === 'lettered' ||
+      (line.pair !== null && (line.kind === 'numbered' || line.pair.separator === 'questionMark'));
+    const parts =
+      mayHaveOptions && INLINE_OPTION_HINT.test(line.mask) && splitInlineOptions(source);
+    if (!parts) return addClassifiedLine(line);
+    parts.forEach((part, partIndex) =>
+      addClassifiedLine({
+        ...classifyLine(part, partIndex, parts),
+        startIndex: index,
+        endIndex: index + 1,
+      }),
+    );
+  }
+
+  function getLine(index: number): Line {
+    // One line ahead is classified as well, because an underline changes the line above it.
+    while (index + 1 >= lines.length && sourceIndex < sourceLines.length) classifyNextLine();
+    return lines[index] ?? END_LINE;
+  }
+
+  const frontMatter = readFrontMatter(sourceLines);
+  if (frontMatter) addFencedBlock(frontMatter, 0);
+  return { getLine, skipBlank: (index) => (getLine(index) === BLANK_LINE ? index + 1 : index) };
+}

@@ -1,0 +1,121 @@
+import { MIN_NESTING_INDENT, type Line } from './line';
+
+const TAB_WIDTH = 4;
+const LETTER_SEARCH_LINE_COUNT = 30;
+
+/** Indentation and quote marks: "  > ". The sign in "> 100 bpm" and ">=" is text. */
+const LINE_PREFIX = /^(?:[ \t\u3000]*>(?![=>]| ?\d+(?![.)] |\d)| [-–—=] [a-z]+ than) ?){0,8}\s*/;
+/** "[!note]- ", with any emoji shortcode after it. */
+const CALLOUT_MARK = /^\[![\w-]+\][+-]? *(?::\w+: *)?/;
+/** "## " */
+const HEADING_MARK = /^(#{1,6})[ \t]+/;
+/** "- ", "•", Word's "o" before a tab, or the hyphen of "-Makes ATP" but not of "-ing". */
+const BULLET =
+  /^(?:(?:[-*+.–—·]|\\-|-{2,6})[ \t]|[•◦▪‣●○■➢➤❖\uF000-\uF8FF]|[o§Ø](?:\t| {2})|-(?=[A-Z][a-z]|[a-z]+ [a-z]+ ))\s*/;
+/** "[x] " */
+const CHECKBOX = /^(?:\[[ xX]\]|[☐☑☒])(?:\s+|$)/;
+/** "1. ", "(2) ", "3.Mix", "４、", but not "3.14". */
+const NUMBER_MARKER = /^\(?(\d{1,6})(?:[.)](?:\)?\s+|$|(?=\p{Lu}|\p{L}{2}|¿))|[．、）](?!\d)\s*)/u;
+/** "a) ", "(B) ", "iv. ", or "*C. " with the asterisk of a correct option. */
+const LETTER_MARKER = /^\*?\(?([a-pA-P]|[ivx]{1,5}|[IVX]{1,5})([.)])(?:\s+|$)/;
+/** "B. " at the start of an input line, after any bullet or emphasis. */
+const SOURCE_LETTER_MARKER = /^[-*>#\s]{0,20}([A-Za-z]{1,4})\.[\s*]/;
+
+/** Word's default bullets, which are the only sign of a line's level when it is pasted. */
+const BULLET_LEVELS = new Map(
+  Object.entries({ o: 1, '◦': 1, '○': 1, '§': 2, '▪': 2, '■': 2, '\uF0A7': 2 }),
+);
+const ADJACENT_ROMAN_NUMERALS = new Map(Object.entries({ i: 'ii', v: 'iv', x: 'ix' }));
+
+/** A quote mark counts as indentation, so that quoted lines nest below the line above them. */
+export function measureIndent(prefix: string): number {
+  return prefix.includes('\t')
+    ? prefix.replaceAll('\t', ' '.repeat(TAB_WIDTH)).length
+    : prefix.length;
+}
+
+export function getLinePrefix(source: string): string {
+  return LINE_PREFIX.exec(source)?.[0] ?? '';
+}
+
+/** Reads the indentation and any heading mark or bullet into `line`, and returns the rest. */
+export function readBlockMarkers(line: Line, source: string): string {
+  const prefix = getLinePrefix(source);
+  let content = source.slice(prefix.length).trimEnd();
+  line.indent = measureIndent(prefix);
+  line.isQuoted = prefix.includes('>');
+  if (prefix.endsWith('>')) line.indent++;
+  if (content.startsWith('[!') && CALLOUT_MARK.test(content)) {
+    line.indent = Math.max(0, line.indent - MIN_NESTING_INDENT);
+    return content.replace(CALLOUT_MARK, '');
+  }
+
+  const bullet = BULLET.exec(content)?.[0];
+  if (bullet) {
+    line.kind = 'bullet';
+    line.marker = bullet.startsWith('\\') ? '-' : bullet.trimEnd();
+    line.indent += (BULLET_LEVELS.get(line.marker) ?? 0) * MIN_NESTING_INDENT;
+    content = content.slice(bullet.length);
+  }
+  const heading = content.startsWith('#') ? HEADING_MARK.exec(content) : null;
+  // In "- # of cases", the number sign is text.
+  if (heading?.[1] && !(bullet && heading[1] === '#')) {
+    line.kind = 'heading';
+    line.marker = '';
+    line.headingLevel = heading[1].length;
+    return content.slice(heading[0].length);
+  }
+  const checkbox = CHECKBOX.exec(content)?.[0];
+  if (!checkbox) return content;
+  line.kind = 'checkbox';
+  line.marker = checkbox.trimEnd();
+  return content.slice(checkbox.length);
+}
+
+/** Distinguishes the marker of "E. Spleen", near "D." or "F.", from the initial of "E. coli". */
+function hasAdjacentLetter(letter: string, sourceLines: string[], lineIndex: number): boolean {
+  const code = letter.charCodeAt(0);
+  const isAdjacent = (source = ''): boolean => {
+    const other = SOURCE_LETTER_MARKER.exec(source)?.[1];
+    if (!other) return false;
+    if (other.length === 1) return Math.abs(other.charCodeAt(0) - code) === 1;
+    return ADJACENT_ROMAN_NUMERALS.get(letter.toLowerCase()) === other.toLowerCase();
+  };
+  for (let distance = 1; distance <= LETTER_SEARCH_LINE_COUNT; distance++) {
+    if (isAdjacent(sourceLines[Math.max(0, lineIndex - distance)])) return true;
+    if (isAdjacent(sourceLines[lineIndex + distance])) return true;
+  }
+  return false;
+}
+
+function moveTextToMarker(line: Line, length: number): void {
+  line.marker = line.text.slice(0, length).trimEnd();
+  line.text = line.text.slice(length);
+  line.mask = line.mask.slice(length);
+  if (line.emphasisRanges.length === 0) return;
+  line.emphasisRanges = line.emphasisRanges
+    .map(({ start, end }) => ({ start: Math.max(0, start - length), end: end - length }))
+    .filter(({ end }) => end > 0);
+}
+
+/** Reads a leading number or letter of `line.text`, which may have stood inside bold marks. */
+export function readSequenceMarker(line: Line, sourceLines: string[]): void {
+  const number = NUMBER_MARKER.exec(line.mask);
+  if (number) {
+    line.number = Number(number[1]);
+    if (line.kind !== 'heading') line.kind = 'numbered';
+    moveTextToMarker(line, number[0].length);
+    return;
+  }
+  const match = LETTER_MARKER.exec(line.mask);
+  if (!match?.[1]) return;
+  const mayBeInitial = match[0] === `${match[1].charAt(0)}. ` || match[0] === line.mask;
+  if (
+    mayBeInitial &&
+    match[2] === '.' &&
+    !hasAdjacentLetter(match[1], sourceLines, line.startIndex)
+  )
+    return;
+  if (line.kind !== 'heading') line.kind = 'lettered';
+  moveTextToMarker(line, match[0].length);
+}

@@ -1,0 +1,103 @@
+import type { InlineText, Pair } from './line';
+import { countWords, endsInColon, endsSentence, removeFinalColon } from './text-patterns';
+
+const MAX_TERM_LENGTH = 90;
+const MAX_TERM_WORD_COUNT = 8;
+/** A dash further than this from a colon is punctuation inside the definition. */
+const MAX_SUBTITLE_LENGTH = 20;
+
+/** " - ", " = ", ": ", "::" or a tab. Also matches "(a: b)" and `"a - b"`, to pass over them. */
+const SEPARATOR_OR_ENCLOSURE =
+  /[ \t](?:--?|[–—=])[ \t]|:::?|:[ \t]|：|\t|\([^()]*\)|\[[^[\]]*\]|"[^"]*"|“[^“”]*”/g;
+/** The ": " of ": definition". */
+const LEADING_SEPARATOR = /^\s*(?:(?:--?|=|[-=]>)\s|[–—→：]|:{1,3})\s*/;
+/** The " -" of "**term -** definition". */
+const TRAILING_SEPARATOR = / [-–—=]$/;
+/** "Note", "e.g.", "For example": a front that says nothing about its back. */
+const ASIDE_LABEL =
+  /^(?:(?:for |an? )?(?:examples?|instance)|e\.?g\.?|i\.?e\.?|ex\.?|n\.?b\.?|(?:side ?)?note|tip|hint|important|remember|recall|warning|where|so|then|thus|therefore|hence|but|and|or|also)$/i;
+/** "It rained. Then" */
+const SENTENCE_BOUNDARY = /[a-z]{3}[.!] [A-Z]/;
+/** The "is " of "is a gland", or "means ". */
+const DEFINING_VERB = /^ (?:(?:is|are) (?=an? |the )|means |refers? to )/;
+/** " Water moves" */
+const CAPITALIZED_WORD = /^ \p{Lu}/u;
+
+type Separator = { kind: Pair['separator']; start: number; end: number };
+
+function isDigit(character: string): boolean {
+  return character >= '0' && character <= '9';
+}
+
+/** Returns the first separator, but prefers a dash to a colon, and a colon to a numeric range. */
+function findSeparator(mask: string): Separator | null {
+  let colon: Separator | null = null;
+  let rangeDash: Separator | null = null;
+  const pattern = SEPARATOR_OR_ENCLOSURE;
+  pattern.lastIndex = 0;
+  for (let match = pattern.exec(mask); match; match = pattern.exec(mask)) {
+    const start = match.index;
+    const end = pattern.lastIndex;
+    const symbol = match[0].trim().charAt(0);
+    if (colon && start - colon.end > MAX_SUBTITLE_LENGTH) break;
+    if (symbol === '') return colon ?? { kind: 'tab', start, end };
+    if (symbol === '=') return colon ?? { kind: 'equals', start, end };
+    if (symbol === ':' || symbol === '：') {
+      colon ??= { kind: 'colon', start, end };
+    } else if ('-–—'.includes(symbol)) {
+      const isRange = isDigit(mask.charAt(start - 1)) && isDigit(mask.charAt(end));
+      if (!isRange) return { kind: 'dash', start, end };
+      rangeDash ??= { kind: 'dash', start, end };
+    }
+  }
+  return colon ?? rangeDash;
+}
+
+export function isAsideLabel(text: string): boolean {
+  return ASIDE_LABEL.test(text);
+}
+
+function isAmbiguousSplit(mask: string, { kind, start, end }: Separator): boolean {
+  if (kind === 'tab') return false;
+  const front = mask.slice(0, start);
+  if (front === '' || front.length > MAX_TERM_LENGTH) return true;
+  if (kind === 'colon' && isAsideLabel(front)) return true;
+  if (kind === 'equals' && mask.includes(' = ', end)) return true;
+  if (front.includes('. ') && SENTENCE_BOUNDARY.test(front)) return true;
+  return countWords(front) > MAX_TERM_WORD_COUNT && !endsSentence(front);
+}
+
+/** Returns `text` after its leading separator, or null if it starts with none. */
+export function matchLeadingSeparator(text: string): string | null {
+  const match = LEADING_SEPARATOR.exec(text);
+  return match && text.slice(match[0].length);
+}
+
+function splitAfterBoldTerm({ text, emphasisRanges }: InlineText): Pair | null {
+  const range = emphasisRanges[0];
+  if (range?.start !== 0 || range.end >= text.length - 1) return null;
+  const term = text.slice(0, range.end);
+  const remainder = text.slice(range.end);
+  const front = removeFinalColon(term).replace(TRAILING_SEPARATOR, '');
+  const definition = front === term ? matchLeadingSeparator(remainder) : remainder.trim();
+  if (definition)
+    return { front, back: definition, separator: 'bold', isAmbiguous: isAsideLabel(front) };
+  if (!remainder.startsWith(' ') || endsInColon(remainder)) return null;
+  const back = remainder.replace(DEFINING_VERB, '');
+  const isAmbiguous = back === remainder && !CAPITALIZED_WORD.test(remainder);
+  return { front, back: back.trim(), separator: 'verb', isAmbiguous };
+}
+
+/** Splits "term - definition" at its separator, or returns null if `line` has none. */
+export function splitPair(line: InlineText): Pair | null {
+  const boldPair = splitAfterBoldTerm(line);
+  if (boldPair && (boldPair.separator === 'bold' || !boldPair.isAmbiguous)) return boldPair;
+  const separator = findSeparator(line.mask);
+  if (!separator || separator.end === line.text.length) return boldPair;
+  return {
+    front: line.text.slice(0, separator.start).trim(),
+    back: line.text.slice(separator.end).trim(),
+    separator: separator.kind,
+    isAmbiguous: isAmbiguousSplit(line.mask, separator),
+  };
+}

@@ -1,0 +1,200 @@
+import { parseNotes } from '../parse-notes';
+
+function listCards(text, options) {
+  const { cards } = parseNotes(text, 'auto', options);
+  return cards.map(({ topic = '', front, back }) => [topic, front, back]);
+}
+
+describe('tree', () => {
+  test.each([
+    [
+      'nests tab-indented lines',
+      'Owls\n\tHunt at night\n\tFly silently',
+      [['', 'Owls', '• Hunt at night\n• Fly silently']],
+    ],
+    [
+      "nests Word's third bullet under its second",
+      '•\tOwls\no\tDiet\n§\tVoles',
+      [['Owls', 'Diet', 'Voles']],
+    ],
+    [
+      'reads a bold line as a heading',
+      '**Owls**\n\nThey hunt at night.',
+      [['', 'Owls', 'They hunt at night.']],
+    ],
+    [
+      'reads an underlined line as a heading',
+      'Owls\n====\nThey hunt at night.',
+      [['', 'Owls', 'They hunt at night.']],
+    ],
+    [
+      "reads a callout's title as a heading",
+      '> [!tip] Owls\n> They hunt at night.',
+      [['', 'Owls', 'They hunt at night.']],
+    ],
+    [
+      'puts loose text under the front matter title',
+      '---\ntitle: Owls\n---\nThey hunt at night.',
+      [['', 'Owls', 'They hunt at night.']],
+    ],
+    [
+      'joins a wrapped bullet',
+      'Owls\n- Their soft wing feathers break up the\n  Airflow',
+      [['', 'Owls', 'Their soft wing feathers break up the Airflow']],
+    ],
+    [
+      'keeps lettered points out of quizzes',
+      'Owls\na. Barn\nb. Tawny',
+      [['', 'Owls', 'a. Barn\nb. Tawny']],
+    ],
+    [
+      'keeps the initial of a species',
+      'E. coli - a gut bacterium',
+      [['', 'E. coli', 'a gut bacterium']],
+    ],
+    [
+      "takes only a paragraph's last sentence as the front of its list",
+      '# Owls\nOwls hunt at night. They eat:\n- voles\n- moths',
+      [
+        ['', 'Owls', 'Owls hunt at night.'],
+        ['Owls', 'They eat', '• voles\n• moths'],
+      ],
+    ],
+    [
+      'leaves out tags and a table of contents',
+      '# Owls\n- tags: #birds\n- [Diet](#diet)\n\nThey hunt.',
+      [['', 'Owls', 'They hunt.']],
+    ],
+    [
+      'leaves out the source of a diagram',
+      '# Owls\n```mermaid\nmindmap\n```\nThey hunt.',
+      [['', 'Owls', 'They hunt.']],
+    ],
+  ])('%s', (_name, text, expectedCards) => {
+    expect(listCards(text)).toEqual(expectedCards);
+  });
+});
+
+describe('a point that only resembles a pair', () => {
+  test.each([
+    'Note: they also fish',
+    'They nest in barns (rarely: in caves)',
+    'They turn their heads a very long way round in both directions — up to 270°',
+    'Egg → chick → adult',
+  ])('stays in the back: %s', (point) => {
+    expect(listCards(`# Owls\n- ${point}`)).toEqual([['', 'Owls', point]]);
+  });
+});
+
+test('keeps the pairs under a question in its answer', () => {
+  expect(listCards('- How do owls differ?\n  - Barn: pale\n  - Tawny: brown')).toEqual([
+    ['', 'How do owls differ?', '• Barn: pale\n• Tawny: brown'],
+  ]);
+});
+
+describe('topic', () => {
+  test('gains an ancestor where two cards would look alike', () => {
+    const text = '# Owl\n## Eggs\n- Colour: white\n# Robin\n## Eggs\n- Colour: blue';
+
+    expect(listCards(text).map(([topic]) => topic)).toEqual(['Owl › Eggs', 'Robin › Eggs']);
+  });
+
+  test('gains an ancestor above a generic heading', () => {
+    expect(listCards('# Gout\n## Treatment\n- Acute: rest')).toEqual([
+      ['Gout › Treatment', 'Acute', 'rest'],
+    ]);
+  });
+
+  test('is cut to 300 characters', () => {
+    const [[topic]] = listCards(`# ${'a'.repeat(400)}\nowl - bird`);
+
+    expect(topic).toHaveLength(300);
+  });
+});
+
+describe('a long back', () => {
+  test('splits evenly between points', () => {
+    expect(listCards('Days\n- Mon\n- Tue\n- Wed\n- Thu\n- Fri\n- Sat\n- Sun')).toEqual([
+      ['', 'Days (1/2)', '• Mon\n• Tue\n• Wed\n• Thu'],
+      ['', 'Days (2/2)', '• Fri\n• Sat\n• Sun'],
+    ]);
+  });
+
+  test('splits between sentences, but not after an abbreviation', () => {
+    const first = `${'Owls hoot '.repeat(24)}near St. Ives at night.`;
+    const second = `${'Larks sing '.repeat(24)}at dawn.`;
+
+    expect(listCards(`# Calls\n${first} ${second}`).map(([, , back]) => back)).toEqual([
+      first,
+      second,
+    ]);
+  });
+});
+
+describe('numbered lines', () => {
+  const TERMS = 'Owls\n1. Barn - pale\n2. Tawny - brown';
+
+  test('can be split if they hold pairs', () => {
+    expect(parseNotes(TERMS, 'auto').canSplitListItems).toBe(true);
+  });
+
+  test('cannot be split if they hold no pair', () => {
+    expect(parseNotes('1. Barn\n2. Tawny', 'auto').canSplitListItems).toBe(false);
+  });
+
+  test('split into terms with shouldSplitListItems', () => {
+    expect(listCards(TERMS, { shouldSplitListItems: true })).toEqual([
+      ['Owls', 'Barn', 'pale'],
+      ['Owls', 'Tawny', 'brown'],
+    ]);
+  });
+
+  test('are terms if they start in bold under a Markdown heading', () => {
+    expect(listCards('# Owls\n1. **Barn**: pale')).toEqual([['Owls', 'Barn', 'pale']]);
+  });
+
+  test('are fronts if most have bullets of their own', () => {
+    expect(listCards('1. Barn\n- pale\n\n2. Tawny\n- brown')).toEqual([
+      ['', 'Barn', 'pale'],
+      ['', 'Tawny', 'brown'],
+    ]);
+  });
+
+  test('are points if they nest under a bullet', () => {
+    expect(listCards('- Hunt\n  1. Listen\n  2. Dive')).toEqual([
+      ['', 'Hunt', '1. Listen\n2. Dive'],
+    ]);
+  });
+});
+
+describe('a stored picture', () => {
+  test.each([
+    ['as a bullet', '# Owl\n- ![](media:a.png)', { front: 'Owl', back: '', backMedia: ['a.png'] }],
+    ['after a pair', 'Owl - bird ![](media:a.png)', { back: 'bird', backMedia: ['a.png'] }],
+    [
+      'below a loose pair',
+      'Owl - bird\n\n![](media:a.png)',
+      { back: 'bird', backMedia: ['a.png'] },
+    ],
+    ['after a question', 'Who is this? ![](media:a.png)\nAn owl', { frontMedia: ['a.png'] }],
+    ['above options', '1. Who?\n![](media:a.png)\nA) Owl\nB) Lark', { frontMedia: ['a.png'] }],
+    [
+      'as a front cell',
+      '|  |  |\n|-|-|\n| ![](media:a.png) | Owl |',
+      { front: '', frontMedia: ['a.png'] },
+    ],
+  ])('%s lands on its card', (_name, text, expectedCard) => {
+    expect(parseNotes(text, 'auto').cards).toMatchObject([expectedCard]);
+  });
+});
+
+test.each(['![](owl.png)', '![[owl.png]]', '![](media:../owl.png)'])(
+  'counts %s as missing',
+  (embed) => {
+    expect(parseNotes(`# Owl\n${embed}\nIt hunts.`, 'auto').missingMediaCount).toBe(1);
+  },
+);
+
+test('does not split a point that only starts in bold', () => {
+  expect(listCards('# Prey\n- **Voles** and **mice**')).toEqual([['', 'Prey', 'Voles and mice']]);
+});

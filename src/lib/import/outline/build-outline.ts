@@ -1,0 +1,132 @@
+import { MAX_IMPORT_CARD_COUNT } from '@/lib/limits';
+
+import { classifyByNeighbours } from './classify-by-neighbours';
+import { findParent } from './find-parent';
+import { joinWrappedLines } from './join-wrapped-lines';
+import type { Block, OutlineNode } from './outline-node';
+import type { BlockReader, ReaderContext } from '../blocks/block';
+import { readAnswerKey } from '../blocks/read-answer-key';
+import { readChoiceQuestion } from '../blocks/read-choice-question';
+import { readCloze } from '../blocks/read-cloze';
+import { readQuestion } from '../blocks/read-question';
+import { readTableRow } from '../blocks/read-table-row';
+import { TooManyCardsError } from '../import-limits';
+import type { Line } from '../lines/line';
+import { splitSentences } from '../lines/split-sentences';
+import { endsInColon } from '../lines/text-patterns';
+import { getProgress, isStepEnd } from '../steps';
+import type { NoteFormat, ParsedCard, Steps } from '../types';
+import { readNumberedVerses } from '../verses/read-numbered-verses';
+import {
+  readCitedVerse,
+  readFootnoteSection,
+  readReferencedVerse,
+} from '../verses/read-referenced-verse';
+
+/** In order of precedence. A line that starts no block becomes an outline node of its own. */
+const READERS_BY_FORMAT: Record<NoteFormat, BlockReader[]> = {
+  auto: [
+    readCloze,
+    readAnswerKey,
+    readChoiceQuestion,
+    readFootnoteSection,
+    readNumberedVerses,
+    readReferencedVerse,
+    readQuestion,
+    readCitedVerse,
+  ],
+  qa: [readCloze, readAnswerKey, readChoiceQuestion, readQuestion],
+  list: [],
+  verse: [readFootnoteSection, readNumberedVerses, readReferencedVerse, readCitedVerse],
+};
+
+function readBlock(context: ReaderContext, line: Line, index: number): Block | null {
+  if (line.kind === 'tableRow') return readTableRow(context, line, index);
+  if (line.kind === 'code') return null;
+  const readers = READERS_BY_FORMAT[context.format];
+  let block: Block | null = null;
+  for (let position = 0; !block && position < readers.length; position++) {
+    block = readers[position]?.(context, line, index) ?? null;
+  }
+  return block;
+}
+
+function addNode(
+  context: ReaderContext,
+  line: Line,
+  card: ParsedCard | null,
+  block: Block | null,
+): void {
+  const parent = findParent(context.openNode, line);
+  const node: OutlineNode = { line, parent, children: [], card, block };
+  parent?.children.push(node);
+  context.nodes.push(node);
+  context.openNode = node;
+}
+
+/** Only the last sentence of "Cells divide. There are two ways:" introduces the lines below it. */
+function addLineNodes(context: ReaderContext, line: Line): void {
+  const isLeadIn =
+    line.kind === 'text' && endsInColon(line.text) && (line.pair?.isAmbiguous ?? true);
+  const sentences = isLeadIn && findParent(context.openNode, line) ? splitSentences(line.text) : [];
+  const lastSentence = sentences.pop();
+  if (!lastSentence || sentences.length === 0) return addNode(context, line, null, null);
+  for (const text of [sentences.join('').trim(), lastSentence]) {
+    addNode(
+      context,
+      {
+        ...line,
+        text,
+        mask: text,
+        pair: null,
+        emphasisRanges: [],
+        media: text === lastSentence ? line.media : [],
+      },
+      null,
+      null,
+    );
+  }
+}
+
+/** A rule ends every open list and implied heading, but no Markdown heading. */
+function closeSection(context: ReaderContext): void {
+  while (context.openNode && context.openNode.line.kind !== 'heading') {
+    context.openNode = context.openNode.parent;
+  }
+}
+
+/** Reads all lines into `context.nodes`. Throws as soon as they are certain to be too many cards. */
+export function* buildOutline(context: ReaderContext, sourceLineCount: number): Steps<void> {
+  const readsNotes = context.format === 'auto' || context.format === 'qa';
+  let cardCount = 0;
+  let readCount = 0;
+  let index = 0;
+  for (let line = context.getLine(0); line.kind !== 'end'; line = context.getLine(index)) {
+    if (line.kind === 'rule') closeSection(context);
+    if (line.kind !== 'blank' && isStepEnd(++readCount))
+      yield getProgress('outline', line.startIndex / sourceLineCount);
+    if (line.kind === 'blank' || line.kind === 'rule' || line.kind === 'link') {
+      index++;
+      continue;
+    }
+
+    const block = readBlock(context, line, index);
+    if (block) {
+      for (const card of block.cards) addNode(context, line, card, block);
+      cardCount += block.cards.length;
+      index = block.endIndex;
+    } else {
+      if (readsNotes) classifyByNeighbours(context, line, index);
+      const joined = joinWrappedLines(context, line, index);
+      addLineNodes(context, joined.line);
+      const isCard =
+        readsNotes &&
+        line.indent === 0 &&
+        (line.kind === 'numbered' || line.pair?.isAmbiguous === false);
+      if (isCard && line.headingLevel === null) cardCount++;
+      index = joined.endIndex;
+    }
+    context.previousBlock = block;
+    if (cardCount > MAX_IMPORT_CARD_COUNT) throw new TooManyCardsError();
+  }
+}

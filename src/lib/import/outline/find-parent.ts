@@ -1,0 +1,85 @@
+import type { OutlineNode } from './outline-node';
+import { isIndentedBelow, isListLine, type Line } from '../lines/line';
+import { endsInColon, isTitleText } from '../lines/text-patterns';
+
+/** A longer line is a paragraph, which is no front for the lines below it. */
+export const MAX_PARENT_LENGTH = 160;
+
+/** A remark or a formula alone on its line: "(not in the exam)", "\[x = 1\]". */
+const ENCLOSED_LINE = /^(?:\([^()]*\)$|\\\[)/;
+/** "iv.", "(I)" */
+const ROMAN_MARKER = /^\(?[ivx]+[.)]/i;
+
+/** Returns whether two list lines count in the same way: "A." and "B.", but not "A." and "a.". */
+function hasSameMarkerStyle(first: Line, second: Line): boolean {
+  if (first.kind !== second.kind) return false;
+  if (first.kind !== 'lettered') return true;
+  const isLowerCase = ({ marker }: Line): boolean => marker === marker.toLowerCase();
+  return (
+    isLowerCase(first) === isLowerCase(second) &&
+    ROMAN_MARKER.test(first.marker) === ROMAN_MARKER.test(second.marker)
+  );
+}
+
+function findPreviousListItem(openNode: OutlineNode | null, line: Line): OutlineNode | null {
+  for (let node = openNode; node && node.line.headingLevel === null; node = node.parent) {
+    if (isIndentedBelow(line, node.line)) return null;
+    if (!isIndentedBelow(node.line, line) && hasSameMarkerStyle(node.line, line)) return node;
+  }
+  return null;
+}
+
+/** At equal indentation, a list in another style nests: bullets under "1.", or "a." under "A.". */
+function canListItemContain(item: Line, line: Line): boolean {
+  if (line.kind === 'text') return line.text === '';
+  if (endsInColon(item.text)) return true;
+  const isSequenceItem = item.kind === 'numbered' || item.kind === 'lettered';
+  return (
+    isSequenceItem &&
+    isListLine(line) &&
+    (!line.isAfterBlank || (!line.pair && isTitleText(item.text)))
+  );
+}
+
+/** A line that ends in a colon introduces the block below it, and a short line the list below it. */
+function canTextContain({ line: text, children, parent }: OutlineNode, line: Line): boolean {
+  const lastChild = children[children.length - 1]?.line;
+  if (lastChild && line.isAfterBlank) return false;
+  if (endsInColon(text.text)) {
+    if (line.kind !== 'text') return true;
+    return (
+      !endsInColon(line.text) &&
+      (!lastChild || (lastChild.kind === 'text' && lastChild.indent === line.indent))
+    );
+  }
+  if (line.kind === 'text' || line.kind === 'link') return false;
+  if (text.pair && !text.pair.isAmbiguous) return !line.isAfterBlank;
+  return isTitleText(text.text) || text.isQuestion || (!parent && !line.isAfterBlank);
+}
+
+function canContain(node: OutlineNode, line: Line): boolean {
+  const upper = node.line;
+  if (node.card) return false;
+  if (upper.headingLevel !== null)
+    return line.headingLevel === null || line.headingLevel > upper.headingLevel;
+  if (line.headingLevel !== null || upper.kind === 'code' || isIndentedBelow(upper, line))
+    return false;
+  if (upper.text === '' || ENCLOSED_LINE.test(upper.text)) return false;
+  if (isListLine(upper)) return isIndentedBelow(line, upper) || canListItemContain(upper, line);
+
+  const isParagraph = upper.text.length > MAX_PARENT_LENGTH && !upper.pair;
+  if (isParagraph && (node.parent || !endsInColon(upper.text))) return false;
+  const isAttached =
+    !line.isAfterBlank || node.children.length > 0 || (!upper.pair && isTitleText(upper.text));
+  return (isIndentedBelow(line, upper) && isAttached) || canTextContain(node, line);
+}
+
+/** Returns the node that `line` nests under: `openNode`, one of its ancestors, or null. */
+export function findParent(openNode: OutlineNode | null, line: Line): OutlineNode | null {
+  const isListItem = isListLine(line) && line.headingLevel === null;
+  const previousItem = isListItem ? findPreviousListItem(openNode, line) : null;
+  if (previousItem) return previousItem.parent;
+  let node = openNode;
+  while (node && !canContain(node, line)) node = node.parent;
+  return node;
+}

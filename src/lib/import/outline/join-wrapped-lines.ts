@@ -1,0 +1,84 @@
+import { MAX_BLOCK_LINE_COUNT, type ReaderContext } from '../blocks/block';
+import { isAnswerKeyHeading } from '../blocks/read-answer-key';
+import { isClozeLine } from '../blocks/read-cloze';
+import { getTextWithMarker, isBlockBoundary, isIndentedBelow, type Line } from '../lines/line';
+import { MAX_LINE_LENGTH } from '../lines/line-stream';
+import { endsInColon, endsSentence, isTitleText, startsInLowerCase } from '../lines/text-patterns';
+import { matchReference } from '../verses/verse-line';
+
+/** A shorter line was ended by its writer, not by the width of a page. */
+const MIN_WRAPPED_LINE_LENGTH = 55;
+const MIN_WRAPPED_PAIR_LENGTH = 35;
+
+/** The end of "across a" or "from", after which a sentence must go on. */
+const UNFINISHED_END = /(?:,| (?:an?|the|of|to|in|on|for|from|by|with|and|or|that|which|is|are))$/;
+
+function continuesItem(context: ReaderContext, item: Line, line: Line, index: number): boolean {
+  if (context.format === 'list') return !isBlockBoundary(line) && line.kind !== 'numbered';
+  if (line.kind !== 'text' || line.headingLevel !== null) return false;
+  if (isIndentedBelow(line, item)) return true;
+  if (line.pair && !line.pair.isAmbiguous) return false;
+  if (startsInLowerCase(line.text)) return true;
+  if (
+    line.isQuestion ||
+    line.label ||
+    matchReference(line)?.text ||
+    isAnswerKeyHeading(context, line)
+  )
+    return false;
+  const next = context.getLine(index + 1);
+  const startsList = next.kind === 'bullet' || (next.number === 1 && item.number !== 1);
+  return !(startsList && (isTitleText(line.text) || endsInColon(line.text)));
+}
+
+function continuesSentence(first: Line, previous: Line, line: Line): boolean {
+  if (line.kind !== 'text' || line.headingLevel !== null || line.label) return false;
+  const { length } = previous.text;
+  const isSeparatePair = line.pair !== null && !line.pair.isAmbiguous;
+  if (isSeparatePair && first.pair) return false;
+  if (length < MIN_WRAPPED_PAIR_LENGTH || previous.isQuestion) return false;
+  if (endsSentence(previous.text) || endsInColon(previous.text)) return false;
+  if (first.kind === 'text' && !first.pair && line.indent !== first.indent) return false;
+  if (UNFINISHED_END.test(previous.text.slice(-6))) return true;
+  return startsInLowerCase(line.text) && (first.pair !== null || length >= MIN_WRAPPED_LINE_LENGTH);
+}
+
+function appendLine(joined: Line, line: Line): Line {
+  const text = getTextWithMarker(line);
+  // A list item and a paragraph keep their line breaks.
+  const separator = joined.kind === 'bullet' || joined.kind === 'lettered' ? ' ' : '\n';
+  const { pair } = joined;
+  return {
+    ...joined,
+    text: `${joined.text}${separator}${text}`.trim(),
+    pair: pair && {
+      ...pair,
+      back: `${pair.back}${startsInLowerCase(text) || !joined.marker ? ' ' : separator}${text}`.trim(),
+    },
+    media: [...joined.media, ...line.media],
+    endIndex: line.endIndex,
+  };
+}
+
+/** Returns `first`, at `startIndex`, joined with the lines that continue it. */
+export function joinWrappedLines(
+  context: ReaderContext,
+  first: Line,
+  startIndex: number,
+): { line: Line; endIndex: number } {
+  const isItem = first.kind === 'numbered' && first.headingLevel === null;
+  const canWrap = first.headingLevel === null && first.kind !== 'code';
+  let joined = first;
+  let previous = first;
+  let endIndex = startIndex + 1;
+  for (; canWrap && endIndex < startIndex + MAX_BLOCK_LINE_COUNT; endIndex++) {
+    const line = context.getLine(endIndex);
+    const isContinuation = isItem
+      ? continuesItem(context, first, line, endIndex)
+      : continuesSentence(first, previous, line);
+    if (!isContinuation || isClozeLine(line) || joined.text.length > MAX_LINE_LENGTH) break;
+    joined = appendLine(joined, line);
+    previous = line;
+  }
+  return { line: joined, endIndex };
+}
