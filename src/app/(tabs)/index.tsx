@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { Greeting } from '@/components/home/Greeting';
 import { ModuleGrid } from '@/components/home/ModuleGrid';
 import { RunningBrewRows } from '@/components/home/RunningBrewRows';
@@ -17,6 +18,7 @@ export default function HomeScreen(): ReactNode {
     <Screen header={<TopTabBar activeTab="index" />} isSceneProminent>
       <ScrollContent contentStyle={styles.content}>
         <Greeting />
+        <BackupPrompt />
         <RunningTimerRows />
         <RunningBrewRows />
         {enabledModules.includes('study') && <StudyBanners />}

@@ -1,14 +1,11 @@
-import * as v from 'valibot';
-
-export const studyOptionsSchema = v.object({
-  shouldHideAnswer: v.boolean(),
-  shouldSwapSides: v.boolean(),
-  isFlipMode: v.boolean(),
-  isFirstLetterMode: v.boolean(),
-  shouldShuffle: v.boolean(),
-});
-
-export type StudyOptions = v.InferOutput<typeof studyOptionsSchema>;
+/** The study toggles, which each set stores for itself. */
+export type StudyOptions = {
+  shouldHideAnswer: boolean;
+  shouldSwapSides: boolean;
+  isFlipMode: boolean;
+  isFirstLetterMode: boolean;
+  shouldShuffle: boolean;
+};
 
 export const DEFAULT_STUDY_OPTIONS: StudyOptions = {
   shouldHideAnswer: false,
