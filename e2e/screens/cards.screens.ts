@@ -76,7 +76,7 @@ defineScreen(
 
 defineScreen('card-occlusion-editor', buildOptions(SAMPLE_NOTES.occlusion), async (page) => {
   await clickButtons('Hide parts')(page);
-  await page.getByRole('radio', { name: /^Box 1/ }).click();
+  await page.getByRole('checkbox', { name: /^Box 1/ }).click();
 });
 
 defineScreen(

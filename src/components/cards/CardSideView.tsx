@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from '@/components/ui/content/Text';
 import { spacing } from '@/constants/theme';
 import type { CardSide, TextSegment } from '@/lib/cards/render-card';
 import { isImageFile } from '@/lib/media/media-file-name';
@@ -34,7 +35,13 @@ export function CardSideView({ side, ...textProps }: Props): ReactNode {
     return (
       <View style={styles.row}>
         <CardThumbnail card={{ frontMedia: imageNames }} />
-        <View style={styles.rowText}>{text}</View>
+        <View style={styles.rowText}>
+          {text || (
+            <Text {...textProps}>
+              {t(imageNames.length > 0 ? 'cards.image.title' : 'cards.sound.title')}
+            </Text>
+          )}
+        </View>
       </View>
     );
   }

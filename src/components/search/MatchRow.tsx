@@ -27,7 +27,7 @@ export const MatchRow = memo(function MatchRow({ match, query }: Props): ReactNo
   const { t } = useTranslation();
   const { kind, topic = '', body, frontMedia = [], parentName } = match;
   const title =
-    match.title || t(frontMedia.some(isImageFile) ? 'search.imageCard' : 'search.soundCard');
+    match.title || t(frontMedia.some(isImageFile) ? 'cards.image.title' : 'cards.sound.title');
   return (
     <Pressable
       role="button"

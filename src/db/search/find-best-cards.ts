@@ -1,11 +1,13 @@
-import { and, desc, gt, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, gt, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { cards, type Card } from '@/db/schema/library';
+import { MAX_BACK_LENGTH } from '@/lib/limits';
 import type { SearchQuery } from '@/lib/search/search-query';
 
 /** A GLOB class for anything but a digit or a letter of a script that separates words. */
 const WORD_BOUNDARY = '[^0-9a-z\u00C0-\u1FFF]';
+const LAST_CODE_POINT = '\u{10FFFF}';
 const GLOB_WILDCARD = /[*?[]/g;
 
 type MatchedCard = Pick<
@@ -24,20 +26,28 @@ function locateText(text: string): SQL {
   return sql`instr(${cards.searchText}, ${text})`;
 }
 
+/** Matches a card whose search text fits any of the GLOB `patterns`. */
+function matchAny(...patterns: string[]): SQL {
+  const conditions = patterns.map((pattern) => sql`${cards.searchText} glob ${pattern}`);
+  return sql`(${sql.join(conditions, sql` or `)})`;
+}
+
 /**
  * Returns one condition per rank, each stricter than the last: all the words, the phrase at the
  * start of a word, the phrase as whole words, and the phrase as a whole side.
  */
 function buildRankConditions({ terms, phrase }: SearchQuery): SQL[] {
-  const hasPhrase = locateText(phrase);
-  const pattern = phrase.replace(GLOB_WILDCARD, '[$&]');
-  const words = sql`(' ' || replace(${cards.searchText}, char(10), ' ') || ' ')`;
-  const lines = sql`(char(10) || ${cards.searchText} || char(10))`;
+  // SQLite rejects a very long pattern.
+  const text = phrase.slice(0, MAX_BACK_LENGTH).replace(GLOB_WILDCARD, '[$&]');
+  const startsFront = between(cards.searchText, phrase, phrase + LAST_CODE_POINT);
+  const startsSide = sql`(${startsFront} or ${matchAny(`*\n${text}*`)})`;
+  const startsWord = sql`(${startsSide} or ${matchAny(`* ${text}*`)})`;
+  const endsWord = matchAny(`*${text}${WORD_BOUNDARY}*`, `*${text}`);
   return [
     sql`(${sql.join(terms.map(locateText), sql` and `)} > 0)`,
-    sql`(${hasPhrase} and ${words} glob ${`* ${pattern}*`})`,
-    sql`(${hasPhrase} and ${words} glob ${`* ${pattern}${WORD_BOUNDARY}*`})`,
-    sql`(${hasPhrase} and ${lines} glob ${`*\n${pattern}\n*`})`,
+    startsWord,
+    sql`(${startsWord} and ${endsWord})`,
+    sql`(${startsSide} and ${matchAny(`${text}\n*`, `*\n${text}`, `*\n${text}\n*`)})`,
   ];
 }
 
@@ -54,8 +64,8 @@ function listCandidateRowIds(database: Database, conditions: SQL[], limit: numbe
       .where(and(gt(rowId, rowIds.at(-1) ?? 0), condition, isFirstSibling))
       .orderBy(rowId)
       .limit(limit)
-      .all();
-    rowIds.push(...rows.map((row) => row.rowId));
+      .values();
+    rowIds.push(...rows.flat());
     if (rows.length < limit) break;
   }
   return rowIds;

@@ -1,6 +1,11 @@
 import { useState } from 'react';
-import type { ViewStyle } from 'react-native';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import type { LayoutChangeEvent, ViewStyle } from 'react-native';
+import {
+  Gesture,
+  type PanGesture,
+  type PinchGesture,
+  type TapGesture,
+} from 'react-native-gesture-handler';
 import {
   clamp,
   useAnimatedStyle,
@@ -10,23 +15,35 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { ImageSize } from '@/lib/media/image-size';
+import { spacing } from '@/constants/theme';
+import type { Point } from '@/lib/cards/editor/occlusion-boxes';
+import { fitImageSize, type ImageSize } from '@/lib/media/image-size';
 
 const MAX_SCALE = 8;
 const SCALE_STEP = 2;
+const IMAGE_MARGIN = spacing.md;
 
 /** `x` and `y` offset the center of the content from that of its frame. */
 type Transform = { x: number; y: number; scale: number };
 
-type Zoom = {
-  gesture: ComposedGesture;
+export type Zoom = {
+  pinchGesture: PinchGesture;
+  panGesture: PanGesture;
+  doubleTapGesture: TapGesture;
+  /** The layout handler of the frame, which centers the image and receives the gestures. */
+  measureFrame: (event: LayoutChangeEvent) => void;
+  /** The size of the image in the frame at a scale of 1. */
+  fittedSize: ImageSize;
   contentStyle: AnimatedStyle<ViewStyle>;
+  /** The scale after the last gesture or button. */
+  scale: number;
   canZoomIn: boolean;
-  canZoomOut: boolean;
   zoomIn: () => void;
   zoomOut: () => void;
-  /** Shows more of the content in a direction given as -1, 0 or 1 per axis. */
-  panToward: (direction: { x: number; y: number }) => void;
+  /** Shows more of the image in the direction of a unit vector. */
+  panToward: (direction: Point) => void;
+  /** Converts a point of the frame, by default its center, to fractions of the image. */
+  getImagePoint: (framePoint?: Point) => Point;
 };
 
 /** Multiplies the scale by `factor`, keeping still the point at `focusX`, `focusY` from the center. */
@@ -41,8 +58,13 @@ function scaleAround(transform: Transform, factor: number, focusX = 0, focusY = 
   };
 }
 
-/** Pinch, drag and double-tap zoom for content of `contentSize` centered in `frameSize`. */
-export function useZoom(contentSize: ImageSize, frameSize: ImageSize): Zoom {
+/** Fits an image into a frame and zooms it. A pan takes at least `minPanPointers` fingers. */
+export function useZoom(imageSize: ImageSize, minPanPointers: number): Zoom {
+  const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
+  const fittedSize = fitImageSize(imageSize, {
+    width: frameSize.width - 2 * IMAGE_MARGIN,
+    height: frameSize.height - 2 * IMAGE_MARGIN,
+  });
   const transform = useSharedValue<Transform>({ x: 0, y: 0, scale: 1 });
   const [settledScale, setSettledScale] = useState(1);
   const centerX = frameSize.width / 2;
@@ -50,8 +72,8 @@ export function useZoom(contentSize: ImageSize, frameSize: ImageSize): Zoom {
 
   function keepInFrame({ x, y, scale }: Transform): Transform {
     'worklet';
-    const maxX = Math.max(0, (contentSize.width * scale) / 2 - centerX);
-    const maxY = Math.max(0, (contentSize.height * scale) / 2 - centerY);
+    const maxX = Math.max(0, (fittedSize.width * scale) / 2 + IMAGE_MARGIN - centerX);
+    const maxY = Math.max(0, (fittedSize.height * scale) / 2 + IMAGE_MARGIN - centerY);
     return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY), scale };
   }
 
@@ -64,19 +86,20 @@ export function useZoom(contentSize: ImageSize, frameSize: ImageSize): Zoom {
     animateTo(scaleAround(transform.get(), scale / transform.get().scale, focusX, focusY));
   }
 
-  const pinch = Gesture.Pinch()
+  const pinchGesture = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
       const scaled = scaleAround(transform.get(), scaleChange, focalX - centerX, focalY - centerY);
       transform.set(keepInFrame(scaled));
     })
     .onEnd(() => scheduleOnRN(setSettledScale, transform.get().scale));
-  const pan = Gesture.Pan()
+  const panGesture = Gesture.Pan()
+    .minPointers(minPanPointers)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       const { x, y, scale } = transform.get();
       transform.set(keepInFrame({ x: x + changeX, y: y + changeY, scale }));
     });
-  const doubleTap = Gesture.Tap()
+  const doubleTapGesture = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(24)
     .runOnJS(true)
@@ -88,12 +111,24 @@ export function useZoom(contentSize: ImageSize, frameSize: ImageSize): Zoom {
   });
 
   return {
-    gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
+    pinchGesture,
+    panGesture,
+    doubleTapGesture,
+    measureFrame: ({ nativeEvent: { layout } }) =>
+      setFrameSize({ width: layout.width, height: layout.height }),
+    fittedSize,
     contentStyle,
     canZoomIn: settledScale < MAX_SCALE,
-    canZoomOut: settledScale > 1,
+    scale: settledScale,
     zoomIn: () => zoomTo(settledScale * SCALE_STEP),
     zoomOut: () => zoomTo(settledScale / SCALE_STEP),
+    getImagePoint(framePoint = { x: centerX, y: centerY }) {
+      const { x, y, scale } = transform.get();
+      return {
+        x: 0.5 + (framePoint.x - centerX - x) / (fittedSize.width * scale),
+        y: 0.5 + (framePoint.y - centerY - y) / (fittedSize.height * scale),
+      };
+    },
     panToward(direction) {
       const { x, y } = transform.get();
       animateTo({

@@ -4,7 +4,6 @@ export const cards = {
   image: {
     title: 'Picture',
     enlarge: 'Enlarge picture',
-    close: 'Close picture',
     missing: 'This picture is missing',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
@@ -12,6 +11,7 @@ export const cards = {
     pan: { left: 'Look left', up: 'Look up', down: 'Look down', right: 'Look right' },
   },
   sound: {
+    title: 'Sound',
     play: 'Play sound',
     playNumbered: 'Play sound {{soundNumber}}',
     stop: 'Stop sound',

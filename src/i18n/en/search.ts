@@ -4,8 +4,6 @@ export const search = {
   clear: 'Clear search',
   setCount_one: '{{count, number}} set',
   setCount_other: '{{count, number}} sets',
-  imageCard: 'Picture',
-  soundCard: 'Sound',
   truncatedCount: 'Best {{count, number}} cards',
   truncatedHint: 'More cards match. Add a word to narrow the search.',
   introduction: {

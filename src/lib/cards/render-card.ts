@@ -1,5 +1,5 @@
 import type { CardContent, OcclusionBox } from './card-content';
-import { decodeCloze, parseCloze, splitClozeText, type ClozePart } from './cloze';
+import { decodeCloze, parseCloze, removeClozeMarks, splitClozeText, type ClozePart } from './cloze';
 
 /** The `text` of a `blank` is its hint or an ellipsis. A `highlight` is a revealed blank. */
 export type TextSegment = { kind: 'text' | 'blank' | 'highlight'; text: string };
@@ -87,12 +87,13 @@ function renderOcclusionCard(card: CardContent): RenderedCard {
       ...box,
       state: box.variant === card.variant ? askedState : 'covered',
     }));
-  const answerSegments = buildTextSegments([card.front, card.back].filter(Boolean).join('\n\n'));
+  const front = removeClozeMarks(card.front);
+  const answerSegments = buildTextSegments([front, card.back].filter(Boolean).join('\n\n'));
   const answerMedia = [...card.frontMedia, ...card.backMedia];
 
   return {
     topic: card.topic,
-    prompt: buildSide('front', buildTextSegments(card.front), card.frontMedia, buildMasks('asked')),
+    prompt: buildSide('front', buildTextSegments(front), card.frontMedia, buildMasks('asked')),
     answer: buildSide('front', answerSegments, answerMedia, buildMasks('revealed')),
     expectedText: '',
     isAnswerInline: true,

@@ -17,7 +17,8 @@ test.each([
   ['wraps a long pill', '{{c1::sinoatrial pacemaker}}', [['sinoatrial', 'pacemaker']]],
   ['gives a display formula its own line', 'So \\[x\\] holds', [['So'], ['\\[x\\]'], ['holds']]],
   ['breaks Japanese between characters', '食[た]べる。', [['食', 'べ', 'る。']]],
-  ['keeps a Latin phrase together in Hebrew', 'תא red cell', [['תא', 'red cell']]],
+  ['keeps a Latin phrase together in Hebrew', '{{c1::תא}} red cell', [['תא', 'red cell']]],
+  ['leaves a plain line whole', '{{c1::a}}\n  b c', [['a'], ['  b c']]],
 ])('%s', (_, text, expectedWords) => {
   expect(listWords(buildRuns(text))).toEqual(expectedWords);
 });

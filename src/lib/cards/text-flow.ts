@@ -1,4 +1,4 @@
-import type { StyledRun } from './styled-runs';
+import { isPlainRun, type StyledRun } from './styled-runs';
 
 /** The ranges of Chinese and Japanese characters, between any two of which a line can break. */
 export const CJK_RANGES = '\\u3005-\\u3007\\u3041-\\u30FF\\u3400-\\u9FFF\\u{20000}-\\u{2FA1F}';
@@ -26,7 +26,7 @@ export function isDisplayFormula(run: StyledRun | undefined): boolean {
 }
 
 function isSpace({ text }: Fragment): boolean {
-  return text.startsWith(' ') || text.startsWith('\t');
+  return text.trim() === '';
 }
 
 function splitRun(run: StyledRun): StyledRun[] {
@@ -64,6 +64,21 @@ function isolateDisplayFormulas(line: Fragment[]): Fragment[][] {
     else if (lastLine.length > 0 || !isSpace(fragment)) lastLine.push(fragment);
   }
   return lines.filter((fragments) => fragments.length > 0);
+}
+
+/** A line with only plain text needs no layout of its own, so it becomes one native text. */
+function mergePlainLine(line: Fragment[]): Fragment[] {
+  const [firstFragment] = line;
+  if (!firstFragment || !line.every(isPlainRun)) return line;
+  return [
+    {
+      ...firstFragment,
+      text: line
+        .map(({ text }) => text)
+        .join('')
+        .trimEnd(),
+    },
+  ];
 }
 
 /** Returns the direction of the first letter outside a formula, or `null` without one. */
@@ -109,6 +124,7 @@ function buildParagraph(line: Fragment[]): Paragraph {
 export function buildParagraphs(runs: StyledRun[]): Paragraph[] {
   return splitAtLineBreaks(buildFragments(runs))
     .flatMap(isolateDisplayFormulas)
+    .map(mergePlainLine)
     .map(buildParagraph);
 }
 

@@ -8,6 +8,7 @@ import type { ClozeText } from '@/lib/cards/cloze';
 import type { TextRange } from '@/lib/cards/editor/cloze-words';
 import { editClozeText } from '@/lib/cards/editor/edit-cloze-text';
 import { toggleDeletion } from '@/lib/cards/editor/toggle-deletion';
+import { isImageFile } from '@/lib/media/media-file-name';
 
 import { ClozePicker } from './cloze/ClozePicker';
 import { FieldPanel } from './FieldPanel';
@@ -37,7 +38,8 @@ export function NoteFields({ form }: Props): ReactNode {
 
   function openClozePicker(selection: TextRange): void {
     // A selection can blank what a tap cannot, such as part of a word or of a formula.
-    if (draft.front.slice(selection.start, selection.end).trim() !== '') toggleRange(selection);
+    const selectedText = draft.front.slice(selection.start, selection.end);
+    if (activeField === 'front' && selectedText.trim() !== '') toggleRange(selection);
     setActiveField('cloze');
   }
 
@@ -80,7 +82,7 @@ export function NoteFields({ form }: Props): ReactNode {
             text={draft.front}
             storedText={note.front}
             isActive={activeField === 'front'}
-            hasMedia={draft.frontMedia.length > 0}
+            hasImage={draft.frontMedia.some(isImageFile)}
             onActivate={() => setActiveField('front')}
             onChangeText={(text) => updateFront(editClozeText(clozeText, text))}
             onOpenClozePicker={draft.occlusionBoxes.length === 0 ? openClozePicker : undefined}
@@ -102,7 +104,7 @@ export function NoteFields({ form }: Props): ReactNode {
           text={draft.back}
           storedText={note.back}
           isActive={activeField === 'back'}
-          hasMedia={draft.backMedia.length > 0}
+          hasImage={draft.backMedia.some(isImageFile)}
           onActivate={() => setActiveField('back')}
           onChangeText={(back) => updateDraft({ back })}
         >

@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
@@ -9,13 +9,12 @@ import { icons } from '@/constants/icons';
 import { DISABLED_OPACITY, sizes } from '@/constants/theme';
 import { useFieldSelection } from '@/hooks/cards/use-field-selection';
 import type { TextRange } from '@/lib/cards/editor/cloze-words';
-import type { SideName } from '@/lib/cards/editor/editor-draft';
+import { renderSideText, type SideName } from '@/lib/cards/editor/editor-draft';
 import {
   findFormulaAtCursor,
   startFormula,
   type FieldState,
 } from '@/lib/cards/editor/formula-input';
-import { renderNoteText } from '@/lib/cards/render-card';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 import { buildStyledRuns, isPlainRun } from '@/lib/cards/styled-runs';
 
@@ -30,7 +29,7 @@ type Props = {
   /** `text` as it would be saved, with any cloze marks. */
   storedText: string;
   isActive: boolean;
-  hasMedia: boolean;
+  hasImage: boolean;
   onActivate: () => void;
   onChangeText: (text: string) => void;
   onOpenClozePicker?: (selection: TextRange) => void;
@@ -44,7 +43,7 @@ export function SideText({
   text,
   storedText,
   isActive,
-  hasMedia,
+  hasImage,
   onActivate,
   onChangeText,
   onOpenClozePicker,
@@ -53,8 +52,8 @@ export function SideText({
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const { selection, moveSelection, selectionProps } = useFieldSelection(text.length);
-  const previewText = useDeferredValue(storedText);
-  const segments = renderNoteText(storedText);
+  const segments = useMemo(() => renderSideText(sideName, storedText), [sideName, storedText]);
+  const previewSegments = useDeferredValue(segments);
   const isPlain = buildStyledRuns(segments).every(isPlainRun);
   const field = { text, selection };
   const isInFormula = isActive && findFormulaAtCursor(field) !== undefined;
@@ -77,7 +76,7 @@ export function SideText({
           ref={inputRef}
           aria-label={t(`cards.editor.${sideName}.label`)}
           placeholder={t(
-            hasMedia ? 'cards.editor.captionPlaceholder' : `cards.editor.${sideName}.placeholder`,
+            hasImage ? 'cards.editor.captionPlaceholder' : `cards.editor.${sideName}.placeholder`,
           )}
           value={text}
           onChangeText={changeText}
@@ -99,8 +98,8 @@ export function SideText({
         </Pressable>
       )}
       {isInFormula && <FormulaKeys field={field} onChange={changeField} />}
-      {isActive && !isPlain && <TextPreview storedText={previewText} />}
-      {(isActive || !hasMedia) && (
+      {isActive && !isPlain && <TextPreview segments={previewSegments} />}
+      {(isActive || !hasImage) && (
         <ChipRow>
           {onOpenClozePicker && (
             <Chip

@@ -5,22 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { CardText } from '@/components/cards/CardText';
 import { Text } from '@/components/ui/content/Text';
 import { applyOpacity, colors, radii, spacing } from '@/constants/theme';
-import { removeClozeMarks } from '@/lib/cards/cloze';
 import { typesetFormula } from '@/lib/cards/formula/typeset-formula';
-import { renderNoteText } from '@/lib/cards/render-card';
+import type { TextSegment } from '@/lib/cards/render-card';
 import { findFormulas } from '@/lib/cards/text-runs';
 
-type Props = { storedText: string };
+type Props = { segments: TextSegment[] };
 
 /** Shows the text being typed as the card will draw it. */
-export const TextPreview = memo(function TextPreview({ storedText }: Props): ReactNode {
+export const TextPreview = memo(function TextPreview({ segments }: Props): ReactNode {
   const { t } = useTranslation();
-  const areFormulasValid = findFormulas(removeClozeMarks(storedText)).every(typesetFormula);
+  const areFormulasValid = findFormulas(segments.map(({ text }) => text).join('')).every(
+    typesetFormula,
+  );
 
   return (
     <View style={styles.preview}>
       <Text variant="label">{t('cards.editor.preview')}</Text>
-      <CardText segments={renderNoteText(storedText)} />
+      <CardText segments={segments} />
       {!areFormulasValid && <Text variant="footnote">{t('cards.formula.invalid')}</Text>}
     </View>
   );

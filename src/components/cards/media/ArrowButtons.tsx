@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
@@ -11,14 +11,14 @@ const DIRECTIONS = [
   { name: 'right', symbol: icons.arrowRight, x: 1, y: 0 },
 ] as const;
 
-type Props = {
+type Props = Pick<ComponentProps<typeof IconButton>, 'variant' | 'isDisabled'> & {
   getLabel: (directionName: (typeof DIRECTIONS)[number]['name']) => string;
   /** Receives a unit vector. */
   onPress: (direction: Point) => void;
 };
 
 /** The four buttons that replace a drag. */
-export function ArrowButtons({ getLabel, onPress }: Props): ReactNode {
+export function ArrowButtons({ getLabel, onPress, ...buttonProps }: Props): ReactNode {
   return DIRECTIONS.map(({ name, symbol, x, y }) => (
     <IconButton
       key={name}
@@ -26,6 +26,7 @@ export function ArrowButtons({ getLabel, onPress }: Props): ReactNode {
       label={getLabel(name)}
       isRepeatable
       onPress={() => onPress({ x, y })}
+      {...buttonProps}
     />
   ));
 }

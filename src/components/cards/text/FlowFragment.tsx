@@ -9,7 +9,7 @@ import type { FlowFont } from './flow-font';
 import { FormulaView } from './FormulaView';
 
 export const READING_HEIGHT_EM = 0.5;
-const SPACE_WIDTH_EM = 0.26;
+export const SPACE_WIDTH_EM = 0.26;
 const PILL_PADDING_EM = 0.3;
 const PILL_RADIUS_EM = 0.4;
 const MIN_BLANK_WIDTH_EM = 2.4;

@@ -5,14 +5,14 @@ import { spacing } from '@/constants/theme';
 import { isDisplayFormula, type Paragraph } from '@/lib/cards/text-flow';
 
 import type { FlowFont } from './flow-font';
-import { FlowFragment, READING_HEIGHT_EM } from './FlowFragment';
+import { FlowFragment, READING_HEIGHT_EM, SPACE_WIDTH_EM } from './FlowFragment';
 
 /** Keeps the pills of adjacent lines apart. */
 export const LINE_GAP = spacing.xxs;
 
-type Props = { paragraph: Paragraph; font: FlowFont; isCentered: boolean; isCondensed: boolean };
+type Props = { paragraph: Paragraph; font: FlowFont; isCondensed: boolean };
 
-export function FlowParagraph({ paragraph, font, isCentered, isCondensed }: Props): ReactNode {
+export function FlowParagraph({ paragraph, font, isCondensed }: Props): ReactNode {
   const { words, indentLength, isRightToLeft } = paragraph;
   const hasFurigana = words.some((word) => word.fragments.some(({ kind }) => kind === 'furigana'));
   const readingHeight = hasFurigana ? font.fontSize * READING_HEIGHT_EM : 0;
@@ -22,12 +22,12 @@ export function FlowParagraph({ paragraph, font, isCentered, isCondensed }: Prop
     <View
       style={[
         styles.paragraph,
-        isCentered && styles.centered,
+        font.textAlign === 'center' && styles.centered,
         isDisplayFormula(words[0]?.fragments[0]) && styles.displayFormula,
         {
           flexDirection,
           minHeight: font.lineHeight / 2,
-          paddingLeft: (indentLength * font.fontSize) / 2,
+          paddingLeft: indentLength * font.fontSize * SPACE_WIDTH_EM,
           paddingTop: readingHeight,
           rowGap: readingHeight + LINE_GAP,
         },

@@ -47,7 +47,7 @@ type Props = FlowTextProps & { runs: StyledRun[]; label: string };
 export function FlowText({ runs, label, numberOfLines, ...textProps }: Props): ReactNode {
   const { contentWidth } = useViewport();
   const { fontScale } = useWindowDimensions();
-  const { font, isCentered, containerStyle } = resolveFlowStyle(textProps, fontScale);
+  const { font, containerStyle } = resolveFlowStyle(textProps, fontScale);
   const maxLineLength = Math.ceil(contentWidth / (font.fontSize * MIN_CHARACTER_WIDTH_EM));
   const visibleRuns = numberOfLines ? condenseRuns(runs, numberOfLines * maxLineLength) : runs;
 
@@ -56,7 +56,6 @@ export function FlowText({ runs, label, numberOfLines, ...textProps }: Props): R
       key={index}
       paragraph={paragraph}
       font={font}
-      isCentered={isCentered}
       isCondensed={Boolean(numberOfLines)}
     />
   ));

@@ -3,7 +3,7 @@ import type { ColorValue } from 'react-native';
 import Svg, { ClipPath, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import type { FormulaShape } from '@/lib/cards/formula/formula-shapes';
-import type { TypesetFormula } from '@/lib/cards/formula/typeset-formula';
+import { UNITS_PER_EM, type TypesetFormula } from '@/lib/cards/formula/typeset-formula';
 
 function ClippedGroup({ shape }: { shape: FormulaShape & { kind: 'clip' } }): ReactNode {
   const clipId = useId();
@@ -49,9 +49,13 @@ export const FormulaDrawing = memo(function FormulaDrawing({
   emSize,
   color,
 }: Props): ReactNode {
-  const { viewBox, widthEm, heightEm, shapes } = typeset;
+  const { widthEm, heightEm, ascentEm, shapes } = typeset;
+  // A native `Svg` truncates its size, so the view box grows to whole points.
+  const width = Math.ceil(widthEm * emSize);
+  const height = Math.ceil(heightEm * emSize);
+  const viewBox = [0, -ascentEm, width / emSize, height / emSize].map((em) => em * UNITS_PER_EM);
   return (
-    <Svg viewBox={viewBox} width={widthEm * emSize} height={heightEm * emSize} color={color}>
+    <Svg viewBox={viewBox.join(' ')} width={width} height={height} color={color}>
       {shapes.map(renderShape)}
     </Svg>
   );

@@ -1,7 +1,9 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, View } from 'react-native';
+import { StyleSheet, Text as NativeText, View, type ViewProps } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
+import { Icon } from '@/components/ui/content/Icon';
+import { icons } from '@/constants/icons';
 import { colors, spacing } from '@/constants/theme';
 import { fonts } from '@/constants/typography';
 import {
@@ -10,6 +12,7 @@ import {
   type Formula,
   type TypesetFormula,
 } from '@/lib/cards/formula/typeset-formula';
+import { clampNumber } from '@/lib/number/clamp-number';
 
 import type { FlowFont } from './flow-font';
 import { FormulaDrawing } from './FormulaDrawing';
@@ -20,6 +23,7 @@ const FORMULA_SCALE = 1.12;
 const BASELINE_OFFSET_EM = 0.364;
 /** A formula that would have to shrink further to fit scrolls instead. */
 const MIN_FIT_SCALE = 0.7;
+const MIN_READABLE_EM_SIZE = 8;
 
 type LayoutProps = { typeset: TypesetFormula; font: FlowFont };
 
@@ -28,42 +32,71 @@ function getCenterOffset({ typeset, font }: LayoutProps, emSize: number): number
   return font.fontSize * BASELINE_OFFSET_EM - (typeset.ascentEm - typeset.heightEm / 2) * emSize;
 }
 
-/** Shrinks to the height of one line. The row clips a wide one. */
+type WidthFit = {
+  emSize: number;
+  isOverflowing: boolean;
+  width: number;
+  onLayout: ViewProps['onLayout'];
+};
+
+/** Shrinks a formula to the width that its frame receives, but not below `MIN_FIT_SCALE`. */
+function useWidthFit({ widthEm }: TypesetFormula, naturalEmSize: number): WidthFit {
+  const [frameWidth, setFrameWidth] = useState(0);
+  const width = Math.ceil(widthEm * naturalEmSize);
+  const scale = frameWidth > 0 ? Math.min(1, frameWidth / width) : 1;
+  return {
+    emSize: naturalEmSize * Math.max(scale, MIN_FIT_SCALE),
+    isOverflowing: scale < MIN_FIT_SCALE,
+    width,
+    onLayout: ({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width),
+  };
+}
+
+/** Fits one line of a list row. A formula that is too wide is cut, and a tall one is an icon. */
 function CondensedFormula({ typeset, font }: LayoutProps): ReactNode {
-  const emSize = Math.min(font.fontSize * FORMULA_SCALE, font.lineHeight / typeset.heightEm);
+  const lineEmSize = Math.min(font.fontSize * FORMULA_SCALE, font.lineHeight / typeset.heightEm);
+  const { emSize, isOverflowing, width, onLayout } = useWidthFit(typeset, lineEmSize);
+  if (lineEmSize < MIN_READABLE_EM_SIZE) {
+    return <Icon symbol={icons.formula} size={font.fontSize} color={colors.textSecondary} />;
+  }
+
   const freeHeight = font.lineHeight - typeset.heightEm * emSize;
   const top = freeHeight / 2 + getCenterOffset({ typeset, font }, emSize);
-  const paddingTop = Math.min(freeHeight, Math.max(0, top));
   return (
-    <View style={[styles.frame, styles.clipped, { height: font.lineHeight, paddingTop }]}>
-      <FormulaDrawing typeset={typeset} emSize={emSize} color={font.color} />
+    <View
+      onLayout={onLayout}
+      style={[styles.frame, styles.row, { width, height: font.lineHeight }]}
+    >
+      <View style={[styles.clipped, { paddingTop: clampNumber(top, 0, freeHeight) }]}>
+        <FormulaDrawing typeset={typeset} emSize={emSize} color={font.color} />
+      </View>
+      {isOverflowing && (
+        <NativeText allowFontScaling={false} style={font}>
+          …
+        </NativeText>
+      )}
     </View>
   );
 }
 
 function FullFormula({ typeset, font }: LayoutProps): ReactNode {
-  const [layout, setLayout] = useState({ naturalWidth: 0, fitScale: 1 });
-  const naturalEmSize = font.fontSize * FORMULA_SCALE;
-  const naturalWidth = Math.ceil(typeset.widthEm * naturalEmSize);
-  const fitScale = layout.naturalWidth === naturalWidth ? layout.fitScale : 1;
-  const shouldScroll = fitScale < MIN_FIT_SCALE;
-  const emSize = naturalEmSize * (shouldScroll ? 1 : fitScale);
+  const { emSize, isOverflowing, width, onLayout } = useWidthFit(
+    typeset,
+    font.fontSize * FORMULA_SCALE,
+  );
   const offset = getCenterOffset({ typeset, font }, emSize);
   const drawing = <FormulaDrawing typeset={typeset} emSize={emSize} color={font.color} />;
 
   return (
     <View
-      key={naturalWidth}
-      onLayout={({ nativeEvent }) =>
-        setLayout({ naturalWidth, fitScale: nativeEvent.layout.width / naturalWidth || 1 })
-      }
+      onLayout={onLayout}
       style={[
         styles.frame,
-        { width: naturalWidth },
+        { width },
         offset > 0 ? { marginTop: 2 * offset } : { marginBottom: -2 * offset },
       ]}
     >
-      {shouldScroll ? (
+      {isOverflowing ? (
         <ScrollView
           horizontal
           tabIndex={0}
@@ -99,12 +132,13 @@ export function FormulaView({ formula, font, isCondensed }: Props): ReactNode {
     );
   }
   const Layout = isCondensed ? CondensedFormula : FullFormula;
-  return <Layout typeset={typeset} font={font} />;
+  return <Layout key={formula.tex} typeset={typeset} font={font} />;
 }
 
 const styles = StyleSheet.create({
   frame: { maxWidth: '100%' },
-  clipped: { overflow: 'hidden' },
+  row: { flexDirection: 'row' },
+  clipped: { flex: 1, overflow: 'hidden' },
   scrollContent: { paddingVertical: spacing.sm },
   source: { maxWidth: '100%', fontFamily: fonts.regular, color: colors.warning },
 });

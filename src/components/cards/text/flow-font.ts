@@ -11,9 +11,9 @@ export type FlowTextProps = Pick<
 
 /** The style of each word. Its sizes include the system's text scale, so that formulas match. */
 export type FlowFont = Required<Pick<TextStyle, 'color' | 'fontSize' | 'lineHeight'>> &
-  Pick<TextStyle, 'fontFamily' | 'fontVariant' | 'letterSpacing'>;
+  Pick<TextStyle, 'fontFamily' | 'fontVariant' | 'letterSpacing' | 'textAlign'>;
 
-type FlowStyle = { font: FlowFont; isCentered: boolean; containerStyle: ViewStyle };
+type FlowStyle = { font: FlowFont; containerStyle: ViewStyle };
 
 /** Divides the props of a `Text` into the font of the words and the layout of their container. */
 export function resolveFlowStyle(
@@ -39,10 +39,10 @@ export function resolveFlowStyle(
       fontFamily,
       fontVariant,
       letterSpacing,
+      textAlign: isCentered ? 'center' : textAlign,
       fontSize: fontSize * scale,
       lineHeight: lineHeight * scale,
     },
-    isCentered: isCentered || textAlign === 'center',
     containerStyle: containerStyle as ViewStyle,
   };
 }

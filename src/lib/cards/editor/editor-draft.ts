@@ -1,5 +1,7 @@
 import type { NoteContent, NoteDraft } from '@/lib/cards/card-content';
 import { decodeCloze, type ClozeDeletion } from '@/lib/cards/cloze';
+import { renderNoteText, type TextSegment } from '@/lib/cards/render-card';
+import { MAX_BACK_LENGTH } from '@/lib/limits';
 import { isImageFile } from '@/lib/media/media-file-name';
 
 import { encodeCloze } from './encode-cloze';
@@ -25,6 +27,12 @@ export function buildNoteContent({ deletions, ...content }: EditorDraft): NoteCo
     front: encodeCloze({ text: content.front, deletions }).replace(EMPTY_FORMULA, '').trim(),
     back: content.back.replace(EMPTY_FORMULA, '').trim(),
   };
+}
+
+/** Only the front has deletions. Text that is too long to save is not laid out. */
+export function renderSideText(sideName: SideName, storedText: string): TextSegment[] {
+  if (storedText.length > MAX_BACK_LENGTH) return [];
+  return sideName === 'front' ? renderNoteText(storedText) : [{ kind: 'text', text: storedText }];
 }
 
 /** Returns the changes that remove `fileName` from a side, with any boxes drawn on it. */

@@ -1,7 +1,7 @@
 import type { OcclusionBox } from '@/lib/cards/card-content';
 import { clampNumber } from '@/lib/number/clamp-number';
 
-const MIN_BOX_EDGE = 0.02;
+const MIN_BOX_EDGE = 0.01;
 const DEFAULT_BOX_SIZE = { width: 0.3, height: 0.12 };
 
 /** A position or a distance in fractions of the image's size. */
@@ -21,10 +21,21 @@ function constrainBox(box: OcclusionBox): OcclusionBox {
   return { variant: box.variant, x, y, width, height };
 }
 
-/** Returns a box near the center. Consecutive values of `boxCount` give different positions. */
-export function createBox(variant: number, boxCount: number): OcclusionBox {
-  const offset = (boxCount % 5) * 0.05;
-  return { variant, x: 0.25 + offset, y: 0.35 + offset, ...DEFAULT_BOX_SIZE };
+/**
+ * Returns a box near the `center` of what is visible at the zoom `scale`. Consecutive variants get
+ * different positions.
+ */
+export function createBox(variant: number, center: Point, scale: number): OcclusionBox {
+  const width = DEFAULT_BOX_SIZE.width / scale;
+  const height = DEFAULT_BOX_SIZE.height / scale;
+  const offset = (((variant - 1) % 4) * height) / 2;
+  return constrainBox({
+    variant,
+    x: center.x - width / 2 + offset,
+    y: center.y - height / 2 + offset,
+    width,
+    height,
+  });
 }
 
 export function moveBox(box: OcclusionBox, distance: Point): OcclusionBox {

@@ -1,7 +1,7 @@
 import { convertSvgNodes, type FormulaShape } from './formula-shapes';
 import type * as MathJax from './mathjax';
 
-const UNITS_PER_EM = 1000;
+export const UNITS_PER_EM = 1000;
 const MAX_CACHE_SIZE = 300;
 /** Android draws an SVG into one bitmap, and crashes on a huge one. */
 const MAX_AREA_EM2 = 1500;
@@ -13,11 +13,11 @@ const EQUATION_TAG = /\\tag\*?\{([^{}]*)\}/g;
 export type Formula = { tex: string; isDisplay: boolean };
 
 export type TypesetFormula = {
-  viewBox: string;
   widthEm: number;
   heightEm: number;
   /** The part of `heightEm` above the baseline. */
   ascentEm: number;
+  /** In `UNITS_PER_EM`, with the origin at the left end of the baseline. */
   shapes: FormulaShape[];
 };
 
@@ -37,7 +37,7 @@ function convertFormula({ tex, isDisplay }: Formula): TypesetFormula | null {
       .split(' ')
       .map((units) => Number(units) / UNITS_PER_EM);
     if (widthEm * heightEm > MAX_AREA_EM2 || Math.max(widthEm, heightEm) > MAX_EDGE_EM) return null;
-    return { viewBox, widthEm, heightEm, ascentEm: -topEm, shapes: convertSvgNodes(svg.children) };
+    return { widthEm, heightEm, ascentEm: -topEm, shapes: convertSvgNodes(svg.children) };
   } catch {
     return null;
   }

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ArrowButtons } from '@/components/cards/media/ArrowButtons';
+import { ZoomControls } from '@/components/cards/media/ZoomControls';
 import { Chip } from '@/components/ui/buttons/Chip';
 import { ChipGroup } from '@/components/ui/buttons/ChipGroup';
 import { Text } from '@/components/ui/content/Text';
 import { sizes, spacing } from '@/constants/theme';
+import type { Zoom } from '@/hooks/cards/use-zoom';
 import type { OcclusionBox } from '@/lib/cards/card-content';
 import { moveBox, resizeBox } from '@/lib/cards/editor/occlusion-boxes';
 
@@ -14,20 +16,22 @@ const MODES = ['move', 'resize'] as const;
 /** The distance of one press, as a fraction of the image. */
 const STEP_FRACTION = 0.02;
 
-type Props = { box: OcclusionBox | undefined; onChange: (box: OcclusionBox) => void };
+type Props = { zoom: Zoom; box: OcclusionBox | undefined; onChange: (box: OcclusionBox) => void };
 
-/** Adjusts the selected box without a drag. Without one, it explains the gestures. */
-export function BoxControls({ box, onChange }: Props): ReactNode {
+/** Adjusts the selected box without a drag. Without one, it explains the gestures and zooms. */
+export function BoxControls({ zoom, box, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [selectedMode, setSelectedMode] = useState<(typeof MODES)[number]>('move');
   const adjustBox = selectedMode === 'move' ? moveBox : resizeBox;
+  const step = STEP_FRACTION / zoom.scale;
 
   if (!box) {
     return (
       <View style={styles.controls}>
-        <Text variant="secondary" maxFontSizeMultiplier={1.2} isCentered>
+        <Text variant="footnote" maxFontSizeMultiplier={1.3} isCentered>
           {t('cards.occlusion.instruction')}
         </Text>
+        <ZoomControls zoom={zoom} />
       </View>
     );
   }
@@ -46,9 +50,7 @@ export function BoxControls({ box, onChange }: Props): ReactNode {
       <View style={styles.arrows}>
         <ArrowButtons
           getLabel={(directionName) => t(`cards.occlusion.${selectedMode}.${directionName}`)}
-          onPress={({ x, y }) =>
-            onChange(adjustBox(box, { x: x * STEP_FRACTION, y: y * STEP_FRACTION }))
-          }
+          onPress={({ x, y }) => onChange(adjustBox(box, { x: x * step, y: y * step }))}
         />
       </View>
     </View>
@@ -60,7 +62,7 @@ const styles = StyleSheet.create({
   controls: {
     height: 2 * sizes.touchTarget + spacing.md,
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
   },
   arrows: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
 });

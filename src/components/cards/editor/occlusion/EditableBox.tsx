@@ -16,10 +16,17 @@ const HANDLE_POSITIONS = [
   { bottom: HANDLE_INSET, right: HANDLE_INSET },
 ];
 
-type Props = { box: OcclusionBox; boxNumber: number; isSelected: boolean; onPress: () => void };
+type Props = {
+  box: OcclusionBox;
+  boxNumber: number;
+  /** The zoom, under which the border and the handles keep their size. */
+  scale: number;
+  isSelected: boolean;
+  onPress: () => void;
+};
 
 /** A translucent box, so that the label under it stays readable. */
-export function EditableBox({ box, boxNumber, isSelected, onPress }: Props): ReactNode {
+export function EditableBox({ box, boxNumber, scale, isSelected, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const label = t('cards.occlusion.box', {
     boxNumber,
@@ -30,17 +37,24 @@ export function EditableBox({ box, boxNumber, isSelected, onPress }: Props): Rea
   });
   return (
     <Pressable
-      role="radio"
+      role="checkbox"
       aria-label={label}
       aria-checked={isSelected}
-      hitSlop={spacing.sm}
-      isRepeatable
+      hitSlop={spacing.sm / scale}
       onPress={onPress}
-      style={[getBoxStyle(box), styles.box, isSelected && styles.selected]}
+      style={[
+        getBoxStyle(box),
+        styles.box,
+        isSelected && styles.selected,
+        { borderWidth: 2 / scale, borderRadius: 4 / scale },
+      ]}
     >
       {isSelected &&
         HANDLE_POSITIONS.map((position, index) => (
-          <View key={index} style={[styles.handle, position]} />
+          <View
+            key={index}
+            style={[styles.handle, position, { transform: [{ scale: 1 / scale }] }]}
+          />
         ))}
     </Pressable>
   );
@@ -48,7 +62,6 @@ export function EditableBox({ box, boxNumber, isSelected, onPress }: Props): Rea
 
 const styles = StyleSheet.create({
   box: {
-    borderWidth: 2,
     borderColor: colors.occlusionMask,
     backgroundColor: applyOpacity(colors.occlusionMask, 0.45),
   },

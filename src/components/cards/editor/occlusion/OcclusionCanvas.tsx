@@ -2,21 +2,19 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import Animated, { useSharedValue } from 'react-native-reanimated';
 
 import { StoredImage } from '@/components/cards/media/StoredImage';
 import { sizes, spacing } from '@/constants/theme';
-import { useImageSize } from '@/hooks/cards/use-image-size';
+import type { Zoom } from '@/hooks/cards/use-zoom';
 import type { OcclusionBox } from '@/lib/cards/card-content';
 import { applyDrag, startDrag, type Point } from '@/lib/cards/editor/occlusion-boxes';
-import { fitImageSize } from '@/lib/media/image-size';
+import type { ImageSize } from '@/lib/media/image-size';
 
 import { EditableBox } from './EditableBox';
 
 const HANDLE_RADIUS = sizes.touchTarget / 2;
 const MIN_DRAG_DISTANCE = 6;
-/** Leaves room to grab the handle of a box at the edge of the image. */
-const IMAGE_MARGIN = spacing.lg;
 
 type DraggedBox = { index: number; box: OcclusionBox };
 
@@ -25,6 +23,9 @@ type Props = {
   boxes: OcclusionBox[];
   selectedIndex: number;
   newVariant: number;
+  zoom: Zoom;
+  onLoadImage: (size: ImageSize) => void;
+  /** `index` is -1 for no box. */
   onSelect: (index: number) => void;
   /** `index` is `boxes.length` for a new box. */
   onSaveBox: (index: number, box: OcclusionBox) => void;
@@ -35,48 +36,43 @@ export function OcclusionCanvas({
   boxes,
   selectedIndex,
   newVariant,
+  zoom,
+  onLoadImage,
   onSelect,
   onSaveBox,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const [imageSize, recordImageSize] = useImageSize(fileName);
-  const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
   const [draggedBox, setDraggedBox] = useState<DraggedBox | null>(null);
-  const dragOrigin = useSharedValue<Point>({ x: 0, y: 0 });
-  const { width, height } = fitImageSize(imageSize, {
-    width: frameSize.width - 2 * IMAGE_MARGIN,
-    height: frameSize.height - 2 * IMAGE_MARGIN,
-  });
+  // `null` once a second finger has made the touch a zoom.
+  const dragOrigin = useSharedValue<Point | null>(null);
 
-  function getImagePoint(framePoint: Point): Point {
-    return {
-      x: 0.5 + (framePoint.x - frameSize.width / 2) / width,
-      y: 0.5 + (framePoint.y - frameSize.height / 2) / height,
-    };
-  }
-
-  function getDraggedBox(framePoint: Point): DraggedBox {
+  function getDraggedBox(framePoint: Point): DraggedBox | null {
     const origin = dragOrigin.get();
-    const point = getImagePoint(framePoint);
-    const handleRadius = { x: HANDLE_RADIUS / width, y: HANDLE_RADIUS / height };
+    if (!origin) return null;
+    const point = zoom.getImagePoint(framePoint);
+    const radius = HANDLE_RADIUS / zoom.scale;
+    const handleRadius = { x: radius / zoom.fittedSize.width, y: radius / zoom.fittedSize.height };
     const drag = startDrag(origin, { boxes, selectedIndex, handleRadius, newVariant });
-    return {
-      index: drag.index,
-      box: applyDrag(drag, { x: point.x - origin.x, y: point.y - origin.y }),
-    };
+    const distance = { x: point.x - origin.x, y: point.y - origin.y };
+    return { index: drag.index, box: applyDrag(drag, distance) };
   }
 
-  const panGesture = Gesture.Pan()
+  function finishDrag(result: DraggedBox | null): void {
+    if (!result) return setDraggedBox(null);
+    onSaveBox(result.index, result.box);
+    // A new box stays unselected, or its handles would catch the drag across the next label.
+    onSelect(result.index < boxes.length ? result.index : -1);
+  }
+
+  const dragGesture = Gesture.Pan()
     .runOnJS(true)
-    .maxPointers(1)
     .minDistance(MIN_DRAG_DISTANCE)
-    .onBegin((event) => dragOrigin.set(getImagePoint(event)))
-    .onUpdate((event) => setDraggedBox(getDraggedBox(event)))
-    .onEnd((event, isReleased) => {
-      const { index, box } = getDraggedBox(event);
-      if (isReleased) onSaveBox(index, box);
-      else setDraggedBox(null);
-    });
+    .onBegin((event) => dragOrigin.set(zoom.getImagePoint(event)))
+    .onUpdate((event) => {
+      if (event.numberOfPointers > 1) dragOrigin.set(null);
+      setDraggedBox(getDraggedBox(event));
+    })
+    .onEnd((event, isReleased) => finishDrag(isReleased ? getDraggedBox(event) : null));
 
   // An overlay receives new props one render late, so the dragged box stays until they arrive.
   const [previousBoxes, setPreviousBoxes] = useState(boxes);
@@ -88,19 +84,16 @@ export function OcclusionCanvas({
   if (draggedBox) visibleBoxes[draggedBox.index] = draggedBox.box;
 
   return (
-    <GestureDetector gesture={panGesture}>
-      <View
-        onLayout={({ nativeEvent: { layout } }) =>
-          setFrameSize({ width: layout.width, height: layout.height })
-        }
-        style={styles.frame}
-      >
-        <View testID="occlusion-image" style={{ width, height }}>
+    <GestureDetector
+      gesture={Gesture.Simultaneous(dragGesture, zoom.pinchGesture, zoom.panGesture)}
+    >
+      <View onLayout={zoom.measureFrame} style={styles.frame}>
+        <Animated.View testID="occlusion-image" style={[zoom.fittedSize, zoom.contentStyle]}>
           <StoredImage
             fileName={fileName}
             contentFit="fill"
             missingLabel={t('cards.image.missing')}
-            onLoad={recordImageSize}
+            onLoad={onLoadImage}
             style={styles.image}
           />
           {visibleBoxes.map((box, index) => (
@@ -109,16 +102,17 @@ export function OcclusionCanvas({
               box={box}
               boxNumber={index + 1}
               isSelected={index === (draggedBox?.index ?? selectedIndex)}
-              onPress={() => onSelect(index)}
+              scale={zoom.scale}
+              onPress={() => onSelect(index === selectedIndex ? -1 : index)}
             />
           ))}
-        </View>
+        </Animated.View>
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   image: { ...StyleSheet.absoluteFill, borderRadius: spacing.sm, pointerEvents: 'none' },
 });

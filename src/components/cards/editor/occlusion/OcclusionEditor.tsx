@@ -9,6 +9,8 @@ import { IconButton } from '@/components/ui/buttons/IconButton';
 import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
+import { useImageSize } from '@/hooks/cards/use-image-size';
+import { useZoom } from '@/hooks/cards/use-zoom';
 import type { OcclusionBox } from '@/lib/cards/card-content';
 import { createBox } from '@/lib/cards/editor/occlusion-boxes';
 import { findUnusedNumber } from '@/lib/cards/editor/variant-numbers';
@@ -35,13 +37,20 @@ export function OcclusionEditor({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [selectedIndex, setSelectedIndex] = useState(-1);
+  const [imageSize, recordImageSize] = useImageSize(fileName);
+  // One finger draws, so two pan.
+  const zoom = useZoom(imageSize, 2);
   const selectedBox = boxes[selectedIndex];
   const variants = new Set(boxes.map(({ variant }) => variant));
   const newVariant = findUnusedNumber([...variants, ...savedBoxes.map(({ variant }) => variant)]);
 
   function saveBox(index: number, box: OcclusionBox): void {
     onChange([...boxes.slice(0, index), box, ...boxes.slice(index + 1)]);
-    setSelectedIndex(index);
+  }
+
+  function addBox(): void {
+    saveBox(boxes.length, createBox(newVariant, zoom.getImagePoint(), zoom.scale));
+    setSelectedIndex(boxes.length);
   }
 
   function deleteSelectedBox(): void {
@@ -68,17 +77,23 @@ export function OcclusionEditor({
         boxes={boxes}
         selectedIndex={selectedIndex}
         newVariant={newVariant}
+        zoom={zoom}
+        onLoadImage={recordImageSize}
         onSelect={setSelectedIndex}
         onSaveBox={saveBox}
       />
       <View style={styles.footer}>
-        <BoxControls box={selectedBox} onChange={(box) => saveBox(selectedIndex, box)} />
+        <BoxControls
+          zoom={zoom}
+          box={selectedBox}
+          onChange={(box) => saveBox(selectedIndex, box)}
+        />
         <ButtonRow>
           <Button
             label={t('cards.occlusion.add')}
             symbol={icons.add}
             variant="secondary"
-            onPress={() => saveBox(boxes.length, createBox(newVariant, boxes.length))}
+            onPress={addBox}
           />
           <Button label={t('common.done')} onPress={onClose} />
         </ButtonRow>
