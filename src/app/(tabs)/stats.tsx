@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { FocusChart } from '@/components/focus/stats/FocusChart';
+import { FocusLabelsPanel } from '@/components/focus/stats/FocusLabelsPanel';
+import { ReadingTotalsPanel } from '@/components/pacer/ReadingTotalsPanel';
 import { ActivityCalendar } from '@/components/stats/ActivityCalendar';
 import { CardsChart } from '@/components/stats/CardsChart';
 import { FirstDayState } from '@/components/stats/FirstDayState';
@@ -32,7 +35,10 @@ export default function StatsScreen(): ReactNode {
             <Grid columnCount={isTablet ? 2 : 1}>
               <CardsChart dayActivities={dayActivities} todayKey={todayKey} />
               <ReadingChart dayActivities={dayActivities} todayKey={todayKey} />
+              <FocusChart />
             </Grid>
+            <FocusLabelsPanel />
+            <ReadingTotalsPanel />
             <TotalTiles
               focusSec={sumActivity(dayActivities, 'focusSec')}
               yieldMl={brewTotals.yieldMl}
