@@ -13,10 +13,17 @@ type PackageOptions = CollectionOptions & {
   entries?: Record<string, Uint8Array | null>;
 };
 
-function encodeMediaIndex(fileNames: string[], isProtobuf: boolean): Uint8Array {
-  return isProtobuf
-    ? encodeProtobuf(fileNames.map((fileName) => [1, encodeProtobuf([[1, fileName]])]))
-    : strToU8(JSON.stringify({ ...fileNames }));
+type MediaFile = { name: string; bytes: Uint8Array };
+
+function encodeMediaIndex(files: MediaFile[], isProtobuf: boolean): Uint8Array {
+  if (!isProtobuf) return strToU8(JSON.stringify({ ...files.map(({ name }) => name) }));
+  const messages = files.map(({ name, bytes }) =>
+    encodeProtobuf([
+      [1, name],
+      [2, bytes.length],
+    ]),
+  );
+  return encodeProtobuf(messages.map((message) => [1, message]));
 }
 
 /** Builds an `.apkg` file for tests and benchmarks. */
@@ -32,10 +39,12 @@ export async function buildAnkiPackage(options: PackageOptions): Promise<Uint8Ar
   entries[COLLECTION_NAMES[version]] = encodeEntry(
     await buildCollection(options, version === 3 ? 18 : 11),
   );
-  entries.media = encodeEntry(encodeMediaIndex(Object.keys(media), version === 3));
-  Object.values(media).forEach((content, index) => {
-    entries[index] = encodeEntry(typeof content === 'string' ? strToU8(content) : content);
-  });
+  const files = Object.entries(media).map(([name, content]) => ({
+    name,
+    bytes: typeof content === 'string' ? strToU8(content) : content,
+  }));
+  entries.media = encodeEntry(encodeMediaIndex(files, version === 3));
+  for (const [index, { bytes }] of files.entries()) entries[index] = encodeEntry(bytes);
 
   for (const [name, bytes] of Object.entries(options.entries ?? {})) {
     if (bytes) entries[name] = bytes;

@@ -23,7 +23,7 @@ const NEW_CARD = {
 };
 
 /** Each of `cards` overrides columns of Anki's table. By default a note has one card per template. */
-export type NoteOptions = {
+type NoteOptions = {
   fields: string[];
   guid?: string;
   deck?: string;
@@ -34,7 +34,7 @@ export type NoteOptions = {
 /** Decks are numbered from 1 in the order in which `notes` first name them. */
 export type CollectionOptions = { notes: NoteOptions[] };
 
-export const BASIC_NOTE_TYPE: NoteType = {
+const BASIC_NOTE_TYPE: NoteType = {
   fields: ['Front', 'Back'],
   templates: [['{{Front}}', '{{FrontSide}}\n\n<hr id=answer>\n\n{{Back}}']],
 };

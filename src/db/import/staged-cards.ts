@@ -13,21 +13,20 @@ export type ResolveSetId = (transaction: Transaction) => string;
 
 export type StagedSet = { placeholderId: string; resolveSetId: ResolveSetId; cardCount: number };
 
-/** Stores `cards` after the `cardCount` cards of `stagedSet`, in one transaction. */
-export function insertStagedCards(
+/** Returns a function that stores a batch after the `cardCount` cards of a set, in one transaction. */
+export function prepareStagedInsert(
   database: Database,
-  { placeholderId: setId, cardCount }: StagedSet,
-  cards: readonly StagedCard[],
-): void {
+): (stagedSet: StagedSet, cards: readonly StagedCard[]) => void {
   const insertCard = prepareInsert(database, stagedCards);
   const insertSrsState = prepareInsert(database, stagedSrsStates);
-  database.transaction(() => {
-    cards.forEach((card, index) => {
-      const { id: cardId, isSuspended, srsState } = card;
-      insertCard({ setId, position: cardCount + index, ...card });
-      if (srsState) insertSrsState({ cardId, setId, isSuspended, ...srsState });
+  return ({ placeholderId: setId, cardCount }, cards) =>
+    database.transaction(() => {
+      cards.forEach((card, index) => {
+        const { id: cardId, isSuspended, srsState } = card;
+        insertCard({ setId, position: cardCount + index, ...card });
+        if (srsState) insertSrsState({ cardId, setId, isSuspended, ...srsState });
+      });
     });
-  });
 }
 
 /** Writes nothing when no card is staged, so that start-up works on a full disk. */

@@ -114,13 +114,25 @@ test('refuses more than 100,000 cards', async () => {
   expect(step.failure).toBe('tooManyCards');
 });
 
-test('leaves out a media file that unpacks to more than 20 MB', async () => {
-  const { step } = await importOnFreshDevice({
-    ...PACKAGE_OPTIONS,
-    entries: { 0: buildZstdZeros(21) },
-  });
+test.each([
+  ['declares', { media: { 'heart.png': new Uint8Array(20 * 2 ** 20 + 1), 'beat.mp3': 'sound' } }],
+  [
+    'unpacks to',
+    { media: { 'heart.png': '', 'beat.mp3': 'sound' }, entries: { 0: buildZstdZeros(21) } },
+  ],
+])('leaves out a media file that %s more than 20 MB', async (_description, overrides) => {
+  const { step } = await importOnFreshDevice({ ...PACKAGE_OPTIONS, ...overrides });
 
   expect(step.report.skippedMedia).toEqual([{ reason: 'tooLarge', name: 'heart.png' }]);
+});
+
+test('refuses a media file that is larger than it declares', async () => {
+  const { step } = await importOnFreshDevice({
+    ...PACKAGE_OPTIONS,
+    entries: { 0: buildZstdZeros(1) },
+  });
+
+  expect(step.failure).toBe('damaged');
 });
 
 test('leaves no file when the archive lacks a media entry that it lists', async () => {

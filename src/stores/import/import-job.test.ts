@@ -161,6 +161,18 @@ test('returns the error of a source that fails to be read', async () => {
   expect(result).toEqual({ status: 'readFailed', error });
 });
 
+test('leaves nothing after a kill and the next start', async () => {
+  const killedRuntime = await startTestRuntime({ seed: seedSet });
+  interruptStaging(killedRuntime, () => new Promise(() => {}));
+  void importBatches(killedRuntime, 5);
+  await flushPromises();
+  interruptStaging(killedRuntime, () => {});
+
+  const runtime = await restartRuntime(killedRuntime);
+
+  expect(countStoredItems(runtime)).toEqual({ folders: 1, cards: 0, stagedCards: 0, files: 0 });
+});
+
 test('publishes no card of an import that was killed', async () => {
   const killedRuntime = await startTestRuntime();
   interruptStaging(killedRuntime, () => new Promise(() => {}));

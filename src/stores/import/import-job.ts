@@ -1,6 +1,6 @@
 import {
   deleteStagedCards,
-  insertStagedCards,
+  prepareStagedInsert,
   type ResolveSetId,
   type StagedCard,
   type StagedSet,
@@ -47,13 +47,14 @@ function createImportWriter(
   { database, services }: ImportRuntime,
   stagedImport: StagedImport,
 ): ImportWriter {
+  const insertStagedCards = prepareStagedInsert(database);
   return {
     openSet(resolveSetId) {
       const stagedSet = { placeholderId: services.generateId(), resolveSetId, cardCount: 0 };
       stagedImport.sets.push(stagedSet);
       return (cards) => {
         try {
-          insertStagedCards(database, stagedSet, cards);
+          insertStagedCards(stagedSet, cards);
         } catch (error) {
           throw new ImportWriteError(error);
         }

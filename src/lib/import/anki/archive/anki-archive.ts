@@ -6,9 +6,10 @@ import { BYTES_PER_MEGABYTE } from '@/lib/limits';
 import { getMediaKind } from '@/lib/media/media-file-name';
 
 import {
-  findMediaEntryName,
+  findMediaEntry,
   parseJsonMediaIndex,
   parseProtobufMediaIndex,
+  type MediaEntry,
   type MediaIndex,
 } from './media-index';
 import { readIntegerField } from './protobuf';
@@ -52,6 +53,20 @@ async function readZstdEntry(zip: ZipArchive, name: string, maxBytes: number): P
   return concatenateChunks(chunks);
 }
 
+async function readDeclaredMedia(
+  zip: ZipArchive,
+  { entryName, sizeBytes }: MediaEntry,
+): Promise<Uint8Array> {
+  try {
+    return await readZstdEntry(zip, entryName, sizeBytes);
+  } catch (error) {
+    throw new AnkiError(
+      'damaged',
+      `entry "${entryName}" does not hold ${sizeBytes} bytes: ${error}`,
+    );
+  }
+}
+
 async function readMediaIndex(zip: ZipArchive, isZstd: boolean): Promise<MediaIndex> {
   if (!zip.entries.has('media')) return new Map();
   return isZstd
@@ -84,12 +99,14 @@ export async function openAnkiArchive(file: ReadableFile): Promise<AnkiArchive> 
     async readMedia(mediaName, maxBytes = MAX_ANKI_MEDIA_BYTES) {
       if (REMOTE_URL.test(mediaName)) return 'remote';
       if (getMediaKind(mediaName) === null) return 'unsupported';
-      const entryName = findMediaEntryName(mediaIndex, mediaName);
-      if (entryName === undefined) return 'missing';
+      const entry = findMediaEntry(mediaIndex, mediaName);
+      if (!entry) return 'missing';
+      if (entry.sizeBytes > maxBytes) return 'tooLarge';
+      if (entry.sizeBytes > 0) return readDeclaredMedia(zip, entry);
       try {
         return isZstd
-          ? await readZstdEntry(zip, entryName, maxBytes)
-          : await zip.readEntry(entryName, { maxBytes });
+          ? await readZstdEntry(zip, entry.entryName, maxBytes)
+          : await zip.readEntry(entry.entryName, { maxBytes });
       } catch (error) {
         if (getAnkiFailure(error) === 'tooLarge') return 'tooLarge';
         throw error;

@@ -1,39 +1,45 @@
 import * as v from 'valibot';
 
-import { readMessageFields, readStringField } from './protobuf';
+import { readIntegerField, readMessageFields, readStringField } from './protobuf';
 import { AnkiError } from '../anki-error';
 
 const ENTRIES_FIELD = 1;
 const FILE_NAME_FIELD = 1;
+const SIZE_FIELD = 2;
 const PARENT_DIRECTORY_SEGMENT = /(?:^|[/\\])\.\.[/\\]/;
 
 const jsonIndexSchema = v.pipe(v.string(), v.parseJson(), v.record(v.string(), v.string()));
 
-/** Maps the NFC file name of each picture and sound to the name of its ZIP entry. */
-export type MediaIndex = ReadonlyMap<string, string>;
+/** `sizeBytes` is the declared size of a zstd-compressed file once unpacked, or 0 if unknown. */
+export type MediaEntry = { entryName: string; fileName: string; sizeBytes: number };
 
-function buildMediaIndex(entries: [entryName: string, fileName: string][]): MediaIndex {
-  return new Map(
-    entries.map(([entryName, fileName]) => {
-      if (PARENT_DIRECTORY_SEGMENT.test(fileName)) {
-        throw new AnkiError('damaged', `media name "${fileName}" is a relative path`);
-      }
-      return [fileName.normalize(), entryName];
-    }),
-  );
+/** The pictures and sounds of a package, by NFC file name. */
+export type MediaIndex = ReadonlyMap<string, MediaEntry>;
+
+function buildMediaIndex(entries: MediaEntry[]): MediaIndex {
+  const pathEntry = entries.find(({ fileName }) => PARENT_DIRECTORY_SEGMENT.test(fileName));
+  if (pathEntry) throw new AnkiError('damaged', `fileName "${pathEntry.fileName}" is a path`);
+  return new Map(entries.map((entry) => [entry.fileName.normalize(), entry]));
 }
 
 export function parseJsonMediaIndex(bytes: Uint8Array): MediaIndex {
-  const json = new TextDecoder().decode(bytes) || '{}';
-  return buildMediaIndex(Object.entries(v.parse(jsonIndexSchema, json)));
+  const fileNames = v.parse(jsonIndexSchema, new TextDecoder().decode(bytes) || '{}');
+  return buildMediaIndex(
+    Object.entries(fileNames).map(([entryName, fileName]) => ({
+      entryName,
+      fileName,
+      sizeBytes: 0,
+    })),
+  );
 }
 
 export function parseProtobufMediaIndex(bytes: Uint8Array): MediaIndex {
   return buildMediaIndex(
-    readMessageFields(bytes, ENTRIES_FIELD).map((entry, index) => [
-      String(index),
-      readStringField(entry, FILE_NAME_FIELD),
-    ]),
+    readMessageFields(bytes, ENTRIES_FIELD).map((message, index) => ({
+      entryName: String(index),
+      fileName: readStringField(message, FILE_NAME_FIELD),
+      sizeBytes: readIntegerField(message, SIZE_FIELD),
+    })),
   );
 }
 
@@ -46,7 +52,7 @@ function decodePercentEscapes(name: string): string {
 }
 
 /** Some versions of Anki percent-encode the `mediaName` in a field. */
-export function findMediaEntryName(mediaIndex: MediaIndex, mediaName: string): string | undefined {
+export function findMediaEntry(mediaIndex: MediaIndex, mediaName: string): MediaEntry | undefined {
   return (
     mediaIndex.get(mediaName.normalize()) ??
     mediaIndex.get(decodePercentEscapes(mediaName).normalize())

@@ -24,7 +24,7 @@ const UNKNOWN_NOTE_TYPE: AnkiNoteType = { isCloze: false, fieldNames: [], templa
 /** Each card is either in `notes` or counted in `skippedCards`. */
 export type Conversion = { notes: ConvertedNote[]; skippedCards: SkippedCards[] };
 
-export type NoteConverter = (note: AnkiNote, cards: AnkiCard[]) => Conversion;
+type NoteConverter = (note: AnkiNote, cards: AnkiCard[]) => Conversion;
 
 export function buildSkippedExcerpt(text: string): string {
   return collapseWhitespace(removeClozeMarks(text)).slice(0, MAX_EXCERPT_LENGTH);
