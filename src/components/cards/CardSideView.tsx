@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/content/Text';
 import { spacing } from '@/constants/theme';
-import type { CardSide, TextSegment } from '@/lib/cards/render-card';
+import type { CardSide } from '@/lib/cards/render-card';
 import { isImageFile } from '@/lib/media/media-file-name';
 
 import { CardText, type CardTextProps } from './CardText';
@@ -25,11 +25,7 @@ export function CardSideView({ side, ...textProps }: Props): ReactNode {
   const fileNames = [...new Set(side.media)];
   const imageNames = fileNames.filter(isImageFile);
   const soundNames = fileNames.filter((fileName) => !isImageFile(fileName));
-  const segments: TextSegment[] =
-    side.text === '' && side.masks.length > 0
-      ? [{ kind: 'text', text: t('cards.occlusion.defaultPrompt') }]
-      : side.segments;
-  const text = segments.length > 0 && <CardText segments={segments} {...textProps} />;
+  const text = side.text !== '' && <CardText segments={side.segments} {...textProps} />;
 
   if (textProps.numberOfLines) {
     return (
@@ -48,6 +44,11 @@ export function CardSideView({ side, ...textProps }: Props): ReactNode {
   return (
     <View style={styles.side}>
       {text}
+      {!text && side.masks.length > 0 && (
+        <Text variant="heading" color={textProps.color} isCentered={textProps.isCentered}>
+          {t('cards.occlusion.defaultPrompt')}
+        </Text>
+      )}
       {imageNames.map((fileName, index) => (
         <CardImage key={fileName} fileName={fileName} masks={index === 0 ? side.masks : []} />
       ))}

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/content/Text';
-import type { TextSegment } from '@/lib/cards/render-card';
+import { UNHINTED_BLANK_TEXT, type TextSegment } from '@/lib/cards/render-card';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 import { buildStyledRuns, isPlainRun } from '@/lib/cards/styled-runs';
 
@@ -24,7 +24,9 @@ export function CardText({ segments, ...textProps }: Props): ReactNode {
 
   const labels = segments.map(({ kind, text }) => {
     if (kind !== 'blank') return text;
-    return text === '…' ? t('cards.blank') : t('cards.blankWithHint', { hint: text });
+    return text === UNHINTED_BLANK_TEXT
+      ? t('cards.blank')
+      : t('cards.blankWithHint', { hint: text });
   });
   return <FlowText runs={runs} label={getSpokenText(labels.join(''))} {...textProps} />;
 }

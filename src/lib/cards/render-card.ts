@@ -1,6 +1,8 @@
 import type { CardContent, OcclusionBox } from './card-content';
 import { decodeCloze, parseCloze, removeClozeMarks, splitClozeText, type ClozePart } from './cloze';
 
+export const UNHINTED_BLANK_TEXT = '…';
+
 /** The `text` of a `blank` is its hint or an ellipsis. A `highlight` is a revealed blank. */
 export type TextSegment = { kind: 'text' | 'blank' | 'highlight'; text: string };
 
@@ -60,7 +62,7 @@ function renderClozeCard(card: CardContent): RenderedCard {
   const isAsked = (part: ClozePart): boolean => part.kind === 'deletion';
   const promptSegments = parts.map((part): TextSegment =>
     part.kind === 'deletion'
-      ? { kind: 'blank', text: part.hint || '…' }
+      ? { kind: 'blank', text: part.hint || UNHINTED_BLANK_TEXT }
       : { kind: 'text', text: part.text },
   );
   const answerSegments = parts.map((part): TextSegment => ({

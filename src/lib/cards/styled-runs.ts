@@ -1,6 +1,6 @@
 import { moduleColors } from '@/constants/theme';
 
-import type { TextSegment } from './render-card';
+import { UNHINTED_BLANK_TEXT, type TextSegment } from './render-card';
 import { splitTextRuns, type TextRun } from './text-runs';
 
 /** Stands for a blank or a highlight while formulas are found, since one can lie inside a formula. */
@@ -29,11 +29,15 @@ function getTexMode(tex: string): TexMode {
   return modes.at(-1) ?? 'math';
 }
 
+function buildHintTex(hint: string): string {
+  if (hint === UNHINTED_BLANK_TEXT) return '\\;\\cdots\\;';
+  return `\\text{${hint.replace(TEX_SPECIAL_CHARACTER, '')}}`;
+}
+
 /** Returns the TeX that draws `segment` as a pill inside a formula. */
 function buildPillTex({ kind, text }: TextSegment, mode: TexMode): string {
   const answers = { math: text, chemistry: `\\ce{${text}}`, text: `\\text{${text}}` };
-  const content =
-    kind === 'blank' ? `\\text{${text.replace(TEX_SPECIAL_CHARACTER, '')}}` : answers[mode];
+  const content = kind === 'blank' ? buildHintTex(text) : answers[mode];
   const color = moduleColors.study;
   const pillTex = `{\\bbox[${color},0.15em]{\\color{${color}}\\vphantom{l}${content}}}`;
   return mode === 'math' ? pillTex : `$${pillTex}$`;

@@ -19,7 +19,7 @@ export function getBoxStyle({ x, y, width, height }: OcclusionBox): ViewStyle {
     height: `${100 * height}%`,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 4,
+    borderRadius: 6,
   };
 }
 

@@ -1,11 +1,11 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, View, type ViewProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text as NativeText, View, type ViewProps } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/content/Icon';
 import { icons } from '@/constants/icons';
 import { colors, spacing } from '@/constants/theme';
-import { fonts } from '@/constants/typography';
+import { fonts, textVariants } from '@/constants/typography';
 import {
   isFormulaCached,
   typesetFormula,
@@ -21,7 +21,7 @@ import { FormulaDrawing } from './FormulaDrawing';
 const FORMULA_SCALE = 1.12;
 /** How far the baseline of Inter lies below the middle of its line. */
 const BASELINE_OFFSET_EM = 0.364;
-/** A formula that would have to shrink further to fit scrolls instead. */
+/** To fit its line, a formula shrinks this far, or from large type down to body text. */
 const MIN_FIT_SCALE = 0.7;
 const MIN_READABLE_EM_SIZE = 8;
 
@@ -39,14 +39,16 @@ type WidthFit = {
   onLayout: ViewProps['onLayout'];
 };
 
-/** Shrinks a formula to the width that its frame receives, but not below `MIN_FIT_SCALE`. */
+/** Shrinks a formula to the width that its frame receives, as far as it stays readable. */
 function useWidthFit({ widthEm }: TypesetFormula, naturalEmSize: number): WidthFit {
   const [frameWidth, setFrameWidth] = useState(0);
   const width = Math.ceil(widthEm * naturalEmSize);
-  const scale = frameWidth > 0 ? Math.min(1, frameWidth / width) : 1;
+  const fittedEmSize = naturalEmSize * (frameWidth > 0 ? Math.min(1, frameWidth / width) : 1);
+  const bodyFontSize = textVariants.secondary.fontSize * PixelRatio.getFontScale();
+  const minEmSize = Math.min(naturalEmSize * MIN_FIT_SCALE, bodyFontSize);
   return {
-    emSize: naturalEmSize * Math.max(scale, MIN_FIT_SCALE),
-    isOverflowing: scale < MIN_FIT_SCALE,
+    emSize: Math.max(fittedEmSize, minEmSize),
+    isOverflowing: fittedEmSize < minEmSize,
     width,
     onLayout: ({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width),
   };

@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxSheetWidth,
     alignSelf: 'center',
     gap: spacing.md,
+    paddingTop: spacing.sm,
     paddingHorizontal: sizes.screenMargin,
   },
 });
