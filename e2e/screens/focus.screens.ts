@@ -88,3 +88,7 @@ defineScreen('focus-history', { ...sampleOptions, path: '/sessions/focus' });
 defineScreen('focus-countdown', { ...buildOptions({}), path: '/library' });
 
 defineScreen('focus-countdown-ended', { ...buildOptions({ elapsedMin: 26 }), path: '/settings' });
+
+defineScreen('focus-stats', { ...sampleOptions, path: '/stats' }, (page) =>
+  page.getByText('Books finished').scrollIntoViewIfNeeded(),
+);

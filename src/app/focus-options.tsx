@@ -1,4 +1,3 @@
-import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +12,6 @@ import { SwitchRow } from '@/components/ui/lists/SwitchRow';
 import { icons } from '@/constants/icons';
 import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
 import { useFocusStore } from '@/hooks/timers/use-timer-stores';
-import { describeDuration } from '@/i18n/timer-text';
 
 const DAILY_GOALS_MIN = [15, 25, 30, 45, 50, 60, 75, 90, 100, 120, 150, 180, 240, 300, 360, 480];
 
@@ -23,7 +21,7 @@ export default function FocusOptionsScreen(): ReactNode {
   const updateSettings = useUpdateSettings();
   const hasSession = useFocusStore((state) => state.session !== null);
   const goalOptions = DAILY_GOALS_MIN.map((value) => ({
-    label: describeDuration(minutesToSeconds(value)),
+    label: t('timers.duration.minutes', { minutes: value }),
     value,
   }));
 

@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
 
 import { Grid } from '@/components/ui/layout/Grid';
+import { spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { AMBIENCE_IDS } from '@/lib/ambience/catalog';
 
 import { SCENE_VIEW_BOX } from './artwork/scene-parts';
 import { SoundTile } from './SoundTile';
 
-const MIN_TILE_HEIGHT = 150;
+const MIN_TILE_HEIGHT = 158;
 
 export function SoundGrid(): ReactNode {
   const { contentWidth, isTablet, isLargeText } = useViewport();
   const maxColumnCount = isTablet ? 3 : 2;
   const columnCount = isLargeText ? maxColumnCount - 1 : maxColumnCount;
-  const sceneHeight = ((contentWidth / columnCount) * SCENE_VIEW_BOX.height) / SCENE_VIEW_BOX.width;
+  const tileWidth = (contentWidth - (columnCount - 1) * spacing.md) / columnCount;
+  const sceneHeight = (tileWidth * SCENE_VIEW_BOX.height) / SCENE_VIEW_BOX.width;
 
   return (
     <Grid columnCount={columnCount}>

@@ -26,7 +26,7 @@ type Props = { ambienceId: AmbienceId; height: number };
 
 export function SoundTile({ ambienceId, height }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useViewport();
+  const { isCompact, isLargeText } = useViewport();
   const requirePro = useRequirePro();
   const isLocked = !useIsPro() && isPremiumSound(ambienceId);
   const isOn = useMixerStore((state) => ambienceId in getSelectedMix(state.channels));
@@ -52,7 +52,12 @@ export function SoundTile({ ambienceId, height }: Props): ReactNode {
         <GradientDrawing viewBox={SCENE_VIEW_BOX} {...SOUND_SCENES[ambienceId]} />
         <View style={[styles.frame, isOn ? styles.activeFrame : styles.dimmedFrame]} />
         <View style={styles.labelRow}>
-          <Text variant={isCompact ? 'caption' : 'button'} color={colors.text} style={styles.name}>
+          <Text
+            variant={isCompact ? 'caption' : 'button'}
+            color={colors.text}
+            maxFontSizeMultiplier={isLargeText ? 2 : 1}
+            style={styles.name}
+          >
             {name}
           </Text>
           {isLocked ? <Icon symbol={icons.lock} size={18} /> : <SwitchIndicator isOn={isOn} />}
@@ -75,7 +80,7 @@ const styles = StyleSheet.create({
   dimmedFrame: {
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: applyOpacity(colors.shadow, 0.3),
+    backgroundColor: applyOpacity(colors.shadow, 0.22),
   },
   labelRow: {
     flexDirection: 'row',

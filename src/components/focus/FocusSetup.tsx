@@ -53,7 +53,6 @@ export function FocusSetup(): ReactNode {
         caption={
           roundMin && !isCycleEnabled
             ? t('focus.setup.durationCaption', {
-                count: roundMin,
                 time: formatDate(now + roundMin * MINUTE_MS, 'time'),
               })
             : t('focus.setup.roundCaption', { count: roundMin ?? 0 })

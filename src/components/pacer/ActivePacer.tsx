@@ -10,24 +10,18 @@ import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
-import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { icons } from '@/constants/icons';
-import { findBook } from '@/db/pacer/books';
-import { useGoBack } from '@/hooks/navigation/use-go-back';
-import { useQuery } from '@/hooks/runtime/use-query';
 import { usePacerStore } from '@/hooks/timers/use-timer-stores';
-import { MAX_PAGE } from '@/lib/pacer/pacer';
 import type { PacerSession } from '@/lib/pacer/pacer-session';
 
 import { PacerAdjustments } from './PacerAdjustments';
+import { PacerHeader } from './PacerHeader';
 import { PacerReadout } from './PacerReadout';
 
 type Props = { session: PacerSession };
 
 export function ActivePacer({ session }: Props): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack();
-  const book = useQuery(findBook, session.bookId);
   const status = usePacerStore((state) => state.status);
   const pausePacer = usePacerStore((state) => state.pausePacer);
   const resumePacer = usePacerStore((state) => state.resumePacer);
@@ -35,9 +29,7 @@ export function ActivePacer({ session }: Props): ReactNode {
 
   return (
     <Screen
-      header={
-        <SessionHeader title={t('common.modules.pacer')} subtitle={book?.title} onClose={goBack} />
-      }
+      header={<PacerHeader bookId={session.bookId} />}
       footer={
         <ButtonRow>
           <Button
@@ -62,7 +54,7 @@ export function ActivePacer({ session }: Props): ReactNode {
           <Notice message={t(`pacer.notices.${status}`)} />
         )}
         <PacerReadout session={session}>
-          <PacerAdjustments session={session} lastPage={book?.pageCount ?? MAX_PAGE} />
+          <PacerAdjustments session={session} />
         </PacerReadout>
         <TimerSoundSection timerKind="pacer" />
       </ScrollContent>

@@ -12,12 +12,16 @@ import type { PacerForm } from '@/hooks/pacer/use-pacer-form';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { MINUTES_PER_CUE_RANGE, PAGES_PER_CUE_RANGE } from '@/lib/timer/timer-preferences';
 
-type FieldProps = ComponentProps<typeof TextField> & { caption: string; isValid: boolean };
+type FieldProps = ComponentProps<typeof TextField> & {
+  caption: string;
+  isValid: boolean;
+  isWide?: boolean;
+};
 
-function CaptionedField({ caption, isValid, ...fieldProps }: FieldProps): ReactNode {
+function CaptionedField({ caption, isValid, isWide, ...fieldProps }: FieldProps): ReactNode {
   const { isLargeText } = useViewport();
   return (
-    <View style={[styles.field, !isLargeText && styles.column]}>
+    <View style={[styles.field, !isLargeText && (isWide ? styles.wideColumn : styles.column)]}>
       <TextField
         {...fieldProps}
         isLabelHidden
@@ -72,6 +76,7 @@ export function PaceFields({
           value={texts.startPage}
           onChangeText={(startPage) => applyEdits({ startPage })}
           placeholder={String(defaultPage)}
+          isWide
           isValid={values.startPage !== null}
           inputMode="numeric"
         />
@@ -92,6 +97,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.xs },
   field: { gap: spacing.xs },
   column: { flex: 1 },
+  wideColumn: { flex: 1.3 },
   input: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: 0,
@@ -101,5 +107,5 @@ const styles = StyleSheet.create({
     textAlign: 'center',
   },
   invalidInput: { borderColor: colors.danger, color: colors.dangerText },
-  connective: { paddingVertical: spacing.md, paddingHorizontal: spacing.xxs },
+  connective: { paddingVertical: spacing.md },
 });

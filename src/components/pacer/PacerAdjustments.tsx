@@ -4,20 +4,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/buttons/Chip';
 import { spacing } from '@/constants/theme';
+import { findBook } from '@/db/pacer/books';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { FIRST_PAGE } from '@/lib/pacer/pacer';
+import { FIRST_PAGE, MAX_PAGE } from '@/lib/pacer/pacer';
 import { getSessionProgress, type PacerSession } from '@/lib/pacer/pacer-session';
 import { getElapsedMs } from '@/lib/timer/stopwatch';
 
 import { PageDialog } from './PageDialog';
 
-type Props = { session: PacerSession; lastPage: number };
+type Props = { session: PacerSession };
 
 /** Changes the pace or the page of the running session. */
-export function PacerAdjustments({ session, lastPage }: Props): ReactNode {
+export function PacerAdjustments({ session }: Props): ReactNode {
   const { t } = useTranslation();
   const { pacerStore, services } = useRuntime();
   const { adjustCueInterval, correctPage } = pacerStore.getState();
+  const lastPage = useQuery(findBook, session.bookId)?.pageCount ?? MAX_PAGE;
   const [dialogPage, setDialogPage] = useState<number | null>(null);
 
   function openDialog(): void {

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { TimerCountdowns } from '@/components/timers/countdown/TimerCountdowns';
 import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
 import { ScreenSlotsContext, type ScreenSlots } from '@/components/ui/layout/screen-slots';
 import { JobDialog } from '@/components/ui/overlays/JobDialog';
@@ -15,7 +16,7 @@ import { buildTheme, ThemeContext } from '@/hooks/ui/use-theme';
 import { useToastTimeout } from '@/hooks/ui/use-toast-timeout';
 import { ViewportContext, type ViewportSize } from '@/hooks/ui/use-viewport';
 
-const SCREEN_SLOTS: ScreenSlots = { toast: <ScreenToast /> };
+const SCREEN_SLOTS: ScreenSlots = { status: <TimerCountdowns />, toast: <ScreenToast /> };
 
 type Props = { children: ReactNode };
 

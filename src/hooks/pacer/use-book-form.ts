@@ -47,7 +47,9 @@ export function useBookForm(book: Book | undefined): BookForm {
       ? getLengthError(title, MAX_BOOK_TITLE_LENGTH)
       : t('pacer.books.form.titleRequired'),
     author: getLengthError(author, MAX_BOOK_AUTHOR_LENGTH),
-    pageCount: isPageCountValid ? undefined : t('pacer.pageError', PAGE_COUNT_RANGE),
+    pageCount: isPageCountValid
+      ? undefined
+      : t('pacer.books.form.pageCountError', PAGE_COUNT_RANGE),
     currentPage: currentPage ? undefined : t('pacer.pageError', pageRange),
   };
   const isValid = currentPage !== null && !Object.values(errors).some(Boolean);

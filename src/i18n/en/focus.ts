@@ -9,8 +9,7 @@ export const focus = {
   endsAt: 'Ends at {{time}}',
   setup: {
     duration: 'Minutes',
-    durationCaption_one: 'minute · ends at {{time}}',
-    durationCaption_other: 'minutes · ends at {{time}}',
+    durationCaption: 'min, until {{time}}',
     roundCaption_one: 'minute a round',
     roundCaption_other: 'minutes a round',
     presets: 'Quick lengths',

@@ -118,6 +118,7 @@ export const pacer = {
       titleRequired: 'Enter a title.',
       author: 'Author',
       pageCount: 'Number of pages',
+      pageCountError: 'Enter {{min}} to {{max}} pages.',
       currentPage: 'Current page',
       optional: 'Optional',
       cover: 'Cover photo',

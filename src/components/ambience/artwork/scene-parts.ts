@@ -1,8 +1,8 @@
 import type { Drawing } from '@/components/timers/artwork/shapes';
 
-export const SCENE_VIEW_BOX = { width: 170, height: 150 };
+export const SCENE_VIEW_BOX = { width: 170, height: 170 };
 
-/** The bottom third stays dark and plain, because the tile's name and controls cover it. */
+/** The lower part stays dark and plain, because the tile's name and controls cover it. */
 export type SoundScene = { gradient: [topColor: string, bottomColor: string]; drawing: Drawing };
 
 // The increments of the R2 sequence, which spreads points evenly without a visible grid.

@@ -41,7 +41,6 @@ export function FocusSessionRow({ session, speciesId, onPress }: Props): ReactNo
           <IconBadge symbol={moduleIcons.focus} color={moduleColors.focus} size={ICON_SIZE} />
         )
       }
-      hasChevron={false}
       onPress={isInProgress ? undefined : onPress}
     />
   );

@@ -41,6 +41,7 @@ export function BookDetail({ book, onDelete }: Props): ReactNode {
 
   return (
     <Screen
+      isSceneCalm
       header={
         <Header title={t('pacer.books.detailTitle')} fallbackHref="/books">
           <IconButton
@@ -73,13 +74,13 @@ export function BookDetail({ book, onDelete }: Props): ReactNode {
         {!isFinished && (
           <BlurSurface isPadded>
             <BookProgress book={book} />
+            <FinishBookButton bookId={book.id} />
           </BlurSurface>
         )}
         <BookFacts
           book={book}
           onOpenSessions={() => router.navigate({ pathname: '/sessions/reading', params })}
         />
-        {!isFinished && <FinishBookButton bookId={book.id} />}
       </ScrollContent>
       {isConfirmingDeletion && (
         <ConfirmationDialog

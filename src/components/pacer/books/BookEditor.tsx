@@ -60,6 +60,7 @@ export function BookEditor({ book }: Props): ReactNode {
         <SessionHeader title={t(book ? 'pacer.books.edit' : 'pacer.books.new')} onClose={goBack} />
       }
       footer={<Button label={t('common.save')} onPress={saveBook} />}
+      isSceneCalm
     >
       <ScrollContent>
         <TextField

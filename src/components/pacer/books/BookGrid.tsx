@@ -17,16 +17,16 @@ import { BookTile } from './BookTile';
 
 const PAGE_SIZE = 15;
 const MIN_COLUMN_WIDTH = 110;
-const MIN_LARGE_TEXT_COLUMN_WIDTH = 140;
+const MIN_WIDE_COLUMN_WIDTH = 140;
 
 type Props = { status: BookStatus };
 
 export function BookGrid({ status }: Props): ReactNode {
   const { t } = useTranslation();
-  const { contentWidth, isLargeText } = useViewport();
+  const { contentWidth, isLargeText, isTablet } = useViewport();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const books = useQuery(listBooks, status, limit);
-  const minColumnWidth = isLargeText ? MIN_LARGE_TEXT_COLUMN_WIDTH : MIN_COLUMN_WIDTH;
+  const minColumnWidth = isLargeText || isTablet ? MIN_WIDE_COLUMN_WIDTH : MIN_COLUMN_WIDTH;
   const columnCount = Math.max(2, Math.floor(contentWidth / minColumnWidth));
   const tileWidth = (contentWidth - (columnCount - 1) * spacing.md) / columnCount;
 

@@ -13,6 +13,7 @@ import { useViewport } from '@/hooks/ui/use-viewport';
 
 import { BookCover } from './BookCover';
 
+const COVER_WIDTH_TO_SCREEN_HEIGHT_RATIO = 0.14;
 const CONFETTI_ANIMATION = ZoomIn.duration(450);
 
 function buildSparkle(x: number, y: number, radius: number): string {
@@ -55,7 +56,7 @@ type Props = { book: Book };
 /** A large cover with the title and the author. A finished book is celebrated. */
 export function BookHero({ book }: Props): ReactNode {
   const { t } = useTranslation();
-  const coverWidth = useViewport().isCompact ? 88 : 124;
+  const coverWidth = Math.round(useViewport().height * COVER_WIDTH_TO_SCREEN_HEIGHT_RATIO);
   const isFinished = book.finishedAt !== null;
 
   return (

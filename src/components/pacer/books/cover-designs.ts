@@ -61,9 +61,12 @@ const SPINE: Drawing = {
 
 /** The same `title` always gets the same design. The two list lengths are coprime, so all pairs occur. */
 export function getCoverDesign(title: string): CoverDesign {
-  const checksum = [...title].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const hash = [...title].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 10_007,
+    0,
+  );
   return {
-    gradient: GRADIENTS[checksum % GRADIENTS.length] ?? GRADIENTS[0],
-    drawing: { ...MOTIFS[checksum % MOTIFS.length], ...SPINE },
+    gradient: GRADIENTS[hash % GRADIENTS.length] ?? GRADIENTS[0],
+    drawing: { ...MOTIFS[hash % MOTIFS.length], ...SPINE },
   };
 }

@@ -31,7 +31,6 @@ export function ReadingSessionRow({ session, onPress }: Props): ReactNode {
       }
       value={describeDuration(durationSec)}
       maxLineCount={2}
-      hasChevron={false}
       onPress={isInProgress ? undefined : onPress}
     />
   );
