@@ -16,7 +16,7 @@ test('keeps the sample data over a reload', async ({ page }) => {
 
   await page.reload();
 
-  await expect(page.getByRole('button', { name: 'Study, Continue flock 2 of 3' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Continue Cardiac drugs/ })).toBeVisible();
 });
 
 test('returns to a fresh install on Reset app', async ({ page }) => {

@@ -18,7 +18,7 @@ test('shows "3 flocks" for 45 cards with the slider at 20', () => {
 
 test('studies 5 cards in the last chunk', async () => {
   await pressControl('Flock 3, cards 41 to 45', 'radio');
-  await pressControl('Study');
+  await pressControl('Study flock 3');
 
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ max: 5 });
 });

@@ -61,12 +61,12 @@ export function seedSet({ database, now }, options = {}) {
     })
     .run();
 
-  cardOptions.forEach(({ srs, ...card }, position) => {
+  cardOptions.forEach(({ srs, stage = 'unstudied', ...card }, position) => {
     const row = {
       id: `${id}-card-${position + 1}`,
       setId: id,
       position,
-      stage: srs ? 'scheduled' : 'unstudied',
+      stage: srs ? 'scheduled' : stage,
       searchText: buildCardSearchText(card),
       ...timestamps,
       ...card,

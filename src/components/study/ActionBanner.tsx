@@ -11,6 +11,7 @@ import { icons, type IconSymbol } from '@/constants/icons';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useNameLineCount } from '@/hooks/library/use-name-line-count';
 import { useTheme } from '@/hooks/ui/use-theme';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 /** The padding, the circle and the arrow beside the labels. */
 const RESERVED_WIDTH = 124;
@@ -35,6 +36,8 @@ export function ActionBanner({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { accent } = useTheme();
+  const { isCompact } = useViewport();
+  const rowStyle = [styles.row, isCompact && styles.compactRow];
   const titleLineCount = useNameLineCount(title, RESERVED_WIDTH);
 
   const content = (
@@ -44,7 +47,7 @@ export function ActionBanner({
       </View>
       <View style={styles.labels}>
         <Text
-          variant="bodyStrong"
+          variant={isCompact ? 'button' : 'bodyStrong'}
           color={isPrimary ? colors.onAccent : undefined}
           numberOfLines={titleLineCount}
         >
@@ -67,13 +70,13 @@ export function ActionBanner({
     >
       {isPrimary ? (
         <View
-          style={[styles.row, styles.filledRow, { backgroundColor: accent, borderColor: accent }]}
+          style={[rowStyle, styles.filledRow, { backgroundColor: accent, borderColor: accent }]}
         >
           {content}
           <Icon symbol={icons.arrowRight} color={colors.onAccent} />
         </View>
       ) : (
-        <BlurSurface style={styles.row}>
+        <BlurSurface style={rowStyle}>
           {content}
           {isLocked ? (
             <ProBadge />
@@ -88,6 +91,7 @@ export function ActionBanner({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  compactRow: { gap: spacing.sm, padding: spacing.md },
   filledRow: { borderRadius: radii.panel, borderWidth: 1 },
   circle: {
     width: sizes.touchTarget,

@@ -60,7 +60,7 @@ export function CardFace({
           <Text variant="secondary">{previousExcerpt}</Text>
         </View>
       ) : null}
-      {context && <FittedSide side={context} emphasis="secondary" />}
+      {context && <FittedSide side={context} emphasis="secondary" answerSide={main} />}
       {context && <View style={styles.divider} />}
       {isAnswer && context ? (
         <Animated.View entering={ANSWER_ANIMATION} onLayout={scrollToAnswer}>

@@ -1,5 +1,6 @@
 import { createFolder } from './folders';
-import { createSet, findLastStudiedSet, findSet, updateSet } from './sets';
+import { listSetChoices } from './set-choices';
+import { createSet, findSet, moveSet, reorderSet, updateSet } from './sets';
 import { seedSet } from '../../../test/builders/library-builders';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
@@ -20,18 +21,38 @@ test('records the time of an update', async () => {
   expect(findSet(transaction.database, 'set-1')).toMatchObject({ name: 'Cells', updatedAt: 5000 });
 });
 
-test('finds the most recently studied set', async () => {
-  const transaction = await createTestTransaction();
-  seedSet(transaction, { id: 'set-1', lastStudiedAt: 1000 });
-  seedSet(transaction, { id: 'set-2', lastStudiedAt: 2000 });
-  seedSet(transaction, { id: 'set-3' });
+describe('order', () => {
+  /** Seeds the sets "first" and "second" in `folder-1`, and "other" in `folder-2`. */
+  async function seedReorderedSets() {
+    const transaction = await createTestTransaction();
+    seedSet(transaction, { id: 'second' });
+    seedSet(transaction, { id: 'first' });
+    seedSet(transaction, { id: 'other', folderId: 'folder-2', createdAt: 0 });
+    reorderSet(transaction, 'first', 'up');
+    return transaction;
+  }
 
-  expect(findLastStudiedSet(transaction.database).id).toBe('set-2');
-});
+  function listSetIds({ database }) {
+    return listSetChoices(database).map(({ id }) => id);
+  }
 
-test('finds no last studied set before any study', async () => {
-  const transaction = await createTestTransaction();
-  seedSet(transaction);
+  test('reorders a set within its folder', async () => {
+    expect(listSetIds(await seedReorderedSets())).toEqual(['first', 'second', 'other']);
+  });
 
-  expect(findLastStudiedSet(transaction.database)).toBeUndefined();
+  test('appends a new set', async () => {
+    const transaction = await seedReorderedSets();
+
+    createSet(transaction, 'folder-1', 'Enzymes');
+
+    expect(listSetIds(transaction)).toEqual(['first', 'second', 'id-1', 'other']);
+  });
+
+  test('appends a moved set', async () => {
+    const transaction = await seedReorderedSets();
+
+    moveSet(transaction, 'first', 'folder-2');
+
+    expect(listSetIds(transaction)).toEqual(['second', 'other', 'first']);
+  });
 });

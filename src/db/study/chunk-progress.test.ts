@@ -1,20 +1,24 @@
-import { isChunkFinished } from './chunk-progress';
-import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { getChunkMasteryCounts } from './chunk-progress';
+import {
+  buildCards,
+  KNOWN_CARD,
+  MISSED_CARD,
+  seedSet,
+} from '../../../test/builders/library-builders';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
-test.each([
-  ['only studied cards', 0, true],
-  ['one unstudied card', 1, false],
-  ['only scheduled cards', 2, true],
-])('checks a chunk with %s', async (_, chunkIndex, isExpectedFinished) => {
+test('counts the levels of one chunk without its suspended cards', async () => {
   const transaction = await createTestTransaction();
   seedSet(transaction, {
     cards: [
-      ...buildCards(9, { stage: 'studied' }),
-      ...buildCards(1),
-      ...buildCards(2, { srs: {} }),
+      ...buildCards(6, KNOWN_CARD),
+      ...buildCards(2, MISSED_CARD),
+      ...buildCards(1, { isSuspended: true }),
+      ...buildCards(4),
     ],
   });
 
-  expect(isChunkFinished(transaction.database, 'set-1', chunkIndex, 5)).toBe(isExpectedFinished);
+  const counts = getChunkMasteryCounts(transaction.database, 'set-1', 1, 5);
+
+  expect(counts).toEqual({ known: 1, learning: 2, new: 1 });
 });

@@ -26,10 +26,12 @@ function speakWithVoice(text: string, voice: Voice): Promise<SpeechResult> {
 
 export function createExpoSpeech(listVoices: () => Promise<Voice[]> = listDeviceVoices): Speech {
   let stopCount = 0;
+  let isEngineStarted = false;
 
   function stopSpeaking(): void {
     stopCount += 1;
-    void ExpoSpeech.stop();
+    // On Android any call starts the speech engine, which most sessions never need.
+    if (isEngineStarted) void ExpoSpeech.stop();
   }
 
   return {
@@ -39,6 +41,7 @@ export function createExpoSpeech(listVoices: () => Promise<Voice[]> = listDevice
     },
     async speakText(text, languageTag) {
       stopSpeaking();
+      isEngineStarted = true;
       const initialStopCount = stopCount;
       const voice = selectVoice(await listVoices(), languageTag);
       if (stopCount !== initialStopCount) return 'stopped';

@@ -33,6 +33,7 @@ export function ActionTiles({ tiles, isDisabled }: Props): ReactNode {
               color={isDisabled ? colors.textSecondary : color}
               maxFontSizeMultiplier={isLargeText ? 1.5 : 1}
               isCentered
+              style={isCompact && styles.compactLabel}
             >
               {label}
             </Text>
@@ -46,6 +47,7 @@ export function ActionTiles({ tiles, isDisabled }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   compactRow: { gap: spacing.xs },
+  compactLabel: { fontSize: 11 },
   cell: { flexGrow: 1, flexBasis: '20%' },
   wideCell: { flexBasis: '40%' },
   tile: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: 10 },

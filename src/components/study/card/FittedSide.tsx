@@ -35,13 +35,24 @@ function classifyLength({ text, media }: CardSide, contentWidth: number): TextLe
   return media.length > 0 ? 'medium' : 'short';
 }
 
-type Props = { side: CardSide; emphasis?: Emphasis };
+function isShort(length: TextLength): boolean {
+  return length === 'term' || length === 'short';
+}
+
+type Props = {
+  side: CardSide;
+  emphasis?: Emphasis;
+  /** The side under this one. When it is long, a short `side` takes its size and alignment. */
+  answerSide?: CardSide;
+};
 
 /** One side of a card. Short text is large and centered; long text is smaller and left-aligned. */
-export function FittedSide({ side, emphasis = 'primary' }: Props): ReactNode {
+export function FittedSide({ side, emphasis = 'primary', answerSide = side }: Props): ReactNode {
   const { contentWidth, isTablet } = useViewport();
   const deviceScale = isTablet ? TABLET_SCALE : 1;
-  const length = classifyLength(side, contentWidth / deviceScale);
+  const ownLength = classifyLength(side, contentWidth / deviceScale);
+  const answerLength = classifyLength(answerSide, contentWidth / deviceScale);
+  const length = isShort(ownLength) && !isShort(answerLength) ? answerLength : ownLength;
   const variant = TEXT_VARIANTS[emphasis][length];
   const { fontSize, lineHeight } = textVariants[variant];
   const scale = Math.min(
@@ -55,7 +66,7 @@ export function FittedSide({ side, emphasis = 'primary' }: Props): ReactNode {
         side={side}
         variant={variant}
         color={emphasis === 'secondary' ? colors.textSecondary : colors.text}
-        isCentered={length === 'term' || length === 'short'}
+        isCentered={isShort(length)}
         style={[
           { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
           variant === 'title' && { fontFamily: fonts.bold, lineHeight: 1.3 * fontSize * scale },

@@ -1,0 +1,95 @@
+import { countAllCards, listCards } from '@/db/cards/cards';
+import { updateNote } from '@/db/cards/update-note';
+import { findSet } from '@/db/library/sets';
+import { moveCardsToTrash } from '@/db/trash/move-to-trash';
+
+import { setReverseCards } from './set-reverse-cards';
+import { buildCards, KNOWN_CARD, seedSet } from '../../../test/builders/library-builders';
+import { startTestRuntime } from '../../../test/support/test-runtime';
+
+function startApp(cards) {
+  return startTestRuntime({ seed: (transaction) => seedSet(transaction, { cards }) });
+}
+
+async function addReverseCards(cards) {
+  const runtime = await startApp(cards);
+  await setReverseCards(runtime, 'set-1', true);
+  return runtime;
+}
+
+test('appends reverse cards that start as new', async () => {
+  const { database } = await addReverseCards(buildCards(2, { ...KNOWN_CARD, srs: {} }));
+
+  expect(listCards(database, 'set-1', 10, 2)).toMatchObject([
+    { kind: 'reverse', front: 'Question 1', position: 2, stage: 'unstudied', masteryLevel: 'new' },
+    { kind: 'reverse', front: 'Question 2', position: 3 },
+  ]);
+});
+
+test('links a reverse card to its source for editing', async () => {
+  const { database, commit } = await addReverseCards(buildCards(1));
+
+  commit((transaction) => updateNote(transaction, 'set-1-card-1', { front: 'owl', back: 'búho' }));
+
+  expect(listCards(database, 'set-1', 10)).toMatchObject([{ back: 'búho' }, { back: 'búho' }]);
+});
+
+test.each([
+  ['a one-sided card', { back: '' }, 1],
+  ['a cloze card', { kind: 'cloze' }, 1],
+  ['a card with only a picture on its back', { back: '', backMedia: ['owl.jpg'] }, 2],
+])('makes %s into the right number of cards', async (_, card, expectedCount) => {
+  const { database } = await addReverseCards(buildCards(1, card));
+
+  expect(countAllCards(database)).toBe(expectedCount);
+});
+
+test.each([
+  [1000, 2000],
+  [1001, 1001],
+])('leaves a free user who has %i cards with %i', async (cardCount, expectedCount) => {
+  const { database } = await addReverseCards(buildCards(cardCount));
+
+  expect(countAllCards(database)).toBe(expectedCount);
+});
+
+test('removes only the reverse cards', async () => {
+  const runtime = await addReverseCards(buildCards(1, KNOWN_CARD));
+
+  await setReverseCards(runtime, 'set-1', false);
+
+  expect(listCards(runtime.database, 'set-1', 10)).toMatchObject([{ masteryLevel: 'known' }]);
+});
+
+test('keeps a reverse card whose source was deleted', async () => {
+  const runtime = await addReverseCards(buildCards(1));
+  runtime.commit((transaction) => moveCardsToTrash(transaction, ['set-1-card-1']));
+
+  await setReverseCards(runtime, 'set-1', false);
+
+  expect(listCards(runtime.database, 'set-1', 10)).toMatchObject([{ kind: 'reverse' }]);
+});
+
+describe('after the disk fills between two batches', () => {
+  async function interruptJob() {
+    const runtime = await startApp(buildCards(600));
+    const { databaseFile } = runtime.services;
+    const unsubscribe = runtime.revisionStore.subscribe(() => databaseFile.failWrites());
+    await setReverseCards(runtime, 'set-1', true);
+    unsubscribe();
+    databaseFile.allowWrites();
+    return runtime;
+  }
+
+  test('leaves the flag off', async () => {
+    const { database } = await interruptJob();
+
+    expect(findSet(database, 'set-1').hasReverseCards).toBe(false);
+  });
+
+  test('adds only the missing cards on a retry', async () => {
+    const result = await setReverseCards(await interruptJob(), 'set-1', true);
+
+    expect(result).toEqual({ status: 'completed', cardCount: 100 });
+  });
+});
