@@ -1,5 +1,4 @@
 import { MAX_IMPORT_CARD_COUNT, MAX_NOTES_BYTES } from '../limits';
-import type { ParseResult } from './types';
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
@@ -8,10 +7,6 @@ export function isNotesTextTooLarge(text: string): boolean {
   if (text.length > MAX_NOTES_BYTES) return true;
   if (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_NOTES_BYTES) return false;
   return new TextEncoder().encode(text).length > MAX_NOTES_BYTES;
-}
-
-export function hasTooManyCards({ cards }: ParseResult): boolean {
-  return cards.length > MAX_IMPORT_CARD_COUNT;
 }
 
 /** Thrown by the parser at the first card past `MAX_IMPORT_CARD_COUNT`. */

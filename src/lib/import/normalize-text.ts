@@ -8,12 +8,17 @@ const CARRIAGE_RETURN = /\r\n?/g;
 /** A word processor's line or paragraph separator: U+2028. */
 const LINE_SEPARATOR = /[\v\u2028\u2029]/g;
 /**
- * A byte order mark, a zero-width space, a direction override or a noncharacter. Excludes U+200C
- * and U+200D, which are significant in Persian, Indic scripts and emoji.
+ * NUL, a soft hyphen, a BOM, a zero-width space, a direction override or a noncharacter.
+ * Excludes U+200C and U+200D, which are significant in Persian, Indic scripts and emoji.
  */
-const INVISIBLE_CHARACTER = /[\u200B\u202A-\u202E\u2060\u2066-\u2069\uFDD0-\uFDEF\uFEFF]/g;
+const INVISIBLE_CHARACTER = /[\0\u00AD\u200B\u202A-\u202E\u2060\u2066-\u2069\uFDD0-\uFDEF\uFEFF]/g;
 /** The space in French "Quoi ?". */
 const NO_BREAK_SPACE = /[\u00A0\u2007\u202F]/g;
+
+/** Any character of the three classes above, which most texts lack. */
+const CHARACTER_TO_NORMALIZE = new RegExp(
+  `[${[LINE_SEPARATOR, INVISIBLE_CHARACTER, NO_BREAK_SPACE].map(({ source }) => source.slice(1, -1)).join('')}]`,
+);
 
 export function normalizeLineEndings(text: string): string {
   return text.includes('\r') ? text.replace(CARRIAGE_RETURN, '\n') : text;
@@ -35,7 +40,9 @@ export function* splitLines(text: string, normalize: (text: string) => string): 
 }
 
 export function normalizeText(text: string): string {
-  return normalizeLineEndings(text)
+  const unixText = normalizeLineEndings(text);
+  if (!CHARACTER_TO_NORMALIZE.test(unixText)) return unixText;
+  return unixText
     .replace(INVISIBLE_CHARACTER, '')
     .replace(LINE_SEPARATOR, '\n')
     .replace(NO_BREAK_SPACE, ' ');

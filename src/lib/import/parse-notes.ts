@@ -1,4 +1,5 @@
 import type { ReaderContext } from './blocks/block';
+import { createBlockReader } from './blocks/create-block-reader';
 import { findAnswerKeyIndex } from './blocks/read-answer-key';
 import { addDraftCards } from './cards/add-draft-cards';
 import { assignTopics } from './cards/assign-topics';
@@ -48,7 +49,7 @@ function* addNotesCards(
     keyedNodeCount: 0,
     optionSearchIndex: 0,
   };
-  yield* buildOutline(context, lines.length);
+  yield* buildOutline(context, createBlockReader(context, lines), lines.length);
   const { nodes, markdownTables } = context;
   const title = findOutlineTitle(nodes);
   if (format === 'verse' && isMostlyUnnumbered(nodes)) {

@@ -61,3 +61,23 @@ describe('answer section', () => {
     expect(listBacks(`${QUESTION}\n\n${QUESTION}\n\nAnswers\n1. B`)).toEqual(['', '']);
   });
 });
+
+test('keeps lettered statements above checkboxes in the stem', () => {
+  const text = '## Q1. Which fly?\n\nA. Owl\nB. Emu\n\n- [x] Only A\n- [ ] Both';
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: 'Which fly?\nA. Owl\nB. Emu\nA) Only A\nB) Both', back: 'A) Only A' },
+  ]);
+});
+
+test('reads on after an option of several lines', () => {
+  expect(listBacks('Which adds 1?\n- [ ] x = 1\n      y = 2\n- [x] x++')).toEqual(['B) x++']);
+});
+
+test('reads a statement in a heading as a stem', () => {
+  expect(listBacks('### Owls hunt at night.\n\n- [x] Yes\n- [ ] No')).toEqual(['A) Yes']);
+});
+
+test('keeps the boxes of a to-do list', () => {
+  expect(listBacks('## Tasks\n- [x] Read\n- [ ] Revise')).toEqual(['[x] Read\n[ ] Revise']);
+});

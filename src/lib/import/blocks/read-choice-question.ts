@@ -1,5 +1,6 @@
 import {
   attachMedia,
+  findBlockEnd,
   getSourceRange,
   listLines,
   MAX_BLOCK_LINE_COUNT,
@@ -16,7 +17,12 @@ import {
   isIndentedBelow,
   type Line,
 } from '../lines/line';
-import { endsInPunctuation, isTitleText, startsInLowerCase } from '../lines/text-patterns';
+import {
+  endsInPunctuation,
+  isTitleText,
+  removeFinalColon,
+  startsInLowerCase,
+} from '../lines/text-patterns';
 import type { Block } from '../outline/outline-node';
 
 const MAX_STEM_LINE_COUNT = 12;
@@ -42,6 +48,13 @@ function findFirstOption(context: ReaderContext, index: number): number {
   return optionIndex < limit ? optionIndex : -1;
 }
 
+/** Lettered statements above checkboxes belong to the stem. Returns the index of the options. */
+function skipStatements(context: ReaderContext, listIndex: number): number {
+  const endIndex = findBlockEnd(context, listIndex, ({ kind }) => kind !== 'lettered');
+  const nextIndex = context.skipBlank(endIndex);
+  return context.getLine(nextIndex).kind === 'checkbox' ? nextIndex : listIndex;
+}
+
 function isNumberedOrLabelled({ number, label }: Line): boolean {
   return number !== null || label?.kind === 'question';
 }
@@ -60,7 +73,7 @@ function isOneStem([first, ...otherLines]: Line[]): boolean {
       ? first.label !== null || first.isQuestion
       : isNumberedOrLabelled(first);
   if (first.kind === 'heading' && !isMarked)
-    return first.number !== null && otherLines.length === 0;
+    return otherLines.every(({ kind, text }) => kind === 'code' || text === '');
   const isTitle =
     !isMarked && isTitleText(first.text) && !startsInLowerCase(otherLines[0]?.text ?? 'a');
   if (isTitle) return false;
@@ -73,7 +86,11 @@ function isOneStem([first, ...otherLines]: Line[]): boolean {
       line.kind === first.kind && line.kind !== 'text' && !isIndentedBelow(line, first);
     if (isBlockBoundary(line) || line.label || line.kind === 'checkbox' || isNewItem) return false;
     if (line.kind === 'numbered' && !isMarked) return false;
-    if (line.isAfterBlank && (!isMarked || (hasAsked && line.kind === 'text'))) return false;
+    if (
+      line.isAfterBlank &&
+      (!isMarked || (hasAsked && line.kind === 'text' && first.kind !== 'heading'))
+    )
+      return false;
     if (line.isQuestion && hasAsked && !previous.isQuestion) return false;
     hasAsked ||= line.isQuestion;
     previous = line;
@@ -154,8 +171,9 @@ export function readChoiceQuestion(
   line: Line,
   index: number,
 ): Block | null {
-  const optionIndex = findFirstOption(context, index);
-  if (optionIndex === -1) return null;
+  const listIndex = findFirstOption(context, index);
+  if (listIndex === -1) return null;
+  const optionIndex = skipStatements(context, listIndex);
   const stemLines = listLines(context, index, optionIndex);
   if (!isOneStem(stemLines)) return null;
   const { options, tickedIndexes, endIndex: optionEndIndex } = readOptions(context, optionIndex);
@@ -173,7 +191,7 @@ export function readChoiceQuestion(
     line.label !== null ||
     QUIZ_WORDING.test(stem) ||
     (line.number !== null && (isTicked || isAmongQuestions)) ||
-    (isTicked && isAmongQuestions);
+    (isTicked && (isAmongQuestions || !isTitleText(removeFinalColon(stem))));
   if (!isQuiz) return null;
 
   const card = {

@@ -23,8 +23,9 @@ export function getOptionIndex({ kind, marker, pair }: Line): number {
 
 function isOptionContinuation(line: Line, option: Line): boolean {
   if (line.kind === 'code') return true;
-  if (line.kind !== 'text' || line.isAfterBlank || line.label || line.pair) return false;
-  return isIndentedBelow(line, option) || (startsInLowerCase(line.text) && line.text.length > 1);
+  if (line.kind !== 'text' || line.isAfterBlank || line.label) return false;
+  if (isIndentedBelow(line, option)) return line.pair?.separator !== 'colon';
+  return !line.pair && startsInLowerCase(line.text) && line.text.length > 1;
 }
 
 function listMarkedIndexes(isMarked: boolean[]): number[] {

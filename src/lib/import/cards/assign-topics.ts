@@ -11,7 +11,10 @@ const MAX_TOPIC_DEPTH = 4;
 const COUNTER_HEADING = /^(?:(?:flash)?card|question|slide|page) #?\d+$/i;
 /** "Causes", "Key points": a heading that means nothing without the one above it. */
 const GENERIC_HEADING =
-  /^(?:(?:key|main|common|other|general|important|basic|clinical|diagnostic|nursing|medical|risk|side|adverse|vital) )?(?:overview|intro(?:duction)?|summary|definitions?|examples?|notes?|types?|causes?|signs(?: (?:and|&) symptoms)?|symptoms|diagnos\w+|treatments?|management|(?:dis)?advantages|pros|cons|benefits|features|characteristics|properties|functions?|uses|steps|process|effects|factors|points|terms|concepts|manifestations|complications|interventions|considerations|assessment|etiology|prevention|structure|techniques|methods?|challenges|examinations?|findings|components|elements|applications|limitations|rules|formulas?|results?|facts|details|basics|background|purpose|solution|proof|ideas)$/i;
+  /^(?:(?:key|main|common|other|general|important|basic|clinical|diagnostic|nursing|medical|risk|side|adverse|vital) )?(?:overview|intro(?:duction)?|summary|definitions?|examples?|notes?|types?|causes?|signs(?: (?:and|&) symptoms)?|symptoms|diagnos\w+|treatments?|management|(?:dis)?advantages|pros|cons|benefits|features|characteristics|properties|functions?|uses?|steps|process|effects|factors|points|terms|concepts|manifestations|complications|interventions|considerations|assessment|etiology|prevention|structure|techniques|methods?|challenges|examinations?|findings|components|elements|applications|limitations|rules|formulas?|results?|facts|details|basics|background|purpose|solution|proof|ideas)$/i;
+
+/** "They include", "There are two kinds" */
+const PRONOUN_START = /^(?:it|they|this|these|there|we) /i;
 
 /** A node that can be a topic. */
 type Ancestor = {
@@ -36,7 +39,9 @@ function createAncestor(
     name,
     line: node.line,
     parent,
-    needsParent: parent !== null && (parent.isOnlyTopic || GENERIC_HEADING.test(name)),
+    needsParent:
+      parent !== null &&
+      (parent.isOnlyTopic || GENERIC_HEADING.test(name) || PRONOUN_START.test(name)),
     isOnlyTopic:
       node.line.headingLevel === null &&
       card.back === '' &&

@@ -33,6 +33,7 @@ function convertPointToSegment(line: Line, draft: Draft, hasSeveralPoints: boole
       : line.text;
   if (
     draft.role === 'item' ||
+    line.kind === 'checkbox' ||
     (hasSeveralPoints && (line.kind === 'numbered' || line.kind === 'lettered'))
   ) {
     text = getTextWithMarker(line);
@@ -108,6 +109,11 @@ export function hasFinalBack({ node, role, card, points }: Draft): boolean {
 /** Joins the back and the points of `draft`, in several parts if they are too much for one card. */
 export function splitBack(draft: Draft): BackPart[] {
   const { card, points } = draft;
+  const onlyPoint = points.length === 1 && card.back === '' ? points[0] : undefined;
+  if (onlyPoint && onlyPoint.text.length <= MAX_PART_LENGTH) {
+    return [{ back: convertPointToSegment(onlyPoint, draft, false).text, lines: points }];
+  }
+
   const textCount = points.filter(({ text }) => text !== '').length;
   const hasSeveralPoints = textCount > (card.back ? 0 : 1);
   const segments = points.map((line) => convertPointToSegment(line, draft, hasSeveralPoints));

@@ -12,6 +12,8 @@ const NOTES_LANGUAGE = /^(?:markdown|md|ad-\w+)$/i;
 /** The source of a diagram or a query: "mermaid". */
 const DIAGRAM_LANGUAGE =
   /^(?:mermaid|dataview(?:js)?|plantuml|tikz|desmos-graph|compressed-json|toc|table-of-contents)$/i;
+/** `<iframe width="560"`, whose attributes go on in the next line. */
+const UNFINISHED_TAG = /^<(?:iframe|img|video|div|svg)\b[^<>]*$/i;
 /** "tags: [biology]" */
 const FRONT_MATTER_PROPERTY = /^[\w -]{1,40}:(?: |$)/;
 /** `title: "Cells"`, capturing the value. */
@@ -111,6 +113,7 @@ export function readFencedBlock(sourceLines: string[], startIndex: number): Fenc
   if (content.split('$$').length % 2 === 0) return readFormulaBlock(sourceLines, startIndex, '$$');
   if (content === '\\[') return readFormulaBlock(sourceLines, startIndex, '\\]');
   if (content === '%%') return readComment(sourceLines, startIndex, '%%');
+  if (UNFINISHED_TAG.test(content)) return readComment(sourceLines, startIndex, '>');
   const opensComment = content.startsWith('<!--') && !content.includes('-->');
   return opensComment ? readComment(sourceLines, startIndex, '-->') : null;
 }

@@ -27,8 +27,8 @@ export const LITERAL_SPAN = joinPatterns([
 
 /** "<!-- todo -->", "%% todo %%" */
 const COMMENT = /<!--[^<>]*-->|%%[^%]+%%/;
-/** "[^1]" */
-const FOOTNOTE_MARK = /\[\^[\w-]{1,20}\]/;
+/** "[^1]", or the citation "[[source](https://example.org)]". */
+const FOOTNOTE_MARK = /\[\^[\w-]{1,20}\]|\[\[[^[\]]+\]\(https?:[^()]+\)\]/;
 /** " ^summary", " {#intro}" or " #flashcard" at the end of a line. */
 const BLOCK_IDENTIFIER = /(?:^| )(?:\^[\w-]{4,30}|\{#[\w-]{1,60}\}|#(?:flash)?card)$/;
 /** "~~wrong~~" */
@@ -58,7 +58,7 @@ export const EMPHASIS_ELEMENT = /<(?:b|strong|mark)\b[^<>]*>([^<>]+)<\/(?:b|stro
 export const WRAPPER_TAG =
   /<\/?(?:a|aside|b|big|blockquote|center|code|details|div|em|font|h[1-6]|i|iframe|ins|kbd|li|mark|ol|p|pre|small|span|strong|summary|table|tbody|td|th|thead|tr|u|ul)(?: [^<>]*)?>/gi;
 /** "**term**", but not "2**3**2" or "a ** b ** c". */
-const ASTERISK_BOLD = /\*\*(?!(?<=\w\*\*)\d|(?<= \*\*) )(.{1,2000}?)\*\*(?!\*)/;
+const ASTERISK_BOLD = /\*\*(?!\*\*|(?<=\w\*\*)\d|(?<= \*\*) )(.{1,2000}?)\*\*(?!\*)/;
 /** "__Term__", but not "__init__". */
 const UNDERSCORE_BOLD = /__(?<!\w__)(?![a-z]+__| )([^_]+)__(?!\w)/;
 /** "==term==", but not "a == b == c". */

@@ -43,6 +43,17 @@ describe('tree', () => {
       [['', 'Owls', 'Their soft wing feathers break up the Airflow']],
     ],
     [
+      'gives a definition the code below it',
+      'len: counts items\n\n```\nlen(x)\n```',
+      [['', 'len', 'counts items\n\nlen(x)']],
+    ],
+    [
+      'leaves out a tag of several lines',
+      '# Owls\n<iframe\n  width="5">\nThey hunt.',
+      [['', 'Owls', 'They hunt.']],
+    ],
+    ['leaves out an empty bullet', '# Owls\n- Hunt\n-', [['', 'Owls', 'Hunt']]],
+    [
       'keeps lettered points out of quizzes',
       'Owls\na. Barn\nb. Tawny',
       [['', 'Owls', 'a. Barn\nb. Tawny']],

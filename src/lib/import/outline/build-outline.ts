@@ -5,51 +5,12 @@ import { findParent } from './find-parent';
 import { joinWrappedLines } from './join-wrapped-lines';
 import type { Block, OutlineNode } from './outline-node';
 import type { BlockReader, ReaderContext } from '../blocks/block';
-import { readAnswerKey } from '../blocks/read-answer-key';
-import { readChoiceQuestion } from '../blocks/read-choice-question';
-import { readCloze } from '../blocks/read-cloze';
-import { readQuestion } from '../blocks/read-question';
-import { readTableRow } from '../blocks/read-table-row';
 import { TooManyCardsError } from '../import-limits';
 import type { Line } from '../lines/line';
 import { splitSentences } from '../lines/split-sentences';
 import { endsInColon } from '../lines/text-patterns';
 import { getProgress, isStepEnd } from '../steps';
-import type { NoteFormat, ParsedCard, Steps } from '../types';
-import { readNumberedVerses } from '../verses/read-numbered-verses';
-import {
-  readCitedVerse,
-  readFootnoteSection,
-  readReferencedVerse,
-} from '../verses/read-referenced-verse';
-
-/** In order of precedence. A line that starts no block becomes an outline node of its own. */
-const READERS_BY_FORMAT: Record<NoteFormat, BlockReader[]> = {
-  auto: [
-    readCloze,
-    readAnswerKey,
-    readChoiceQuestion,
-    readFootnoteSection,
-    readNumberedVerses,
-    readReferencedVerse,
-    readQuestion,
-    readCitedVerse,
-  ],
-  qa: [readCloze, readAnswerKey, readChoiceQuestion, readQuestion],
-  list: [],
-  verse: [readFootnoteSection, readNumberedVerses, readReferencedVerse, readCitedVerse],
-};
-
-function readBlock(context: ReaderContext, line: Line, index: number): Block | null {
-  if (line.kind === 'tableRow') return readTableRow(context, line, index);
-  if (line.kind === 'code') return null;
-  const readers = READERS_BY_FORMAT[context.format];
-  let block: Block | null = null;
-  for (let position = 0; !block && position < readers.length; position++) {
-    block = readers[position]?.(context, line, index) ?? null;
-  }
-  return block;
-}
+import type { ParsedCard, Steps } from '../types';
 
 function addNode(
   context: ReaderContext,
@@ -96,7 +57,11 @@ function closeSection(context: ReaderContext): void {
 }
 
 /** Reads all lines into `context.nodes`. Throws as soon as they are certain to be too many cards. */
-export function* buildOutline(context: ReaderContext, sourceLineCount: number): Steps<void> {
+export function* buildOutline(
+  context: ReaderContext,
+  readBlock: BlockReader,
+  sourceLineCount: number,
+): Steps<void> {
   const readsNotes = context.format === 'auto' || context.format === 'qa';
   let cardCount = 0;
   let readCount = 0;
@@ -105,7 +70,8 @@ export function* buildOutline(context: ReaderContext, sourceLineCount: number): 
     if (line.kind === 'rule') closeSection(context);
     if (line.kind !== 'blank' && isStepEnd(++readCount))
       yield getProgress('outline', line.startIndex / sourceLineCount);
-    if (line.kind === 'blank' || line.kind === 'rule' || line.kind === 'link') {
+    const isEmptyBullet = line.text === '-';
+    if (line.kind === 'blank' || line.kind === 'rule' || line.kind === 'link' || isEmptyBullet) {
       index++;
       continue;
     }

@@ -44,6 +44,8 @@ function canListItemContain(item: Line, line: Line): boolean {
 /** A line that ends in a colon introduces the block below it, and a short line the list below it. */
 function canTextContain({ line: text, children, parent }: OutlineNode, line: Line): boolean {
   const lastChild = children[children.length - 1]?.line;
+  const isDefinition = text.pair !== null && !text.pair.isAmbiguous;
+  if (isDefinition && (line.kind === 'code' || line.text.startsWith('\\['))) return true;
   if (lastChild && line.isAfterBlank) return false;
   if (endsInColon(text.text)) {
     if (line.kind !== 'text') return true;
@@ -53,7 +55,8 @@ function canTextContain({ line: text, children, parent }: OutlineNode, line: Lin
     );
   }
   if (line.kind === 'text' || line.kind === 'link') return false;
-  if (text.pair && !text.pair.isAmbiguous) return !line.isAfterBlank;
+  if (isDefinition)
+    return !line.isAfterBlank || (line.kind === 'bullet' && text.emphasisRanges.length > 0);
   return isTitleText(text.text) || text.isQuestion || (!parent && !line.isAfterBlank);
 }
 

@@ -57,3 +57,9 @@ test('counts the media that an Anki text export only names', () => {
 
   expect(parseNotes(text, 'auto').missingMediaCount).toBe(2);
 });
+
+test('ignores a remark after a column name', () => {
+  const { cards } = parseNotes('Level\tWord (with article)\tMeaning\nA1\tdie Eule\towl', 'auto');
+
+  expect(cards).toMatchObject([{ front: 'die Eule', back: 'owl\nA1' }]);
+});

@@ -19,9 +19,16 @@ const LANGUAGE_NAME =
 /** "12", "12." */
 const ROW_NUMBER = /^\s*\d{1,6}\.?\s*$/;
 
+/** The "(with article)" of "Word (with article)". */
+const FINAL_REMARK = /\([^()]*\)\s*$/;
+
+function getColumnName(cell: string): string {
+  return cell.replace(FINAL_REMARK, '').trim();
+}
+
 /** Returns whether `cells` hold two column names or two language names. */
 export function isHeaderRow(cells: string[]): boolean {
-  const names = cells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim());
+  const names = cells.slice(0, MAX_COLUMN_COUNT).map(getColumnName);
   const countMatches = (pattern: RegExp): number =>
     names.filter((name) => pattern.test(name)).length;
   const sideCount = countMatches(FRONT_NAME) + countMatches(BACK_NAME);
@@ -74,7 +81,7 @@ export function describeTable(
   options: TableOptions = {},
 ): DetectedTable {
   const hasHeader = options.hasHeader ?? isHeaderDetected;
-  const names = hasHeader ? (rows[0] ?? []).map((cell) => cell.trim()) : [];
+  const names = hasHeader ? (rows[0] ?? []).map(getColumnName) : [];
   const cellCount = Math.min(MAX_COLUMN_COUNT, Math.max(0, ...rows.map((row) => row.length)));
   const labels = Array.from(
     { length: cellCount },
