@@ -19,7 +19,7 @@ import { addPartCards } from './verses/add-part-cards';
 const CSV_EXPORT_HEADER = /^\uFEFF?Front,Back(?:,Topic)?\r\n/;
 
 type Source = { text: string; lines: string[]; format: NoteFormat; options: ParseOptions };
-type Description = Required<Pick<ParseResult, 'table' | 'title' | 'canSplitListItems'>>;
+type Description = Pick<ParseResult, 'table' | 'title' | 'canSplitListItems' | 'canJoinListItems'>;
 
 /** Returns whether the verses among `nodes` hold less than a third of their text. */
 function isMostlyUnnumbered(nodes: OutlineNode[]): boolean {
@@ -57,19 +57,14 @@ function* addNotesCards(
     return {
       table: null,
       title: nodes[0]?.line.kind === 'heading' ? title : null,
-      canSplitListItems: false,
     };
   }
 
-  const { drafts, canSplitListItems } = yield* buildDrafts(
-    nodes,
-    format,
-    options.shouldSplitListItems ?? false,
-  );
+  const { drafts, ...listFlags } = yield* buildDrafts(nodes, format, options);
   yield* assignTopics(drafts);
   yield* addDraftCards(drafts, result);
   const table = markdownTables.length === 1 ? (markdownTables[0]?.layout ?? null) : null;
-  return { table, title, canSplitListItems };
+  return { table, title, ...listFlags };
 }
 
 /**
@@ -92,7 +87,6 @@ export function* parseNotesInSteps(
     ? {
         table: yield* addTableCards(table, { options: options.table, isVerbatim }, result),
         title: null,
-        canSplitListItems: false,
       }
     : yield* addNotesCards({ text, lines, format, options }, result);
 
@@ -101,6 +95,8 @@ export function* parseNotesInSteps(
   const skippedTitle = cards.length > 0 ? findSkippedTitle(skippedLines[0], lines) : null;
   if (skippedTitle !== null) skippedLines.shift();
   return {
+    canSplitListItems: false,
+    canJoinListItems: false,
     ...description,
     cards,
     skippedLines,

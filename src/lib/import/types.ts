@@ -30,6 +30,8 @@ export type ParseOptions = {
   table?: TableOptions;
   /** Whether "1. term - definition" gives the front "term" instead of "Item 1". */
   shouldSplitListItems?: boolean;
+  /** Whether a numbered list is the back of its heading's card instead of one card per item. */
+  shouldJoinListItems?: boolean;
 };
 
 export type DetectedTable = {
@@ -46,6 +48,8 @@ export type ParseResult = {
   table?: DetectedTable | null;
   /** Whether `ParseOptions.shouldSplitListItems` changes the cards. */
   canSplitListItems?: boolean;
+  /** Whether `ParseOptions.shouldJoinListItems` changes the cards. */
+  canJoinListItems?: boolean;
   title?: string | null;
   /** The number of pictures and sounds that the text names but that are not stored. */
   missingMediaCount?: number;
@@ -53,5 +57,3 @@ export type ParseResult = {
 
 /** Yields the completed fraction, from 0 to 1, after each short step and returns a `Result`. */
 export type Steps<Result> = Generator<number, Result, void>;
-
-export type Segment = LineRange & { card: ParsedCard | null };

@@ -12,7 +12,7 @@ const TICK =
   /^[✓✔✅]\uFE0F? *|(?:[✓✔✅]\uFE0F?|[([]correct(?: answer)?[)\]]| [-–—] correct|(?<=[a-z]{3}) \*)$/i;
 const TICKED_CHECKBOXES = ['[x]', '[X]', '☑', '☒'];
 
-export type OptionList = { options: string[]; tickedIndexes: number[]; endIndex: number };
+type OptionList = { options: string[]; tickedIndexes: number[]; endIndex: number };
 
 /** Returns 0 for the first lettered option, "A. Liver" or "A: Liver", 1 for the second, else -1. */
 export function getOptionIndex({ kind, marker, pair }: Line): number {

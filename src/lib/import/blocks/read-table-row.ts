@@ -17,6 +17,9 @@ const CELL_DELIMITER = /\|(?<!\\\|)(?![^[\]|]*\]\])/;
 const COMPARISON_CORNER =
   /^(?:(?:feature|aspect|characteristic|parameter|factor|attribute)s?|criteri(?:a|on)|property|basis)?$/i;
 
+/** A row of a table of contents: "| 12 | [What is a VM?](#what-is-a-vm) |". */
+const CONTENTS_ROW = /^[|\s\d.]*\[[^|]*\]\(#[^|()]*\)[|\s]*$/;
+
 function splitCells({ text }: Line): string[] {
   const hasInnerPipe = text.includes('\\|') || text.includes(']]');
   const cells = text.split(hasInnerPipe ? CELL_DELIMITER : '|');
@@ -97,7 +100,8 @@ export function readTableRow(context: ReaderContext, line: Line, index: number):
     if (table.layout.hasHeader) return readHeader(context, index);
   }
   const cells = splitCells(line);
-  const isStructure = isAlignmentRow(line.text) || !cells.some(hasText);
+  const isStructure =
+    isAlignmentRow(line.text) || !cells.some(hasText) || CONTENTS_ROW.test(line.text);
   if (isStructure) context.result.markUsed(line);
   const cards = isStructure ? [] : [buildCard(context, line, cells, table)];
   return { kind: 'tableRow', cards, endIndex: index + 1 };

@@ -1,10 +1,16 @@
-import { getNodeRole, isNumberedOutline, type NodeRole, type Siblings } from './node-role';
+import {
+  getNodeRole,
+  isNumberedOutline,
+  isPlainPoint,
+  type NodeRole,
+  type Siblings,
+} from './node-role';
 import { attachMedia } from '../blocks/block';
 import { getTextWithoutLabel, isFullyEmphasized, type Line } from '../lines/line';
 import { countWords, endsSentence, removeFinalColon } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
 import { getProgress, isStepEnd } from '../steps';
-import type { NoteFormat, ParsedCard, Steps } from '../types';
+import type { NoteFormat, ParsedCard, ParseOptions, Steps } from '../types';
 
 const MIN_CLOZE_WORD_COUNT = 4;
 
@@ -67,18 +73,29 @@ function createDraft(node: OutlineNode, role: NodeRole): Draft {
 export function* buildDrafts(
   nodes: OutlineNode[],
   format: NoteFormat,
-  shouldSplitListItems: boolean,
-): Steps<{ drafts: Draft[]; canSplitListItems: boolean }> {
+  { shouldSplitListItems, shouldJoinListItems }: ParseOptions,
+): Steps<{ drafts: Draft[]; canSplitListItems: boolean; canJoinListItems: boolean }> {
   const readsNotes = format === 'auto' || format === 'qa';
   const rootNodes = nodes.filter(({ parent }) => parent === null);
   const rootScope: Scope = {
     draft: null,
     parentRole: null,
+    hasPoint: false,
     isNumberedOutline: isNumberedOutline(rootNodes, null),
   };
   const scopes = new Map<OutlineNode, Scope>();
   const drafts: Draft[] = [];
   let canSplitListItems = false;
+  let canJoinListItems = false;
+
+  function applyListOptions({ line }: OutlineNode, scope: Scope): NodeRole {
+    const canSplit = line.pair?.isAmbiguous === false;
+    canSplitListItems ||= canSplit;
+    if (canSplit && shouldSplitListItems) return 'pair';
+    const canJoin = readsNotes && scope.draft !== null;
+    canJoinListItems ||= canJoin;
+    return canJoin && shouldJoinListItems ? 'point' : 'item';
+  }
 
   function addLooseNode(node: OutlineNode): boolean {
     const { line } = node;
@@ -98,11 +115,8 @@ export function* buildDrafts(
 
   function addOutlineNode(node: OutlineNode): void {
     const scope = (node.parent && scopes.get(node.parent)) ?? rootScope;
-    let role = getNodeRole(node, scope, format);
-    if (role === 'item' && node.line.pair?.isAmbiguous === false) {
-      canSplitListItems = true;
-      if (shouldSplitListItems) role = 'pair';
-    }
+    const defaultRole = getNodeRole(node, scope, format);
+    const role = defaultRole === 'item' ? applyListOptions(node, scope) : defaultRole;
     const isLoose =
       readsNotes &&
       !scope.draft &&
@@ -112,7 +126,8 @@ export function* buildDrafts(
 
     if (role === 'point') {
       if (readsNotes || scope.parentRole === 'item') scope.draft?.points.push(node.line);
-      if (node.children.length > 0) scopes.set(node, { ...scope, isNumberedOutline: true });
+      if (node.children.length > 0)
+        scopes.set(node, { ...scope, isNumberedOutline: true, hasPoint: true });
       return;
     }
     const draft = createDraft(node, role);
@@ -121,6 +136,7 @@ export function* buildDrafts(
     scopes.set(node, {
       draft,
       parentRole: role,
+      hasPoint: node.children.some(isPlainPoint),
       isNumberedOutline: isNumberedOutline(node.children, node),
     });
     // A question's answer is incomplete without the children that are cards of their own.
@@ -133,5 +149,5 @@ export function* buildDrafts(
     else addOutlineNode(node);
     if (isStepEnd(++nodeCount)) yield getProgress('drafts', nodeCount / nodes.length);
   }
-  return { drafts, canSplitListItems };
+  return { drafts, canSplitListItems, canJoinListItems };
 }

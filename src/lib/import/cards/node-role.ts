@@ -24,7 +24,13 @@ export type Siblings = {
   parentRole: NodeRole | null;
   /** Whether the numbered nodes are sections or points of an outline, not a list to memorize. */
   isNumberedOutline: boolean;
+  /** Whether any is a plain point. A question among points is rhetorical, so it is one too. */
+  hasPoint: boolean;
 };
+
+export function isPlainPoint({ line, card, children }: OutlineNode): boolean {
+  return !card && children.length === 0 && !line.isQuestion && line.pair?.isAmbiguous !== false;
+}
 
 function hasListChildren({ children }: OutlineNode): boolean {
   return children.some(({ line, card }) => card !== null || isListLine(line));
@@ -63,7 +69,7 @@ function isQuestion({ isQuestion: endsInMark, pair, label, text }: Line): boolea
   return endsInMark && (pair === null || label !== null || startsWithInterrogative(text));
 }
 
-function getLeafRole(line: Line, { parentRole }: Siblings): NodeRole {
+function getLeafRole(line: Line, { parentRole, hasPoint }: Siblings): NodeRole {
   const { pair } = line;
   const isHeading =
     line.kind === 'heading' || (line.headingLevel !== null && startsWithSectionLabel(line.text));
@@ -74,7 +80,7 @@ function getLeafRole(line: Line, { parentRole }: Siblings): NodeRole {
   }
   if (parentRole === 'question') return 'point';
   if (pair && (!pair.isAmbiguous || parentRole === null)) return 'pair';
-  return line.isQuestion && parentRole === null ? 'question' : 'point';
+  return line.isQuestion && !hasPoint ? 'question' : 'point';
 }
 
 function getBranchRole({ line }: OutlineNode, { parentRole }: Siblings): NodeRole {

@@ -18,7 +18,7 @@ const MAX_WRITTEN_BACK_LENGTH = 650;
 /** A point or a run of sentences. `line` is null for the back that the card's own line gave. */
 type Segment = { text: string; separator: string; isPoint: boolean; line: Line | null };
 
-export type BackPart = { back: string; lines: Line[] };
+type BackPart = { back: string; lines: Line[] };
 
 function convertPointToSegment(line: Line, draft: Draft, hasSeveralPoints: boolean): Segment {
   const isIndentedText =

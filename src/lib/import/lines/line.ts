@@ -25,7 +25,7 @@ export type Pair = {
 /** "Q1.", "Front:" or "Answer:" at the start of a line. */
 export type Label = { kind: 'question' | 'front' | 'answer'; text: string };
 
-export type LineKind =
+type LineKind =
   | 'text'
   | 'heading'
   | 'bullet'

@@ -103,6 +103,13 @@ test('keeps the pairs under a question in its answer', () => {
   ]);
 });
 
+test('lets an unanswered question among cards stand alone', () => {
+  expect(listCards('# Owl\n- Diet: voles\n- Call?')).toEqual([
+    ['Owl', 'Diet', 'voles'],
+    ['Owl', 'Call?', ''],
+  ]);
+});
+
 describe('topic', () => {
   test('gains an ancestor where two cards would look alike', () => {
     const text = '# Owl\n## Eggs\n- Colour: white\n# Robin\n## Eggs\n- Colour: blue';
@@ -158,6 +165,19 @@ describe('numbered lines', () => {
       ['Owls', 'Barn', 'pale'],
       ['Owls', 'Tawny', 'brown'],
     ]);
+  });
+
+  test('can be joined only under a heading', () => {
+    expect(parseNotes('1. Barn\n2. Tawny', 'auto').canJoinListItems).toBe(false);
+  });
+
+  test("join their heading's back with shouldJoinListItems", () => {
+    expect(
+      parseNotes('Owls\n1. Barn\n2. Tawny', 'auto', { shouldJoinListItems: true }),
+    ).toMatchObject({
+      cards: [{ front: 'Owls', back: '1. Barn\n2. Tawny' }],
+      canJoinListItems: true,
+    });
   });
 
   test('are terms if they start in bold under a Markdown heading', () => {

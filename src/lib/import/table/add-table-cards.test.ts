@@ -63,3 +63,7 @@ test('ignores a remark after a column name', () => {
 
   expect(cards).toMatchObject([{ front: 'die Eule', back: 'owl\nA1' }]);
 });
+
+test('makes no card of a table of contents', () => {
+  expect(parseNotes('| No. | Page |\n|-|-|\n| 1 | [Owls](#owls) |', 'auto').cards).toEqual([]);
+});
