@@ -40,7 +40,6 @@ test('round-trips through parseNotes', () => {
   const cell = fc.array(fragment, { maxLength: 6 }).map((fragments) =>
     fragments
       .join('')
-      .replace(/[ \t]*\n[ \t]*/g, '\n')
       .trim(),
   );
   const card = fc.record({ front: cell.filter((text) => text !== ''), back: cell });
@@ -51,4 +50,10 @@ test('round-trips through parseNotes', () => {
     }),
     { seed: 20270109, numRuns: 1000 },
   );
+});
+
+test('round-trips a cloze note with a topic', () => {
+  const notes = [{ front: '{{c1::if}} x:', back: '  a\n    b', topic: 'Python' }];
+
+  expect(parseNotes(formatCardsCsv(notes, true), 'auto').cards).toMatchObject(notes);
 });

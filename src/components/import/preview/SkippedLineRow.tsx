@@ -9,6 +9,7 @@ import { colors, spacing } from '@/constants/theme';
 import { useOpenNoteEditor } from '@/hooks/import/use-open-note-editor';
 import { createNoteGroup } from '@/lib/import/draft/corrections';
 import type { SkippedSource } from '@/lib/import/draft/preview';
+import { convertLineToCardText } from '@/lib/import/lines/classify-line';
 import { MAX_BACK_LENGTH, MAX_FRONT_LENGTH } from '@/lib/limits';
 
 /** A line can be megabytes long, and a native text view lays out even the part that it hides. */
@@ -22,6 +23,7 @@ export function SkippedLineRow({ source }: Props): ReactNode {
   const { t } = useTranslation();
   const openNoteEditor = useOpenNoteEditor();
   const { lineNumber, text, reason } = source.line;
+  const excerpt = text.slice(0, MAX_RENDERED_LENGTH);
   const reasonText = t(`importNotes.skipped.reasons.${reason}`, {
     maxFrontLength: MAX_FRONT_LENGTH,
     maxBackLength: MAX_BACK_LENGTH,
@@ -29,13 +31,13 @@ export function SkippedLineRow({ source }: Props): ReactNode {
 
   function makeCard(): void {
     const location = { group: createNoteGroup(source), noteIndex: 0 };
-    openNoteEditor(location, { front: text, back: '' });
+    openNoteEditor(location, { front: convertLineToCardText(text), back: '' });
   }
 
   return (
     <View style={styles.row}>
       <Text variant="secondary" color={colors.text} numberOfLines={3}>
-        {text.slice(0, MAX_RENDERED_LENGTH)}
+        {convertLineToCardText(excerpt) || excerpt}
       </Text>
       <View style={styles.footer}>
         <Text variant="footnote" color={colors.warning} style={styles.reason}>

@@ -20,6 +20,10 @@ function buildTextBox(text, topOffset) {
   return `<p:sp><p:spPr><a:xfrm><a:off y="${topOffset}"/></a:xfrm></p:spPr>${buildParagraph(text)}</p:sp>`;
 }
 
+function buildTitleSlide(title, subtitle) {
+  return buildShape('ctrTitle', buildParagraph(title)) + buildShape('subTitle', buildParagraph(subtitle));
+}
+
 function buildSlide(title, ...paragraphs) {
   return buildShape('body', ...paragraphs) + buildShape('title', buildParagraph(title));
 }
@@ -89,4 +93,14 @@ test('omits an image that every slide repeats', async () => {
   const slides = ['A', 'B', 'C'].map((title) => buildSlide(title) + PICTURE);
 
   expect(await readSlides(...slides)).toBe('## A\n\n## B\n\n## C');
+});
+
+test('omits the subtitle of a cover', async () => {
+  expect(await readSlides(buildTitleSlide('Heart', 'Dr. Lee'), buildSlide('Signs'))).toBe('# Heart\n\n## Signs');
+});
+
+test('keeps the subtitles of a deck of title slides', async () => {
+  const text = await readSlides(buildTitleSlide('nido', 'nest'), buildTitleSlide('ala', 'wing'));
+
+  expect(text).toBe('# nido\n\n- nest\n\n# ala\n\n- wing');
 });

@@ -21,6 +21,15 @@ function findLogoPartNames(slides: Slide[]): Set<string | undefined> {
   return new Set(logoGroups.map(([partName]) => partName));
 }
 
+/** The subtitle and the images of a cover name the author and the school, not the subject. */
+function omitCoverDetails(slides: Slide[]): Slide[] {
+  const [firstSlide, ...otherSlides] = slides;
+  // A deck of only title slides uses each subtitle as the answer to its title.
+  const hasCover = firstSlide?.isTitleSlide && otherSlides.some((slide) => !slide.isTitleSlide);
+  if (!hasCover) return slides;
+  return [{ ...firstSlide, subtitleItems: [], imagePartNames: [] }, ...otherSlides];
+}
+
 function formatSlides(slides: Slide[]): string {
   const logoPartNames = findLogoPartNames(slides);
   const blocks: string[][] = [];
@@ -33,10 +42,9 @@ function formatSlides(slides: Slide[]): string {
       previousTitle = title;
     }
     const imageItems = slide.imagePartNames
-      .filter((partName) => !slide.isTitleSlide && !logoPartNames.has(partName))
+      .filter((partName) => !logoPartNames.has(partName))
       .map((partName) => `- ${formatImageReference(partName)}`);
-    if (slide.subtitle !== '') blocks.push([slide.subtitle, '']);
-    blocks.push(slide.listItems, imageItems, slide.tableLines);
+    blocks.push(slide.subtitleItems, slide.listItems, imageItems, slide.tableLines);
   }
   return joinLines(blocks.flat());
 }
@@ -56,5 +64,5 @@ export async function readPptx(
     if (!slidePartName) throw new NotesFileError('damaged', `slide "${relationshipId}" is absent`);
     slides.push(await readSlide(officePackage, slidePartName));
   }
-  return [{ name: '', text: formatSlides(slides) }];
+  return [{ name: '', text: formatSlides(omitCoverDetails(slides)) }];
 }

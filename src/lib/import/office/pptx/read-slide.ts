@@ -13,7 +13,7 @@ import { readListItems, readText } from './read-text-body';
 export type Slide = {
   title: string;
   isTitleSlide: boolean;
-  subtitle: string;
+  subtitleItems: string[];
   listItems: string[];
   tableLines: string[];
   /** An image that is linked instead of embedded has no part name. */
@@ -64,15 +64,10 @@ export async function readSlide(
   const listElements = (name: string): XmlElement[] =>
     elements.filter((element) => element.name === name);
   const shapes = listElements('sp');
-  const readPlaceholders = (types: string[]): string =>
-    shapes
-      .filter((shape) => types.includes(getPlaceholderType(shape)))
-      .map(readText)
-      .join('\n')
-      .trim();
+  const listPlaceholders = (types: string[]): XmlElement[] => shapes.filter((shape) => types.includes(getPlaceholderType(shape)));
 
   const bodyShapes = shapes.filter((shape) => !NON_BODY_TYPES.includes(getPlaceholderType(shape)));
-  const placeholderTitle = readPlaceholders(TITLE_TYPES);
+  const placeholderTitle = listPlaceholders(TITLE_TYPES).map(readText).join(' ').trim();
   const titleBox = placeholderTitle === '' ? findTitleBox(bodyShapes) : undefined;
   const textBodies = bodyShapes.filter((shape) => shape !== titleBox);
   // The text of a SmartArt diagram is in a part of its own.
@@ -82,8 +77,8 @@ export async function readSlide(
 
   return {
     title: titleBox ? readText(titleBox) : placeholderTitle,
-    isTitleSlide: shapes.some((shape) => getPlaceholderType(shape) === 'ctrTitle'),
-    subtitle: readPlaceholders(['subTitle']),
+    isTitleSlide: listPlaceholders(['ctrTitle', 'subTitle']).length > 0,
+    subtitleItems: listPlaceholders(['subTitle']).flatMap(readListItems),
     listItems: textBodies.flatMap(readListItems),
     tableLines: listElements('tbl').flatMap(readTable),
     imagePartNames: listElements('pic').map((picture) =>
