@@ -55,3 +55,13 @@ test('scrolls to the card that is being typed', async ({ page }) => {
 
   await expect(page.getByRole('checkbox', { name: 'Include Roost' })).toBeInViewport();
 });
+
+test('shows the tabs again when typing is done', async ({ page }) => {
+  await openApp(page, { path: '/import' });
+  await page.getByRole('textbox', { name: 'Your notes' }).fill('nido - nest');
+  await page.setViewportSize({ width: 390, height: 460 });
+
+  await page.getByRole('button', { name: 'Done typing' }).click();
+
+  await expect(page.getByRole('radio', { name: '1 card' })).toBeVisible();
+});

@@ -213,6 +213,16 @@ describe('preview', () => {
     expect(getButton('Save 1 card')).toBeOnTheScreen();
   });
 
+  test('takes the front from a chosen column', async () => {
+    await renderWithNotes('A1,ave,bird\nA1,ala,wing');
+    await pressControl('Columns');
+
+    await selectRowOption('A1', 'Topic');
+    await pressControl('Show cards');
+
+    expect(getButton('ala, wing')).toBeOnTheScreen();
+  });
+
   test('includes a card once it has an answer', async () => {
     await renderWithNotes(`${NOTES}\n\nAntidote?`);
     await pressButtons([/^Antidote/, 'Add an answer']);

@@ -1,39 +1,34 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { spacing } from '@/constants/theme';
 import type { NotesInput } from '@/hooks/import/use-notes-input';
+import type { TypingLayout } from '@/hooks/import/use-typing-layout';
 
 import { FormatGuide } from './FormatGuide';
 import { ImportToolbar, type ImportView } from './ImportToolbar';
 import { NotesField } from './NotesField';
 import { PreviewList } from './preview/PreviewList';
 
-/** Only an open keyboard leaves less. The text box and the live cards then get all of it. */
-const MIN_HEIGHT_WITH_TOOLBAR = 330;
-const MIN_HEIGHT_WITH_PREVIEW = 170;
-
 type Props = {
   input: NotesInput;
+  layout: TypingLayout;
   hasText: boolean;
   view: ImportView;
   onChangeView: (view: ImportView) => void;
 };
 
 /** Shares the height between the toolbar, the text box and the cards. */
-export function ImportBody({ input, hasText, view, onChangeView }: Props): ReactNode {
-  const [height, setHeight] = useState(Infinity);
-  const isEditing = view === 'notes';
-  const hasToolbar = !isEditing || height >= MIN_HEIGHT_WITH_TOOLBAR;
-  const hasPreview = !isEditing || height >= MIN_HEIGHT_WITH_PREVIEW;
+export function ImportBody({ input, layout, hasText, view, onChangeView }: Props): ReactNode {
+  const { hasToolbar, hasPreview, measureBody, setIsTyping } = layout;
 
   return (
-    <View style={styles.body} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View style={styles.body} onLayout={measureBody}>
       <View style={!hasToolbar && styles.hidden}>
         <ImportToolbar view={view} onChangeView={onChangeView} />
       </View>
-      {isEditing && <NotesField onChangeText={input.editText} />}
+      {view === 'notes' && <NotesField onChangeText={input.editText} onChangeFocus={setIsTyping} />}
       <View style={[styles.preview, !hasPreview && styles.hidden]}>
         {hasText ? (
           <PreviewList isFiltered={view === 'flagged'} />

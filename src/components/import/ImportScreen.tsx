@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/buttons/Button';
 import { IconButton } from '@/components/ui/buttons/IconButton';
@@ -10,6 +11,7 @@ import { icons } from '@/constants/icons';
 import { useImportLifecycle, type ImportLink } from '@/hooks/import/use-import-lifecycle';
 import { useDraft } from '@/hooks/import/use-import-stores';
 import { useNotesInput } from '@/hooks/import/use-notes-input';
+import { useTypingLayout } from '@/hooks/import/use-typing-layout';
 
 import { ImportBody } from './ImportBody';
 import type { ImportView } from './ImportToolbar';
@@ -23,6 +25,8 @@ export function ImportScreen({ link }: Props): ReactNode {
   const [view, setView] = useState<ImportView>('notes');
   const input = useNotesInput((hasNewText) => setView(hasNewText ? 'cards' : 'notes'));
   const hasText = useDraft(({ notes }) => notes.text !== '');
+  const isSummarized = useDraft(({ notes }) => notes.isSummarized);
+  const layout = useTypingLayout(view === 'notes' && !isSummarized);
   useImportLifecycle(link, input);
 
   function openSavedSet(setId: string): void {
@@ -47,6 +51,13 @@ export function ImportScreen({ link }: Props): ReactNode {
             label={t('importNotes.openFile')}
             onPress={input.pickFile}
           />
+          {!layout.hasToolbar && (
+            <IconButton
+              symbol={icons.check}
+              label={t('importNotes.finishTyping')}
+              onPress={Keyboard.dismiss}
+            />
+          )}
         </Header>
       }
       footer={
@@ -57,7 +68,13 @@ export function ImportScreen({ link }: Props): ReactNode {
         )
       }
     >
-      <ImportBody input={input} hasText={hasText} view={view} onChangeView={setView} />
+      <ImportBody
+        input={input}
+        layout={layout}
+        hasText={hasText}
+        view={view}
+        onChangeView={setView}
+      />
       <NotesInputDialog input={input} />
     </Screen>
   );

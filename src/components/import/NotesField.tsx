@@ -11,10 +11,10 @@ import { moduleColors, sizes, spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
 import { useDraft } from '@/hooks/import/use-import-stores';
 
-type Props = { onChangeText: (text: string) => void };
+type Props = { onChangeText: (text: string) => void; onChangeFocus: (isFocused: boolean) => void };
 
 /** The text box, or a summary row for an Office file and for text that is too long for a box. */
-export function NotesField({ onChangeText }: Props): ReactNode {
+export function NotesField({ onChangeText, onChangeFocus }: Props): ReactNode {
   const { t } = useTranslation();
   const { text, fileName, isSummarized } = useDraft(({ notes }) => notes);
   const [height, setHeight] = useState<number>(sizes.buttonHeight);
@@ -41,6 +41,8 @@ export function NotesField({ onChangeText }: Props): ReactNode {
     <View
       key="textBox"
       style={[styles.container, styles.textBox]}
+      onFocus={() => onChangeFocus(true)}
+      onBlur={() => onChangeFocus(false)}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       <TextField

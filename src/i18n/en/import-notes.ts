@@ -9,6 +9,7 @@ export const importNotes = {
     cards_one: '{{count, number}} card',
     cards_other: '{{count, number}} cards',
   },
+  finishTyping: 'Done typing',
   paste: 'Paste',
   reading: 'Reading your file',
   parsing: 'Making cards…',

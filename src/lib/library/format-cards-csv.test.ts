@@ -37,11 +37,7 @@ test('round-trips through parseNotes', () => {
     'a', 'É', '学', '😀', 'Front', 'Back', '1. ', '3:16 ', '?', ' - ', ': ', ' ', '\t', '\n', '\n', '"',
     "'", ',', ';', '#', '#html:true', 'sep=;', '|', '|-|-|', '```', '**', '<br>', '=', '+', '-', '@',
   );
-  const cell = fc.array(fragment, { maxLength: 6 }).map((fragments) =>
-    fragments
-      .join('')
-      .trim(),
-  );
+  const cell = fc.array(fragment, { maxLength: 6 }).map((fragments) => fragments.join('').trim());
   const card = fc.record({ front: cell.filter((text) => text !== ''), back: cell });
 
   fc.assert(

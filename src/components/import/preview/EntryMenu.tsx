@@ -7,7 +7,6 @@ import { Sheet } from '@/components/ui/overlays/Sheet';
 import { icons } from '@/constants/icons';
 import { usePreview, useUpdateDraft } from '@/hooks/import/use-import-stores';
 import { useOpenNoteEditor } from '@/hooks/import/use-open-note-editor';
-import { removeClozeMarks } from '@/lib/cards/cloze';
 import { joinNoteToPrevious, removeCorrection, replaceNote } from '@/lib/import/draft/corrections';
 import type { ImportDraft } from '@/lib/import/draft/import-draft';
 import {
@@ -18,6 +17,7 @@ import {
   swapSides,
 } from '@/lib/import/draft/note-edits';
 
+import { describeFront } from './describe-front';
 import { SplitChoices } from './SplitChoices';
 
 type Props = { entryKey: string; onClose: () => void };
@@ -53,7 +53,7 @@ export function EntryMenu({ entryKey, onClose }: Props): ReactNode {
     );
   }
   return (
-    <Sheet title={removeClozeMarks(note.front) || t('importNotes.entry.picture')} onClose={onClose}>
+    <Sheet title={describeFront(note)} onClose={onClose}>
       <ListSection>
         <ListRow
           title={t(`importNotes.entry.${flag === 'noAnswer' ? 'addAnswer' : 'edit'}`)}
@@ -81,7 +81,7 @@ export function EntryMenu({ entryKey, onClose }: Props): ReactNode {
         {previousEntry && canJoinNotes(previousEntry.note, note) && (
           <ListRow
             title={t('importNotes.entry.join')}
-            subtitle={removeClozeMarks(previousEntry.note.front)}
+            subtitle={describeFront(previousEntry.note)}
             maxLineCount={2}
             symbol={icons.merge}
             hasChevron={false}

@@ -10,10 +10,12 @@ import { Text } from '@/components/ui/content/Text';
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useUpdateDraft } from '@/hooks/import/use-import-stores';
-import { removeClozeMarks } from '@/lib/cards/cloze';
 import { renderNoteText } from '@/lib/cards/render-card';
+import { getSpokenText } from '@/lib/cards/spoken-text';
 import { setInclusion } from '@/lib/import/draft/inclusion';
 import type { Entry } from '@/lib/import/draft/preview';
+
+import { describeFront } from './describe-front';
 
 const MAX_LINE_COUNT = 8;
 
@@ -29,8 +31,8 @@ export const EntryRow = memo(function EntryRow({
   const updateDraft = useUpdateDraft();
   const { key, note, flag, cardCount } = entry;
   const flagText = flag && t(`importNotes.flagged.${flag}`);
-  const frontText = removeClozeMarks(note.front) || t('importNotes.entry.picture');
-  const label = [frontText, note.back, flagText].filter(Boolean).join(', ');
+  const frontText = describeFront(note);
+  const label = [frontText, getSpokenText(note.back), flagText].filter(Boolean).join(', ');
 
   return (
     <View>

@@ -19,8 +19,7 @@ export type ListFormat = 'bullet' | 'decimal' | 'lowerLetter' | 'upperLetter';
  * A character that could start inline markup: "2*3", "a_b", "$5", "<b>", "&lt;", "==". A bullet
  * ("* a") and a pair separator ("a = b") keep their meaning for the parser.
  */
-const MARKUP_CHARACTER =
-  /[\\`$_]|\*(?! )|(?<=\S)\*|<(?=[a-z/!])|&(?=#?\w+;)|=(?==)|~(?=~)/gi;
+const MARKUP_CHARACTER = /[\\`$_]|\*(?! )|(?<=\S)\*|<(?=[a-z/!])|&(?=#?\w+;)|=(?==)|~(?=~)/gi;
 /** The bracket that would complete a link: "a[i](x)" or "a[b[i]]". `\]` would end a formula. */
 const LINK_BRACKET = /\](?=[(\]])/g;
 /** A first character that would start a heading, a quote or a table: "> 5 mmol/L". */

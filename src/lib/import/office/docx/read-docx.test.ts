@@ -175,9 +175,13 @@ test.each([
 });
 
 test('keeps a blank of underscores as a prompt', async () => {
-  const text = await readBody(buildWordParagraph('The ____ sets the pace.') + buildWordParagraph('SA node'));
+  const text = await readBody(
+    buildWordParagraph('The ____ sets the pace.') + buildWordParagraph('SA node'),
+  );
 
-  expect(parseNotes(text, 'auto').cards).toMatchObject([{ front: 'The ____ sets the pace.', back: 'SA node' }]);
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: 'The ____ sets the pace.', back: 'SA node' },
+  ]);
 });
 
 test('keeps text literal, however it is split over runs', async () => {

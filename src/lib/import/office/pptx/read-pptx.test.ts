@@ -21,7 +21,9 @@ function buildTextBox(text, topOffset) {
 }
 
 function buildTitleSlide(title, subtitle) {
-  return buildShape('ctrTitle', buildParagraph(title)) + buildShape('subTitle', buildParagraph(subtitle));
+  return (
+    buildShape('ctrTitle', buildParagraph(title)) + buildShape('subTitle', buildParagraph(subtitle))
+  );
 }
 
 function buildSlide(title, ...paragraphs) {
@@ -96,7 +98,9 @@ test('omits an image that every slide repeats', async () => {
 });
 
 test('omits the subtitle of a cover', async () => {
-  expect(await readSlides(buildTitleSlide('Heart', 'Dr. Lee'), buildSlide('Signs'))).toBe('# Heart\n\n## Signs');
+  expect(await readSlides(buildTitleSlide('Heart', 'Dr. Lee'), buildSlide('Signs'))).toBe(
+    '# Heart\n\n## Signs',
+  );
 });
 
 test('keeps the subtitles of a deck of title slides', async () => {

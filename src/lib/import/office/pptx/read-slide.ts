@@ -64,7 +64,8 @@ export async function readSlide(
   const listElements = (name: string): XmlElement[] =>
     elements.filter((element) => element.name === name);
   const shapes = listElements('sp');
-  const listPlaceholders = (types: string[]): XmlElement[] => shapes.filter((shape) => types.includes(getPlaceholderType(shape)));
+  const listPlaceholders = (types: string[]): XmlElement[] =>
+    shapes.filter((shape) => types.includes(getPlaceholderType(shape)));
 
   const bodyShapes = shapes.filter((shape) => !NON_BODY_TYPES.includes(getPlaceholderType(shape)));
   const placeholderTitle = listPlaceholders(TITLE_TYPES).map(readText).join(' ').trim();
