@@ -4,6 +4,7 @@ import { findAnswerKeyIndex } from './blocks/read-answer-key';
 import { addDraftCards } from './cards/add-draft-cards';
 import { assignTopics } from './cards/assign-topics';
 import { buildDrafts } from './cards/build-drafts';
+import { mergeRepeatedFronts } from './cards/merge-repeated-fronts';
 import { findOutlineTitle, findSkippedTitle } from './find-title';
 import { createLineStream, isAlignmentRow } from './lines/line-stream';
 import { normalizeLineEndings, normalizeText, splitLines } from './normalize-text';
@@ -61,6 +62,7 @@ function* addNotesCards(
   }
 
   const { drafts, ...listFlags } = yield* buildDrafts(nodes, format, options);
+  mergeRepeatedFronts(drafts);
   yield* assignTopics(drafts);
   yield* addDraftCards(drafts, result);
   const table = markdownTables.length === 1 ? (markdownTables[0]?.layout ?? null) : null;

@@ -4,6 +4,7 @@ import { getLinePrefix, measureIndent } from './markers';
 
 const MAX_CODE_LINE_COUNT = 2000;
 const MAX_OTHER_LINE_COUNT = 60;
+const MAX_SKIPPED_LINE_COUNT = 400;
 
 /** "```ts" or "> ~~~", capturing the fence and the language. */
 const CODE_FENCE = /^[\s>]*(?:[-*] )?(`{3,}|~{3}(?!~)) *([\w+#-]*)(?: [^`]*)?$/;
@@ -13,7 +14,9 @@ const NOTES_LANGUAGE = /^(?:markdown|md|ad-\w+)$/i;
 const DIAGRAM_LANGUAGE =
   /^(?:mermaid|dataview(?:js)?|plantuml|tikz|desmos-graph|compressed-json|toc|table-of-contents)$/i;
 /** `<iframe width="560"`, whose attributes go on in the next line. */
-const UNFINISHED_TAG = /^<(?:iframe|img|video|div|svg)\b[^<>]*$/i;
+const UNFINISHED_TAG = /^<(?:iframe|img|video|div)\b[^<>]*$/i;
+/** `<svg width="5">`, an element whose content is no text, capturing its name. */
+const NON_TEXT_ELEMENT = /^<(svg|style|script)(?: [^<>]*>?|>$)/;
 /** "tags: [biology]" */
 const FRONT_MATTER_PROPERTY = /^[\w -]{1,40}:(?: |$)/;
 /** `title: "Cells"`, capturing the value. */
@@ -100,8 +103,12 @@ function readFormulaBlock(
   return { endIndex, line: { ...classifyLine(source, startIndex), endIndex }, isStructure: false };
 }
 
-function readComment(sourceLines: string[], startIndex: number, fence: string): FencedBlock | null {
-  const endIndex = findFenceEnd(sourceLines, startIndex, fence, MAX_OTHER_LINE_COUNT);
+function readSkippedBlock(
+  sourceLines: string[],
+  startIndex: number,
+  fence: string,
+): FencedBlock | null {
+  const endIndex = findFenceEnd(sourceLines, startIndex, fence, MAX_SKIPPED_LINE_COUNT);
   return endIndex === -1 ? null : { endIndex, line: null, isStructure: false };
 }
 
@@ -112,8 +119,12 @@ export function readFencedBlock(sourceLines: string[], startIndex: number): Fenc
     return readCodeBlock(sourceLines, startIndex);
   if (content.split('$$').length % 2 === 0) return readFormulaBlock(sourceLines, startIndex, '$$');
   if (content === '\\[') return readFormulaBlock(sourceLines, startIndex, '\\]');
-  if (content === '%%') return readComment(sourceLines, startIndex, '%%');
-  if (UNFINISHED_TAG.test(content)) return readComment(sourceLines, startIndex, '>');
+  if (content === '%%') return readSkippedBlock(sourceLines, startIndex, '%%');
+  const tagName = NON_TEXT_ELEMENT.exec(content)?.[1];
+  if (tagName && content.includes(`</${tagName}>`))
+    return { endIndex: startIndex + 1, line: null, isStructure: false };
+  if (tagName) return readSkippedBlock(sourceLines, startIndex, `</${tagName}>`);
+  if (UNFINISHED_TAG.test(content)) return readSkippedBlock(sourceLines, startIndex, '>');
   const opensComment = content.startsWith('<!--') && !content.includes('-->');
-  return opensComment ? readComment(sourceLines, startIndex, '-->') : null;
+  return opensComment ? readSkippedBlock(sourceLines, startIndex, '-->') : null;
 }

@@ -40,7 +40,7 @@ export const ANNOTATION = joinPatterns([COMMENT, FOOTNOTE_MARK, BLOCK_IDENTIFIER
 /** "![heart](media:a1.png)", capturing the target. */
 const MARKDOWN_IMAGE = /!\[[^[\]]*\]\(((?:[^()]|\([^()]*\))*)\)/;
 /** "![[heart.png]]", `<img src="heart.png">`, "[sound:perro.mp3]" */
-const OTHER_EMBED = /!\[\[[^[\]]+\]\]|<img [^<>]*>|\[sound:[^[\]]+\]/;
+const OTHER_EMBED = /!\[\[[^[\]]+\]\]|<img (?:[^<>"]|"[^"]*")*>|\[sound:[^[\]]+\]/;
 
 export const MEDIA_EMBED = joinPatterns([MARKDOWN_IMAGE, OTHER_EMBED]);
 

@@ -110,6 +110,19 @@ test('lets an unanswered question among cards stand alone', () => {
   ]);
 });
 
+test('merges siblings with one front', () => {
+  expect(listCards('# Nest box\n- Pro: dry\n- Con: small\n- Pro: safe')).toEqual([
+    ['Nest box', 'Pro', '• dry\n• safe'],
+    ['Nest box', 'Con', 'small'],
+  ]);
+});
+
+test('leaves out an inline drawing', () => {
+  expect(listCards('# Owls\n<svg width="5">\n<path d="M 1 2"/>\n</svg>\nThey hunt.')).toEqual([
+    ['', 'Owls', 'They hunt.'],
+  ]);
+});
+
 describe('topic', () => {
   test('gains an ancestor where two cards would look alike', () => {
     const text = '# Owl\n## Eggs\n- Colour: white\n# Robin\n## Eggs\n- Colour: blue';

@@ -1,0 +1,56 @@
+import type { Draft } from './build-drafts';
+import type { Line } from '../lines/line';
+import type { OutlineNode } from '../outline/outline-node';
+
+/** Siblings with one front are near each other, so only this many earlier cards are compared. */
+const SEARCH_DRAFT_COUNT = 8;
+
+function canMerge({ node, role }: Draft): boolean {
+  return node.parent !== null && (role === 'pair' || role === 'parent');
+}
+
+function hasSameBack(first: Draft, second: Draft): boolean {
+  return first.card.back === second.card.back && first.points[0]?.text === second.points[0]?.text;
+}
+
+function findTwin(drafts: Draft[], front: string, parent: OutlineNode | null): Draft | null {
+  for (
+    let index = drafts.length - 1;
+    index >= 0 && index >= drafts.length - SEARCH_DRAFT_COUNT;
+    index--
+  ) {
+    const draft = drafts[index];
+    if (draft?.card.front === front && draft.node.parent === parent && canMerge(draft))
+      return draft;
+  }
+  return null;
+}
+
+/** Empties the back of `draft`, and returns it as points. */
+function takePoints(draft: Draft): Line[] {
+  const { node, card, points } = draft;
+  const backLine: Line = { ...node.line, kind: 'bullet', text: card.back };
+  card.back = '';
+  delete card.backMedia;
+  draft.points = [];
+  return [backLine, ...points];
+}
+
+/**
+ * Moves the back of "Pro: cheap" to its sibling "Pro: fair", since no student could tell the two
+ * fronts apart. The emptied draft gives no card. Exact repeats stay, for the preview to flag.
+ */
+export function mergeRepeatedFronts(drafts: Draft[]): void {
+  const earlierDrafts: Draft[] = [];
+  for (const draft of drafts) {
+    const twin = canMerge(draft)
+      ? findTwin(earlierDrafts, draft.card.front, draft.node.parent)
+      : null;
+    if (!twin || hasSameBack(twin, draft)) {
+      earlierDrafts.push(draft);
+      continue;
+    }
+    if (twin.card.back !== '') twin.points = takePoints(twin);
+    for (const point of takePoints(draft)) twin.points.push(point);
+  }
+}
