@@ -10,6 +10,7 @@ import { icons } from '@/constants/icons';
 import { colors, radii, spacing } from '@/constants/theme';
 import { renderNoteText } from '@/lib/cards/render-card';
 import { getMediaKind } from '@/lib/media/media-file-name';
+import { collapseWhitespace } from '@/lib/search/normalize-search-text';
 import type { SampleNote } from '@/stores/anki/read-sample-notes';
 
 const THUMBNAIL_SIZE = 56;
@@ -43,7 +44,8 @@ type Props = { note: SampleNote };
 
 export function SampleCard({ note }: Props): ReactNode {
   const { t } = useTranslation();
-  const { front, back } = note.content;
+  const front = collapseWhitespace(note.content.front);
+  const back = collapseWhitespace(note.content.back);
   const badges = listBadges(note, t);
 
   return (
@@ -66,7 +68,7 @@ export function SampleCard({ note }: Props): ReactNode {
       {note.thumbnailUri && (
         <Image
           source={{ uri: note.thumbnailUri }}
-          alt={t('anki.samples.image')}
+          accessibilityLabel={t('anki.samples.image')}
           cachePolicy="none"
           style={styles.thumbnail}
         />
