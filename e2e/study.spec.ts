@@ -69,6 +69,15 @@ test('a flip turns the prompt out of view', async ({ page }) => {
   await expect(page.getByText('Question 1')).toBeHidden();
 });
 
+test('a tap turns a flipped card back', async ({ page }) => {
+  await openStudy(page, { options: { isFlipMode: true } });
+  await page.getByRole('button', { name: 'Reveal' }).click();
+
+  await page.getByText('Answer 1').click();
+
+  await expect(page.getByText('Question 1')).toBeVisible();
+});
+
 test('a 4,000-character answer scrolls to its end', async ({ page }) => {
   await openStudy(page, { cards: [{ front: 'Essay', back: buildLongText(4000) }] });
   await page.getByText('Essay').click();

@@ -1,5 +1,3 @@
-import { srsStates } from '@/db/schema/library';
-
 import { findCard, listCards } from './cards';
 import { insertCards } from './insert-cards';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
