@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { redirectSystemPath } from '@/app/+native-intent';
@@ -182,7 +182,13 @@ describe('preview', () => {
       [/^ala/, 'Split in two', /^Split here/],
       'ala (2/2), brim',
     ],
-    ['swaps a table', 'nido,nest\nala,wing', ['Swap all sides'], 'nest, nido'],
+    ['swaps a table', 'nido,nest\nala,wing', ['Swap table sides'], 'nest, nido'],
+    [
+      'joins a numbered list',
+      '## Steps\n1. Assess\n2. Plan',
+      ['One card for each list'],
+      /^Steps, 1\. Assess/,
+    ],
     [
       'splits a list into terms',
       '1. nido - nest\n2. ala - wing',
@@ -217,7 +223,7 @@ describe('preview', () => {
     await renderWithNotes('A1,ave,bird\nA1,ala,wing');
     await pressControl('Columns');
 
-    await selectRowOption('A1', 'Topic');
+    await runAndSettle(() => fireEvent.press(screen.getAllByRole('radio', { name: 'Topic' })[0]));
     await pressControl('Show cards');
 
     expect(getButton('ala, wing')).toBeOnTheScreen();

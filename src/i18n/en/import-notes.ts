@@ -73,11 +73,14 @@ export const importNotes = {
     columns: 'Columns',
     column: 'Column {{number}}',
     header: 'First row is a header',
-    roles: { front: 'Front', back: 'Back', topic: 'Topic', unused: 'Leave out' },
+    roles: { front: 'Front', back: 'Back', topic: 'Topic', unused: 'Skip' },
     showCards: 'Show cards',
-    swapAll: 'Swap all sides',
-    splitListItems: 'Split into terms and definitions',
-    keepListItems: 'Keep as a numbered list',
+    swapAll: 'Swap table sides',
+    shouldSplitListItems: {
+      enable: 'Split into terms and definitions',
+      disable: 'Keep as a numbered list',
+    },
+    shouldJoinListItems: { enable: 'One card for each list', disable: 'One card for each item' },
   },
   entry: {
     picture: 'Picture',

@@ -142,6 +142,17 @@ describe('corrections', () => {
     expect(await saveSides()).toEqual(['nido|nest', 'pico|beak', 'ala|wing']);
   });
 
+  test('leaves an edited card outside a swapped table alone', async () => {
+    const { entries, parsedDraft } = await enterNotes(
+      'ala – wng\n\n| Word | Meaning |\n|---|---|\n| nido | nest |',
+    );
+    await updateDraft((draft) => replaceNote(draft, entries[0], [{ front: 'ala', back: 'wing' }]));
+
+    await updateDraft((draft) => swapAllSides(draft, parsedDraft.table.columns));
+
+    expect(await saveSides()).toEqual(['ala|wing', 'nest|nido']);
+  });
+
   test('swaps an edited card along with its table', async () => {
     const { entries, parsedDraft } = await enterNotes('nido,nest\nala,wng');
     await updateDraft((draft) => replaceNote(draft, entries[1], [{ front: 'ala', back: 'wing' }]));

@@ -33,36 +33,42 @@ function SheetOption(): ReactNode {
   );
 }
 
-function ListSplitOption(): ReactNode {
+const LIST_OPTION_SYMBOLS = {
+  shouldSplitListItems: icons.scissors,
+  shouldJoinListItems: icons.merge,
+};
+
+function ListOption({ name }: { name: keyof typeof LIST_OPTION_SYMBOLS }): ReactNode {
   const { t } = useTranslation();
   const updateDraft = useUpdateDraft();
-  const isSplit = useDraft(({ parseOptions }) => parseOptions.shouldSplitListItems);
+  const isEnabled = useDraft(({ parseOptions }) => parseOptions[name]);
 
-  function toggleSplit(): void {
+  function toggleOption(): void {
     updateDraft((draft) => ({
       ...draft,
-      parseOptions: { ...draft.parseOptions, shouldSplitListItems: !isSplit },
+      parseOptions: { ...draft.parseOptions, [name]: !isEnabled },
     }));
   }
 
   return (
     <Chip
-      label={t(`importNotes.options.${isSplit ? 'keepListItems' : 'splitListItems'}`)}
-      symbol={isSplit ? icons.list : icons.scissors}
-      color={isSplit ? undefined : moduleColors.study}
-      onPress={toggleSplit}
+      label={t(`importNotes.options.${name}.${isEnabled ? 'disable' : 'enable'}`)}
+      symbol={isEnabled ? icons.list : LIST_OPTION_SYMBOLS[name]}
+      color={isEnabled ? undefined : moduleColors.study}
+      onPress={toggleOption}
     />
   );
 }
 
 /** The chips that apply only to some notes. Each one edits the draft's `parseOptions` or `notes`. */
 export function FormatOptions(): ReactNode {
-  const { table, canSplitListItems } = usePreview().parsedDraft;
+  const { table, canSplitListItems, canJoinListItems } = usePreview().parsedDraft;
   const hasSheets = useDraft(({ notes }) => notes.sheets.length > 0);
   const options = [
     hasSheets && <SheetOption key="sheet" />,
     table && <TableOptions key="table" table={table} />,
-    canSplitListItems && <ListSplitOption key="listSplit" />,
+    canSplitListItems && <ListOption key="split" name="shouldSplitListItems" />,
+    canJoinListItems && <ListOption key="join" name="shouldJoinListItems" />,
   ].filter(Boolean);
 
   return options.length > 0 && <View style={styles.options}>{options}</View>;

@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/buttons/Button';
 import { Chip } from '@/components/ui/buttons/Chip';
+import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
 import { ListSection } from '@/components/ui/lists/ListSection';
-import { PickerRow } from '@/components/ui/lists/PickerRow';
+import { SectionCaption } from '@/components/ui/lists/SectionCaption';
 import { SwitchRow } from '@/components/ui/lists/SwitchRow';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { icons } from '@/constants/icons';
@@ -18,7 +20,7 @@ import {
 } from '@/lib/import/draft/table-columns';
 import type { DetectedTable, TableOptions as TableChanges } from '@/lib/import/types';
 
-const MAX_LISTED_COLUMN_COUNT = 40;
+const MAX_LISTED_COLUMN_COUNT = 26;
 const MAX_LABEL_LENGTH = 40;
 
 type Props = { table: DetectedTable };
@@ -29,6 +31,12 @@ export function TableOptions({ table }: Props): ReactNode {
   const updateDraft = useUpdateDraft();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { hasHeader, columnLabels, columns } = table;
+  const labels = columnLabels
+    .slice(0, MAX_LISTED_COLUMN_COUNT)
+    .map(
+      (label, index) =>
+        label.slice(0, MAX_LABEL_LENGTH) || t('importNotes.options.column', { number: index + 1 }),
+    );
   const roleOptions = COLUMN_ROLES.map((value) => ({
     value,
     label: t(`importNotes.options.roles.${value}`),
@@ -61,20 +69,17 @@ export function TableOptions({ table }: Props): ReactNode {
               onChange={(isOn) => updateTable({ hasHeader: isOn })}
             />
           </ListSection>
-          <ListSection>
-            {columnLabels.slice(0, MAX_LISTED_COLUMN_COUNT).map((label, index) => (
-              <PickerRow
-                key={index}
-                label={
-                  label.slice(0, MAX_LABEL_LENGTH) ||
-                  t('importNotes.options.column', { number: index + 1 })
-                }
+          {labels.map((label, index) => (
+            <View key={index}>
+              <SectionCaption title={label} />
+              <SegmentedControl
+                label={label}
                 options={roleOptions}
                 value={getColumnRole(columns, index)}
                 onChange={(role) => updateTable({ columns: assignColumnRole(table, index, role) })}
               />
-            ))}
-          </ListSection>
+            </View>
+          ))}
           <Button
             label={t('importNotes.options.showCards')}
             onPress={() => setIsSheetOpen(false)}

@@ -1,7 +1,7 @@
 import type { NoteDraft } from '@/lib/cards/card-content';
 
 import type { ImportDraft } from './import-draft';
-import { joinNotes } from './note-edits';
+import { canSwapSides, joinNotes, swapSides } from './note-edits';
 import type { Source } from './sources';
 
 /**
@@ -33,12 +33,17 @@ export function indexCorrections(
 
 export function createNoteGroup(source: Source, correction?: Correction): NoteGroup {
   const sourceNotes = source.kind === 'card' ? [source.note] : [];
-  const sourceTopic = sourceNotes[0]?.topic ?? '';
+  const { topic: sourceTopic = '', front: sourceFront = '', back } = sourceNotes[0] ?? {};
   if (!correction) {
-    return { sourceKeys: [source.key], notes: sourceNotes, sourceTopic, isCorrected: false };
+    const sourceKeys = [source.key];
+    return { sourceKeys, sourceFront, sourceTopic, notes: sourceNotes, isCorrected: false };
   }
-  const notes = correction.notes.map((note) => ({ ...note, topic: note.topic ?? sourceTopic }));
-  return { sourceKeys: correction.sourceKeys, notes, sourceTopic, isCorrected: true };
+  const isSwapped = sourceFront !== correction.sourceFront && back === correction.sourceFront;
+  const notes = correction.notes.map((note) => ({
+    ...(isSwapped && canSwapSides(note) ? swapSides(note) : note),
+    topic: note.topic ?? sourceTopic,
+  }));
+  return { sourceKeys: correction.sourceKeys, sourceFront, sourceTopic, notes, isCorrected: true };
 }
 
 /** Restores the parser's result for `sourceKeys`. */
@@ -50,12 +55,12 @@ export function removeCorrection(draft: ImportDraft, sourceKeys: string[]): Impo
 }
 
 function storeGroup(draft: ImportDraft, group: NoteGroup): ImportDraft {
-  const { sourceKeys, sourceTopic } = group;
+  const { sourceKeys, sourceFront, sourceTopic } = group;
   const notes = group.notes.map(({ topic = '', ...content }) =>
     topic === sourceTopic ? content : { ...content, topic },
   );
   const { corrections } = removeCorrection(draft, sourceKeys);
-  return { ...draft, corrections: [...corrections, { sourceKeys, notes }] };
+  return { ...draft, corrections: [...corrections, { sourceKeys, sourceFront, notes }] };
 }
 
 /** Replaces the note at a location with `newNotes`. */

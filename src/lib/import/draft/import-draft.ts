@@ -29,6 +29,7 @@ const parseOptionsSchema = v.object({
     }),
   ),
   shouldSplitListItems: v.optional(v.boolean()),
+  shouldJoinListItems: v.optional(v.boolean()),
 });
 
 const occlusionBoxSchema = v.object(
@@ -47,6 +48,8 @@ const noteDraftSchema = v.object({
 
 const correctionSchema = v.object({
   sourceKeys: v.array(v.string()),
+  /** The front of the first source, by which a later swap of its table is recognized. */
+  sourceFront: v.string(),
   notes: v.array(noteDraftSchema),
 });
 

@@ -8,10 +8,10 @@ export type Source = { key: string; lineIndex: number } & (
   { kind: 'card'; note: NoteDraft } | { kind: 'skippedLine'; line: SkippedLine }
 );
 
-/** Leaves out the topic, a generated number and the order of the sides, which other edits change. */
+/** Leaves out the topic, a generated number and the order of columns, which other edits change. */
 function getIdentity({ front, back, sequenceNumber }: ParsedCard): string {
   if (typeof sequenceNumber === 'number') return back;
-  return front < back ? `${front}\t${back}` : `${back}\t${front}`;
+  return `${front}\n${back}`.split('\n').sort().join('\n');
 }
 
 /** Merges the cards and the skipped lines of a parse in the order of the text. */

@@ -1,7 +1,6 @@
 import type { DetectedTable, TableColumns, TableOptions } from '@/lib/import/types';
 
 import type { ImportDraft } from './import-draft';
-import { canSwapSides, swapSides } from './note-edits';
 
 export const COLUMN_ROLES = ['front', 'back', 'topic', 'unused'] as const;
 
@@ -39,17 +38,10 @@ export function updateTableOptions(draft: ImportDraft, changes: TableOptions): I
   return { ...draft, parseOptions: { ...draft.parseOptions, table } };
 }
 
-/** Exchanges the front column with the first back column, and the sides of corrected cards too. */
+/** Exchanges the front column with the first back column. */
 export function swapAllSides(draft: ImportDraft, columns: TableColumns): ImportDraft {
   const [frontIndex, ...otherBackIndexes] = columns.backIndexes;
   if (frontIndex === undefined) return draft;
   const backIndexes = [columns.frontIndex, ...otherBackIndexes];
-  const corrections = draft.corrections.map(({ sourceKeys, notes }) => ({
-    sourceKeys,
-    notes: notes.map((note) => (canSwapSides(note) ? swapSides(note) : note)),
-  }));
-  return updateTableOptions(
-    { ...draft, corrections },
-    { columns: { ...columns, frontIndex, backIndexes } },
-  );
+  return updateTableOptions(draft, { columns: { ...columns, frontIndex, backIndexes } });
 }
