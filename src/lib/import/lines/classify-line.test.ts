@@ -9,6 +9,7 @@ test.each([
   ['\\*star\\* \\$5 \\<b\\> &#91;1&#93;', '*star* $5 <b> [1]'],
   ['1\\. no item', '1. no item'],
   ['`**kwargs` and $a_1 * b_1 * c$', '**kwargs and \\(a_1 * b_1 * c\\)'],
+  ['Owls hunt.\\', 'Owls hunt.'],
   ['$$x^2$$', '\\[x^2\\]'],
   ['~~five~~ four toes[^1]', 'four toes'],
 ])('converts %s', (source, expectedText) => {

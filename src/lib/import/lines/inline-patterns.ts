@@ -31,11 +31,19 @@ const COMMENT = /<!--[^<>]*-->|%%[^%]+%%/;
 const FOOTNOTE_MARK = /\[\^[\w-]{1,20}\]|\[\[[^[\]]+\]\(https?:[^()]+\)\]/;
 /** " ^summary", " {#intro}" or " #flashcard" at the end of a line. */
 const BLOCK_IDENTIFIER = /(?:^| )(?:\^[\w-]{4,30}|\{#[\w-]{1,60}\}|#(?:flash)?card)$/;
+/** Markdown's line break after a sentence: "It ends.\". The path "C:\" stays. */
+const HARD_LINE_BREAK = /\\(?<=[a-z]{2}[.,!?] ?\\)$/;
 /** "~~wrong~~" */
 const STRUCK_TEXT = /~~[^~]+~~ ?/;
 
 /** Markup that is removed together with its content. */
-export const ANNOTATION = joinPatterns([COMMENT, FOOTNOTE_MARK, BLOCK_IDENTIFIER, STRUCK_TEXT]);
+export const ANNOTATION = joinPatterns([
+  COMMENT,
+  FOOTNOTE_MARK,
+  BLOCK_IDENTIFIER,
+  HARD_LINE_BREAK,
+  STRUCK_TEXT,
+]);
 
 /** "![heart](media:a1.png)", capturing the target. */
 const MARKDOWN_IMAGE = /!\[[^[\]]*\]\(((?:[^()]|\([^()]*\))*)\)/;

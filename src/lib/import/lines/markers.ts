@@ -89,6 +89,8 @@ function hasAdjacentLetter(letter: string, sourceLines: string[], lineIndex: num
 }
 
 function moveTextToMarker(line: Line, length: number): void {
+  // The heading "(a)" has no other text.
+  if (line.kind === 'heading' && length === line.text.length) return;
   line.marker = line.text.slice(0, length).trimEnd();
   line.text = line.text.slice(length);
   line.mask = line.mask.slice(length);

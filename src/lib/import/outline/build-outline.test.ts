@@ -136,6 +136,10 @@ describe('topic', () => {
     ]);
   });
 
+  test('can be a heading that is only a letter', () => {
+    expect(listCards('## (a)\nowl - bird')).toEqual([['(a)', 'owl', 'bird']]);
+  });
+
   test('is cut to 300 characters', () => {
     const [[topic]] = listCards(`# ${'a'.repeat(400)}\nowl - bird`);
 
@@ -191,6 +195,14 @@ describe('numbered lines', () => {
       cards: [{ front: 'Owls', back: '1. Barn\n2. Tawny' }],
       canJoinListItems: true,
     });
+  });
+
+  test('count up if each is typed as "1."', () => {
+    expect(listCards('1. Barn\n1. Tawny\n1. Snowy').map(([, front]) => front)).toEqual([
+      'Item 1',
+      'Item 2',
+      'Item 3',
+    ]);
   });
 
   test('are terms if they start in bold under a Markdown heading', () => {

@@ -12,6 +12,24 @@ import { endsInColon } from '../lines/text-patterns';
 import { getProgress, isStepEnd } from '../steps';
 import type { ParsedCard, Steps } from '../types';
 
+/** Markdown lets every item of a list be typed as "1.", and shows them counted up. */
+function countUpRepeatedNumber(
+  line: Line,
+  parent: OutlineNode | null,
+  openNode: OutlineNode | null,
+): void {
+  let sibling = openNode;
+  while (sibling && sibling.parent !== parent) sibling = sibling.parent;
+  if (
+    sibling &&
+    sibling.line !== line &&
+    sibling.line.marker === '1.' &&
+    sibling.line.number !== null
+  ) {
+    line.number = sibling.line.number + 1;
+  }
+}
+
 function addNode(
   context: ReaderContext,
   line: Line,
@@ -19,6 +37,7 @@ function addNode(
   block: Block | null,
 ): void {
   const parent = findParent(context.openNode, line);
+  if (line.marker === '1.') countUpRepeatedNumber(line, parent, context.openNode);
   const node: OutlineNode = { line, parent, children: [], card, block };
   parent?.children.push(node);
   context.nodes.push(node);
