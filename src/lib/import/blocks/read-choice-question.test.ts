@@ -57,8 +57,11 @@ describe('answer section', () => {
     expect(listBacks(QUIZ + section)).toEqual(['B) Owl', 'A) Wren']);
   });
 
-  test('gives no key to a number that two questions share', () => {
-    expect(listBacks(`${QUESTION}\n\n${QUESTION}\n\nAnswers\n1. B`)).toEqual(['', '']);
+  test('gives no key to a number that two sections share', () => {
+    expect(listBacks(`# Day\n${QUESTION}\n# Night\n${QUESTION}\n\nAnswers\n1. B`)).toEqual([
+      '',
+      '',
+    ]);
   });
 });
 
