@@ -36,7 +36,7 @@ function describeGroup(tokens: string[]): string {
 }
 
 /** Returns "a over b" for "\frac{a}{b}". */
-export function describeFormula(tex: string): string {
+function describeFormula(tex: string): string {
   return describeGroup([...(tex.match(TEX_TOKEN) ?? [])]);
 }
 

@@ -30,7 +30,7 @@ function getTexMode(tex: string): TexMode {
 }
 
 function buildHintTex(hint: string): string {
-  if (hint === UNHINTED_BLANK_TEXT) return '\\;\\cdots\\;';
+  if (hint === UNHINTED_BLANK_TEXT) return '\\;{\\cdots}\\;';
   return `\\text{${hint.replace(TEX_SPECIAL_CHARACTER, '')}}`;
 }
 

@@ -1,4 +1,4 @@
-export type MediaKind = 'image' | 'sound';
+type MediaKind = 'image' | 'sound';
 
 const IMAGE_EXTENSIONS = ['avif', 'bmp', 'gif', 'jpeg', 'jpg', 'png', 'svg', 'webp'];
 const SOUND_EXTENSIONS = ['3gp', 'aac', 'flac', 'm4a', 'mp3', 'oga', 'ogg', 'opus', 'wav'];

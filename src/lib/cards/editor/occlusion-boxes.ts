@@ -8,7 +8,7 @@ const DEFAULT_BOX_SIZE = { width: 0.3, height: 0.12 };
 export type Point = { x: number; y: number };
 
 /** A resize moves `corner` while the opposite `anchor` stays. Drawing a box is a resize too. */
-export type BoxDrag =
+type BoxDrag =
   | { kind: 'move'; box: OcclusionBox }
   | { kind: 'resize'; box: OcclusionBox; anchor: Point; corner: Point };
 
