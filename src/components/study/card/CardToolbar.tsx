@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/content/Text';
+import { icons } from '@/constants/icons';
+import { spacing } from '@/constants/theme';
+import { findCard } from '@/db/cards/cards';
+import type { Card } from '@/db/schema/library';
+import { useQuery } from '@/hooks/runtime/use-query';
+import type { CardSide } from '@/lib/cards/render-card';
+
+import { CardActionButton } from './CardActionButton';
+import { SpeakerButton } from './SpeakerButton';
+import { StarButton } from './StarButton';
+
+type Props = {
+  card: Pick<Card, 'id' | 'setId' | 'topic'>;
+  /** Shown before the topic, such as the names of the folder and the set. */
+  contextLabel?: string;
+  /** The side that the speaker button reads. Omit it for a panel without that button. */
+  spokenSide?: CardSide;
+  /** Further buttons before the speaker. */
+  actions?: ReactNode;
+};
+
+/** The top row of a card: its topic and its speaker, edit and star buttons. */
+export function CardToolbar({ card, contextLabel, spokenSide, actions }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isStarred = useQuery(findCard, card.id)?.isStarred ?? false;
+
+  return (
+    <View style={styles.header}>
+      <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.topic}>
+        {[contextLabel, card.topic].filter(Boolean).join(' · ')}
+      </Text>
+      {actions}
+      {spokenSide && spokenSide.text !== '' && (
+        <SpeakerButton key={spokenSide.text} setId={card.setId} side={spokenSide} />
+      )}
+      <CardActionButton
+        symbol={icons.edit}
+        label={t('study.card.edit')}
+        onPress={() =>
+          router.navigate({ pathname: '/cards/[cardId]', params: { cardId: card.id } })
+        }
+      />
+      <StarButton cardId={card.id} isStarred={isStarred} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.sm,
+  },
+  topic: { flex: 1 },
+});
