@@ -37,13 +37,9 @@ defineStudyScreen(
 );
 
 defineStudyScreen('study-summary', { ...QUESTION_SET, flockSize: 5 }, [
-  'Reveal',
-  'Got it',
+  ...Array(4).fill(['Reveal', 'Got it']).flat(),
   'Reveal',
   'Missed it',
-  'Next',
-  'Next',
-  'Next',
 ]);
 
 defineStudyScreen('study-set-finished', {}, ['Next', 'Next', 'Reveal', 'Got it']);

@@ -117,7 +117,7 @@ describe('summary', () => {
 
     await pressButtons(Array(5).fill('Next'));
 
-    expect(screen.getByText('0% of the set known · 2 new cards to go')).toBeOnTheScreen();
+    expect(screen.getByText('0% known · 2 new cards to go')).toBeOnTheScreen();
   });
 
   test('advances one chunk on a double tap of Next flock', async () => {
@@ -193,7 +193,6 @@ describe('card', () => {
 
     expect(screen.queryByText('Answer 1', { includeHiddenElements: true })).toBeNull();
   });
-
 
   test('stars the card', async () => {
     await renderStudy(5);

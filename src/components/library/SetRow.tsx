@@ -24,6 +24,8 @@ import { SetMenu } from './SetMenu';
 /** The padding and the ring beside the labels. */
 const RESERVED_WIDTH = 90;
 const BADGE_WIDTH = 96;
+/** A longer name needs the whole row, so its due count joins the subtitle. */
+const MAX_BADGED_NAME_LENGTH = 30;
 
 /** Returns the card count, followed by any upcoming exam. */
 function describeSet(set: SetSummary, todayKey: string): string {
@@ -48,7 +50,8 @@ export function SetRow({ set, dueCount, todayKey, onReorder }: Props): ReactNode
   const isStarted = counts.known + counts.learning > 0;
   const description = describeSet(set, todayKey);
   const dueLabel = dueCount > 0 && t('library.dueCount', { count: dueCount });
-  const badgeLabel = !isCompact && !isLargeText && dueLabel;
+  const hasBadgeSpace = !isCompact && !isLargeText && set.name.length <= MAX_BADGED_NAME_LENGTH;
+  const badgeLabel = hasBadgeSpace && dueLabel;
   const lineCount = useNameLineCount(set.name, RESERVED_WIDTH + (badgeLabel ? BADGE_WIDTH : 0));
   const knownLabel = isStarted && t('library.progress.known', { percent });
 

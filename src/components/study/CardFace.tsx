@@ -12,6 +12,7 @@ import type { FaceContent } from '@/lib/study/card-faces';
 
 import { CardPanel } from './card/CardPanel';
 import { FittedSide } from './card/FittedSide';
+import { MediaRevealArea } from './MediaRevealArea';
 import { RevealArea } from './RevealArea';
 
 const ANSWER_ANIMATION = FadeIn.duration(200);
@@ -24,7 +25,7 @@ type Props = Omit<ComponentProps<typeof CardPanel>, 'children' | 'scrollViewRef'
   face: FaceContent;
   isAnswer: boolean;
   previousExcerpt?: string;
-  /** What pressing the face does. A face with media has none, because the media take the press. */
+  /** What pressing the face does. */
   action?: FaceAction;
 };
 
@@ -53,7 +54,7 @@ export function CardFace({
     <FittedSide side={main} emphasis={isMasked ? 'firstLetters' : 'primary'} />
   );
   const content = (
-    <>
+    <View style={faceStyle}>
       {previousExcerpt ? (
         <View style={styles.excerpt}>
           <Text variant="label">{t('study.card.previousExcerpt')}</Text>
@@ -69,28 +70,32 @@ export function CardFace({
       ) : (
         mainSide
       )}
-    </>
+    </View>
   );
+
+  function renderBody(): ReactNode {
+    if (!action) return <View style={!hasMedia && styles.unhintedFace}>{content}</View>;
+    const revealProps = { isLongPress: action.isLongPress, onReveal: action.onActivate };
+    if (hasMedia) return <MediaRevealArea {...revealProps}>{content}</MediaRevealArea>;
+
+    const label = [previousExcerpt, context?.text, main.text].filter(Boolean).join(', ');
+    return (
+      <RevealArea
+        aria-label={getSpokenText(label)}
+        accessibilityHint={action.hint}
+        {...revealProps}
+      >
+        {content}
+        <Text variant="footnote" isCentered style={styles.hint}>
+          {action.hint}
+        </Text>
+      </RevealArea>
+    );
+  }
 
   return (
     <CardPanel scrollViewRef={scrollViewRef} {...panelProps}>
-      {action && !hasMedia ? (
-        <RevealArea
-          aria-label={getSpokenText(
-            [previousExcerpt, context?.text, main.text].filter(Boolean).join(', '),
-          )}
-          accessibilityHint={action.hint}
-          isLongPress={action.isLongPress}
-          onReveal={action.onActivate}
-        >
-          <View style={faceStyle}>{content}</View>
-          <Text variant="footnote" isCentered style={styles.hint}>
-            {action.hint}
-          </Text>
-        </RevealArea>
-      ) : (
-        <View style={[faceStyle, !hasMedia && styles.unhintedFace]}>{content}</View>
-      )}
+      {renderBody()}
     </CardPanel>
   );
 }

@@ -5,12 +5,13 @@ import { useViewport } from '@/hooks/ui/use-viewport';
 import { getMaxFontSize } from '@/lib/study/max-font-size';
 
 /**
- * Returns the lines that a row's title may take beside `reservedWidth`: two, or one when a word of
- * `name` is too wide, so that the word is truncated instead of broken.
+ * Returns the lines that a row's title may take beside `reservedWidth`. When a word of `name` is
+ * too wide it returns 1, so that the word is truncated instead of broken.
  */
 export function useNameLineCount(name: string, reservedWidth: number): number {
-  const { contentWidth } = useViewport();
+  const { contentWidth, isLargeText } = useViewport();
   const { fontSize } = textVariants.bodyStrong;
   const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(fontSize));
-  return fontSize * fontScale <= getMaxFontSize(name, contentWidth - reservedWidth) ? 2 : 1;
+  if (fontSize * fontScale > getMaxFontSize(name, contentWidth - reservedWidth)) return 1;
+  return isLargeText ? 4 : 2;
 }

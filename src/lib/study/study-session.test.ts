@@ -49,10 +49,11 @@ test('keeps the misses that a repeat round passes unmarked', () => {
 });
 
 test.each([
-  ['abcd', true],
-  ['abcde', false],
-])('rates one miss among the cards %s as many: %s', (cardIds, isExpectedMany) => {
-  expect(hasManyMisses(markCard(buildSession(cardIds), false))).toBe(isExpectedMany);
+  [[], false],
+  [[false, true, true, true], true],
+  [[false, true, true, true, true], false],
+])('rates the marks %j as many misses: %s', (marks, isExpectedMany) => {
+  expect(hasManyMisses(marks.reduce(markCard, buildSession('abcdef')))).toBe(isExpectedMany);
 });
 
 describe('resuming', () => {

@@ -8,7 +8,7 @@ import { shuffleItems } from './shuffle-items';
 
 /** The longest gap between two actions that counts toward `elapsedMs`. */
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
-/** From this fraction of missed cards, repeating them is the summary's main action. */
+/** From this fraction of the marked cards, repeating the misses is the summary's main action. */
 const MANY_MISSES_FRACTION = 0.25;
 
 export type ChunkCard = { id: string; position: number; front: string; back: string };
@@ -97,7 +97,9 @@ export function listMissedCards({ cards, marks }: StudySession): SessionCard[] {
 }
 
 export function hasManyMisses(session: StudySession): boolean {
-  return listMissedCards(session).length / session.cards.length >= MANY_MISSES_FRACTION;
+  const missedCount = listMissedCards(session).length;
+  const markedCount = missedCount + countCorrectCards(session);
+  return missedCount > 0 && missedCount >= MANY_MISSES_FRACTION * markedCount;
 }
 
 export function showNextCard(session: StudySession): StudySession {

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
   },
   slider: { flex: 1 },
   size: { minWidth: 56, textAlign: 'right' },
