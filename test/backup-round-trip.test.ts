@@ -11,7 +11,7 @@ import { saveGrade } from '@/db/review/review-grades';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
 import { trashEntries } from '@/db/schema/trash';
 import { writeSettings } from '@/db/settings/settings';
-import { saveStudyProgress } from '@/db/study/study-progress';
+import { recordCardStudied } from '@/db/study/record-answer';
 import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from '@/db/trash/move-to-trash';
 import { restoreFromTrash } from '@/db/trash/restore-from-trash';
 import { BREW_METHODS } from '@/lib/brew/methods';
@@ -72,11 +72,7 @@ const USER_ACTIONS = {
     moveCards(transaction, [id], createSet(transaction, createFolder(transaction, text), text)),
   ),
   studyCard: createRowAction(cards, (transaction, { id, setId }) =>
-    saveStudyProgress(transaction, {
-      setId,
-      newCardIds: [id],
-      totals: buildSessionTotals(transaction),
-    }),
+    recordCardStudied(transaction, { kind: 'study', setId }, id),
   ),
   enqueueNewCards: (transaction) =>
     enqueueNewCards(

@@ -7,7 +7,7 @@ import { createSet, updateSet } from '@/db/library/sets';
 import { enqueueNewCards } from '@/db/review/new-card-queue';
 import { saveGrade } from '@/db/review/review-grades';
 import { writeSettings } from '@/db/settings/settings';
-import { saveStudyProgress } from '@/db/study/study-progress';
+import { recordCardStudied } from '@/db/study/record-answer';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 import { buildGradeRecord } from '@/lib/srs/grade-history';
 import { createSrsState } from '@/lib/srs/schedule-review';
@@ -28,11 +28,9 @@ function seedLibrary(transaction) {
 
   const [gradedId, studiedId, , deletedId] = listCards(database, setId, 4).map(({ id }) => id);
   const totals = { startedAt: now, cardsSeen: 3, answerCount: 3, correct: 2 };
-  saveStudyProgress(transaction, {
-    setId,
-    newCardIds: [gradedId, studiedId, deletedId],
-    totals: { ...totals, id: generateId() },
-  });
+  for (const cardId of [gradedId, studiedId, deletedId]) {
+    recordCardStudied(transaction, { kind: 'study', setId }, cardId);
+  }
   enqueueNewCards(transaction, [
     { cardId: gradedId, setId },
     { cardId: deletedId, setId },
