@@ -7,10 +7,9 @@ import { practiceExams } from '@/db/schema/practice-exams';
 import { answerLogs } from '@/db/schema/study';
 import { trashedCards, trashedFolders, trashedSets, trashEntries } from '@/db/schema/trash';
 import { countRows } from '@/db/sql/count-rows';
-import { matchBatch } from '@/db/sql/match-batch';
 import { matchIds } from '@/db/sql/match-ids';
 
-import { removeTrashedCards, type BatchResult } from './trash-entries';
+import { deleteTrashedBatch, matchTrashedBatch, type BatchResult } from './trash-entries';
 
 const SCOPE_TABLES = [
   { table: folders, trashedTable: trashedFolders },
@@ -52,10 +51,9 @@ export function purgeTrashEntries(
   let purgedCount = 0;
   for (const { id, cardCount } of database.select().from(trashEntries).where(entryFilter).all()) {
     if (purgedCount >= maxCardCount) break;
-    const cardFilter = eq(trashedCards.entryId, id);
-    const batchFilter = matchBatch(database, trashedCards, cardFilter, maxCardCount - purgedCount);
-    deleteCardHistory(database, batchFilter);
-    if (removeTrashedCards(database, id, batchFilter).remainingCardCount === 0) {
+    const batch = matchTrashedBatch(database, id, maxCardCount - purgedCount);
+    deleteCardHistory(database, batch.cardFilter);
+    if (deleteTrashedBatch(database, batch).remainingCardCount === 0) {
       deletePracticeExams(database, id);
       database.delete(trashEntries).where(eq(trashEntries.id, id)).run();
     }

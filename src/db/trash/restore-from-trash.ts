@@ -24,12 +24,13 @@ import {
   trashEntries,
 } from '@/db/schema/trash';
 import { copyRows } from '@/db/sql/copy-rows';
-import { matchBatch } from '@/db/sql/match-batch';
+import { countRows } from '@/db/sql/count-rows';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 
 import {
+  deleteTrashedBatch,
   findTrashEntry,
-  removeTrashedCards,
+  matchTrashedBatch,
   type BatchResult,
   type TrashEntry,
 } from './trash-entries';
@@ -94,6 +95,14 @@ function restoreFoldersAndSets(database: Database, entry: TrashEntry): void {
   copyRows(database, { source: trashedSets, target: sets, condition: missingSetFilter });
 }
 
+function hasSetInLibrary(database: Database, entryId: string): boolean {
+  const setIds = database
+    .select({ id: trashedSets.id })
+    .from(trashedSets)
+    .where(eq(trashedSets.entryId, entryId));
+  return countRows(database, sets, inArray(sets.id, setIds)) > 0;
+}
+
 /** Shifts cards that occupy positions of the entry's cards, so that they follow the restored ones. */
 function shiftCollidingCards(database: Database, entryId: string): void {
   const collisions = database
@@ -122,16 +131,14 @@ function shiftCollidingCards(database: Database, entryId: string): void {
 }
 
 function restoreCards(database: Database, entryId: string, maxCardCount: number): BatchResult {
-  const cardFilter = eq(trashedCards.entryId, entryId);
-  const batchFilter = matchBatch(database, trashedCards, cardFilter, maxCardCount);
-  const cardIds = database.select({ id: trashedCards.id }).from(trashedCards).where(batchFilter);
-  copyRows(database, { source: trashedCards, target: cards, condition: batchFilter });
+  const batch = matchTrashedBatch(database, entryId, maxCardCount);
+  copyRows(database, { source: trashedCards, target: cards, condition: batch.cardFilter });
   copyRows(database, {
     source: trashedSrsStates,
     target: srsStates,
-    condition: inArray(trashedSrsStates.cardId, cardIds),
+    condition: batch.srsStateFilter,
   });
-  return removeTrashedCards(database, entryId, batchFilter);
+  return deleteTrashedBatch(database, batch);
 }
 
 /**
@@ -152,7 +159,7 @@ export function restoreFromTrash(
   const entryFilter = eq(trashEntries.id, entryId);
   if (!entry.isRestoring) {
     assertCardLimit(transaction, entry);
-    shiftCollidingCards(database, entryId);
+    if (hasSetInLibrary(database, entryId)) shiftCollidingCards(database, entryId);
     database.update(trashEntries).set({ isRestoring: true }).where(entryFilter).run();
   }
   restoreFoldersAndSets(database, entry);

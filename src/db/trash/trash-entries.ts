@@ -3,11 +3,14 @@ import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '@/db/database';
 import { trashedCards, trashedSrsStates, trashEntries } from '@/db/schema/trash';
 import { countRows } from '@/db/sql/count-rows';
+import { matchBatch } from '@/db/sql/match-batch';
 
 export type TrashEntry = typeof trashEntries.$inferSelect;
 
 /** The result of a write that is limited to `maxCardCount`. Repeating the write continues it. */
 export type BatchResult = { remainingCardCount: number };
+
+type TrashedBatch = { entryId: string; cardFilter: SQL; srsStateFilter: SQL };
 
 export function countTrashEntries(database: Database): number {
   return countRows(database, trashEntries);
@@ -32,14 +35,33 @@ export function listRestoringEntryIds(database: Database): string[] {
   return rows.map((row) => row.id);
 }
 
-/** Deletes the cards of `entryId` that match `cardFilter`, with their review states. */
-export function removeTrashedCards(
+/** Matches at most `maxCardCount` cards of `entryId`, and their review states. */
+export function matchTrashedBatch(
   database: Database,
   entryId: string,
-  cardFilter: SQL,
-): BatchResult {
+  maxCardCount: number,
+): TrashedBatch {
+  const cardFilter = matchBatch(
+    database,
+    trashedCards,
+    eq(trashedCards.entryId, entryId),
+    maxCardCount,
+  );
   const cardIds = database.select({ id: trashedCards.id }).from(trashedCards).where(cardFilter);
-  database.delete(trashedSrsStates).where(inArray(trashedSrsStates.cardId, cardIds)).run();
+  const srsStateFilter = matchBatch(
+    database,
+    trashedSrsStates,
+    inArray(trashedSrsStates.cardId, cardIds),
+    maxCardCount,
+  );
+  return { entryId, cardFilter, srsStateFilter };
+}
+
+export function deleteTrashedBatch(
+  database: Database,
+  { entryId, cardFilter, srsStateFilter }: TrashedBatch,
+): BatchResult {
+  database.delete(trashedSrsStates).where(srsStateFilter).run();
   database.delete(trashedCards).where(cardFilter).run();
 
   const cardCount = countRows(database, trashedCards, eq(trashedCards.entryId, entryId));
