@@ -1,6 +1,7 @@
 import { DAY_MS } from '@/lib/time/units';
 
 import { insertSampleData } from '../../dev/sample-data/insert-sample-data';
+import { seedSet } from '../../test/builders/library-builders';
 import { TEST_START_TIME } from '../../test/fakes/clock.fake';
 import { readBackupFixture } from '../../test/support/backup-support';
 import {

@@ -180,7 +180,7 @@ describe('local backups', () => {
 });
 
 describe('the export suggestion', () => {
-  const SUGGESTION = /Export a backup\?$/;
+  const SUGGESTION = 'Time to export a backup?';
 
   async function renderHomeAfter(dayCount, cardCount = 20) {
     const { services } = await renderApp({

@@ -10,7 +10,7 @@ export const backup = {
     restore: 'Restoring…',
     rebuild: 'Restoring…',
   },
-  suggestion: { label: 'It’s been a while. Export a backup?', dismiss: 'Hide for 30 days' },
+  suggestion: { label: 'Time to export a backup?', dismiss: 'Hide for 30 days' },
   stopped: {
     title: 'Automatic backups stopped',
     causes: {
@@ -21,7 +21,7 @@ export const backup = {
       writeFailed: 'The latest couldn’t be saved. Check your free storage. {{lastSuccess}}',
     },
     lastSaved: 'The last good one is from {{date}}.',
-    neverSaved: 'You have none yet.',
+    neverSaved: 'There’s no earlier backup.',
     retry: 'Back up now',
     saving: 'Backing up…',
     recover: 'Recover my data',
@@ -35,8 +35,7 @@ export const backup = {
   },
   intro: {
     title: 'Keep your work safe',
-    message:
-      'It lives on this device. Export it as one file, pictures included, and keep that somewhere else.',
+    message: 'Export it as one file, pictures included, and keep that away from this device.',
   },
   counts: { cards: 'Cards', sets: 'Sets', sessions: 'Sessions', brews: 'Brews' },
   number: '{{value, number}}',

@@ -69,7 +69,7 @@ export async function saveAutomaticBackup(core: CoreRuntime): Promise<void> {
   const dataVersion = readDataVersion(database);
 
   if (newestBackup && isSameDataVersion(newestBackup.dataVersion, dataVersion)) {
-    await redateBackup(services, { ...newestBackup, dataVersion });
+    await redateBackup(services, { ...newestBackup, dataVersion }).catch(services.logError);
   } else if (!newestBackup || dataVersion.commitCount > 0) {
     await saveWithEviction(core);
   }
