@@ -1,68 +1,80 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FadedText } from '@/components/memorization/FadedText';
+import { FadedText } from '@/components/memorization/fade/FadedText';
+import { getStageHref } from '@/components/memorization/passage-links';
+import { PassageHeader } from '@/components/memorization/PassageHeader';
 import { PassageLoader, type PassageScreenProps } from '@/components/memorization/PassageLoader';
-import { PassagePanel } from '@/components/memorization/PassagePanel';
-import { StudyHeader } from '@/components/study/StudyHeader';
 import { Button } from '@/components/ui/buttons/Button';
 import { Text } from '@/components/ui/content/Text';
 import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
 import { Screen } from '@/components/ui/layout/Screen';
-import { useSaveStudiedCards } from '@/hooks/memorization/use-save-studied-cards';
-import { HIDDEN_PERCENTS, type HiddenPercent } from '@/lib/memorization/fade';
+import { getNextHiddenPercent, HIDDEN_PERCENTS } from '@/lib/memorization/fade';
 
-function FadeScreen({ set, scope, passage }: PassageScreenProps): ReactNode {
+function FadeScreen({ set, params, session }: PassageScreenProps): ReactNode {
   const { t } = useTranslation();
-  const saveStudiedCards = useSaveStudiedCards(set.id);
-  const [hiddenPercent, setHiddenPercent] = useState<HiddenPercent>(0);
-  const options = HIDDEN_PERCENTS.map((value) => ({
-    label: value === 0 ? t('memorize.fade.read') : `${value}%`,
-    value,
-  }));
+  const { passage, missCounts, hiddenPercent, setHiddenPercent } = session;
+  const seenPartCountRef = useRef(1);
+  const wordCount = passage.words.length;
+  const nextPercent = getNextHiddenPercent(wordCount, hiddenPercent);
+  const stage = params.stage && hiddenPercent === 0 ? 'read' : 'fade';
+  const readInstruction = missCounts.some(Boolean) ? 'missedInstruction' : 'readInstruction';
 
-  function hideWords(percent: HiddenPercent): void {
-    if (percent === 0 || saveStudiedCards(passage.cards.map(({ id }) => id)))
-      setHiddenPercent(percent);
-  }
+  const markPartSeen = useCallback((partIndex: number) => {
+    seenPartCountRef.current = Math.max(seenPartCountRef.current, partIndex + 1);
+  }, []);
 
-  function showNextStep(): void {
-    const nextPercent = HIDDEN_PERCENTS.find((percent) => percent > hiddenPercent);
-    if (nextPercent) hideWords(nextPercent);
-    else router.replace({ pathname: '/recite/[setId]', params: { ...scope, setId: set.id } });
+  function showNextLevel(): void {
+    if (nextPercent) setHiddenPercent(nextPercent);
+    else if (session.finishFade(seenPartCountRef.current)) {
+      router.replace(getStageHref(params, 'recite'));
+    }
   }
 
   return (
     <Screen
       header={
-        <StudyHeader
+        <PassageHeader
           set={set}
-          subtitle={t('memorize.fade.subtitle', { count: passage.words.length })}
+          parts={passage.parts}
+          subtitle={t('memorize.fade.subtitle', {
+            stage: t(`memorize.stages.${stage}`),
+            count: wordCount,
+          })}
         />
       }
       footer={
         <>
           <Text variant="caption" maxFontSizeMultiplier={1.3} isCentered>
-            {t(
-              hiddenPercent === 0
-                ? 'memorize.fade.readInstruction'
-                : 'memorize.fade.peekInstruction',
-            )}
+            {t(`memorize.fade.${hiddenPercent === 0 ? readInstruction : 'peekInstruction'}`)}
           </Text>
           <SegmentedControl
             label={t('memorize.fade.levels')}
-            options={options}
+            options={HIDDEN_PERCENTS.map((value) => ({
+              label: value === 0 ? t('memorize.stages.read') : `${value}%`,
+              value,
+            }))}
             value={hiddenPercent}
-            onChange={hideWords}
+            onChange={setHiddenPercent}
           />
-          <Button label={t(`memorize.fade.advance.from${hiddenPercent}`)} onPress={showNextStep} />
+          <Button
+            label={
+              nextPercent
+                ? t(`memorize.fade.hide.percent${nextPercent}`)
+                : t('memorize.fade.finish')
+            }
+            onPress={showNextLevel}
+          />
         </>
       }
     >
-      <PassagePanel>
-        <FadedText blocks={passage.blocks} hiddenPercent={hiddenPercent} />
-      </PassagePanel>
+      <FadedText
+        blocks={passage.blocks}
+        missCounts={missCounts}
+        hiddenPercent={hiddenPercent}
+        onShowPart={markPartSeen}
+      />
     </Screen>
   );
 }

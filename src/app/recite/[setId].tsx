@@ -1,56 +1,42 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PassageHeader } from '@/components/memorization/PassageHeader';
 import { PassageLoader, type PassageScreenProps } from '@/components/memorization/PassageLoader';
-import { PassagePanel } from '@/components/memorization/PassagePanel';
-import { ReciteControls } from '@/components/memorization/ReciteControls';
-import { RecitedText } from '@/components/memorization/RecitedText';
-import { ReciteSummaryScreen } from '@/components/memorization/ReciteSummaryScreen';
-import { StudyHeader } from '@/components/study/StudyHeader';
-import { IconButton } from '@/components/ui/buttons/IconButton';
+import { ReciteControls } from '@/components/memorization/recite/ReciteControls';
+import { RecitedText } from '@/components/memorization/recite/RecitedText';
+import { ReciteSummaryScreen } from '@/components/memorization/recite/ReciteSummaryScreen';
+import { RestartButton } from '@/components/memorization/recite/RestartButton';
 import { Screen } from '@/components/ui/layout/Screen';
-import { icons } from '@/constants/icons';
-import { useRecitation } from '@/hooks/memorization/use-recitation';
 
-function ReciteScreen({ set, passage }: PassageScreenProps): ReactNode {
+function ReciteScreen({ set, params, session }: PassageScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { recitation, enterLetters, revealWord, restartRecitation } = useRecitation(
-    set.id,
-    passage,
-  );
+  const { passage, recitation } = session;
   const { wordIndex } = recitation;
   const wordCount = passage.words.length;
+  const currentBlock = passage.wordBlocks[wordIndex];
 
-  if (wordIndex === wordCount) {
-    return (
-      <ReciteSummaryScreen
-        set={set}
-        passage={passage}
-        recitation={recitation}
-        onRetry={restartRecitation}
-      />
-    );
-  }
+  if (!currentBlock) return <ReciteSummaryScreen set={set} params={params} session={session} />;
   return (
     <Screen
       header={
-        <StudyHeader
+        <PassageHeader
           set={set}
+          parts={passage.parts}
           subtitle={t('memorize.recite.position', { wordNumber: wordIndex + 1, wordCount })}
-          progress={{ label: t('memorize.recite.progress'), value: wordIndex, total: wordCount }}
+          progress={{
+            label: t('memorize.recite.progress'),
+            value: wordIndex,
+            total: wordCount,
+            isContinuous: true,
+          }}
         >
-          <IconButton
-            symbol={icons.repeat}
-            label={t('memorize.recite.restart')}
-            onPress={restartRecitation}
-          />
-        </StudyHeader>
+          <RestartButton recitedWordCount={wordIndex} onRestart={session.restartRecitation} />
+        </PassageHeader>
       }
-      footer={<ReciteControls onEnterLetters={enterLetters} onHint={revealWord} />}
+      footer={<ReciteControls onEnterLetters={session.enterLetters} onHint={session.revealWord} />}
     >
-      <PassagePanel>
-        <RecitedText passage={passage} recitation={recitation} />
-      </PassagePanel>
+      <RecitedText passage={passage} recitation={recitation} currentBlock={currentBlock} />
     </Screen>
   );
 }

@@ -1,63 +1,52 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ComponentType, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { EmptySessionScreen } from '@/components/study/EmptySessionScreen';
+import { StudyHeader } from '@/components/study/StudyHeader';
 import { StudySetGuard } from '@/components/study/StudySetGuard';
-import { findCard } from '@/db/cards/cards';
-import type { Database } from '@/db/database';
+import { Screen } from '@/components/ui/layout/Screen';
+import { ScrollContent } from '@/components/ui/layout/ScrollContent';
+import { findPassageCardIds } from '@/db/memorization/passage-cards';
 import type { CardSet } from '@/db/schema/library';
-import { readStudyChunk } from '@/db/study/study-chunks';
+import { usePassageSession } from '@/hooks/memorization/use-passage-session';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { buildPassage, type Passage } from '@/lib/memorization/passage';
+import type { PassageState } from '@/stores/memorization/passage-store';
 
-/** Route parameters. Without either, the passage is the set's resume chunk. */
-type PassageScope = { cardId?: string; chunkIndex?: string };
+import { NoWordsState } from './NoWordsState';
+import type { PassageParams } from './passage-links';
 
-export type PassageScreenProps = { set: CardSet; scope: PassageScope; passage: Passage };
+export type PassageScreenProps = { set: CardSet; params: PassageParams; session: PassageState };
 
 type Props = { PassageScreen: ComponentType<PassageScreenProps> };
-
-function readPassage(
-  database: Database,
-  set: CardSet,
-  { cardId, chunkIndex }: PassageScope,
-): Passage | undefined {
-  if (cardId === undefined)
-    return buildPassage(readStudyChunk(database, set, Number(chunkIndex)).cards);
-  const card = findCard(database, String(cardId));
-  return card?.setId === set.id ? buildPassage([card]) : undefined;
-}
 
 function LoadedPassage({
   PassageScreen,
   set,
-  scope,
-}: Props & Omit<PassageScreenProps, 'passage'>): ReactNode {
-  const { t } = useTranslation();
+  params,
+}: Props & Omit<PassageScreenProps, 'session'>): ReactNode {
   const { database } = useRuntime();
-  const [passage] = useState(() => readPassage(database, set, scope));
+  const [cardIds] = useState(() => findPassageCardIds(database, set, params));
+  const session = usePassageSession(set, cardIds ?? [], params.stage);
 
-  if (!passage) return <NotFoundScreen />;
-  if (passage.words.length === 0) {
+  if (!cardIds) return <NotFoundScreen />;
+  if (session.passage.words.length === 0) {
     return (
-      <EmptySessionScreen
-        set={set}
-        title={t('memorize.empty.title')}
-        message={t('memorize.empty.message')}
-      />
+      <Screen header={<StudyHeader set={set} />}>
+        <ScrollContent>
+          <NoWordsState setId={set.id} />
+        </ScrollContent>
+      </Screen>
     );
   }
-  return <PassageScreen set={set} scope={scope} passage={passage} />;
+  return <PassageScreen set={set} params={params} session={session} />;
 }
 
-/** Reads the passage that the route's parameters name, once, and renders `PassageScreen` on it. */
+/** Starts a session on the passage that the route's parameters name, and renders `PassageScreen`. */
 export function PassageLoader({ PassageScreen }: Props): ReactNode {
-  const { setId, ...scope } = useLocalSearchParams<{ setId: string } & PassageScope>();
+  const params = useLocalSearchParams<PassageParams>();
   return (
-    <StudySetGuard key={`${setId}/${scope.chunkIndex}/${scope.cardId}`} setId={setId}>
-      {(set) => <LoadedPassage PassageScreen={PassageScreen} set={set} scope={scope} />}
+    <StudySetGuard key={JSON.stringify(params)} setId={params.setId}>
+      {(set) => <LoadedPassage PassageScreen={PassageScreen} set={set} params={params} />}
     </StudySetGuard>
   );
 }

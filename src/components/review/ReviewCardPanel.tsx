@@ -7,7 +7,8 @@ import { StudyOptionsSheet } from '@/components/study/StudyOptionsSheet';
 import { Chip } from '@/components/ui/buttons/Chip';
 import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
-import { findPreviousExcerpt, type ReviewCard } from '@/db/review/review-queue';
+import { findPreviousExcerpt } from '@/db/memorization/previous-excerpt';
+import type { ReviewCard } from '@/db/review/review-queue';
 import { useQuery } from '@/hooks/runtime/use-query';
 
 type Props = { card: ReviewCard; isRevealed: boolean; onReveal: () => void };

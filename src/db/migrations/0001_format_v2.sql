@@ -42,8 +42,15 @@ CREATE TABLE `import_draft_entries` (
 CREATE TABLE `passage_progress` (
 	`first_card_id` text NOT NULL,
 	`last_card_id` text NOT NULL,
-	`best_accuracy` real,
+	`checksum` integer DEFAULT 0 NOT NULL,
+	`stage` text DEFAULT 'read' NOT NULL,
+	`hidden_percent` integer DEFAULT 0 NOT NULL,
 	`resume_word_index` integer DEFAULT 0 NOT NULL,
+	`missed_indexes` text DEFAULT '[]' NOT NULL,
+	`best_accuracy_percent` integer,
+	`is_passed` integer DEFAULT false NOT NULL,
+	`miss_counts` text DEFAULT '[]' NOT NULL,
+	`recited_date` text,
 	`updated_at` integer NOT NULL,
 	PRIMARY KEY(`first_card_id`, `last_card_id`)
 );

@@ -11,4 +11,4 @@ import m0001 from './0001_format_v2.sql';
 m0001
     }
   }
-// 132b885ceb3f5551ce92307c24f553f7d34d7a8f
+// 166d0adaab8d43b0e4eb07a0988b656f88f0a453

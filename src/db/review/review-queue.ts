@@ -1,9 +1,7 @@
-import { and, desc, eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
-import { findCard } from '@/db/cards/cards';
 import type { Database } from '@/db/database';
 import { cards, folders, sets, srsStates, type Card } from '@/db/schema/library';
-import { extractEndExcerpt, isSequenceContinuation } from '@/lib/memorization/previous-excerpt';
 import type { SrsState } from '@/lib/srs/types';
 
 import { matchDueCards, matchReviewScope } from './due-counts';
@@ -48,19 +46,4 @@ export function findReviewCard(
   setId?: string,
 ): ReviewCard | undefined {
   return findFirstReviewCard(database, and(eq(srsStates.cardId, cardId), matchReviewScope(setId)));
-}
-
-/** Returns the end of the preceding card's back when `cardId` continues a numbered sequence. */
-export function findPreviousExcerpt(database: Database, cardId: string): string | undefined {
-  const card = findCard(database, cardId);
-  if (!card || !isSequenceContinuation(card.front)) return undefined;
-
-  const previousCard = database
-    .select({ back: cards.back })
-    .from(cards)
-    .where(and(eq(cards.setId, card.setId), lt(cards.position, card.position)))
-    .orderBy(desc(cards.position))
-    .limit(1)
-    .get();
-  return previousCard && extractEndExcerpt(previousCard.back);
 }

@@ -1,3 +1,6 @@
+import { addScriptCards } from '@/lib/memorization/import/add-script-cards';
+import { detectScript } from '@/lib/memorization/import/detect-script';
+
 import type { ReaderContext } from './blocks/block';
 import { createBlockReader } from './blocks/create-block-reader';
 import { findAnswerKeyIndex } from './blocks/read-answer-key';
@@ -20,7 +23,7 @@ import { addPartCards } from './verses/add-part-cards';
 const CSV_EXPORT_HEADER = /^\uFEFF?Front,Back(?:,Topic)?\r\n/;
 
 type Source = { text: string; lines: string[]; format: NoteFormat; options: ParseOptions };
-type Description = Pick<ParseResult, 'table' | 'title' | 'canSplitListItems' | 'canJoinListItems'>;
+type Description = Omit<ParseResult, 'cards' | 'skippedLines' | 'missingMediaCount'>;
 
 /** Returns whether the verses among `nodes` hold less than a third of their text. */
 function isMostlyUnnumbered(nodes: OutlineNode[]): boolean {
@@ -54,10 +57,16 @@ function* addNotesCards(
   const { nodes, markdownTables } = context;
   const title = findOutlineTitle(nodes);
   if (format === 'verse' && isMostlyUnnumbered(nodes)) {
-    yield* addPartCards(context, lines.length, result);
+    const plainTitle = yield* addPartCards(
+      context,
+      lines.length,
+      options.partSize ?? 'auto',
+      result,
+    );
     return {
       table: null,
-      title: nodes[0]?.line.kind === 'heading' ? title : null,
+      title: nodes[0]?.line.kind === 'heading' ? title : plainTitle,
+      hasParts: true,
     };
   }
 
@@ -69,10 +78,28 @@ function* addNotesCards(
   return { table, title, ...listFlags };
 }
 
+function* addCards(source: Source, result: ResultBuilder): Steps<Description> {
+  const { text, lines, format, options } = source;
+  const table = detectTable(lines);
+  const canBeScript =
+    (format === 'auto' || format === 'verse') && !table?.isDeclared && !options.shouldIgnoreScript;
+  const scriptLayout = canBeScript ? detectScript(lines) : null;
+  if (scriptLayout) {
+    const script = yield* addScriptCards(lines, scriptLayout, options, result);
+    return { table: null, title: script.role, script, hasParts: script.role !== null };
+  }
+  if (table && (table.isDeclared || format === 'auto' || format === 'qa')) {
+    const tableOptions = { options: options.table, isVerbatim: CSV_EXPORT_HEADER.test(text) };
+    return { table: yield* addTableCards(table, tableOptions, result), title: null };
+  }
+  return yield* addNotesCards(source, result);
+}
+
 /**
  * Converts notes to cards by the rules in docs/import-formats.md. Accepts any string, and throws
- * only `TooManyCardsError`. A text that is one delimited table is read row by row. Any other text
- * passes through four stages: normalize, classify lines, build the outline, make cards.
+ * only `TooManyCardsError`. A script is read speech by speech, and a text that is one delimited
+ * table row by row. Any other text passes through four stages: normalize, classify lines, build
+ * the outline, make cards.
  */
 export function* parseNotesInSteps(
   text: string,
@@ -82,15 +109,7 @@ export function* parseNotesInSteps(
   const isVerbatim = CSV_EXPORT_HEADER.test(text);
   const lines = yield* splitLines(text, isVerbatim ? normalizeLineEndings : normalizeText);
   const result = createResultBuilder(lines);
-
-  const table = detectTable(lines);
-  const isTable = table !== null && (table.isDeclared || format === 'auto' || format === 'qa');
-  const description: Description = isTable
-    ? {
-        table: yield* addTableCards(table, { options: options.table, isVerbatim }, result),
-        title: null,
-      }
-    : yield* addNotesCards({ text, lines, format, options }, result);
+  const description = yield* addCards({ text, lines, format, options }, result);
 
   const { cards } = result;
   const skippedLines = yield* result.listSkippedLines();

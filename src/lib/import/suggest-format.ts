@@ -41,7 +41,7 @@ export function shouldSuggestVerseFormat(
   format: NoteFormat,
   result: ParseResult,
 ): boolean {
-  if (format !== 'auto' || result.table) return false;
+  if (format !== 'auto' || result.table || result.script) return false;
   const lines = normalizeText(text.slice(0, SAMPLE_LENGTH))
     .split('\n')
     .filter((source) => source.trim() !== '')

@@ -1,4 +1,5 @@
 import type { NoteDraft } from '@/lib/cards/card-content';
+import type { PartSize } from '@/lib/memorization/import/part-sizes';
 
 export const NOTE_FORMATS = ['auto', 'qa', 'list', 'verse'] as const;
 
@@ -28,6 +29,12 @@ export type TableOptions = { hasHeader?: boolean; columns?: TableColumns };
 
 export type ParseOptions = {
   table?: TableOptions;
+  /** How unnumbered text and long speeches are split. Defaults to `auto`. */
+  partSize?: PartSize;
+  /** The speaker whose speeches become the cards of a script. */
+  role?: string;
+  /** Parses a text that looks like a script as ordinary notes. */
+  shouldIgnoreScript?: boolean;
   /** Whether "1. term - definition" gives the front "term" instead of "Item 1". */
   shouldSplitListItems?: boolean;
   /** Whether a numbered list is the back of its heading's card instead of one card per item. */
@@ -41,9 +48,18 @@ export type DetectedTable = {
   columns: TableColumns;
 };
 
+export type DetectedScript = {
+  roles: { name: string; speechCount: number }[];
+  /** `null`, which gives no cards, until `ParseOptions.role` names one of `roles`. */
+  role: string | null;
+};
+
 export type ParseResult = {
   cards: ParsedCard[];
   skippedLines: SkippedLine[];
+  script?: DetectedScript;
+  /** Whether `ParseOptions.partSize` applies. */
+  hasParts?: boolean;
   /** The table that `ParseOptions.table` applies to. Null if the text has none, or several. */
   table?: DetectedTable | null;
   /** Whether `ParseOptions.shouldSplitListItems` changes the cards. */

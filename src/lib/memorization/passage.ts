@@ -1,114 +1,133 @@
-import { collapseWhitespace } from '@/lib/search/normalize-search-text';
-import type { ChunkCard } from '@/lib/study/study-session';
-import { tokenizeWords } from '@/lib/study/tokenize-words';
+import type { Part } from './parts';
+import type { LineToken } from './tokenize-lines';
 
-/** A block ends at the first sentence end after `MIN_BLOCK_LENGTH` words, or at the maximum. */
+/** A block ends at the first sentence end after `MIN_BLOCK_LENGTH` cells, or at the maximum. */
 const MIN_BLOCK_LENGTH = 40;
-const MAX_BLOCK_LENGTH = 80;
+export const MAX_BLOCK_LENGTH = 80;
 const EXCERPT_RADIUS = 3;
 const SENTENCE_END = /[.!?;。؟।]/;
-const RIGHT_TO_LEFT_LETTER = /^[\u0590-\u08FF]/;
 
-export type PassageWord = {
-  /** The index in `Passage.words`. */
+/** A word, a formula or a word of a stage direction, with its punctuation. */
+export type PassageCell = {
+  kind: Exclude<LineToken['kind'], 'separator'> | 'punctuation';
+  /** The number of words before the cell, which for a word is its index in `Passage.words`. */
   index: number;
   text: string;
-  /** The punctuation before and after `text`. */
   prefix: string;
   suffix: string;
   hasSpaceAfter: boolean;
 };
 
-/** A line of a card, or a part of a long line: the unit of rendering. */
-export type PassageBlock = {
-  /** The card's front in its first block, and otherwise empty. */
-  label: string;
-  startIndex: number;
-  words: PassageWord[];
-  isRightToLeft: boolean;
+/** Word indexes. `endIndex` is exclusive. */
+export type WordRange = { startIndex: number; endIndex: number };
+
+export type PassagePart = Part &
+  WordRange & {
+    partIndex: number;
+    /** Whether the text runs on from the preceding part of the passage, so that it needs no cue. */
+    isContinuation: boolean;
+  };
+
+/** A line of a part, or a piece of a long line: the unit of rendering. */
+export type PassageBlock = WordRange & {
+  blockIndex: number;
+  part: PassagePart;
+  isPartStart: boolean;
+  cells: PassageCell[];
 };
 
 export type Passage = {
-  words: PassageWord[];
+  parts: PassagePart[];
   blocks: PassageBlock[];
-  /** `endIndex` is the index after the card's last word. */
-  cards: { id: string; endIndex: number }[];
+  words: PassageCell[];
+  /** The block of each of `words`. */
+  wordBlocks: PassageBlock[];
 };
 
-/** Attaches each separator of `line` to the neighboring words, dividing it at its last space. */
-function parseLine(line: string, startIndex: number): PassageWord[] {
-  const words: PassageWord[] = [];
+/** Attaches each separator to the neighboring cells, dividing it at its last space. */
+function buildCells(tokens: LineToken[], startIndex: number): PassageCell[] {
+  const cells: PassageCell[] = [];
+  let index = startIndex;
   let prefix = '';
-  for (const { kind, text } of tokenizeWords(collapseWhitespace(line.trim()))) {
-    const previousWord = words.at(-1);
+  for (const { kind, text } of tokens) {
+    const previousCell = cells.at(-1);
     const spaceIndex = text.lastIndexOf(' ');
-    if (kind === 'word') {
-      words.push({
-        index: startIndex + words.length,
-        text,
-        prefix,
-        suffix: '',
-        hasSpaceAfter: true,
-      });
+    if (kind !== 'separator') {
+      cells.push({ kind, index, text, prefix, suffix: '', hasSpaceAfter: false });
       prefix = '';
-    } else if (!previousWord) {
-      prefix = text;
+      if (kind === 'word') index += 1;
+    } else if (!previousCell) {
+      prefix = text.trimStart();
     } else if (spaceIndex < 0) {
-      previousWord.suffix = text;
-      previousWord.hasSpaceAfter = false;
+      previousCell.suffix = text;
     } else {
-      previousWord.suffix = text.slice(0, spaceIndex);
+      previousCell.suffix = text.slice(0, spaceIndex);
+      previousCell.hasSpaceAfter = true;
       prefix = text.slice(spaceIndex + 1);
     }
   }
-  const lastWord = words.at(-1);
-  if (lastWord) {
-    lastWord.suffix = `${lastWord.suffix} ${prefix}`.trimEnd();
-    lastWord.hasSpaceAfter = true;
+  const lastCell = cells.at(-1);
+  if (lastCell) {
+    lastCell.suffix = `${lastCell.suffix} ${prefix}`.trimEnd();
+    lastCell.hasSpaceAfter = true;
   }
-  return words;
+  return cells;
 }
 
-function isBlockFull({ words }: PassageBlock): boolean {
-  if (words.length >= MAX_BLOCK_LENGTH) return true;
-  return words.length >= MIN_BLOCK_LENGTH && SENTENCE_END.test(words.at(-1)?.suffix ?? '');
+function isBlockFull(cells: PassageCell[]): boolean {
+  if (cells.length >= MAX_BLOCK_LENGTH) return true;
+  return cells.length >= MIN_BLOCK_LENGTH && SENTENCE_END.test(cells.at(-1)?.suffix ?? '');
 }
 
-function splitIntoBlocks(lineWords: PassageWord[]): PassageBlock[] {
-  const isRightToLeft = RIGHT_TO_LEFT_LETTER.test(
-    lineWords.find(({ text }) => /^\p{L}/u.test(text))?.text ?? '',
-  );
-  const blocks: PassageBlock[] = [];
-  for (const word of lineWords) {
-    const block = blocks.at(-1);
-    if (block && !isBlockFull(block)) block.words.push(word);
-    else blocks.push({ label: '', startIndex: word.index, words: [word], isRightToLeft });
-  }
-  return blocks;
-}
-
-/** Joins the backs of `cards` into one text. A card with an empty back contributes its front. */
-export function buildPassage(cards: readonly ChunkCard[]): Passage {
-  const passage: Passage = { words: [], blocks: [], cards: [] };
-  for (const { id, front, back } of cards) {
-    const firstBlockIndex = passage.blocks.length;
-    for (const line of (back || front).split('\n')) {
-      const lineWords = parseLine(line, passage.words.length);
-      passage.words.push(...lineWords);
-      passage.blocks.push(...splitIntoBlocks(lineWords));
+function appendLine(passage: Passage, part: PassagePart, tokens: LineToken[]): void {
+  const { blocks, words, wordBlocks } = passage;
+  let block: PassageBlock | undefined;
+  for (const cell of buildCells(tokens, words.length)) {
+    if (!block || isBlockFull(block.cells)) {
+      block = {
+        blockIndex: blocks.length,
+        part,
+        isPartStart: blocks.at(-1)?.part !== part,
+        startIndex: cell.index,
+        endIndex: cell.index,
+        cells: [],
+      };
+      blocks.push(block);
     }
-    const firstBlock = passage.blocks[firstBlockIndex];
-    if (firstBlock && back !== '') firstBlock.label = front;
-    passage.cards.push({ id, endIndex: passage.words.length });
+    block.cells.push(cell);
+    if (cell.kind !== 'word') continue;
+    block.endIndex += 1;
+    words.push(cell);
+    wordBlocks.push(block);
   }
+}
+
+/** Joins `parts` into one text with consecutively numbered words. */
+export function buildPassage(parts: readonly Part[]): Passage {
+  const passage: Passage = { parts: [], blocks: [], words: [], wordBlocks: [] };
+  parts.forEach((part, partIndex) => {
+    const startIndex = passage.words.length;
+    const endIndex = startIndex + part.wordCount;
+    const { sequenceNumber } = part.card;
+    const isContinuation =
+      sequenceNumber !== null && parts[partIndex - 1]?.card.sequenceNumber === sequenceNumber - 1;
+    const passagePart = { ...part, partIndex, isContinuation, startIndex, endIndex };
+    passage.parts.push(passagePart);
+    for (const tokens of part.lines) appendLine(passage, passagePart, tokens);
+  });
   return passage;
 }
 
-function getSeparatorAfter(word: PassageWord): string {
+/** Returns `undefined` for the index after the last word. */
+export function getPartAt({ wordBlocks }: Passage, wordIndex: number): PassagePart | undefined {
+  return wordBlocks[wordIndex]?.part;
+}
+
+function getSeparatorAfter(word: PassageCell): string {
   return word.hasSpaceAfter ? `${word.suffix} ` : word.suffix;
 }
 
-function joinWords(words: PassageWord[]): string {
+function joinWords(words: PassageCell[]): string {
   return words.map((word) => word.prefix + word.text + getSeparatorAfter(word)).join('');
 }
 

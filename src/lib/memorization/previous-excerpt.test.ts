@@ -1,19 +1,16 @@
-import { extractEndExcerpt, isSequenceContinuation } from './previous-excerpt';
+import { extractEndExcerpt } from './previous-excerpt';
 
-test.each(['Item 2', 'Verse 12', 'Part 3', 'verse 2'])('treats "%s" as a continuation', (front) => {
-  expect(isSequenceContinuation(front)).toBe(true);
+test('returns the last line', () => {
+  expect(extractEndExcerpt('seed by seed,\nto all her nooks.')).toBe('to all her nooks.');
 });
 
-test.each(['Verse 1', 'Part 2 of the heart', 'Nucleus'])(
-  'does not treat "%s" as a continuation',
-  (front) => {
-    expect(isSequenceContinuation(front)).toBe(false);
-  },
-);
+test('extends a very short last line', () => {
+  expect(extractEndExcerpt('seed by seed,\nshe said.')).toBe('seed by seed, she said.');
+});
 
-test('joins a short text into one line', () => {
-  expect(extractEndExcerpt('seed by seed,\nto all her nooks.')).toBe(
-    'seed by seed, to all her nooks.',
+test('omits a stage direction', () => {
+  expect(extractEndExcerpt('The oil is nearly gone.\n[He turns away.]')).toBe(
+    'The oil is nearly gone.',
   );
 });
 

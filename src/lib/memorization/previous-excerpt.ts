@@ -1,16 +1,19 @@
-const SEQUENCE_FRONT_PATTERN = /^(?:Item|Verse|Part) (\d+)$/i;
+import { getSpokenText } from '@/lib/cards/spoken-text';
+import { collapseWhitespace } from '@/lib/search/normalize-search-text';
+
+import { removeStageDirections } from './tokenize-lines';
+
 const MAX_EXCERPT_LENGTH = 60;
+/** A shorter last line, such as "Amen.", does not identify its position in the text. */
+const MIN_LINE_LENGTH = 12;
 
-/** Returns whether `front` only numbers a card that follows another, as "Verse 2" does. */
-export function isSequenceContinuation(front: string): boolean {
-  const match = SEQUENCE_FRONT_PATTERN.exec(front);
-  return match !== null && Number(match[1]) > 1;
-}
-
-/** Returns the end of `text` on one line, starting at a word boundary where there is one. */
+/** Returns the last spoken line of `text`, or its end from a word boundary if there is one. */
 export function extractEndExcerpt(text: string): string {
-  const characters = Array.from(text.trim().replace(/\s+/g, ' '));
-  if (characters.length <= MAX_EXCERPT_LENGTH) return characters.join('');
+  const spokenText = removeStageDirections(getSpokenText(text));
+  const lastLine = spokenText.slice(spokenText.lastIndexOf('\n') + 1).trim();
+  const ending = collapseWhitespace(lastLine.length >= MIN_LINE_LENGTH ? lastLine : spokenText);
+  const characters = Array.from(ending);
+  if (characters.length <= MAX_EXCERPT_LENGTH) return ending;
 
   const suffix = characters.slice(-MAX_EXCERPT_LENGTH).join('');
   return `…${suffix.slice(suffix.indexOf(' ') + 1)}`;

@@ -1,13 +1,10 @@
-import { buildPassage } from './passage';
-import { enterLetter, getAccuracyPercent, INITIAL_RECITATION, revealWord } from './recitation';
+import { enterLetters, getAccuracyPercent, INITIAL_RECITATION, revealWord } from './recitation';
 import { extractBaseLetters } from './typed-letters';
+import { buildTextPassage } from '../../../test/builders/memorization-builders';
 
 function reciteText(back, typedText) {
-  const passage = buildPassage([{ id: 'card-1', front: 'Verse 1', back }]);
-  return extractBaseLetters(typedText).reduce(
-    (state, letter) => enterLetter(passage, state, letter),
-    INITIAL_RECITATION,
-  );
+  const letters = extractBaseLetters(typedText);
+  return enterLetters(buildTextPassage(back), INITIAL_RECITATION, letters).recitation;
 }
 
 test.each([
@@ -38,12 +35,12 @@ test('ignores letters after the last word', () => {
 });
 
 test('passes a word that the keyboard cannot type with a hint', () => {
-  expect(revealWord(reciteText('雪 falls', 'x'))).toMatchObject({
+  expect(revealWord(buildTextPassage('雪 falls'), INITIAL_RECITATION)).toMatchObject({
     wordIndex: 1,
     missedIndexes: [0],
   });
 });
 
 test('never rounds the accuracy up to 100', () => {
-  expect(getAccuracyPercent({ words: Array(1000) }, { missedIndexes: [0] })).toBe(99);
+  expect(getAccuracyPercent(1000, 1)).toBe(99);
 });

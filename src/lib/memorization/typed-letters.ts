@@ -1,5 +1,7 @@
 import { normalizeSearchText } from '@/lib/search/normalize-search-text';
 
+import { foldComposedLetters } from './composition';
+
 /** The input is cleared at this length, so that a keystroke costs the same in any passage. */
 export const MAX_INPUT_LENGTH = 100;
 
@@ -8,7 +10,7 @@ const BASE_LETTER = /(?![\p{Lm}\u1160-\u11FF])[\p{L}\p{N}]/gu;
 
 /** Returns the letters and digits of `text` without case or accents, and "œ" as "o". */
 export function extractBaseLetters(text: string): string[] {
-  const letters = text.normalize('NFKD').match(BASE_LETTER) ?? [];
+  const letters = foldComposedLetters(text).normalize('NFKD').match(BASE_LETTER) ?? [];
   return letters.flatMap((letter) => [...normalizeSearchText(letter)].slice(0, 1));
 }
 

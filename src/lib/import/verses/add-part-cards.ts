@@ -1,42 +1,94 @@
+import type { PartSize } from '@/lib/memorization/import/part-sizes';
+import { splitIntoParts } from '@/lib/memorization/import/split-into-parts';
+
 import { getTextWithMarker, type Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
+import { isTitleText } from '../lines/text-patterns';
 import type { ResultBuilder } from '../result-builder';
-import { getProgress, isStepEnd } from '../steps';
+import { getProgress } from '../steps';
 import type { Steps } from '../types';
 
-function endsPart({ kind }: Line): boolean {
-  return kind === 'blank' || kind === 'heading' || kind === 'rule' || kind === 'link';
+/** "II.", "3" or "PART THE SECOND." between stanzas. */
+const SECTION_MARK = /^(?:[IVXL]+|\d+|(?:PART|CANTO|BOOK) [A-Z\d ]+)\.?$/;
+/** "THE TIGER", or the "HAMLET:" above a monologue. */
+const UPPER_CASE_TITLE = /^(\p{Lu}[\p{Lu}\d '’-]{2,60})[.:]?$/u;
+
+function endsBlock({ kind }: Line): boolean {
+  return ['blank', 'heading', 'rule', 'link', 'end'].includes(kind);
 }
 
-/** Adds each block of unnumbered text as a "Part n" card that keeps its line breaks. */
-export function* addPartCards(
-  { getLine }: LineStream,
-  sourceLineCount: number,
+/** Returns the first line if it names the text: in capitals, or alone above a fuller block. */
+function findPlainTitle({ getLine, skipBlank }: LineStream): string | null {
+  const firstText = getTextWithMarker(getLine(0));
+  const nextText = getLine(skipBlank(1)).text;
+  if (endsBlock(getLine(0)) || nextText === '' || SECTION_MARK.test(firstText)) return null;
+  const [, upperCaseTitle] = UPPER_CASE_TITLE.exec(firstText) ?? [];
+  if (upperCaseTitle && nextText !== nextText.toUpperCase()) return upperCaseTitle;
+
+  const isAboveFullerBlock = !endsBlock(getLine(3)) || !isTitleText(nextText);
+  return isTitleText(firstText) && getLine(1).kind === 'blank' && isAboveFullerBlock
+    ? firstText
+    : null;
+}
+
+function countLineBreaks(text: string): number {
+  return text.split('\n').length - 1;
+}
+
+function* addBlockCards(
+  blockLines: Line[],
+  partSize: PartSize,
   result: ResultBuilder,
+  progress: number,
 ): Steps<void> {
-  let partLines: Line[] = [];
-  let partCount = 0;
+  const block = blockLines.map(getTextWithMarker).join('\n');
+  if (block === '' || SECTION_MARK.test(block)) return blockLines.forEach(result.markUsed);
 
-  function addPart(): void {
-    const startIndex = partLines[0]?.startIndex;
-    const endIndex = partLines.at(-1)?.endIndex;
-    if (startIndex === undefined || endIndex === undefined) return;
-    partCount++;
-    const back = partLines.map(getTextWithMarker).join('\n');
-    const lineRange = { startIndex, endIndex };
-    result.addCard(
-      { front: `Part ${partCount}`, back, sequenceNumber: partCount, lineRange },
-      partLines,
+  // One entry per line of `block`. A code block or a display formula has several.
+  const lines = blockLines.flatMap((line) => line.text.split('\n').map(() => line));
+  let lineOffset = 0;
+  for (const part of splitIntoParts(block, partSize)) {
+    const back = part.trim();
+    const partLines = lines.slice(lineOffset, lineOffset + countLineBreaks(part.trimEnd()) + 1);
+    const startIndex = partLines[0]?.startIndex ?? 0;
+    const lineRange = { startIndex, endIndex: partLines.at(-1)?.endIndex ?? startIndex };
+    const sequenceNumber = result.cards.length + 1;
+    if (back !== '') {
+      result.addCard(
+        { front: `Part ${sequenceNumber}`, back, sequenceNumber, lineRange },
+        partLines,
+      );
+    }
+    lineOffset += countLineBreaks(part);
+    yield progress;
+  }
+}
+
+/** Adds unnumbered text as "Part n" cards that keep their line breaks. Returns any plain title. */
+export function* addPartCards(
+  stream: LineStream,
+  sourceLineCount: number,
+  partSize: PartSize,
+  result: ResultBuilder,
+): Steps<string | null> {
+  const title = findPlainTitle(stream);
+  if (title !== null) result.markUsed(stream.getLine(0));
+
+  let blockLines: Line[] = [];
+  for (let index = title === null ? 0 : 1; ; index++) {
+    const line = stream.getLine(index);
+    if (!endsBlock(line)) {
+      if (getTextWithMarker(line) !== '') blockLines.push(line);
+      continue;
+    }
+    yield* addBlockCards(
+      blockLines,
+      partSize,
+      result,
+      getProgress('cards', index / sourceLineCount),
     );
-    partLines = [];
-  }
-
-  for (let index = 0; getLine(index).kind !== 'end'; index++) {
-    const line = getLine(index);
+    blockLines = [];
     if (line.kind === 'heading') result.markUsed(line);
-    if (endsPart(line)) addPart();
-    else if (getTextWithMarker(line) !== '') partLines.push(line);
-    if (isStepEnd(index + 1)) yield getProgress('cards', index / sourceLineCount);
+    if (line.kind === 'end') return title;
   }
-  addPart();
 }

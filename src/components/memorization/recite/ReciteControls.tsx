@@ -8,17 +8,19 @@ import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
 import { applyOpacity, colors, radii, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
-import { getTypedLetters, MAX_INPUT_LENGTH } from '@/lib/memorization/typed-letters';
+import { createInputReader, type LetterHandler } from '@/lib/memorization/input-reader';
+import { MAX_INPUT_LENGTH } from '@/lib/memorization/typed-letters';
 
-type Props = { onEnterLetters: (baseLetters: string[]) => void; onHint: () => void };
+type Props = { onEnterLetters: LetterHandler; onHint: () => void };
 
-/** Hint, and an input whose text is invisible. A tap on the input reopens the keyboard natively. */
+/** Hint, and an input that shows only uncommitted text. A tap on it reopens the keyboard natively. */
 export function ReciteControls({ onEnterLetters, onHint }: Props): ReactNode {
   const { t } = useTranslation();
   const { accent, translucentFill } = useTheme();
   const [isFocused, setIsFocused] = useState(true);
   const inputRef = useRef<TextInput>(null);
-  const previousTextRef = useRef('');
+  const [readInput] = useState(createInputReader);
+  const [composingText, setComposingText] = useState('');
   const color = isFocused ? colors.textSecondary : colors.onAccent;
 
   // Android's back button hides the keyboard but keeps the focus, which makes `focus` do nothing.
@@ -30,9 +32,9 @@ export function ReciteControls({ onEnterLetters, onHint }: Props): ReactNode {
 
   // The input is uncontrolled, because setting its text interrupts composition on Android.
   function handleChangeText(text: string): void {
-    onEnterLetters(getTypedLetters(previousTextRef.current, text));
-    previousTextRef.current = text;
-    if (text.length >= MAX_INPUT_LENGTH) inputRef.current?.clear();
+    const pendingText = readInput(text, onEnterLetters);
+    setComposingText(pendingText);
+    if (pendingText === '' && text.length >= MAX_INPUT_LENGTH) inputRef.current?.clear();
   }
 
   function showHint(): void {
@@ -57,9 +59,12 @@ export function ReciteControls({ onEnterLetters, onHint }: Props): ReactNode {
           variant="button"
           color={color}
           maxFontSizeMultiplier={1.3}
+          numberOfLines={2}
           style={styles.label}
         >
-          {t(isFocused ? 'memorize.recite.inputLabel' : 'memorize.recite.showKeyboard')}
+          {isFocused
+            ? composingText || t('memorize.recite.inputLabel')
+            : t('memorize.recite.showKeyboard')}
         </Text>
         <TextInput
           ref={inputRef}

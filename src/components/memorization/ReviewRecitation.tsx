@@ -1,0 +1,83 @@
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/constants/theme';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useStudyOptions } from '@/hooks/study/use-study-options';
+import { buildParts, type PartCard } from '@/lib/memorization/parts';
+import { buildPassage, type Passage } from '@/lib/memorization/passage';
+import {
+  enterLetters,
+  getAccuracyPercent,
+  INITIAL_RECITATION,
+  revealWord,
+  type Recitation,
+} from '@/lib/memorization/recitation';
+
+import { ReciteControls } from './recite/ReciteControls';
+import { RecitedText } from './recite/RecitedText';
+
+type AttemptProps = {
+  passage: Passage;
+  contextLabel?: string;
+  onFinish: (accuracyPercent: number) => void;
+};
+
+function Attempt({ passage, contextLabel, onFinish }: AttemptProps): ReactNode {
+  const { haptics } = useRuntime().services;
+  const [recitation, setRecitation] = useState(INITIAL_RECITATION);
+  // Several text changes can arrive between two renders.
+  const latestRecitationRef = useRef(recitation);
+  const currentBlock = passage.wordBlocks[recitation.wordIndex] ?? passage.blocks.at(-1);
+
+  function applyRecitation(nextRecitation: Recitation): void {
+    if (nextRecitation === latestRecitationRef.current) return;
+    latestRecitationRef.current = nextRecitation;
+    setRecitation(nextRecitation);
+    const { wordIndex, missedIndexes } = nextRecitation;
+    if (wordIndex === passage.words.length) {
+      onFinish(getAccuracyPercent(wordIndex, missedIndexes.length));
+    }
+  }
+
+  function judgeLetters(baseLetters: string[]): number {
+    const result = enterLetters(passage, latestRecitationRef.current, baseLetters);
+    if (result.hasWrongLetter) haptics.play('error');
+    applyRecitation(result.recitation);
+    return result.pendingCount;
+  }
+
+  if (!currentBlock) return null;
+  return (
+    <>
+      <RecitedText
+        passage={passage}
+        recitation={recitation}
+        currentBlock={currentBlock}
+        contextLabel={contextLabel}
+      />
+      <View style={styles.controls}>
+        <ReciteControls
+          onEnterLetters={judgeLetters}
+          onHint={() => applyRecitation(revealWord(passage, latestRecitationRef.current))}
+        />
+      </View>
+    </>
+  );
+}
+
+type Props = Omit<AttemptProps, 'passage'> & { card: PartCard };
+
+/** The body of a `Screen` on which `card` is recited. It saves nothing; a rewording restarts it. */
+export function ReviewRecitation({ card, ...attemptProps }: Props): ReactNode {
+  const { shouldSwapSides } = useStudyOptions(card.setId);
+  const passage = useMemo(
+    () => buildPassage(buildParts([card], shouldSwapSides)),
+    [card, shouldSwapSides],
+  );
+  return <Attempt key={passage.parts[0]?.initials} passage={passage} {...attemptProps} />;
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md },
+});

@@ -1,0 +1,78 @@
+import { Fragment, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useViewport } from '@/hooks/ui/use-viewport';
+import { splitBidiRuns, type BidiRun } from '@/lib/memorization/bidi-runs';
+import type { PassageBlock, PassageCell } from '@/lib/memorization/passage';
+
+import { WordCell, type WordStatus } from './WordCell';
+
+const HANGING_INDENT = spacing.lg;
+
+type Props = {
+  block: PassageBlock;
+  getStatus: (wordIndex: number) => WordStatus;
+  /** Omits everything after this word. */
+  lastWordIndex?: number;
+  /** Makes each hidden word a button, and each row as tall as a touch target. */
+  onPressGap?: (word: PassageCell) => void;
+};
+
+/** One line of a passage. A line of verse that wraps has a hanging indent. */
+export function WordBlock({
+  block,
+  getStatus,
+  lastWordIndex = Infinity,
+  onPressGap,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const variant = useViewport().isCompact ? 'body' : 'lead';
+  const { isRightToLeft, runs } = useMemo(() => splitBidiRuns(block.cells), [block]);
+  const gapLabel = t('memorize.hiddenWord');
+  const indent = block.part.lines.length > 1 ? HANGING_INDENT : 0;
+
+  function renderCells(run: BidiRun): ReactNode {
+    return run.cells
+      .filter(({ index }) => index <= lastWordIndex)
+      .map((cell, cellIndex) => (
+        <WordCell
+          key={cellIndex}
+          cell={cell}
+          status={cell.kind === 'word' ? getStatus(cell.index) : 'untested'}
+          variant={variant}
+          isRightToLeft={run.isRightToLeft}
+          gapLabel={gapLabel}
+          onPressGap={onPressGap}
+        />
+      ));
+  }
+
+  return (
+    <View
+      style={[
+        styles.row,
+        isRightToLeft ? [styles.reversed, { paddingRight: indent }] : { paddingLeft: indent },
+        !onPressGap && styles.spacedRow,
+      ]}
+    >
+      <View style={isRightToLeft ? { marginRight: -indent } : { marginLeft: -indent }} />
+      {runs.map((run, runIndex) =>
+        run.isRightToLeft === isRightToLeft ? (
+          <Fragment key={runIndex}>{renderCells(run)}</Fragment>
+        ) : (
+          <View key={runIndex} style={[styles.row, run.isRightToLeft && styles.reversed]}>
+            {renderCells(run)}
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
+  spacedRow: { paddingBottom: spacing.sm },
+  reversed: { flexDirection: 'row-reverse' },
+});

@@ -1,0 +1,77 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Database, Transaction } from '@/db/database';
+import { passageProgress } from '@/db/schema/memorization';
+import { matchIds } from '@/db/sql/match-ids';
+import type { Part } from '@/lib/memorization/parts';
+import {
+  createProgress,
+  getPassageKey,
+  type PassageKey,
+  type PassageProgress,
+} from '@/lib/memorization/progress';
+
+const { firstCardId, lastCardId } = passageProgress;
+
+function listCardIds(parts: readonly Part[]): string[] {
+  return parts.map(({ card }) => card.id);
+}
+
+/** Returns empty progress when none is stored for `key`, or when the text has changed. */
+export function readProgress(database: Database, key: PassageKey): PassageProgress {
+  const progress = database
+    .select()
+    .from(passageProgress)
+    .where(and(eq(firstCardId, key.firstCardId), eq(lastCardId, key.lastCardId)))
+    .get();
+  return progress?.checksum === key.checksum ? progress : createProgress(key);
+}
+
+/** Returns the progress of every passage that starts at one of `parts`. */
+export function listProgress(database: Database, parts: readonly Part[]): PassageProgress[] {
+  return database
+    .select()
+    .from(passageProgress)
+    .where(matchIds(firstCardId, listCardIds(parts)))
+    .all();
+}
+
+/** Returns one miss count per word of `parts`. */
+export function readMissCounts(database: Database, parts: readonly Part[]): number[] {
+  const { checksum, missCounts } = passageProgress;
+  const rows = database
+    .select({ cardId: firstCardId, checksum, missCounts })
+    .from(passageProgress)
+    .where(and(matchIds(firstCardId, listCardIds(parts)), eq(firstCardId, lastCardId)))
+    .all();
+  const rowsByCardId = new Map(rows.map((row) => [row.cardId, row]));
+  return parts.flatMap((part) => {
+    const row = rowsByCardId.get(part.card.id);
+    const counts = row?.checksum === getPassageKey([part]).checksum ? row.missCounts : [];
+    return Array.from({ length: part.wordCount }, (_, index) => counts[index] ?? 0);
+  });
+}
+
+export function saveProgress({ database, now }: Transaction, progress: PassageProgress): void {
+  const row = { ...progress, updatedAt: now };
+  database
+    .insert(passageProgress)
+    .values(row)
+    .onConflictDoUpdate({ target: [firstCardId, lastCardId], set: row })
+    .run();
+}
+
+export function markPartsFailed({ database }: Transaction, parts: readonly Part[]): void {
+  database
+    .update(passageProgress)
+    .set({ isPassed: false })
+    .where(and(matchIds(firstCardId, listCardIds(parts)), eq(firstCardId, lastCardId)))
+    .run();
+}
+
+export function deleteProgress({ database }: Transaction, parts: readonly Part[]): void {
+  database
+    .delete(passageProgress)
+    .where(matchIds(firstCardId, listCardIds(parts)))
+    .run();
+}

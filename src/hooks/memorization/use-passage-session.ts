@@ -1,0 +1,17 @@
+import { useFocusEffect } from 'expo-router';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { CardSet } from '@/db/schema/library';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import type { Stage } from '@/lib/memorization/stages';
+import { createPassageStore, type PassageState } from '@/stores/memorization/passage-store';
+
+/** Runs one store for the lifetime of the caller. Edits show when its screen regains focus. */
+export function usePassageSession(set: CardSet, cardIds: string[], stage?: Stage): PassageState {
+  const runtime = useRuntime();
+  const [store] = useState(() => createPassageStore(runtime, set, cardIds, stage));
+  const state = useStore(store);
+  useFocusEffect(state.refreshPassage);
+  return state;
+}
