@@ -12,7 +12,7 @@ import {
   selectRowOption,
   suspendApp,
 } from '../actions/user-actions';
-import { seedFocusSession } from '../builders/timer-builders';
+import { seedBook, seedFocusSession, seedReadingSession } from '../builders/timer-builders';
 import { renderApp } from '../support/render-app';
 import { buildTimerSettings, denyNotifications, PACER_PLAN } from '../support/timer-runtime';
 
@@ -182,6 +182,28 @@ test('corrects a session in the history', async () => {
   await pressControl('Save');
 
   expect(screen.getByRole('button', { name: /10 min$/ })).toBeOnTheScreen();
+});
+
+describe('Stats', () => {
+  function renderStats() {
+    return renderApp({
+      path: '/stats',
+      seed(transaction) {
+        seedFocusSession(transaction, { label: 'Thesis' });
+        seedReadingSession(transaction);
+        seedBook(transaction, { finishedAt: transaction.now });
+      },
+    });
+  }
+
+  test.each(['Monday: 25 min', 'Pages this week: 15', 'Book finished: 1'])(
+    'shows "%s"',
+    async (expectedLabel) => {
+      await renderStats();
+
+      expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    },
+  );
 });
 
 test('offers to play an ambience that a call paused', async () => {

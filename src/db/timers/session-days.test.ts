@@ -132,6 +132,16 @@ describe.each([PACER, FOCUS])('$timerKind', (timer) => {
     expect(readTotals()).toEqual({ '2027-03-01': 900, '2027-03-03': 300 });
   });
 
+  test('tells equal daily version 1 sessions apart after a time zone change', () => {
+    insertSession('first', '2027-03-01T20:00', 1500);
+    insertSession('second', '2027-03-02T20:00', 1500);
+    insertTotals({ '2027-03-02': 1500, '2027-03-03': 1500 });
+
+    deleteSession('second');
+
+    expect(readTotals()).toEqual({ '2027-03-02': 1500 });
+  });
+
   test('removes a version 1 session that a clock change stretched over a later one', () => {
     insertSession('stretched', '2027-03-01T09:00', 86_460);
     insertSession('later', '2027-03-01T10:00', 1800);

@@ -1,7 +1,7 @@
 import { useRoute } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { sizes, spacing } from '@/constants/theme';
@@ -76,13 +76,15 @@ export function TimerCountdowns(): ReactNode {
     ),
   ].filter(Boolean);
 
-  if (routeName === HOME_ROUTE_NAME || chips.length === 0) return null;
+  if (chips.length === 0) return null;
+  // Home reserves the row's height, so that the tab bar is in the same position on every tab.
+  if (routeName === HOME_ROUTE_NAME) return <View style={styles.row} />;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}
-      style={styles.scrollView}
+      style={styles.row}
       contentContainerStyle={styles.chips}
     >
       {chips}
@@ -92,7 +94,13 @@ export function TimerCountdowns(): ReactNode {
 
 const styles = StyleSheet.create({
   // The touch targets overlap the padding above and below, so that the row costs little height.
-  scrollView: { flexGrow: 0, flexShrink: 0, marginVertical: -spacing.xs, zIndex: 1 },
+  row: {
+    height: sizes.touchTarget,
+    flexGrow: 0,
+    flexShrink: 0,
+    marginVertical: -spacing.xs,
+    zIndex: 1,
+  },
   chips: {
     flexGrow: 1,
     justifyContent: 'center',
