@@ -23,7 +23,7 @@ export type FocusRound = {
 };
 
 /** Returns the phase of the step `stepIndex`, with its extensions included in `plannedMin`. */
-export function getStepPhase({ plan, timeline }: FocusTimer, stepIndex: number): FocusPhase | null {
+function getStepPhase({ plan, timeline }: FocusTimer, stepIndex: number): FocusPhase | null {
   const phase = listPlanPhases(plan)[stepIndex];
   const durationMs = timeline.stepDurationsMs[stepIndex];
   return phase && durationMs ? { ...phase, plannedMin: durationMs / MINUTE_MS } : null;

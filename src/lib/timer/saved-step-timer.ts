@@ -5,7 +5,7 @@ import { applyClockJump, stopwatchSchema } from './stopwatch';
 import type { Timeline } from './timeline';
 
 /** `savedAt` lets the next process detect a clock that was set back in between. */
-export type SavedStepTimer<Plan> = StepTimerFields<Plan> & { savedAt: number };
+type SavedStepTimer<Plan> = StepTimerFields<Plan> & { savedAt: number };
 
 export type SavedStepTimerSchema<Plan> = v.GenericSchema<unknown, SavedStepTimer<Plan>>;
 
