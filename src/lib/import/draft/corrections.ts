@@ -11,7 +11,7 @@ import type { Source } from './sources';
 export type Correction = ImportDraft['corrections'][number];
 
 /** The notes that currently stand for one source, or for several that the user joined. */
-export type NoteGroup = Correction & { sourceTopic: string; isCorrected: boolean };
+type NoteGroup = Correction & { sourceTopic: string; isCorrected: boolean };
 
 export type NoteLocation = { group: NoteGroup; noteIndex: number };
 

@@ -6,7 +6,7 @@ import { getIndentTwips, getValue } from './styles';
 const DEFAULT_LEVEL_INDENT_TWIPS = 720;
 const BLANK_MARKER = '  ';
 
-export type ListItem = { marker: string; indentTwips: number };
+type ListItem = { marker: string; indentTwips: number };
 
 /** Returns the next item at `listLevel` of the list `listId`. Call it in document order. */
 export type CountListItem = (listId: string, listLevel: number) => ListItem;

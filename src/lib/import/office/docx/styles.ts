@@ -10,7 +10,7 @@ const HEADING_STYLE_NAME = /^heading ([1-9])$/;
 /** The `style` elements of a document by identifier. */
 export type Styles = Map<string | undefined, XmlElement>;
 
-export type ParagraphFormat = {
+type ParagraphFormat = {
   /** 1 for the title, 2 for Heading 1, and so on. */
   headingLevel: number | undefined;
   isTableOfContents: boolean;
