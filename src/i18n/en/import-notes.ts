@@ -191,7 +191,7 @@ export const importNotes = {
   },
   verseSuggestion: {
     title: 'Learning this by heart?',
-    message: 'The Verses format turns each stanza or paragraph into a card.',
+    message: 'The Verses format splits a text into short parts to learn one by one.',
     action: 'Use Verses',
   },
   existing: {

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PartSizeOption } from '@/components/memorization/import/PartSizeOption';
+import { RoleOption } from '@/components/memorization/import/RoleOption';
 import { Chip } from '@/components/ui/buttons/Chip';
 import { PickerRow } from '@/components/ui/lists/PickerRow';
 import { icons } from '@/constants/icons';
@@ -62,13 +64,15 @@ function ListOption({ name }: { name: keyof typeof LIST_OPTION_SYMBOLS }): React
 
 /** The chips that apply only to some notes. Each one edits the draft's `parseOptions` or `notes`. */
 export function FormatOptions(): ReactNode {
-  const { table, canSplitListItems, canJoinListItems } = usePreview().parsedDraft;
+  const { table, script, hasParts, canSplitListItems, canJoinListItems } = usePreview().parsedDraft;
   const hasSheets = useDraft(({ notes }) => notes.sheets.length > 0);
   const options = [
     hasSheets && <SheetOption key="sheet" />,
     table && <TableOptions key="table" table={table} />,
     canSplitListItems && <ListOption key="split" name="shouldSplitListItems" />,
     canJoinListItems && <ListOption key="join" name="shouldJoinListItems" />,
+    script?.role && <RoleOption key="role" script={script} />,
+    hasParts && <PartSizeOption key="partSize" isScript={script !== undefined} />,
   ].filter(Boolean);
 
   return options.length > 0 && <View style={styles.options}>{options}</View>;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { RoleQuestion } from '@/components/memorization/import/RoleQuestion';
 import { Text } from '@/components/ui/content/Text';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { icons } from '@/constants/icons';
@@ -14,7 +15,7 @@ import { MAX_IMPORT_CARD_COUNT } from '@/lib/limits';
 type Props = { parsedDraft: ParsedDraft };
 
 /** Says what to do next when the notes gave no cards, or would suit another format. */
-export function StatusNotice({ parsedDraft: { status, format } }: Props): ReactNode {
+export function StatusNotice({ parsedDraft: { status, format, script } }: Props): ReactNode {
   const { t } = useTranslation();
   const updateDraft = useUpdateDraft();
 
@@ -22,6 +23,7 @@ export function StatusNotice({ parsedDraft: { status, format } }: Props): ReactN
     updateDraft((draft) => ({ ...draft, format: nextFormat }));
   }
 
+  if (script?.role === null) return <RoleQuestion script={script} />;
   switch (status) {
     // The draft has text, so its first parse is still running.
     case 'blank':

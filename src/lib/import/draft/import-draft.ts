@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { NOTE_FORMATS } from '@/lib/import/types';
+import { PART_SIZES } from '@/lib/memorization/import/part-sizes';
 
 const notesSchema = v.object({
   text: v.string(),
@@ -30,6 +31,9 @@ const parseOptionsSchema = v.object({
   ),
   shouldSplitListItems: v.optional(v.boolean()),
   shouldJoinListItems: v.optional(v.boolean()),
+  partSize: v.optional(v.picklist(PART_SIZES)),
+  role: v.optional(v.string()),
+  shouldIgnoreScript: v.optional(v.boolean()),
 });
 
 const occlusionBoxSchema = v.object(

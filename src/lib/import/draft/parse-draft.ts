@@ -38,7 +38,8 @@ function* parseInBestFormat(draft: ImportDraft, defaultFormat: NoteFormat): Step
   if (draft.format !== null) return yield* parseAs(draft.format);
 
   const autoParse = yield* parseAs('auto');
-  if (defaultFormat === 'auto' || autoParse.result.table) return autoParse;
+  if (defaultFormat === 'auto' || autoParse.result.table || autoParse.result.script)
+    return autoParse;
   if (defaultFormat === 'verse' && !isPassage(text, autoParse.result)) return autoParse;
   const defaultParse = yield* parseAs(defaultFormat);
   const isWorse = defaultParse.result.skippedLines.length > autoParse.result.skippedLines.length;
