@@ -55,7 +55,7 @@ export function SoundTile({ ambienceId, height }: Props): ReactNode {
           <Text
             variant={isCompact ? 'caption' : 'button'}
             color={colors.text}
-            maxFontSizeMultiplier={isLargeText ? 2 : 1}
+            maxFontSizeMultiplier={isLargeText ? 1.75 : 1}
             style={styles.name}
           >
             {name}

@@ -12,6 +12,8 @@ import { describeBookPage } from '@/i18n/timer-text';
 import { openBook } from './book-navigation';
 import { BookCover } from './BookCover';
 
+const MAX_FONT_SCALE = 1.5;
+
 type Props = { book: Book; width: number };
 
 export function BookTile({ book, width }: Props): ReactNode {
@@ -36,10 +38,17 @@ export function BookTile({ book, width }: Props): ReactNode {
         />
       )}
       <View>
-        <Text variant="caption" color={colors.text} numberOfLines={2}>
+        <Text
+          variant="caption"
+          color={colors.text}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {title}
         </Text>
-        <Text variant="footnote">{caption}</Text>
+        <Text variant="footnote" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {caption}
+        </Text>
       </View>
     </ScalePressable>
   );

@@ -16,14 +16,14 @@ import { BookProgress } from './BookProgress';
 type Props = { book: Book };
 
 export function SelectedBookPanel({ book }: Props): ReactNode {
-  const { isCompact } = useViewport();
+  const { isCompact, isLargeText } = useViewport();
   return (
     <ScalePressable
       aria-label={`${book.title}, ${describeBookPage(book)}`}
       onPress={() => openBook(book.id)}
     >
       <BlurSurface isPadded style={styles.panel}>
-        <BookCover book={book} width={isCompact ? 60 : 80} />
+        {!isLargeText && <BookCover book={book} width={isCompact ? 60 : 80} />}
         <View style={styles.details}>
           <Text variant={isCompact ? 'bodyStrong' : 'heading'} numberOfLines={2}>
             {book.title}
