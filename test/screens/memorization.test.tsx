@@ -135,13 +135,16 @@ describe('Recite', () => {
     expect(screen.getByLabelText('Accuracy: 75%')).toBeOnTheScreen();
   });
 
-  test('keeps the attempt when Start over is declined', async () => {
+  test.each([
+    ['Keep going', 'Recite · Word 3 of 4'],
+    ['Start over', 'Recite · Word 1 of 4'],
+  ])('answering "%s" to Start over shows "%s"', async (answer, expectedSubtitle) => {
     await renderText(RECITE_PATH);
     await enterText(INPUT_LABEL, 'ab');
 
-    await pressButtons(['Start over', 'Keep going']);
+    await pressButtons(['Start over', answer]);
 
-    expect(screen.getByText('Recite · Word 3 of 4')).toBeOnTheScreen();
+    expect(screen.getByText(expectedSubtitle)).toBeOnTheScreen();
   });
 
   test('omits a set name that is the first line', async () => {

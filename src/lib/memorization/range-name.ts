@@ -5,7 +5,7 @@ import type { PartRange, Plan } from './plan';
 const CHAPTER_PREFIX = /^.*\d:(?=\d+$)/;
 
 /** `first` and `last` are 1-based and inclusive. */
-export type RangeName =
+type RangeName =
   | { unit: 'label'; label: string }
   | { unit: 'line' | 'part' | 'card'; first: number; last: number };
 

@@ -3,7 +3,7 @@ import { collapseWhitespace } from '@/lib/search/normalize-search-text';
 import { tokenizeRecitedWords, type Token } from '@/lib/study/tokenize-words';
 
 /** "[Aside]". The group makes `split` keep each match, at the odd indexes. */
-export const STAGE_DIRECTION = /(\[[^[\]]*\])/g;
+const STAGE_DIRECTION = /(\[[^[\]]*\])/g;
 
 /** A formula and the words of a stage direction are shown but not tested. */
 export type LineToken = Token | { kind: 'stageDirection' | 'formula'; text: string };

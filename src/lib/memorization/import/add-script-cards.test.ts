@@ -58,6 +58,12 @@ test('lists the roles by their number of speeches', () => {
   ]);
 });
 
+test('takes no repeated stage direction for a speaker', () => {
+  const text = formatScript((name, speech) => `${name}\n${speech}\nExit`);
+
+  expect(parseNotes(text, 'auto').script.roles).toHaveLength(2);
+});
+
 test('ignores a role that the script lacks', () => {
   expect(parseNotes(SAMPLE_SCENE, 'auto', { role: 'HAMLET' }).script.role).toBeNull();
 });
@@ -97,6 +103,10 @@ test.each([
   ['labelled questions', 'QUESTION: Who am I?\nANSWER: You are Tom.\n'.repeat(2)],
   ['labelled questions in German', 'Frage: Wer singt?\nAntwort: Die Amsel.\n'.repeat(2)],
   ['notes with repeated fields', 'Digoxin\nCLASS: A glycoside.\nUSE: Heart failure.\n\n'.repeat(2)],
+  [
+    'a conjugation outline',
+    'Singular:\n- I was running.\n\nPlural:\n- We were running.\n\n'.repeat(2),
+  ],
   ['lyrics', 'VERSE\nI walk the wood.\n\nCHORUS\nWill you come?\n\n'.repeat(2)],
 ])('finds no script in %s', (_, text) => {
   expect(parseNotes(text, 'auto').script).toBeUndefined();

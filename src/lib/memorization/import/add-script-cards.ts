@@ -5,7 +5,7 @@ import type { DetectedScript, ParseOptions, Steps } from '@/lib/import/types';
 
 import { readSpeeches, type Speech } from './read-speeches';
 import type { ScriptLayout } from './script-layout';
-import { cleanScriptLine, isSceneHeading } from './speaker-label';
+import { cleanScriptLine, isSceneHeading, isUnmarkedDirection } from './speaker-label';
 import { splitIntoParts } from './split-into-parts';
 import { formatSpeechCue } from '../cue';
 import { extractEndExcerpt } from '../previous-excerpt';
@@ -13,6 +13,11 @@ import { removeStageDirections } from '../tokenize-lines';
 
 const OPENING_FRONT = 'You open the scene';
 const FINAL_DIRECTION = /\[[^[\]]{1,120}\]$/;
+
+function isHeadingOrDirection(source: string): boolean {
+  const line = cleanScriptLine(source);
+  return isSceneHeading(line) || isUnmarkedDirection(line) || /^[[(]/.test(line);
+}
 
 /** The end of `text`, and any stage direction after it, such as the role's own entrance. */
 function buildCue(speaker: string, text: string): string {
@@ -64,12 +69,9 @@ export function* addScriptCards(
     if (removeStageDirections(speech.text) !== '') speeches.push(speech);
     yield getProgress('outline', speech.endIndex / lines.length);
   }
-  const startIndex = lines.findIndex((source, index) => {
-    const line = cleanScriptLine(source);
-    return (
-      index === speeches[0]?.startIndex || isSceneHeading(line) || /^(?:[[(]|Enter )/.test(line)
-    );
-  });
+  const startIndex = lines.findIndex(
+    (line, index) => index === speeches[0]?.startIndex || isHeadingOrDirection(line),
+  );
   result.markUsed({ startIndex, endIndex: lines.length });
   yield* addRoleCards(speeches, options, result);
 

@@ -10,9 +10,16 @@ const MAX_ACRONYM_LENGTH = 4;
 /** Labels that recur in notes, phrase lists and lyrics. */
 const FIELD_NAME =
   /^(?:question|answer|ans|front|back|term|word|definition|meaning|example|explanation|note|hint|source|translation|english|verse|bridge|refrain)\b/i;
+/** A bullet, a numbered item or a table row. */
+const OUTLINE_LINE = /^\s*(?:[-*+•|]|\d+[.)])\s/;
 const SENTENCE_END = /[.!?…—。！？؟-]["'”’」]?$/;
 const PERSONAL_PRONOUN = /\b(?:I|[Mm][ey]|[Ww]e|[Oo]ur|[Yy]our?|[Tt]h(?:ou|ee|y))\b/;
 const QUESTION_OR_EXCLAMATION = /[?!？！؟]/;
+
+function isOutline(lines: string[]): boolean {
+  const nonBlankLines = lines.filter((line) => line.trim() !== '');
+  return calculateShare(nonBlankLines, (line) => OUTLINE_LINE.test(line)) >= 0.25;
+}
 
 function countSpeakers(speeches: Speech[]): number {
   return new Set(speeches.map(({ speaker }) => speaker)).size;
@@ -51,7 +58,7 @@ export function detectScript(lines: readonly string[]): ScriptLayout | null {
     .slice(0, SAMPLE_LINE_COUNT)
     .map((line) => line.slice(0, MAX_SAMPLE_LINE_LENGTH));
   const labels = sample.flatMap((_, index) => parseSpeakerLabel(sample, index) ?? []);
-  if (labels.length < 2) return null;
+  if (labels.length < 2 || isOutline(sample)) return null;
 
   const layout = detectLayout(labels);
   const speeches = [...readSpeeches(sample, layout)]

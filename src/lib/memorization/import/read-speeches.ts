@@ -1,11 +1,13 @@
 import type { LineRange } from '@/lib/import/types';
 
 import { calculateShare, fitsLayout, type ScriptLayout } from './script-layout';
-import { cleanScriptLine, isSceneHeading, parseSpeakerLabel } from './speaker-label';
+import {
+  cleanScriptLine,
+  isSceneHeading,
+  isUnmarkedDirection,
+  parseSpeakerLabel,
+} from './speaker-label';
 
-/** "Enter Hamlet." or "Exeunt", but not the verse line "Enter his chamber, view his corpse,". */
-const UNMARKED_DIRECTION =
-  /^(?:(?:Re-enter|Enter) (?:\p{Lu}|an? |the |two |three )|Exit\b|Exeunt\b)/u;
 /** "(aside)" at the start of a speech or after a sentence. Other parentheses are spoken. */
 const PARENTHESIZED_DIRECTION = /(^|[.!?…。！？]\s*)[(（]([^()（）]*)[)）]/g;
 const LOWER_CASE_START = /^\p{Ll}/u;
@@ -21,7 +23,7 @@ export type Speech = LineRange & {
 function joinSpeechLines(lines: string[]): string {
   const isProse = calculateShare(lines, (line) => LOWER_CASE_START.test(line)) >= 0.25;
   return lines
-    .map((line) => (UNMARKED_DIRECTION.test(line) ? `[${line}]` : line))
+    .map((line) => (isUnmarkedDirection(line) ? `[${line}]` : line))
     .join(isProse ? ' ' : '\n')
     .replace(/ {2,}/g, ' ')
     .replace(PARENTHESIZED_DIRECTION, '$1[$2]');

@@ -8,6 +8,9 @@ const SPEAKER_LABEL = new RegExp(
 );
 const HEADING =
   /^(?:#|(?:ACT|SCENE|INT\.|EXT\.)(?!\w)|(?:Act|Scene) (?:\d+|[IVX]+)\b|[A-Z]+ ACT\.?$|(?:THE END|CURTAIN)\.?$)/;
+/** "Enter Hamlet." or "Sings", but not the verse line "Enter his chamber, view his corpse,". */
+const UNMARKED_DIRECTION =
+  /^(?:(?:Re-enter|Enter) (?:\p{Lu}|an? |the |two |three )|Exit\b|Exeunt\b|(?:Aside|Dies|Reads|Sings|Within)\.?$)/u;
 /** Markdown emphasis, and the underscores that mark italics in plain-text editions. */
 const EMPHASIS_MARKS = /[*_]+/g;
 const LOWER_CASE_LETTER = /\p{Ll}/u;
@@ -32,10 +35,14 @@ export function isSceneHeading(cleanLine: string): boolean {
   return HEADING.test(cleanLine);
 }
 
+export function isUnmarkedDirection(cleanLine: string): boolean {
+  return UNMARKED_DIRECTION.test(cleanLine);
+}
+
 export function parseSpeakerLabel(lines: readonly string[], index: number): SpeakerLabel | null {
   const line = cleanScriptLine(lines[index] ?? '');
   const [, name, direction, separator = '', speech = ''] = SPEAKER_LABEL.exec(line) ?? [];
-  if (name === undefined || isSceneHeading(line)) return null;
+  if (name === undefined || isSceneHeading(line) || isUnmarkedDirection(line)) return null;
   return {
     name,
     separator,
