@@ -21,7 +21,8 @@ import { buildCards, KNOWN_CARD, MISSED_CARD, seedSet } from '../builders/librar
 import { renderApp } from '../support/render-app';
 
 function renderSet(setOptions = {}, appOptions = {}) {
-  const seed = (transaction) => seedSet(transaction, { cards: buildCards(11), flockSize: 5, ...setOptions });
+  const seed = (transaction) =>
+    seedSet(transaction, { cards: buildCards(11), flockSize: 5, ...setOptions });
   return renderApp({ path: '/sets/set-1', seed, ...appOptions });
 }
 
@@ -54,7 +55,7 @@ describe('chunks', () => {
 
     await runAndSettle(() =>
       commit((transaction) =>
-        updateSet(transaction, 'set-1', { resumeCardId: 'set-1-card-21', lastStudiedAt: 1000 }),
+        updateSet(transaction, 'set-1', { resumeCardId: 'set-1-card-6', lastStudiedAt: 1000 }),
       ),
     );
 

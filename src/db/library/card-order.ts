@@ -6,7 +6,7 @@ import { cards, srsStates, type Card } from '@/db/schema/library';
 import { matchIds } from '@/db/sql/match-ids';
 import { reorderIds, type ReorderDirection } from '@/lib/library/reorder-ids';
 
-export function writeCardPositions(
+function writeCardPositions(
   database: Database,
   setId: string,
   rows: Pick<Card, 'id' | 'position'>[],

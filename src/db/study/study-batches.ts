@@ -9,7 +9,7 @@ import { readStudyChunk, type StudyChunk } from './study-chunks';
 
 type BatchCards = { cards: Card[]; resumeCardId: string | null; shouldShuffle: boolean };
 
-export type ChunkBatch = BatchCards &
+type ChunkBatch = BatchCards &
   StudyChunk & {
     kind: 'chunk';
     setId: string;

@@ -11,8 +11,6 @@ const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 /** From this fraction of the marked cards, repeating the misses is the summary's main action. */
 const MANY_MISSES_FRACTION = 0.25;
 
-export type ChunkCard = { id: string; position: number; front: string; back: string };
-
 export type SessionCard = CardContent &
   Mastery & { id: string; setId: string; noteId: string | null };
 
@@ -32,7 +30,7 @@ export type StudySession = {
   elapsedMs: number;
 };
 
-export type SessionStart = {
+type SessionStart = {
   cards: SessionCard[];
   resumeCardId: string | null;
   shouldShuffle: boolean;
