@@ -46,5 +46,5 @@ test('recovers from a damaged database with an uploaded backup', async ({ page }
   await page.getByRole('button', { name: 'Restore backup' }).click();
   await page.getByRole('button', { name: 'Open Nuthatch' }).click();
 
-  await expect(page.getByText('Birds')).toBeVisible();
+  await expect(page.getByText('Birds', { exact: true })).toBeVisible();
 });

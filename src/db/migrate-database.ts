@@ -5,6 +5,9 @@ import type { Database } from './database';
 import migrations from './migrations/migrations';
 import { backfillSearchText } from './trash/backfill-search-text';
 
+/** Holds the indexes of a large library, which random identifiers touch in no order. */
+const MAX_PAGE_CACHE_KILOBYTES = 32 * 1024;
+
 /** Returns the number of migrations that `database` has completed. */
 function readSchemaVersion(database: Database): number {
   return database.all<{ user_version: number }>(sql`PRAGMA user_version`)[0]?.user_version ?? 0;
@@ -25,6 +28,7 @@ export function hasNewerSchema(database: Database): boolean {
  */
 export async function migrateDatabase(database: Database): Promise<void> {
   const migrationCount = migrations.journal.entries.length;
+  database.run(sql.raw(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KILOBYTES}`));
 
   // `foreign_key_check` reads every row, so an up-to-date database skips it at start-up.
   if (readSchemaVersion(database) !== migrationCount) {

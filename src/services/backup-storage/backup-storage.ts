@@ -4,7 +4,7 @@ import type { ReadableFile } from '@/lib/files/readable-file';
 import type { DatabaseConnection } from '../database/database-connection';
 
 /** `temporary` holds unfinished files, and `damaged` the media lists of archived databases. */
-export type BackupDirectory = BackupKind | 'temporary' | 'damaged';
+type BackupDirectory = BackupKind | 'temporary' | 'damaged';
 
 export type BackupPath = `${BackupDirectory}/${string}`;
 

@@ -17,8 +17,6 @@ import { openBackupReader, type BackupReader } from './backup-reader';
 import { assertFreeSpace } from './temporary-files';
 
 const BATCH_SIZE = 200;
-/** Holds the indexes, which random identifiers fill in no order. SQLite's default is 2 MB. */
-const PAGE_CACHE_KILOBYTES = 32 * 1024;
 /** Search text and indexes can make the database twice as large as its JSON. */
 const DATABASE_BYTES_PER_JSON_BYTE = 2;
 
@@ -97,7 +95,6 @@ export async function loadBackupFile(file: ReadableFile, options: LoadOptions): 
   const { database } = target;
   await migrateDatabase(database);
   database.run(sql`PRAGMA foreign_keys = OFF`);
-  database.run(sql.raw(`PRAGMA cache_size = -${PAGE_CACHE_KILOBYTES}`));
   // Nothing else uses this connection, so its transaction can stay open across `await`.
   database.run(sql`begin`);
   const reportRecordProgress = scaleProgress(reportProgress, 0, recordFraction);

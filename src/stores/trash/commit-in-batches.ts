@@ -5,7 +5,9 @@ import type { ReportProgress } from '@/lib/jobs/report-progress';
 import type { CommitResult } from '../commit';
 import type { CoreRuntime } from '../core-runtime';
 
-const BATCH_CARD_COUNT = 2000;
+const MIN_BATCH_CARD_COUNT = 1000;
+/** Each commit rewrites most pages of the identifier indexes, so many small ones are slow. */
+const MAX_JOB_BATCH_COUNT = 6;
 
 type BatchedWrite<Result> = {
   /** The title of the progress dialog. Without one, the later batches show nothing. */
@@ -25,8 +27,8 @@ export function commitInBatches<Result extends BatchResult>(
 ): CommitResult<Result | null> {
   let remainingCardCount = 0;
 
-  function commitBatch(): CommitResult<Result | null> {
-    const result = commit((transaction) => writeBatch(transaction, BATCH_CARD_COUNT));
+  function commitBatch(maxCardCount: number): CommitResult<Result | null> {
+    const result = commit((transaction) => writeBatch(transaction, maxCardCount));
     const batch = result.isCommitted ? result.value : null;
     remainingCardCount = batch?.remainingCardCount ?? 0;
     if (batch?.remainingCardCount === 0) onComplete?.(batch);
@@ -34,14 +36,18 @@ export function commitInBatches<Result extends BatchResult>(
   }
 
   async function commitRemainingBatches(reportProgress: ReportProgress): Promise<void> {
-    const totalCardCount = BATCH_CARD_COUNT + remainingCardCount;
+    const totalCardCount = MIN_BATCH_CARD_COUNT + remainingCardCount;
+    const batchCardCount = Math.max(
+      MIN_BATCH_CARD_COUNT,
+      Math.ceil(remainingCardCount / MAX_JOB_BATCH_COUNT),
+    );
     while (remainingCardCount > 0) {
       await reportProgress(1 - remainingCardCount / totalCardCount);
-      commitBatch();
+      commitBatch(batchCardCount);
     }
   }
 
-  const firstResult = commitBatch();
+  const firstResult = commitBatch(MIN_BATCH_CARD_COUNT);
   if (remainingCardCount === 0) return firstResult;
 
   const { job, runJob } = jobStore.getState();
