@@ -1,3 +1,4 @@
+import { countSetCards } from '@/db/cards/cards';
 import { assertCardLimit } from '@/db/cards/insert-cards';
 import {
   deleteReverseCards,
@@ -7,52 +8,58 @@ import {
 } from '@/db/library/reverse-cards';
 import { updateSet } from '@/db/library/sets';
 import { i18n } from '@/i18n/i18n';
+import type { ReportProgress } from '@/lib/jobs/report-progress';
 
 import type { CoreRuntime } from '../core-runtime';
 
-const BATCH_SIZE = 500;
+export const REVERSE_BATCH_SIZE = 250;
 
-type Status = 'completed' | 'cardLimit' | 'writeFailed';
+type Dependencies = Pick<CoreRuntime, 'database' | 'commit' | 'jobStore'>;
 
-/**
- * Adds or removes the reverse cards of `setId`, as a job when they exceed one batch. The flag
- * changes with the last batch, so after an interruption the same call completes the change.
- */
-export async function setReverseCards(
-  { database, commit, jobStore }: Pick<CoreRuntime, 'database' | 'commit' | 'jobStore'>,
+/** `cardCount` is the number of cards that the whole change adds or removes. */
+type Result = { status: 'completed' | 'cardLimit' | 'writeFailed'; cardCount: number };
+
+/** The flag changes with the last batch, so after an interruption a second call completes it. */
+async function commitBatches(
+  { database, commit }: Dependencies,
   setId: string,
   hasReverseCards: boolean,
-): Promise<{ status: Status; cardCount: number }> {
-  const cardIds = hasReverseCards
+  reportProgress?: ReportProgress,
+): Promise<Result> {
+  const remainingIds = hasReverseCards
     ? listReversibleCardIds(database, setId)
     : listRemovableReverseCardIds(database, setId);
-  const cardCount = cardIds.length;
+  const cardCount = remainingIds.length;
 
-  function commitBatch(startIndex: number): Status {
-    const batchIds = cardIds.slice(startIndex, startIndex + BATCH_SIZE);
+  do {
+    await reportProgress?.(1 - remainingIds.length / Math.max(1, cardCount));
+    const batchIds = remainingIds.splice(0, REVERSE_BATCH_SIZE);
     const result = commit((transaction) => {
       if (hasReverseCards) {
-        assertCardLimit(transaction, cardCount - startIndex);
+        assertCardLimit(transaction, batchIds.length + remainingIds.length);
         insertReverseCards(transaction, setId, batchIds);
       } else {
         deleteReverseCards(transaction, batchIds);
       }
-      if (startIndex + BATCH_SIZE >= cardCount) updateSet(transaction, setId, { hasReverseCards });
+      if (remainingIds.length === 0) updateSet(transaction, setId, { hasReverseCards });
     });
-    return result.isCommitted ? 'completed' : result.cause;
-  }
+    if (!result.isCommitted) return { status: result.cause, cardCount };
+  } while (remainingIds.length > 0);
+  return { status: 'completed', cardCount };
+}
 
-  if (cardCount <= BATCH_SIZE) return { status: commitBatch(0), cardCount };
+/** Adds or removes the reverse cards of `setId`, as a job when the set exceeds one batch. */
+export async function setReverseCards(
+  dependencies: Dependencies,
+  setId: string,
+  hasReverseCards: boolean,
+): Promise<Result> {
+  const runBatches = (reportProgress?: ReportProgress): Promise<Result> =>
+    commitBatches(dependencies, setId, hasReverseCards, reportProgress);
+  if (countSetCards(dependencies.database, setId) <= REVERSE_BATCH_SIZE) return runBatches();
 
   const title = i18n.t(`setDetail.reverse.${hasReverseCards ? 'adding' : 'removing'}`);
-  const { runJob } = jobStore.getState();
-  const result = await runJob<Status>({ title, isCancellable: false }, async (reportProgress) => {
-    for (let startIndex = 0; startIndex < cardCount; startIndex += BATCH_SIZE) {
-      await reportProgress(startIndex / cardCount);
-      const status = commitBatch(startIndex);
-      if (status !== 'completed') return status;
-    }
-    return 'completed';
-  });
-  return { status: result.status === 'completed' ? result.value : 'writeFailed', cardCount };
+  const { runJob } = dependencies.jobStore.getState();
+  const result = await runJob({ title, isCancellable: false }, runBatches);
+  return result.status === 'completed' ? result.value : { status: 'writeFailed', cardCount: 0 };
 }
