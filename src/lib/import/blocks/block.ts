@@ -78,13 +78,16 @@ export function getSourceRange(
   };
 }
 
+function hasMedia({ media }: Pick<Line, 'media'>): boolean {
+  return media.length > 0;
+}
+
 /** Appends the stored pictures of `lines` to one side of `card`. */
 export function attachMedia(
   card: ParsedCard,
   side: 'frontMedia' | 'backMedia',
   lines: Pick<Line, 'media'>[],
 ): void {
-  lines.forEach(({ media }) => {
-    if (media.length > 0) card[side] = [...(card[side] ?? []), ...media];
-  });
+  if (lines.some(hasMedia))
+    card[side] = [...(card[side] ?? []), ...lines.flatMap(({ media }) => media)];
 }

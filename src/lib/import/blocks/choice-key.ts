@@ -16,8 +16,9 @@ function formatOption(text: string, index: number): string {
 
 /** Returns the "A) …" lines of the `options` at `indexes`, or of all of them. */
 export function formatOptions(options: string[], indexes?: number[]): string {
-  const lines = options.map(formatOption);
-  return (indexes ? indexes.map((index) => lines[index]) : lines).join('\n');
+  const lines =
+    indexes?.map((index) => formatOption(options[index] ?? '', index)) ?? options.map(formatOption);
+  return lines.join('\n');
 }
 
 /** Returns 0 for "A" and "a", 1 for "B" and "b", and so on. */
@@ -32,6 +33,9 @@ function simplifyText(text: string): string {
 /** Returns the options that `key` names, in full, and then whatever else `key` says. */
 export function formatKeyedAnswer(options: string[], key: string): string {
   // A single letter is a key even if an option, such as the vitamin "C", has the same text.
+  const letterIndex = key.length === 1 ? getLetterIndex(key) : -1;
+  if (letterIndex >= 0 && letterIndex < options.length)
+    return formatOptions(options, [letterIndex]);
   const simpleKey = simplifyText(key);
   const textIndex =
     simpleKey.length > 1 ? options.findIndex((option) => simplifyText(option) === simpleKey) : -1;

@@ -10,6 +10,8 @@ import type { LineRange } from '../types';
 /** "Answers", "## Answer key", "**Solutions:**", "Answers and explanations" */
 const ANSWER_KEY_HEADING =
   /^[^\p{L}\d]{0,12}(?:(?:correct |quiz )?answers(?: (?:and|&|with) \w+)?|answer (?:key|sheet)s?(?: (?:and|&|with) \w+)?|solutions)[\s:*=-]{0,12}$/iu;
+/** Every `ANSWER_KEY_HEADING` has one of these. A rare first letter makes the search fast. */
+const HEADING_FRAGMENTS = ['wers', 'wer K', 'wer k', 'wer S', 'wer s', 'WER', 'utions', 'UTIONS'];
 /** "1. B", "2-c" or "| 3 | D |" among others on a line, capturing the number and the letter. */
 const COMPACT_KEY = /(\d{1,4})[\s.):|*–-]{1,8}([A-H])(?![\w'’])\)?/gi;
 /** What is left of a line of `COMPACT_KEY`s: ", " or " | ". */
@@ -19,19 +21,8 @@ type Key = { number: number; text: string; explanation: string; lineRange: LineR
 
 /** Returns the index of the last heading of an answer section in `sourceLines`, or -1. */
 export function findAnswerKeyIndex(text: string, sourceLines: string[]): number {
-  const mayHaveHeading = [
-    'nswers',
-    'nswer K',
-    'nswer k',
-    'nswer S',
-    'nswer s',
-    'NSWER',
-    'olutions',
-    'OLUTIONS',
-  ].some((part) => text.includes(part));
-  return mayHaveHeading
-    ? sourceLines.findLastIndex((source) => ANSWER_KEY_HEADING.test(source))
-    : -1;
+  if (!HEADING_FRAGMENTS.some((fragment) => text.includes(fragment))) return -1;
+  return sourceLines.findLastIndex((source) => ANSWER_KEY_HEADING.test(source));
 }
 
 export function isAnswerKeyHeading({ answerKeyIndex }: ReaderContext, line: Line): boolean {

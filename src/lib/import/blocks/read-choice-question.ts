@@ -33,9 +33,9 @@ const QUIZ_WORDING = /[?？؟]|___|\b(?:which|all|none|one) of the(?:se| followi
 function startsOptionList({ getLine }: ReaderContext, index: number): boolean {
   const line = getLine(index);
   if (line.kind === 'checkbox') return getLine(index - 1).kind !== 'checkbox';
+  if (line.kind === 'lettered') return getOptionIndex(line) === 0;
   return (
-    getOptionIndex(line) === 0 &&
-    (line.kind === 'lettered' || getOptionIndex(getLine(index + 1)) === 1)
+    line.pair !== null && getOptionIndex(line) === 0 && getOptionIndex(getLine(index + 1)) === 1
   );
 }
 
@@ -59,14 +59,9 @@ function isNumberedOrLabelled({ number, label }: Line): boolean {
   return number !== null || label?.kind === 'question';
 }
 
-/** Returns whether `lines`, which stand above a list of options, are all one question. */
-function isOneStem([first, ...otherLines]: Line[]): boolean {
-  if (
-    !first ||
-    first.label?.kind === 'answer' ||
-    first.kind === 'lettered' ||
-    first.kind === 'checkbox'
-  )
+/** Returns whether the lines above a list of options are all one question. */
+function isOneStem(first: Line, otherLines: Line[]): boolean {
+  if (first.label?.kind === 'answer' || first.kind === 'lettered' || first.kind === 'checkbox')
     return false;
   const isMarked =
     first.kind === 'heading'
@@ -175,7 +170,7 @@ export function readChoiceQuestion(
   if (listIndex === -1) return null;
   const optionIndex = skipStatements(context, listIndex);
   const stemLines = listLines(context, index, optionIndex);
-  if (!isOneStem(stemLines)) return null;
+  if (!isOneStem(line, stemLines.slice(1))) return null;
   const { options, tickedIndexes, endIndex: optionEndIndex } = readOptions(context, optionIndex);
   if (options.length < 2) return null;
 

@@ -5,18 +5,18 @@ import { startsInLowerCase } from '../lines/text-patterns';
 
 const MAX_OPTION_COUNT = 8;
 
-/** The letter of "b)", "(B)" or "*B.". */
-const MARKER_LETTER = /^\*?\(?([a-h])[.)]$/i;
 /** "✓ Whale", "Whale ✅", "Whale (correct)", "Whale *" */
 const TICK =
   /^[✓✔✅]\uFE0F? *|(?:[✓✔✅]\uFE0F?|[([]correct(?: answer)?[)\]]| [-–—] correct|(?<=[a-z]{3}) \*)$/i;
+const MAX_TICK_LENGTH = 20;
 const TICKED_CHECKBOXES = ['[x]', '[X]', '☑', '☒'];
 
 type OptionList = { options: string[]; tickedIndexes: number[]; endIndex: number };
 
 /** Returns 0 for the first lettered option, "A. Liver" or "A: Liver", 1 for the second, else -1. */
 export function getOptionIndex({ kind, marker, pair }: Line): number {
-  if (kind === 'lettered') return getLetterIndex(MARKER_LETTER.exec(marker)?.[1] ?? '@');
+  // The letter of "b)", "(B)" and "*B." is their last character but one.
+  if (kind === 'lettered') return getLetterIndex(marker.charAt(marker.length - 2));
   const isLetterPair = pair?.front.length === 1 && pair.separator !== 'equals';
   return isLetterPair ? getLetterIndex(pair.front) : -1;
 }
@@ -26,6 +26,13 @@ function isOptionContinuation(line: Line, option: Line): boolean {
   if (line.kind !== 'text' || line.isAfterBlank || line.label) return false;
   if (isIndentedBelow(line, option)) return line.pair?.separator !== 'colon';
   return !line.pair && startsInLowerCase(line.text) && line.text.length > 1;
+}
+
+/** Tests only the two ends of `text`, where a tick can stand. */
+function hasTick(text: string): boolean {
+  return TICK.test(
+    text.length > MAX_TICK_LENGTH ? text.charAt(0) + text.slice(-MAX_TICK_LENGTH) : text,
+  );
 }
 
 function listMarkedIndexes(isMarked: boolean[]): number[] {
@@ -65,7 +72,7 @@ export function readOptions({ getLine, skipBlank }: LineStream, startIndex: numb
   }
   const tickedIndexes = listMarkedIndexes(
     texts.map(
-      (text, index) => TICK.test(text) || optionLines[index]?.marker.startsWith('*') === true,
+      (text, index) => hasTick(text) || optionLines[index]?.marker.startsWith('*') === true,
     ),
   );
   if (tickedIndexes.length > 0) {

@@ -129,7 +129,7 @@ function formatFront(lines: Line[]): string {
 function splitInlineAnswer(line: Line, next: Line): { front: string; back: string } | null {
   if (line.label?.kind !== 'question' || next.label?.kind === 'answer') return null;
   const text = getTextWithoutLabel(line);
-  const label = INLINE_ANSWER_LABEL.exec(text);
+  const label = text.includes(': ') && INLINE_ANSWER_LABEL.exec(text);
   if (label)
     return { front: text.slice(0, label.index), back: text.slice(label.index + label[0].length) };
   if (line.pair?.separator !== 'questionMark') return null;

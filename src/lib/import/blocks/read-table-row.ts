@@ -101,7 +101,9 @@ export function readTableRow(context: ReaderContext, line: Line, index: number):
   }
   const cells = splitCells(line);
   const isStructure =
-    isAlignmentRow(line.text) || !cells.some(hasText) || CONTENTS_ROW.test(line.text);
+    isAlignmentRow(line.text) ||
+    !cells.some(hasText) ||
+    (line.text.includes('(#') && CONTENTS_ROW.test(line.text));
   if (isStructure) context.result.markUsed(line);
   const cards = isStructure ? [] : [buildCard(context, line, cells, table)];
   return { kind: 'tableRow', cards, endIndex: index + 1 };

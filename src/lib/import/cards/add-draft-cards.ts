@@ -17,7 +17,7 @@ function addSplitCards(draft: Draft, result: ResultBuilder): void {
       endIndex: (lines[lines.length - 1] ?? ownRange).endIndex,
     };
     attachMedia(card, 'backMedia', lines);
-    result.addCard(card, [ownRange, ...lines]);
+    result.addCard(card, [ownRange].concat(lines));
   });
 }
 

@@ -89,6 +89,12 @@ function isSameName(first: string, second: string): boolean {
   return first.length === second.length && first.toLowerCase() === second.toLowerCase();
 }
 
+function isDescendant(node: OutlineNode | undefined, ancestor: OutlineNode): boolean {
+  let parent = node?.parent;
+  while (parent && parent !== ancestor) parent = parent.parent;
+  return parent === ancestor;
+}
+
 /** Sets the topic of each card to its parent in the outline. `drafts` are in the text's order. */
 export function* assignTopics(drafts: Draft[]): Steps<void> {
   const ancestorsByNode = new Map<OutlineNode, Ancestor | null>();
@@ -101,7 +107,9 @@ export function* assignTopics(drafts: Draft[]): Steps<void> {
     let ancestor = (parent && ancestorsByNode.get(parent)) ?? null;
     if (ancestor && isSameName(ancestor.name, card.front)) ancestor = ancestor.parent;
 
-    if (node.children.length > 0) ancestorsByNode.set(node, createAncestor(draft, ancestor));
+    // The drafts below a node directly follow its own.
+    const isTopic = node.children.length > 0 && isDescendant(drafts[draftCount + 1]?.node, node);
+    if (isTopic) ancestorsByNode.set(node, createAncestor(draft, ancestor));
     if (ancestor && card.topic === undefined) {
       const entry = { draft, ancestor };
       setTopic(entry, 1);

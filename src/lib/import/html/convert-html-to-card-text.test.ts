@@ -79,3 +79,11 @@ test('keeps every word among any sequence of visible tags', () => {
     { seed: 13, numRuns: 500 },
   );
 });
+
+test.each([
+  ' <b>one </b> <i> two</i> ',
+  '<br>one<br><br><br>two<br>',
+  'one<br>&nbsp;&nbsp;two &amp;lt; &lt;b&gt;',
+])('converts %j as it does inside another element', (html) => {
+  expect(convertHtmlToCardText(html)).toEqual(convertHtmlToCardText(`<span>${html}</span>`));
+});

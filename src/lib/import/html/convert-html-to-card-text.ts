@@ -1,7 +1,8 @@
+import { decode } from 'html-entities';
 import { Parser } from 'htmlparser2';
 
 import { appendElementText, closeElement, createRootElement, openElement } from './element-stack';
-import { collapseHtmlWhitespace } from './text-buffer';
+import { appendInlineText, appendLineBreak, createTextBuffer } from './text-buffer';
 
 /** A name is as the HTML gives it. It may be a URL, and must never be fetched or used as a path. */
 export type ConvertedHtml = { text: string; imageNames: string[]; soundNames: string[] };
@@ -9,6 +10,22 @@ export type ConvertedHtml = { text: string; imageNames: string[]; soundNames: st
 const SOUND_MARK_START = '[sound:';
 const SOUND_MARK = /\[sound:(.{1,300}?\.\w{2,5})\]/g;
 const SOUND_TAGS = new Set(['audio', 'source', 'video']);
+/** "<b>", "</em>": a tag that changes only the look of its text. */
+const TYPEFACE_TAG = /<\/?(?:b|em|i|strong|u)>/g;
+/** A "<" or "&" that starts neither "<br>" nor one of the commonest entities. */
+const OTHER_MARKUP = /<(?!br>)|&(?!(?:amp|gt|lt|nbsp|quot);)/;
+
+/** Converts the fields that most decks consist of without the cost of a parser, or returns null. */
+function convertSimpleHtml(html: string): string | null {
+  const text = html.includes('<') ? html.replace(TYPEFACE_TAG, '') : html;
+  if ((text.includes('&') || text.includes('<')) && OTHER_MARKUP.test(text)) return null;
+  const buffer = createTextBuffer();
+  text.split('<br>').forEach((line) => {
+    appendInlineText(buffer, line.includes('&') ? decode(line) : line);
+    appendLineBreak(buffer);
+  });
+  return buffer.text;
+}
 
 function parseHtml(html: string): ConvertedHtml {
   const imageNames: string[] = [];
@@ -58,7 +75,6 @@ function parseHtml(html: string): ConvertedHtml {
  * `<pre>` is a space.
  */
 export function convertHtmlToCardText(html: string): ConvertedHtml {
-  const hasMarkup = html.includes('<') || html.includes('&') || html.includes(SOUND_MARK_START);
-  if (hasMarkup) return parseHtml(html);
-  return { text: collapseHtmlWhitespace(html).trim(), imageNames: [], soundNames: [] };
+  const text = html.includes(SOUND_MARK_START) ? null : convertSimpleHtml(html);
+  return text === null ? parseHtml(html) : { text, imageNames: [], soundNames: [] };
 }

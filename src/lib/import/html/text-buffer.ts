@@ -10,7 +10,7 @@ export function createTextBuffer(): TextBuffer {
   return { text: '', pendingLineBreakCount: 0, pendingSpaces: '' };
 }
 
-export function collapseHtmlWhitespace(text: string): string {
+function collapseHtmlWhitespace(text: string): string {
   return text.replace(IRREGULAR_WHITESPACE, ' ');
 }
 

@@ -7,6 +7,8 @@ import { isTitleText, removeFinalColon } from './text-patterns';
 
 /** Two letters, as in "Osmosis", with which no marker starts except a Roman numeral. */
 const UNMARKED_START = /^(?:[A-HJ-UWYZa-hj-uwyz][A-Za-z]|[IVXivx][a-hj-uwyz])/;
+/** No indentation, bullet or heading mark starts with one of these. */
+const PLAIN_FIRST_CHARACTERS = new Set('0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ');
 /** A character that inline markup, a pair separator or a question needs. Most lines have none. */
 const SIGNIFICANT_CHARACTER = /[-*_`$<&[\\=~^%#:?\t–—：？؟]/;
 /** A character that inline markup needs: the "*" of "*term*". */
@@ -15,13 +17,17 @@ const MARKUP_CHARACTER = /[*_`$<&[\\~^#]|==|%%/;
 const LINK_LINE =
   /^(?:(?:sources?|references?|explanation|link|see(?: also)?):? *)?(?:<?https?:\/\/\S+|\[[^[\]]*\]\((?:https?:\/\/|#)\S*\)\.?)$|^\[\^[\w-]+\]:/i;
 
+function isLinkLine(content: string): boolean {
+  return (content.includes('//') || content.includes(']')) && LINK_LINE.test(content);
+}
+
 /** Returns whether `line` has a character that can separate a front from a back. */
 function readInlineMarkup(line: Line, content: string): boolean {
   line.text = content;
   line.mask = content;
   const offset = content.search(SIGNIFICANT_CHARACTER);
   if (offset === -1) return false;
-  if (line.kind !== 'heading' && line.kind !== 'checkbox' && LINK_LINE.test(content))
+  if (line.kind !== 'heading' && line.kind !== 'checkbox' && isLinkLine(content))
     line.kind = 'link';
   if (MARKUP_CHARACTER.test(content.slice(offset)))
     Object.assign(line, convertInlineMarkup(content));
@@ -42,7 +48,8 @@ function isBoldHeading(line: Line): boolean {
 export function classifyLine(source: string, index = 0, sourceLines: string[] = []): Line {
   const line = createLine('text', '', index);
   const isUnmarked = UNMARKED_START.test(source);
-  const content = isUnmarked ? source.trimEnd() : readBlockMarkers(line, source);
+  const hasNoBlockMarker = isUnmarked || PLAIN_FIRST_CHARACTERS.has(source.charAt(0));
+  const content = hasNoBlockMarker ? source.trimEnd() : readBlockMarkers(line, source);
   const canSplit = readInlineMarkup(line, content);
   if (line.emphasisRanges.length > 0 && isBoldHeading(line))
     line.headingLevel = HEADING_LEVELS.bold;

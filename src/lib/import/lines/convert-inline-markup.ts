@@ -115,13 +115,18 @@ export function convertInlineMarkup(source: string): InlineText {
     return '';
   }
 
-  const unlinkedText = source
+  function convertLinks(text: string): string {
+    if (!text.includes('[') && !text.includes('<')) return text;
+    return text
+      .replace(MEDIA_EMBED, extractMedia)
+      .replace(WIKI_LINK, (_link, target: string) => storeLiteral(getWikiLinkText(target)))
+      .replace(LINK, '$1$2');
+  }
+
+  const visibleText = source
     .replace(LITERAL_SPAN, (span) => storeLiteral(convertLiteralSpan(span)))
-    .replace(ANNOTATION, '')
-    .replace(MEDIA_EMBED, extractMedia)
-    .replace(WIKI_LINK, (_link, target: string) => storeLiteral(getWikiLinkText(target)))
-    .replace(LINK, '$1$2');
-  const outerMarkedText = convertEmphasis(convertHtml(unlinkedText));
+    .replace(ANNOTATION, '');
+  const outerMarkedText = convertEmphasis(convertHtml(convertLinks(visibleText)));
   const hasNestedEmphasis = outerMarkedText.includes('**') || outerMarkedText.includes('==');
   const markedText = hasNestedEmphasis ? convertEmphasis(outerMarkedText) : outerMarkedText;
   return { ...resolvePlaceholders(markedText.trim(), literals), media, missingMediaCount };

@@ -117,9 +117,11 @@ export function readFencedBlock(sourceLines: string[], startIndex: number): Fenc
   const content = sourceLines[startIndex]?.trim() ?? '';
   if (content.includes('```') || content.includes('~~~'))
     return readCodeBlock(sourceLines, startIndex);
-  if (content.split('$$').length % 2 === 0) return readFormulaBlock(sourceLines, startIndex, '$$');
+  if (content.includes('$$') && content.split('$$').length % 2 === 0)
+    return readFormulaBlock(sourceLines, startIndex, '$$');
   if (content === '\\[') return readFormulaBlock(sourceLines, startIndex, '\\]');
   if (content === '%%') return readSkippedBlock(sourceLines, startIndex, '%%');
+  if (!content.startsWith('<')) return null;
   const tagName = NON_TEXT_ELEMENT.exec(content)?.[1];
   if (tagName && content.includes(`</${tagName}>`))
     return { endIndex: startIndex + 1, line: null, isStructure: false };

@@ -14,7 +14,7 @@ const BLOCK_SYNTAX_START = /^\s*(?:[`~|<>%\\]|#\S|[-*_=—] ?[-*_=—`])/;
 /** "---", "* * *" */
 const HORIZONTAL_RULE = /^(?:[-*_=—][-*_=— ]{2,}|<hr ?\/?>)$/;
 /** The row under a Markdown table's header: "|:--|--:|". */
-const ALIGNMENT_ROW = /^(?=.*\|)(?=.*-)[|:\-\s>]+$/;
+const ALIGNMENT_ROW = /^[|:\-\s>]+$/;
 /** "<details>", "</div>" or "<br>" alone on a line. */
 const WRAPPER_LINE =
   /^(?:<\/?(?:aside|br|center|details|div|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$/i;
@@ -33,7 +33,24 @@ export type LineStream = {
 };
 
 export function isAlignmentRow(source: string): boolean {
-  return source.includes('|') && ALIGNMENT_ROW.test(source);
+  return source.includes('-') && source.includes('|') && ALIGNMENT_ROW.test(source);
+}
+
+function mayBeBlockSyntax(source: string): boolean {
+  return BLOCK_SYNTAX_START.test(source) || source.includes('|') || source.includes('$$');
+}
+
+function isMetadata(source: string): boolean {
+  return (source[0] === '#' || source.includes(':')) && METADATA_LINE.test(source);
+}
+
+function mayHaveInlineOptions({ kind, pair, mask }: Line): boolean {
+  const canHaveOptions =
+    kind === 'lettered' ||
+    (pair !== null && (kind === 'numbered' || pair.separator === 'questionMark'));
+  return (
+    canHaveOptions && (mask.includes(') ') || mask.includes('. ')) && INLINE_OPTION_HINT.test(mask)
+  );
 }
 
 export function createLineStream(sourceLines: string[], result: ResultBuilder): LineStream {
@@ -120,17 +137,11 @@ export function createLineStream(sourceLines: string[], result: ResultBuilder): 
       result.skipLines({ startIndex: index, endIndex: index + 1 }, 'backTooLong');
       return addLine(createLine('rule', '', index));
     }
-    const mayBeBlockSyntax =
-      BLOCK_SYNTAX_START.test(source) || source.includes('|') || source.includes('$$');
-    if (mayBeBlockSyntax && addBlockSyntax(source, index)) return;
-    if (METADATA_LINE.test(source) && !isWholeAnswer(index)) return markStructure(index);
+    if (mayBeBlockSyntax(source) && addBlockSyntax(source, index)) return;
+    if (isMetadata(source) && !isWholeAnswer(index)) return markStructure(index);
 
     const line = classifyLine(source, index, sourceLines);
-    const mayHaveOptions =
-      line.kind === 'lettered' ||
-      (line.pair !== null && (line.kind === 'numbered' || line.pair.separator === 'questionMark'));
-    const parts =
-      mayHaveOptions && INLINE_OPTION_HINT.test(line.mask) && splitInlineOptions(source);
+    const parts = mayHaveInlineOptions(line) && splitInlineOptions(source);
     if (!parts) return addClassifiedLine(line);
     parts.forEach((part, partIndex) =>
       addClassifiedLine({

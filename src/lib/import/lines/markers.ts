@@ -35,6 +35,8 @@ export function measureIndent(prefix: string): number {
 }
 
 export function getLinePrefix(source: string): string {
+  const content = source.trimStart();
+  if (content[0] !== '>') return source.slice(0, source.length - content.length);
   return LINE_PREFIX.exec(source)?.[0] ?? '';
 }
 
@@ -42,10 +44,11 @@ export function getLinePrefix(source: string): string {
 export function readBlockMarkers(line: Line, source: string): string {
   const prefix = getLinePrefix(source);
   let content = source.slice(prefix.length).trimEnd();
-  line.indent = measureIndent(prefix);
-  line.isQuoted = prefix.includes('>');
-  if (prefix.endsWith('>')) line.indent++;
-  if (content.startsWith('[!') && CALLOUT_MARK.test(content)) {
+  if (prefix !== '') {
+    line.indent = measureIndent(prefix) + (prefix.endsWith('>') ? 1 : 0);
+    line.isQuoted = prefix.includes('>');
+  }
+  if (content[0] === '[' && CALLOUT_MARK.test(content)) {
     line.indent = Math.max(0, line.indent - MIN_NESTING_INDENT);
     return content.replace(CALLOUT_MARK, '');
   }
@@ -57,7 +60,7 @@ export function readBlockMarkers(line: Line, source: string): string {
     line.indent += (BULLET_LEVELS.get(line.marker) ?? 0) * MIN_NESTING_INDENT;
     content = content.slice(bullet.length);
   }
-  const heading = content.startsWith('#') ? HEADING_MARK.exec(content) : null;
+  const heading = content[0] === '#' ? HEADING_MARK.exec(content) : null;
   // In "- # of cases", the number sign is text.
   if (heading?.[1] && !(bullet && heading[1] === '#')) {
     line.kind = 'heading';
@@ -72,18 +75,20 @@ export function readBlockMarkers(line: Line, source: string): string {
   return content.slice(checkbox.length);
 }
 
+/** Returns whether `source` starts with the marker before or after `letter`. */
+function startsWithAdjacentLetter(source: string | undefined, letter: string): boolean {
+  const other = source && SOURCE_LETTER_MARKER.exec(source)?.[1];
+  if (!other) return false;
+  if (other.length === 1) return Math.abs(other.charCodeAt(0) - letter.charCodeAt(0)) === 1;
+  return ADJACENT_ROMAN_NUMERALS.get(letter.toLowerCase()) === other.toLowerCase();
+}
+
 /** Distinguishes the marker of "E. Spleen", near "D." or "F.", from the initial of "E. coli". */
 function hasAdjacentLetter(letter: string, sourceLines: string[], lineIndex: number): boolean {
-  const code = letter.charCodeAt(0);
-  const isAdjacent = (source = ''): boolean => {
-    const other = SOURCE_LETTER_MARKER.exec(source)?.[1];
-    if (!other) return false;
-    if (other.length === 1) return Math.abs(other.charCodeAt(0) - code) === 1;
-    return ADJACENT_ROMAN_NUMERALS.get(letter.toLowerCase()) === other.toLowerCase();
-  };
   for (let distance = 1; distance <= LETTER_SEARCH_LINE_COUNT; distance++) {
-    if (isAdjacent(sourceLines[Math.max(0, lineIndex - distance)])) return true;
-    if (isAdjacent(sourceLines[lineIndex + distance])) return true;
+    if (startsWithAdjacentLetter(sourceLines[Math.max(0, lineIndex - distance)], letter))
+      return true;
+    if (startsWithAdjacentLetter(sourceLines[lineIndex + distance], letter)) return true;
   }
   return false;
 }

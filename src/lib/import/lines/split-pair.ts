@@ -1,5 +1,5 @@
 import type { InlineText, Pair } from './line';
-import { countWords, endsInColon, endsSentence, removeFinalColon } from './text-patterns';
+import { countWords, endsInColon, endsSentence, isDigit, removeFinalColon } from './text-patterns';
 
 const MAX_TERM_LENGTH = 90;
 const MAX_TERM_WORD_COUNT = 8;
@@ -25,8 +25,8 @@ const CAPITALIZED_WORD = /^ \p{Lu}/u;
 
 type Separator = { kind: Pair['separator']; start: number; end: number };
 
-function isDigit(character: string): boolean {
-  return character >= '0' && character <= '9';
+function hasDash(text: string): boolean {
+  return text.includes('-') || text.includes('–') || text.includes('—');
 }
 
 /** Returns the first separator, but prefers a dash to a colon, and a colon to a numeric range. */
@@ -44,7 +44,8 @@ function findSeparator(mask: string): Separator | null {
     if (symbol === '=') return colon ?? { kind: 'equals', start, end };
     if (symbol === ':' || symbol === '：') {
       colon ??= { kind: 'colon', start, end };
-    } else if ('-–—'.includes(symbol)) {
+      if (!hasDash(mask)) break;
+    } else if (hasDash(symbol)) {
       const isRange = isDigit(mask.charAt(start - 1)) && isDigit(mask.charAt(end));
       if (!isRange) return { kind: 'dash', start, end };
       rangeDash ??= { kind: 'dash', start, end };

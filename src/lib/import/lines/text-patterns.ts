@@ -1,26 +1,39 @@
 const MAX_TITLE_LENGTH = 80;
 
-/** `he said,"` */
-const FINAL_PUNCTUATION = /[.,;:!?…。，、；：！？؟।—][\s"'”’»)\]」]*$/;
-/** `the end.)` */
-const SENTENCE_END = /[.!。！।]["'”’»)\]」]*$/;
+const SENTENCE_END_MARKS = new Set('.!。！।');
+const PUNCTUATION_MARKS = new Set([...SENTENCE_END_MARKS, ...',;:?…，、；：？؟—']);
+const CLOSING_MARKS = new Set(`"'”’»)]」 `);
+
 /** "membrane" */
 const LOWER_CASE_START = /^\p{Ll}/u;
-/** "What is", "In which play", "In Hamlet, who", "True or false" */
-const INTERROGATIVE_START =
-  /^(?:(?:in|to|of|from) |[^"“,]{1,60}, )?(?:who|whom|whose|what|which|when|where|why|how|true or false)\b/i;
+const INTERROGATIVE = String.raw`(?:wh(?:o|om|ose|at|ich|en|ere|y)|how|true or false)\b`;
+/** "What is", "In which play", "True or false" */
+const INTERROGATIVE_START = new RegExp(`^(?:(?:in|to|of|from) )?${INTERROGATIVE}`, 'i');
+/** "In Hamlet, who" */
+const INTERROGATIVE_AFTER_CLAUSE = new RegExp(`^[^"“,]{1,60}, ${INTERROGATIVE}`, 'i');
 /** "Define osmosis.", "True or false: Bats are birds." */
 const INSTRUCTION_START =
   /^(?:(?:define|describe|explain|name|list|state|identify|compare|give|calculate|translate|outline|discuss) (?!of |and |[-–—=:])|true or false\b|t\/f\b)/i;
 /** "Lecture 4: The cell", "Unit II" */
 const SECTION_LABEL = /^(?:lecture|chapter|unit|week|lesson|module|topic) (?:\d+|[IVX]+)\b/i;
 
+/** Returns the last character before any closing marks: the period of `the end.")`. */
+function getFinalCharacter(text: string): string {
+  let index = text.length - 1;
+  while (index > 0 && CLOSING_MARKS.has(text.charAt(index))) index--;
+  return text.charAt(index);
+}
+
+export function isDigit(character: string): boolean {
+  return character >= '0' && character <= '9';
+}
+
 export function endsInPunctuation(text: string): boolean {
-  return FINAL_PUNCTUATION.test(text.slice(-4));
+  return PUNCTUATION_MARKS.has(getFinalCharacter(text));
 }
 
 export function endsSentence(text: string): boolean {
-  return SENTENCE_END.test(text.slice(-4));
+  return SENTENCE_END_MARKS.has(getFinalCharacter(text));
 }
 
 export function endsInColon(text: string): boolean {
@@ -37,7 +50,9 @@ export function startsInLowerCase(text: string): boolean {
 }
 
 export function startsWithInterrogative(text: string): boolean {
-  return INTERROGATIVE_START.test(text);
+  return (
+    INTERROGATIVE_START.test(text) || (text.includes(',') && INTERROGATIVE_AFTER_CLAUSE.test(text))
+  );
 }
 
 export function startsWithSectionLabel(text: string): boolean {
@@ -54,5 +69,8 @@ export function isTitleText(text: string): boolean {
 }
 
 export function countWords(text: string): number {
-  return text.split(' ').length;
+  let wordCount = 1;
+  for (let offset = text.indexOf(' '); offset !== -1; offset = text.indexOf(' ', offset + 1))
+    wordCount++;
+  return wordCount;
 }

@@ -41,11 +41,10 @@ function isSibling(line: Line, other: Line): boolean {
 
 /** Splits the lines from `index` to the end of their block, if every one has a separator. */
 function classifyPairBlock(stream: LineStream, line: Line, index: number): void {
-  const isNearBlockStart =
-    !isSibling(line, stream.getLine(index - 1)) ||
-    (line.kind === 'text' && stream.getLine(index - 1).isAfterBlank);
-  const isAfterPair =
-    stream.getLine(index - 1).pair !== null && isSibling(line, stream.getLine(index - 1));
+  const previous = stream.getLine(index - 1);
+  const isAfterSibling = isSibling(line, previous);
+  const isNearBlockStart = !isAfterSibling || (line.kind === 'text' && previous.isAfterBlank);
+  const isAfterPair = isAfterSibling && previous.pair !== null;
   if (!isNearBlockStart && !isAfterPair) return;
   if ((!isAfterPair && !isSibling(line, stream.getLine(index + 1))) || !splitAtBlockSeparator(line))
     return;
@@ -77,13 +76,11 @@ function getPreviousLine({ getLine }: LineStream, line: Line, index: number): Li
 }
 
 function classifyDefinition(stream: LineStream, line: Line, index: number): void {
-  const definition = splitDefinition(line);
+  const previous = getPreviousLine(stream, line, index);
+  const next = stream.getLine(stream.skipBlank(index + 1));
+  const definition = (isSibling(line, previous) || isSibling(line, next)) && splitDefinition(line);
   if (!definition) return;
-  const neighbours = [
-    getPreviousLine(stream, line, index),
-    stream.getLine(stream.skipBlank(index + 1)),
-  ];
-  const isAmongDefinitions = neighbours.some((other) => {
+  const isAmongDefinitions = [previous, next].some((other) => {
     const pair = isSibling(line, other) ? (other.pair ?? splitDefinition(other)) : null;
     return pair?.separator === 'verb' && pair.front !== definition.front;
   });

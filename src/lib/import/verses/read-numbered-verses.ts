@@ -5,6 +5,7 @@ import {
   matchChapterHeading,
   matchReference,
   matchVerseNumber,
+  mayStartPassage,
   removeFootnoteMarks,
   type VerseNumber,
 } from './verse-line';
@@ -142,6 +143,7 @@ export function readNumberedVerses(
   line: Line,
   index: number,
 ): Block | null {
+  if (context.format === 'auto' && !mayStartPassage(line)) return null;
   const first = readParagraph(context, index);
   if (!first) return line.isQuestion ? null : readChapter(context, line, index);
 

@@ -48,6 +48,7 @@ const INNER_LOWER_CASE_WORD = /\p{L} \p{Ll}/u;
 export const DIGITS_AROUND_COLON = /\d:\d/;
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const VERSE_NUMBER_STARTS = new Set(`[0123456789${SUPERSCRIPT_DIGITS}`);
 /** "[1] ", "¹" or "1 " before a word, capturing the number in that order. */
 export const VERSE_NUMBER_SOURCE =
   String.raw`(?:\[(\d{1,5})\]|([${SUPERSCRIPT_DIGITS}]{1,5})|(\d{1,5})(?= |\p{Lu}\p{Ll}|[IOA] |[“‘]))` +
@@ -92,10 +93,19 @@ export function matchReference(line: Line): Reference | null {
   };
 }
 
+/** A chapter heading ends in a digit, a capital or ASCII punctuation, which all sort before "a". */
+function mayEndChapterHeading(text: string): boolean {
+  return text.charAt(text.length - 1) < 'a';
+}
+
+/** Rules out most lines that are neither a numbered verse nor a chapter heading. */
+export function mayStartPassage({ text }: Line): boolean {
+  return VERSE_NUMBER_STARTS.has(text.charAt(0)) || mayEndChapterHeading(text);
+}
+
 /** Returns "Psalm 23" for a heading such as "Psalm 23" or "Psalm 23:1-6 (KJV)". */
 export function matchChapterHeading({ text }: Line): string | null {
-  const endsInLowerCase = text.charAt(text.length - 1) >= 'a';
-  return endsInLowerCase ? null : (CHAPTER_HEADING.exec(text)?.[1] ?? null);
+  return mayEndChapterHeading(text) ? (CHAPTER_HEADING.exec(text)?.[1] ?? null) : null;
 }
 
 /** "1 John 4", which no wrapped line resembles. */
