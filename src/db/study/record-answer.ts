@@ -98,6 +98,10 @@ export function recordAnswer(
 
   const { previousCard, sessionId, dayKey } = studyRecord;
   const mastery = applyAnswerResult(previousCard.missBitmask, answer.result);
+  // A correct choice does not prove recall, but it is no evidence against it either.
+  if (answer.result === 'recognized' && previousCard.masteryLevel === 'known') {
+    mastery.masteryLevel = 'known';
+  }
   const knownCountChange = countKnown(mastery) - countKnown(previousCard);
   const correct = Number(answer.result !== 'missed');
   const durationMs = clampNumber(Math.round(answer.durationMs), 0, MAX_ANSWER_DURATION_MS);

@@ -48,7 +48,7 @@ export function CardList({ set, filter, selection, ref, heading, children }: Pro
       if (index < cards.length) listRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
       else showCardPosition(index);
     },
-    scrollToHeading: () => listRef.current?.scrollToOffset({ offset: panelsHeight }),
+    scrollToHeading: () => listRef.current?.scrollToOffset({ offset: panelsHeight + spacing.sm }),
   }));
 
   /** Doubling `limit` keeps the total number of rows read linear in the scroll distance. */
