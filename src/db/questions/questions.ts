@@ -1,0 +1,91 @@
+import { and, asc, desc, eq, gt, like, lt, or, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/db/database';
+import { findSet } from '@/db/library/sets';
+import { cards, type Card } from '@/db/schema/library';
+import { renderCard } from '@/lib/cards/render-card';
+import { isUsableAsOption } from '@/lib/questions/answer-traits';
+import {
+  buildQuestion,
+  renderOtherCards,
+  type QuestionRequest,
+} from '@/lib/questions/build-question';
+import { gradeResponse } from '@/lib/questions/grade-response';
+import type { Question, QuestionCard, QuestionResponse } from '@/lib/questions/question';
+import { normalizeSearchText } from '@/lib/search/normalize-search-text';
+import type { Verdict } from '@/lib/study/check-typed-answer';
+
+/** Bounds each query, so that no question loads its whole set. */
+const MAX_ROW_COUNT = 30;
+const NON_WORD_RUN = /[^\p{L}\p{M}\d]+/gu;
+
+function listSetCards(
+  database: Database,
+  setId: string,
+  condition: SQL | undefined,
+  order: SQL,
+): QuestionCard[] {
+  return database
+    .select({
+      id: cards.id,
+      setId: cards.setId,
+      noteId: cards.noteId,
+      kind: cards.kind,
+      variant: cards.variant,
+      topic: cards.topic,
+      front: cards.front,
+      back: cards.back,
+      frontMedia: cards.frontMedia,
+      backMedia: cards.backMedia,
+      occlusionBoxes: cards.occlusionBoxes,
+    })
+    .from(cards)
+    .where(and(eq(cards.setId, setId), condition))
+    .orderBy(order)
+    .limit(MAX_ROW_COUNT)
+    .all();
+}
+
+/** Returns the cards on either side of `card`, and those of its set that repeat `promptText`. */
+function listRelatedCards(database: Database, card: Card, promptText: string): QuestionCard[] {
+  const { setId, position, topic } = card;
+  const hasPromptText = or(
+    sql`${cards.front} = ${promptText} collate nocase`,
+    sql`${cards.back} = ${promptText} collate nocase`,
+  );
+  return [
+    ...listSetCards(database, setId, lt(cards.position, position), desc(cards.position)),
+    ...listSetCards(database, setId, gt(cards.position, position), asc(cards.position)),
+    ...listSetCards(database, setId, hasPromptText, desc(eq(cards.topic, topic))),
+  ];
+}
+
+/** Builds the question for `card` from the other cards and the Swap toggle of its set. */
+export function readQuestion(database: Database, card: Card, request: QuestionRequest): Question {
+  const shouldSwapSides = findSet(database, card.setId)?.shouldSwapSides ?? false;
+  const { prompt } = renderCard(card, shouldSwapSides);
+  const otherCards = request.kinds.length > 0 ? listRelatedCards(database, card, prompt.text) : [];
+  return buildQuestion(card, otherCards, { ...request, shouldSwapSides });
+}
+
+/** Grades `response`. For a near match it searches the set for a card with the typed answer. */
+export function checkResponse(
+  database: Database,
+  question: Question,
+  response: QuestionResponse,
+): Verdict {
+  const verdict = gradeResponse(question, response);
+  if (verdict !== 'nearMatch') return verdict;
+
+  const pattern = ` ${normalizeSearchText(response.typedText)} `.replace(NON_WORD_RUN, '%');
+  const matchingCards = listSetCards(
+    database,
+    question.card.setId,
+    like(cards.searchText, pattern),
+    sql`length(${cards.searchText})`,
+  );
+  const otherAnswers = renderOtherCards(question, matchingCards)
+    .filter(isUsableAsOption)
+    .map(({ expectedText }) => expectedText);
+  return gradeResponse(question, response, otherAnswers);
+}
