@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { soundVolumesSchema } from '@/lib/ambience/volumes';
 
 import { brewPreferencesSchema } from '../brew/brew-preferences';
+import { examOptionsSchema } from '../practice-exam/exam-options';
 import { DEFAULT_REMINDER_TIME } from '../reminders/reminder-time';
 import { focusPreferencesSchema, pacerPreferencesSchema } from '../timer/timer-preferences';
 
@@ -37,6 +38,9 @@ export const settingsSchema = v.object({
   lastReminderTime: v.optional(v.pipe(v.string(), v.isoTime()), DEFAULT_REMINDER_TIME),
   roastMode: v.optional(v.boolean(), false),
   units: v.optional(v.picklist(['g_ml', 'oz']), 'g_ml'),
+  /** When `false`, an adaptive session asks for self-grading instead of a typed answer. */
+  shouldTypeAnswers: v.optional(v.boolean(), true),
+  practiceExam: v.optional(examOptionsSchema, {}),
   soundVolumes: v.optional(soundVolumesSchema, {}),
   shouldMixWithOtherAudio: v.optional(v.boolean(), false),
   pacer: v.optional(pacerPreferencesSchema, {}),

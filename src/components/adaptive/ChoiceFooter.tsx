@@ -1,0 +1,72 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PlainCardText } from '@/components/questions/PlainCardText';
+import { Button } from '@/components/ui/buttons/Button';
+import { spacing } from '@/constants/theme';
+import { textVariants } from '@/constants/typography';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { getSpokenText } from '@/lib/cards/spoken-text';
+import { isResponseEmpty, type Question } from '@/lib/questions/question';
+import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
+
+/** A longer label would not fit the two lines above the button. */
+const MAX_SOURCE_LABEL_LENGTH = 36;
+
+function describeFeedback(
+  question: Question,
+  { response, verdict }: AdaptiveState,
+  t: TFunction,
+): string {
+  if (verdict === null) return '';
+  if (verdict === 'correct') {
+    return t(
+      question.kind === 'quiz' ? 'adaptive.feedback.recalled' : 'adaptive.feedback.recognized',
+    );
+  }
+  const options = question.kind === 'choice' ? question.options : [];
+  const label = options.find((_, index) => response.selectedIndexes.includes(index))?.sourceLabel;
+  const isLabelShown = label && label.length <= MAX_SOURCE_LABEL_LENGTH && !label.includes('\n');
+  return isLabelShown ? t('adaptive.feedback.confused', { label }) : t('adaptive.feedback.missed');
+}
+
+type Props = { question: Question; adaptive: AdaptiveState };
+
+export function ChoiceFooter({ question, adaptive }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { response, verdict, submitResponse, showNextQuestion } = adaptive;
+  const isEmpty = isResponseEmpty(response);
+  const message = describeFeedback(question, adaptive, t);
+  const answer = getSpokenText(question.expectedText);
+  useAnnouncement(
+    verdict === 'incorrect' ? t('adaptive.feedback.announcement', { message, answer }) : message,
+  );
+
+  return (
+    <>
+      <View style={styles.message}>
+        <PlainCardText text={message} variant="footnote" numberOfLines={2} isCentered />
+      </View>
+      {verdict ? (
+        <Button label={t('adaptive.continue')} onPress={showNextQuestion} />
+      ) : (
+        <Button
+          label={t(isEmpty ? 'adaptive.skip' : 'adaptive.check')}
+          variant={isEmpty ? 'secondary' : 'primary'}
+          onPress={submitResponse}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The space is reserved, so that the options do not move when the message appears.
+  message: {
+    minHeight: 2 * textVariants.footnote.lineHeight,
+    justifyContent: 'center',
+    marginVertical: -spacing.xs,
+  },
+});

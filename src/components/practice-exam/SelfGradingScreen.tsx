@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AnswerCard } from '@/components/questions/AnswerCard';
+import { CardContainer } from '@/components/questions/CardContainer';
+import { SelfGradeButtons } from '@/components/questions/SelfGradeButtons';
+import { FittedSide } from '@/components/study/card/FittedSide';
+import { Text } from '@/components/ui/content/Text';
+import { Screen } from '@/components/ui/layout/Screen';
+import { SessionHeader } from '@/components/ui/layout/SessionHeader';
+import { colors, radii, spacing } from '@/constants/theme';
+import type { Question, QuestionResponse } from '@/lib/questions/question';
+import type { ExamState } from '@/stores/practice-exam/exam-state';
+
+type Props = {
+  exam: ExamState;
+  question: Question;
+  response: QuestionResponse;
+  onClose: () => void;
+};
+
+/** After submission, shows a written answer beside the card's own for the user to grade. */
+export function SelfGradingScreen({ exam, question, response, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const count = exam.items.filter(({ isCorrect }) => isCorrect === null).length;
+  const header = (
+    <SessionHeader
+      title={t('practiceExam.selfGrading.title')}
+      subtitle={t('practiceExam.selfGrading.remaining', { count })}
+      onClose={onClose}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={<SelfGradeButtons onMark={exam.markItem} />}>
+      <CardContainer key={question.card.id}>
+        <AnswerCard question={question}>
+          {!question.isAnswerInline && <FittedSide side={question.answer} />}
+          <View style={styles.response}>
+            <Text variant="label">{t('adaptive.question.answerField')}</Text>
+            <Text>{response.typedText}</Text>
+          </View>
+        </AnswerCard>
+      </CardContainer>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  response: {
+    gap: spacing.xs,
+    padding: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.sheen,
+  },
+});

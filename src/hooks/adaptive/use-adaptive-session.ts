@@ -1,0 +1,28 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { CardSet } from '@/db/schema/library';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
+import { createAdaptiveStore } from '@/stores/adaptive/adaptive-store';
+
+/**
+ * Runs one store for the lifetime of the caller. Edits and changed options apply once the screen
+ * has focus and `isCovered` is `false`, so that no keyboard opens under a sheet.
+ */
+export function useAdaptiveSession(
+  set: CardSet,
+  chunkIndex: number,
+  isCovered: boolean,
+): AdaptiveState {
+  const runtime = useRuntime();
+  const [store] = useState(() => createAdaptiveStore(runtime, set, chunkIndex));
+  const isVisible = useIsFocused() && !isCovered;
+
+  useEffect(() => {
+    if (isVisible) store.getState().refreshCards();
+  }, [store, isVisible]);
+
+  return useStore(store);
+}

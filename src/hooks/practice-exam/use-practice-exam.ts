@@ -1,0 +1,18 @@
+import { useFocusEffect } from 'expo-router';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import type { ExamScope } from '@/db/practice-exam/exam-cards';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
+import type { ExamOptions } from '@/lib/practice-exam/exam-options';
+import type { ExamState } from '@/stores/practice-exam/exam-state';
+import { createExamStore } from '@/stores/practice-exam/exam-store';
+
+/** Runs one exam for the lifetime of the caller. Edits show when its screen regains focus. */
+export function usePracticeExam(scope: ExamScope, options: ExamOptions): ExamState {
+  const runtime = useRuntime();
+  const [store] = useState(() => createExamStore(runtime, scope, options));
+  const state = useStore(store);
+  useFocusEffect(state.refreshCards);
+  return state;
+}

@@ -1,0 +1,144 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { listActiveCardsByIds } from '@/db/cards/cards';
+import { sampleExamCards, type ExamScope } from '@/db/practice-exam/exam-cards';
+import type { SavedScore } from '@/db/practice-exam/exam-scores';
+import { checkResponse, readQuestion } from '@/db/questions/questions';
+import type { Card } from '@/db/schema/library';
+import { clampNumber } from '@/lib/number/clamp-number';
+import {
+  calculateScore,
+  createExamItem,
+  orderKinds,
+  replaceItemCards,
+  updateItem,
+  type ExamItem,
+} from '@/lib/practice-exam/exam-items';
+import type { ExamOptions } from '@/lib/practice-exam/exam-options';
+import { isResponseEmpty } from '@/lib/questions/question';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
+
+import { createExamRecorder } from './exam-recorder';
+import type { ExamState } from './exam-state';
+import type { CoreRuntime } from '../core-runtime';
+
+type Item = ExamItem<Card>;
+
+/** Starts a practice exam on random cards of `scope`. */
+export function createExamStore(
+  runtime: Pick<CoreRuntime, 'database' | 'services' | 'commit'>,
+  scope: ExamScope,
+  { questionCount, kinds, timeLimitMin }: ExamOptions,
+): StoreApi<ExamState> {
+  const { database, services } = runtime;
+  const recorder = createExamRecorder(runtime, scope);
+  const examId = services.generateId();
+  const startedAt = services.clock.now();
+  const endsAt = startedAt + (timeLimitMin ?? Infinity) * MINUTE_MS;
+  const getExamTime = (): number => clampNumber(services.clock.now(), startedAt, endsAt);
+  let itemShownAt = startedAt;
+
+  /** Builds the missing question of each item that is visited or graded. */
+  function buildQuestions(items: Item[]): Item[] {
+    return items.map((item, index) => {
+      if (item.question || (!item.isVisited && item.isCorrect === null)) return item;
+      const request = { kinds: orderKinds(kinds, index, items.length), seed: startedAt + index };
+      return { ...item, question: readQuestion(database, item.card, request) };
+    });
+  }
+
+  function visitItem(items: Item[], itemIndex: number): Item[] {
+    return buildQuestions(updateItem(items, itemIndex, { isVisited: true }));
+  }
+
+  function gradeItem(item: Item): Item {
+    const question = item.question ?? readQuestion(database, item.card, { kinds: [], seed: 0 });
+    if (question.kind === 'selfGraded' && !isResponseEmpty(item.response)) return item;
+    const isCorrect = checkResponse(database, question, item.response) !== 'incorrect';
+    return { ...item, question, isCorrect };
+  }
+
+  return createStore<ExamState>((set, get) => {
+    function buildScore(items: Item[]): SavedScore {
+      const { durationMs } = get();
+      const timing = {
+        durationSec: Math.round(durationMs / SECOND_MS),
+        finishedAt: startedAt + durationMs,
+      };
+      return { id: examId, scopeId: scope.id, ...calculateScore(items), ...timing };
+    }
+
+    /** Returns the items with the time on screen added to the current one. */
+    function addItemDuration(): Item[] {
+      const { items, itemIndex } = get();
+      const shownMs = Math.max(0, getExamTime() - itemShownAt);
+      itemShownAt = getExamTime();
+      return updateItem(items, itemIndex, {
+        durationMs: (items[itemIndex]?.durationMs ?? 0) + shownMs,
+      });
+    }
+
+    async function saveResults(): Promise<void> {
+      const { items } = get();
+      set({ phase: 'finished', saveStatus: 'saving' });
+      const isSaved = await recorder.saveExam(items, buildScore(items));
+      set({ saveStatus: isSaved ? 'saved' : 'failed' });
+    }
+
+    function continueGrading(items: Item[]): void {
+      const itemIndex = items.findIndex(({ isCorrect }) => isCorrect === null);
+      set({ items, itemIndex, phase: 'selfGrading' });
+      if (itemIndex === -1 && items.length > 0) void saveResults();
+    }
+
+    return {
+      examId,
+      phase: 'answering',
+      items: visitItem(sampleExamCards(database, scope.id, questionCount).map(createExamItem), 0),
+      itemIndex: 0,
+      startedAt,
+      endsAt,
+      durationMs: 0,
+      saveStatus: 'unsaved',
+      setResponse(response) {
+        const { phase, items, itemIndex, submitExam } = get();
+        if (getExamTime() >= endsAt) submitExam();
+        else if (phase === 'answering') set({ items: updateItem(items, itemIndex, { response }) });
+      },
+      showItem(itemIndex) {
+        if (get().phase !== 'answering' || !get().items[itemIndex]) return;
+        set({ items: visitItem(addItemDuration(), itemIndex), itemIndex });
+      },
+      submitExam() {
+        if (get().phase !== 'answering') return;
+        set({ durationMs: getExamTime() - startedAt });
+        continueGrading(addItemDuration().map(gradeItem));
+      },
+      markItem(isCorrect) {
+        const { phase, items, itemIndex } = get();
+        if (phase === 'selfGrading') continueGrading(updateItem(items, itemIndex, { isCorrect }));
+      },
+      acceptAnswer(cardId) {
+        const itemIndex = get().items.findIndex(({ card }) => card.id === cardId);
+        const items = updateItem(get().items, itemIndex, { isCorrect: true });
+        const item = items[itemIndex];
+        if (!item || get().saveStatus !== 'saved') return;
+        if (recorder.saveOverride(item, buildScore(items))) set({ items });
+      },
+      retrySave() {
+        if (get().saveStatus === 'failed') void saveResults();
+      },
+      refreshCards() {
+        const { phase, items: previousItems } = get();
+        if (phase === 'finished') return;
+        const cardIds = previousItems.map(({ card }) => card.id);
+        const cards = listActiveCardsByIds(database, cardIds);
+        const items = replaceItemCards(previousItems, cards);
+        const earlierCards = cards.filter(({ id }) => cardIds.indexOf(id) < get().itemIndex);
+        const itemIndex = Math.min(earlierCards.length, items.length - 1);
+        if (phase === 'selfGrading') continueGrading(buildQuestions(items));
+        else set({ items: visitItem(items, itemIndex), itemIndex });
+      },
+    };
+  });
+}
