@@ -16,9 +16,9 @@ import { useViewport } from '@/hooks/ui/use-viewport';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 import { clampNumber } from '@/lib/number/clamp-number';
 import { buildTextSide, type Question } from '@/lib/questions/question';
+import { diffAnswer, type AnswerDiff } from '@/lib/questions/typed-answer/diff-answer';
 import type { Verdict } from '@/lib/study/check-typed-answer';
 import { getMaxFontSize } from '@/lib/study/max-font-size';
-import { diffAnswer, type AnswerDiff } from '@/lib/study/typed-answer/diff-answer';
 
 import { DiffText } from './DiffText';
 

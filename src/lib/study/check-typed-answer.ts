@@ -1,12 +1,11 @@
 import { removeFurigana } from '@/lib/cards/text-runs';
-
-import { listAcceptedForms, splitAlternatives } from './typed-answer/accepted-forms';
-import { isNearMatch } from './typed-answer/near-match';
+import { listAcceptedForms, splitAlternatives } from '@/lib/questions/typed-answer/accepted-forms';
+import { isNearMatch } from '@/lib/questions/typed-answer/near-match';
 import {
   normalizeAnswer,
   removeWhitespace,
   removeWordHyphens,
-} from './typed-answer/normalize-answer';
+} from '@/lib/questions/typed-answer/normalize-answer';
 
 export type Verdict = 'correct' | 'nearMatch' | 'incorrect';
 
