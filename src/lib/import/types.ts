@@ -37,7 +37,10 @@ export type ParseOptions = {
   shouldIgnoreScript?: boolean;
   /** Whether "1. term - definition" gives the front "term" instead of "Item 1". */
   shouldSplitListItems?: boolean;
-  /** Whether a numbered list is the back of its heading's card instead of one card per item. */
+  /**
+   * Whether a numbered list is the back of its heading's card instead of one card per item.
+   * Defaults to true only where such lists are a minor part of a longer outline.
+   */
   shouldJoinListItems?: boolean;
 };
 
@@ -66,6 +69,8 @@ export type ParseResult = {
   canSplitListItems?: boolean;
   /** Whether `ParseOptions.shouldJoinListItems` changes the cards. */
   canJoinListItems?: boolean;
+  /** Whether `ParseOptions.shouldJoinListItems` is on, by the user's choice or by default. */
+  areListItemsJoined?: boolean;
   title?: string | null;
   /** The number of pictures and sounds that the text names but that are not stored. */
   missingMediaCount?: number;

@@ -6,7 +6,12 @@ const NUMBER = /^\p{Nd}/u;
 const RIGHT_TO_LEFT_MARK = '\u200F';
 
 /** Consecutive cells that are laid out in one direction. */
-export type BidiRun = { isRightToLeft: boolean; cells: PassageCell[] };
+export type BidiRun = {
+  isRightToLeft: boolean;
+  cells: PassageCell[];
+  /** For a run against the direction of its line: the punctuation and space on either side. */
+  outerCells?: { before: PassageCell; after: PassageCell };
+};
 
 /** Returns `undefined` for a cell without a letter, which has no direction of its own. */
 function isCellRightToLeft({ kind, text }: PassageCell): boolean | undefined {
@@ -33,24 +38,22 @@ function groupByDirection(cells: PassageCell[], isLineRightToLeft: boolean): Bid
 }
 
 /** The punctuation and the space around an embedded run follow the direction of the line. */
-function detachOuterPunctuation({ isRightToLeft, cells }: BidiRun): BidiRun[] {
-  const [firstCell] = cells;
-  const lastCell = cells.at(-1);
-  if (!firstCell || !lastCell) return [];
-  const buildOuterRun = (cell: PassageCell): BidiRun => ({
-    isRightToLeft: !isRightToLeft,
-    cells: [{ ...cell, kind: 'punctuation', text: '' }],
-  });
-  const innerCells = cells.map((cell) => ({
-    ...cell,
-    ...(cell === firstCell && { prefix: '' }),
-    ...(cell === lastCell && { suffix: '', hasSpaceAfter: false }),
-  }));
-  return [
-    buildOuterRun({ ...firstCell, suffix: '', hasSpaceAfter: false }),
-    { isRightToLeft, cells: innerCells },
-    buildOuterRun({ ...lastCell, prefix: '' }),
-  ];
+function detachOuterPunctuation(run: BidiRun): BidiRun {
+  const [firstCell] = run.cells;
+  const lastCell = run.cells.at(-1);
+  if (!firstCell || !lastCell) return run;
+  return {
+    ...run,
+    cells: run.cells.map((cell) => ({
+      ...cell,
+      ...(cell === firstCell && { prefix: '' }),
+      ...(cell === lastCell && { suffix: '', hasSpaceAfter: false }),
+    })),
+    outerCells: {
+      before: { ...firstCell, kind: 'punctuation', text: '', suffix: '', hasSpaceAfter: false },
+      after: { ...lastCell, kind: 'punctuation', text: '', prefix: '' },
+    },
+  };
 }
 
 /**
@@ -59,8 +62,8 @@ function detachOuterPunctuation({ isRightToLeft, cells }: BidiRun): BidiRun[] {
  */
 export function splitBidiRuns(cells: PassageCell[]): { isRightToLeft: boolean; runs: BidiRun[] } {
   const isRightToLeft = cells.map(isCellRightToLeft).find((value) => value !== undefined) ?? false;
-  const runs = groupByDirection(cells, isRightToLeft).flatMap((run) =>
-    run.isRightToLeft === isRightToLeft ? [run] : detachOuterPunctuation(run),
+  const runs = groupByDirection(cells, isRightToLeft).map((run) =>
+    run.isRightToLeft === isRightToLeft ? run : detachOuterPunctuation(run),
   );
   return { isRightToLeft, runs };
 }

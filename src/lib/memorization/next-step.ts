@@ -32,19 +32,12 @@ function findInterruptedStep({ practicedSteps }: Plan): PlanStep | undefined {
   );
 }
 
-/** A join is due when its parts are known, until the user passes the next part or a longer join. */
+/** A join is due when its parts are known, until the user passes the part after it. */
 function listDueSteps(plan: Plan): PlanStep[] {
   const partSteps = listPartSteps(plan);
-  const knownSteps = plan.practicedSteps.filter(isKnown);
-  return plan.steps.filter((step) => {
-    if (step.kind === 'part') return !isKnown(step);
-    const { startIndex, endIndex } = step;
-    return (
-      !isKnown(partSteps[endIndex]) &&
-      partSteps.slice(startIndex, endIndex).every(isKnown) &&
-      !knownSteps.some((known) => known.startIndex <= startIndex && known.endIndex >= endIndex)
-    );
-  });
+  const isJoinDue = ({ startIndex, endIndex }: PlanStep): boolean =>
+    partSteps.slice(startIndex, endIndex).every(isKnown) && !isKnown(partSteps[endIndex]);
+  return plan.steps.filter((step) => !isKnown(step) && (step.kind === 'part' || isJoinDue(step)));
 }
 
 /**

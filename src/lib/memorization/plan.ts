@@ -85,13 +85,25 @@ function isTextPart({ card, prompt }: Part): boolean {
   return card.sequenceNumber !== null || (card.kind === 'basic' && prompt === null);
 }
 
+/** A join is known without a recitation of its own once a passage that contains it is known. */
+function applyCoverage(step: PlanStep, practicedSteps: PlanStep[]): PlanStep {
+  const isCovered =
+    step.kind === 'join' &&
+    practicedSteps.some(
+      ({ masteryLevel, startIndex, endIndex }) =>
+        masteryLevel === 'known' && startIndex <= step.startIndex && endIndex >= step.endIndex,
+    );
+  return isCovered ? { ...step, masteryLevel: 'known' } : step;
+}
+
 export function buildPlan(parts: Part[], progressRows: PassageProgress[]): Plan {
   const isSequence = parts.filter(isTextPart).length > parts.length / 2;
   const practicedSteps = listPracticedSteps(parts, progressRows);
   const stepsByRange = new Map(practicedSteps.map((step) => [getRangeKey(step), step]));
   const steps = listJoinedRanges({ startIndex: 0, endIndex: parts.length })
     .map((range) => stepsByRange.get(getRangeKey(range)) ?? createStep(range, parts.length))
-    .filter(({ kind }) => isSequence || kind !== 'join');
+    .filter(({ kind }) => isSequence || kind !== 'join')
+    .map((step) => applyCoverage(step, practicedSteps));
   return { parts, isSequence, steps, practicedSteps };
 }
 

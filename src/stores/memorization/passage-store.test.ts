@@ -151,6 +151,12 @@ describe('saved progress', () => {
     expect(openPassage(1)().hiddenPercent).toBe(75);
   });
 
+  test('counts a join as known after the whole text', () => {
+    reciteCorrectly(1, 3);
+
+    expect(readPlan().steps[2]).toMatchObject({ kind: 'join', masteryLevel: 'known' });
+  });
+
   test('keeps the best accuracy', () => {
     openPassage(1)().enterLetters([...'xabcd']);
     openPassage(1)().enterLetters([...'xaxbcd']);

@@ -33,8 +33,8 @@ export function WordBlock({
   const gapLabel = t('memorize.hiddenWord');
   const indent = block.part.lines.length > 1 ? HANGING_INDENT : 0;
 
-  function renderCells(run: BidiRun): ReactNode {
-    return run.cells
+  function renderCells(cells: PassageCell[], areCellsRightToLeft: boolean): ReactNode {
+    return cells
       .filter(({ index }) => index <= lastWordIndex)
       .map((cell, cellIndex) => (
         <WordCell
@@ -42,11 +42,25 @@ export function WordBlock({
           cell={cell}
           status={cell.kind === 'word' ? getStatus(cell.index) : 'untested'}
           variant={variant}
-          isRightToLeft={run.isRightToLeft}
+          isRightToLeft={areCellsRightToLeft}
           gapLabel={gapLabel}
           onPressGap={onPressGap}
         />
       ));
+  }
+
+  function renderRun(run: BidiRun): ReactNode {
+    const cells = renderCells(run.cells, run.isRightToLeft);
+    if (!run.outerCells) return cells;
+    return (
+      <View style={[styles.embeddedRun, isRightToLeft && styles.reversed]}>
+        {renderCells([run.outerCells.before], isRightToLeft)}
+        <View style={[styles.row, styles.shrinking, run.isRightToLeft && styles.reversed]}>
+          {cells}
+        </View>
+        {renderCells([run.outerCells.after], isRightToLeft)}
+      </View>
+    );
   }
 
   return (
@@ -58,21 +72,17 @@ export function WordBlock({
       ]}
     >
       <View style={isRightToLeft ? { marginRight: -indent } : { marginLeft: -indent }} />
-      {runs.map((run, runIndex) =>
-        run.isRightToLeft === isRightToLeft ? (
-          <Fragment key={runIndex}>{renderCells(run)}</Fragment>
-        ) : (
-          <View key={runIndex} style={[styles.row, run.isRightToLeft && styles.reversed]}>
-            {renderCells(run)}
-          </View>
-        ),
-      )}
+      {runs.map((run, runIndex) => (
+        <Fragment key={runIndex}>{renderRun(run)}</Fragment>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
+  embeddedRun: { flexDirection: 'row', alignItems: 'flex-end', maxWidth: '100%' },
+  shrinking: { flexShrink: 1 },
   spacedRow: { paddingBottom: spacing.sm },
   reversed: { flexDirection: 'row-reverse' },
 });

@@ -77,7 +77,7 @@ export const WordCell = memo(function WordCell(props: Props): ReactNode {
   function renderPunctuation(punctuation: string): ReactNode {
     if (punctuation === '') return null;
     return (
-      <Text variant={variant} style={styles.shrinking}>
+      <Text variant={variant} style={styles.punctuation}>
         {applyDirection(punctuation, isRightToLeft)}
       </Text>
     );
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
   spaceLeft: { marginLeft: SPACE_WIDTH },
   spaceRight: { marginRight: SPACE_WIDTH },
   shrinking: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  punctuation: { maxWidth: '100%' },
   transparent: { opacity: 0 },
   underlined: { textDecorationLine: 'underline' },
   target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
