@@ -1,8 +1,10 @@
 import { GUIDE_IDS } from '@/lib/brew/catalog';
 import { HOUR_MS } from '@/lib/time/units';
 
+import { insertSampleBrews } from '../../dev/sample-data/insert-sample-brews';
 import {
   ESPRESSO_RECIPE,
+  seedBean,
   seedBrewLog,
   seedCoffeeTimer,
   seedTeaTimer,
@@ -26,6 +28,8 @@ const LOGS = [
   { methodId: 'kalita_wave', rating: 2, taste: 'bitter' },
 ];
 
+const GONGFU_SETTINGS = { brew: { teaId: 'oolong', teaStyle: 'gongfu' } };
+
 function seedLogs(transaction) {
   LOGS.forEach((log, index) => {
     seedBrewLog(transaction, {
@@ -48,6 +52,26 @@ function seedOvertime(transaction) {
 
 function defineProScreen(name, options, prepare?) {
   defineScreen(name, { isPro: true, ...options }, prepare);
+}
+
+function defineSampleScreen(name, path, prepare?) {
+  defineProScreen(name, { path, seed: insertSampleBrews }, prepare);
+}
+
+function clickControl(page, name, role = 'button') {
+  return page.getByRole(role, { name }).click();
+}
+
+function seedLongBean(transaction) {
+  seedBean(transaction, {
+    name: 'Finca La Esperanza Pink Bourbon, double anaerobic honey',
+    roaster: 'The Very Small Batch Coffee Roasting Company',
+    roastDate: null,
+    bagWeightG: 30,
+  });
+  const log = { beanId: 'bean-1', grindSetting: '2 turns, 14 clicks', taste: 'strong', rating: 3 };
+  seedBrewLog(transaction, { ...log, ...ESPRESSO_RECIPE, id: 'log-2', brewedAt: 0 });
+  seedBrewLog(transaction, { ...log, methodId: 'french_press', durationSec: 645 });
 }
 
 function scrollToText(text) {
@@ -98,6 +122,7 @@ defineProScreen(
 );
 
 defineProScreen('brew-log', { path: '/brew/log', seed: seedLogs });
+defineSampleScreen('brew-log-beans', '/brew/log');
 defineProScreen('brew-log-empty', { path: '/brew/log' });
 defineProScreen('brew-log-editor', { path: '/brew/log/log-1', seed: seedLogs });
 defineProScreen('brew-log-invalid', { path: '/brew/log/log-5', seed: seedLogs }, async (page) => {
@@ -114,6 +139,56 @@ defineProScreen('brew-tea', { path: '/brew/tea' });
 defineProScreen('brew-tea-list', { path: '/brew/tea' }, scrollToText('100 °C · 5:00'));
 defineProScreen('brew-tea-timer', { path: '/brew/tea/timer', seed: seedTimers });
 defineProScreen('brew-tea-ready', { path: '/brew/tea/timer', seed: seedOvertime });
+
+defineProScreen('brew-tea-gongfu', { path: '/brew/tea', settings: GONGFU_SETTINGS });
+defineProScreen('brew-tea-adjust', { path: '/brew/tea', settings: GONGFU_SETTINGS }, (page) =>
+  clickControl(page, /^Adjust,/),
+);
+defineProScreen(
+  'brew-tea-rinsed',
+  { path: '/brew/tea', settings: GONGFU_SETTINGS },
+  async (page) => {
+    await clickButtons('Start')(page);
+    await page.getByText('Pour it away').waitFor();
+  },
+);
+defineSampleScreen('brew-tea-custom', '/brew/tea', async (page) => {
+  await clickControl(page, /^Da Hong Pao/, 'radio');
+  await scrollToText('Rename')(page);
+});
+
+defineSampleScreen('brew-recipes', '/brew/v60', (page) => clickControl(page, /^One cup/));
+defineProScreen(
+  'brew-recipe-iced',
+  { path: '/brew/v60', settings: { brew: { recipeIds: { v60: 'v60-iced' } } } },
+  scrollToText('Grind setting'),
+);
+defineProScreen('brew-recipe-editor', { path: '/brew/recipes/v60-four-six' });
+defineProScreen('brew-recipe-mismatch', { path: '/brew/recipes/v60-four-six' }, async (page) => {
+  await clickControl(page, /^Last pour/);
+  await page.getByRole('textbox', { name: 'Pour (g)' }).fill('40');
+  await scrollToText('Step name')(page);
+});
+
+const SHOT_OPTIONS = {
+  path: '/brew/timer',
+  seed: (transaction) => seedCoffeeTimer(transaction, 8, ESPRESSO_RECIPE),
+};
+defineProScreen('brew-shot', SHOT_OPTIONS);
+defineProScreen('brew-shot-weight', SHOT_OPTIONS, clickButtons('Stop shot'));
+
+defineSampleScreen('brew-beans', '/brew/beans');
+defineProScreen('brew-beans-empty', { path: '/brew/beans' });
+defineSampleScreen('brew-bean', '/brew/beans', (page) => clickControl(page, /^Guji/));
+defineSampleScreen('brew-bean-espresso', '/brew/beans', (page) => clickControl(page, /^Cerrado/));
+defineSampleScreen('brew-bean-calculator', '/brew/v60');
+defineSampleScreen('brew-bean-picker', '/brew/v60', (page) => clickControl(page, /^Beans,/));
+defineProScreen('brew-bean-new', { path: '/brew/beans/bean-1', seed: seedBean });
+defineProScreen('brew-bean-long', { path: '/brew/beans/bean-1', seed: seedLongBean });
+defineProScreen('brew-bean-editor', { path: '/brew/beans/edit?beanId=bean-1', seed: seedBean });
+defineProScreen('brew-bean-date', { path: '/brew/beans/edit' }, (page) =>
+  clickControl(page, /^Roast date/),
+);
 
 defineProScreen('brew-guides', { path: '/brew/guides' });
 for (const guideId of GUIDE_IDS) {

@@ -1,8 +1,12 @@
-import type { BrewStep } from '@/lib/brew/brew-steps';
-import type { TeaId } from '@/lib/brew/catalog';
+import { getDaysSinceRoast } from '@/lib/brew/beans/bag';
+import { buildBrewSteps, type BrewStep, type ScaleTarget } from '@/lib/brew/brew-steps';
+import { getActualRatio, type LoggedAmounts } from '@/lib/brew/logged-brew';
 import { getBrewMethod } from '@/lib/brew/methods';
-import { getLiquidUnit, isEspresso } from '@/lib/brew/recipe';
-import { calculateTeaGrams, getTeaType, type TeaType } from '@/lib/brew/tea';
+import { findBundledRecipe } from '@/lib/brew/recipes/bundled-recipes';
+import { getTotalWaterG, type RecipeTemplate } from '@/lib/brew/recipes/recipe-template';
+import { calculateTeaGrams, getTeaType } from '@/lib/brew/tea';
+import type { TeaPlan } from '@/lib/brew/tea-plan';
+import type { TeaParameters } from '@/lib/brew/tea-profile';
 import {
   convertFromMetric,
   convertRange,
@@ -11,10 +15,12 @@ import {
   type UnitSystem,
 } from '@/lib/brew/units';
 import type { Range } from '@/lib/number/range';
+import { formatElapsed } from '@/lib/time/format-duration';
+import { SECOND_MS } from '@/lib/time/units';
 
 import { i18n } from './i18n';
 
-const MISSING_AMOUNT = '–';
+export const MISSING_AMOUNT = '–';
 
 /** Joins the parts of a one-line summary, leaving out the absent ones. */
 export function joinDetails(...details: (string | null | undefined)[]): string {
@@ -26,7 +32,10 @@ export function formatAmount(metricAmount: number | undefined, unit: Unit): stri
   return i18n.t(`brew.amount.${unit}`, { amount: convertFromMetric(metricAmount, unit) });
 }
 
-export function formatLeafAmount({ gramsPer100ml }: TeaType, volumeMl: number | undefined): string {
+export function formatLeafAmount(
+  { gramsPer100ml }: TeaParameters,
+  volumeMl: number | undefined,
+): string {
   if (volumeMl === undefined) return MISSING_AMOUNT;
   return formatAmount(calculateTeaGrams(volumeMl, gramsPer100ml), 'g');
 }
@@ -40,8 +49,19 @@ export function formatRatio(ratio: number): string {
   return i18n.t('brew.ratio', { ratio });
 }
 
-export function formatDose({ coffeeG, ratio }: { coffeeG: number; ratio: number }): string {
-  return i18n.t('brew.dose', { coffeeG, ratio });
+export function formatDose(amounts: LoggedAmounts): string {
+  return i18n.t('brew.dose', { coffeeG: amounts.coffeeG, ratio: getActualRatio(amounts) });
+}
+
+export function formatSeconds(durationSec: number): string {
+  return formatElapsed(durationSec * SECOND_MS);
+}
+
+export function formatDoseAndTime(log: LoggedAmounts & { durationSec: number | null }): string {
+  return joinDetails(
+    formatDose(log),
+    log.durationSec === null ? null : formatSeconds(log.durationSec),
+  );
 }
 
 export function formatRangeError(metricRange: Range, unit: Unit): string {
@@ -49,21 +69,44 @@ export function formatRangeError(metricRange: Range, unit: Unit): string {
   return i18n.t('brew.rangeError', { min, max: i18n.t(`brew.amount.${unit}`, { amount: max }) });
 }
 
-/** Returns `undefined` for a step that adds no water. */
-export function formatStepTarget(
-  { targetMl }: BrewStep,
-  methodId: string,
-  unitSystem: UnitSystem,
-): string | undefined {
-  if (targetMl === null) return undefined;
-  const amount = formatAmount(targetMl, getLiquidUnit(methodId, unitSystem));
-  return i18n.t(isEspresso(methodId) ? 'brew.timer.stopAt' : 'brew.timer.pourTo', { amount });
+export function formatScaleTarget({ action, weightG }: ScaleTarget): string {
+  return `${i18n.t(`brew.timer.targets.${action}`)} ${formatAmount(weightG, 'g')}`;
+}
+
+/** Returns the steps of `template` for `waterMl`, each with its text. */
+export function listBrewSteps(template: RecipeTemplate, waterMl: number): BrewStep[] {
+  return buildBrewSteps(template, waterMl, {
+    label: i18n.t('brew.timer.bypass.label'),
+    instruction: i18n.t('brew.timer.bypass.instruction'),
+  });
+}
+
+export function formatRecipeDuration(template: RecipeTemplate): string {
+  const steps = listBrewSteps(template, getTotalWaterG(template));
+  return formatElapsed(steps.reduce((totalMs, { durationMs }) => totalMs + durationMs, 0));
+}
+
+export function formatRecipeCredit(recipeId: string): string {
+  const recipe = findBundledRecipe(recipeId);
+  if (!recipe) return i18n.t('brew.recipes.credit.custom');
+  if (recipe.author === null) return i18n.t('brew.recipes.credit.original');
+  return i18n.t('brew.recipes.credit.adapted', { author: recipe.author });
+}
+
+export function formatRoastAge(roastDate: string, todayKey: string): string {
+  const count = getDaysSinceRoast(roastDate, todayKey);
+  return count === 0 ? i18n.t('brew.beans.roastedToday') : i18n.t('brew.beans.roastAge', { count });
+}
+
+export function formatRemainingCoffee(remainingG: number): string {
+  if (remainingG === 0) return i18n.t('brew.beans.finished');
+  return i18n.t('brew.beans.remaining', { amount: formatAmount(remainingG, 'g') });
 }
 
 export function getMethodName(methodId: string): string {
   return getBrewMethod(methodId).name;
 }
 
-export function getTeaName(teaId: TeaId): string {
-  return i18n.t('brew.tea.name', { name: getTeaType(teaId).name });
+export function getTeaName({ teaId, customName }: TeaPlan): string {
+  return customName ?? i18n.t('brew.tea.name', { name: getTeaType(teaId).name });
 }

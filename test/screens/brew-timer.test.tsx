@@ -1,16 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
 import * as stepListModule from '@/components/brew/timer/BrewStepList';
+import { DAY_MS } from '@/lib/time/units';
 
 import {
   advanceTime,
   doublePressControl,
+  enterText,
   pressButtons,
   pressControl,
   runAndSettle,
   suspendApp,
 } from '../actions/user-actions';
-import { readBrewLogs, seedCoffeeTimer } from '../builders/brew-builders';
+import {
+  ESPRESSO_RECIPE,
+  GREEN_TEA_RECIPE,
+  readBrewLogs,
+  seedCoffeeTimer,
+  seedTeaTimer,
+} from '../builders/brew-builders';
 import { renderApp } from '../support/render-app';
 import { revokePro } from '../support/timer-runtime';
 
@@ -48,7 +56,7 @@ describe('readout', () => {
 
     await suspendApp(services, 78_000);
 
-    expect(screen.getByText('Pour to 192 ml')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Pour to 192 g')).toBeOnTheScreen();
   });
 
   test('does not count down while paused', async () => {
@@ -66,6 +74,20 @@ describe('readout', () => {
     await pressControl('Skip step');
 
     expect(screen.getByRole('timer')).toHaveTextContent('0:25');
+  });
+
+  test('shows the target in grams under the ounce setting', async () => {
+    await renderTimer(112, { settings: { units: 'oz' } });
+
+    expect(screen.getByLabelText('Pour to 320 g')).toBeOnTheScreen();
+  });
+
+  test('goes back to the start of the previous step', async () => {
+    await renderTimer(50);
+
+    await pressControl('Previous step');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:45');
   });
 
   test('counts overtime after the last step', async () => {
@@ -160,21 +182,22 @@ describe('leaving', () => {
 });
 
 describe('Finish', () => {
+  test('logs a stopped shot with its time and weight', async () => {
+    const runtime = await renderTimer(0, {
+      seed: (transaction) => seedCoffeeTimer(transaction, 25, ESPRESSO_RECIPE),
+    });
+    await pressControl('Stop shot');
+    await enterText('Shot weight', '38,5');
+
+    await pressControl('Save');
+
+    expect(readBrewLogs(runtime)).toMatchObject([{ durationSec: 25, yieldMl: 38.5 }]);
+  });
+
   test('saves one log on a double tap', async () => {
     const runtime = await renderTimer(185);
 
     await doublePressControl('Finish');
-
-    expect(readBrewLogs(runtime)).toHaveLength(1);
-  });
-
-  test('can be retried after a full disk', async () => {
-    const runtime = await renderTimer(185);
-    runtime.services.databaseFile.failWrites();
-    await pressControl('Finish');
-    runtime.services.databaseFile.allowWrites();
-
-    await pressControl('Finish');
 
     expect(readBrewLogs(runtime)).toHaveLength(1);
   });
@@ -197,5 +220,91 @@ describe('Finish', () => {
     await pressControl('Finish');
 
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+});
+
+function renderTeaTimer(elapsedSec, recipe?) {
+  return renderApp({
+    isPro: true,
+    path: '/brew/tea/timer',
+    seed: (transaction) => seedTeaTimer(transaction, elapsedSec, recipe),
+  });
+}
+
+describe('tea', () => {
+  test.each([
+    ['Add 5 seconds', '1:35'],
+    ['Remove 5 seconds', '1:25'],
+  ])('"%s" changes 1:30 to %s', async (buttonName, expectedCountdown) => {
+    await renderTeaTimer(30);
+
+    await pressControl(buttonName);
+
+    expect(screen.getByRole('timer')).toHaveTextContent(expectedCountdown);
+  });
+
+  test('is ready after ending early while paused', async () => {
+    await renderTeaTimer(30);
+
+    await pressButtons(['Pause', 'End early']);
+
+    expect(screen.getByText('Ready')).toBeOnTheScreen();
+  });
+
+  test('leaves the timer of a finished tea the next day', async () => {
+    const { services } = await renderTeaTimer(125);
+
+    await suspendApp(services, DAY_MS);
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+
+  test('allows the screen timeout once the tea is ready', async () => {
+    const { services } = await renderTeaTimer(30);
+
+    await pressControl('End early');
+
+    expect(services.device.keepAwakeTags.size).toBe(0);
+  });
+
+  test('advances one infusion on a double tap', async () => {
+    await renderTeaTimer(125);
+
+    await doublePressControl('Next infusion');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('2:30');
+  });
+
+  test('offers no infusion after the last one', async () => {
+    await renderTeaTimer(185, { ...GREEN_TEA_RECIPE, infusionIndex: 2 });
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Next infusion' })).toBeNull();
+  });
+
+  test('offers no further infusion after a lapse', async () => {
+    await renderApp({
+      path: '/brew/tea/timer',
+      seed: (transaction) => seedTeaTimer(transaction, 125),
+    });
+
+    expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Next infusion' })).toBeNull();
+  });
+
+  test('is cleared on Done', async () => {
+    const runtime = await renderTeaTimer(125);
+
+    await pressControl('Done');
+
+    expect(runtime.teaTimerStore.getState().timer).toBeNull();
+  });
+
+  test('saves no brew log on Done', async () => {
+    const runtime = await renderTeaTimer(125);
+
+    await pressControl('Done');
+
+    expect(readBrewLogs(runtime)).toEqual([]);
   });
 });

@@ -1,17 +1,10 @@
-import { SECOND_MS } from '@/lib/time/units';
+import { flushPromises, startTestRuntime } from './test-runtime';
+import { buildPlan } from '../builders/brew-builders';
 
-import { advanceClockAndTimers, flushPromises, startTestRuntime } from './test-runtime';
-import { V60_RECIPE } from '../builders/brew-builders';
-
-/** Advances the app's clock and JavaScript timers together, without React. */
-export function advanceSeconds({ services }, durationSec) {
-  advanceClockAndTimers(services.clock, durationSec * SECOND_MS);
-}
-
-/** Starts the app without React and runs a V60 timer from the start of its 3-second lead-in. */
-export async function startBrewRuntime(options?) {
+/** Starts the app without React and runs `plan` from the start of its 3-second lead-in. */
+export async function startBrewRuntime({ plan = buildPlan(), ...options } = {}) {
   const runtime = await startTestRuntime({ isPro: true, ...options });
-  runtime.coffeeTimerStore.getState().startTimer(V60_RECIPE);
+  runtime.coffeeTimerStore.getState().startTimer(plan);
   await flushPromises();
   return runtime;
 }

@@ -9,7 +9,8 @@ import { useViewport } from '@/hooks/ui/use-viewport';
 type Props = {
   renderDrawing: (size: number) => ReactNode;
   title: string;
-  details: string[];
+  /** Empty lines are left out. */
+  details: (string | null)[];
   /** A row under the summary. */
   children?: ReactNode;
 };
@@ -23,7 +24,7 @@ export function SummaryPanel({ renderDrawing, title, details, children }: Props)
         <View>{renderDrawing(isCompact ? 72 : 100)}</View>
         <View style={styles.labels}>
           <Text variant="bodyStrong">{title}</Text>
-          {details.map((detail) => (
+          {details.filter(Boolean).map((detail) => (
             <Text key={detail} variant={isCompact ? 'footnote' : 'secondary'}>
               {detail}
             </Text>

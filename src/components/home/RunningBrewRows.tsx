@@ -20,7 +20,7 @@ export function RunningBrewRows(): ReactNode {
           timerStore={coffeeTimerStore}
           timer={coffeeTimer}
           title={getMethodName(coffeeTimer.plan.methodId)}
-          stepLabel={describeCoffeeStep(coffeeTimer, unitSystem).label}
+          stepLabel={describeCoffeeStep(coffeeTimer).label}
           timerHref="/brew/timer"
         />
       )}
@@ -28,7 +28,7 @@ export function RunningBrewRows(): ReactNode {
         <RunningStepRow
           timerStore={teaTimerStore}
           timer={teaTimer}
-          title={getTeaName(teaTimer.plan.teaId)}
+          title={getTeaName(teaTimer.plan)}
           stepLabel={describeTeaStep(teaTimer, unitSystem).label}
           timerHref="/brew/tea/timer"
         />

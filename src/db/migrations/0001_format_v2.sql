@@ -11,21 +11,24 @@ CREATE TABLE `custom_recipes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`method_id` text NOT NULL,
 	`name` text NOT NULL,
-	`ratio` real NOT NULL,
+	`coffee_g` real NOT NULL,
 	`temp_c` real,
 	`grind` text NOT NULL,
+	`ice_g` real NOT NULL,
+	`bypass_g` real NOT NULL,
+	`preparation` text NOT NULL,
 	`steps` text NOT NULL,
-	`created_at` integer NOT NULL
+	`updated_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `custom_teas` (
 	`id` text PRIMARY KEY NOT NULL,
 	`tea_id` text NOT NULL,
+	`style` text NOT NULL,
 	`name` text NOT NULL,
 	`grams_per_100ml` real NOT NULL,
 	`temp_c` real NOT NULL,
-	`steep_sec` integer NOT NULL,
-	`created_at` integer NOT NULL
+	`steep_sec` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `data_versions` (
@@ -270,7 +273,13 @@ ALTER TABLE `brew_logs` ADD `grind_setting` text;
 --> statement-breakpoint
 ALTER TABLE `brew_logs` ADD `temp_c` real;
 --> statement-breakpoint
-CREATE INDEX `brew_logs_by_bean` ON `brew_logs` (`bean_id`,`brewed_at`);
+ALTER TABLE `brew_logs` ADD `recipe_id` text;
+--> statement-breakpoint
+ALTER TABLE `brew_logs` ADD `recipe_name` text;
+--> statement-breakpoint
+CREATE INDEX `brew_logs_by_bean` ON `brew_logs` (`bean_id`,`method_id`,`brewed_at`,`coffee_g`);
+--> statement-breakpoint
+CREATE INDEX `brew_logs_by_rating` ON `brew_logs` (`bean_id`,`method_id`,`rating`,`brewed_at`);
 --> statement-breakpoint
 ALTER TABLE `cards` ADD `kind` text DEFAULT 'basic' NOT NULL;
 --> statement-breakpoint

@@ -11,4 +11,4 @@ import m0001 from './0001_format_v2.sql';
 m0001
     }
   }
-// 166d0adaab8d43b0e4eb07a0988b656f88f0a453
+// c71044693a9ac1df7a823a097ba1fb9de42c51ae

@@ -1,6 +1,7 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { BrewMethod } from '@/lib/brew/methods';
+import { BREW_METHOD_IDS, TEA_IDS, TEA_STYLES } from '@/lib/brew/catalog';
+import type { RecipeStep } from '@/lib/brew/recipes/recipe-template';
 import { TASTES } from '@/lib/brew/tastes';
 
 export const beans = sqliteTable('beans', {
@@ -15,24 +16,27 @@ export const beans = sqliteTable('beans', {
 
 export const customRecipes = sqliteTable('custom_recipes', {
   id: text('id').primaryKey(),
-  methodId: text('method_id').notNull(),
+  methodId: text('method_id', { enum: BREW_METHOD_IDS }).notNull(),
   name: text('name').notNull(),
-  ratio: real('ratio').notNull(),
+  coffeeG: real('coffee_g').notNull(),
   tempC: real('temp_c'),
   grind: text('grind').notNull(),
-  steps: text('steps', { mode: 'json' }).$type<BrewMethod['steps']>().notNull(),
-  createdAt: integer('created_at').notNull(),
+  iceG: real('ice_g').notNull(),
+  bypassG: real('bypass_g').notNull(),
+  preparation: text('preparation').notNull(),
+  steps: text('steps', { mode: 'json' }).$type<RecipeStep[]>().notNull(),
+  updatedAt: integer('updated_at').notNull(),
 });
 
 export const customTeas = sqliteTable('custom_teas', {
   id: text('id').primaryKey(),
   /** The bundled type from which it was adjusted. */
-  teaId: text('tea_id').notNull(),
+  teaId: text('tea_id', { enum: TEA_IDS }).notNull(),
+  style: text('style', { enum: TEA_STYLES }).notNull(),
   name: text('name').notNull(),
   gramsPer100ml: real('grams_per_100ml').notNull(),
   tempC: real('temp_c').notNull(),
   steepSec: integer('steep_sec').notNull(),
-  createdAt: integer('created_at').notNull(),
 });
 
 export const brewLogs = sqliteTable(
@@ -54,11 +58,20 @@ export const brewLogs = sqliteTable(
     durationSec: integer('duration_sec'),
     grindSetting: text('grind_setting'),
     tempC: real('temp_c'),
+    /** A bundled or custom recipe, which may have been deleted since. */
+    recipeId: text('recipe_id'),
+    /** The name of the recipe at `brewedAt`. */
+    recipeName: text('recipe_name'),
   },
   (table) => [
     index('brew_logs_by_time').on(table.brewedAt),
-    index('brew_logs_by_bean').on(table.beanId, table.brewedAt),
+    // `coffeeG` lets the index cover the sum of a bean's doses.
+    index('brew_logs_by_bean').on(table.beanId, table.methodId, table.brewedAt, table.coffeeG),
+    index('brew_logs_by_rating').on(table.beanId, table.methodId, table.rating, table.brewedAt),
   ],
 );
 
+export type Bean = typeof beans.$inferSelect;
 export type BrewLog = typeof brewLogs.$inferSelect;
+export type CustomRecipe = typeof customRecipes.$inferSelect;
+export type CustomTea = typeof customTeas.$inferSelect;

@@ -9,7 +9,7 @@ import {
   type CalculatorDraft,
   type DraftEvaluation,
 } from '@/lib/brew/calculator-draft';
-import type { BrewMethod } from '@/lib/brew/methods';
+import type { RecipeTemplate } from '@/lib/brew/recipes/recipe-template';
 
 import { useBrewPreferences } from './use-brew-preferences';
 
@@ -22,21 +22,19 @@ export type BrewCalculator = DraftEvaluation & {
   changeRatio: (ratio: number) => void;
 };
 
-/** Starts from `repeatedInput` or the last values of `method`, and saves each valid change. */
-export function useBrewCalculator(
-  method: BrewMethod,
-  repeatedInput?: CalculatorInput,
-): BrewCalculator {
+/** Starts from the last values of the method, and saves each valid change. */
+export function useBrewCalculator(template: RecipeTemplate): BrewCalculator {
   const unitSystem = useSetting('units');
   const [{ lastInputs }, updatePreferences] = useBrewPreferences();
-  const [draft, setDraft] = useState(() =>
-    createDraft(method, unitSystem, repeatedInput ?? lastInputs[method.id]),
-  );
+  const savedDraft = createDraft(template, unitSystem, lastInputs[template.methodId]);
+  const [draft, setDraft] = useState(savedDraft);
+  // Selecting or editing a recipe resets the fields. Each query returns a new object for a custom one.
+  if (JSON.stringify(draft.template) !== JSON.stringify(template)) setDraft(savedDraft);
 
   function saveDraft(nextDraft: CalculatorDraft): void {
     setDraft(nextDraft);
     const { input } = evaluateDraft(nextDraft);
-    if (input) updatePreferences({ lastInputs: { ...lastInputs, [method.id]: input } });
+    if (input) updatePreferences({ lastInputs: { ...lastInputs, [template.methodId]: input } });
   }
 
   return {

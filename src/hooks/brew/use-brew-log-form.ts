@@ -7,24 +7,17 @@ import { useLeaveGuard, type LeaveGuard } from '@/hooks/navigation/use-leave-gua
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting } from '@/hooks/settings/use-settings';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
-import { formatRangeError } from '@/i18n/brew-text';
-import { getLengthError } from '@/i18n/text-errors';
-import { parseAmount } from '@/lib/brew/parse-amount';
-import { YIELD_RANGE_ML } from '@/lib/brew/ranges';
-import { getLiquidUnit } from '@/lib/brew/recipe';
-import { convertFromMetric, type Unit } from '@/lib/brew/units';
-import { MAX_BREW_NOTE_LENGTH } from '@/lib/limits';
+import {
+  createLogDraft,
+  evaluateLogDraft,
+  type LogDraft,
+  type LogEvaluation,
+} from '@/stores/brew/forms/log-draft';
 
-type Fields = Pick<BrewLog, 'rating' | 'taste'> & { note: string; yieldText: string };
-
-export type BrewLogForm = {
-  fields: Fields;
-  changeFields: (changes: Partial<Fields>) => void;
-  yieldUnit: Unit;
-  noteError: string | undefined;
-  yieldError: string | undefined;
+export type BrewLogForm = LogEvaluation & {
+  draft: LogDraft;
+  updateDraft: (changes: Partial<LogDraft>) => void;
   isDirty: boolean;
-  isValid: boolean;
   guard: LeaveGuard;
   /** Saves any changes, then calls `onSaved`. */
   submitForm: () => void;
@@ -32,46 +25,30 @@ export type BrewLogForm = {
 
 export function useBrewLogForm(log: BrewLog, onSaved: () => void): BrewLogForm {
   const { commit } = useRuntime();
-  const yieldUnit = getLiquidUnit(log.methodId, useSetting('units'));
-  const [initialFields] = useState<Fields>({
-    rating: log.rating,
-    taste: log.taste,
-    note: log.note ?? '',
-    yieldText: String(convertFromMetric(log.yieldMl, yieldUnit)),
-  });
-  const [fields, setFields] = useState(initialFields);
-  const isDirty = !shallow(fields, initialFields);
+  const unitSystem = useSetting('units');
+  const [initialDraft] = useState(() => createLogDraft(log, unitSystem));
+  const [draft, setDraft] = useState(initialDraft);
+  const isDirty = !shallow(draft, initialDraft);
   const guard = useLeaveGuard(isDirty);
+  const evaluation = evaluateLogDraft(draft, log, unitSystem);
 
-  const note = fields.note.trim();
-  const noteError = getLengthError(note, MAX_BREW_NOTE_LENGTH);
-  // The text is rounded, so parsing an untouched field would alter the yield.
-  const yieldMl =
-    fields.yieldText === initialFields.yieldText
-      ? log.yieldMl
-      : parseAmount(fields.yieldText, yieldUnit, YIELD_RANGE_ML);
-  const isValid = noteError === undefined && yieldMl !== undefined;
+  function saveLog(): boolean {
+    return commit((transaction) => updateBrewLog(transaction, log.id, evaluation.editedLog))
+      .isCommitted;
+  }
 
   const submitForm = useSingleFlight(() => {
-    if (!isValid) return false;
-    if (isDirty) {
-      const changes = { rating: fields.rating, taste: fields.taste, note: note || null, yieldMl };
-      const { isCommitted } = commit((transaction) => updateBrewLog(transaction, log.id, changes));
-      if (!isCommitted) return false;
-    }
+    if (!evaluation.isValid || (isDirty && !saveLog())) return false;
     guard.allowLeave();
     onSaved();
     return true;
   });
 
   return {
-    fields,
-    changeFields: (changes) => setFields({ ...fields, ...changes }),
-    yieldUnit,
-    noteError,
-    yieldError: yieldMl === undefined ? formatRangeError(YIELD_RANGE_ML, yieldUnit) : undefined,
+    ...evaluation,
+    draft,
+    updateDraft: (changes) => setDraft({ ...draft, ...changes }),
     isDirty,
-    isValid,
     guard,
     submitForm,
   };

@@ -11,10 +11,10 @@ import type { StepTimerStore } from '@/stores/timers/step-timer-state';
  * ended stays visible during the exit transition. A screen that gains focus without a timer, as
  * from an old notification, leaves for `fallbackHref`.
  */
-export function useStepTimerScreen<Recipe>(
-  timerStore: StepTimerStore<Recipe>,
+export function useStepTimerScreen<Plan>(
+  timerStore: StepTimerStore<Plan>,
   fallbackHref: Href,
-): { timer: StepTimer<Recipe> | null; guard: LeaveGuard } {
+): { timer: StepTimer<Plan> | null; guard: LeaveGuard } {
   const activeTimer = useStore(timerStore, (state) => state.timer);
   const guard = useLeaveGuard(activeTimer !== null);
   const [displayedTimer, setDisplayedTimer] = useState(activeTimer);

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
-import { BREW_METHOD_IDS, TEA_IDS } from './catalog';
+import { BREW_METHOD_IDS, TEA_IDS, TEA_STYLES } from './catalog';
 import { COFFEE_RANGE_G, RATIO_RANGE, WATER_RANGE_ML } from './ranges';
+import { teaParametersSchema } from './tea-profile';
 import { createRangeSchema } from '../number/range';
 
 const calculatorInputSchema = v.object({
@@ -17,7 +18,13 @@ export type CalculatorInput = v.InferOutput<typeof calculatorInputSchema>;
 export const brewPreferencesSchema = v.object({
   isCueEnabled: v.optional(v.boolean(), true),
   lastInputs: v.optional(v.record(v.picklist(BREW_METHOD_IDS), calculatorInputSchema), {}),
+  recipeIds: v.optional(v.record(v.picklist(BREW_METHOD_IDS), v.string()), {}),
   teaId: v.optional(v.picklist(TEA_IDS), 'green'),
+  teaStyle: v.optional(v.picklist(TEA_STYLES), 'western'),
+  /** Takes precedence over `teaId` and `teaStyle` while that tea exists. */
+  customTeaId: v.optional(v.nullable(v.string()), null),
+  teaAdjustments: v.optional(v.nullable(teaParametersSchema), null),
+  gongfuVolumeMl: v.optional(createRangeSchema(WATER_RANGE_ML), 100),
   teaVolumeMl: v.optional(createRangeSchema(WATER_RANGE_ML), 250),
 });
 

@@ -1,37 +1,32 @@
-import type { Timeline } from '@/lib/timer/timeline';
-
-import { getBrewMethod } from './methods';
-import type { CoffeeRecipe } from './recipe';
+import { isEspresso } from './recipe';
+import { getCumulativeWaterG, scaleWater, type RecipeTemplate } from './recipes/recipe-template';
 import { SECOND_MS } from '../time/units';
 
-const LEAD_IN_MS = 3 * SECOND_MS;
+const BYPASS_DURATION_MS = 15 * SECOND_MS;
 
-export type BrewStep = {
-  label: string;
-  instruction: string;
-  durationMs: number;
-  /** The cumulative water at the end of the step, or `null` for a step that adds none. */
-  targetMl: number | null;
-};
+/** A weight to read on the scale, which is in grams in every unit system. */
+export type ScaleTarget = { action: 'pourTo' | 'stopAt' | 'add'; weightG: number };
 
-export function listBrewSteps({ methodId, waterMl }: CoffeeRecipe): BrewStep[] {
-  const { steps, endSec } = getBrewMethod(methodId);
-  return steps.map(({ label, instruction, startSec, waterFraction }, index) => {
-    const nextStartSec = steps[index + 1]?.startSec ?? endSec;
-    const previousFraction = steps[index - 1]?.waterFraction ?? 0;
-    const cumulativeMl = waterFraction === 1 ? waterMl : Math.round(waterMl * waterFraction);
-    return {
-      label,
-      instruction,
-      durationMs: (nextStartSec - startSec) * SECOND_MS,
-      targetMl: waterFraction > previousFraction ? cumulativeMl : null,
-    };
-  });
-}
+type StepText = { label: string; instruction: string };
 
-export function buildBrewTimeline(recipe: CoffeeRecipe): Timeline {
-  return {
-    leadInMs: LEAD_IN_MS,
-    stepDurationsMs: listBrewSteps(recipe).map((step) => step.durationMs),
-  };
+/** `target` is `null` for a step that adds no water. */
+export type BrewStep = StepText & { durationMs: number; target: ScaleTarget | null };
+
+/** Scales `template` to `waterMl`. Bypass water becomes a last step with `bypassText`. */
+export function buildBrewSteps(
+  template: RecipeTemplate,
+  waterMl: number,
+  bypassText: StepText,
+): BrewStep[] {
+  const { steps, bypassG } = scaleWater(template, waterMl);
+  const action = isEspresso(template.methodId) ? 'stopAt' : 'pourTo';
+  const brewSteps = steps.map<BrewStep>(({ label, instruction, durationSec, waterG }, index) => ({
+    label,
+    instruction,
+    durationMs: durationSec * SECOND_MS,
+    target: waterG > 0 ? { action, weightG: getCumulativeWaterG(steps, index) } : null,
+  }));
+  if (bypassG === 0) return brewSteps;
+  const target: ScaleTarget = { action: 'add', weightG: bypassG };
+  return [...brewSteps, { ...bypassText, durationMs: BYPASS_DURATION_MS, target }];
 }

@@ -24,5 +24,8 @@ export const TEA_IDS = [
 ] as const;
 export type TeaId = (typeof TEA_IDS)[number];
 
+export const TEA_STYLES = ['western', 'gongfu'] as const;
+export type TeaStyle = (typeof TEA_STYLES)[number];
+
 export const GUIDE_IDS = ['extraction', 'grind', 'temperature', 'ratio'] as const;
 export type GuideId = (typeof GUIDE_IDS)[number];

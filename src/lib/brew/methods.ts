@@ -7,31 +7,12 @@ import { createRangeSchema } from '../number/range';
 
 const adviceSchema = v.object({ text: v.string(), guideId: v.picklist(GUIDE_IDS) });
 
-export const methodSchema = v.object({
+const methodSchema = v.object({
   id: v.picklist(BREW_METHOD_IDS),
   name: v.string(),
   flavor: v.string(),
-  grind: v.string(),
-  /** `null` for a stovetop method, which starts with preheated water. */
-  tempC: v.nullable(v.number()),
-  defaultCoffeeG: v.number(),
-  defaultRatio: createRangeSchema(RATIO_RANGE),
   ratioMin: createRangeSchema(RATIO_RANGE),
   ratioMax: createRangeSchema(RATIO_RANGE),
-  preparation: v.string(),
-  steps: v.pipe(
-    v.array(
-      v.object({
-        label: v.string(),
-        instruction: v.string(),
-        startSec: v.pipe(v.number(), v.integer()),
-        /** The cumulative share of the water at the end of the step. */
-        waterFraction: createRangeSchema({ min: 0, max: 1 }),
-      }),
-    ),
-    v.nonEmpty(),
-  ),
-  endSec: v.pipe(v.number(), v.integer()),
   advice: v.object({
     sour: adviceSchema,
     bitter: adviceSchema,
@@ -40,7 +21,7 @@ export const methodSchema = v.object({
   }),
 });
 
-export type BrewMethod = v.InferOutput<typeof methodSchema>;
+type BrewMethod = v.InferOutput<typeof methodSchema>;
 
 export const BREW_METHODS = v.parse(v.array(methodSchema), methodsJson);
 

@@ -17,6 +17,7 @@ export const coffeeRecipeSchema = v.object({
   ratio: createRangeSchema(RATIO_RANGE),
 });
 
+/** The amounts of one brew. `waterMl` includes any ice and bypass water. */
 export type CoffeeRecipe = v.InferOutput<typeof coffeeRecipeSchema>;
 
 /** The ratio of espresso relates the dose to the yield, not to the water. */
@@ -56,14 +57,4 @@ export function calculateRecipe(
   const waterMl = Math.round(liquidMl);
   const yieldMl = Math.round(waterMl - coffeeG * RETAINED_ML_PER_GRAM);
   return { methodId, coffeeG, waterMl, yieldMl, ratio };
-}
-
-/** Returns the input that reproduces a logged brew, whose derived quantity was rounded. */
-export function inferCalculatorInput(
-  methodId: BrewMethodId,
-  { coffeeG, waterMl, ratio }: Pick<CoffeeRecipe, 'coffeeG' | 'waterMl' | 'ratio'>,
-): CalculatorInput {
-  const coffeeInput: CalculatorInput = { basis: 'coffee', amount: coffeeG, ratio };
-  if (calculateRecipe(methodId, coffeeInput).waterMl === waterMl) return coffeeInput;
-  return { basis: 'water', amount: waterMl, ratio };
 }

@@ -1,13 +1,9 @@
 import * as v from 'valibot';
 
-import type { Timeline } from '@/lib/timer/timeline';
-
-import { TEA_IDS, type TeaId } from './catalog';
-import { WATER_RANGE_ML } from './ranges';
+import { TEA_IDS, type TeaId, type TeaStyle } from './catalog';
 import { roundToTenth } from './round-to-tenth';
+import { teaParametersSchema, type TeaProfile } from './tea-profile';
 import teasJson from '../../content/teas.json';
-import { createRangeSchema } from '../number/range';
-import { SECOND_MS } from '../time/units';
 
 const teaTypeSchema = v.object({
   id: v.picklist(TEA_IDS),
@@ -16,13 +12,23 @@ const teaTypeSchema = v.object({
   tip: v.string(),
   /** The color of the brewed tea. */
   color: v.pipe(v.string(), v.hexColor()),
-  gramsPer100ml: v.number(),
-  tempC: v.pipe(v.number(), v.integer()),
-  steepSec: v.pipe(v.number(), v.integer()),
-  laterInfusionsSec: v.array(v.pipe(v.number(), v.integer())),
+  ...teaParametersSchema.entries,
+  laterInfusionsSec: v.array(v.number()),
+  /** `null` for a type that is brewed only in the Western style. */
+  gongfu: v.nullable(
+    v.object({
+      ...teaParametersSchema.entries,
+      incrementSec: v.number(),
+      infusionCount: v.number(),
+      rinseSec: v.number(),
+    }),
+  ),
 });
 
-export type TeaType = v.InferOutput<typeof teaTypeSchema>;
+type TeaType = v.InferOutput<typeof teaTypeSchema>;
+
+/** `number` counts from 1, and is `null` for the rinse. */
+export type Infusion = { number: number | null; durationSec: number };
 
 export const TEA_TYPES = v.parse(v.array(teaTypeSchema), teasJson);
 
@@ -32,41 +38,36 @@ export function getTeaType(teaId: TeaId): TeaType {
   return teaType;
 }
 
-export function listInfusionDurationsMs(teaId: TeaId): number[] {
-  const { steepSec, laterInfusionsSec } = getTeaType(teaId);
-  return [steepSec, ...laterInfusionsSec].map((durationSec) => durationSec * SECOND_MS);
+/** Returns the Western profile for a type that does not suit `preferredStyle`. */
+export function getDefaultTeaProfile(teaId: TeaId, preferredStyle: TeaStyle): TeaProfile {
+  const teaType = getTeaType(teaId);
+  const gongfu = preferredStyle === 'gongfu' ? teaType.gongfu : null;
+  const { gramsPer100ml, tempC, steepSec } = gongfu ?? teaType;
+  return { teaId, style: gongfu ? 'gongfu' : 'western', gramsPer100ml, tempC, steepSec };
+}
+
+/** Gongfu infusions lengthen by a fixed increment. Western ones scale with the first. */
+export function listInfusions({ teaId, style, steepSec }: TeaProfile): Infusion[] {
+  const teaType = getTeaType(teaId);
+  if (style === 'gongfu' && teaType.gongfu) {
+    const { incrementSec, infusionCount, rinseSec } = teaType.gongfu;
+    const infusions = Array.from({ length: infusionCount }, (_, index) => ({
+      number: index + 1,
+      durationSec: steepSec + index * incrementSec,
+    }));
+    return [{ number: null, durationSec: rinseSec }, ...infusions];
+  }
+  return [teaType.steepSec, ...teaType.laterInfusionsSec].map((defaultSec, index) => ({
+    number: index + 1,
+    durationSec: Math.round((defaultSec * steepSec) / teaType.steepSec),
+  }));
+}
+
+export function countInfusions(profile: TeaProfile): number {
+  return listInfusions(profile).filter(({ number }) => number !== null).length;
 }
 
 /** Returns the grams of leaf for `volumeMl`, rounded half up to 0.1 g. */
 export function calculateTeaGrams(volumeMl: number, gramsPer100ml: number): number {
   return roundToTenth((volumeMl * gramsPer100ml) / 100);
-}
-
-export const teaRecipeSchema = v.pipe(
-  v.object({
-    teaId: v.picklist(TEA_IDS),
-    volumeMl: createRangeSchema(WATER_RANGE_ML),
-    infusionIndex: v.number(),
-  }),
-  v.check(
-    ({ teaId, infusionIndex }) => listInfusionDurationsMs(teaId)[infusionIndex] !== undefined,
-  ),
-);
-
-export type TeaRecipe = v.InferOutput<typeof teaRecipeSchema>;
-
-/** Each infusion is a timer with one step. */
-export function buildTeaTimeline({ teaId, infusionIndex }: TeaRecipe): Timeline {
-  return {
-    leadInMs: 0,
-    stepDurationsMs: listInfusionDurationsMs(teaId).slice(infusionIndex, infusionIndex + 1),
-  };
-}
-
-/** Returns `undefined` after the last infusion. */
-export function getNextInfusion(recipe: TeaRecipe): TeaRecipe | undefined {
-  const infusionIndex = recipe.infusionIndex + 1;
-  return infusionIndex < listInfusionDurationsMs(recipe.teaId).length
-    ? { ...recipe, infusionIndex }
-    : undefined;
 }

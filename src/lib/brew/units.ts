@@ -19,6 +19,13 @@ export function convertTemperature(tempC: number, unitSystem: UnitSystem): numbe
   return unitSystem === 'oz' ? Math.round((tempC * 9) / 5 + 32) : tempC;
 }
 
+/** Prefers the whole °C that is displayed as `degrees`, so that 93 °C survives being 199 °F. */
+export function convertToCelsius(degrees: number, unitSystem: UnitSystem): number {
+  const tempC = unitSystem === 'oz' ? ((degrees - 32) * 5) / 9 : degrees;
+  const wholeTempC = Math.round(tempC);
+  return convertTemperature(wholeTempC, unitSystem) === degrees ? wholeTempC : roundToTenth(tempC);
+}
+
 export function getVolumeUnit(unitSystem: UnitSystem): VolumeUnit {
   return unitSystem === 'oz' ? 'oz' : 'ml';
 }

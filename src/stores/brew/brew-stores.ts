@@ -1,5 +1,5 @@
-import type { CoffeeRecipe } from '@/lib/brew/recipe';
-import type { TeaRecipe } from '@/lib/brew/tea';
+import type { CoffeePlan } from '@/lib/brew/coffee-plan';
+import type { TeaPlan } from '@/lib/brew/tea-plan';
 import type { StepTimerStore } from '@/stores/timers/step-timer-state';
 
 import type { CoreRuntime } from '../core-runtime';
@@ -7,8 +7,8 @@ import { createCoffeeTimerStore } from './coffee-timer';
 import { createTeaTimerStore } from './tea-timer';
 
 export type BrewStores = {
-  coffeeTimerStore: StepTimerStore<CoffeeRecipe>;
-  teaTimerStore: StepTimerStore<TeaRecipe>;
+  coffeeTimerStore: StepTimerStore<CoffeePlan>;
+  teaTimerStore: StepTimerStore<TeaPlan>;
 };
 
 export function createBrewStores(core: CoreRuntime): BrewStores {

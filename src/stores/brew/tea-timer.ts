@@ -1,6 +1,13 @@
 import { getTeaName } from '@/i18n/brew-text';
 import { i18n } from '@/i18n/i18n';
-import { buildTeaTimeline, teaRecipeSchema, type TeaRecipe } from '@/lib/brew/tea';
+import {
+  buildTeaTimeline,
+  getCurrentInfusion,
+  isTeaExpired,
+  teaPlanSchema,
+  version1TeaPlanSchema,
+  type TeaPlan,
+} from '@/lib/brew/tea-plan';
 import { createVersion1BrewSchema } from '@/lib/timer/saved-step-timer';
 import type { NotificationMessage } from '@/services/notifications/notifier';
 import type { StepTimerStore } from '@/stores/timers/step-timer-state';
@@ -9,21 +16,31 @@ import { createStepTimerStore } from '@/stores/timers/step-timer-store';
 import type { CoreRuntime } from '../core-runtime';
 import { getBrewCueId } from './brew-cue';
 
-function buildReadyMessage({ teaId }: TeaRecipe): NotificationMessage {
+function buildEndMessage(plan: TeaPlan): NotificationMessage {
+  const kind = getCurrentInfusion(plan).number === null ? 'rinse' : 'infusion';
   return {
-    title: i18n.t('brew.tea.readyTitle'),
-    body: i18n.t('brew.tea.readyBody', { name: getTeaName(teaId) }),
+    title: i18n.t(`brew.tea.notification.${kind}.title`),
+    body: i18n.t(`brew.tea.notification.${kind}.body`, { name: getTeaName(plan) }),
     route: '/brew/tea/timer',
   };
 }
 
-export function createTeaTimerStore(core: CoreRuntime): StepTimerStore<TeaRecipe> {
-  return createStepTimerStore(core, {
+export function createTeaTimerStore(core: CoreRuntime): StepTimerStore<TeaPlan> {
+  const timerStore = createStepTimerStore(core, {
     kind: 'tea',
-    planSchema: teaRecipeSchema,
-    version1Schema: createVersion1BrewSchema(teaRecipeSchema, buildTeaTimeline),
+    planSchema: teaPlanSchema,
+    version1Schema: createVersion1BrewSchema(version1TeaPlanSchema, buildTeaTimeline),
     buildTimeline: buildTeaTimeline,
-    buildMessage: ({ plan }) => buildReadyMessage(plan),
+    buildMessage: ({ plan }) => buildEndMessage(plan),
     getCueId: () => getBrewCueId(core),
   });
+
+  function discardExpiredTimer(): void {
+    const { timer, discardTimer } = timerStore.getState();
+    if (isTeaExpired(timer, core.services.clock.now())) discardTimer();
+  }
+
+  discardExpiredTimer();
+  core.lifecycle.onTimeChange(discardExpiredTimer);
+  return timerStore;
 }

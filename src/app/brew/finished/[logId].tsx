@@ -42,8 +42,8 @@ function FinishedBrewScreen({ log }: Props): ReactNode {
       }
     >
       <ScrollContent>
-        <BrewLogSummary log={log} />
-        <BrewLogFields log={log} form={form} />
+        <BrewLogSummary log={form.editedLog} />
+        <BrewLogFields form={form} />
       </ScrollContent>
     </Screen>
   );

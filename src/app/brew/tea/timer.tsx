@@ -1,65 +1,55 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InfusionList } from '@/components/brew/tea/InfusionList';
+import { TeaRing } from '@/components/brew/tea/TeaRing';
 import { TeaTimerControls } from '@/components/brew/tea/TeaTimerControls';
-import { CountdownRing } from '@/components/brew/timer/CountdownRing';
 import { describeTeaStep } from '@/components/brew/timer/describe-step';
-import { StepRow } from '@/components/brew/timer/StepRow';
 import { StepTimerScreen } from '@/components/brew/timer/StepTimerScreen';
-import { ListSection } from '@/components/ui/lists/ListSection';
 import { useStepTimerScreen } from '@/hooks/brew/use-step-timer-screen';
+import { useNow } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting } from '@/hooks/settings/use-settings';
 import { useKeepAwake } from '@/hooks/timers/use-keep-awake';
 import { getTeaName } from '@/i18n/brew-text';
-import { getTeaType, listInfusionDurationsMs } from '@/lib/brew/tea';
-import { formatElapsed } from '@/lib/time/format-duration';
-import { isInOvertime } from '@/lib/timer/step-timer';
-import { isStopwatchRunning } from '@/lib/timer/stopwatch';
+import { countInfusions } from '@/lib/brew/tea';
+import { getCurrentInfusion, isTeaExpired } from '@/lib/brew/tea-plan';
+import { isCountingDown } from '@/lib/timer/step-timer';
+
+const TEA_HREF = '/brew/tea';
 
 /** Has no `ProGuard`, so that an infusion can finish after Pro lapses. */
 export default function TeaTimerRoute(): ReactNode {
   const { t } = useTranslation();
   const { teaTimerStore } = useRuntime();
   const unitSystem = useSetting('units');
-  const { timer, guard } = useStepTimerScreen(teaTimerStore, '/brew/tea');
-  useKeepAwake(timer !== null && isStopwatchRunning(timer.stopwatch) && !isInOvertime(timer));
+  const { timer, guard } = useStepTimerScreen(teaTimerStore, TEA_HREF);
+  const isExpired = isTeaExpired(timer, useNow());
+  useKeepAwake(isCountingDown(timer));
+  useEffect(() => {
+    if (isExpired) router.dismissTo(TEA_HREF);
+  }, [isExpired]);
   if (!timer) return null;
 
-  const { teaId, infusionIndex } = timer.plan;
-  const durationsMs = listInfusionDurationsMs(teaId);
+  const { plan } = timer;
+  const { number } = getCurrentInfusion(plan);
   const { label, detail, instruction } = describeTeaStep(timer, unitSystem);
   return (
     <StepTimerScreen
-      title={getTeaName(teaId)}
-      subtitle={t('brew.tea.infusionProgress', {
-        number: infusionIndex + 1,
-        total: durationsMs.length,
-      })}
-      ring={
-        <CountdownRing
-          timer={timer}
-          label={label}
-          detail={detail}
-          color={getTeaType(teaId).color}
-        />
+      title={getTeaName(plan)}
+      subtitle={
+        number === null
+          ? t('brew.tea.rinse')
+          : t('brew.tea.infusionProgress', { number, total: countInfusions(plan) })
       }
+      ring={<TeaRing timer={timer} label={label} detail={detail} />}
       instruction={instruction}
       controls={<TeaTimerControls timer={timer} guard={guard} />}
       guard={guard}
       onDiscard={teaTimerStore.getState().discardTimer}
     >
-      <ListSection>
-        {durationsMs.map((durationMs, index) => (
-          <StepRow
-            key={index}
-            label={t('brew.tea.infusion', { number: index + 1 })}
-            value={formatElapsed(durationMs)}
-            index={index}
-            currentIndex={infusionIndex}
-          />
-        ))}
-      </ListSection>
+      <InfusionList timer={timer} />
     </StepTimerScreen>
   );
 }

@@ -11,8 +11,8 @@ type Props = { calculator: BrewCalculator };
 
 export function AmountFields({ calculator }: Props): ReactNode {
   const { t } = useTranslation();
-  const { method, basis, text, unit } = calculator.draft;
-  const liquidQuantity = isEspresso(method.id) ? 'yield' : 'water';
+  const { template, basis, text, unit } = calculator.draft;
+  const liquidQuantity = isEspresso(template.methodId) ? 'yield' : 'water';
   const quantity = basis === 'coffee' ? 'coffee' : liquidQuantity;
 
   return (

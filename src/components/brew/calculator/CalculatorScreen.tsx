@@ -6,44 +6,55 @@ import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { findLastBrewLog } from '@/db/brew/brew-logs';
+import { getRecipeOrDefault } from '@/db/brew/recipes';
 import { useBrewCalculator } from '@/hooks/brew/use-brew-calculator';
+import { useBrewPreferences } from '@/hooks/brew/use-brew-preferences';
+import { useSetupForm } from '@/hooks/brew/use-setup-form';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { getMethodName } from '@/i18n/brew-text';
-import type { CalculatorInput } from '@/lib/brew/brew-preferences';
-import type { BrewMethod } from '@/lib/brew/methods';
+import type { BrewMethodId } from '@/lib/brew/catalog';
+import { buildCoffeePlan } from '@/lib/brew/coffee-plan';
+import type { SetupDraft } from '@/stores/brew/forms/setup-draft';
 
 import { AdviceNotice } from '../AdviceNotice';
 import { AmountFields } from './AmountFields';
 import { MethodSummary } from './MethodSummary';
 import { RatioPanel } from './RatioPanel';
 import { RecipeMetrics } from './RecipeMetrics';
+import { WaterBreakdown } from './WaterBreakdown';
+import { SetupFields } from '../forms/SetupFields';
+import { RecipeActions } from '../recipes/RecipeActions';
 import { BrewStepList } from '../timer/BrewStepList';
 import { StartTimerButton } from '../timer/StartTimerButton';
 
-type Props = { method: BrewMethod; repeatedInput: CalculatorInput | undefined };
+type Props = { methodId: BrewMethodId; initialSetup: Partial<SetupDraft> };
 
-export function CalculatorScreen({ method, repeatedInput }: Props): ReactNode {
+export function CalculatorScreen({ methodId, initialSetup }: Props): ReactNode {
   const { t } = useTranslation();
   const { coffeeTimerStore } = useRuntime();
-  const lastLog = useQuery(findLastBrewLog, method.id);
-  const calculator = useBrewCalculator(method, repeatedInput);
+  const [{ recipeIds }] = useBrewPreferences();
+  const template = useQuery(getRecipeOrDefault, methodId, recipeIds[methodId]);
+  const calculator = useBrewCalculator(template);
+  const setupForm = useSetupForm(template, initialSetup);
   const { recipe } = calculator;
+  const { setup } = setupForm;
+  const lastLog = useQuery(findLastBrewLog, methodId, setup.beanId);
 
   return (
     <Screen
-      header={<Header title={method.name} fallbackHref="/brew" />}
+      header={<Header title={getMethodName(methodId)} fallbackHref="/brew" />}
       footer={
         <StartTimerButton
           timerStore={coffeeTimerStore}
-          recipe={recipe}
+          plan={recipe && setupForm.isValid ? buildCoffeePlan(recipe, template, setup) : undefined}
           timerHref="/brew/timer"
-          getRecipeName={({ methodId }) => getMethodName(methodId)}
+          getPlanName={(plan) => getMethodName(plan.methodId)}
         />
       }
     >
       <ScrollContent>
-        <MethodSummary method={method} />
+        <MethodSummary template={template} setup={setup} />
         {lastLog?.taste && (
           <AdviceNotice
             title={t(`brew.advice.lastTime.${lastLog.taste}`)}
@@ -52,10 +63,21 @@ export function CalculatorScreen({ method, repeatedInput }: Props): ReactNode {
           />
         )}
         <AmountFields calculator={calculator} />
-        <RecipeMetrics methodId={method.id} recipe={recipe} />
+        <RecipeMetrics methodId={methodId} recipe={recipe} />
+        {recipe && <WaterBreakdown template={template} waterMl={recipe.waterMl} />}
         <RatioPanel calculator={calculator} />
-        <Notice title={t('brew.calculator.preparation')} message={method.preparation} />
-        {recipe && <BrewStepList title={t('brew.calculator.steps')} recipe={recipe} />}
+        <SetupFields form={setupForm} />
+        {template.preparation !== '' && (
+          <Notice title={t('brew.calculator.preparation')} message={template.preparation} />
+        )}
+        {recipe && (
+          <BrewStepList
+            title={t('brew.calculator.steps')}
+            template={template}
+            waterMl={recipe.waterMl}
+          />
+        )}
+        <RecipeActions template={template} />
       </ScrollContent>
     </Screen>
   );

@@ -1,31 +1,37 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findBean } from '@/db/brew/beans';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { useSetting } from '@/hooks/settings/use-settings';
-import { formatTemperature, joinDetails } from '@/i18n/brew-text';
-import type { BrewMethod } from '@/lib/brew/methods';
-import { formatElapsed } from '@/lib/time/format-duration';
-import { SECOND_MS } from '@/lib/time/units';
+import { formatRecipeDuration, formatTemperature, joinDetails } from '@/i18n/brew-text';
+import type { BrewSetup } from '@/lib/brew/coffee-plan';
+import { getBrewMethod } from '@/lib/brew/methods';
+import type { RecipeTemplate } from '@/lib/brew/recipes/recipe-template';
 
 import { BrewerDrawing } from '../drawings/BrewerDrawing';
+import { RecipePicker } from '../recipes/RecipePicker';
 import { SummaryPanel } from '../SummaryPanel';
 
-type Props = { method: BrewMethod };
+type Props = { template: RecipeTemplate; setup: BrewSetup };
 
-export function MethodSummary({ method: { id, flavor, grind, tempC, endSec } }: Props): ReactNode {
+export function MethodSummary({ template, setup }: Props): ReactNode {
   const { t } = useTranslation();
   const unitSystem = useSetting('units');
-  const temperature =
-    tempC === null ? t('brew.calculator.preheated') : formatTemperature(tempC, unitSystem);
+  const bean = useQuery(findBean, setup.beanId);
+  const { methodId, grind } = template;
+  const temperature = setup.tempC === null ? null : formatTemperature(setup.tempC, unitSystem);
 
   return (
     <SummaryPanel
-      renderDrawing={(size) => <BrewerDrawing methodId={id} size={size} />}
-      title={flavor}
+      renderDrawing={(size) => <BrewerDrawing methodId={methodId} size={size} />}
+      title={bean?.name ?? getBrewMethod(methodId).flavor}
       details={[
-        t('brew.calculator.grind', { grind }),
-        joinDetails(temperature, formatElapsed(endSec * SECOND_MS)),
+        joinDetails(grind && t('brew.calculator.grind', { grind }), setup.grindSetting),
+        joinDetails(temperature, formatRecipeDuration(template)),
       ]}
-    />
+    >
+      <RecipePicker template={template} />
+    </SummaryPanel>
   );
 }

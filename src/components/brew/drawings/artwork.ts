@@ -165,3 +165,28 @@ export const TEAPOT_ARTWORK: Artwork = {
   },
   fills: { tea: 'M31.2 64H94.8C98.5 77 94 92 81 99H45C32 92 27.5 77 31.2 64Z' },
 };
+
+export const GAIWAN_ARTWORK: Artwork = {
+  outlines: {
+    knob: 'M54 36L52 28H68L66 36',
+    lid: 'M28 53C36 31 84 31 92 53',
+    bowl: 'M18 53H102C90 62 94 92 72 95H48C26 92 30 62 18 53Z',
+    saucer: 'M20 97Q32 106 48 106H72Q88 106 100 97M49 95V101H71V95',
+  },
+  details: {
+    steam: 'M26 40Q21 34 26 28T26 16M94 40Q89 34 94 28T94 16',
+    leaf: 'M50 85Q50 71 70 71Q70 85 50 85ZM50 85L62 77',
+  },
+  fills: { tea: 'M26 64H94C90 76 87 93 72 95H48C33 93 30 76 26 64Z' },
+};
+
+export const BAG_ARTWORK: Artwork = {
+  outlines: {
+    seal: 'M34 8H86V20H34Z',
+    pouch: 'M34 20L24 42V108Q24 112 28 112H92Q96 112 96 108V42L86 20',
+    label: 'M46 52H74Q82 52 82 60V88Q82 96 74 96H46Q38 96 38 88V60Q38 52 46 52Z',
+    bean: 'M60 60a10 14 0 0 1 0 28a10 14 0 0 1 0-28Z',
+  },
+  details: { crease: 'M61 60C53 70 67 78 59 88', valve: 'M60 32a3 3 0 0 1 0 6a3 3 0 0 1 0-6Z' },
+  fills: { label: 'M46 52H74Q82 52 82 60V88Q82 96 74 96H46Q38 96 38 88V60Q38 52 46 52Z' },
+};

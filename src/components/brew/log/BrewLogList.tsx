@@ -15,7 +15,7 @@ import { BrewLogRow } from './BrewLogRow';
 import { DayCaption } from './DayCaption';
 import { BrewerDrawing } from '../drawings/BrewerDrawing';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 40;
 
 export function BrewLogList(): ReactNode {
   const { t } = useTranslation();

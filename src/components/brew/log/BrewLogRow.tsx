@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,31 +6,35 @@ import { Star } from '@/components/ui/content/Star';
 import { Text } from '@/components/ui/content/Text';
 import { ListRow } from '@/components/ui/lists/ListRow';
 import { moduleColors, spacing } from '@/constants/theme';
+import { findBean } from '@/db/brew/beans';
 import type { BrewLog } from '@/db/schema/brew';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { useLocale } from '@/hooks/ui/use-locale';
 import { useViewport } from '@/hooks/ui/use-viewport';
-import { formatDose, getMethodName, joinDetails } from '@/i18n/brew-text';
+import { formatDoseAndTime, getMethodName, joinDetails } from '@/i18n/brew-text';
 
+import { openBrewLog } from '../brew-navigation';
 import { BrewerDrawing } from '../drawings/BrewerDrawing';
 
 type Props = { log: BrewLog };
 
 export function BrewLogRow({ log }: Props): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useLocale();
+  const locale = useLocale();
   const { isLargeText } = useViewport();
-  const title = getMethodName(log.methodId);
-  const dose = formatDose(log);
+  const bean = useQuery(findBean, log.beanId);
+  const title = joinDetails(getMethodName(log.methodId), log.recipeName);
   const feedback = joinDetails(log.taste && t(`brew.feedback.tastes.${log.taste}`), log.note);
-  const time = formatDate(log.brewedAt, 'time');
+  const lines = [formatDoseAndTime(log), joinDetails(bean?.name, log.grindSetting), feedback];
+  const time = locale.formatDate(log.brewedAt, 'time');
   const ratingLabel = log.rating !== null && t('brew.feedback.starCount', { count: log.rating });
 
   return (
     <ListRow
-      aria-label={[title, dose, time, ratingLabel, feedback].filter(Boolean).join(', ')}
+      aria-label={[title, time, ratingLabel, ...lines].filter(Boolean).join(', ')}
       title={title}
-      subtitle={feedback ? `${dose}\n${feedback}` : dose}
-      maxLineCount={3}
+      subtitle={lines.filter(Boolean).join('\n')}
+      maxLineCount={4}
       leading={!isLargeText && <BrewerDrawing methodId={log.methodId} size={44} />}
       trailing={
         <View style={styles.trailing}>
@@ -49,7 +52,7 @@ export function BrewLogRow({ log }: Props): ReactNode {
         </View>
       }
       hasChevron={false}
-      onPress={() => router.navigate({ pathname: '/brew/log/[logId]', params: { logId: log.id } })}
+      onPress={() => openBrewLog(log.id)}
     />
   );
 }

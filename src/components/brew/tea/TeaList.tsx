@@ -1,43 +1,46 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconBadge } from '@/components/ui/content/IconBadge';
-import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
-import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
-import { icons } from '@/constants/icons';
-import { useSetting } from '@/hooks/settings/use-settings';
-import { formatLeafAmount, formatTemperature, joinDetails } from '@/i18n/brew-text';
-import type { TeaId } from '@/lib/brew/catalog';
-import { TEA_TYPES } from '@/lib/brew/tea';
-import { formatElapsed } from '@/lib/time/format-duration';
-import { SECOND_MS } from '@/lib/time/units';
+import { useBrewPreferences } from '@/hooks/brew/use-brew-preferences';
+import type { TeaSelection } from '@/hooks/brew/use-tea-selection';
+import { getDefaultTeaProfile, TEA_TYPES } from '@/lib/brew/tea';
 
-type Props = { selectedId: TeaId; volumeMl: number | undefined; onSelect: (teaId: TeaId) => void };
+import { TeaRow } from './TeaRow';
 
-export function TeaList({ selectedId, volumeMl, onSelect }: Props): ReactNode {
+type Props = { selection: TeaSelection };
+
+export function TeaList({ selection }: Props): ReactNode {
   const { t } = useTranslation();
-  const unitSystem = useSetting('units');
+  const [{ teaStyle }] = useBrewPreferences();
+  const { customTeas, customTea, profile } = selection;
 
   return (
-    <ListSection title={t('brew.tea.allTeas')}>
-      {TEA_TYPES.map((teaType) => (
-        <ListRow
-          key={teaType.id}
-          role="radio"
-          aria-checked={teaType.id === selectedId}
-          title={teaType.name}
-          subtitle={joinDetails(
-            formatTemperature(teaType.tempC, unitSystem),
-            formatElapsed(teaType.steepSec * SECOND_MS),
-          )}
-          value={formatLeafAmount(teaType, volumeMl)}
-          leading={<IconBadge symbol={icons.leaf} color={teaType.color} size={36} />}
-          trailing={<CheckIndicator isChecked={teaType.id === selectedId} />}
-          hasChevron={false}
-          onPress={() => onSelect(teaType.id)}
-        />
-      ))}
-    </ListSection>
+    <>
+      {customTeas.length > 0 && (
+        <ListSection title={t('brew.tea.customTeas')}>
+          {customTeas.map((tea) => (
+            <TeaRow
+              key={tea.id}
+              name={tea.name}
+              profile={tea}
+              isSelected={tea.id === customTea?.id}
+              onPress={() => selection.selectCustomTea(tea.id)}
+            />
+          ))}
+        </ListSection>
+      )}
+      <ListSection title={t('brew.tea.allTeas')}>
+        {TEA_TYPES.map(({ id, name }) => (
+          <TeaRow
+            key={id}
+            name={name}
+            profile={getDefaultTeaProfile(id, teaStyle)}
+            isSelected={!customTea && id === profile.teaId}
+            onPress={() => selection.selectType(id)}
+          />
+        ))}
+      </ListSection>
+    </>
   );
 }

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { MetricPanel } from '@/components/ui/content/MetricPanel';
 import { useSetting } from '@/hooks/settings/use-settings';
 import { formatLeafAmount, formatTemperature } from '@/i18n/brew-text';
-import type { TeaType } from '@/lib/brew/tea';
+import type { TeaProfile } from '@/lib/brew/tea-profile';
 import { formatElapsed } from '@/lib/time/format-duration';
 import { SECOND_MS } from '@/lib/time/units';
 
-type Props = { teaType: TeaType; volumeMl: number | undefined };
+type Props = { profile: TeaProfile; volumeMl: number | undefined };
 
-export function TeaMetrics({ teaType, volumeMl }: Props): ReactNode {
+export function TeaMetrics({ profile, volumeMl }: Props): ReactNode {
   const { t } = useTranslation();
   const unitSystem = useSetting('units');
   const secondaryUnitSystem = unitSystem === 'oz' ? 'g_ml' : 'oz';
@@ -18,14 +18,14 @@ export function TeaMetrics({ teaType, volumeMl }: Props): ReactNode {
   return (
     <MetricPanel
       metrics={[
-        { label: t('brew.tea.leaf'), value: formatLeafAmount(teaType, volumeMl) },
+        { label: t('brew.tea.leaf'), value: formatLeafAmount(profile, volumeMl) },
         {
           label: t('brew.tea.secondaryTemperature', {
-            temperature: formatTemperature(teaType.tempC, secondaryUnitSystem),
+            temperature: formatTemperature(profile.tempC, secondaryUnitSystem),
           }),
-          value: formatTemperature(teaType.tempC, unitSystem),
+          value: formatTemperature(profile.tempC, unitSystem),
         },
-        { label: t('brew.tea.steep'), value: formatElapsed(teaType.steepSec * SECOND_MS) },
+        { label: t('brew.tea.steep'), value: formatElapsed(profile.steepSec * SECOND_MS) },
       ]}
     />
   );

@@ -1,25 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PauseButton } from '@/components/timers/PauseButton';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
 import type { LeaveGuard } from '@/hooks/navigation/use-leave-guard';
 import { useIsPro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { getNextInfusion, type TeaRecipe } from '@/lib/brew/tea';
+import { getNextInfusion, type TeaPlan } from '@/lib/brew/tea-plan';
 import { isInOvertime, type StepTimer } from '@/lib/timer/step-timer';
+import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
-import { StepControls } from '../timer/StepControls';
-
-type Props = { timer: StepTimer<TeaRecipe>; guard: LeaveGuard };
+type Props = { timer: StepTimer<TeaPlan>; guard: LeaveGuard };
 
 export function TeaTimerControls({ timer, guard }: Props): ReactNode {
   const { t } = useTranslation();
   const { teaTimerStore } = useRuntime();
   const isPro = useIsPro();
   const goBack = useGoBack();
-  const { discardTimer, replaceTimer } = teaTimerStore.getState();
+  const { discardTimer, pauseTimer, replaceTimer, resumeTimer, skipStep } =
+    teaTimerStore.getState();
   const nextInfusion = isPro ? getNextInfusion(timer.plan) : null;
 
   function finishTea(): void {
@@ -29,7 +30,20 @@ export function TeaTimerControls({ timer, guard }: Props): ReactNode {
   }
 
   if (!isInOvertime(timer)) {
-    return <StepControls timerStore={teaTimerStore} timer={timer} skipLabel={t('brew.tea.skip')} />;
+    return (
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('brew.tea.skip')}
+          onPress={() => skipStep(timer.stepIndex)}
+        />
+        <PauseButton
+          isPaused={!isStopwatchRunning(timer.stopwatch)}
+          onPause={pauseTimer}
+          onResume={resumeTimer}
+        />
+      </ButtonRow>
+    );
   }
   return (
     <ButtonRow>

@@ -3,42 +3,50 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/buttons/Chip';
 import { ChipGroup } from '@/components/ui/buttons/ChipGroup';
+import type { TeaVolume } from '@/hooks/brew/use-tea-volume';
+import type { TeaStyle } from '@/lib/brew/catalog';
 import { WATER_RANGE_ML } from '@/lib/brew/ranges';
-import type { VolumeUnit } from '@/lib/brew/units';
 import { parseDecimal } from '@/lib/number/parse-decimal';
 
 import { AmountStepper } from '../AmountStepper';
 
-const VOLUME_PRESETS = [
-  { id: 'cup', ml: 250, oz: 8 },
-  { id: 'mug', ml: 350, oz: 12 },
-  { id: 'pot', ml: 750, oz: 24 },
-] as const;
+const VOLUME_PRESETS = {
+  western: [
+    { id: 'cup', ml: 250, oz: 8 },
+    { id: 'mug', ml: 350, oz: 12 },
+    { id: 'pot', ml: 750, oz: 24 },
+  ],
+  gongfu: [
+    { id: 'solo', ml: 60, oz: 2 },
+    { id: 'gaiwan', ml: 100, oz: 3.4 },
+    { id: 'clayPot', ml: 150, oz: 5 },
+  ],
+} as const;
 
-type Props = {
-  unit: VolumeUnit;
-  text: string;
-  onChangeText: (text: string) => void;
-  isValid: boolean;
-};
+type Props = { volume: TeaVolume; teaStyle: TeaStyle };
 
-export function VolumeField(props: Props): ReactNode {
+export function VolumeField({
+  volume: { unit, text, volumeMl, changeText },
+  teaStyle,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const { unit, text, onChangeText } = props;
   return (
     <AmountStepper
-      {...props}
       label={t('brew.tea.volume')}
       quantity="water"
+      unit={unit}
       metricRange={WATER_RANGE_ML}
+      text={text}
+      onChangeText={changeText}
+      isValid={volumeMl !== undefined}
     >
       <ChipGroup label={t('brew.tea.vessel')}>
-        {VOLUME_PRESETS.map((preset) => (
+        {VOLUME_PRESETS[teaStyle].map((preset) => (
           <Chip
             key={preset.id}
             label={t(`brew.tea.presets.${preset.id}`)}
             isSelected={parseDecimal(text) === preset[unit]}
-            onPress={() => onChangeText(String(preset[unit]))}
+            onPress={() => changeText(String(preset[unit]))}
           />
         ))}
       </ChipGroup>

@@ -1,31 +1,34 @@
 import type { ReactNode } from 'react';
 
 import { ListSection } from '@/components/ui/lists/ListSection';
-import { useSetting } from '@/hooks/settings/use-settings';
-import { formatAmount } from '@/i18n/brew-text';
-import { listBrewSteps } from '@/lib/brew/brew-steps';
-import { getLiquidUnit, type CoffeeRecipe } from '@/lib/brew/recipe';
+import { formatAmount, joinDetails, listBrewSteps } from '@/i18n/brew-text';
+import type { BrewStep } from '@/lib/brew/brew-steps';
+import type { RecipeTemplate } from '@/lib/brew/recipes/recipe-template';
 import { formatElapsed } from '@/lib/time/format-duration';
 import { LEAD_IN_STEP_INDEX } from '@/lib/timer/timeline';
 
 import { StepRow } from './StepRow';
 
-type Props = { recipe: CoffeeRecipe; title?: string; currentIndex?: number };
+type Props = { template: RecipeTemplate; waterMl: number; title?: string; currentIndex?: number };
 
-/** Lists each pour with its cumulative water target, and each other step with its duration. */
+function formatStepValue({ target, durationMs }: BrewStep): string {
+  return joinDetails(target && formatAmount(target.weightG, 'g'), formatElapsed(durationMs));
+}
+
+/** Lists each step with its duration, and each pour with its target on the scale. */
 export function BrewStepList({
-  recipe,
+  template,
+  waterMl,
   title,
   currentIndex = LEAD_IN_STEP_INDEX,
 }: Props): ReactNode {
-  const unit = getLiquidUnit(recipe.methodId, useSetting('units'));
   return (
     <ListSection title={title}>
-      {listBrewSteps(recipe).map(({ label, targetMl, durationMs }, index) => (
+      {listBrewSteps(template, waterMl).map((step, index) => (
         <StepRow
-          key={label}
-          label={label}
-          value={targetMl === null ? formatElapsed(durationMs) : formatAmount(targetMl, unit)}
+          key={index}
+          label={step.label}
+          value={formatStepValue(step)}
           index={index}
           currentIndex={currentIndex}
         />

@@ -9,21 +9,21 @@ import { isInOvertime, type StepTimer } from '@/lib/timer/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 import type { StepTimerStore } from '@/stores/timers/step-timer-state';
 
-type Props<Recipe> = {
-  timerStore: StepTimerStore<Recipe>;
-  timer: StepTimer<Recipe>;
+type Props<Plan> = {
+  timerStore: StepTimerStore<Plan>;
+  timer: StepTimer<Plan>;
   title: string;
   stepLabel: string;
   timerHref: Href;
 };
 
-export function RunningStepRow<Recipe>({
+export function RunningStepRow<Plan>({
   timerStore,
   timer,
   title,
   stepLabel,
   timerHref,
-}: Props<Recipe>): ReactNode {
+}: Props<Plan>): ReactNode {
   const { t } = useTranslation();
   const { readout } = useStepReadout(timer);
   const { pauseTimer, resumeTimer } = timerStore.getState();

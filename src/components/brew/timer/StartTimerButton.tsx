@@ -6,28 +6,32 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/buttons/Button';
 import { icons } from '@/constants/icons';
+import { isInOvertime } from '@/lib/timer/step-timer';
 import type { StepTimerStore } from '@/stores/timers/step-timer-state';
 
 import { TimerChoiceDialog } from './TimerChoiceDialog';
 
-type Props<Recipe> = {
-  timerStore: StepTimerStore<Recipe>;
+type Props<Plan> = {
+  timerStore: StepTimerStore<Plan>;
   /** `undefined` disables the button. */
-  recipe: Recipe | undefined;
+  plan: Plan | undefined;
   timerHref: Href;
-  getRecipeName: (recipe: Recipe) => string;
+  getPlanName: (plan: Plan) => string;
+  /** Replaces a timer in overtime without asking, for a timer that has nothing to save. */
+  shouldReplaceEndedTimer?: boolean;
 };
 
-/** Starts a timer for `recipe`, and asks first when that would discard an unfinished one. */
-export function StartTimerButton<Recipe>({
+/** Starts a timer for `plan`, and asks first when that would discard an unfinished one. */
+export function StartTimerButton<Plan>({
   timerStore,
-  recipe,
+  plan,
   timerHref,
-  getRecipeName,
-}: Props<Recipe>): ReactNode {
+  getPlanName,
+  shouldReplaceEndedTimer = false,
+}: Props<Plan>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timer: existingTimer, startTimer, replaceTimer } = useStore(timerStore);
+  const { timer: existingTimer, replaceTimer } = useStore(timerStore);
   const [isPrompting, setIsPrompting] = useState(false);
 
   function openTimer(): void {
@@ -36,15 +40,16 @@ export function StartTimerButton<Recipe>({
     router.navigate(timerHref);
   }
 
-  function requestStart(): void {
-    // The second tap of a double tap arrives while the timer screen is already opening.
-    if (!recipe || !navigation.isFocused()) return;
-    if (existingTimer) setIsPrompting(true);
-    else if (startTimer(recipe)) openTimer();
+  function startNewTimer(): void {
+    if (plan && replaceTimer(plan)) openTimer();
   }
 
-  function replaceExistingTimer(): void {
-    if (recipe && replaceTimer(recipe)) openTimer();
+  function requestStart(): void {
+    // The second tap of a double tap arrives while the timer screen is already opening.
+    if (!navigation.isFocused()) return;
+    const canStart = !existingTimer || (shouldReplaceEndedTimer && isInOvertime(existingTimer));
+    if (canStart) startNewTimer();
+    else setIsPrompting(true);
   }
 
   return (
@@ -52,15 +57,15 @@ export function StartTimerButton<Recipe>({
       <Button
         label={t('common.start')}
         symbol={icons.play}
-        isDisabled={!recipe}
+        isDisabled={!plan}
         onPress={requestStart}
       />
       {isPrompting && existingTimer && (
         <TimerChoiceDialog
           title={t('brew.timer.conflict.title')}
-          message={t('brew.timer.conflict.message', { name: getRecipeName(existingTimer.plan) })}
+          message={t('brew.timer.conflict.message', { name: getPlanName(existingTimer.plan) })}
           keepAction={{ label: t('brew.timer.conflict.open'), onPress: openTimer }}
-          discardAction={{ label: t('brew.timer.conflict.replace'), onPress: replaceExistingTimer }}
+          discardAction={{ label: t('brew.timer.conflict.replace'), onPress: startNewTimer }}
           cancelAction={{ label: t('common.cancel'), onPress: () => setIsPrompting(false) }}
         />
       )}

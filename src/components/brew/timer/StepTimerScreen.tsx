@@ -48,6 +48,7 @@ export function StepTimerScreen({
 
   return (
     <Screen
+      isSceneCalm
       header={
         <SessionHeader title={title} subtitle={subtitle} onClose={goBack}>
           <CueToggle />

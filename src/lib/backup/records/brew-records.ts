@@ -7,43 +7,39 @@ import {
   idSchema,
   timestampSchema,
 } from '@/lib/backup/value-schemas';
-import { BREW_METHOD_IDS, TEA_IDS } from '@/lib/brew/catalog';
-import { methodSchema } from '@/lib/brew/methods';
+import { brewSetupSchema } from '@/lib/brew/coffee-plan';
+import { BAG_WEIGHT_RANGE_G, MAX_NAME_LENGTH } from '@/lib/brew/ranges';
 import { coffeeRecipeSchema } from '@/lib/brew/recipe';
+import { recipeTemplateSchema } from '@/lib/brew/recipes/recipe-template';
 import { TASTES } from '@/lib/brew/tastes';
+import { teaProfileSchema } from '@/lib/brew/tea-profile';
 import { MAX_BREW_NOTE_LENGTH } from '@/lib/limits';
-import { createIntegerSchema } from '@/lib/number/range';
+import { createIntegerSchema, createRangeSchema } from '@/lib/number/range';
+
+const nameSchema = createTextSchema(1, MAX_NAME_LENGTH);
 
 export const beanSchema = v.object({
   id: idSchema,
-  name: v.string(),
-  roaster: v.nullable(v.string()),
+  name: nameSchema,
+  roaster: v.nullable(nameSchema),
   roastDate: v.nullable(dayKeySchema),
-  bagWeightG: v.nullable(v.number()),
+  bagWeightG: v.nullable(createRangeSchema(BAG_WEIGHT_RANGE_G)),
   createdAt: timestampSchema,
 });
 
 export const customRecipeSchema = v.object({
+  ...recipeTemplateSchema.entries,
   id: idSchema,
-  methodId: v.picklist(BREW_METHOD_IDS),
-  name: v.string(),
-  ratio: coffeeRecipeSchema.entries.ratio,
-  tempC: v.nullable(v.number()),
-  grind: v.string(),
-  steps: methodSchema.entries.steps,
-  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
 
 export const customTeaSchema = v.object({
   id: idSchema,
-  teaId: v.picklist(TEA_IDS),
-  name: v.string(),
-  gramsPer100ml: v.number(),
-  tempC: v.number(),
-  steepSec: countSchema,
-  createdAt: timestampSchema,
+  name: nameSchema,
+  ...teaProfileSchema.entries,
 });
 
+/** `yieldMl` is not checked against `waterMl`, because version 1 accepted a larger one. */
 export const brewLogSchema = v.object({
   id: idSchema,
   ...coffeeRecipeSchema.entries,
@@ -52,8 +48,9 @@ export const brewLogSchema = v.object({
   note: v.nullable(createTextSchema(0, MAX_BREW_NOTE_LENGTH)),
   brewedAt: timestampSchema,
   dayKey: dayKeySchema,
+  ...brewSetupSchema.entries,
   beanId: v.nullable(idSchema),
   durationSec: v.nullable(countSchema),
-  grindSetting: v.nullable(v.string()),
-  tempC: v.nullable(v.number()),
+  recipeId: v.nullable(idSchema),
+  recipeName: v.nullable(nameSchema),
 });

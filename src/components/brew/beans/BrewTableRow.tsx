@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Pressable } from '@/components/ui/buttons/Pressable';
+import { Star } from '@/components/ui/content/Star';
+import { Text } from '@/components/ui/content/Text';
+import { ListRow } from '@/components/ui/lists/ListRow';
+import { applyOpacity, colors, moduleColors, sizes } from '@/constants/theme';
+import { fonts } from '@/constants/typography';
+import type { BrewLog } from '@/db/schema/brew';
+import { useTodayKey } from '@/hooks/runtime/use-query';
+import { useLocale } from '@/hooks/ui/use-locale';
+import { useViewport } from '@/hooks/ui/use-viewport';
+import { formatAmount, formatSeconds, joinDetails, MISSING_AMOUNT } from '@/i18n/brew-text';
+import { abbreviateGrindSetting } from '@/lib/brew/beans/grind-setting';
+import { isEspresso } from '@/lib/brew/recipe';
+import { parseDayKey } from '@/lib/time/day-key';
+
+import { openBrewLog } from '../brew-navigation';
+import { tableStyles } from './table-styles';
+
+type Props = {
+  log: BrewLog;
+  isBest: boolean;
+  /** A grind setting on the same scale is shown as its number alone. */
+  referenceGrind: string;
+};
+
+/** One brew in columns, or as a list row under large system text. */
+export function BrewTableRow({ log, isBest, referenceGrind }: Props): ReactNode {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const { isCompact, isLargeText } = useViewport();
+  const isToday = log.dayKey === useTodayKey();
+  const day = isToday
+    ? t('brew.log.today')
+    : locale.formatDate(parseDayKey(log.dayKey), 'monthDay');
+  const time = log.durationSec === null ? null : formatSeconds(log.durationSec);
+  const shotWeight = isEspresso(log.methodId) ? formatAmount(log.yieldMl, 'g') : null;
+  const taste = log.taste && t(`brew.feedback.tastes.${log.taste}`);
+  const rating = log.rating === null ? null : t('brew.feedback.starCount', { count: log.rating });
+  const summary = joinDetails(
+    log.grindSetting,
+    time,
+    shotWeight,
+    taste,
+    rating,
+    isBest ? t('brew.beans.best') : null,
+  );
+  if (isLargeText)
+    return <ListRow title={day} subtitle={summary} onPress={() => openBrewLog(log.id)} />;
+
+  const cellProps = {
+    variant: isCompact ? 'footnote' : 'secondary',
+    color: colors.text,
+    numberOfLines: 2,
+  } as const;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${day}, ${summary}`}
+      onPress={() => openBrewLog(log.id)}
+      style={({ pressed }) => [
+        tableStyles.row,
+        styles.row,
+        isBest && styles.best,
+        pressed && styles.pressed,
+      ]}
+    >
+      <Text {...cellProps} style={tableStyles.day}>
+        {day}
+      </Text>
+      <Text {...cellProps} style={[tableStyles.grind, styles.grind]}>
+        {log.grindSetting
+          ? abbreviateGrindSetting(log.grindSetting, referenceGrind)
+          : MISSING_AMOUNT}
+      </Text>
+      <View style={tableStyles.time}>
+        <Text {...cellProps}>{time ?? MISSING_AMOUNT}</Text>
+        {shotWeight !== null && <Text variant="footnote">{shotWeight}</Text>}
+      </View>
+      <Text
+        {...cellProps}
+        color={log.taste === 'balanced' ? colors.success : colors.text}
+        style={tableStyles.taste}
+      >
+        {taste ?? MISSING_AMOUNT}
+      </Text>
+      <View style={tableStyles.rating}>
+        {log.rating !== null && <Star isFilled size={14} />}
+        <Text {...cellProps}>{log.rating}</Text>
+      </View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.buttonHeight },
+  best: { backgroundColor: applyOpacity(moduleColors.brew, 0.12) },
+  pressed: { backgroundColor: colors.fill },
+  grind: { fontFamily: fonts.bold },
+});

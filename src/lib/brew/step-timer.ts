@@ -1,1 +1,0 @@
-export { isInOvertime } from '../timer/step-timer';
