@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlainCardText } from '@/components/questions/PlainCardText';
 import { Button } from '@/components/ui/buttons/Button';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { getSpokenText } from '@/lib/cards/spoken-text';
@@ -54,8 +54,9 @@ export function ChoiceFooter({ question, adaptive }: Props): ReactNode {
       ) : (
         <Button
           label={t(isEmpty ? 'adaptive.skip' : 'adaptive.check')}
-          variant={isEmpty ? 'secondary' : 'primary'}
+          variant={isEmpty ? 'text' : 'primary'}
           onPress={submitResponse}
+          style={styles.submit}
         />
       )}
     </>
@@ -63,7 +64,8 @@ export function ChoiceFooter({ question, adaptive }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The space is reserved, so that the options do not move when the message appears.
+  // The heights are reserved, so that the options do not move when feedback appears.
+  submit: { minHeight: sizes.buttonHeight },
   message: {
     minHeight: 2 * textVariants.footnote.lineHeight,
     justifyContent: 'center',

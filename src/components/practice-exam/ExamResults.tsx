@@ -88,13 +88,13 @@ export function ExamResults({ scope, exam, onRestart, onClose }: Props): ReactNo
             )}
           </View>
         }
-        renderItem={({ item: { card, question, response }, index }) =>
+        renderItem={({ item: { card, question, response, isVisited }, index }) =>
           question && (
             <RowSurface isFirst={index === 0} isLast={index === missedItems.length - 1}>
               <MistakeRow
                 question={question}
                 response={response}
-                onAccept={isOverridable ? () => acceptAnswer(card.id) : undefined}
+                onAccept={isOverridable && isVisited ? () => acceptAnswer(card.id) : undefined}
               />
             </RowSurface>
           )

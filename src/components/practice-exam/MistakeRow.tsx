@@ -65,7 +65,7 @@ function AnswerLine({
 type Props = {
   question: Question;
   response: QuestionResponse;
-  /** Counts a typed answer as correct. Omit it while that is not possible. */
+  /** Counts a written answer as correct. Omit it while that is not possible. */
   onAccept?: () => void;
 };
 
@@ -73,6 +73,9 @@ export function MistakeRow({ question, response, onAccept }: Props): ReactNode {
   const { t } = useTranslation();
   const { topic, prompt, answer, expectedText, isAnswerInline } = question;
   const isAnswerInPlace = isAnswerInline && !hasStandaloneAnswer(question);
+  // A formula or a diagram may have been answered on paper.
+  const isDisputable =
+    question.kind === 'selfGraded' || (question.kind === 'typed' && !isResponseEmpty(response));
 
   return (
     <View style={styles.row}>
@@ -99,7 +102,7 @@ export function MistakeRow({ question, response, onAccept }: Props): ReactNode {
       {question.explanation !== '' && (
         <PlainCardText text={question.explanation} variant="footnote" />
       )}
-      {onAccept && question.kind === 'typed' && !isResponseEmpty(response) && (
+      {onAccept && isDisputable && (
         <View style={styles.action}>
           <Chip label={t('adaptive.countAsCorrect')} onPress={onAccept} />
         </View>

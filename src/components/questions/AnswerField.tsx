@@ -19,7 +19,7 @@ export function AnswerField({ placeholder, ...inputProps }: Props): ReactNode {
       <TextField
         label={t('adaptive.question.answerField')}
         isLabelHidden
-        placeholder={placeholder ?? t('adaptive.question.placeholder')}
+        placeholder={placeholder ?? t('adaptive.question.answerField')}
         autoFocus
         autoCapitalize="none"
         autoComplete="off"

@@ -16,7 +16,11 @@ import { OptionButton, type OptionState } from './OptionButton';
 import { PlainCardText } from './PlainCardText';
 import { PromptCard } from './PromptCard';
 
-const MAX_REGULAR_OPTION_LENGTH = 60;
+const MAX_SHORT_OPTION_LENGTH = 60;
+const TEXT_VARIANTS = {
+  phone: { short: 'body', long: 'secondary' },
+  tablet: { short: 'lead', long: 'body' },
+} as const;
 /** How much stays visible above the correct option when feedback scrolls to it. */
 const CORRECT_OPTION_OFFSET = 120;
 
@@ -47,7 +51,9 @@ export function ChoiceQuestion({
     'options' in question
       ? question.options.map(({ text }) => text)
       : [t('adaptive.question.true'), t('adaptive.question.false')];
-  const isDense = !isTablet && texts.some((text) => text.length > MAX_REGULAR_OPTION_LENGTH);
+  const hasLongOption = texts.some((text) => text.length > MAX_SHORT_OPTION_LENGTH);
+  const textVariant =
+    TEXT_VARIANTS[isTablet ? 'tablet' : 'phone'][hasLongOption ? 'long' : 'short'];
 
   function getOptionState(index: number): OptionState {
     if (!hasFeedback) return 'open';
@@ -67,15 +73,21 @@ export function ChoiceQuestion({
       tabIndex={0}
       alwaysBounceVertical={false}
       indicatorStyle="white"
+      persistentScrollbar
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
       style={[scrollStyles.viewport, styles.viewport]}
       contentContainerStyle={[scrollStyles.content, styles.content]}
     >
       <View style={styles.prompt}>
         <PromptCard question={question} isAnswered={hasFeedback} />
       </View>
-      {isMultiple && (
+      {/* The count tells the user that further options may be outside the viewport. */}
+      {(question.kind === 'quiz' || hasLongOption) && (
         <SectionCaption
-          title={t('adaptive.question.selectMany', { count: correctIndexes.length })}
+          title={t('adaptive.question.selection', {
+            correctCount: correctIndexes.length,
+            optionCount: texts.length,
+          })}
         />
       )}
       {texts.map((text, index) => {
@@ -92,7 +104,7 @@ export function ChoiceQuestion({
               role={isMultiple ? 'checkbox' : singleOptionRole}
               state={getOptionState(index)}
               isSelected={selectedIndexes.includes(index)}
-              isDense={isDense}
+              textVariant={textVariant}
               onPress={() =>
                 onChange(isMultiple ? [...toggleItem(new Set(selectedIndexes), index)] : [index])
               }

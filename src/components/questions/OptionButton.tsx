@@ -8,9 +8,11 @@ import { Text } from '@/components/ui/content/Text';
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
 import { icons } from '@/constants/icons';
 import { colors, masteryColors, radii, sizes, spacing } from '@/constants/theme';
+import type { TextVariant } from '@/constants/typography';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { getSpokenText } from '@/lib/cards/spoken-text';
+import { inlineFormulas } from '@/lib/questions/inline-formulas';
 
 import { PlainCardText } from './PlainCardText';
 
@@ -31,8 +33,7 @@ type Props = {
   role: 'button' | 'radio' | 'checkbox';
   state: OptionState;
   isSelected: boolean;
-  /** Uses smaller text, for a question with long options. */
-  isDense: boolean;
+  textVariant: TextVariant;
   onPress: () => void;
 };
 
@@ -42,7 +43,7 @@ export function OptionButton({
   role,
   state,
   isSelected,
-  isDense,
+  textVariant,
   onPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -74,7 +75,7 @@ export function OptionButton({
         </Text>
       )}
       <View style={styles.text}>
-        <PlainCardText text={text} variant={isDense ? 'secondary' : 'body'} color={color} />
+        <PlainCardText text={inlineFormulas(text)} variant={textVariant} color={color} />
       </View>
       <View style={styles.indicator}>
         {isMarked && (

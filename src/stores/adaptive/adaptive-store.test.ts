@@ -94,6 +94,19 @@ describe('progression', () => {
     expect(getState().question.prompt.text).toBe('the bat');
   });
 
+  test('asks another note before a sibling of the answered card', async () => {
+    const [firstCard, secondCard] = ANIMAL_CARDS;
+    const siblings = ['basic', 'reverse'].map((kind) => ({ ...firstCard, kind, noteId: 'note-1' }));
+    const { getState } = await startSession([...siblings, secondCard], {
+      resumeMode: 'adaptive',
+      resumeCardId: 'set-1-card-2',
+    });
+
+    answerQuestions(getState, 1);
+
+    expect(getState().question.prompt.text).toBe('the squirrel');
+  });
+
   test('makes a self-graded card known', async () => {
     const { runtime, getState } = await startSession([LONG_ANSWER_CARD]);
     getState().revealCard();
@@ -217,6 +230,16 @@ describe('changes during a session', () => {
     getState().refreshCards();
 
     expect(getState().question.prompt.text).toBe(expectedPrompt);
+  });
+
+  test('clears the typed text after Swap', async () => {
+    const { runtime, getState } = await startSession(buildCards(1));
+    getState().setResponse(buildTypedResponse('Answ'));
+    runtime.commit((transaction) => updateSet(transaction, 'set-1', { shouldSwapSides: true }));
+
+    getState().refreshCards();
+
+    expect(getState().response.typedText).toBe('');
   });
 
   test('allows an override after the card is corrected', async () => {

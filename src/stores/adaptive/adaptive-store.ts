@@ -57,6 +57,14 @@ export function createAdaptiveStore(
       set({ session, question, questionNumber, ...UNANSWERED_STATE });
     }
 
+    /** Keeps the response in progress, unless the card is now asked differently. */
+    function updateQuestion(session: Session, { kind, prompt }: Question): void {
+      const question = readCurrentQuestion(session);
+      if (question?.kind === kind && question.prompt.text === prompt.text)
+        set({ session, question });
+      else showQuestion(session);
+    }
+
     /** Returns the session after the answer, or `null` when the write fails. */
     function commitAnswer(question: Question, isCorrect: boolean): Session | null {
       const { previousSession, durationMs, record } = savedAnswer ?? {
@@ -128,7 +136,7 @@ export function createAdaptiveStore(
         const session = replaceCards(get().session, cards);
         const card = cards.find(({ id }) => id === question.card.id);
         if (!card) return showQuestion(session);
-        if (!savedAnswer) return set({ session, question: readCurrentQuestion(session) });
+        if (!savedAnswer) return updateQuestion(session, question);
 
         savedAnswer.previousSession = replaceCards(savedAnswer.previousSession, cards);
         if (hasSameContent(card, question.card)) return set({ session });

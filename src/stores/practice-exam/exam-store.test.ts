@@ -1,3 +1,4 @@
+import { findCard } from '@/db/cards/cards';
 import { updateNote } from '@/db/cards/update-note';
 import { findExamScope } from '@/db/practice-exam/exam-cards';
 import { practiceExams } from '@/db/schema/practice-exams';
@@ -6,7 +7,7 @@ import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 import { MINUTE_MS } from '@/lib/time/units';
 
 import { createExamStore } from './exam-store';
-import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { buildCards, KNOWN_CARD, seedSet } from '../../../test/builders/library-builders';
 import {
   buildCorrectResponse,
   buildTypedResponse,
@@ -148,6 +149,15 @@ describe('results', () => {
     await submitExam(getExam);
 
     expect(listRows(runtime, answerLogs)).toMatchObject([{ mode: 'practiceExam', result }]);
+  });
+
+  test('keeps a known card known after a correct choice', async () => {
+    const { runtime, getExam } = await startExam(buildCards(3, KNOWN_CARD), { kinds: ['choice'] });
+    answerItems(getExam);
+
+    await submitExam(getExam);
+
+    expect(findCard(runtime.database, 'set-1-card-1').masteryLevel).toBe('known');
   });
 
   test('scores a long answer by the mark of the user', async () => {

@@ -8,12 +8,10 @@ const ALTERNATIVE_SEPARATOR = /(?:[;；؛]|\s\/\s)(?![^()[\]]*[)\]])/;
 const OPTIONAL_PART = new RegExp(
   [
     // "(to) run", "bank [finance]" and "紅茶（こうちゃ）".
-    /(?<![A-Za-z\d)\]'])(?:\([^()]*\)|\[[^[\]]*\])|（[^（）]*）/u,
+    String.raw`(?<![A-Za-z\d)\]'])(?:\([^()]*\)|\[[^[\]]*\])|（[^（）]*）`,
     // "friend(s)" and "colo(u)r", but not "sin(x)" or "iron(III)".
-    /(?<=\p{L}{3})\((?![ntxyz]\))\p{Ll}+\)/u,
-  ]
-    .map(({ source }) => source)
-    .join('|'),
+    String.raw`(?<=\p{L}{3})\((?![ntxyz]\))\p{Ll}+\)`,
+  ].join('|'),
   'gu',
 );
 

@@ -23,16 +23,14 @@ const BARE_DECIMAL_POINT = /(?<![\p{L}\d.])\.(?=\d)/gu;
 
 const SENTENCE_PUNCTUATION = new RegExp(
   [
-    /[;?¿¡"“”„«»。、「」『』《》・،؛؟।]/u,
+    String.raw`[;?¿¡"“”„«»。、「」『』《》・،؛؟।]`,
     // Not the marks inside "2.5", "2,5" and "3:1".
-    /[.,:](?!\d)|(?<!\d)[.,:]/u,
+    String.raw`[.,:](?!\d)|(?<!\d)[.,:]`,
     // Not the prime of "f'(x)".
-    /'(?!\()/u,
+    String.raw`'(?!\()`,
     // Not the signs in "n!", "5!" and "!=".
-    /!(?<!(?:^|[^\p{L}\d])[nk\d]!)(?!=)/u,
-  ]
-    .map(({ source }) => source)
-    .join('|'),
+    String.raw`!(?<!(?:^|[^\p{L}\d])[nk\d]!)(?!=)`,
+  ].join('|'),
   'gu',
 );
 
