@@ -18,7 +18,6 @@ import { BREW_METHODS } from '@/lib/brew/methods';
 import { calculateRecipe, getAmountRange } from '@/lib/brew/recipe';
 import { TASTES } from '@/lib/brew/tastes';
 import { PALETTE_IDS } from '@/lib/settings/settings';
-import { buildGradeRecord } from '@/lib/srs/grade-history';
 import { GRADES } from '@/lib/srs/types';
 import { getDayKey } from '@/lib/time/day-key';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
@@ -41,10 +40,6 @@ function createRowAction(table, write) {
     const row = selectItem(transaction.database.select().from(table).all(), input.choice);
     if (row) write(transaction, row, input);
   };
-}
-
-function buildSessionTotals({ generateId, now }) {
-  return { id: generateId(), startedAt: now, cardsSeen: 1, answerCount: 1, correct: 1 };
 }
 
 /** Logs a brew at the limits of the calculator. */
@@ -80,15 +75,7 @@ const USER_ACTIONS = {
       listEligibleCards(transaction.database, getDayKey(transaction.now)),
     ),
   gradeCard: createRowAction(srsStates, (transaction, srsState, { choice }) =>
-    saveGrade(
-      transaction,
-      buildGradeRecord([], srsState, selectItem(GRADES, choice), transaction.now),
-      {
-        ...buildSessionTotals(transaction),
-        setId: null,
-        kind: 'srs',
-      },
-    ),
+    saveGrade(transaction, srsState, { grade: selectItem(GRADES, choice), durationMs: 4000 }),
   ),
   deleteCard: createRowAction(cards, (transaction, { id }) => moveCardsToTrash(transaction, [id])),
   deleteSet: createRowAction(sets, (transaction, { id }) => moveSetToTrash(transaction, id)),

@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 
 import { migrateDatabase } from '@/db/migrate-database';
 import { searchLibrary } from '@/db/search/search-library';
+import { getCurrentStreak } from '@/db/stats/stats';
 import { restoreFromTrash } from '@/db/trash/restore-from-trash';
 import { listTrashEntries } from '@/db/trash/trash-entries';
 import { startRuntime } from '@/stores/runtime';
@@ -100,6 +101,12 @@ describe.each([
     const { database } = await loadFixture();
 
     expect(dumpTables(database)[tableName]).toMatchObject(expected);
+  });
+
+  test('keeps its streak', async () => {
+    const { database } = await loadFixture();
+
+    expect(getCurrentStreak(database, '2027-03-01')).toBe(1);
   });
 });
 

@@ -1,8 +1,10 @@
 import type { Transaction } from '@/db/database';
 import { brewLogs } from '@/db/schema/brew';
+import { cards } from '@/db/schema/library';
+import { studySessions } from '@/db/schema/study';
 import { focusSessions, readingSessions } from '@/db/schema/timers';
 import { incrementDayCounts } from '@/db/stats/day-activities';
-import { saveStudySession } from '@/db/study/study-sessions';
+import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
 import { getDayKey } from '@/lib/time/day-key';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 
@@ -35,18 +37,22 @@ const SAMPLE_BREWS = [
 ] as const;
 
 function insertStudySession(transaction: Transaction, random: Random): void {
-  const { now, generateId } = transaction;
+  const { database, now, generateId } = transaction;
   const cardsSeen = Math.round(sampleUniform(random, 12, 66));
   const correct = Math.round(cardsSeen * sampleUniform(random, 0.75, 0.98));
-  saveStudySession(transaction, {
-    id: generateId(),
-    setId: null,
-    kind: 'srs',
-    startedAt: now - 10 * MINUTE_MS,
-    cardsSeen,
-    answerCount: cardsSeen,
-    correct,
-  });
+  database
+    .insert(studySessions)
+    .values({
+      id: generateId(),
+      setId: null,
+      kind: 'srs',
+      startedAt: now - 10 * MINUTE_MS,
+      endedAt: now,
+      cardsSeen,
+      answerCount: cardsSeen,
+      correct,
+    })
+    .run();
   incrementDayCounts(transaction, getDayKey(now), { cardsStudied: cardsSeen });
 }
 
@@ -94,10 +100,19 @@ function insertBrewLog({ database, now, generateId }: Transaction, dayOffset: nu
     .run();
 }
 
+/** Dates each known card of the library to one of the last `dayCount` days. */
+function insertKnownHistory(transaction: Transaction, random: Random, dayCount: number): void {
+  const knownCount = countKnownCards(transaction.database, cards);
+  for (let cardIndex = 0; cardIndex < knownCount; cardIndex++) {
+    const dayOffset = Math.floor(sampleUniform(random, 0, dayCount));
+    recordKnownCountChange({ ...transaction, now: transaction.now - dayOffset * DAY_MS }, 1);
+  }
+}
+
 /** Inserts seeded sessions and brews for the `dayCount` days that end today. */
 export function insertSampleHistory(transaction: Transaction, dayCount: number): void {
   const random = createRandom(RANDOM_SEED);
-  for (let dayOffset = 0; dayOffset < dayCount; dayOffset++) {
+  for (let dayOffset = dayCount - 1; dayOffset >= 0; dayOffset--) {
     if (INACTIVE_DAY_OFFSETS.includes(dayOffset)) continue;
     const dayTransaction = { ...transaction, now: transaction.now - dayOffset * DAY_MS };
     insertStudySession(dayTransaction, random);
@@ -105,4 +120,5 @@ export function insertSampleHistory(transaction: Transaction, dayCount: number):
     if (random() < 0.5) insertFocusSession(dayTransaction, random);
     insertBrewLog(dayTransaction, dayOffset);
   }
+  insertKnownHistory(transaction, random, dayCount);
 }

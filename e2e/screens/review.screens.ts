@@ -16,14 +16,21 @@ function revealCard(page) {
   return clickButton(page, 'Reveal');
 }
 
+async function recite(page, letters) {
+  await clickButton(page, 'Recite');
+  await page.getByLabel('Type first letters').pressSequentially(letters);
+}
+
 function seedVerses(transaction) {
   const cards = [
     {
       front: 'Verse 1',
+      sequenceNumber: 1,
       back: 'The nuthatch walks the oak head down, and reads the bark as I read books.',
     },
     {
       front: 'Verse 2',
+      sequenceNumber: 2,
       back: 'She carries autumn, seed by seed, to all her narrow, hidden nooks.',
       srs: {},
     },
@@ -88,6 +95,36 @@ defineScreen('review-summary', { ...options, seed: seedShortSession }, async (pa
 });
 
 defineScreen('review-nothing-due', { ...options, seed: seedNothingDue });
+
+defineScreen('review-waiting-for-other-sets', {
+  ...options,
+  path: '/review?setId=set-1',
+  seed(transaction) {
+    seedSet(transaction, { cards: buildCards(12, { stage: 'studied' }) });
+    seedSet(transaction, { id: 'set-2', cards: buildCards(20, { srs: { dueAt: 0 } }) });
+  },
+});
+
+defineScreen('review-reciting', { ...options, seed: seedVerses }, (page) => recite(page, 'scas'));
+
+defineScreen('review-recited', { ...options, seed: seedVerses }, (page) =>
+  recite(page, 'scasbstahnhn'),
+);
+
+defineScreen('review-settings', { ...options, path: '/review/settings' }, (page) =>
+  page.getByRole('radio', { name: /^FSRS/ }).click(),
+);
+
+defineScreen(
+  'review-calendar-tomorrow',
+  {
+    ...options,
+    path: '/review/calendar',
+    now: new Date(2027, 0, 12, 9).getTime(),
+    seed: seedShortSession,
+  },
+  (page) => page.getByRole('radio', { name: /^Jan 13,/ }).click(),
+);
 
 defineScreen('review-nothing-studied', { path: '/review', isPro: true });
 

@@ -1,5 +1,6 @@
 import { incrementDayCounts } from '@/db/stats/day-activities';
 
+import { insertSampleData } from '../../dev/sample-data/insert-sample-data';
 import { insertSampleHistory } from '../../dev/sample-data/insert-sample-history';
 import { defineScreen } from '../support/define-screen';
 import { scrollToText } from '../support/scroll-to-text';
@@ -8,12 +9,18 @@ const options = { path: '/stats', now: new Date(2027, 0, 22, 19).getTime() };
 const historyOptions = {
   ...options,
   isPro: true,
-  seed: (transaction) => insertSampleHistory(transaction, 60),
+  seed: insertSampleData,
 };
 
 defineScreen('stats-overview', historyOptions);
 
-defineScreen('stats-calendar', historyOptions, (page) => scrollToText(page, 'January 2027'));
+defineScreen('stats-known', historyOptions, (page) => scrollToText(page, 'Cards known'));
+
+defineScreen('stats-hardest', historyOptions, (page) => scrollToText(page, 'Reviews recalled'));
+
+defineScreen('stats-reading', historyOptions, (page) => scrollToText(page, 'Reading and focus'));
+
+defineScreen('stats-calendar', historyOptions, (page) => scrollToText(page, 'Day by day'));
 
 defineScreen('stats-first-day', options);
 

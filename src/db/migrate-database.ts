@@ -3,6 +3,7 @@ import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 
 import type { Database } from './database';
 import migrations from './migrations/migrations';
+import { updateStreakLengths } from './stats/streak-lengths';
 import { backfillSearchText } from './trash/backfill-search-text';
 
 /** Holds the indexes of a large library, which random identifiers touch in no order. */
@@ -34,7 +35,10 @@ export async function migrateDatabase(database: Database): Promise<void> {
   if (readSchemaVersion(database) !== migrationCount) {
     database.run(sql`PRAGMA foreign_keys = OFF`);
     await migrate(database as Parameters<typeof migrate>[0], migrations);
-    database.transaction(() => backfillSearchText(database));
+    database.transaction(() => {
+      backfillSearchText(database);
+      updateStreakLengths(database);
+    });
     const violationCount = database.all(sql`PRAGMA foreign_key_check`).length;
     if (violationCount > 0) {
       throw new Error(`foreign_key_check reported ${violationCount} violations after migration`);

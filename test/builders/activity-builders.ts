@@ -1,5 +1,5 @@
+import { studySessions } from '@/db/schema/study';
 import { incrementDayCounts } from '@/db/stats/day-activities';
-import { saveStudySession } from '@/db/study/study-sessions';
 
 /** `countsByDay` maps day keys to their counts. */
 export function seedDayActivities(transaction, countsByDay) {
@@ -8,12 +8,9 @@ export function seedDayActivities(transaction, countsByDay) {
   );
 }
 
-export function seedStudySession(transaction, overrides) {
-  saveStudySession(transaction, {
-    id: transaction.generateId(),
-    setId: null,
-    startedAt: transaction.now,
-    cardsSeen: 1,
-    ...overrides,
-  });
+export function seedStudySession({ database, now, generateId }, overrides) {
+  database
+    .insert(studySessions)
+    .values({ id: generateId(), startedAt: now, endedAt: now, cardsSeen: 1, ...overrides })
+    .run();
 }

@@ -9,14 +9,13 @@ import { saveGrade } from '@/db/review/review-grades';
 import { writeSettings } from '@/db/settings/settings';
 import { recordCardStudied } from '@/db/study/record-answer';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
-import { buildGradeRecord } from '@/lib/srs/grade-history';
 import { createSrsState } from '@/lib/srs/schedule-review';
 
 import { seedFocusSession, seedReadingSession } from './timer-builders';
 
 /** Leaves one card at each stage in the library, and one scheduled card in the trash. */
 function seedLibrary(transaction) {
-  const { database, now, generateId } = transaction;
+  const { database, now } = transaction;
   const setId = createSet(transaction, createFolder(transaction, 'Languages'), 'Birds');
   updateSet(transaction, setId, { examDate: '2027-06-15' });
   insertCards(transaction, setId, [
@@ -27,7 +26,6 @@ function seedLibrary(transaction) {
   ]);
 
   const [gradedId, studiedId, , deletedId] = listCards(database, setId, 4).map(({ id }) => id);
-  const totals = { startedAt: now, cardsSeen: 3, answerCount: 3, correct: 2 };
   for (const cardId of [gradedId, studiedId, deletedId]) {
     recordCardStudied(transaction, { kind: 'study', setId }, cardId);
   }
@@ -35,12 +33,7 @@ function seedLibrary(transaction) {
     { cardId: gradedId, setId },
     { cardId: deletedId, setId },
   ]);
-  saveGrade(transaction, buildGradeRecord([], createSrsState(gradedId, now), 'good', now), {
-    ...totals,
-    id: generateId(),
-    setId: null,
-    kind: 'srs',
-  });
+  saveGrade(transaction, createSrsState(gradedId, now), { grade: 'good', durationMs: 4000 });
   moveCardsToTrash(transaction, [deletedId]);
 }
 

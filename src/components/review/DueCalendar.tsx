@@ -5,24 +5,36 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/content/Text';
 import { MonthCalendar } from '@/components/ui/inputs/MonthCalendar';
 import { applyOpacity, moduleColors, radii, spacing } from '@/constants/theme';
-import { countDueCardsByDay } from '@/db/review/review-forecast';
-import { useQuery } from '@/hooks/runtime/use-query';
+import { getMonthForecast, sumForecast } from '@/db/review/review-forecast';
+import { useNow, useQuery } from '@/hooks/runtime/use-query';
 import { getMonthKey } from '@/lib/time/month-grid';
 
 const MAX_MARKER_COUNT = 999;
 
 type Props = { todayKey: string; selectedDayKey: string; onSelectDay: (dayKey: string) => void };
 
-/** The month of `selectedDayKey`, with the number of due cards under each day. */
+/** The month of `selectedDayKey`, with the number of cards to review under each day. */
 export function DueCalendar({ todayKey, selectedDayKey, onSelectDay }: Props): ReactNode {
   const { t } = useTranslation();
   const currentMonthKey = getMonthKey(todayKey);
   const selectedMonthKey = getMonthKey(selectedDayKey);
-  const dueCounts = useQuery(countDueCardsByDay, selectedMonthKey, todayKey);
+  const forecasts = useQuery(getMonthForecast, selectedMonthKey, useNow());
 
-  function renderDueCount(dayKey: string): ReactNode {
-    const dueCount = dueCounts.get(dayKey);
-    if (!dueCount) return null;
+  function describeDay(dayKey: string): string {
+    const { dueCount = 0, laterCount = 0, newCount = 0 } = forecasts.get(dayKey) ?? {};
+    return [
+      t('review.dueCount', { count: dueCount }),
+      laterCount > 0 && t('review.calendar.badges.laterCount', { count: laterCount }),
+      newCount > 0 && t('review.calendar.badges.newCount', { count: newCount }),
+    ]
+      .filter(Boolean)
+      .join(', ');
+  }
+
+  function renderCardCount(dayKey: string): ReactNode {
+    const forecast = forecasts.get(dayKey);
+    const cardCount = forecast ? sumForecast(forecast) : 0;
+    if (cardCount === 0) return null;
     return (
       <View style={styles.marker}>
         <Text
@@ -30,9 +42,9 @@ export function DueCalendar({ todayKey, selectedDayKey, onSelectDay }: Props): R
           color={moduleColors.study}
           maxFontSizeMultiplier={1}
           isCentered
-          style={styles.dueCount}
+          style={styles.cardCount}
         >
-          {dueCount > MAX_MARKER_COUNT ? `${MAX_MARKER_COUNT}+` : dueCount}
+          {cardCount > MAX_MARKER_COUNT ? `${MAX_MARKER_COUNT}+` : cardCount}
         </Text>
       </View>
     );
@@ -48,8 +60,8 @@ export function DueCalendar({ todayKey, selectedDayKey, onSelectDay }: Props): R
       todayKey={todayKey}
       selectedDayKey={selectedDayKey}
       onSelectDay={onSelectDay}
-      renderMarker={renderDueCount}
-      describeDay={(dayKey) => t('review.dueCount', { count: dueCounts.get(dayKey) ?? 0 })}
+      renderMarker={renderCardCount}
+      describeDay={describeDay}
     />
   );
 }
@@ -61,5 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: applyOpacity(moduleColors.study, 0.16),
   },
-  dueCount: { letterSpacing: 0 },
+  cardCount: { letterSpacing: 0 },
 });

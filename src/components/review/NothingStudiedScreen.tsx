@@ -6,14 +6,14 @@ import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
-import { SessionHeader } from '@/components/ui/layout/SessionHeader';
-import { DAILY_NEW_CARD_LIMIT } from '@/lib/srs/new-cards';
+import { useSetting } from '@/hooks/settings/use-settings';
 
-type Props = { title: string; setId: string | undefined; onClose: () => void };
+type Props = { header: ReactNode; setId: string | undefined };
 
 /** Explains that cards enter review once they are studied. */
-export function NothingStudiedScreen({ title, setId, onClose }: Props): ReactNode {
+export function NothingStudiedScreen({ header, setId }: Props): ReactNode {
   const { t } = useTranslation();
+  const { newCardLimit } = useSetting('review');
   const footer =
     setId === undefined ? (
       <Button
@@ -28,11 +28,11 @@ export function NothingStudiedScreen({ title, setId, onClose }: Props): ReactNod
     );
 
   return (
-    <Screen header={<SessionHeader title={title} onClose={onClose} />} footer={footer}>
+    <Screen header={header} footer={footer}>
       <ScrollContent>
         <EmptyState
           title={t('review.unstudied.title')}
-          message={t('review.unstudied.message', { limit: DAILY_NEW_CARD_LIMIT })}
+          message={t('review.unstudied.message', { limit: newCardLimit })}
         />
       </ScrollContent>
     </Screen>

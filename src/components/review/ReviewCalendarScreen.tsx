@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/buttons/Button';
+import { Text } from '@/components/ui/content/Text';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -13,13 +14,14 @@ import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 import { countDueCards } from '@/db/review/due-counts';
-import { listDueSets } from '@/db/review/review-forecast';
+import { listSetForecasts } from '@/db/review/review-forecast';
 import { useNow, useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 import { useLocale } from '@/hooks/ui/use-locale';
 import { parseDayKey } from '@/lib/time/day-key';
 
 import { DueCalendar } from './DueCalendar';
-import { DueSetRow } from './DueSetRow';
+import { SetForecastRow } from './SetForecastRow';
+import { ReviewSettingsButton } from './settings/ReviewSettingsButton';
 
 /** The calendar of due counts, above the sets that are due on the selected day. */
 export function ReviewCalendarScreen(): ReactNode {
@@ -27,9 +29,10 @@ export function ReviewCalendarScreen(): ReactNode {
   const { formatDate } = useLocale();
   const todayKey = useTodayKey();
   const [chosenDayKey, setChosenDayKey] = useState<string | null>(null);
-  const dayKey = chosenDayKey ?? todayKey;
-  const dueSets = useQuery(listDueSets, dayKey, todayKey);
-  const dueNowCount = useQuery(countDueCards, useNow());
+  const dayKey = chosenDayKey !== null && chosenDayKey > todayKey ? chosenDayKey : todayKey;
+  const now = useNow();
+  const setForecasts = useQuery(listSetForecasts, dayKey, now);
+  const dueNowCount = useQuery(countDueCards, now);
   const dayTitle =
     dayKey === todayKey
       ? t('review.calendar.today')
@@ -37,7 +40,11 @@ export function ReviewCalendarScreen(): ReactNode {
 
   return (
     <Screen
-      header={<Header title={t('review.calendar.title')} fallbackHref="/library" />}
+      header={
+        <Header title={t('review.calendar.title')} fallbackHref="/library">
+          <ReviewSettingsButton />
+        </Header>
+      }
       footer={
         dueNowCount > 0 && (
           <Button
@@ -49,7 +56,7 @@ export function ReviewCalendarScreen(): ReactNode {
       }
     >
       <VirtualList
-        data={dueSets}
+        data={setForecasts}
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <DueCalendar
@@ -61,14 +68,18 @@ export function ReviewCalendarScreen(): ReactNode {
           </View>
         }
         ListEmptyComponent={
-          <Notice
-            symbol={icons.checkCircle}
-            message={t(dayKey < todayKey ? 'review.calendar.pastDay' : 'review.calendar.emptyDay')}
-          />
+          <Notice symbol={icons.checkCircle} message={t('review.calendar.emptyDay')} />
+        }
+        ListFooterComponent={
+          dayKey > todayKey ? (
+            <Text variant="footnote" style={styles.footnote}>
+              {t('review.calendar.forecastHint')}
+            </Text>
+          ) : null
         }
         renderItem={({ item, index }) => (
-          <RowSurface isFirst={index === 0} isLast={index === dueSets.length - 1}>
-            <DueSetRow dueSet={item} />
+          <RowSurface isFirst={index === 0} isLast={index === setForecasts.length - 1}>
+            <SetForecastRow forecast={item} />
           </RowSurface>
         )}
       />
@@ -76,4 +87,7 @@ export function ReviewCalendarScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ listHeader: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.md },
+  footnote: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
+});

@@ -11,26 +11,45 @@ import { findPreviousExcerpt } from '@/db/memorization/previous-excerpt';
 import type { ReviewCard } from '@/db/review/review-queue';
 import { useQuery } from '@/hooks/runtime/use-query';
 
-type Props = { card: ReviewCard; isRevealed: boolean; onReveal: () => void };
+import { ReviewSettingsRow } from './settings/ReviewSettingsRow';
 
-/** The card under review, above the button that opens the study options. */
-export function ReviewCardPanel({ card, isRevealed, onReveal }: Props): ReactNode {
+type Props = {
+  card: ReviewCard;
+  contextLabel: string;
+  isRevealed: boolean;
+  onReveal: () => void;
+  /** Omit it while the card cannot be recited. */
+  onRecite?: () => void;
+};
+
+/** The card under review, above the buttons for reciting and the study options. */
+export function ReviewCardPanel({
+  card,
+  contextLabel,
+  isRevealed,
+  onReveal,
+  onRecite,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
-  const { id: cardId, setId, folderName, setName } = card;
+  const { id: cardId, setId } = card;
   const previousExcerpt = useQuery(findPreviousExcerpt, cardId);
+  const closeSheet = (): void => setIsOptionsSheetOpen(false);
 
   return (
     <View style={styles.panel}>
       <StudyCard
         key={cardId}
         card={card}
-        contextLabel={t('review.cardLocation', { folderName, setName })}
+        contextLabel={contextLabel}
         previousExcerpt={previousExcerpt}
         isRevealed={isRevealed}
         onReveal={onReveal}
       />
       <View style={styles.actions}>
+        {onRecite && (
+          <Chip label={t('memorize.recite.title')} symbol={icons.keyboard} onPress={onRecite} />
+        )}
         <Chip
           label={t('study.options.title')}
           symbol={icons.options}
@@ -38,7 +57,9 @@ export function ReviewCardPanel({ card, isRevealed, onReveal }: Props): ReactNod
         />
       </View>
       {isOptionsSheetOpen && (
-        <StudyOptionsSheet setId={setId} onClose={() => setIsOptionsSheetOpen(false)} />
+        <StudyOptionsSheet setId={setId} onClose={closeSheet}>
+          <ReviewSettingsRow onNavigate={closeSheet} />
+        </StudyOptionsSheet>
       )}
     </View>
   );

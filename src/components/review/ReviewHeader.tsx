@@ -8,6 +8,8 @@ import { countDueCardsUpToLimit, DUE_COUNT_LIMIT } from '@/db/review/due-counts'
 import { useNow, useQuery } from '@/hooks/runtime/use-query';
 import type { ReviewSession } from '@/stores/review/review-session';
 
+import { ReviewSettingsButton } from './settings/ReviewSettingsButton';
+
 type Props = {
   title: string;
   setId: string | undefined;
@@ -39,13 +41,15 @@ export function ReviewHeader({ title, setId, session, onClose }: Props): ReactNo
       progress={card && progress}
       onClose={onClose}
     >
-      {(card || hasGrades) && (
+      {card || hasGrades ? (
         <IconButton
           symbol={icons.undo}
           label={t('review.undo')}
           isDisabled={!hasGrades}
           onPress={undoGrade}
         />
+      ) : (
+        <ReviewSettingsButton />
       )}
     </SessionHeader>
   );

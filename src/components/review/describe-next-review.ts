@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import type { NextReview } from '@/db/review/review-forecast';
+import type { NextReview } from '@/db/review/next-review';
 import { i18n } from '@/i18n/i18n';
 import { formatDate } from '@/lib/time/format-date';
 import { MINUTE_MS } from '@/lib/time/units';
@@ -12,7 +12,7 @@ export function describeNextReview(
   now: number,
   locale: DeviceLocale,
 ): string {
-  if (nextReview.kind === 'newCards') return i18n.t('review.nextReview.newCards');
+  if (nextReview.kind !== 'scheduled') return i18n.t(`review.nextReview.${nextReview.kind}`);
 
   // Rounding up ensures that the card is due by the stated minute.
   const dueAt = Math.ceil(nextReview.dueAt / MINUTE_MS) * MINUTE_MS;

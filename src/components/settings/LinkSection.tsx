@@ -2,14 +2,18 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReviewSettingsRow } from '@/components/review/settings/ReviewSettingsRow';
 import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
 import { icons } from '@/constants/icons';
+import { useIsPro } from '@/hooks/pro/use-pro';
 
 export function LinkSection(): ReactNode {
   const { t } = useTranslation();
+  const isPro = useIsPro();
   return (
     <ListSection title={t('settings.more.title')}>
+      {isPro && <ReviewSettingsRow />}
       <ListRow
         title={t('settings.more.backup')}
         subtitle={t('settings.more.backupHint')}

@@ -1,25 +1,29 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MonthCalendar } from '@/components/ui/inputs/MonthCalendar';
 import { spacing } from '@/constants/theme';
-import { countBrewsByDay } from '@/db/stats/stats';
+import { countBrewsByDay, listDayActivities } from '@/db/stats/stats';
 import { useQuery } from '@/hooks/runtime/use-query';
-import type { DayActivity } from '@/lib/stats/day-activity';
 import { getMonthKey } from '@/lib/time/month-grid';
 
 import { buildDayMetrics, describeDayMetrics, type DayMetric } from './day-metrics';
 import { DayPanel } from './DayPanel';
 import { ModuleDot } from './ModuleDot';
 
-type Props = { dayActivities: DayActivity[]; firstDayKey: string; todayKey: string };
+type Props = { firstDayKey: string; todayKey: string };
 
-export function ActivityCalendar({ dayActivities, firstDayKey, todayKey }: Props): ReactNode {
+export function ActivityCalendar({ firstDayKey, todayKey }: Props): ReactNode {
+  const isFocused = useIsFocused();
   const [chosenDayKey, setChosenDayKey] = useState<string | null>(null);
+  // The tab stays mounted while a restore on another screen replaces the history.
+  if (!isFocused && chosenDayKey !== null) setChosenDayKey(null);
   const selectedDayKey = chosenDayKey ?? todayKey;
   const monthKey = getMonthKey(selectedDayKey);
   const currentMonthKey = getMonthKey(todayKey);
   const brewCounts = useQuery(countBrewsByDay, monthKey);
+  const dayActivities = useQuery(listDayActivities, `${monthKey}-01`, `${monthKey}-31`);
   const activitiesByDay = new Map(dayActivities.map((activity) => [activity.date, activity]));
 
   function getMetrics(dayKey: string): DayMetric[] {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PanelHeading } from '@/components/timers/PanelHeading';
 import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { spacing } from '@/constants/theme';
@@ -23,12 +24,7 @@ export function BarChart({ title, summary, emptyMessage, bars, color }: Props): 
 
   return (
     <BlurSurface isPadded style={styles.panel}>
-      <View style={styles.header}>
-        <Text role="heading" variant="bodyStrong">
-          {title}
-        </Text>
-        {!isEmpty && <Text variant="caption">{summary}</Text>}
-      </View>
+      <PanelHeading title={title} detail={isEmpty ? undefined : summary} />
       {isEmpty && <Text variant="footnote">{emptyMessage}</Text>}
       <View style={styles.columns}>
         {bars.map((bar, index) => (
@@ -47,13 +43,6 @@ export function BarChart({ title, summary, emptyMessage, bars, color }: Props): 
 
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, gap: spacing.xs },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
   columns: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,67 +1,34 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ProBadge } from '@/components/pro/ProBadge';
 import { Text } from '@/components/ui/content/Text';
 import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { ListRow } from '@/components/ui/lists/ListRow';
-import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
 import { getReviewTotals } from '@/db/stats/stats';
-import { useIsPro } from '@/hooks/pro/use-pro';
 import { useQuery } from '@/hooks/runtime/use-query';
+import { getPercent } from '@/lib/number/get-percent';
 
-function RecallContent(): ReactNode {
+/** The share of review grades other than Again. Renders nothing before the first grade. */
+export function RecallPanel(): ReactNode {
   const { t } = useTranslation();
-  const isPro = useIsPro();
   const { answerCount, correctCount } = useQuery(getReviewTotals);
-  const rowProps = {
-    title: t('stats.recall.title'),
-    symbol: icons.bolt,
-    symbolColor: moduleColors.study,
-  };
+  if (answerCount === 0) return null;
 
-  if (!isPro) {
-    return (
-      <ListRow
-        {...rowProps}
-        subtitle={t('stats.recall.locked')}
-        trailing={<ProBadge />}
-        hasChevron={false}
-        onPress={() => router.navigate({ pathname: '/paywall', params: { reason: 'review' } })}
-      />
-    );
-  }
-  if (answerCount === 0) return <ListRow {...rowProps} subtitle={t('stats.recall.empty')} />;
-
-  const percent = Math.round((100 * correctCount) / answerCount);
+  const title = t('stats.recall.title');
+  const percent = getPercent(correctCount, answerCount);
   return (
-    <>
+    <BlurSurface>
       <ListRow
-        {...rowProps}
+        title={title}
         subtitle={t('stats.recall.detail', { correctCount, count: answerCount })}
         trailing={<Text variant="heading">{t('stats.recall.percent', { percent })}</Text>}
       />
       <View style={styles.progress}>
-        <ProgressBar
-          label={rowProps.title}
-          value={percent}
-          total={100}
-          color={moduleColors.study}
-        />
+        <ProgressBar label={title} value={percent} total={100} color={moduleColors.study} />
       </View>
-    </>
-  );
-}
-
-/** The share of review grades other than Again. */
-export function RecallPanel(): ReactNode {
-  return (
-    <BlurSurface>
-      <RecallContent />
     </BlurSurface>
   );
 }

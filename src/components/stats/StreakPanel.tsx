@@ -8,9 +8,10 @@ import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { Grid } from '@/components/ui/layout/Grid';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
+import { getBestStreak, getCurrentStreak } from '@/db/stats/stats';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { useViewport } from '@/hooks/ui/use-viewport';
-import type { DayActivity } from '@/lib/stats/day-activity';
-import { calculateBestStreak, calculateStreak, selectStreakDayKeys } from '@/lib/stats/streak';
+import { isStreakDay, type DayActivity } from '@/lib/stats/day-activity';
 
 import { STREAK_COLOR } from './streak-color';
 import { StreakWeek } from './StreakWeek';
@@ -20,9 +21,9 @@ type Props = { dayActivities: DayActivity[]; todayKey: string };
 export function StreakPanel({ dayActivities, todayKey }: Props): ReactNode {
   const { t } = useTranslation();
   const { isTablet } = useViewport();
-  const dayCount = calculateStreak(dayActivities, todayKey);
-  const bestDayCount = calculateBestStreak(dayActivities);
-  const streakDayKeys = selectStreakDayKeys(dayActivities);
+  const dayCount = useQuery(getCurrentStreak, todayKey);
+  const bestDayCount = useQuery(getBestStreak);
+  const streakDayKeys = dayActivities.filter(isStreakDay).map(({ date }) => date);
 
   return (
     <BlurSurface isPadded>

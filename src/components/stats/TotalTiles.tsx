@@ -9,6 +9,8 @@ import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { Grid } from '@/components/ui/layout/Grid';
 import { moduleIcons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
+import { getTotalFocusSec } from '@/db/stats/stats';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { convertMlToOunces } from '@/lib/brew/units';
 import type { ModuleId } from '@/lib/settings/settings';
@@ -34,12 +36,13 @@ function TotalTile({ moduleId, label, value }: TileProps): ReactNode {
   );
 }
 
-type Props = { focusSec: number; yieldMl: number };
+type Props = { yieldMl: number };
 
 /** All-time focus minutes and coffee ounces. */
-export function TotalTiles({ focusSec, yieldMl }: Props): ReactNode {
+export function TotalTiles({ yieldMl }: Props): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useViewport();
+  const focusSec = useQuery(getTotalFocusSec);
   return (
     <Grid columnCount={isLargeText ? 1 : 2}>
       <TotalTile

@@ -14,6 +14,7 @@ const DERIVED_COLUMNS = {
   cards: ['searchText'],
   srsStates: ['setId', 'isSuspended'],
   trashEntries: ['cardCount', 'expiryObservedDate'],
+  dayActivities: ['streakLength'],
   trashedCards: ['searchText'],
   trashedSrsStates: ['setId', 'isSuspended'],
 };

@@ -7,6 +7,7 @@ import { cards, srsStates } from '@/db/schema/library';
 import { stagedCards, stagedSrsStates } from '@/db/schema/staging';
 import { copyRows } from '@/db/sql/copy-rows';
 import { countRows } from '@/db/sql/count-rows';
+import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
 
 import { deleteStagedCards, type StagedSet } from './staged-cards';
 
@@ -41,6 +42,7 @@ export function publishStagedSets(
     copyStagedRows(database, placeholderId, setId);
     return setId;
   });
+  recordKnownCountChange(transaction, countKnownCards(database, stagedCards));
   deleteStagedCards(database);
   return setIds;
 }

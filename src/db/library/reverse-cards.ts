@@ -6,6 +6,7 @@ import type { Database, Transaction } from '@/db/database';
 import { cards } from '@/db/schema/library';
 import { copyRows } from '@/db/sql/copy-rows';
 import { matchIds } from '@/db/sql/match-ids';
+import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
 import { listCardIds } from '@/db/study/card-filters';
 import type { CardKind } from '@/lib/cards/card-content';
 
@@ -79,6 +80,9 @@ export function insertReverseCards(
   copyRows(database, { source: cards, target: cards, condition, overrides });
 }
 
-export function deleteReverseCards({ database }: Transaction, cardIds: readonly string[]): void {
-  database.delete(cards).where(matchIds(cards.id, cardIds)).run();
+export function deleteReverseCards(transaction: Transaction, cardIds: readonly string[]): void {
+  const { database } = transaction;
+  const cardFilter = matchIds(cards.id, cardIds);
+  recordKnownCountChange(transaction, -countKnownCards(database, cards, cardFilter));
+  database.delete(cards).where(cardFilter).run();
 }

@@ -251,35 +251,7 @@ DROP INDEX `study_sessions_by_set`;
 --> statement-breakpoint
 CREATE INDEX `study_sessions_by_set` ON `study_sessions` (`set_id`,`ended_at`);
 --> statement-breakpoint
-ALTER TABLE `day_activities` ADD `known_count_change` integer DEFAULT 0 NOT NULL;
---> statement-breakpoint
-ALTER TABLE `focus_sessions` ADD `label` text;
---> statement-breakpoint
-ALTER TABLE `focus_sessions` ADD `seconds_by_day` text;
---> statement-breakpoint
-CREATE INDEX `focus_sessions_by_start` ON `focus_sessions` (`started_at`);
---> statement-breakpoint
-ALTER TABLE `reading_sessions` ADD `book_id` text REFERENCES books(id) ON DELETE set null;
---> statement-breakpoint
-ALTER TABLE `reading_sessions` ADD `seconds_by_day` text;
---> statement-breakpoint
-CREATE INDEX `reading_sessions_by_book` ON `reading_sessions` (`book_id`,`started_at`);
---> statement-breakpoint
-ALTER TABLE `brew_logs` ADD `bean_id` text REFERENCES beans(id) ON DELETE set null;
---> statement-breakpoint
-ALTER TABLE `brew_logs` ADD `duration_sec` integer;
---> statement-breakpoint
-ALTER TABLE `brew_logs` ADD `grind_setting` text;
---> statement-breakpoint
-ALTER TABLE `brew_logs` ADD `temp_c` real;
---> statement-breakpoint
-ALTER TABLE `brew_logs` ADD `recipe_id` text;
---> statement-breakpoint
-ALTER TABLE `brew_logs` ADD `recipe_name` text;
---> statement-breakpoint
-CREATE INDEX `brew_logs_by_bean` ON `brew_logs` (`bean_id`,`method_id`,`brewed_at`,`coffee_g`);
---> statement-breakpoint
-CREATE INDEX `brew_logs_by_rating` ON `brew_logs` (`bean_id`,`method_id`,`rating`,`brewed_at`);
+DROP INDEX `cards_by_stage`;
 --> statement-breakpoint
 ALTER TABLE `cards` ADD `kind` text DEFAULT 'basic' NOT NULL;
 --> statement-breakpoint
@@ -323,6 +295,62 @@ CREATE INDEX `cards_by_note` ON `cards` (`note_id`) WHERE "cards"."note_id" is n
 --> statement-breakpoint
 CREATE INDEX `cards_by_import_key` ON `cards` (`import_key`) WHERE "cards"."import_key" is not null;
 --> statement-breakpoint
+CREATE INDEX `cards_by_stage` ON `cards` (`stage`,`is_suspended`,`set_id`,`position`);
+--> statement-breakpoint
+DROP INDEX `srs_states_by_due`;
+--> statement-breakpoint
+DROP INDEX `srs_states_by_set`;
+--> statement-breakpoint
+DROP INDEX `srs_states_by_state`;
+--> statement-breakpoint
+ALTER TABLE `srs_states` ADD `is_suspended` integer DEFAULT false NOT NULL;
+--> statement-breakpoint
+ALTER TABLE `srs_states` ADD `last_reviewed_at` integer;
+--> statement-breakpoint
+ALTER TABLE `srs_states` ADD `stability` real;
+--> statement-breakpoint
+ALTER TABLE `srs_states` ADD `difficulty` real;
+--> statement-breakpoint
+CREATE INDEX `srs_states_by_due` ON `srs_states` (`is_suspended`,`due_at`);
+--> statement-breakpoint
+CREATE INDEX `srs_states_by_set` ON `srs_states` (`set_id`,`is_suspended`,`due_at`);
+--> statement-breakpoint
+CREATE INDEX `srs_states_by_state` ON `srs_states` (`state`,`is_suspended`,`due_at`);
+--> statement-breakpoint
+ALTER TABLE `day_activities` ADD `known_count_change` integer DEFAULT 0 NOT NULL;
+--> statement-breakpoint
+ALTER TABLE `day_activities` ADD `streak_length` integer DEFAULT 0 NOT NULL;
+--> statement-breakpoint
+CREATE INDEX `day_activities_by_streak` ON `day_activities` (`streak_length`);
+--> statement-breakpoint
+ALTER TABLE `focus_sessions` ADD `label` text;
+--> statement-breakpoint
+ALTER TABLE `focus_sessions` ADD `seconds_by_day` text;
+--> statement-breakpoint
+CREATE INDEX `focus_sessions_by_start` ON `focus_sessions` (`started_at`);
+--> statement-breakpoint
+ALTER TABLE `reading_sessions` ADD `book_id` text REFERENCES books(id) ON DELETE set null;
+--> statement-breakpoint
+ALTER TABLE `reading_sessions` ADD `seconds_by_day` text;
+--> statement-breakpoint
+CREATE INDEX `reading_sessions_by_book` ON `reading_sessions` (`book_id`,`started_at`);
+--> statement-breakpoint
+ALTER TABLE `brew_logs` ADD `bean_id` text REFERENCES beans(id) ON DELETE set null;
+--> statement-breakpoint
+ALTER TABLE `brew_logs` ADD `duration_sec` integer;
+--> statement-breakpoint
+ALTER TABLE `brew_logs` ADD `grind_setting` text;
+--> statement-breakpoint
+ALTER TABLE `brew_logs` ADD `temp_c` real;
+--> statement-breakpoint
+ALTER TABLE `brew_logs` ADD `recipe_id` text;
+--> statement-breakpoint
+ALTER TABLE `brew_logs` ADD `recipe_name` text;
+--> statement-breakpoint
+CREATE INDEX `brew_logs_by_bean` ON `brew_logs` (`bean_id`,`method_id`,`brewed_at`,`coffee_g`);
+--> statement-breakpoint
+CREATE INDEX `brew_logs_by_rating` ON `brew_logs` (`bean_id`,`method_id`,`rating`,`brewed_at`);
+--> statement-breakpoint
 ALTER TABLE `sets` ADD `sort_index` integer DEFAULT 0 NOT NULL;
 --> statement-breakpoint
 ALTER TABLE `sets` ADD `resume_card_id` text;
@@ -348,14 +376,6 @@ ALTER TABLE `sets` ADD `front_language` text;
 ALTER TABLE `sets` ADD `back_language` text;
 --> statement-breakpoint
 CREATE INDEX `sets_by_exam_date` ON `sets` (`exam_date`);
---> statement-breakpoint
-ALTER TABLE `srs_states` ADD `is_suspended` integer DEFAULT false NOT NULL;
---> statement-breakpoint
-ALTER TABLE `srs_states` ADD `last_reviewed_at` integer;
---> statement-breakpoint
-ALTER TABLE `srs_states` ADD `stability` real;
---> statement-breakpoint
-ALTER TABLE `srs_states` ADD `difficulty` real;
 --> statement-breakpoint
 ALTER TABLE `trash_entries` ADD `expiry_observed_date` text;
 --> statement-breakpoint

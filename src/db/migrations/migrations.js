@@ -11,4 +11,4 @@ import m0001 from './0001_format_v2.sql';
 m0001
     }
   }
-// c71044693a9ac1df7a823a097ba1fb9de42c51ae
+// 8c063d8762e7b35a0b3710d0e473e64c1950adf9

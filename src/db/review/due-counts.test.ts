@@ -1,3 +1,5 @@
+import { setCardsSuspended } from '@/db/study/card-flags';
+
 import {
   countDueCards,
   countDueCardsBySet,
@@ -28,6 +30,14 @@ test('counts the cards whose dueAt is at most now', async () => {
   const { database, now } = await seedLibrary();
 
   expect(countDueCards(database, now)).toBe(3);
+});
+
+test('does not count a suspended card', async () => {
+  const transaction = await seedLibrary();
+
+  setCardsSuspended(transaction, ['overdue-card-1'], true);
+
+  expect(countDueCards(transaction.database, transaction.now)).toBe(2);
 });
 
 test('counts the due cards of one set', async () => {

@@ -7,9 +7,12 @@ import { countRows } from '@/db/sql/count-rows';
 /** The largest result of `countDueCardsUpToLimit` that is exact. */
 export const DUE_COUNT_LIMIT = 10_000;
 
-/** Matches the review states of `setId`, or of all sets when it is `undefined`. */
+/** Matches the unsuspended review states of `setId`, or of all sets when it is `undefined`. */
 export function matchReviewScope(setId?: string): SQL | undefined {
-  return setId === undefined ? undefined : eq(srsStates.setId, setId);
+  return and(
+    eq(srsStates.isSuspended, false),
+    setId === undefined ? undefined : eq(srsStates.setId, setId),
+  );
 }
 
 /** The one definition of a due card, over all sets unless `setId` is given. */
@@ -42,15 +45,19 @@ export function countDueSets(database: Database, now: number): number {
   return row?.setCount ?? 0;
 }
 
-/** Maps each `setId` that has due cards to their count. */
-export function countDueCardsBySet(database: Database, now: number): Map<string, number> {
+/** Maps each `setId` that has review states matching `condition` to their count. */
+export function countStatesBySet(database: Database, condition?: SQL): Map<string, number> {
   // A cross join fixes the loop order, so SQLite reads only the due range of each set.
   const rows = database
-    .select({ setId: sets.id, dueCount: count() })
+    .select({ setId: sets.id, stateCount: count() })
     .from(sets)
     .crossJoin(srsStates)
-    .where(and(eq(srsStates.setId, sets.id), matchDueCards(now)))
+    .where(and(eq(srsStates.setId, sets.id), condition))
     .groupBy(sets.id)
     .all();
-  return new Map(rows.map(({ setId, dueCount }) => [setId, dueCount]));
+  return new Map(rows.map(({ setId, stateCount }) => [setId, stateCount]));
+}
+
+export function countDueCardsBySet(database: Database, now: number): Map<string, number> {
+  return countStatesBySet(database, matchDueCards(now));
 }

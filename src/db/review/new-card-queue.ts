@@ -1,18 +1,37 @@
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, notBetween, sql, type SQL } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
 import { cards, sets, srsStates } from '@/db/schema/library';
+import { readSetting } from '@/db/settings/settings';
 import { countRows } from '@/db/sql/count-rows';
+import { matchIds } from '@/db/sql/match-ids';
+import { prepareInsert } from '@/db/sql/prepare-insert';
 import { getDayCounts, incrementDayCounts } from '@/db/stats/day-activities';
-import { DAILY_NEW_CARD_LIMIT, isCarriedOver } from '@/lib/srs/new-cards';
 import { createSrsState } from '@/lib/srs/schedule-review';
-import { getDayKey } from '@/lib/time/day-key';
+import { getDayKey, getDayStart } from '@/lib/time/day-key';
+
+import { matchReviewScope } from './due-counts';
 
 type PendingCard = { cardId: string; setId: string };
 
-/** A pending card has been studied and has not entered review. */
+/**
+ * Why pending cards wait. Some enter tomorrow under `dailyLimit`. Tomorrow's limit is taken by new
+ * cards that are still ungraded under `ungradedCards`, and by pending cards under `otherSets`.
+ */
+type WaitReason = 'dailyLimit' | 'ungradedCards' | 'otherSets';
+
+/** A pending card has been studied, is not suspended and has not entered review. */
 function matchPendingCards(setId?: string): SQL | undefined {
-  return and(eq(cards.stage, 'studied'), setId === undefined ? undefined : eq(cards.setId, setId));
+  return and(
+    eq(cards.stage, 'studied'),
+    eq(cards.isSuspended, false),
+    setId === undefined ? undefined : eq(cards.setId, setId),
+  );
+}
+
+/** The most recently studied set enters first. */
+function getSetEntryOrder(): SQL[] {
+  return [desc(sets.lastStudiedAt), desc(sql`${sets}.rowid`)];
 }
 
 export function hasPendingCards(database: Database, setId?: string): boolean {
@@ -30,33 +49,65 @@ export function countPendingCards(database: Database, setId?: string): number {
   return countRows(database, cards, matchPendingCards(setId));
 }
 
-function getRemainingQuota(database: Database, todayKey: string): number {
-  const carriedOverCount = database
-    .select({ state: srsStates.state, dueAt: srsStates.dueAt })
-    .from(srsStates)
-    .where(eq(srsStates.state, 'new'))
-    // Each of these rows is carried over or in `newCardCount`, so the limit exhausts the quota.
-    .limit(DAILY_NEW_CARD_LIMIT)
-    .all()
-    .filter((srsState) => isCarriedOver(srsState, todayKey)).length;
-  return DAILY_NEW_CARD_LIMIT - getDayCounts(database, todayKey).newCardCount - carriedOverCount;
+/** Returns the sets that have pending cards, in the order of entry. */
+export function listPendingCounts(database: Database): { setId: string; pendingCount: number }[] {
+  return database
+    .select({ setId: sets.id, pendingCount: count() })
+    .from(sets)
+    .crossJoin(cards)
+    .where(and(matchPendingCards(), eq(cards.setId, sets.id)))
+    .groupBy(sets.id)
+    .orderBy(...getSetEntryOrder())
+    .all();
+}
+
+/** Returns the first `maxCount` pending cards of `setId`, or of all sets, in the order of entry. */
+export function listPendingCards(
+  database: Database,
+  maxCount: number,
+  setId?: string,
+): PendingCard[] {
+  if (maxCount <= 0) return [];
+  // A cross join fixes the loop order, so SQLite reads both indexes in order and stops at the limit.
+  return database
+    .select({ cardId: cards.id, setId: cards.setId })
+    .from(sets)
+    .crossJoin(cards)
+    .where(and(matchPendingCards(setId), eq(cards.setId, sets.id)))
+    .orderBy(...getSetEntryOrder(), cards.position)
+    .limit(maxCount)
+    .all();
+}
+
+function countUngradedCards(database: Database, condition?: SQL): number {
+  const isUngraded = and(eq(srsStates.state, 'new'), matchReviewScope());
+  return countRows(database, srsStates, and(isUngraded, condition));
 }
 
 /** Returns the pending cards that may enter review on `todayKey`, in the order of entry. */
 export function listEligibleCards(database: Database, todayKey: string): PendingCard[] {
   if (!hasPendingCards(database)) return [];
-  const quota = getRemainingQuota(database, todayKey);
-  if (quota <= 0) return [];
 
-  // A cross join fixes the loop order, so SQLite reads both indexes in order and stops at `quota`.
-  return database
-    .select({ cardId: cards.id, setId: cards.setId })
-    .from(sets)
-    .crossJoin(cards)
-    .where(and(matchPendingCards(), eq(cards.setId, sets.id)))
-    .orderBy(desc(sets.lastStudiedAt), desc(sql`${sets}.rowid`), cards.position)
-    .limit(quota)
-    .all();
+  const { newCardLimit } = readSetting(database, 'review');
+  const { newCardCount } = getDayCounts(database, todayKey);
+  const carriedOverCount = countUngradedCards(
+    database,
+    notBetween(srsStates.dueAt, getDayStart(todayKey), getDayStart(todayKey, 1) - 1),
+  );
+  return listPendingCards(database, newCardLimit - newCardCount - carriedOverCount);
+}
+
+/** Returns `undefined` when no card of `setId`, or of any set without it, is pending. */
+export function findWaitReason(database: Database, setId?: string): WaitReason | undefined {
+  if (!hasPendingCards(database, setId)) return undefined;
+
+  const { newCardLimit } = readSetting(database, 'review');
+  const ungradedCount = countUngradedCards(database);
+  const isEnteringTomorrow = listPendingCards(database, newCardLimit - ungradedCount).some(
+    (card) => setId === undefined || card.setId === setId,
+  );
+  if (isEnteringTomorrow) return 'dailyLimit';
+  return ungradedCount > 0 ? 'ungradedCards' : 'otherSets';
 }
 
 export function enqueueNewCards(
@@ -64,12 +115,11 @@ export function enqueueNewCards(
   pendingCards: readonly PendingCard[],
 ): void {
   const { database, now } = transaction;
+  const cardIds = pendingCards.map(({ cardId }) => cardId);
+  database.update(cards).set({ stage: 'scheduled' }).where(matchIds(cards.id, cardIds)).run();
+  const insertSrsState = prepareInsert(database, srsStates);
   for (const { cardId, setId } of pendingCards) {
-    database.update(cards).set({ stage: 'scheduled' }).where(eq(cards.id, cardId)).run();
-    database
-      .insert(srsStates)
-      .values({ ...createSrsState(cardId, now), setId })
-      .run();
+    insertSrsState({ ...createSrsState(cardId, now), setId });
   }
   incrementDayCounts(transaction, getDayKey(now), { newCardCount: pendingCards.length });
 }

@@ -2,48 +2,79 @@ import { eq } from 'drizzle-orm';
 
 import type { Transaction } from '@/db/database';
 import { srsStates } from '@/db/schema/library';
-import { studySessions } from '@/db/schema/study';
+import { readSetting } from '@/db/settings/settings';
 import { incrementDayCounts } from '@/db/stats/day-activities';
-import { saveStudySession, type StudySessionTotals } from '@/db/study/study-sessions';
-import { getDayIncrements, type GradeRecord } from '@/lib/srs/grade-history';
-import { scheduleReview } from '@/lib/srs/schedule-review';
-import type { SrsState } from '@/lib/srs/types';
+import { recordAnswer, revertAnswer, type AnswerRecord } from '@/db/study/record-answer';
+import { applyGrade } from '@/lib/srs/apply-grade';
+import type { GradeEntry } from '@/lib/srs/grade-history';
+import { isCarriedOver } from '@/lib/srs/new-cards';
+import type { ReviewState } from '@/lib/srs/types';
 
-/** Does not write `setId`, because the card may have moved since `srsState` was read. */
-function updateSrsState({ database }: Transaction, srsState: SrsState): void {
-  const { cardId, ease, intervalDays, reps, lapses, dueAt, lastGrade, state } = srsState;
+/** What `saveGrade` changed, which `revertGrade` requires. */
+export type GradeRecord = GradeEntry & {
+  previousState: ReviewState;
+  answerRecord: AnswerRecord;
+  newCardCount: number;
+};
+
+/** Omits `setId` and `isSuspended`, which may have changed since `reviewState` was read. */
+function updateReviewState({ database }: Transaction, reviewState: ReviewState): void {
+  const { cardId, ease, intervalDays, reps, lapses, dueAt, lastGrade, state } = reviewState;
+  const { lastReviewedAt, stability, difficulty } = reviewState;
   database
     .update(srsStates)
-    .set({ ease, intervalDays, reps, lapses, dueAt, lastGrade, state })
+    .set({
+      ease,
+      intervalDays,
+      reps,
+      lapses,
+      dueAt,
+      lastGrade,
+      state,
+      lastReviewedAt,
+      stability,
+      difficulty,
+    })
     .where(eq(srsStates.cardId, cardId))
     .run();
 }
 
-/** Reschedules the card and counts the grade. `sessionTotals` include `record`. */
+/**
+ * Reschedules the card and records the answer in the session over `setId`, or over all sets.
+ * Returns `null` when the card has been deleted.
+ */
 export function saveGrade(
   transaction: Transaction,
-  record: GradeRecord,
-  sessionTotals: StudySessionTotals,
-): void {
-  updateSrsState(transaction, scheduleReview(record.previousState, record.grade, record.gradedAt));
-  incrementDayCounts(transaction, record.dayKey, getDayIncrements(record));
-  saveStudySession(transaction, sessionTotals);
+  previousState: ReviewState,
+  { grade, durationMs }: Pick<GradeEntry, 'grade' | 'durationMs'>,
+  setId: string | null = null,
+): GradeRecord | null {
+  const { database, now } = transaction;
+  const { cardId } = previousState;
+  const answerRecord = recordAnswer(transaction, { kind: 'srs', setId }, cardId, {
+    mode: 'review',
+    result: grade === 'again' ? 'missed' : 'recalled',
+    grade,
+    durationMs,
+  });
+  if (!answerRecord) return null;
+
+  const preferences = readSetting(database, 'review');
+  updateReviewState(transaction, applyGrade(previousState, grade, now, preferences));
+
+  const { sessionId, dayKey } = answerRecord;
+  // A carried-over card must still count toward the daily limit once it is graded.
+  const newCardCount = Number(isCarriedOver(previousState, dayKey));
+  if (newCardCount > 0) incrementDayCounts(transaction, dayKey, { newCardCount });
+  return { cardId, sessionId, grade, durationMs, previousState, answerRecord, newCardCount };
 }
 
-/** Reverts `saveGrade`. `sessionTotals` exclude `record`. */
-export function revertGrade(
-  transaction: Transaction,
-  record: GradeRecord,
-  sessionTotals: StudySessionTotals,
-): void {
-  const { cardsStudied, newCardCount } = getDayIncrements(record);
-  updateSrsState(transaction, record.previousState);
-  incrementDayCounts(transaction, record.dayKey, {
-    cardsStudied: -cardsStudied,
-    newCardCount: -newCardCount,
-  });
+/** Reverts `saveGrade`. Returns `false`, changing nothing, for a deleted card. */
+export function revertGrade(transaction: Transaction, record: GradeRecord): boolean {
+  const { answerRecord, previousState, newCardCount } = record;
+  if (!revertAnswer(transaction, answerRecord)) return false;
 
-  if (sessionTotals.answerCount > 0) saveStudySession(transaction, sessionTotals);
-  else
-    transaction.database.delete(studySessions).where(eq(studySessions.id, sessionTotals.id)).run();
+  updateReviewState(transaction, previousState);
+  incrementDayCounts(transaction, answerRecord.dayKey, { newCardCount: -newCardCount });
+  return true;
 }

@@ -2,11 +2,11 @@ import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { cards, folders, sets, srsStates, type Card } from '@/db/schema/library';
-import type { SrsState } from '@/lib/srs/types';
+import type { ReviewState } from '@/lib/srs/types';
 
 import { matchDueCards, matchReviewScope } from './due-counts';
 
-export type ReviewCard = Card & { setName: string; folderName: string; srsState: SrsState };
+export type ReviewCard = Card & { setName: string; folderName: string; srsState: ReviewState };
 
 /** Cards with the same `dueAt` keep the order in which they entered review. */
 function findFirstReviewCard(
@@ -30,16 +30,23 @@ function findFirstReviewCard(
     .get();
 }
 
-/** Returns the due card with the earliest `dueAt`. */
+/** Returns the due card with the earliest `dueAt`, avoiding `lastNoteId` while another is due. */
 export function findNextDueCard(
   database: Database,
   now: number,
   setId?: string,
+  lastNoteId?: string | null,
 ): ReviewCard | undefined {
-  return findFirstReviewCard(database, matchDueCards(now, setId));
+  const isDue = matchDueCards(now, setId);
+  if (lastNoteId) {
+    const isOtherNote = sql`${cards.noteId} is not ${lastNoteId}`;
+    const card = findFirstReviewCard(database, and(isDue, isOtherNote));
+    if (card) return card;
+  }
+  return findFirstReviewCard(database, isDue);
 }
 
-/** Returns `undefined` when the card has been deleted or has moved out of `setId`. */
+/** Returns `undefined` when the card is deleted, suspended or moved out of `setId`. */
 export function findReviewCard(
   database: Database,
   cardId: string,

@@ -2,7 +2,7 @@ import type { Database } from '@/db/database';
 import { getDayKey } from '@/lib/time/day-key';
 
 import { countDueCardsUpToLimit, countDueSets } from './due-counts';
-import { findNextReview, type NextReview } from './review-forecast';
+import { findNextReview, type NextReview } from './next-review';
 
 /** Counting sets reads the row of each due card, so a longer queue omits `setCount`. */
 const MAX_DUE_COUNT_WITH_SETS = 200;

@@ -40,7 +40,7 @@ export const cards = sqliteTable(
   },
   (table) => [
     index('cards_by_set').on(table.setId, table.position),
-    index('cards_by_stage').on(table.stage, table.setId, table.position),
+    index('cards_by_stage').on(table.stage, table.isSuspended, table.setId, table.position),
     index('cards_by_studied_at')
       .on(table.setId, table.studiedAt)
       .where(sql`${table.studiedAt} is not null`),
@@ -74,9 +74,9 @@ export const srsStates = sqliteTable(
     ...srsStateColumns,
   },
   (table) => [
-    index('srs_states_by_due').on(table.dueAt),
-    index('srs_states_by_set').on(table.setId, table.dueAt),
-    index('srs_states_by_state').on(table.state),
+    index('srs_states_by_due').on(table.isSuspended, table.dueAt),
+    index('srs_states_by_set').on(table.setId, table.isSuspended, table.dueAt),
+    index('srs_states_by_state').on(table.state, table.isSuspended, table.dueAt),
   ],
 );
 

@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import * as v from 'valibot';
 
 import type { Database, Transaction } from '@/db/database';
@@ -7,15 +8,27 @@ import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/lib/settings/
 
 const settingKeySchema = v.keyof(settingsSchema);
 
-/** Returns the stored settings. An absent or invalid field takes its default value. */
-export function readSettings(database: Database): Settings {
+/** A field that is absent from `entries`, or invalid, takes its default value. */
+function parseSettings(entries: (typeof settingEntries.$inferSelect)[]): Settings {
   const settings = { ...DEFAULT_SETTINGS };
-  for (const { key, json } of database.select().from(settingEntries).all()) {
+  for (const { key, json } of entries) {
     if (!v.is(settingKeySchema, key)) continue;
     const value = parseJson(json, settingsSchema.entries[key]);
     if (value !== undefined) Object.assign(settings, { [key]: value });
   }
   return settings;
+}
+
+export function readSettings(database: Database): Settings {
+  return parseSettings(database.select().from(settingEntries).all());
+}
+
+export function readSetting<Key extends keyof Settings>(
+  database: Database,
+  key: Key,
+): Settings[Key] {
+  const entries = database.select().from(settingEntries).where(eq(settingEntries.key, key)).all();
+  return parseSettings(entries)[key];
 }
 
 export function writeSettings({ database }: Transaction, changes: Partial<Settings>): void {

@@ -2,8 +2,11 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
 import { dayActivities } from '@/db/schema/stats';
+import { isStreakDay } from '@/lib/stats/day-activity';
 
-type DayCounts = Omit<typeof dayActivities.$inferSelect, 'date'>;
+import { updateStreakLengths } from './streak-lengths';
+
+type DayCounts = Omit<typeof dayActivities.$inferSelect, 'date' | 'streakLength'>;
 
 const ZERO_COUNTS: DayCounts = {
   cardsStudied: 0,
@@ -26,7 +29,7 @@ export function incrementDayCounts(
   increments: Partial<DayCounts>,
 ): void {
   const counts = { ...ZERO_COUNTS, ...increments };
-  database
+  const day = database
     .insert(dayActivities)
     .values({ date: dayKey, ...counts })
     .onConflictDoUpdate({
@@ -39,5 +42,8 @@ export function incrementDayCounts(
         knownCountChange: sql`${dayActivities.knownCountChange} + ${counts.knownCountChange}`,
       },
     })
-    .run();
+    .returning()
+    .get();
+  const wasStreakDay = day.streakLength > 0;
+  if (isStreakDay(day) !== wasStreakDay) updateStreakLengths(database, dayKey);
 }

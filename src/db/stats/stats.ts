@@ -1,19 +1,18 @@
-import { count, eq, gt, gte, like, min, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, eq, gt, like, max, min, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/db/database';
 import { brewLogs } from '@/db/schema/brew';
 import { dayActivities } from '@/db/schema/stats';
 import { studySessions } from '@/db/schema/study';
-import {
-  MIN_STREAK_CARD_COUNT,
-  MIN_STREAK_DURATION_SEC,
-  type DayActivity,
-} from '@/lib/stats/day-activity';
-import { countStreakDays } from '@/lib/stats/streak';
+import type { DayActivity } from '@/lib/stats/day-activity';
+import { getDayStart, shiftDayKey } from '@/lib/time/day-key';
+import { shiftMonthKey } from '@/lib/time/month-grid';
 
 type BrewTotals = { yieldMl: number; firstDayKey: string | null };
 type ReviewTotals = { answerCount: number; correctCount: number };
+
+const TIME_ZONE_MARGIN_DAYS = 2;
 
 const { date, cardsStudied, readingSec, focusSec } = dayActivities;
 
@@ -22,29 +21,58 @@ function selectTotal(column: SQLiteColumn): SQL<number> {
   return sql<number>`total(${column})`;
 }
 
-/** Returns the days with any study, reading or focus, oldest first. */
-export function listDayActivities(database: Database): DayActivity[] {
+function matchActiveDays(): SQL | undefined {
+  return or(gt(cardsStudied, 0), gt(readingSec, 0), gt(focusSec, 0));
+}
+
+/** Returns the days with any study, reading or focus in the inclusive range, oldest first. */
+export function listDayActivities(
+  database: Database,
+  firstDayKey: string,
+  lastDayKey: string,
+): DayActivity[] {
   return database
     .select({ date, cardsStudied, readingSec, focusSec })
     .from(dayActivities)
-    .where(or(gt(cardsStudied, 0), gt(readingSec, 0), gt(focusSec, 0)))
+    .where(and(between(date, firstDayKey, lastDayKey), matchActiveDays()))
     .orderBy(date)
     .all();
 }
 
-/** Equals `calculateStreak` over all days, but transfers one string instead of a row per day. */
-export function getCurrentStreak(database: Database, todayKey: string): number {
-  const row = database
-    .select({ dayKeys: sql<string | null>`group_concat(${date})` })
+export function findFirstActiveDayKey(database: Database): string | undefined {
+  return database
+    .select({ date })
     .from(dayActivities)
-    .where(
-      or(
-        gte(cardsStudied, MIN_STREAK_CARD_COUNT),
-        gte(sql`${readingSec} + ${focusSec}`, MIN_STREAK_DURATION_SEC),
-      ),
-    )
+    .where(matchActiveDays())
+    .orderBy(date)
+    .limit(1)
+    .get()?.date;
+}
+
+function getMaxStreakLength(database: Database, condition?: SQL): number {
+  const row = database
+    .select({ dayCount: max(dayActivities.streakLength) })
+    .from(dayActivities)
+    .where(condition)
     .get();
-  return countStreakDays(row?.dayKeys?.split(',') ?? [], todayKey);
+  return row?.dayCount ?? 0;
+}
+
+/** Equals `calculateStreak` over all days, but reads only today and yesterday. */
+export function getCurrentStreak(database: Database, todayKey: string): number {
+  return getMaxStreakLength(database, between(date, shiftDayKey(todayKey, -1), todayKey));
+}
+
+export function getBestStreak(database: Database): number {
+  return getMaxStreakLength(database);
+}
+
+export function getTotalFocusSec(database: Database): number {
+  const row = database
+    .select({ totalSec: selectTotal(focusSec) })
+    .from(dayActivities)
+    .get();
+  return row?.totalSec ?? 0;
 }
 
 export function getBrewTotals(database: Database): BrewTotals {
@@ -57,10 +85,16 @@ export function getBrewTotals(database: Database): BrewTotals {
 
 /** Maps each day key of `monthKey` that has brews to their count. */
 export function countBrewsByDay(database: Database, monthKey: string): Map<string, number> {
+  // Only `brewedAt` is indexed. The margin covers a `dayKey` from any other time zone.
+  const isNearMonth = between(
+    brewLogs.brewedAt,
+    getDayStart(`${monthKey}-01`, -TIME_ZONE_MARGIN_DAYS),
+    getDayStart(`${shiftMonthKey(monthKey, 1)}-01`, TIME_ZONE_MARGIN_DAYS),
+  );
   const rows = database
     .select({ dayKey: brewLogs.dayKey, brewCount: count() })
     .from(brewLogs)
-    .where(like(brewLogs.dayKey, `${monthKey}-%`))
+    .where(and(isNearMonth, like(brewLogs.dayKey, `${monthKey}-%`)))
     .groupBy(brewLogs.dayKey)
     .all();
   return new Map(rows.map(({ dayKey, brewCount }) => [dayKey, brewCount]));

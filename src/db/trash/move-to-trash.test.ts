@@ -1,10 +1,10 @@
 import { countAllCards } from '@/db/cards/cards';
 import { countDueCards } from '@/db/review/due-counts';
 import { studySessions } from '@/db/schema/study';
-import { saveStudySession } from '@/db/study/study-sessions';
 
 import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from './move-to-trash';
 import { listTrashEntries } from './trash-entries';
+import { seedStudySession } from '../../../test/builders/activity-builders';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
@@ -29,7 +29,7 @@ test('removes deleted cards from review', () => {
 
 test('keeps the past sessions of a deleted set', () => {
   const counts = { cardsSeen: 5, answerCount: 5, correct: 4 };
-  saveStudySession(transaction, {
+  seedStudySession(transaction, {
     id: 'session-1',
     setId: 'set-1',
     kind: 'study',

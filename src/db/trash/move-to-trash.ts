@@ -1,7 +1,7 @@
 import { eq, inArray, type SQL } from 'drizzle-orm';
 
 import { countAllCards } from '@/db/cards/cards';
-import type { Database, Transaction } from '@/db/database';
+import type { Transaction } from '@/db/database';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
 import {
   trashedCards,
@@ -14,6 +14,7 @@ import { copyRows } from '@/db/sql/copy-rows';
 import { countRows } from '@/db/sql/count-rows';
 import { matchBatch } from '@/db/sql/match-batch';
 import { matchIds } from '@/db/sql/match-ids';
+import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
 import { renderCard } from '@/lib/cards/render-card';
 
 import { findTrashEntry, type BatchResult, type TrashEntry } from './trash-entries';
@@ -59,7 +60,9 @@ function insertEntry(
   return entry;
 }
 
-function moveCards(database: Database, entryId: string, cardFilter: SQL): void {
+function moveCards(transaction: Transaction, entryId: string, cardFilter: SQL): void {
+  const { database } = transaction;
+  recordKnownCountChange(transaction, -countKnownCards(database, cards, cardFilter));
   const overrides = { entryId };
   const cardIds = database.select({ id: cards.id }).from(cards).where(cardFilter);
   copyRows(database, { source: cards, target: trashedCards, condition: cardFilter, overrides });
@@ -81,7 +84,7 @@ function moveToTrash(
   const { database } = transaction;
   const { kind, folderFilter, setFilter, cardFilter } = deletion;
   const entry = findTrashEntry(database, entryId) ?? insertEntry(transaction, entryId, deletion);
-  moveCards(database, entryId, matchBatch(database, cards, cardFilter, maxCardCount));
+  moveCards(transaction, entryId, matchBatch(database, cards, cardFilter, maxCardCount));
 
   const cardCount = countRows(database, trashedCards, eq(trashedCards.entryId, entryId));
   database.update(trashEntries).set({ cardCount }).where(eq(trashEntries.id, entryId)).run();

@@ -25,6 +25,7 @@ import {
 } from '@/db/schema/trash';
 import { copyRows } from '@/db/sql/copy-rows';
 import { countRows } from '@/db/sql/count-rows';
+import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 
 import {
@@ -130,8 +131,14 @@ function shiftCollidingCards(database: Database, entryId: string): void {
   }
 }
 
-function restoreCards(database: Database, entryId: string, maxCardCount: number): BatchResult {
+function restoreCards(
+  transaction: Transaction,
+  entryId: string,
+  maxCardCount: number,
+): BatchResult {
+  const { database } = transaction;
   const batch = matchTrashedBatch(database, entryId, maxCardCount);
+  recordKnownCountChange(transaction, countKnownCards(database, trashedCards, batch.cardFilter));
   copyRows(database, { source: trashedCards, target: cards, condition: batch.cardFilter });
   copyRows(database, {
     source: trashedSrsStates,
@@ -163,7 +170,7 @@ export function restoreFromTrash(
     database.update(trashEntries).set({ isRestoring: true }).where(entryFilter).run();
   }
   restoreFoldersAndSets(database, entry);
-  const result = restoreCards(database, entryId, maxCardCount);
+  const result = restoreCards(transaction, entryId, maxCardCount);
   if (result.remainingCardCount === 0) database.delete(trashEntries).where(entryFilter).run();
   return result;
 }

@@ -8,7 +8,9 @@ export const review = {
   dueCount_one: '{{count, number}} card due',
   dueCount_other: '{{count, number}} cards due',
   undo: 'Undo last grade',
-  editCard: 'Edit card',
+  undoDeleted: 'That card was deleted, so its grade can’t be undone.',
+  undoAbsent: 'Grade undone. That card is no longer in this review.',
+  stopReciting: 'Stop reciting',
   cardLocation: '{{folderName}} · {{setName}}',
   grades: { again: 'Again', hard: 'Hard', good: 'Good', easy: 'Easy' },
   shortIntervals: {
@@ -36,11 +38,17 @@ export const review = {
     tomorrow: 'Next review tomorrow at {{time}}',
     later: 'Next review {{date}} at {{time}}',
     newCards: 'New cards join tomorrow',
+    waiting: 'New cards from other sets go first',
   },
   waiting: {
     title_one: '{{count, number}} new card is waiting',
     title_other: '{{count, number}} new cards are waiting',
-    message: 'Up to {{limit, number}} join review each day, so they never pile up.',
+    dailyLimit: 'Your limit is {{limit, number}} a day, so that new cards never pile up.',
+    ungradedCards:
+      'New cards in other sets hold your limit of {{limit, number}} a day until you review them.',
+    otherSets:
+      'Your limit is {{limit, number}} a day, and sets you studied more recently go first.',
+    add: 'Add more now',
   },
   summary: {
     cardsSeen: 'Reviewed',
@@ -48,6 +56,7 @@ export const review = {
     count: '{{count, number}}',
     percent: '{{percent, number}}%',
     time: 'Time',
+    moreMisses: 'And {{count, number}} more',
   },
   unstudied: {
     title: 'Nothing to review yet',
@@ -65,10 +74,36 @@ export const review = {
   calendar: {
     title: 'Review calendar',
     today: 'Today',
-    setDueCount: '{{count, number}} due',
+    shortTitle: 'Calendar',
+    badges: {
+      dueCount: '{{count, number}} due',
+      laterCount: '{{count, number}} later today',
+      newCount: '{{count, number}} new',
+    },
     emptyDay: 'No reviews are planned for this day.',
-    pastDay: 'Overdue cards are counted on today.',
+    forecastHint: 'Cards you review before then may come back on this day too.',
     start_one: 'Review {{count, number}} card now',
     start_other: 'Review {{count, number}} cards now',
+  },
+  settings: {
+    title: 'Review settings',
+    summary_one: '{{count, number}} new card a day · {{scheduler}}',
+    summary_other: '{{count, number}} new cards a day · {{scheduler}}',
+    limitLabel: 'New cards a day',
+    limitCaption_one: 'new card a day',
+    limitCaption_other: 'new cards a day',
+    limitError: 'Enter a whole number from {{min}} to {{max}}.',
+    scheduler: 'Scheduler',
+    schedulers: {
+      sm2: {
+        title: 'SM-2',
+        subtitle: 'The classic. Each time you remember a card, it stays away longer.',
+      },
+      fsrs: { title: 'FSRS', subtitle: 'Predicts when you’d forget. Often needs fewer reviews.' },
+    },
+    schedulerHint: 'Switch any time. History and due dates are kept.',
+    targetRecall: 'Target recall',
+    targetRecallHint:
+      'How much you want to remember when cards come due. Higher means more reviews; 90% suits most people.',
   },
 } as const;

@@ -94,7 +94,7 @@ export const settings = {
     review: {
       title: 'Make it stick',
       tips: [
-        'Cards you’ve studied come back just before you’d forget them, up to 20 new ones a day.',
+        'Cards you’ve studied come back just before you’d forget them. Up to 20 new ones join each day, or as many as you choose.',
         'Swift Review on Home gathers every due card. Grade each one Again, Hard, Good or Easy.',
       ],
     },

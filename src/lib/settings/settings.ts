@@ -5,6 +5,7 @@ import { soundVolumesSchema } from '@/lib/ambience/volumes';
 import { brewPreferencesSchema } from '../brew/brew-preferences';
 import { examOptionsSchema } from '../practice-exam/exam-options';
 import { DEFAULT_REMINDER_TIME } from '../reminders/reminder-time';
+import { reviewPreferencesSchema } from '../srs/review-preferences';
 import { focusPreferencesSchema, pacerPreferencesSchema } from '../timer/timer-preferences';
 
 export const MODULE_IDS = ['study', 'pacer', 'focus', 'ambience', 'brew'] as const;
@@ -43,6 +44,7 @@ export const settingsSchema = v.object({
   practiceExam: v.optional(examOptionsSchema, {}),
   soundVolumes: v.optional(soundVolumesSchema, {}),
   shouldMixWithOtherAudio: v.optional(v.boolean(), false),
+  review: v.optional(reviewPreferencesSchema, {}),
   pacer: v.optional(pacerPreferencesSchema, {}),
   focus: v.optional(focusPreferencesSchema, {}),
   brew: v.optional(brewPreferencesSchema, {}),

@@ -1,59 +1,34 @@
-import { isCarriedOver } from './new-cards';
-import type { Grade, SrsState } from './types';
-import { getDayKey } from '../time/day-key';
+import type { Grade } from './types';
+import { getPercent } from '../number/get-percent';
 
-/** One grade of a review session, with the data that undoing it requires. */
-export type GradeRecord = {
-  grade: Grade;
-  gradedAt: number;
-  /** Fixed at grading, so that an undo after a time zone change reverts the same day. */
-  dayKey: string;
-  previousState: SrsState;
-  /** `false` when the card has rejoined the session after an earlier grade. */
-  isFirstInSession: boolean;
-  isCarriedOver: boolean;
+export type GradeEntry = { cardId: string; sessionId: string; grade: Grade; durationMs: number };
+
+export type GradeSummary<Entry> = {
+  cardCount: number;
+  /** The share of grades other than Again. */
+  recalledPercent: number;
+  durationMs: number;
+  /** The last entry of each card whose last grade was Again. */
+  misses: Entry[];
 };
 
-type GradeTotals = { cardsSeen: number; answerCount: number; correct: number };
-
-export function buildGradeRecord(
-  history: readonly GradeRecord[],
-  previousState: SrsState,
-  grade: Grade,
-  gradedAt: number,
-): GradeRecord {
-  const isFirstInSession = history.every(
-    (record) => record.previousState.cardId !== previousState.cardId,
-  );
-  const dayKey = getDayKey(gradedAt);
-  return {
-    grade,
-    gradedAt,
-    dayKey,
-    previousState,
-    isFirstInSession,
-    isCarriedOver: isCarriedOver(previousState, dayKey),
-  };
-}
-
-export function calculateGradeTotals(history: readonly GradeRecord[]): GradeTotals {
-  return {
-    cardsSeen: history.filter((record) => record.isFirstInSession).length,
-    answerCount: history.length,
-    correct: history.filter((record) => record.grade !== 'again').length,
-  };
-}
-
 /**
- * Returns what `record` adds to the counts of its day. A carried-over card joins `newCardCount`,
- * so that it still counts toward the daily limit once it is graded.
+ * Summarizes the latest session of `history`, which holds several when the screen was left open.
+ * Returns `null` for an empty `history`.
  */
-export function getDayIncrements(record: GradeRecord): {
-  cardsStudied: number;
-  newCardCount: number;
-} {
+export function summarizeGrades<Entry extends GradeEntry>(
+  history: readonly Entry[],
+): GradeSummary<Entry> | null {
+  const latestSessionId = history.at(-1)?.sessionId;
+  const entries = history.filter(({ sessionId }) => sessionId === latestSessionId);
+  if (entries.length === 0) return null;
+
+  const lastEntriesByCard = new Map(entries.map((entry) => [entry.cardId, entry]));
+  const recalledCount = entries.filter(({ grade }) => grade !== 'again').length;
   return {
-    cardsStudied: record.isFirstInSession ? 1 : 0,
-    newCardCount: record.isCarriedOver ? 1 : 0,
+    cardCount: lastEntriesByCard.size,
+    recalledPercent: getPercent(recalledCount, entries.length),
+    durationMs: entries.reduce((totalMs, entry) => totalMs + entry.durationMs, 0),
+    misses: [...lastEntriesByCard.values()].filter(({ grade }) => grade === 'again'),
   };
 }

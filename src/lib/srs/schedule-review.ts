@@ -40,7 +40,7 @@ function calculateUnclampedInterval({ intervalDays, ease, reps }: SrsState, grad
 }
 
 /** Returns the interval that `grade` gives. It uses the ease from before the grade. */
-export function calculateIntervalDays(srsState: SrsState, grade: Grade): number {
+function calculateIntervalDays(srsState: SrsState, grade: Grade): number {
   return clampNumber(
     calculateUnclampedInterval(srsState, grade),
     MIN_INTERVAL_DAYS,

@@ -13,3 +13,10 @@ export type SrsState = {
   lastGrade: Grade | null;
   state: (typeof SRS_PHASES)[number];
 };
+
+/** A stored `SrsState`. `stability` and `difficulty` are `null` unless FSRS gave the last interval. */
+export type ReviewState = SrsState & {
+  lastReviewedAt: number | null;
+  stability: number | null;
+  difficulty: number | null;
+};

@@ -20,7 +20,12 @@ export function listWeekDayKeys(dayKey: string, weekStartsOn: Weekday): string[]
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => shiftDayKey(weekStartKey, index));
 }
 
-export function sumActivity(dayActivities: readonly DayActivity[], field: ActivityField): number {
+/** Returns a day key that precedes or equals the first day of every chart. */
+export function getChartStartKey(todayKey: string): string {
+  return shiftDayKey(todayKey, 1 - CHART_WEEK_COUNT * DAYS_PER_WEEK);
+}
+
+function sumActivity(dayActivities: readonly DayActivity[], field: ActivityField): number {
   return dayActivities.reduce((total, activity) => total + activity[field], 0);
 }
 

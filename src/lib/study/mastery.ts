@@ -1,4 +1,4 @@
-import { clampNumber } from '../number/clamp-number';
+import { getPercent } from '../number/get-percent';
 
 export const MASTERY_LEVELS = ['new', 'learning', 'known'] as const;
 export type MasteryLevel = (typeof MASTERY_LEVELS)[number];
@@ -58,10 +58,6 @@ export function sumMasteryCounts(counts: MasteryCounts): number {
   return counts.new + counts.learning + counts.known;
 }
 
-/** Rounds to a whole percent, but gives 0 only when no card is known and 100 only when all are. */
 export function getKnownPercent(counts: MasteryCounts): number {
-  const total = sumMasteryCounts(counts);
-  if (counts.known === 0) return 0;
-  if (counts.known === total) return 100;
-  return clampNumber(Math.round((100 * counts.known) / total), 1, 99);
+  return getPercent(counts.known, sumMasteryCounts(counts));
 }

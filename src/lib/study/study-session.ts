@@ -9,7 +9,7 @@ import { shuffleItems } from './shuffle-items';
 /** The longest gap between two actions that counts toward `elapsedMs`. */
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 /** From this fraction of the marked cards, repeating the misses is the summary's main action. */
-const MANY_MISSES_FRACTION = 0.25;
+export const MANY_MISSES_FRACTION = 0.25;
 
 export type SessionCard = CardContent &
   Mastery & { id: string; setId: string; noteId: string | null };

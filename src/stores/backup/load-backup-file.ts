@@ -8,6 +8,7 @@ import { createRecordWriter } from '@/db/backup/record-writer';
 import type { Database } from '@/db/database';
 import { migrateDatabase } from '@/db/migrate-database';
 import { writeSettings } from '@/db/settings/settings';
+import { updateStreakLengths } from '@/db/stats/streak-lengths';
 import type { ReadableFile } from '@/lib/files/readable-file';
 import { scaleProgress, type ReportProgress } from '@/lib/jobs/report-progress';
 import type { DatabaseConnection } from '@/services/database/database-connection';
@@ -58,6 +59,7 @@ async function insertParts(
     }
   }
   updateTrashCounts();
+  updateStreakLengths(database);
   return createdAt;
 }
 

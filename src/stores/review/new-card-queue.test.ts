@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { countPendingCards } from '@/db/review/new-card-queue';
 import { cards, srsStates } from '@/db/schema/library';
+import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { DAY_MS, MINUTE_MS } from '@/lib/time/units';
 import { requestPurchase } from '@/stores/pro/request-purchase';
 
@@ -81,6 +82,42 @@ test('leaves the 21st card of a day waiting', async () => {
   const { database } = await startWithStudiedCards(21);
 
   expect(countPendingCards(database)).toBe(1);
+});
+
+test('enqueues no suspended card', async () => {
+  const runtime = await startWithStudiedCards(0, {
+    seed: (transaction) =>
+      seedSet(transaction, { cards: buildCards(1, { stage: 'studied', isSuspended: true }) }),
+  });
+
+  expect(listEnqueuedIds(runtime)).toEqual([]);
+});
+
+test('enqueues the difference when newCardLimit is raised', async () => {
+  const runtime = await startWithStudiedCards(50);
+
+  runtime.settingsStore
+    .getState()
+    .updateSettings({ review: { ...DEFAULT_SETTINGS.review, newCardLimit: 35 } });
+
+  expect(listEnqueuedIds(runtime)).toHaveLength(35);
+});
+
+test('enqueues 20 cards beyond the limit on request', async () => {
+  const runtime = await startWithStudiedCards(50);
+
+  gradeEasy(runtime, 20).getState().addNewCards();
+
+  expect(listEnqueuedIds(runtime)).toHaveLength(40);
+});
+
+test('enqueues no card tomorrow while the extra cards are ungraded', async () => {
+  const runtime = await startWithStudiedCards(50);
+  gradeEasy(runtime, 20).getState().addNewCards();
+
+  resumeAfter(runtime, DAY_MS);
+
+  expect(listEnqueuedIds(runtime)).toHaveLength(40);
 });
 
 test('enqueues the most recently studied set first, in position order', async () => {

@@ -4,7 +4,7 @@ import { parseJson } from '@/lib/json/parse-json';
 import { clampNumber } from '@/lib/number/clamp-number';
 import type { Range } from '@/lib/number/range';
 import { DIFFICULTY_RANGE, EASE_RANGE, INTERVAL_RANGE_DAYS } from '@/lib/srs/ranges';
-import type { SrsState } from '@/lib/srs/types';
+import type { ReviewState, SrsState } from '@/lib/srs/types';
 import { applyAnswerResult, type AnswerResult, type Mastery } from '@/lib/study/mastery';
 import { DAY_MS, SECOND_MS } from '@/lib/time/units';
 
@@ -29,11 +29,7 @@ const cardDataSchema = v.partial(v.object({ s: v.number(), d: v.number(), lrt: v
 
 type ConvertedSchedule = Mastery & {
   studiedAt: number;
-  srsState: Omit<SrsState, 'cardId'> & {
-    lastReviewedAt: number;
-    stability: number | null;
-    difficulty: number | null;
-  };
+  srsState: Omit<ReviewState, 'cardId'>;
 };
 
 export function isSuspended({ queue }: AnkiSchedule): boolean {

@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReviewRecitation } from '@/components/memorization/ReviewRecitation';
+import { RevealButton } from '@/components/study/RevealButton';
+import { Button } from '@/components/ui/buttons/Button';
+import { Screen } from '@/components/ui/layout/Screen';
+import type { ReviewCard } from '@/db/review/review-queue';
+import { useStudyOptions } from '@/hooks/study/use-study-options';
+import { canReciteCard } from '@/lib/memorization/review-recitation';
+import type { ReviewSession } from '@/stores/review/review-session';
+
+import { GradeButtons } from './GradeButtons';
+import { ReviewCardPanel } from './ReviewCardPanel';
+
+type Props = { header: ReactNode; card: ReviewCard; session: ReviewSession };
+
+/** Shows `card` for grading. Reciting, once chosen, stays on for each card that can be recited. */
+export function ReviewCardScreen({ header, card, session }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [shouldRecite, setShouldRecite] = useState(false);
+  const { isRevealed, recitedPercent, revealCard, finishRecitation, gradeCard } = session;
+  const { setId, folderName, setName, srsState } = card;
+  const { shouldSwapSides } = useStudyOptions(setId);
+  const isRecitable = !isRevealed && canReciteCard(card, shouldSwapSides);
+  const cardProps = { card, contextLabel: t('review.cardLocation', { folderName, setName }) };
+
+  if (shouldRecite && isRecitable) {
+    const stopButton = (
+      <Button
+        label={t('review.stopReciting')}
+        variant="text"
+        onPress={() => setShouldRecite(false)}
+      />
+    );
+    return (
+      <Screen header={header} footer={stopButton}>
+        <ReviewRecitation key={card.id} {...cardProps} onFinish={finishRecitation} />
+      </Screen>
+    );
+  }
+
+  const footer = isRevealed ? (
+    <GradeButtons reviewState={srsState} recitedPercent={recitedPercent} onGrade={gradeCard} />
+  ) : (
+    <RevealButton setId={setId} onReveal={revealCard} />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <ReviewCardPanel
+        {...cardProps}
+        isRevealed={isRevealed}
+        onReveal={revealCard}
+        onRecite={isRecitable ? () => setShouldRecite(true) : undefined}
+      />
+    </Screen>
+  );
+}

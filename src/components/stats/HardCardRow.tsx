@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardPreviewLines } from '@/components/study/card/CardPreviewLines';
+import { Pressable } from '@/components/ui/buttons/Pressable';
+import { Badge } from '@/components/ui/content/Badge';
+import { colors, sizes, spacing } from '@/constants/theme';
+import type { HardCard } from '@/db/stats/hardest-cards';
+import { useViewport } from '@/hooks/ui/use-viewport';
+import { renderCard } from '@/lib/cards/render-card';
+import { getSpokenText } from '@/lib/cards/spoken-text';
+
+type Props = { card: HardCard };
+
+/** Opens `card` in the editor. */
+export function HardCardRow({ card }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isLargeText } = useViewport();
+  const { topic, prompt, expectedText } = renderCard(card);
+  const missLabel = t('stats.hardest.missCount', { count: card.missCount });
+  const labelParts = [topic, prompt.text, expectedText, missLabel];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={getSpokenText(labelParts.filter(Boolean).join(', '))}
+      onPress={() => router.navigate({ pathname: '/cards/[cardId]', params: { cardId: card.id } })}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+    >
+      <View style={[styles.preview, isLargeText && styles.fullWidthPreview]}>
+        <CardPreviewLines card={card} />
+      </View>
+      <Badge label={missLabel} color={colors.warning} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.rowHeight,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  preview: { flexDirection: 'row', flexGrow: 1, flexBasis: '50%' },
+  fullWidthPreview: { flexBasis: '100%' },
+  pressed: { backgroundColor: colors.fill },
+});
