@@ -17,7 +17,7 @@ type Props = { bean: Bean };
 
 export function BeanRow({ bean: { id, name, roaster, roastDate, bagWeightG } }: Props): ReactNode {
   const todayKey = useTodayKey();
-  const { isLargeText } = useViewport();
+  const { isCompact, isLargeText } = useViewport();
   const usedG = useQuery(sumUsedCoffeeG, id);
   const remainingG = bagWeightG === null ? null : getRemainingG(bagWeightG, usedG);
   const color = remainingG === 0 ? colors.textTertiary : moduleColors.brew;
@@ -31,7 +31,9 @@ export function BeanRow({ bean: { id, name, roaster, roastDate, bagWeightG } }: 
       title={name}
       subtitle={lines.filter(Boolean).join('\n')}
       maxLineCount={3}
-      leading={!isLargeText && <LineDrawing artwork={BAG_ARTWORK} size={52} color={color} />}
+      leading={
+        !isCompact && !isLargeText && <LineDrawing artwork={BAG_ARTWORK} size={52} color={color} />
+      }
       onPress={() => router.navigate({ pathname: '/brew/beans/[beanId]', params: { beanId: id } })}
     />
   );

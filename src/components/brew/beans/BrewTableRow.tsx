@@ -20,6 +20,8 @@ import { parseDayKey } from '@/lib/time/day-key';
 import { openBrewLog } from '../brew-navigation';
 import { tableStyles } from './table-styles';
 
+const MAX_GRIND_CELL_LENGTH = 5;
+
 type Props = {
   log: BrewLog;
   isBest: boolean;
@@ -27,7 +29,7 @@ type Props = {
   referenceGrind: string;
 };
 
-/** One brew in columns, or as a list row under large system text. */
+/** One brew in columns, or as a list row when its text does not fit them. */
 export function BrewTableRow({ log, isBest, referenceGrind }: Props): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
@@ -48,7 +50,8 @@ export function BrewTableRow({ log, isBest, referenceGrind }: Props): ReactNode 
     rating,
     isBest ? t('brew.beans.best') : null,
   );
-  if (isLargeText)
+  const grind = abbreviateGrindSetting(log.grindSetting ?? MISSING_AMOUNT, referenceGrind);
+  if (isLargeText || grind.length > MAX_GRIND_CELL_LENGTH)
     return <ListRow title={day} subtitle={summary} onPress={() => openBrewLog(log.id)} />;
 
   const cellProps = {
@@ -72,9 +75,7 @@ export function BrewTableRow({ log, isBest, referenceGrind }: Props): ReactNode 
         {day}
       </Text>
       <Text {...cellProps} style={[tableStyles.grind, styles.grind]}>
-        {log.grindSetting
-          ? abbreviateGrindSetting(log.grindSetting, referenceGrind)
-          : MISSING_AMOUNT}
+        {grind}
       </Text>
       <View style={tableStyles.time}>
         <Text {...cellProps}>{time ?? MISSING_AMOUNT}</Text>

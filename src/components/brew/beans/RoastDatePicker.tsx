@@ -7,7 +7,6 @@ import { MonthCalendar } from '@/components/ui/inputs/MonthCalendar';
 import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
 import { Sheet } from '@/components/ui/overlays/Sheet';
-import { icons } from '@/constants/icons';
 import { useTodayKey } from '@/hooks/runtime/use-query';
 import { useLocale } from '@/hooks/ui/use-locale';
 import { formatRoastAge } from '@/i18n/brew-text';
@@ -38,7 +37,6 @@ export function RoastDatePicker({ roastDate, onChange }: Props): ReactNode {
       <ListSection>
         <ListRow
           title={t('brew.beans.roastDate')}
-          symbol={icons.calendar}
           value={roastDate ? locale.formatDate(parseDayKey(roastDate), 'date') : t('brew.optional')}
           onPress={openCalendar}
         />

@@ -11,8 +11,8 @@ export const tableStyles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   day: { flex: 5 },
-  grind: { flex: 4 },
-  time: { flex: 4.4 },
+  grind: { flex: 4.6 },
+  time: { flex: 4.2 },
   taste: { flex: 7 },
-  rating: { width: 30, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  rating: { width: 28, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

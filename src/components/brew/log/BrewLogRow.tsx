@@ -21,11 +21,15 @@ type Props = { log: BrewLog };
 export function BrewLogRow({ log }: Props): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { isLargeText } = useViewport();
+  const { isCompact, isLargeText } = useViewport();
   const bean = useQuery(findBean, log.beanId);
-  const title = joinDetails(getMethodName(log.methodId), log.recipeName);
+  const title = getMethodName(log.methodId);
   const feedback = joinDetails(log.taste && t(`brew.feedback.tastes.${log.taste}`), log.note);
-  const lines = [formatDoseAndTime(log), joinDetails(bean?.name, log.grindSetting), feedback];
+  const lines = [
+    joinDetails(log.recipeName, bean?.name),
+    joinDetails(formatDoseAndTime(log), log.grindSetting),
+    feedback,
+  ];
   const time = locale.formatDate(log.brewedAt, 'time');
   const ratingLabel = log.rating !== null && t('brew.feedback.starCount', { count: log.rating });
 
@@ -35,7 +39,7 @@ export function BrewLogRow({ log }: Props): ReactNode {
       title={title}
       subtitle={lines.filter(Boolean).join('\n')}
       maxLineCount={4}
-      leading={!isLargeText && <BrewerDrawing methodId={log.methodId} size={44} />}
+      leading={!isCompact && !isLargeText && <BrewerDrawing methodId={log.methodId} size={44} />}
       trailing={
         <View style={styles.trailing}>
           <Text variant="footnote" maxFontSizeMultiplier={1.3}>

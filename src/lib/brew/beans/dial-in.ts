@@ -18,6 +18,7 @@ export type TastedBrew = LoggedAmounts &
 /** One variable to change. `restore…` returns to the value of the best brew. */
 export type Suggestion =
   | { kind: 'restoreGrind' | 'grindFiner' | 'grindCoarser' | 'bisectGrind'; grindSetting: string }
+  | { kind: 'raiseTemperature' | 'lowerTemperature'; grindSetting: string }
   | { kind: 'restoreTemperature'; tempC: number }
   | { kind: 'restoreRatio' | 'changeRatio'; ratio: number };
 
@@ -81,9 +82,13 @@ function suggestGrind({ grindSetting, taste }: TastedBrew, peers: TastedBrew[]):
       (first, second) =>
         getGrindDistance(first, grindSetting) - getGrindDistance(second, grindSetting),
     );
-  const midpoint = nearestSetting && findGrindMidpoint(grindSetting, nearestSetting);
+  if (!nearestSetting || getGrindDistance(nearestSetting, grindSetting) === Infinity) {
+    return { kind: taste === 'sour' ? 'grindFiner' : 'grindCoarser', grindSetting };
+  }
+  const midpoint = findGrindMidpoint(grindSetting, nearestSetting);
   if (midpoint) return { kind: 'bisectGrind', grindSetting: midpoint };
-  return { kind: taste === 'sour' ? 'grindFiner' : 'grindCoarser', grindSetting };
+  // The adjacent setting already had the opposite taste, so the grind has no room left.
+  return { kind: taste === 'sour' ? 'raiseTemperature' : 'lowerTemperature', grindSetting };
 }
 
 function suggestRatio(brew: TastedBrew, best: TastedBrew | undefined): Suggestion | null {
