@@ -190,6 +190,12 @@ describe('preview', () => {
       /^Steps, 1\. Assess/,
     ],
     [
+      'gives items for a list in a longer outline',
+      `## Steps\n1. Assess\n2. Plan\n## Signs\n${'- Fever\n'.repeat(12)}`,
+      ['One card for each item'],
+      /^Item 2, Plan/,
+    ],
+    [
       'splits a list into terms',
       '1. nido - nest\n2. ala - wing',
       [/^Split into terms/],

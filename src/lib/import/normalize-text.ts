@@ -14,10 +14,12 @@ const LINE_SEPARATOR = /[\v\u2028\u2029]/g;
 const INVISIBLE_CHARACTER = /[\0\u00AD\u200B\u202A-\u202E\u2060\u2066-\u2069\uFDD0-\uFDEF\uFEFF]/g;
 /** The space in French "Quoi ?". */
 const NO_BREAK_SPACE = /[\u00A0\u2007\u202F]/g;
+/** The "ﬁ" of text copied from a PDF. */
+const LIGATURE = /[\uFB00-\uFB06]/g;
 
-/** Any character of the three classes above, which most texts lack. */
+/** Any character of the four classes above, which most texts lack. */
 const CHARACTER_TO_NORMALIZE = new RegExp(
-  `[${[LINE_SEPARATOR, INVISIBLE_CHARACTER, NO_BREAK_SPACE].map(({ source }) => source.slice(1, -1)).join('')}]`,
+  `[${[LINE_SEPARATOR, INVISIBLE_CHARACTER, NO_BREAK_SPACE, LIGATURE].map(({ source }) => source.slice(1, -1)).join('')}]`,
 );
 
 export function normalizeLineEndings(text: string): string {
@@ -45,5 +47,6 @@ export function normalizeText(text: string): string {
   return unixText
     .replace(INVISIBLE_CHARACTER, '')
     .replace(LINE_SEPARATOR, '\n')
-    .replace(NO_BREAK_SPACE, ' ');
+    .replace(NO_BREAK_SPACE, ' ')
+    .replace(LIGATURE, (ligature) => ligature.normalize('NFKC'));
 }

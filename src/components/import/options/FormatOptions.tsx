@@ -40,10 +40,12 @@ const LIST_OPTION_SYMBOLS = {
   shouldJoinListItems: icons.merge,
 };
 
-function ListOption({ name }: { name: keyof typeof LIST_OPTION_SYMBOLS }): ReactNode {
+type ListOptionProps = { name: keyof typeof LIST_OPTION_SYMBOLS; isEnabledByDefault?: boolean };
+
+function ListOption({ name, isEnabledByDefault }: ListOptionProps): ReactNode {
   const { t } = useTranslation();
   const updateDraft = useUpdateDraft();
-  const isEnabled = useDraft(({ parseOptions }) => parseOptions[name]);
+  const isEnabled = useDraft(({ parseOptions }) => parseOptions[name]) ?? isEnabledByDefault;
 
   function toggleOption(): void {
     updateDraft((draft) => ({
@@ -64,13 +66,16 @@ function ListOption({ name }: { name: keyof typeof LIST_OPTION_SYMBOLS }): React
 
 /** The chips that apply only to some notes. Each one edits the draft's `parseOptions` or `notes`. */
 export function FormatOptions(): ReactNode {
-  const { table, script, hasParts, canSplitListItems, canJoinListItems } = usePreview().parsedDraft;
+  const { table, script, hasParts, canSplitListItems, canJoinListItems, areListItemsJoined } =
+    usePreview().parsedDraft;
   const hasSheets = useDraft(({ notes }) => notes.sheets.length > 0);
   const options = [
     hasSheets && <SheetOption key="sheet" />,
     table && <TableOptions key="table" table={table} />,
     canSplitListItems && <ListOption key="split" name="shouldSplitListItems" />,
-    canJoinListItems && <ListOption key="join" name="shouldJoinListItems" />,
+    canJoinListItems && (
+      <ListOption key="join" name="shouldJoinListItems" isEnabledByDefault={areListItemsJoined} />
+    ),
     script?.role && <RoleOption key="role" script={script} />,
     hasParts && <PartSizeOption key="partSize" isScript={script !== undefined} />,
   ].filter(Boolean);

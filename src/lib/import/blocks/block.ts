@@ -1,4 +1,4 @@
-import { getTextWithMarker, isBlockBoundary, type Line } from '../lines/line';
+import { END_LINE, getTextWithMarker, isBlockBoundary, type Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
 import type { Block, OutlineNode } from '../outline/outline-node';
 import type { ResultBuilder } from '../result-builder';
@@ -44,6 +44,11 @@ export function findBlockEnd(
     if (isBlockBoundary(line) || isEnd?.(line, index)) break;
   }
   return index;
+}
+
+/** Returns the non-blank line above `line`, which is at `index`. */
+export function getPreviousLine({ getLine }: LineStream, line: Line, index: number): Line {
+  return index === 0 ? END_LINE : getLine(index - (line.isAfterBlank ? 2 : 1));
 }
 
 /** Returns the non-blank lines from `startIndex` up to, but excluding, `endIndex`. */

@@ -9,6 +9,12 @@ const KEY_LETTER = /[A-H]|\b[a-h]\b/g;
 const LEADING_PUNCTUATION = /^[\s.,:;–—-]+/;
 /** The " makes" of the key "B. Pancreas makes insulin", whose option is "Pancreas". */
 const CONTINUED_SENTENCE = /^ ?\w/;
+/** A test bank's "PTS: 1 DIF: Easy REF: p. 12" after a key. */
+const TEST_BANK_FIELDS = /(?:^|\s{1,20})(?:PTS|DIF|REF|OBJ|TOP|MSC|NAT|STA|BLM): .*/gm;
+
+export function removeTestBankFields(text: string): string {
+  return text.includes(': ') ? text.replace(TEST_BANK_FIELDS, '') : text;
+}
 
 function formatOption(text: string, index: number): string {
   return `${String.fromCharCode(CODE_OF_A + index)}) ${text}`;

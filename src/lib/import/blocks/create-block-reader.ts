@@ -1,4 +1,5 @@
 import type { BlockReader, ReaderContext } from './block';
+import { readAlternatingLines } from './read-alternating-lines';
 import { readAnswerKey } from './read-answer-key';
 import { readChoiceQuestion } from './read-choice-question';
 import { readCloze } from './read-cloze';
@@ -30,6 +31,7 @@ function listReaders(
     readsReferences && readReferencedVerse,
     readsNotes && readQuestion,
     readsReferences && readCitedVerse,
+    readsNotes && readAlternatingLines,
   ].filter((reader) => reader !== false);
 }
 

@@ -1,39 +1,69 @@
 import { groupItems } from '@/lib/collection/group-items';
 
 import { findBlockEnd, getSourceRange, joinLines, type ReaderContext } from './block';
-import { formatKeyedAnswer } from './choice-key';
+import { formatKeyedAnswer, removeTestBankFields } from './choice-key';
 import { getTextWithMarker, getTextWithoutLabel, type Line } from '../lines/line';
 import { isInstruction } from '../lines/text-patterns';
 import type { Block, OutlineNode } from '../outline/outline-node';
 import type { LineRange } from '../types';
 
-/** "Answers", "## Answer key", "**Solutions:**", "Answers and explanations" */
+/** "Answers", "## Answer key", "**Solutions:**", or the start of "Answers: 1. B 2. A". */
 const ANSWER_KEY_HEADING =
-  /^[^\p{L}\d]{0,12}(?:(?:correct |quiz )?answers(?: (?:and|&|with) \w+)?|answer (?:key|sheet)s?(?: (?:and|&|with) \w+)?|solutions)[\s:*=-]{0,12}$/iu;
+  /^[^\p{L}\d]{0,12}(?:(?:correct |quiz )?answers(?: (?:and|&|with) \w+)?|answer (?:key|sheet|section)s?(?: (?:and|&|with) \w+)?|solutions|key)[\s:*=-]{0,12}(?:$|(?=1[.)-] ?[a-h][,;]? +2[.)-]))/iu;
 /** Every `ANSWER_KEY_HEADING` has one of these. A rare first letter makes the search fast. */
-const HEADING_FRAGMENTS = ['wers', 'wer K', 'wer k', 'wer S', 'wer s', 'WER', 'utions', 'UTIONS'];
+const HEADING_FRAGMENTS = [
+  'wers',
+  'wer K',
+  'wer k',
+  'wer S',
+  'wer s',
+  'WER',
+  'Key',
+  'KEY',
+  'utions',
+  'UTIONS',
+];
 /** "1. B", "2-c" or "| 3 | D |" among others on a line, capturing the number and the letter. */
 const COMPACT_KEY = /(\d{1,4})[\s.):|*–-]{1,8}([A-H])(?![\w'’])\)?/gi;
 /** What is left of a line of `COMPACT_KEY`s: ", " or " | ". */
 const KEY_DELIMITERS = /^[\s,;.|*]*$/;
+/** "Key", which is also an answer or the legend of a map. */
+const BARE_KEY_HEADING = /^\W*key\W*$/i;
+/** "1. B" */
+const FIRST_LETTER_KEY = /^\W*1[.)-] ?[a-h](?:[,;]? +2|\W*$)/i;
+/** "True", "F", "False. Viruses have no cells." */
+const TRUTH_VALUE = /^(?:true|false)\b|^[TF]$/i;
 
 type Key = { number: number; text: string; explanation: string; lineRange: LineRange };
 
 /** Returns the index of the last heading of an answer section in `sourceLines`, or -1. */
 export function findAnswerKeyIndex(text: string, sourceLines: string[]): number {
   if (!HEADING_FRAGMENTS.some((fragment) => text.includes(fragment))) return -1;
-  return sourceLines.findLastIndex((source) => ANSWER_KEY_HEADING.test(source));
+  return sourceLines.findLastIndex((source, index) => {
+    if (!ANSWER_KEY_HEADING.test(source)) return false;
+    const nextLines = sourceLines.slice(index + 1, index + 3);
+    return !BARE_KEY_HEADING.test(source) || nextLines.some((next) => FIRST_LETTER_KEY.test(next));
+  });
 }
 
 export function isAnswerKeyHeading({ answerKeyIndex }: ReaderContext, line: Line): boolean {
   return line.startIndex <= answerKeyIndex && ANSWER_KEY_HEADING.test(line.text);
 }
 
-function isUnansweredQuestion({ line, card, children }: OutlineNode): boolean {
-  if (line.number === null) return false;
-  return card
-    ? card.back === ''
-    : children.length === 0 && (line.isQuestion || isInstruction(line.text));
+function isUnanswered({ line, card, children }: OutlineNode): boolean {
+  return line.number !== null && (card ? card.back === '' : children.length === 0);
+}
+
+function isQuestion({ line, card }: OutlineNode): boolean {
+  return card !== null || line.isQuestion || isInstruction(line.text);
+}
+
+/** Lists the questions of `nodes`, and the statements that an exam numbers along with them. */
+function listQuestions(nodes: OutlineNode[], firstKey: Line): OutlineNode[] {
+  const candidates = nodes.filter(isUnanswered);
+  const questionNumbers = new Set(candidates.filter(isQuestion).map(({ line }) => line.number));
+  if (questionNumbers.size === 0 && !TRUTH_VALUE.test(firstKey.text)) return [];
+  return candidates.filter((node) => isQuestion(node) || !questionNumbers.has(node.line.number));
 }
 
 function readCompactKeys(line: Line): Key[] {
@@ -74,20 +104,27 @@ function readKeys(
   return { keys, endIndex };
 }
 
-function applyKey(node: OutlineNode, { text, explanation }: Key): void {
+function applyKey(node: OutlineNode, key: Key): void {
+  const text = removeTestBankFields(key.text);
   const { line, block } = node;
   const answer = block?.options ? formatKeyedAnswer(block.options, text) : text;
   const lineRange = { startIndex: line.startIndex, endIndex: line.endIndex };
   node.card ??= { front: getTextWithoutLabel(line), back: '', lineRange };
-  node.card.back = `${answer}\n${explanation}`.trim();
+  node.card.back = `${answer}\n${removeTestBankFields(key.explanation)}`.trim();
 }
 
 /** Reads an answer section, and gives each answer to the unanswered question with its number. */
 export function readAnswerKey(context: ReaderContext, line: Line, index: number): Block | null {
   if (!isAnswerKeyHeading(context, line)) return null;
-  const questions = context.nodes.slice(context.keyedNodeCount).filter(isUnansweredQuestion);
+  const questions = listQuestions(
+    context.nodes.slice(context.keyedNodeCount),
+    context.getLine(context.skipBlank(index + 1)),
+  );
   context.keyedNodeCount = context.nodes.length;
-  const { keys, endIndex } = readKeys(context, index + 1, questions.length);
+  if (questions.length === 0) return null;
+  const inlineKeys = readCompactKeys({ ...line, text: line.text.replace(ANSWER_KEY_HEADING, '') });
+  const { keys, endIndex } = readKeys(context, index + 1, questions.length - inlineKeys.length);
+  keys.unshift(...inlineKeys);
   if (keys.length === 0) return null;
 
   const questionsByNumber = groupItems(questions, (node) => node.line.number);

@@ -12,6 +12,7 @@ test.each([
   ['Ans. (b)', 'B) Owl'],
   ['The correct answer is B.', 'B) Owl'],
   ['Answer: owl', 'B) Owl'],
+  ['ANS: B PTS: 1\nDIF: Easy REF: p. 4', 'B) Owl'],
   ['Correct Answer: BC', 'B) Owl\nC) Nightjar'],
   ['Answer: b and c', 'B) Owl\nC) Nightjar'],
   ['Answer: B - it sees well', 'B) Owl\nit sees well'],
@@ -35,6 +36,8 @@ test.each(['B. Owl ✓', '*B. Owl', '**B. Owl**', 'B. Owl (correct)'])(
 test.each([
   ['on one line', 'Which bird hunts at night?\n(a) Lark (b) Owl (c) Nightjar'],
   ["on the question's line", '1. Which bird hunts at night? A) Lark B) Owl C) Nightjar'],
+  ['without spaces', '1.Which bird hunts at night?\nA.Lark\nB.Owl\nC.Nightjar'],
+  ['after a blank for the answer', '____ 1. Which bird hunts at night?\na)Lark\nb)Owl\nc)Nightjar'],
   ['with colons', 'Which bird hunts at night?\nA: Lark\nB: Owl\nC: Nightjar'],
   [
     'between blank lines',
@@ -51,10 +54,28 @@ describe('answer section', () => {
 
   test.each([
     'Answers\n1. B\n2. A',
+    'Answers: 1. B 2. A',
+    'Key\n1. B\n2. A',
+    'Answer Section\n1. ANS: B PTS: 1\n2. ANS: A PTS: 1',
     '## Answer key\n\n1-b, 2-a',
     'ANSWER KEY\n| No. | Key |\n|-|-|\n| 1 | B |\n| 2 | A |',
   ])('gives each question its key: %j', (section) => {
     expect(listBacks(QUIZ + section)).toEqual(['B) Owl', 'A) Wren']);
+  });
+
+  test('answers statements among the questions', () => {
+    expect(listBacks(`${QUIZ}3. Emus fly.\n\nAnswers\n1. B\n2. A\n3. False`)).toEqual([
+      'B) Owl',
+      'A) Wren',
+      'False',
+    ]);
+  });
+
+  test('answers an exam of only statements', () => {
+    expect(listBacks('1. Owls fly.\n2. Emus fly.\n\nAnswers\n1. True\n2. False')).toEqual([
+      'True',
+      'False',
+    ]);
   });
 
   test('gives no key to a number that two sections share', () => {
@@ -83,4 +104,22 @@ test('reads a statement in a heading as a stem', () => {
 
 test('keeps the boxes of a to-do list', () => {
   expect(listBacks('## Tasks\n- [x] Read\n- [ ] Revise')).toEqual(['[x] Read\n[ ] Revise']);
+});
+
+test.each([' ', '\t'])('reads options in two columns that %j separates', (gap) => {
+  const options = 'a.|Lark|c.|Owl\nb.|Wren|d.|Rook'.replaceAll('|', gap);
+
+  expect(parseNotes(`1. Which hoots?\n${options}\nANS: C`, 'auto').cards).toMatchObject([
+    { front: 'Which hoots?\nA) Lark\nB) Wren\nC) Owl\nD) Rook', back: 'C) Owl' },
+  ]);
+});
+
+test('reads numbered options', () => {
+  expect(parseNotes('1. Which hoots?\n(1) Lark\n(2) Owl\nAns: (2)', 'auto').cards).toMatchObject([
+    { front: 'Which hoots?\n(1) Lark\n(2) Owl', back: '(2) Owl' },
+  ]);
+});
+
+test('reads "Key" as an answer where no keys follow it', () => {
+  expect(listBacks('1. What opens a lock?\nKey\n2. What hoots?\nOwl')).toEqual(['Key', 'Owl']);
 });

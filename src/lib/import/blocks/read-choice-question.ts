@@ -6,7 +6,7 @@ import {
   MAX_BLOCK_LINE_COUNT,
   type ReaderContext,
 } from './block';
-import { formatKeyedAnswer, formatOptions } from './choice-key';
+import { formatKeyedAnswer, formatOptions, removeTestBankFields } from './choice-key';
 import { formatAnswerLines, hasExplanationLabel } from './read-answer';
 import { isAnswerKeyHeading } from './read-answer-key';
 import { getOptionIndex, readOptions } from './read-options';
@@ -152,12 +152,14 @@ function formatBack(options: string[], tickedIndexes: number[], lines: Line[]): 
   const key =
     keyLine &&
     (keyLine.kind === 'lettered' ? getTextWithMarker(keyLine) : getTextWithoutLabel(keyLine));
-  const answer = key ? formatKeyedAnswer(options, key) : formatOptions(options, tickedIndexes);
+  const answer = key
+    ? formatKeyedAnswer(options, removeTestBankFields(key))
+    : formatOptions(options, tickedIndexes);
   const explanationLines = textLines.filter((line) => line !== keyLine);
   // The label of a link that was left out.
   if (explanationLines.at(-1)?.text.endsWith(':')) explanationLines.pop();
   if (explanationLines.length === 0) return answer;
-  return `${answer}\n${formatAnswerLines(explanationLines)}`.trim();
+  return `${answer}\n${removeTestBankFields(formatAnswerLines(explanationLines))}`.trim();
 }
 
 /** Reads a question with lettered or checkbox options, its key and its explanation. */

@@ -8,6 +8,8 @@ const MAX_OPTION_COUNT = 8;
 /** "✓ Whale", "Whale ✅", "Whale (correct)", "Whale *" */
 const TICK =
   /^[✓✔✅]\uFE0F? *|(?:[✓✔✅]\uFE0F?|[([]correct(?: answer)?[)\]]| [-–—] correct|(?<=[a-z]{3}) \*)$/i;
+/** The " c. " of "Iron c. Neon", capturing the letter. */
+const SECOND_COLUMN_MARKER = / \(?([c-f])[.)] /i;
 const MAX_TICK_LENGTH = 20;
 const TICKED_CHECKBOXES = ['[x]', '[X]', '☑', '☒'];
 
@@ -39,6 +41,21 @@ function listMarkedIndexes(isMarked: boolean[]): number[] {
   // A mark that every option has distinguishes none.
   if (!isMarked.includes(true) || !isMarked.includes(false)) return [];
   return isMarked.flatMap((value, index) => (value ? [index] : []));
+}
+
+/** Splits the rows "a. Iron  c. Neon" and "b. Tin  d. Zinc" of options that are set in two columns. */
+function splitColumns(texts: string[]): string[] {
+  if (!SECOND_COLUMN_MARKER.test(texts[0] ?? '')) return texts;
+  const rows = texts.map((text) => text.split(SECOND_COLUMN_MARKER));
+  const fullRows = rows.filter((row) => row.length === 3);
+  const isSequence = fullRows.every(
+    ([, letter = ''], index) => getLetterIndex(letter) === texts.length + index,
+  );
+  if (fullRows.length < 2 || !isSequence || rows.some((row) => row.length > 3)) return texts;
+  return [
+    ...rows.map(([left = '']) => left.trim()),
+    ...fullRows.map(([, , right = '']) => right.trim()),
+  ];
 }
 
 /** Reads the lettered or checkbox options that start at `startIndex`. */
@@ -79,7 +96,7 @@ export function readOptions({ getLine, skipBlank }: LineStream, startIndex: numb
     return { options: texts.map((text) => text.replace(TICK, '').trim()), tickedIndexes, endIndex };
   }
   return {
-    options: texts,
+    options: splitColumns(texts),
     tickedIndexes: listMarkedIndexes(optionLines.map(isFullyEmphasized)),
     endIndex,
   };

@@ -1,5 +1,6 @@
 import { attachMedia, findBlockEnd, getSourceRange, listLines, type ReaderContext } from './block';
 import { findAnswerEnd, findWrappedQuestionEnd, formatAnswerLines } from './read-answer';
+import { splitNumberedOptions } from './split-numbered-options';
 import { hasAnswerWordLabel } from '../lines/classify-question';
 import {
   getTextWithMarker,
@@ -158,6 +159,11 @@ export function readQuestion(context: ReaderContext, line: Line, index: number):
     back: inlineCard ? `${inlineCard.back}\n${answer}`.trim() : answer,
     lineRange: getSourceRange(context, index, endIndex),
   };
+  const choice = answerLines[0]?.number === 1 && !inlineCard && splitNumberedOptions(answerLines);
+  if (choice) {
+    card.front += `\n${choice.options}`;
+    card.back = choice.back;
+  }
   attachMedia(card, 'frontMedia', frontLines);
   attachMedia(card, 'backMedia', answerLines);
   const hasCode = answerLines.some(({ kind }) => kind === 'code');

@@ -1,7 +1,10 @@
 import { attachMedia, type MarkdownTable, type ReaderContext } from './block';
+import { readContrastTable } from './read-contrast-table';
 import { convertCellMarkup } from '../lines/classify-line';
 import type { Line } from '../lines/line';
 import { isAlignmentRow } from '../lines/line-stream';
+import { splitCells } from '../lines/split-cells';
+import { isDigit } from '../lines/text-patterns';
 import type { Block } from '../outline/outline-node';
 import { describeTable, isHeaderRow, listBackIndexes } from '../table/columns';
 import { hasText } from '../table/read-row';
@@ -11,22 +14,14 @@ const SAMPLE_ROW_COUNT = 30;
 /** With this many back columns, a value means little without its column's name. */
 const MIN_LABELLED_COLUMN_COUNT = 3;
 
-/** A pipe between cells, as opposed to "\|" or the one in "[[Note|alias]]". */
-const CELL_DELIMITER = /\|(?<!\\\|)(?![^[\]|]*\]\])/;
 /** The first header cell of a table that compares its other columns: "Feature", or nothing. */
 const COMPARISON_CORNER =
   /^(?:(?:feature|aspect|characteristic|parameter|factor|attribute)s?|criteri(?:a|on)|property|basis)?$/i;
 
+/** The "3" under "Stage", which names its row only together with that header. */
+const BARE_NUMBER = /^\d{1,3}$/;
 /** A row of a table of contents: "| 12 | [What is a VM?](#what-is-a-vm) |". */
 const CONTENTS_ROW = /^[|\s\d.]*\[[^|]*\]\(#[^|()]*\)[|\s]*$/;
-
-function splitCells({ text }: Line): string[] {
-  const hasInnerPipe = text.includes('\\|') || text.includes(']]');
-  const cells = text.split(hasInnerPipe ? CELL_DELIMITER : '|');
-  if (cells[0] === '') cells.shift();
-  if (cells[cells.length - 1] === '') cells.pop();
-  return cells;
-}
 
 function describeMarkdownTable(context: ReaderContext, startIndex: number): MarkdownTable {
   const rows: string[][] = [];
@@ -46,7 +41,11 @@ function describeMarkdownTable(context: ReaderContext, startIndex: number): Mark
   const { frontIndex, backIndexes } = layout.columns;
   const isComparison = backIndexes.length > 1 && COMPARISON_CORNER.test(firstRow[frontIndex] ?? '');
   const isWide = backIndexes.length >= MIN_LABELLED_COLUMN_COUNT && !hasNamedSides;
-  return { layout, shouldLabelCells: layout.hasHeader && (isComparison || isWide) };
+  const isNumeric =
+    backIndexes.length > 1 &&
+    !hasNamedSides &&
+    backIndexes.every((index) => isDigit(filledRows[1]?.[index]?.charAt(0) ?? ''));
+  return { layout, shouldLabelCells: layout.hasHeader && (isComparison || isWide || isNumeric) };
 }
 
 function buildCard(
@@ -60,6 +59,9 @@ function buildCard(
   const front = convertCellMarkup(cells[frontIndex] ?? '');
   const lineRange = { startIndex: line.startIndex, endIndex: line.endIndex };
   const card: ParsedCard = { front: front.text, back: '', lineRange };
+  const frontLabel =
+    shouldLabelCells && BARE_NUMBER.test(front.text) && layout.columnLabels[frontIndex];
+  if (frontLabel && !BARE_NUMBER.test(frontLabel)) card.front = `${frontLabel} ${front.text}`;
   let { missingMediaCount } = front;
   if (front.media.length > 0) attachMedia(card, 'frontMedia', [front]);
   for (const index of listBackIndexes(layout, cells)) {
@@ -97,7 +99,10 @@ export function readTableRow(context: ReaderContext, line: Line, index: number):
   if (!table || context.getLine(index - 1).kind !== 'tableRow') {
     table = describeMarkdownTable(context, index);
     context.markdownTables.push(table);
-    if (table.layout.hasHeader) return readHeader(context, index);
+    if (table.layout.hasHeader) {
+      const header = readHeader(context, index);
+      return readContrastTable(context, table.layout.columnLabels, header.endIndex) ?? header;
+    }
   }
   const cells = splitCells(line);
   const isStructure =

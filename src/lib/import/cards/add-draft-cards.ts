@@ -1,16 +1,46 @@
-import type { Draft } from './build-drafts';
-import { hasFinalBack, splitBack } from './split-back';
+import type { Draft } from './card-draft';
+import { hasFinalBack, splitBack, type BackPart } from './split-back';
 import { attachMedia } from '../blocks/block';
+import type { Line } from '../lines/line';
+import { endsInColon } from '../lines/text-patterns';
 import type { ResultBuilder } from '../result-builder';
 import { getProgress, isStepEnd } from '../steps';
 import type { Steps } from '../types';
 
+/** With this many parts, a part's number no longer tells a student what it asks for. */
+const MIN_CUED_PART_COUNT = 3;
+const MAX_LEAD_IN_LENGTH = 100;
+
+/** The first three to six words of a long sentence, up to any formula, after any list marker. */
+const OPENING_WORDS = /^(?:[•-] )?((?:[^\s\\]+ ){3,6})(?=.{50})/;
+
+/** Returns the opening words of a part that is prose or one long point, or null. */
+function getCue({ back, lines }: BackPart): string | null {
+  const kind = lines[0]?.kind ?? 'text';
+  const isProse = kind === 'text' || (kind !== 'code' && lines.length === 1);
+  return isProse ? (OPENING_WORDS.exec(back)?.[1]?.trimEnd() ?? null) : null;
+}
+
+function isLeadIn({ kind, text, media }: Line): boolean {
+  return (
+    endsInColon(text) && text.length <= MAX_LEAD_IN_LENGTH && kind !== 'code' && media.length === 0
+  );
+}
+
+/** A final "as shown here:" introduces a missing picture or nothing, so it is reported as skipped. */
+function removeFinalLeadIns({ points }: Draft): void {
+  points.length = points.findLastIndex((line) => !isLeadIn(line)) + 1;
+}
+
 function addSplitCards(draft: Draft, result: ResultBuilder): void {
   const ownRange = draft.card.lineRange ?? draft.node.line;
   const parts = splitBack(draft);
-  parts.forEach(({ back, lines }, index) => {
+  parts.forEach((part, index) => {
+    const { back, lines } = part;
     const card = { ...draft.card, back };
     if (parts.length > 1) card.front += ` (${index + 1}/${parts.length})`;
+    const cue = index > 0 && parts.length >= MIN_CUED_PART_COUNT && getCue(part);
+    if (cue) card.front += `\n${cue} …`;
     if (index > 0) delete card.backMedia;
     card.lineRange = {
       startIndex: ((index > 0 && lines[0]) || ownRange).startIndex,
@@ -33,6 +63,7 @@ export function* addDraftCards(drafts: Draft[], result: ResultBuilder): Steps<vo
   for (const draft of drafts) {
     const { node, card } = draft;
     const previousCardCount = result.cards.length;
+    if (draft.role === 'parent') removeFinalLeadIns(draft);
     if (!hasFinalBack(draft)) addSplitCards(draft, result);
     else if (isCard(draft)) result.addCard(card, [card.lineRange ?? node.line]);
     else if (node.line.headingLevel !== null) result.markUsed(node.line);

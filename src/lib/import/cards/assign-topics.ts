@@ -1,5 +1,7 @@
-import type { Draft } from './build-drafts';
+import type { Draft } from './card-draft';
+import { isGenericHeading } from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
+import { isSameName } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
 import { getProgress, isStepEnd } from '../steps';
 import type { Steps } from '../types';
@@ -9,12 +11,10 @@ const MAX_TOPIC_DEPTH = 4;
 
 /** "Card 1", "Slide 12": a heading that only counts. */
 const COUNTER_HEADING = /^(?:(?:flash)?card|question|slide|page) #?\d+$/i;
-/** "Causes", "Key points": a heading that means nothing without the one above it. */
-const GENERIC_HEADING =
-  /^(?:(?:key|main|common|other|general|important|basic|clinical|diagnostic|nursing|medical|risk|side|adverse|vital) )?(?:overview|intro(?:duction)?|summary|definitions?|examples?|notes?|types?|causes?|signs(?: (?:and|&) symptoms)?|symptoms|diagnos\w+|treatments?|management|(?:dis)?advantages|pros|cons|benefits|features|characteristics|properties|functions?|uses?|steps|process|effects|factors|points|terms|concepts|manifestations|complications|interventions|considerations|assessment|etiology|prevention|structure|techniques|methods?|challenges|examinations?|findings|components|elements|applications|limitations|rules|formulas?|results?|facts|details|basics|background|purpose|solution|proof|ideas)$/i;
 
-/** "They include", "There are two kinds" */
-const PRONOUN_START = /^(?:it|they|this|these|there|we) /i;
+/** "They include", "Consists of": a clause whose subject stands above it. */
+const DEPENDENT_START =
+  /^(?:it|they|this|these|there|we|is|are|has|have|can|includes?|consists? of|co(?:mprised|mposed) of|used (?:for|to|in))\b/i;
 
 /** A node that can be a topic. */
 type Ancestor = {
@@ -41,7 +41,7 @@ function createAncestor(
     parent,
     needsParent:
       parent !== null &&
-      (parent.isOnlyTopic || GENERIC_HEADING.test(name) || PRONOUN_START.test(name)),
+      (parent.isOnlyTopic || isGenericHeading(name) || DEPENDENT_START.test(name)),
     isOnlyTopic:
       node.line.headingLevel === null &&
       card.back === '' &&
@@ -83,10 +83,6 @@ function distinguishTopics(entries: Entry[]): void {
   let depth = 1;
   while (countTopics(depth) < maxTopicCount) depth++;
   if (depth > 1) entries.forEach((entry) => setTopic(entry, depth));
-}
-
-function isSameName(first: string, second: string): boolean {
-  return first.length === second.length && first.toLowerCase() === second.toLowerCase();
 }
 
 function isDescendant(node: OutlineNode | undefined, ancestor: OutlineNode): boolean {

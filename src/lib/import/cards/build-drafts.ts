@@ -1,50 +1,16 @@
-import {
-  getNodeRole,
-  isNumberedOutline,
-  isPlainPoint,
-  type NodeRole,
-  type Siblings,
-} from './node-role';
+import { buildClozeCard } from './build-cloze-card';
+import type { Draft, OutlineDraft } from './card-draft';
+import { getIncidentalItemRole, getListStyle, hasIncidentalLists } from './incidental-lists';
+import { getNodeRole, isExampleDataRow, type NodeRole } from './node-role';
+import { createScope, type Scope } from './scope';
 import { attachMedia } from '../blocks/block';
-import { getTextWithoutLabel, isFullyEmphasized, type Line } from '../lines/line';
-import { countWords, endsSentence, removeFinalColon } from '../lines/text-patterns';
+import { getTextWithoutLabel, isListLine, type Line } from '../lines/line';
+import { removeFinalColon } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
 import { getProgress, isStepEnd } from '../steps';
-import type { NoteFormat, ParsedCard, ParseOptions, Steps } from '../types';
+import type { NoteFormat, ParsedCard, ParseOptions, ParseResult, Steps } from '../types';
 
-const MIN_CLOZE_WORD_COUNT = 4;
-
-/** A card before its `points` join its back, and before a long back is split. */
-export type Draft = {
-  node: OutlineNode;
-  role: NodeRole | 'block';
-  card: ParsedCard;
-  points: Line[];
-  /** The lines that `card.topic` shows. */
-  topicLines?: Line[];
-};
-
-/** The context that the children of one node share. */
-type Scope = Siblings & { draft: Draft | null };
-
-/** Turns the emphasized phrases of a loose sentence into deletions, or returns null. */
-function buildClozeCard(line: Line): ParsedCard | null {
-  const { text, emphasisRanges, pair } = line;
-  if (emphasisRanges.length === 0 || isFullyEmphasized(line) || line.isQuestion) return null;
-  if (
-    pair
-      ? !pair.isAmbiguous || !endsSentence(text)
-      : countWords(text) < MIN_CLOZE_WORD_COUNT && !endsSentence(text)
-  )
-    return null;
-  let front = '';
-  let offset = 0;
-  emphasisRanges.forEach(({ start, end }, index) => {
-    front += `${text.slice(offset, start)}{{c${index + 1}::${text.slice(start, end)}}}`;
-    offset = end;
-  });
-  return { front: front + text.slice(offset), back: '' };
-}
+type ListFlags = Pick<ParseResult, 'canSplitListItems' | 'canJoinListItems' | 'areListItemsJoined'>;
 
 function buildCard(line: Line, role: NodeRole): ParsedCard {
   const lineRange = { startIndex: line.startIndex, endIndex: line.endIndex };
@@ -61,7 +27,7 @@ function buildCard(line: Line, role: NodeRole): ParsedCard {
   return { front: removeFinalColon(text), back: '', lineRange };
 }
 
-function createDraft(node: OutlineNode, role: NodeRole): Draft {
+function createDraft(node: OutlineNode, role: NodeRole): OutlineDraft {
   const { line } = node;
   const card = buildCard(line, role);
   if (line.media.length > 0)
@@ -74,27 +40,40 @@ export function* buildDrafts(
   nodes: OutlineNode[],
   format: NoteFormat,
   { shouldSplitListItems, shouldJoinListItems }: ParseOptions,
-): Steps<{ drafts: Draft[]; canSplitListItems: boolean; canJoinListItems: boolean }> {
+): Steps<ListFlags & { drafts: Draft[] }> {
   const readsNotes = format === 'auto' || format === 'qa';
   const rootNodes = nodes.filter(({ parent }) => parent === null);
-  const rootScope: Scope = {
-    draft: null,
-    parentRole: null,
-    hasPoint: false,
-    isNumberedOutline: isNumberedOutline(rootNodes, null),
-  };
+  const rootScope = createScope(null, rootNodes);
+  const areListsIncidental = format === 'auto' && hasIncidentalLists(nodes);
+  const areListItemsJoined = shouldJoinListItems ?? areListsIncidental;
+  const areListsInOutline = areListsIncidental && areListItemsJoined;
   const scopes = new Map<OutlineNode, Scope>();
   const drafts: Draft[] = [];
   let canSplitListItems = false;
   let canJoinListItems = false;
 
-  function applyListOptions({ line }: OutlineNode, scope: Scope): NodeRole {
-    const canSplit = line.pair?.isAmbiguous === false;
+  function applyListOptions(node: OutlineNode, scope: Scope): NodeRole {
+    const canJoin = readsNotes && scope.draft !== null;
+    const outlineRole = canJoin && areListsInOutline ? getIncidentalItemRole(node, scope) : 'point';
+    const canSplit = outlineRole === 'point' && node.line.pair?.isAmbiguous === false;
     canSplitListItems ||= canSplit;
     if (canSplit && shouldSplitListItems) return 'pair';
-    const canJoin = readsNotes && scope.draft !== null;
     canJoinListItems ||= canJoin;
-    return canJoin && shouldJoinListItems ? 'point' : 'item';
+    return canJoin && areListItemsJoined ? outlineRole : 'item';
+  }
+
+  /** An answer and a numbered list are incomplete without the children that are cards too. */
+  function repeatInParent({ node, card }: Draft, scope: Scope): void {
+    const { line } = node;
+    if (scope.parentRole === 'question' && node.children.length > 0) {
+      scope.draft?.points.push({ ...line, media: [] });
+    } else if (
+      areListsInOutline &&
+      line.kind === 'numbered' &&
+      getListStyle(node, scope) !== 'terms'
+    ) {
+      scope.draft?.points.push({ ...line, text: card.front, media: [] });
+    }
   }
 
   function addLooseNode(node: OutlineNode): boolean {
@@ -115,6 +94,10 @@ export function* buildDrafts(
 
   function addOutlineNode(node: OutlineNode): void {
     const scope = (node.parent && scopes.get(node.parent)) ?? rootScope;
+    if (scope.isNavigation && isListLine(node.line)) {
+      scopes.set(node, scope);
+      return;
+    }
     const defaultRole = getNodeRole(node, scope, format);
     const role = defaultRole === 'item' ? applyListOptions(node, scope) : defaultRole;
     const isLoose =
@@ -127,27 +110,21 @@ export function* buildDrafts(
     if (role === 'point') {
       if (readsNotes || scope.parentRole === 'item') scope.draft?.points.push(node.line);
       if (node.children.length > 0)
-        scopes.set(node, { ...scope, isNumberedOutline: true, hasPoint: true });
+        scopes.set(node, { ...scope, isNumberedOutline: true, hasPoint: true, listStyle: null });
       return;
     }
     const draft = createDraft(node, role);
     drafts.push(draft);
-    if (node.children.length === 0) return;
-    scopes.set(node, {
-      draft,
-      parentRole: role,
-      hasPoint: node.children.some(isPlainPoint),
-      isNumberedOutline: isNumberedOutline(node.children, node),
-    });
-    // A question's answer is incomplete without the children that are cards of their own.
-    if (scope.parentRole === 'question') scope.draft?.points.push({ ...node.line, media: [] });
+    if (node.children.length > 0) scopes.set(node, createScope(draft, node.children));
+    repeatInParent(draft, scope);
   }
 
   let nodeCount = 0;
   for (const node of nodes) {
-    if (node.card) drafts.push({ node, role: 'block', card: node.card, points: [] });
-    else addOutlineNode(node);
+    if (!node.card) addOutlineNode(node);
+    else if (!isExampleDataRow(node))
+      drafts.push({ node, role: 'block', card: node.card, points: [] });
     if (isStepEnd(++nodeCount)) yield getProgress('drafts', nodeCount / nodes.length);
   }
-  return { drafts, canSplitListItems, canJoinListItems };
+  return { drafts, canSplitListItems, canJoinListItems, areListItemsJoined };
 }

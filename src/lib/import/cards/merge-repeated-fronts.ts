@@ -1,4 +1,4 @@
-import type { Draft } from './build-drafts';
+import type { Draft } from './card-draft';
 import type { Line } from '../lines/line';
 import type { OutlineNode } from '../outline/outline-node';
 

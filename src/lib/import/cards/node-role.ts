@@ -1,7 +1,10 @@
+import { isWorkedExampleHeading } from '../lines/heading-patterns';
 import { isListLine, type Line } from '../lines/line';
 import { isAsideLabel } from '../lines/split-pair';
 import {
   endsInColon,
+  isSameName,
+  isTitleText,
   removeFinalColon,
   startsWithInterrogative,
   startsWithSectionLabel,
@@ -9,6 +12,11 @@ import {
 import { MAX_PARENT_LENGTH } from '../outline/find-parent';
 import type { OutlineNode } from '../outline/outline-node';
 import type { NoteFormat } from '../types';
+
+/** "| mean | 152.4 | 17-4=13 |", capturing the first cell. */
+const NUMERIC_ROW = /^\|?([^|]{0,40})\|[\d\s|.,%=+*/-]+$/;
+/** "P1" or "J2", as exercises name processes and jobs. */
+const PLACEHOLDER_NAME = /^\s*[PJX]\d\s*$/;
 
 /**
  * - `parent`: its text is a front, and its plain children are the back.
@@ -26,6 +34,8 @@ export type Siblings = {
   isNumberedOutline: boolean;
   /** Whether any is a plain point. A question among points is rhetorical, so it is one too. */
   hasPoint: boolean;
+  /** Whether they are the steps of one example, which mean nothing apart. */
+  isWorkedExample: boolean;
 };
 
 export function isPlainPoint({ line, card, children }: OutlineNode): boolean {
@@ -95,14 +105,44 @@ function getBranchRole({ line }: OutlineNode, { parentRole }: Siblings): NodeRol
   return isUnmarkedQuestion ? 'question' : 'parent';
 }
 
+/** "Mass is the…" under the heading "Mass" would give a second card with that front. */
+function definesParent({ line, parent }: OutlineNode): boolean {
+  return (
+    line.pair?.separator === 'verb' &&
+    parent !== null &&
+    isSameName(line.pair.front, parent.line.text)
+  );
+}
+
+function isSection({ line, children }: OutlineNode): boolean {
+  return (
+    line.headingLevel !== null || (children.length > 0 && !line.pair && isTitleText(line.text))
+  );
+}
+
+/** Returns whether `node` is a table row that holds only the numbers of an exercise. */
+export function isExampleDataRow({ line, parent }: OutlineNode): boolean {
+  if (line.kind !== 'tableRow' || !parent) return false;
+  const firstCell = NUMERIC_ROW.exec(line.text)?.[1];
+  return (
+    firstCell !== undefined &&
+    (PLACEHOLDER_NAME.test(firstCell) || isWorkedExampleHeading(parent.line.text))
+  );
+}
+
+/** Returns the role of a node that is not an item of a list to memorize. */
+export function getOutlineRole(node: OutlineNode, siblings: Siblings): NodeRole {
+  const { line, children } = node;
+  if ((siblings.isWorkedExample && !isSection(node) && !line.isQuestion) || definesParent(node))
+    return 'point';
+  return children.length === 0 ? getLeafRole(line, siblings) : getBranchRole(node, siblings);
+}
+
 export function getNodeRole(node: OutlineNode, siblings: Siblings, format: NoteFormat): NodeRole {
   if (siblings.parentRole === 'item') return 'point';
   if (format === 'list' || format === 'verse') {
     if (format === 'list' && node.line.number !== null && node.line.marker !== '') return 'item';
     return node.children.length > 0 || node.line.kind === 'heading' ? 'parent' : 'point';
   }
-  if (isListItem(node, siblings, format)) return 'item';
-  return node.children.length === 0
-    ? getLeafRole(node.line, siblings)
-    : getBranchRole(node, siblings);
+  return isListItem(node, siblings, format) ? 'item' : getOutlineRole(node, siblings);
 }

@@ -1,4 +1,4 @@
-import type { Draft } from './build-drafts';
+import type { Draft } from './card-draft';
 import {
   getTextWithMarker,
   getTextWithoutLabel,
@@ -18,7 +18,7 @@ const MAX_WRITTEN_BACK_LENGTH = 650;
 /** A point or a run of sentences. `line` is null for the back that the card's own line gave. */
 type Segment = { text: string; separator: string; isPoint: boolean; line: Line | null };
 
-type BackPart = { back: string; lines: Line[] };
+export type BackPart = { back: string; lines: Line[] };
 
 function convertPointToSegment(line: Line, draft: Draft, hasSeveralPoints: boolean): Segment {
   const isIndentedText =
@@ -36,7 +36,8 @@ function convertPointToSegment(line: Line, draft: Draft, hasSeveralPoints: boole
     line.kind === 'checkbox' ||
     (hasSeveralPoints && (line.kind === 'numbered' || line.kind === 'lettered'))
   ) {
-    text = getTextWithMarker(line);
+    // Items that are all typed as "1." have been counted up.
+    text = line.marker === '1.' ? `${line.number}. ${line.text}` : getTextWithMarker(line);
   } else if (isPoint && hasSeveralPoints && text !== '') {
     text = `• ${text}`;
   }

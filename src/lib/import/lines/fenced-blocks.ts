@@ -13,6 +13,8 @@ const NOTES_LANGUAGE = /^(?:markdown|md|ad-\w+)$/i;
 /** The source of a diagram or a query: "mermaid". */
 const DIAGRAM_LANGUAGE =
   /^(?:mermaid|dataview(?:js)?|plantuml|tikz|desmos-graph|compressed-json|toc|table-of-contents)$/i;
+/** The top of a box that is drawn with characters, which a card cannot align: "┌───┐". */
+const BOX_DRAWING = /[┌╔][─═]{3}|\+-{3,200}\+/;
 /** `<iframe width="560"`, whose attributes go on in the next line. */
 const UNFINISHED_TAG = /^<(?:iframe|img|video|div)\b[^<>]*$/i;
 /** `<svg width="5">`, an element whose content is no text, capturing its name. */
@@ -84,6 +86,7 @@ function readCodeBlock(sourceLines: string[], startIndex: number): FencedBlock |
     .join('\n')
     .replace(fence, '')
     .trimEnd();
+  if (BOX_DRAWING.test(code)) return { endIndex, line: null, isStructure: false };
   const line = { ...createLine('code', code, startIndex), endIndex, indent: measureIndent(prefix) };
   return { endIndex, line: code ? line : null, isStructure: code === '' };
 }

@@ -11,7 +11,7 @@ const INLINE_TEX = /\\\((?:[^\\]|\\[^()])+\\\)/;
 /** "\[x = 1\]", but not the escaped brackets of "\[sic\]". */
 const DISPLAY_TEX = /\\\[(?![A-Za-z\d ,.]*\\\])(?:[^\\]|\\[^[\]])+\\\]/;
 /** "\*", or the period of "1\." */
-const BACKSLASH_ESCAPE = /\\[-\\*_`[\]<>$|~&=#+!]|\\(?<=\d\\)[.)]/;
+const BACKSLASH_ESCAPE = /\\[-\\*_`[\]<>$|~&=#+!%]|\\(?<=\d\\)[.)]/;
 /** "<sup>2</sup>" */
 const SCRIPT_ELEMENT = /<su[bp]>[^<>]*<\/su[bp]>/;
 
@@ -26,13 +26,13 @@ export const LITERAL_SPAN = joinPatterns([
 ]);
 
 /** "<!-- todo -->", "%% todo %%" */
-const COMMENT = /<!--[^<>]*-->|%%[^%]+%%/;
+const COMMENT = /<!--[^<>]*-->|%%(?:[^%]|%(?!%)){1,2000}%%/;
 /** "[^1]", or the citation "[[source](https://example.org)]". */
 const FOOTNOTE_MARK = /\[\^[\w-]{1,20}\]|\[\[[^[\]]+\]\(https?:[^()]+\)\]/;
 /** " ^summary", " {#intro}" or " #flashcard" at the end of a line. */
 const BLOCK_IDENTIFIER = /(?:^| )(?:\^[\w-]{4,30}|\{#[\w-]{1,60}\}|#(?:flash)?card)$/;
 /** Markdown's line break after a sentence: "It ends.\". The path "C:\" stays. */
-const HARD_LINE_BREAK = /\\(?<=[a-z]{2}[.,!?] ?\\)$/;
+const HARD_LINE_BREAK = /\\(?<=[a-z]{2}(?:[.,!?)] ?| )\\)$/;
 /** "~~wrong~~" */
 const STRUCK_TEXT = /~~[^~]+~~ ?/;
 

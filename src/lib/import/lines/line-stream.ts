@@ -1,7 +1,9 @@
 import { classifyLine } from './classify-line';
+import { detectWrapWidth } from './detect-wrap-width';
 import { readFencedBlock, readFrontMatter, type FencedBlock } from './fenced-blocks';
 import { BLANK_LINE, createLine, END_LINE, type Line } from './line';
 import { getLinePrefix } from './markers';
+import { isMetadata } from './metadata-lines';
 import { splitInlineOptions } from './split-inline-options';
 import { isTitleText } from './text-patterns';
 import type { ResultBuilder } from '../result-builder';
@@ -18,9 +20,6 @@ const ALIGNMENT_ROW = /^[|:\-\s>]+$/;
 /** "<details>", "</div>" or "<br>" alone on a line. */
 const WRAPPER_LINE =
   /^(?:<\/?(?:aside|br|center|details|div|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$/i;
-/** "tags: #icu", "- related: [[Shock]]", "Created: 3 May 2021", "#biology #exam" */
-const METADATA_LINE =
-  /^(?:- )?(?:(?:tags?|links?|related|up|parent)::? *(?:#|\[\[|$)|(?:created|modified|last edited|updated)(?: time)?::? .{0,20}\d[-/:]\d\d)|^(?:#[a-z][\w/-]+(?: +|$))+$/i;
 /** The second option of "A) x B) y", or the last of "C) x D) y". */
 const INLINE_OPTION_HINT = /\S\s+\(?[bdBD][.)] /;
 
@@ -30,6 +29,8 @@ export type LineStream = {
   getLine: (index: number) => Line;
   /** Returns `index`, or the next index if that line is blank. */
   skipBlank: (index: number) => number;
+  /** The length of a full line if the text has hard line breaks, otherwise Infinity. */
+  wrapWidth: number;
 };
 
 export function isAlignmentRow(source: string): boolean {
@@ -38,10 +39,6 @@ export function isAlignmentRow(source: string): boolean {
 
 function mayBeBlockSyntax(source: string): boolean {
   return BLOCK_SYNTAX_START.test(source) || source.includes('|') || source.includes('$$');
-}
-
-function isMetadata(source: string): boolean {
-  return (source[0] === '#' || source.includes(':')) && METADATA_LINE.test(source);
 }
 
 function mayHaveInlineOptions({ kind, pair, mask }: Line): boolean {
@@ -138,7 +135,7 @@ export function createLineStream(sourceLines: string[], result: ResultBuilder): 
       return addLine(createLine('rule', '', index));
     }
     if (mayBeBlockSyntax(source) && addBlockSyntax(source, index)) return;
-    if (isMetadata(source) && !isWholeAnswer(index)) return markStructure(index);
+    if (isMetadata(source, index) && !isWholeAnswer(index)) return markStructure(index);
 
     const line = classifyLine(source, index, sourceLines);
     const parts = mayHaveInlineOptions(line) && splitInlineOptions(source);
@@ -160,5 +157,9 @@ export function createLineStream(sourceLines: string[], result: ResultBuilder): 
 
   const frontMatter = readFrontMatter(sourceLines);
   if (frontMatter) addFencedBlock(frontMatter, 0);
-  return { getLine, skipBlank: (index) => (getLine(index) === BLANK_LINE ? index + 1 : index) };
+  return {
+    getLine,
+    skipBlank: (index) => (getLine(index) === BLANK_LINE ? index + 1 : index),
+    wrapWidth: detectWrapWidth(sourceLines),
+  };
 }

@@ -59,7 +59,7 @@ export type Line = LineRange &
   };
 
 /** Markdown headings have the levels 1 to 6. */
-export const HEADING_LEVELS = { title: 0, sectionLabel: 7, plain: 8, bold: 9 };
+export const HEADING_LEVELS = { title: 0, sectionLabel: 7, plain: 8, bold: 9, generic: 10 };
 
 /** A smaller difference in indentation is a typing error. */
 export const MIN_NESTING_INDENT = 2;

@@ -11,15 +11,17 @@ const CALLOUT_MARK = /^\[![\w-]+\][+-]? *(?::\w+: *)?/;
 const HEADING_MARK = /^(#{1,6})[ \t]+/;
 /** "- ", "•", Word's "o" before a tab, or the hyphen of "-Makes ATP" but not of "-ing". */
 const BULLET =
-  /^(?:(?:[-*+.–—·]|\\-|-{2,6})[ \t]|[•◦▪‣●○■➢➤❖\uF000-\uF8FF]|[o§Ø](?:\t| {2})|-(?=[A-Z][a-z]|[a-z]+ [a-z]+ ))\s*/;
+  /^(?:(?:[-*+.–—·]|\\-|-{2,6})[ \t]|[•◦▪‣●○■➢➤❖⁃▸►◆❑\uF000-\uF8FF]|[o§Ø](?:\t| {2})|-(?=[A-Z][a-z]|[a-z]+ [a-z]+ ))\s*/;
 /** "[x] " */
 const CHECKBOX = /^(?:\[[ xX]\]|[☐☑☒])(?:\s+|$)/;
-/** "1. ", "(2) ", "3.Mix", "４、", but not "3.14". */
-const NUMBER_MARKER = /^\(?(\d{1,6})(?:[.)](?:\)?\s+|$|(?=\p{Lu}|\p{L}{2}|¿))|[．、）](?!\d)\s*)/u;
-/** "a) ", "(B) ", "iv. ", or "*C. " with the asterisk of a correct option. */
-const LETTER_MARKER = /^\*?\(?([a-pA-P]|[ivx]{1,5}|[IVX]{1,5})([.)])(?:\s+|$)/;
+/** "1. ", "(2) ", "3.Mix", "４、" or an exam's "___ 5. ", but not "3.14". */
+const NUMBER_MARKER =
+  /^(?:_{2,20} {0,4})?\(?(\d{1,6})(?:[.)](?:\)?\s+|$|(?=\p{Lu}|\p{L}{2}|¿))|[．、）](?!\d)\s*)/u;
+/** "a) ", "(B) ", "iv. ", "D.Neon", or "*C. " with the asterisk of a correct option. */
+const LETTER_MARKER =
+  /^\*?\(?([a-pA-P]|[ivx]{1,5}|[IVX]{1,5})([.)])(?:\s+|$|(?=[A-Z\d](?!\.))|(?<=^\w\))(?=\w))/;
 /** "B. " at the start of an input line, after any bullet or emphasis. */
-const SOURCE_LETTER_MARKER = /^[-*>#\s]{0,20}([A-Za-z]{1,4})\.[\s*]/;
+const SOURCE_LETTER_MARKER = /^[-*>#\s]{0,20}([A-Za-z]{1,4})\.(?:[\s*]|[A-Z\d](?!\.))/;
 
 /** Word's default bullets, which are the only sign of a line's level when it is pasted. */
 const BULLET_LEVELS = new Map(
@@ -116,7 +118,7 @@ export function readSequenceMarker(line: Line, sourceLines: string[]): void {
   }
   const match = LETTER_MARKER.exec(line.mask);
   if (!match?.[1]) return;
-  const mayBeInitial = match[0] === `${match[1].charAt(0)}. ` || match[0] === line.mask;
+  const mayBeInitial = `${match[1].charAt(0)}. `.startsWith(match[0]) || match[0] === line.mask;
   if (
     mayBeInitial &&
     match[2] === '.' &&

@@ -8,18 +8,24 @@ const MAX_SUBTITLE_LENGTH = 20;
 
 /** " - ", " = ", ": ", "::" or a tab. Also matches "(a: b)" and `"a - b"`, to pass over them. */
 const SEPARATOR_OR_ENCLOSURE =
-  /[ \t](?:--?|[–—=])[ \t]|:::?|:[ \t]|：|\t|\([^()]*\)|\[[^[\]]*\]|"[^"]*"|“[^“”]*”/g;
+  /[ \t](?:--?|[–—=])[ \t]|::(?<!\bstd::):?|:[ \t]|：|\t|\([^()]*\)|\[[^[\]]*\]|"[^"]*"|“[^“”]*”/g;
 /** The ": " of ": definition". */
 const LEADING_SEPARATOR = /^\s*(?:(?:--?|=|[-=]>)\s|[–—→：]|:{1,3})\s*/;
 /** The " -" of "**term -** definition". */
 const TRAILING_SEPARATOR = / [-–—=]$/;
 /** "Note", "e.g.", "For example": a front that says nothing about its back. */
 const ASIDE_LABEL =
-  /^(?:(?:for |an? )?(?:examples?|instance)|e\.?g\.?|i\.?e\.?|ex\.?|n\.?b\.?|(?:side ?)?note|tip|hint|important|remember|recall|warning|where|so|then|thus|therefore|hence|but|and|or|also)$/i;
+  /^(?:(?:for |an? |worked )?(?:examples?(?: \d+)?|instance)|e\.?g\.?|i\.?e\.?|ex\.?|n\.?b\.?|(?:side ?)?note|tip|hint|important|remember|recall|warning|where|so|then|thus|therefore|hence|but|and|or|also)$/i;
 /** "It rained. Then" */
 const SENTENCE_BOUNDARY = /[a-z]{3}[.!] [A-Z]/;
 /** The "is " of "is a gland", or "means ". */
 const DEFINING_VERB = /^ (?:(?:is|are) (?=an? |the )|means |refers? to )/;
+/** The " (EMF)" after a term. */
+const LEADING_REMARK = /^ \([^()]{1,60}\)/;
+/** "The " */
+const ARTICLE = /^(?:An?|The) $/;
+/** The period of the run-in heading "Strengths.", but not of "E.m.f.". */
+const FINAL_PERIOD = /\.(?<=[a-z]{5}\.)$/;
 /** " Water moves" */
 const CAPITALIZED_WORD = /^ \p{Lu}/u;
 
@@ -58,12 +64,18 @@ export function isAsideLabel(text: string): boolean {
   return ASIDE_LABEL.test(text);
 }
 
+/** Returns whether `mask` has a calculation such as "17-4=13" after `offset`. */
+function hasCalculation(mask: string, offset: number): boolean {
+  const signOffset = mask.indexOf('=', offset);
+  return signOffset !== -1 && isDigit(mask.charAt(signOffset - 1));
+}
+
 function isAmbiguousSplit(mask: string, { kind, start, end }: Separator): boolean {
   if (kind === 'tab') return false;
   const front = mask.slice(0, start);
   if (front === '' || front.length > MAX_TERM_LENGTH) return true;
   if (kind === 'colon' && isAsideLabel(front)) return true;
-  if (kind === 'equals' && mask.includes(' = ', end)) return true;
+  if (kind === 'equals' && (mask.includes(' = ', end) || hasCalculation(mask, end))) return true;
   if (front.includes('. ') && SENTENCE_BOUNDARY.test(front)) return true;
   return countWords(front) > MAX_TERM_WORD_COUNT && !endsSentence(front);
 }
@@ -84,14 +96,27 @@ function splitAfterBoldTerm({ text, emphasisRanges }: InlineText): Pair | null {
   if (definition)
     return { front, back: definition, separator: 'bold', isAmbiguous: isAsideLabel(front) };
   if (!remainder.startsWith(' ') || endsInColon(remainder)) return null;
-  const back = remainder.replace(DEFINING_VERB, '');
-  const isAmbiguous = back === remainder && !CAPITALIZED_WORD.test(remainder);
-  return { front, back: back.trim(), separator: 'verb', isAmbiguous };
+  const heading = front.replace(FINAL_PERIOD, '');
+  const isAmbiguous = !CAPITALIZED_WORD.test(remainder) || isAsideLabel(heading);
+  return { front: heading, back: remainder.trim(), separator: 'verb', isAmbiguous };
+}
+
+/** Splits "**Mass** is the…" and "The **half-life** (t½) is the…" at the verb. */
+function splitBoldDefinition({ text, emphasisRanges }: InlineText): Pair | null {
+  const range = emphasisRanges[0];
+  if (!range || endsInColon(text)) return null;
+  if (range.start > 0 && !ARTICLE.test(text.slice(0, range.start))) return null;
+  const termEnd = range.end + (LEADING_REMARK.exec(text.slice(range.end))?.[0].length ?? 0);
+  const verb = DEFINING_VERB.exec(text.slice(termEnd))?.[0];
+  if (!verb) return null;
+  const front = removeFinalColon(text.slice(range.start, termEnd)).replace(TRAILING_SEPARATOR, '');
+  return { front, back: text.slice(termEnd + verb.length), separator: 'verb', isAmbiguous: false };
 }
 
 /** Splits "term - definition" at its separator, or returns null if `line` has none. */
 export function splitPair(line: InlineText): Pair | null {
-  const boldPair = splitAfterBoldTerm(line);
+  const boldPair =
+    line.emphasisRanges.length > 0 ? (splitBoldDefinition(line) ?? splitAfterBoldTerm(line)) : null;
   if (boldPair && (boldPair.separator === 'bold' || !boldPair.isAmbiguous)) return boldPair;
   const separator = findSeparator(line.mask);
   if (!separator || separator.end === line.text.length) return boldPair;

@@ -14,8 +14,9 @@ const INTERROGATIVE_AFTER_CLAUSE = new RegExp(`^[^"“,]{1,60}, ${INTERROGATIVE}
 /** "Define osmosis.", "True or false: Bats are birds." */
 const INSTRUCTION_START =
   /^(?:(?:define|describe|explain|name|list|state|identify|compare|give|calculate|translate|outline|discuss) (?!of |and |[-–—=:])|true or false\b|t\/f\b)/i;
-/** "Lecture 4: The cell", "Unit II" */
-const SECTION_LABEL = /^(?:lecture|chapter|unit|week|lesson|module|topic) (?:\d+|[IVX]+)\b/i;
+/** "Lecture 4: The cell", "Unit II", "Part B" */
+const SECTION_LABEL =
+  /^(?:(?:lecture|chapter|unit|week|lesson|module|topic|slide) (?:\d+|[IVX]+)|(?:part|section) (?:[A-F]|[IVX]+))(?![\w'’])/i;
 
 /** Returns the last character before any closing marks: the period of `the end.")`. */
 function getFinalCharacter(text: string): string {
@@ -73,4 +74,8 @@ export function countWords(text: string): number {
   for (let offset = text.indexOf(' '); offset !== -1; offset = text.indexOf(' ', offset + 1))
     wordCount++;
   return wordCount;
+}
+
+export function isSameName(first: string, second: string): boolean {
+  return first.length === second.length && first.toLowerCase() === second.toLowerCase();
 }

@@ -6,11 +6,15 @@ import { joinWrappedLines } from './join-wrapped-lines';
 import type { Block, OutlineNode } from './outline-node';
 import type { BlockReader, ReaderContext } from '../blocks/block';
 import { TooManyCardsError } from '../import-limits';
+import { removeContinuationMark } from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
 import { splitSentences } from '../lines/split-sentences';
 import { endsInColon } from '../lines/text-patterns';
 import { getProgress, isStepEnd } from '../steps';
 import type { ParsedCard, Steps } from '../types';
+
+/** A line of a diagram that is drawn with characters: "|  \___". */
+const DRAWING_LINE = /^[|\\/_^ -]+$/;
 
 /** Markdown lets every item of a list be typed as "1.", and shows them counted up. */
 function countUpRepeatedNumber(
@@ -68,6 +72,24 @@ function addLineNodes(context: ReaderContext, line: Line): void {
   }
 }
 
+/** Reopens the section that a slide's title continues, and returns whether there is one. */
+function reopenSection(context: ReaderContext, line: Line): boolean {
+  const title = removeContinuationMark(line.text);
+  if (title === line.text) return false;
+  let node = context.openNode;
+  while (node && (node.card || node.line.text !== title)) node = node.parent;
+  if (!node) return false;
+  context.openNode = node;
+  context.result.markUsed(line);
+  return true;
+}
+
+function hasContent({ kind, text, indent }: Line): boolean {
+  if (kind === 'blank' || kind === 'rule' || kind === 'link') return false;
+  const isEmptyBullet = text === '-';
+  return !isEmptyBullet && !(kind === 'text' && indent > 0 && DRAWING_LINE.test(text));
+}
+
 /** A rule ends every open list and implied heading, but no Markdown heading. */
 function closeSection(context: ReaderContext): void {
   while (context.openNode && context.openNode.line.kind !== 'heading') {
@@ -89,8 +111,7 @@ export function* buildOutline(
     if (line.kind === 'rule') closeSection(context);
     if (line.kind !== 'blank' && isStepEnd(++readCount))
       yield getProgress('outline', line.startIndex / sourceLineCount);
-    const isEmptyBullet = line.text === '-';
-    if (line.kind === 'blank' || line.kind === 'rule' || line.kind === 'link' || isEmptyBullet) {
+    if (!hasContent(line)) {
       index++;
       continue;
     }
@@ -103,7 +124,8 @@ export function* buildOutline(
     } else {
       if (readsNotes) classifyByNeighbours(context, line, index);
       const joined = joinWrappedLines(context, line, index);
-      addLineNodes(context, joined.line);
+      if (line.headingLevel === null || !reopenSection(context, line))
+        addLineNodes(context, joined.line);
       const isCard =
         readsNotes &&
         line.indent === 0 &&

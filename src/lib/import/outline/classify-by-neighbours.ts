@@ -1,17 +1,9 @@
-import { findBlockEnd, listLines, type ReaderContext } from '../blocks/block';
-import { END_LINE, HEADING_LEVELS, isListLine, type Line, type Pair } from '../lines/line';
+import { classifyImpliedHeading } from './implied-headings';
+import { findBlockEnd, getPreviousLine, listLines, type ReaderContext } from '../blocks/block';
+import type { Line, Pair } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
-import {
-  countWords,
-  endsSentence,
-  isTitleText,
-  startsWithSectionLabel,
-} from '../lines/text-patterns';
 
 const MAX_TERM_LENGTH = 60;
-const MAX_TERM_WORD_COUNT = 6;
-const MAX_ANSWER_LINE_COUNT = 12;
-const MIN_PARAGRAPH_LENGTH = 80;
 
 /** "→", "->", "|", "a—b", "a- b", "a=b", "a:b" or a wide gap, but not "1–5", "9:30" or "http://". */
 const BLOCK_SEPARATOR =
@@ -59,8 +51,13 @@ function classifyPairBlock(stream: LineStream, line: Line, index: number): void 
     other.pair ??= splitAtBlockSeparator(other);
 }
 
-function splitDefinition({ text, pair, isQuestion }: Line): Pair | null {
-  const match = pair || isQuestion ? null : DEFINITION.exec(text);
+function splitDefinition(line: Line): Pair | null {
+  const { text } = line;
+  if (line.pair || line.isQuestion) return null;
+  // Blank lines make each "term → meaning" a block of its own.
+  if (line.isAfterBlank && (text.includes(' → ') || text.includes(' -> ')))
+    return splitAtBlockSeparator(line);
+  const match = DEFINITION.exec(text);
   if (!match?.[1] || PRONOUN.test(match[1]) || ',;:'.includes(text.slice(-1))) return null;
   const isStatement = (match[2] === 'is' || match[2] === 'are') && !match[3];
   return {
@@ -71,10 +68,6 @@ function splitDefinition({ text, pair, isQuestion }: Line): Pair | null {
   };
 }
 
-function getPreviousLine({ getLine }: LineStream, line: Line, index: number): Line {
-  return index === 0 ? END_LINE : getLine(index - (line.isAfterBlank ? 2 : 1));
-}
-
 function classifyDefinition(stream: LineStream, line: Line, index: number): void {
   const previous = getPreviousLine(stream, line, index);
   const next = stream.getLine(stream.skipBlank(index + 1));
@@ -82,60 +75,17 @@ function classifyDefinition(stream: LineStream, line: Line, index: number): void
   if (!definition) return;
   const isAmongDefinitions = [previous, next].some((other) => {
     const pair = isSibling(line, other) ? (other.pair ?? splitDefinition(other)) : null;
-    return pair?.separator === 'verb' && pair.front !== definition.front;
+    return pair?.separator === definition.separator && pair.front !== definition.front;
   });
   if (isAmongDefinitions) line.pair = definition;
 }
 
-/** Returns the index after a short line at `index` and the plain text that explains it, or -1. */
-function findTermBlockEnd(stream: LineStream, index: number): number {
-  const term = stream.getLine(index);
-  if (term.kind !== 'text' || !term.isAfterBlank || term.pair) return -1;
-  const textIndex = stream.skipBlank(index + 1);
-  const { kind, text, pair, label, isQuestion, isAfterBlank } = stream.getLine(textIndex);
-  if (kind !== 'text' || isQuestion || label || (pair && !pair.isAmbiguous)) return -1;
-  if (!isTitleText(term.text) || countWords(term.text) > MAX_TERM_WORD_COUNT) return -1;
-  const endIndex = findBlockEnd(
-    stream,
-    textIndex,
-    (_line, other) => other > textIndex + MAX_ANSWER_LINE_COUNT,
-  );
-  const isParagraph =
-    text.length >= MIN_PARAGRAPH_LENGTH ||
-    (text.length > 2 * term.text.length && endsSentence(stream.getLine(endIndex - 1).text));
-  return isParagraph || (!isAfterBlank && endIndex === index + 2) ? endIndex : -1;
-}
-
-/** A short line above plain text is a heading only among similar blocks. */
-function isTermHeading(context: ReaderContext, index: number): boolean {
-  const endIndex = findTermBlockEnd(context, index);
-  if (endIndex === -1) return false;
-  for (let node = context.openNode; node; node = node.parent) {
-    if (node.line.headingLevel === HEADING_LEVELS.plain) return true;
-  }
-  const isAfterTwoLineCard = context.previousBlock?.kind === 'question' && endIndex === index + 2;
-  return isAfterTwoLineCard || findTermBlockEnd(context, context.skipBlank(endIndex)) !== -1;
-}
-
-/** "Lecture 4: The cell" is a heading, unless it stands in a list of such lines. */
-function isSectionHeading(stream: LineStream, line: Line, index: number): boolean {
-  if (!line.pair || !startsWithSectionLabel(line.text) || !isTitleText(line.text)) return false;
-  const neighbours = [
-    getPreviousLine(stream, line, index),
-    stream.getLine(stream.skipBlank(index + 1)),
-  ];
-  return (
-    neighbours[1] !== END_LINE &&
-    !neighbours.some((other) => !isListLine(other) && startsWithSectionLabel(other.text))
-  );
-}
-
 /** Completes the classification of `line` with what only the lines around it can show. */
 export function classifyByNeighbours(context: ReaderContext, line: Line, index: number): void {
-  if ((line.kind !== 'text' && line.kind !== 'bullet') || line.headingLevel !== null) return;
+  const { kind } = line;
+  if ((kind !== 'text' && kind !== 'bullet' && kind !== 'numbered') || line.headingLevel !== null)
+    return;
   if (!line.pair) classifyPairBlock(context, line, index);
-  if (!line.pair) classifyDefinition(context, line, index);
-  if (line.kind !== 'text' || !line.isAfterBlank || line.indent > 0) return;
-  if (isSectionHeading(context, line, index)) line.headingLevel = HEADING_LEVELS.sectionLabel;
-  else if (isTermHeading(context, index)) line.headingLevel = HEADING_LEVELS.plain;
+  if (!line.pair && kind !== 'numbered') classifyDefinition(context, line, index);
+  if (kind === 'text' && line.indent === 0) classifyImpliedHeading(context, line, index);
 }

@@ -1,4 +1,5 @@
 import type { OutlineNode } from './outline-node';
+import { isWorkedExampleHeading } from '../lines/heading-patterns';
 import { isIndentedBelow, isListLine, type Line } from '../lines/line';
 import { endsInColon, isTitleText } from '../lines/text-patterns';
 
@@ -7,6 +8,8 @@ export const MAX_PARENT_LENGTH = 160;
 
 /** A remark or a formula alone on its line: "(not in the exam)", "\[x = 1\]". */
 const ENCLOSED_LINE = /^(?:\([^()]*\)$|\\\[)/;
+/** "Example: a raisin swells", but not the word pair "Example: ejemplo". */
+const EXAMPLE_LINE = /^(?:(?:for )?examples?|ex|e\.?g)\.?: \S+ \S/i;
 /** "iv.", "(I)" */
 const ROMAN_MARKER = /^\(?[ivx]+[.)]/i;
 
@@ -41,11 +44,19 @@ function canListItemContain(item: Line, line: Line): boolean {
   );
 }
 
+function illustratesDefinition({ kind, text, pair }: Line): boolean {
+  return (
+    kind === 'code' ||
+    text.startsWith('\\[') ||
+    (pair?.isAmbiguous === true && EXAMPLE_LINE.test(text))
+  );
+}
+
 /** A line that ends in a colon introduces the block below it, and a short line the list below it. */
 function canTextContain({ line: text, children, parent }: OutlineNode, line: Line): boolean {
   const lastChild = children[children.length - 1]?.line;
   const isDefinition = text.pair !== null && !text.pair.isAmbiguous;
-  if (isDefinition && (line.kind === 'code' || line.text.startsWith('\\['))) return true;
+  if (isDefinition && illustratesDefinition(line)) return true;
   if (lastChild && line.isAfterBlank) return false;
   if (endsInColon(text.text)) {
     if (line.kind !== 'text') return true;
@@ -63,8 +74,15 @@ function canTextContain({ line: text, children, parent }: OutlineNode, line: Lin
 function canContain(node: OutlineNode, line: Line): boolean {
   const upper = node.line;
   if (node.card) return false;
-  if (upper.headingLevel !== null)
-    return line.headingLevel === null || line.headingLevel > upper.headingLevel;
+  if (upper.headingLevel !== null) {
+    if (line.headingLevel === null || line.headingLevel > upper.headingLevel) return true;
+    // "## Example" belongs to the "## Ohm's law" above it.
+    return (
+      line.headingLevel === upper.headingLevel &&
+      isWorkedExampleHeading(line.text) &&
+      !isWorkedExampleHeading(upper.text)
+    );
+  }
   if (line.headingLevel !== null || upper.kind === 'code' || isIndentedBelow(upper, line))
     return false;
   if (upper.text === '' || ENCLOSED_LINE.test(upper.text)) return false;

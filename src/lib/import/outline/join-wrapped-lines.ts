@@ -1,17 +1,37 @@
 import { MAX_BLOCK_LINE_COUNT, type ReaderContext } from '../blocks/block';
 import { isAnswerKeyHeading } from '../blocks/read-answer-key';
 import { isClozeLine } from '../blocks/read-cloze';
-import { getTextWithMarker, isBlockBoundary, isIndentedBelow, type Line } from '../lines/line';
+import {
+  getTextWithMarker,
+  isBlockBoundary,
+  isFullyEmphasized,
+  isIndentedBelow,
+  type Line,
+} from '../lines/line';
 import { MAX_LINE_LENGTH } from '../lines/line-stream';
-import { endsInColon, endsSentence, isTitleText, startsInLowerCase } from '../lines/text-patterns';
+import {
+  endsInColon,
+  endsSentence,
+  isTitleText,
+  removeFinalColon,
+  startsInLowerCase,
+} from '../lines/text-patterns';
 import { matchReference } from '../verses/verse-line';
 
 /** A shorter line was ended by its writer, not by the width of a page. */
 const MIN_WRAPPED_LINE_LENGTH = 55;
 const MIN_WRAPPED_PAIR_LENGTH = 35;
+/** A full line and the next word reach at least this share of `wrapWidth`. */
+const MIN_FULL_LINE_SHARE = 0.9;
+const MAX_WORD_LENGTH = 20;
 
 /** The end of "across a" or "from", after which a sentence must go on. */
-const UNFINISHED_END = /(?:,| (?:an?|the|of|to|in|on|for|from|by|with|and|or|that|which|is|are))$/;
+const UNFINISHED_END =
+  /(?:,| (?:an?|the|of|to|in|on|for|from|by|with|and|or|that|which|is|are|its|their|into|than))$/;
+/** The end of "con-" before "centration". */
+const BROKEN_WORD = /\p{L}\p{Ll}-$/u;
+/** The end of "self-", whose hyphen is part of the word. */
+const COMPOUND_START = /(?:\b(?:self|well|non|semi|half|cross|long|short|high|low)|-\p{L}+)-$/iu;
 
 function continuesItem(context: ReaderContext, item: Line, line: Line, index: number): boolean {
   if (context.format === 'list') return !isBlockBoundary(line) && line.kind !== 'numbered';
@@ -31,7 +51,21 @@ function continuesItem(context: ReaderContext, item: Line, line: Line, index: nu
   return !(startsList && (isTitleText(line.text) || endsInColon(line.text)));
 }
 
-function continuesSentence(first: Line, previous: Line, line: Line): boolean {
+/** Returns whether the line break between `previous` and `line` is certainly inside a sentence. */
+function isWrapped({ wrapWidth }: ReaderContext, previous: Line, line: Line): boolean {
+  if (UNFINISHED_END.test(previous.text.slice(-6))) return true;
+  if (wrapWidth === Infinity || line.pair?.isAmbiguous === false) return false;
+  const [firstWord = ''] = line.text.split(' ', 1);
+  const length = previous.indent + `${getTextWithMarker(previous)} ${firstWord}`.length;
+  return length >= wrapWidth * MIN_FULL_LINE_SHARE;
+}
+
+function continuesSentence(
+  context: ReaderContext,
+  first: Line,
+  previous: Line,
+  line: Line,
+): boolean {
   if (line.kind !== 'text' || line.headingLevel !== null || line.label) return false;
   const { length } = previous.text;
   const isSeparatePair = line.pair !== null && !line.pair.isAmbiguous;
@@ -39,8 +73,25 @@ function continuesSentence(first: Line, previous: Line, line: Line): boolean {
   if (length < MIN_WRAPPED_PAIR_LENGTH || previous.isQuestion) return false;
   if (endsSentence(previous.text) || endsInColon(previous.text)) return false;
   if (first.kind === 'text' && !first.pair && line.indent !== first.indent) return false;
-  if (UNFINISHED_END.test(previous.text.slice(-6))) return true;
+  if (isWrapped(context, previous, line)) return true;
   return startsInLowerCase(line.text) && (first.pair !== null || length >= MIN_WRAPPED_LINE_LENGTH);
+}
+
+function joinText(text: string, separator: string, nextText: string): string {
+  const lastWord = text.slice(-MAX_WORD_LENGTH);
+  if (!BROKEN_WORD.test(lastWord) || !startsInLowerCase(nextText))
+    return `${text}${separator}${nextText}`.trim();
+  return (COMPOUND_START.test(lastWord) ? text : text.slice(0, -1)) + nextText;
+}
+
+/** Returns whether `item`, such as "1. Progress", is a term that the `line` below it explains. */
+function isItemTitle(item: Line, line: Line): boolean {
+  const title = removeFinalColon(item.text);
+  if (item.pair || !isTitleText(title) || startsInLowerCase(line.text)) return false;
+  return (
+    isFullyEmphasized(item) ||
+    (title.length < MIN_WRAPPED_PAIR_LENGTH && line.text.length > 2 * title.length)
+  );
 }
 
 function appendLine(joined: Line, line: Line): Line {
@@ -50,10 +101,10 @@ function appendLine(joined: Line, line: Line): Line {
   const { pair } = joined;
   return {
     ...joined,
-    text: `${joined.text}${separator}${text}`.trim(),
+    text: joinText(joined.text, separator, text),
     pair: pair && {
       ...pair,
-      back: `${pair.back}${startsInLowerCase(text) || !joined.marker ? ' ' : separator}${text}`.trim(),
+      back: joinText(pair.back, startsInLowerCase(text) || !joined.marker ? ' ' : separator, text),
     },
     media: [...joined.media, ...line.media],
     endIndex: line.endIndex,
@@ -75,8 +126,12 @@ export function joinWrappedLines(
     const line = context.getLine(endIndex);
     const isContinuation = isItem
       ? continuesItem(context, first, line, endIndex)
-      : continuesSentence(first, previous, line);
+      : continuesSentence(context, first, previous, line);
     if (!isContinuation || isClozeLine(line) || joined.text.length > MAX_LINE_LENGTH) break;
+    if (isItem && joined === first && isItemTitle(first, line)) {
+      const front = removeFinalColon(first.text);
+      joined = { ...first, pair: { front, back: '', separator: 'block', isAmbiguous: false } };
+    }
     joined = appendLine(joined, line);
     previous = line;
   }

@@ -3,7 +3,8 @@ import type { ParsedCard } from '../types';
 
 /** Lines whose cards do not depend on the outline, such as a verse or a question with its answer. */
 export type Block = {
-  kind: 'verse' | 'question' | 'codeQuestion' | 'choice' | 'cloze' | 'tableRow' | 'answerKey';
+  kind:
+    'verse' | 'question' | 'codeQuestion' | 'choice' | 'cloze' | 'term' | 'tableRow' | 'answerKey';
   cards: ParsedCard[];
   /** The index of the classified line after the block. */
   endIndex: number;

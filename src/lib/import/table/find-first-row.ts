@@ -19,7 +19,9 @@ const MAX_LINES_PER_TAB_ROW = 6;
 
 /** What a word processor puts before a tab: "•", "o", "1.", "iv)", "Q:". */
 const LIST_MARKER_CELL =
-  /^(?:[-*–•◦▪‣●○■·➢➤❖§Øo\uF000-\uF8FF]|\(?(?:\d+|[a-z]|[ivx]+)[.)]|(?:q|a|question|answer) ?\d*[:.])$/i;
+  /^(?:[-*–•◦▪‣●○■·➢➤❖⁃▸►◆❑§Øo\uF000-\uF8FF]|\(?(?:\d+|[a-z]|[ivx]+)[.)]|(?:q|a|question|answer) ?\d*[:.])$/i;
+/** "c." */
+const OPTION_MARKER_CELL = /^[b-e][.)]$/i;
 /** The end of "Ribosome –" or "Ribosome:". */
 const FINAL_SEPARATOR = /(?: [-–—=]|\S:)$/;
 /** `uno;"one<tab>single"` */
@@ -89,6 +91,8 @@ function isTabRow({ sourceLines }: TableSource, { cells, startIndex }: Row): boo
   if (line.startsWith('|') || TAB_IN_QUOTED_CELL.test(line)) return false;
   const isFirstTabSpace =
     LIST_MARKER_CELL.test(firstCell) || FINAL_SEPARATOR.test(firstCell.slice(-2));
+  // "a.<tab>Iron<tab>c.<tab>Neon" holds two options of a quiz.
+  if (isFirstTabSpace && OPTION_MARKER_CELL.test(filledCells[2] ?? '')) return false;
   return filledCells.length > (isFirstTabSpace ? 2 : 1);
 }
 

@@ -1,0 +1,179 @@
+import { parseNotes } from '../parse-notes';
+
+function listCards(text, options) {
+  const { cards } = parseNotes(text, 'auto', options);
+  return cards.map(({ topic = '', front, back }) => [topic, front, back]);
+}
+
+describe('a numbered list in a longer outline', () => {
+  const GLOSSARY = [...'BCDEFGHIJKLM'].map((letter) => `- Owl ${letter}: a bird`).join('\n');
+  const buildNotes = (list) => `# Hunt\n${list}\n# Species\n${GLOSSARY}`;
+  const listHuntCards = (list, options) => listCards(buildNotes(list), options).slice(0, -12);
+
+  test.each([
+    ['is the back of its heading', '1. Listen\n2. Dive', [['', 'Hunt', '1. Listen\n2. Dive']]],
+    ['counts up items typed as "1."', '1. Listen\n1. Dive', [['', 'Hunt', '1. Listen\n2. Dive']]],
+    [
+      'gives its pairs as terms',
+      '1. Perch: wait\n2. Stoop: dive',
+      [
+        ['Hunt', 'Perch', 'wait'],
+        ['Hunt', 'Stoop', 'dive'],
+      ],
+    ],
+    [
+      'splits at arrows',
+      '1. Perch → wait\n2. Stoop → dive',
+      [
+        ['Hunt', 'Perch', 'wait'],
+        ['Hunt', 'Stoop', 'dive'],
+      ],
+    ],
+    [
+      'gives a title the text below it',
+      '1. Perch\nThe owl waits on a post.',
+      [['Hunt', 'Perch', 'The owl waits on a post.']],
+    ],
+    [
+      'keeps a lone pair among its steps',
+      '1. Listen\n2. Aim: feet first\n3. Dive',
+      [['', 'Hunt', '1. Listen\n2. Aim: feet first\n3. Dive']],
+    ],
+    [
+      'leaves no gap for a step that is a card',
+      '1. Listen\n2. Aim\n   - Feet first\n3. Dive',
+      [
+        ['', 'Hunt', '1. Listen\n2. Aim\n3. Dive'],
+        ['Hunt', 'Aim', 'Feet first'],
+      ],
+    ],
+  ])('%s', (_name, list, expectedCards) => {
+    expect(listHuntCards(list)).toEqual(expectedCards);
+  });
+
+  test('is reported as joined', () => {
+    expect(parseNotes(buildNotes('1. Listen\n2. Dive'), 'auto')).toMatchObject({
+      canJoinListItems: true,
+      areListItemsJoined: true,
+    });
+  });
+
+  test('gives items when shouldJoinListItems is false', () => {
+    expect(listHuntCards('1. Listen\n2. Dive', { shouldJoinListItems: false })).toEqual([
+      ['Hunt', 'Item 1', 'Listen'],
+      ['Hunt', 'Item 2', 'Dive'],
+    ]);
+  });
+});
+
+describe('an example', () => {
+  test.each([
+    [
+      'takes the heading before it as its topic',
+      '## Speed\n## Example\nAn owl flies 9 m in 1 s.',
+      [['Speed', 'Example', 'An owl flies 9 m in 1 s.']],
+    ],
+    [
+      'keeps its steps together',
+      '# Example 2\nd = 18\nt = 2',
+      [['', 'Example 2', 'd = 18\nt = 2']],
+    ],
+    [
+      'joins the definition above it',
+      'Raptor: a bird of prey\nExample: the barn owl',
+      [['', 'Raptor', 'a bird of prey\nExample: the barn owl']],
+    ],
+    [
+      'stays a point after a bold label',
+      '# Raptors\n**Example.** Owls hunt.',
+      [['', 'Raptors', 'Example. Owls hunt.']],
+    ],
+    ['keeps a calculation whole', '# Eggs\n- Left = 7-2=5', [['', 'Eggs', 'Left = 7-2=5']]],
+    [
+      'gives no card for a row of its data',
+      '# Solution\n| Nest | Eggs |\n|-|-|\n| mean | 4.5 |',
+      [],
+    ],
+    [
+      'gives no card for the row of a placeholder',
+      '# Queue\n| Job | Time |\n|-|-|\n| P1 | 4 |',
+      [],
+    ],
+  ])('%s', (_name, text, expectedCards) => {
+    expect(listCards(text)).toEqual(expectedCards);
+  });
+});
+
+test.each([
+  ['a table of contents', '# Table of contents\n- Owls\n  - Diet', ['- Owls', '- Diet']],
+  ['a list of sources', '# References\n- Lee (2019): Owls', ['- Lee (2019): Owls']],
+  ['a lead-in to nothing', '# Wings\nThey look like this:', ['They look like this:']],
+  ['a drawn box', '# Nest\n```\n┌───┐\n```', ['```', '┌───┐', '```']],
+  ['a drawn line', '# Nest\n   \\___/', ['\\___/']],
+])('skips %s', (_name, text, expectedTexts) => {
+  expect(parseNotes(text, 'auto')).toMatchObject({
+    cards: [],
+    skippedLines: expectedTexts.map((line) => ({ text: line })),
+  });
+});
+
+test('keeps sources that are a subject', () => {
+  expect(listCards('# Iron\n## Sources\n- Lentils')).toEqual([['Iron', 'Sources', 'Lentils']]);
+});
+
+describe('a bold term', () => {
+  test.each([
+    ['after an article', 'A **clutch** is a set of eggs.', ['Nests', 'clutch', 'a set of eggs.']],
+    ['before a remark', '**Clutch** (brood) is a set.', ['Nests', 'Clutch (brood)', 'a set.']],
+    ['with a period', '**Lining.** Moss is common.', ['Nests', 'Lining', 'Moss is common.']],
+  ])('%s is a front', (_name, line, expectedCard) => {
+    expect(listCards(`# Nests\n${line}`)).toEqual([expectedCard]);
+  });
+
+  test('that repeats its heading gives no second card', () => {
+    expect(listCards('# Molt\n**Molt** is a change.\n- Yearly')).toEqual([
+      ['', 'Molt', 'Molt is a change.\n• Yearly'],
+    ]);
+  });
+});
+
+test('gives the later parts of long prose their opening words', () => {
+  const paragraphs = ['Owls', 'Larks', 'Rooks'].map(
+    (bird) => `${bird} call ${'on and '.repeat(50)}on.`,
+  );
+
+  expect(listCards(`# Calls\n${paragraphs.join('\n\n')}`).map(([, front]) => front)).toEqual([
+    'Calls (1/3)',
+    'Calls (2/3)\nLarks call on and on and …',
+    'Calls (3/3)\nRooks call on and on and …',
+  ]);
+});
+
+describe('a Markdown table', () => {
+  test.each([
+    ['of pros and cons', 'Nest box', 'Pros', 'Cons'],
+    ['that its heading contrasts', 'Box vs barn', 'Box', 'Barn'],
+  ])('%s gives a card per column', (_name, heading, left, right) => {
+    expect(
+      listCards(`# ${heading}\n| ${left} | ${right} |\n|-|-|\n| dry | cold |\n| safe | |`),
+    ).toEqual([
+      [heading, left, '• dry\n• safe'],
+      [heading, right, 'cold'],
+    ]);
+  });
+
+  test('of numbers names its columns', () => {
+    expect(listCards('| Week | Mass | Span |\n|-|-|-|\n| 2 | 90 g | 14 cm |')).toEqual([
+      ['', 'Week 2', 'Mass: 90 g\nSpan: 14 cm'],
+    ]);
+  });
+});
+
+test.each([
+  ['an escaped percent sign', 'Only 30\\% survive', 'Only 30% survive'],
+  ['a hard line break', 'They hunt \\', 'They hunt'],
+  ['a comment with a percent sign', 'They hunt %% 5% sure %%', 'They hunt'],
+  ['a C++ name', 'Count with std::size', 'Count with std::size'],
+])('reads %s in a point', (_name, point, expectedBack) => {
+  expect(listCards(`# Owls\n- ${point}`)).toEqual([['', 'Owls', expectedBack]]);
+});

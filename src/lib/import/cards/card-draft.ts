@@ -1,0 +1,16 @@
+import type { NodeRole } from './node-role';
+import type { Line } from '../lines/line';
+import type { OutlineNode } from '../outline/outline-node';
+import type { ParsedCard } from '../types';
+
+/** A card before its `points` join its back, and before a long back is split. */
+export type Draft = {
+  node: OutlineNode;
+  role: NodeRole | 'block';
+  card: ParsedCard;
+  points: Line[];
+  /** The lines that `card.topic` shows. */
+  topicLines?: Line[];
+};
+
+export type OutlineDraft = Draft & { role: NodeRole };

@@ -1,0 +1,21 @@
+const HEADER_LINE_COUNT = 4;
+
+/** "tags: #icu", "- related: [[Shock]]", "Created: 3 May 2021", "#biology #exam" */
+const METADATA_LINE =
+  /^(?:- )?(?:(?:tags?|links?|related|up|parent)::? *(?:#|\[\[|$)|(?:created|modified|last edited|updated)(?: time)?::? .{0,20}\d[-/:]\d\d)|^(?:#[a-z][\w/-]+(?: +|$))+$/i;
+/** "Name: ________" at the top of an exam. */
+const FORM_FIELD =
+  /^(?:(?:student )?name|date|class|period|score): *_{3,}(?:[a-z\s]{0,30}: *_{3,}){0,4} *$/i;
+/** "Page 3 of 12" */
+const PAGE_FOOTER = /^Page \d+ of \d+ *$/;
+/** "Date: 2023-09-07" or "## Date: 9/11/23". A year before 2010 is more likely a fact to learn. */
+const LECTURE_DATE =
+  /^[#* ]*date:[* ]*(?:20[1-9]\d(?:[-/.]\d\d?){2}|(?:\d\d?[-/.]){2}(?:20)?[1-3]\d)[* ]*$/i;
+
+/** Returns whether input line `index` describes the document instead of its subject. */
+export function isMetadata(source: string, index: number): boolean {
+  if (index < HEADER_LINE_COUNT && LECTURE_DATE.test(source)) return true;
+  if (source[0] !== '#' && !source.includes(':'))
+    return source[0] === 'P' && PAGE_FOOTER.test(source);
+  return METADATA_LINE.test(source) || (source.includes('___') && FORM_FIELD.test(source));
+}
