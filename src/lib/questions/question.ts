@@ -5,7 +5,7 @@ export const MAX_TYPED_LENGTH = 1000;
 
 /** The indexes in `QuestionResponse` of the two options of a `trueFalse` question. */
 export const TRUE_INDEX = 0;
-export const FALSE_INDEX = 1;
+const FALSE_INDEX = 1;
 
 export type QuestionCard = CardContent & { id: string; setId: string; noteId: string | null };
 

@@ -10,6 +10,7 @@ import type { CoreRuntime } from '../core-runtime';
 
 /** Keeps each commit short enough not to block the interface. */
 const ANSWERS_PER_COMMIT = 5;
+const TIME_SLICE_MS = 16;
 
 /** Each function reports whether its writes succeeded. */
 type ExamRecorder = {
@@ -59,7 +60,7 @@ export function createExamRecorder(
         ({ card, isVisited }) => isVisited && !recordsByCardId.has(card.id),
       );
       while (pendingItems.length > ANSWERS_PER_COMMIT) {
-        await services.scheduler.yieldToInterface();
+        await services.scheduler.yieldToInterface(TIME_SLICE_MS);
         if (!commitResults(pendingItems.splice(0, ANSWERS_PER_COMMIT))) return false;
       }
       return commitResults(pendingItems, score);
