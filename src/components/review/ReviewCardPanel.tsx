@@ -15,7 +15,6 @@ import { ReviewSettingsRow } from './settings/ReviewSettingsRow';
 
 type Props = {
   card: ReviewCard;
-  contextLabel: string;
   isRevealed: boolean;
   onReveal: () => void;
   /** Omit it while the card cannot be recited. */
@@ -23,16 +22,12 @@ type Props = {
 };
 
 /** The card under review, above the buttons for reciting and the study options. */
-export function ReviewCardPanel({
-  card,
-  contextLabel,
-  isRevealed,
-  onReveal,
-  onRecite,
-}: Props): ReactNode {
+export function ReviewCardPanel({ card, isRevealed, onReveal, onRecite }: Props): ReactNode {
   const { t } = useTranslation();
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
-  const { id: cardId, setId } = card;
+  const { id: cardId, setId, folderName, setName, topic } = card;
+  // The location shares two lines with the topic, without which a prompt may be unanswerable.
+  const contextLabel = topic === '' ? t('review.cardLocation', { folderName, setName }) : undefined;
   const previousExcerpt = useQuery(findPreviousExcerpt, cardId);
   const closeSheet = (): void => setIsOptionsSheetOpen(false);
 

@@ -20,10 +20,9 @@ export function ReviewCardScreen({ header, card, session }: Props): ReactNode {
   const { t } = useTranslation();
   const [shouldRecite, setShouldRecite] = useState(false);
   const { isRevealed, recitedPercent, revealCard, finishRecitation, gradeCard } = session;
-  const { setId, folderName, setName, srsState } = card;
+  const { setId, setName, srsState } = card;
   const { shouldSwapSides } = useStudyOptions(setId);
   const isRecitable = !isRevealed && canReciteCard(card, shouldSwapSides);
-  const cardProps = { card, contextLabel: t('review.cardLocation', { folderName, setName }) };
 
   if (shouldRecite && isRecitable) {
     const stopButton = (
@@ -35,7 +34,12 @@ export function ReviewCardScreen({ header, card, session }: Props): ReactNode {
     );
     return (
       <Screen header={header} footer={stopButton}>
-        <ReviewRecitation key={card.id} {...cardProps} onFinish={finishRecitation} />
+        <ReviewRecitation
+          key={card.id}
+          card={card}
+          contextLabel={setName}
+          onFinish={finishRecitation}
+        />
       </Screen>
     );
   }
@@ -48,7 +52,7 @@ export function ReviewCardScreen({ header, card, session }: Props): ReactNode {
   return (
     <Screen header={header} footer={footer}>
       <ReviewCardPanel
-        {...cardProps}
+        card={card}
         isRevealed={isRevealed}
         onReveal={revealCard}
         onRecite={isRecitable ? () => setShouldRecite(true) : undefined}

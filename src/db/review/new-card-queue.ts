@@ -34,7 +34,7 @@ function getSetEntryOrder(): SQL[] {
   return [desc(sets.lastStudiedAt), desc(sql`${sets}.rowid`)];
 }
 
-export function hasPendingCards(database: Database, setId?: string): boolean {
+function hasPendingCards(database: Database, setId?: string): boolean {
   return (
     database
       .select({ setId: cards.setId })

@@ -13,7 +13,7 @@ import { countStatesBySet, matchDueCards, matchReviewScope } from './due-counts'
 import { listPendingCounts } from './new-card-queue';
 
 /** The cards of one day. */
-export type Forecast = {
+type Forecast = {
   /** For today, the cards that are due now, overdue ones included. */
   dueCount: number;
   /** The cards that fall due later today. It is 0 for other days. */
