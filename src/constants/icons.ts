@@ -1,6 +1,5 @@
 import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 
-import type { AmbienceId } from '@/lib/ambience/catalog';
 import type { ReorderDirection } from '@/lib/library/reorder-ids';
 import type { ModuleId } from '@/lib/settings/settings';
 import type { StudyOptions } from '@/lib/study/study-options';
@@ -123,19 +122,6 @@ export const moduleIcons: Record<ModuleId, IconSymbol> = {
   focus: { ios: 'timer', android: 'timer' },
   ambience: { ios: 'waveform', android: 'graphic_eq' },
   brew: { ios: 'cup.and.saucer', android: 'coffee' },
-};
-
-export const ambienceIcons: Record<AmbienceId, IconSymbol> = {
-  fireplace: icons.flame,
-  windy_forest: { ios: 'tree', android: 'forest' },
-  coffee_shop: moduleIcons.brew,
-  rain: { ios: 'cloud.rain', android: 'rainy' },
-  brown_noise: { ios: 'waveform.path', android: 'airwave' },
-  ocean: { ios: 'water.waves', android: 'tsunami' },
-  stream: { ios: 'drop', android: 'water_drop' },
-  summer_night: { ios: 'moon.stars', android: 'moon_stars' },
-  dawn_birds: icons.bird,
-  thunderstorm: { ios: 'cloud.bolt.rain', android: 'thunderstorm' },
 };
 
 export const reorderIcons: Record<ReorderDirection, IconSymbol> = {
