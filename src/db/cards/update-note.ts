@@ -7,6 +7,7 @@ import { trashedCards } from '@/db/schema/trash';
 import { matchIds } from '@/db/sql/match-ids';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 import type { CardVariant, NoteDraft } from '@/lib/cards/card-content';
+import { listCardVariants } from '@/lib/cards/card-variants';
 import {
   includesVariant,
   planSiblingChanges,
@@ -41,8 +42,9 @@ export function countAddedCards(database: Database, card: Card, note: NoteDraft)
 }
 
 /**
- * Gives `note` to the trashed siblings of `deletedVariants`. Every other trashed sibling has no
- * place in `note`, so it keeps its old content and leaves the note: a restore brings it back whole.
+ * Gives `note` to the trashed siblings of `deletedVariants`, and to a trashed reverse card while
+ * `note` can have one. Every other trashed sibling is no variant of `note`, so it keeps its old
+ * content and leaves the note: a restore brings it back whole.
  */
 function updateTrashedSiblings(
   database: Database,
@@ -51,10 +53,12 @@ function updateTrashedSiblings(
   deletedVariants: CardVariant[],
 ): void {
   const rows = database.select().from(trashedCards).where(eq(trashedCards.noteId, noteId)).all();
+  const reverseVariants = listCardVariants(note, true).filter(({ kind }) => kind === 'reverse');
+  const linkedVariants = [...deletedVariants, ...reverseVariants];
   for (const row of rows) {
     database
       .update(trashedCards)
-      .set(includesVariant(deletedVariants, row) ? buildContentColumns(note) : { noteId: null })
+      .set(includesVariant(linkedVariants, row) ? buildContentColumns(note) : { noteId: null })
       .where(eq(trashedCards.id, row.id))
       .run();
   }

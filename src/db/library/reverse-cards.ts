@@ -1,14 +1,16 @@
-import { and, eq, exists, ne, notExists, or, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, exists, inArray, ne, notExists, or, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { getNextPosition } from '@/db/cards/cards';
 import type { Database, Transaction } from '@/db/database';
 import { cards } from '@/db/schema/library';
+import { trashedCards } from '@/db/schema/trash';
 import { copyRows } from '@/db/sql/copy-rows';
 import { matchIds } from '@/db/sql/match-ids';
-import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
 import { listCardIds } from '@/db/study/card-filters';
+import { restoreTrashedCards } from '@/db/trash/restore-from-trash';
 import type { CardKind } from '@/lib/cards/card-content';
+import { groupItems } from '@/lib/collection/group-items';
 
 /** The columns in which a new reverse card differs from its source, as SQLite values. */
 const REVERSE_CARD_VALUES = {
@@ -57,13 +59,45 @@ export function listRemovableReverseCardIds(database: Database, setId: string): 
   );
 }
 
-/** Appends a reverse card for each of `sourceIds` to `setId`, so existing chunks stay unchanged. */
+/** Moves the reverse cards of `sourceIds` that were deleted from `setId` back from the trash. */
+export function restoreReverseCards(
+  transaction: Transaction,
+  setId: string,
+  sourceIds: readonly string[],
+): void {
+  const { database } = transaction;
+  const noteIds = database
+    .select({ noteId: cards.noteId })
+    .from(cards)
+    .where(matchIds(cards.id, sourceIds));
+  const rows = database
+    .select({ id: trashedCards.id, entryId: trashedCards.entryId })
+    .from(trashedCards)
+    .where(
+      and(
+        eq(trashedCards.setId, setId),
+        eq(trashedCards.kind, 'reverse'),
+        inArray(trashedCards.noteId, noteIds),
+      ),
+    )
+    .groupBy(trashedCards.noteId)
+    .all();
+  for (const [entryId, entryRows] of groupItems(rows, (row) => row.entryId)) {
+    const cardIds = entryRows.map(({ id }) => id);
+    restoreTrashedCards(transaction, entryId, cardIds);
+  }
+}
+
+/** Appends the missing reverse cards of `sourceIds` to `setId`, so existing chunks stay unchanged. */
 export function insertReverseCards(
   { database, now }: Transaction,
   setId: string,
   sourceIds: readonly string[],
 ): void {
-  const condition = matchIds(cards.id, sourceIds);
+  const condition = and(
+    matchIds(cards.id, sourceIds),
+    notExists(selectSibling(database, 'reverse')),
+  );
   const lastPosition = getNextPosition(database, setId) - 1;
   database
     .update(cards)
@@ -78,11 +112,4 @@ export function insertReverseCards(
     updatedAt: now,
   };
   copyRows(database, { source: cards, target: cards, condition, overrides });
-}
-
-export function deleteReverseCards(transaction: Transaction, cardIds: readonly string[]): void {
-  const { database } = transaction;
-  const cardFilter = matchIds(cards.id, cardIds);
-  recordKnownCountChange(transaction, -countKnownCards(database, cards, cardFilter));
-  database.delete(cards).where(cardFilter).run();
 }

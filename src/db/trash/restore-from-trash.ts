@@ -25,6 +25,7 @@ import {
 } from '@/db/schema/trash';
 import { copyRows } from '@/db/sql/copy-rows';
 import { countRows } from '@/db/sql/count-rows';
+import { matchIds } from '@/db/sql/match-ids';
 import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 
@@ -33,6 +34,7 @@ import {
   findTrashEntry,
   matchTrashedBatch,
   type BatchResult,
+  type TrashedBatch,
   type TrashEntry,
 } from './trash-entries';
 
@@ -131,13 +133,8 @@ function shiftCollidingCards(database: Database, entryId: string): void {
   }
 }
 
-function restoreCards(
-  transaction: Transaction,
-  entryId: string,
-  maxCardCount: number,
-): BatchResult {
+function restoreBatch(transaction: Transaction, batch: TrashedBatch): BatchResult {
   const { database } = transaction;
-  const batch = matchTrashedBatch(database, entryId, maxCardCount);
   recordKnownCountChange(transaction, countKnownCards(database, trashedCards, batch.cardFilter));
   copyRows(database, { source: trashedCards, target: cards, condition: batch.cardFilter });
   copyRows(database, {
@@ -146,6 +143,25 @@ function restoreCards(
     condition: batch.srsStateFilter,
   });
   return deleteTrashedBatch(database, batch);
+}
+
+/** Moves `cardIds` from `entryId` back into their sets, which must be in the library. */
+export function restoreTrashedCards(
+  transaction: Transaction,
+  entryId: string,
+  cardIds: string[],
+): void {
+  const { remainingCardCount } = restoreBatch(transaction, {
+    entryId,
+    cardFilter: matchIds(trashedCards.id, cardIds),
+    srsStateFilter: matchIds(trashedSrsStates.cardId, cardIds),
+  });
+  if (remainingCardCount > 0) return;
+  // The entry of a folder or a set has more to restore than its cards.
+  transaction.database
+    .delete(trashEntries)
+    .where(and(eq(trashEntries.id, entryId), eq(trashEntries.kind, 'cards')))
+    .run();
 }
 
 /**
@@ -170,7 +186,7 @@ export function restoreFromTrash(
     database.update(trashEntries).set({ isRestoring: true }).where(entryFilter).run();
   }
   restoreFoldersAndSets(database, entry);
-  const result = restoreCards(transaction, entryId, maxCardCount);
+  const result = restoreBatch(transaction, matchTrashedBatch(database, entryId, maxCardCount));
   if (result.remainingCardCount === 0) database.delete(trashEntries).where(entryFilter).run();
   return result;
 }

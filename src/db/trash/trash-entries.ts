@@ -10,7 +10,7 @@ export type TrashEntry = typeof trashEntries.$inferSelect;
 /** The result of a write that is limited to `maxCardCount`. Repeating the write continues it. */
 export type BatchResult = { remainingCardCount: number };
 
-type TrashedBatch = { entryId: string; cardFilter: SQL; srsStateFilter: SQL };
+export type TrashedBatch = { entryId: string; cardFilter: SQL; srsStateFilter: SQL };
 
 export function countTrashEntries(database: Database): number {
   return countRows(database, trashEntries);

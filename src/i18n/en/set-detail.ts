@@ -44,7 +44,7 @@ export const setDetail = {
     removeTitle_one: 'Remove {{count, number}} reverse card?',
     removeTitle_other: 'Remove {{count, number}} reverse cards?',
     removeMessage:
-      'Your back-to-front progress is lost for good. The front-to-back cards stay as they are.',
+      'Reverse cards wait in Recently deleted for 30 days. Turn this on again by then to keep their progress.',
     remove: 'Remove',
   },
   empty: {

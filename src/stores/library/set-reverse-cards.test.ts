@@ -2,9 +2,11 @@ import { countAllCards, listCards } from '@/db/cards/cards';
 import { updateNote } from '@/db/cards/update-note';
 import { findSet } from '@/db/library/sets';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
+import { listTrashEntries } from '@/db/trash/trash-entries';
 
 import { setReverseCards } from './set-reverse-cards';
 import { buildCards, KNOWN_CARD, seedSet } from '../../../test/builders/library-builders';
+import { dumpTables } from '../../../test/support/backup-support';
 import { startTestRuntime } from '../../../test/support/test-runtime';
 
 function startApp(cards) {
@@ -68,6 +70,52 @@ test('keeps a reverse card whose source was deleted', async () => {
   await setReverseCards(runtime, 'set-1', false);
 
   expect(listCards(runtime.database, 'set-1', 10)).toMatchObject([{ kind: 'reverse' }]);
+});
+
+describe('after reverse cards with progress are removed', () => {
+  let runtime;
+
+  beforeEach(async () => {
+    const content = { front: 'owl', back: 'búho', noteId: 'note-1' };
+    const reverseCard = { ...content, ...KNOWN_CARD, kind: 'reverse', srs: { intervalDays: 12 } };
+    runtime = await startApp([content, reverseCard]);
+    await setReverseCards(runtime, 'set-1', false);
+  });
+
+  test('the trash holds them', () => {
+    expect(listTrashEntries(runtime.database)).toMatchObject([{ title: 'búho', cardCount: 1 }]);
+  });
+
+  test('adding them again restores their schedule', async () => {
+    await setReverseCards(runtime, 'set-1', true);
+
+    expect(dumpTables(runtime.database).srsStates).toMatchObject([{ intervalDays: 12 }]);
+  });
+
+  test('adding them again empties the trash', async () => {
+    await setReverseCards(runtime, 'set-1', true);
+
+    expect(listTrashEntries(runtime.database)).toEqual([]);
+  });
+
+  test('they return with an edit that was made meanwhile', async () => {
+    const note = { front: 'owl', back: 'el búho' };
+    runtime.commit((transaction) => updateNote(transaction, 'set-1-card-1', note));
+
+    await setReverseCards(runtime, 'set-1', true);
+
+    expect(listCards(runtime.database, 'set-1', 10, 1)).toMatchObject([
+      { back: 'el búho', masteryLevel: 'known' },
+    ]);
+  });
+});
+
+test('moves several batches of reverse cards into one trash entry', async () => {
+  const runtime = await addReverseCards(buildCards(300));
+
+  await setReverseCards(runtime, 'set-1', false);
+
+  expect(listTrashEntries(runtime.database)).toMatchObject([{ cardCount: 300 }]);
 });
 
 describe('after the disk fills between two batches', () => {

@@ -1,12 +1,13 @@
 import { countSetCards } from '@/db/cards/cards';
 import { assertCardLimit } from '@/db/cards/insert-cards';
 import {
-  deleteReverseCards,
   insertReverseCards,
   listRemovableReverseCardIds,
   listReversibleCardIds,
+  restoreReverseCards,
 } from '@/db/library/reverse-cards';
 import { updateSet } from '@/db/library/sets';
+import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 import { i18n } from '@/i18n/i18n';
 import type { ReportProgress } from '@/lib/jobs/report-progress';
 
@@ -14,14 +15,14 @@ import type { CoreRuntime } from '../core-runtime';
 
 export const REVERSE_BATCH_SIZE = 250;
 
-type Dependencies = Pick<CoreRuntime, 'database' | 'commit' | 'jobStore'>;
+type Dependencies = Pick<CoreRuntime, 'database' | 'commit' | 'jobStore' | 'services'>;
 
 /** `cardCount` is the number of cards that the whole change adds or removes. */
 type Result = { status: 'completed' | 'cardLimit' | 'writeFailed'; cardCount: number };
 
 /** The flag changes with the last batch, so after an interruption a second call completes it. */
 async function commitBatches(
-  { database, commit }: Dependencies,
+  { database, commit, services }: Dependencies,
   setId: string,
   hasReverseCards: boolean,
   reportProgress?: ReportProgress,
@@ -30,6 +31,7 @@ async function commitBatches(
     ? listReversibleCardIds(database, setId)
     : listRemovableReverseCardIds(database, setId);
   const cardCount = remainingIds.length;
+  const entryId = services.generateId();
 
   do {
     await reportProgress?.(1 - remainingIds.length / Math.max(1, cardCount));
@@ -37,9 +39,10 @@ async function commitBatches(
     const result = commit((transaction) => {
       if (hasReverseCards) {
         assertCardLimit(transaction, batchIds.length + remainingIds.length);
+        restoreReverseCards(transaction, setId, batchIds);
         insertReverseCards(transaction, setId, batchIds);
       } else {
-        deleteReverseCards(transaction, batchIds);
+        moveCardsToTrash(transaction, batchIds, { entryId });
       }
       if (remainingIds.length === 0) updateSet(transaction, setId, { hasReverseCards });
     });
@@ -48,7 +51,10 @@ async function commitBatches(
   return { status: 'completed', cardCount };
 }
 
-/** Adds or removes the reverse cards of `setId`, as a job when the set exceeds one batch. */
+/**
+ * Adds the reverse cards of `setId` or moves them to the trash, as a job when the set exceeds one
+ * batch. Adding restores those that are still in the trash, with their progress.
+ */
 export async function setReverseCards(
   dependencies: Dependencies,
   setId: string,
