@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 
 import type { Database } from '@/db/database';
@@ -30,11 +30,12 @@ export function readDraft(
 export function writeDraft(database: Database, draft: ImportDraft, storedDraft: ImportDraft): void {
   for (const key of DRAFT_KEYS) {
     if (draft[key] === storedDraft[key]) continue;
-    const json = JSON.stringify(draft[key]);
+    // A driver copies bound bytes, but transcodes a bound string character by character.
+    const jsonBytes = new TextEncoder().encode(JSON.stringify(draft[key]));
     database
       .insert(importDraftEntries)
-      .values({ key, json })
-      .onConflictDoUpdate({ target: importDraftEntries.key, set: { json } })
+      .values({ key, json: sql`cast(${jsonBytes} as text)` })
+      .onConflictDoUpdate({ target: importDraftEntries.key, set: { json: sql`excluded.json` } })
       .run();
   }
 }

@@ -230,6 +230,16 @@ describe('persistence', () => {
     expect(await saveSides()).toEqual(['nido|nest\nala: wing']);
   });
 
+  test('stores the latest notes, in any script', async () => {
+    await enterNotes(NOTES);
+    runtime.importDraftStore.getState().persistDraft();
+    await enterNotes('ゴジュウカラ – sittelle à tête brune 🐦');
+
+    runtime.importDraftStore.getState().persistDraft();
+
+    expect(readDraft(runtime.database).notes.text).toBe('ゴジュウカラ – sittelle à tête brune 🐦');
+  });
+
   test('deletes the stored draft with the save', async () => {
     await enterNotes(NOTES);
     runtime.importDraftStore.getState().persistDraft();
