@@ -10,7 +10,6 @@ import {
   cycleBackground,
   damageTable,
   restoreContent,
-  seedFiveCards,
   startWithFiveCards,
 } from '../../../test/support/backup-runtime';
 import { flushPromises, restartRuntime } from '../../../test/support/test-runtime';
@@ -104,10 +103,10 @@ test('deletes a file once its last backup is gone', async () => {
   expect(await listMediaAfterRestart()).toEqual([]);
 });
 
-test('deletes nothing when the database is empty', async () => {
+test('deletes the file of a killed first import, while the library is empty', async () => {
   commitSql(runtime, 'delete from folders');
 
-  expect(await listMediaAfterRestart()).toEqual(['a.jpg']);
+  expect(await listMediaAfterRestart()).toEqual([]);
 });
 
 test('deletes nothing when the database is damaged', async () => {
@@ -124,8 +123,6 @@ test('deletes nothing when the backups cannot be listed', async () => {
 
 test('keeps the files of a database that was archived', async () => {
   await resetDatabase(runtime.services);
-  runtime = await restartRuntime(runtime);
-  runtime.commit(seedFiveCards);
 
   expect(await listMediaAfterRestart()).toEqual(['a.jpg']);
 });

@@ -1,5 +1,4 @@
 import { parseMediaList, readMediaList } from '@/db/backup/media-references';
-import { hasUserRecords } from '@/db/backup/record-counts';
 import { listDraftMediaFileNames } from '@/db/import/draft-entries';
 import { deleteStagedCards } from '@/db/import/staged-cards';
 import { isDatabaseIntact } from '@/db/is-database-intact';
@@ -26,7 +25,7 @@ async function deleteUnreferencedMedia(core: CoreRuntime, isAborted: () => boole
   const { databaseFile, mediaStorage, scheduler } = core.services;
   // The listing starts before the first screen, so it holds no file of an open editor or import.
   const storedNames = await mediaStorage.listFileNames();
-  if (storedNames.length === 0 || !hasUserRecords(core.database)) return;
+  if (storedNames.length === 0) return;
 
   const unreferencedNames = await selectUnreferencedMedia(core, storedNames);
   if (unreferencedNames.length === 0 || !(await isDatabaseIntact(databaseFile))) return;
