@@ -60,7 +60,7 @@ describe('a folder of 4,010 cards', () => {
   });
 
   test('shows progress while it is deleted', async () => {
-    expect(await listShownPercentages(deleteFolder)).toEqual([0, 24, 49, 74, 99]);
+    expect(await listShownPercentages(deleteFolder)).toEqual([0, 6, 26, 46, 66, 86]);
   });
 
   test('becomes one entry', async () => {

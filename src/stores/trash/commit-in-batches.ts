@@ -5,9 +5,11 @@ import type { ReportProgress } from '@/lib/jobs/report-progress';
 import type { CommitResult } from '../commit';
 import type { CoreRuntime } from '../core-runtime';
 
-const MIN_BATCH_CARD_COUNT = 1000;
+/** Batches start small, so that the progress dialog is drawn before a long one blocks. */
+const FIRST_BATCH_CARD_COUNT = 250;
 /** Each commit rewrites most pages of the identifier indexes, so many small ones are slow. */
-const MAX_JOB_BATCH_COUNT = 6;
+const BATCH_GROWTH_FACTOR = 4;
+const MAX_BATCH_FRACTION = 1 / 5;
 
 type BatchedWrite<Result> = {
   /** The title of the progress dialog. Without one, the later batches show nothing. */
@@ -36,18 +38,20 @@ export function commitInBatches<Result extends BatchResult>(
   }
 
   async function commitRemainingBatches(reportProgress: ReportProgress): Promise<void> {
-    const totalCardCount = MIN_BATCH_CARD_COUNT + remainingCardCount;
-    const batchCardCount = Math.max(
-      MIN_BATCH_CARD_COUNT,
-      Math.ceil(remainingCardCount / MAX_JOB_BATCH_COUNT),
+    const totalCardCount = FIRST_BATCH_CARD_COUNT + remainingCardCount;
+    const maxBatchCardCount = Math.max(
+      FIRST_BATCH_CARD_COUNT,
+      Math.ceil(totalCardCount * MAX_BATCH_FRACTION),
     );
+    let batchCardCount = FIRST_BATCH_CARD_COUNT;
     while (remainingCardCount > 0) {
       await reportProgress(1 - remainingCardCount / totalCardCount);
+      batchCardCount = Math.min(batchCardCount * BATCH_GROWTH_FACTOR, maxBatchCardCount);
       commitBatch(batchCardCount);
     }
   }
 
-  const firstResult = commitBatch(MIN_BATCH_CARD_COUNT);
+  const firstResult = commitBatch(FIRST_BATCH_CARD_COUNT);
   if (remainingCardCount === 0) return firstResult;
 
   const { job, runJob } = jobStore.getState();
