@@ -1,18 +1,42 @@
 const REVERSED_POLYNOMIAL = 0xedb88320;
 const SLICE_BYTES = 256 * 1024;
+const WORD_BYTES = 4;
 
-const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
-  let crc = byte;
-  for (let bitIndex = 0; bitIndex < 8; bitIndex++) {
-    crc = (crc >>> 1) ^ (crc & 1 ? REVERSED_POLYNOMIAL : 0);
-  }
-  return crc;
-});
+/** Maps each byte to its remainder after `bitCount` steps of the division. */
+function buildCrcTable(bitCount: number): Int32Array {
+  return Int32Array.from({ length: 256 }, (_, byte) => {
+    let crc = byte;
+    for (let bitIndex = 0; bitIndex < bitCount; bitIndex++) {
+      crc = (crc >>> 1) ^ (crc & 1 ? REVERSED_POLYNOMIAL : 0);
+    }
+    return crc;
+  });
+}
 
-function updateCrc(initialCrc: number, bytes: Uint8Array, table: Int32Array): number {
+const CRC_TABLES = [
+  buildCrcTable(8),
+  buildCrcTable(16),
+  buildCrcTable(24),
+  buildCrcTable(32),
+] as const;
+
+/** Uses the slicing-by-4 algorithm, because each iteration is slow without a JIT. */
+function updateCrc(initialCrc: number, bytes: Uint8Array): number {
+  const [table8, table16, table24, table32] = CRC_TABLES;
+  const wordCount = Math.floor(bytes.length / WORD_BYTES);
+  // The copy aligns the words. Every supported processor is little-endian.
+  const words = new Int32Array(new Uint8Array(bytes).buffer, 0, wordCount);
   let crc = initialCrc;
-  for (let index = 0, { length } = bytes; index < length; index++) {
-    crc = table[(crc ^ bytes[index]!) & 0xff]! ^ (crc >>> 8);
+  for (let index = 0; index < wordCount; index++) {
+    crc ^= words[index]!;
+    crc =
+      table32[crc & 0xff]! ^
+      table24[(crc >>> 8) & 0xff]! ^
+      table16[(crc >>> 16) & 0xff]! ^
+      table8[crc >>> 24]!;
+  }
+  for (const byte of bytes.subarray(wordCount * WORD_BYTES)) {
+    crc = table8[(crc ^ byte) & 0xff]! ^ (crc >>> 8);
   }
   return crc;
 }
@@ -25,7 +49,7 @@ export async function calculateCrc32(
   let crc = ~0;
   for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
     await onProgress?.(offset / bytes.length);
-    crc = updateCrc(crc, bytes.subarray(offset, offset + SLICE_BYTES), CRC_TABLE);
+    crc = updateCrc(crc, bytes.subarray(offset, offset + SLICE_BYTES));
   }
   return ~crc >>> 0;
 }

@@ -7,6 +7,6 @@ export function createRangeSchema({ min, max }: Range): v.GenericSchema<number> 
   return v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 }
 
-export function createIntegerSchema(range: Range): v.GenericSchema<number> {
-  return v.pipe(createRangeSchema(range), v.integer());
+export function createIntegerSchema({ min, max }: Range): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.minValue(min), v.maxValue(max), v.integer());
 }
