@@ -1,0 +1,49 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
+
+import { createRevisionStore } from '@/stores/revision-store';
+
+import { useQuery } from './use-query';
+import { RuntimeContext } from './use-runtime';
+import { createFakeClock } from '../../../test/fakes/clock.fake';
+
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+
+function renderQuery({ isFocused }) {
+  const revisionStore = createRevisionStore({ clock: createFakeClock() });
+  const runtime = { database: {}, revisionStore };
+  const query = jest.fn();
+  useIsFocused.mockReturnValue(isFocused);
+  const { rerender } = renderHook(() => useQuery(query), {
+    wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
+  });
+  query.mockClear();
+  return { query, rerender, emitCommit: () => act(revisionStore.getState().incrementRevision) };
+}
+
+test('reruns after a commit while its screen is focused', () => {
+  const { query, emitCommit } = renderQuery({ isFocused: true });
+
+  emitCommit();
+
+  expect(query).toHaveBeenCalledTimes(1);
+});
+
+test('does not rerun while its screen is unfocused', () => {
+  const { query, emitCommit } = renderQuery({ isFocused: false });
+
+  emitCommit();
+
+  expect(query).not.toHaveBeenCalled();
+});
+
+test('reruns once when a screen that missed commits regains focus', () => {
+  const { query, rerender, emitCommit } = renderQuery({ isFocused: false });
+  emitCommit();
+  emitCommit();
+
+  useIsFocused.mockReturnValue(true);
+  rerender();
+
+  expect(query).toHaveBeenCalledTimes(1);
+});
