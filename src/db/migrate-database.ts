@@ -3,8 +3,8 @@ import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 
 import type { Database } from './database';
 import migrations from './migrations/migrations';
+import { backfillSearchText } from './search/backfill-search-text';
 import { updateStreakLengths } from './stats/streak-lengths';
-import { backfillSearchText } from './trash/backfill-search-text';
 
 /** Holds the indexes of a large library, which random identifiers touch in no order. */
 const MAX_PAGE_CACHE_KILOBYTES = 32 * 1024;
