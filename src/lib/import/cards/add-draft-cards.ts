@@ -2,7 +2,8 @@ import type { Draft } from './card-draft';
 import { hasFinalBack, splitBack, type BackPart } from './split-back';
 import { attachMedia } from '../blocks/block';
 import type { Line } from '../lines/line';
-import { endsInColon } from '../lines/text-patterns';
+import { endsInColon, MAX_TITLE_LENGTH } from '../lines/text-patterns';
+import type { OutlineNode } from '../outline/outline-node';
 import type { ResultBuilder } from '../result-builder';
 import { getProgress, isStepEnd } from '../steps';
 import type { Steps } from '../types';
@@ -57,6 +58,13 @@ function isCard({ node, role, card }: Draft): boolean {
   return role === 'block' || (role === 'question' && node.children.length === 0);
 }
 
+/** A long sentence with a heading mark and nothing below it is content, so it is reported. */
+function isHeading({ line, children }: OutlineNode): boolean {
+  return (
+    line.headingLevel !== null && (children.length > 0 || line.text.length <= MAX_TITLE_LENGTH)
+  );
+}
+
 /** Adds the cards of `drafts` to `result`, and marks headings and the lines of topics as used. */
 export function* addDraftCards(drafts: Draft[], result: ResultBuilder): Steps<void> {
   let draftCount = 0;
@@ -66,7 +74,7 @@ export function* addDraftCards(drafts: Draft[], result: ResultBuilder): Steps<vo
     if (draft.role === 'parent') removeFinalLeadIns(draft);
     if (!hasFinalBack(draft)) addSplitCards(draft, result);
     else if (isCard(draft)) result.addCard(card, [card.lineRange ?? node.line]);
-    else if (node.line.headingLevel !== null) result.markUsed(node.line);
+    else if (isHeading(node)) result.markUsed(node.line);
     if (result.cards.length > previousCardCount) draft.topicLines?.forEach(result.markUsed);
     if (isStepEnd(++draftCount)) yield getProgress('cards', draftCount / drafts.length);
   }

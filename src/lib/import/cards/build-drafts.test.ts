@@ -173,7 +173,41 @@ test.each([
   ['an escaped percent sign', 'Only 30\\% survive', 'Only 30% survive'],
   ['a hard line break', 'They hunt \\', 'They hunt'],
   ['a comment with a percent sign', 'They hunt %% 5% sure %%', 'They hunt'],
+  ['a link to a name with spaces', 'They eat [voles](<Field vole>)', 'They eat voles'],
+  ['no bold tags', 'They hunt\n- **Tags:** #birds', 'They hunt'],
   ['a C++ name', 'Count with std::size', 'Count with std::size'],
 ])('reads %s in a point', (_name, point, expectedBack) => {
   expect(listCards(`# Owls\n- ${point}`)).toEqual([['', 'Owls', expectedBack]]);
+});
+
+test.each(['', '- '])(
+  'keeps a formula and its legend with the %j line that introduces it',
+  (bullet) => {
+    expect(
+      listCards(`# Flight\n${bullet}Speed is:\n\n$$d/t$$\n\n${bullet}Where d is distance`),
+    ).toEqual([
+      ['Flight', 'Speed is', expect.stringMatching(/^\\\[d\/t\\\]\n.*Where d is distance$/s)],
+    ]);
+  },
+);
+
+test('names every child of a line that counts them', () => {
+  expect(listCards('Owls use two senses:\n- Sight\n- Hearing: the sharper one')).toEqual([
+    ['', 'Owls use two senses', '• Sight\n• Hearing'],
+    ['Owls use two senses', 'Hearing', 'the sharper one'],
+  ]);
+});
+
+test('reads a bold item above its explanation as a term', () => {
+  expect(listCards('# Hunt\n1. **Perch**\n   The owl waits.')).toEqual([
+    ['Hunt', 'Perch', 'The owl waits.'],
+  ]);
+});
+
+test.each(['=== Owls ===', 'Owls ========'])('reads %j as a heading', (heading) => {
+  expect(listCards(`${heading}\n\nThey hunt.`)).toEqual([['', 'Owls', 'They hunt.']]);
+});
+
+test('reports a long heading with nothing below it', () => {
+  expect(parseNotes(`# ${'Owls hoot. '.repeat(9)}`, 'auto').skippedLines).toHaveLength(1);
 });

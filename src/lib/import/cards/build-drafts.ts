@@ -62,17 +62,19 @@ export function* buildDrafts(
     return canJoin && areListItemsJoined ? outlineRole : 'item';
   }
 
-  /** An answer and a numbered list are incomplete without the children that are cards too. */
+  function mustListEveryChild(node: OutlineNode, scope: Scope): boolean {
+    if (scope.isCounted && scope.hasPoint) return true;
+    return (
+      areListsInOutline && node.line.kind === 'numbered' && getListStyle(node, scope) !== 'terms'
+    );
+  }
+
+  /** An answer and a counted list are incomplete without the children that are cards too. */
   function repeatInParent({ node, card }: Draft, scope: Scope): void {
-    const { line } = node;
     if (scope.parentRole === 'question' && node.children.length > 0) {
-      scope.draft?.points.push({ ...line, media: [] });
-    } else if (
-      areListsInOutline &&
-      line.kind === 'numbered' &&
-      getListStyle(node, scope) !== 'terms'
-    ) {
-      scope.draft?.points.push({ ...line, text: card.front, media: [] });
+      scope.draft?.points.push({ ...node.line, media: [] });
+    } else if (mustListEveryChild(node, scope)) {
+      scope.draft?.points.push({ ...node.line, text: card.front, media: [] });
     }
   }
 

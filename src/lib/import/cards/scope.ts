@@ -1,7 +1,11 @@
 import type { OutlineDraft } from './card-draft';
 import { isNumberedOutline, isPlainPoint, type Siblings } from './node-role';
 import { isNavigationList, isWorkedExampleHeading } from '../lines/heading-patterns';
+import { endsInColon } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
+
+/** The "three kinds" of "There are three kinds". */
+const COUNT = /\b(?:two|three|four|five|six|seven|eight|[2-9]) (?:[a-z]+ )?[a-z]+s\b/i;
 
 /**
  * - `terms`: every numbered node can be a card, as a pair, a question or a parent.
@@ -15,6 +19,8 @@ export type Scope = Siblings & {
   draft: OutlineDraft | null;
   /** Whether the list lines are a table of contents or of sources, which gives no cards. */
   isNavigation: boolean;
+  /** Whether the parent says how many they are, so that its back must name every one. */
+  isCounted: boolean;
   /** Set when the first numbered child needs it. */
   listStyle: ListStyle | null;
 };
@@ -29,6 +35,8 @@ export function createScope(draft: OutlineDraft | null, children: OutlineNode[])
     isNumberedOutline: isNumberedOutline(children, draft?.node ?? null),
     isWorkedExample: isWorkedExampleHeading(heading),
     isNavigation: isNavigationList(heading, children[0]?.line.text ?? ''),
+    isCounted:
+      children.length > 1 && endsInColon(draft?.node.line.text ?? '') && COUNT.test(heading),
     listStyle: null,
   };
 }

@@ -16,6 +16,8 @@ const MARKUP_CHARACTER = /[*_`$<&[\\~^#]|==|%%/;
 /** "https://example.org", "Source: <https://example.org>", "[Reference](https://…)", "[^1]: …" */
 const LINK_LINE =
   /^(?:(?:sources?|references?|explanation|link|see(?: also)?):? *)?(?:<?https?:\/\/\S+|\[[^[\]]*\]\((?:https?:\/\/|#)\S*\)\.?)$|^\[\^[\w-]+\]:/i;
+/** "=== Owls ===" or "OWLS ========", capturing the title. */
+const RULED_HEADING = /^(?:=+ )?([^=:–—]{1,80}) (?:={4,}|(?<=^=.*)===)$/;
 
 function isLinkLine(content: string): boolean {
   return (content.includes('//') || content.includes(']')) && LINK_LINE.test(content);
@@ -35,6 +37,15 @@ function readInlineMarkup(line: Line, content: string): boolean {
   return line.kind !== 'link';
 }
 
+/** Makes `line` a heading if `content` is one, and returns `content` without its rules. */
+function readRuledHeading(line: Line, content: string): string {
+  const title = content.endsWith('=') && line.kind === 'text' && RULED_HEADING.exec(content)?.[1];
+  if (!title) return content;
+  line.kind = 'heading';
+  line.headingLevel = 1;
+  return title;
+}
+
 function isBoldHeading(line: Line): boolean {
   return (
     line.kind === 'text' &&
@@ -50,7 +61,7 @@ export function classifyLine(source: string, index = 0, sourceLines: string[] = 
   const isUnmarked = UNMARKED_START.test(source);
   const hasNoBlockMarker = isUnmarked || PLAIN_FIRST_CHARACTERS.has(source.charAt(0));
   const content = hasNoBlockMarker ? source.trimEnd() : readBlockMarkers(line, source);
-  const canSplit = readInlineMarkup(line, content);
+  const canSplit = readInlineMarkup(line, readRuledHeading(line, content));
   if (line.emphasisRanges.length > 0 && isBoldHeading(line))
     line.headingLevel = HEADING_LEVELS.bold;
   if (!isUnmarked && line.kind !== 'checkbox' && line.kind !== 'link')

@@ -55,7 +55,8 @@ export const MEDIA_EMBED = joinPatterns([MARKDOWN_IMAGE, OTHER_EMBED]);
 /** "[[Proteins|protein]]", but not the array "[[1, 2]]". */
 export const WIKI_LINK = /\[\[(?!\d+,)([^[\]]+)\]\]/g;
 /** "[text](https://example.org)" or "<https://example.org>", but not the call "list[0](x)". */
-export const LINK = /\[([^[\]]*)\]\((?=[^()]*[./#])(?:[^()]|\([^()]*\))*\)|<(https?:\/\/[^<> ]+)>/g;
+export const LINK =
+  /\[([^[\]]*)\]\((?=<|[^()]*[./#])(?:[^()]|\([^()]*\))*\)|<(https?:\/\/[^<> ]+)>/g;
 /** "</span>", `<div class="a">`, "one<br>two": HTML in use, as opposed to a tag as the subject. */
 export const HTML_USAGE = /<\/[a-z]+\d?>|<[a-z]+ [a-z-]+=|\S ?<br ?\/?>(?! tag| elem)/i;
 /** "<br/>" */

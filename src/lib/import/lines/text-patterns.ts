@@ -1,4 +1,4 @@
-const MAX_TITLE_LENGTH = 80;
+export const MAX_TITLE_LENGTH = 80;
 
 const SENTENCE_END_MARKS = new Set('.!。！।');
 const PUNCTUATION_MARKS = new Set([...SENTENCE_END_MARKS, ...',;:?…，、；：？؟—']);

@@ -10,6 +10,8 @@ export const MAX_PARENT_LENGTH = 160;
 const ENCLOSED_LINE = /^(?:\([^()]*\)$|\\\[)/;
 /** "Example: a raisin swells", but not the word pair "Example: ejemplo". */
 const EXAMPLE_LINE = /^(?:(?:for )?examples?|ex|e\.?g)\.?: \S+ \S/i;
+/** "where m is the mass" */
+const SYMBOL_LEGEND = /^where\b[^?]*$/i;
 /** "iv.", "(I)" */
 const ROMAN_MARKER = /^\(?[ivx]+[.)]/i;
 
@@ -32,9 +34,14 @@ function findPreviousListItem(openNode: OutlineNode | null, line: Line): Outline
   return null;
 }
 
+function isDisplayFormula({ text }: Line): boolean {
+  return text.startsWith('\\[');
+}
+
 /** At equal indentation, a list in another style nests: bullets under "1.", or "a." under "A.". */
 function canListItemContain(item: Line, line: Line): boolean {
-  if (line.kind === 'text') return line.text === '';
+  if (line.kind === 'text')
+    return line.text === '' || (isDisplayFormula(line) && endsInColon(item.text));
   if (endsInColon(item.text)) return true;
   const isSequenceItem = item.kind === 'numbered' || item.kind === 'lettered';
   return (
@@ -44,10 +51,11 @@ function canListItemContain(item: Line, line: Line): boolean {
   );
 }
 
-function illustratesDefinition({ kind, text, pair }: Line): boolean {
+function illustratesDefinition(line: Line): boolean {
+  const { kind, text, pair } = line;
   return (
     kind === 'code' ||
-    text.startsWith('\\[') ||
+    isDisplayFormula(line) ||
     (pair?.isAmbiguous === true && EXAMPLE_LINE.test(text))
   );
 }
@@ -97,6 +105,12 @@ function canContain(node: OutlineNode, line: Line): boolean {
 
 /** Returns the node that `line` nests under: `openNode`, one of its ancestors, or null. */
 export function findParent(openNode: OutlineNode | null, line: Line): OutlineNode | null {
+  const explainsFormula =
+    openNode !== null &&
+    isDisplayFormula(openNode.line) &&
+    SYMBOL_LEGEND.test(line.text) &&
+    line.headingLevel === null;
+  if (explainsFormula) return openNode.parent;
   const isListItem = isListLine(line) && line.headingLevel === null;
   const previousItem = isListItem ? findPreviousListItem(openNode, line) : null;
   if (previousItem) return previousItem.parent;

@@ -130,7 +130,8 @@ export function joinWrappedLines(
     if (!isContinuation || isClozeLine(line) || joined.text.length > MAX_LINE_LENGTH) break;
     if (isItem && joined === first && isItemTitle(first, line)) {
       const front = removeFinalColon(first.text);
-      joined = { ...first, pair: { front, back: '', separator: 'block', isAmbiguous: false } };
+      const separator = isFullyEmphasized(first) ? 'bold' : 'block';
+      joined = { ...first, pair: { front, back: '', separator, isAmbiguous: false } };
     }
     joined = appendLine(joined, line);
     previous = line;
