@@ -10,7 +10,8 @@ const TICK =
   /^[✓✔✅]\uFE0F? *|(?:[✓✔✅]\uFE0F?|[([]correct(?: answer)?[)\]]| [-–—] correct|(?<=[a-z]{3}) \*)$/i;
 /** The " c. " of "Iron c. Neon", capturing the letter. */
 const SECOND_COLUMN_MARKER = / \(?([c-f])[.)] /i;
-const MAX_TICK_LENGTH = 20;
+/** Every `TICK` has one of these. */
+const TICK_FRAGMENTS = ['✓', '✔', '✅', '*', 'rrect', 'RRECT'];
 const TICKED_CHECKBOXES = ['[x]', '[X]', '☑', '☒'];
 
 type OptionList = { options: string[]; tickedIndexes: number[]; endIndex: number };
@@ -30,11 +31,8 @@ function isOptionContinuation(line: Line, option: Line): boolean {
   return !line.pair && startsInLowerCase(line.text) && line.text.length > 1;
 }
 
-/** Tests only the two ends of `text`, where a tick can stand. */
 function hasTick(text: string): boolean {
-  return TICK.test(
-    text.length > MAX_TICK_LENGTH ? text.charAt(0) + text.slice(-MAX_TICK_LENGTH) : text,
-  );
+  return TICK_FRAGMENTS.some((fragment) => text.includes(fragment)) && TICK.test(text);
 }
 
 function listMarkedIndexes(isMarked: boolean[]): number[] {

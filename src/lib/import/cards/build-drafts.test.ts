@@ -175,6 +175,9 @@ test.each([
   ['a comment with a percent sign', 'They hunt %% 5% sure %%', 'They hunt'],
   ['a link to a name with spaces', 'They eat [voles](<Field vole>)', 'They eat voles'],
   ['no bold tags', 'They hunt\n- **Tags:** #birds', 'They hunt'],
+  ['an unpaired bold mark', 'They eat **Voles', 'They eat Voles'],
+  ['a leading line break', '<br>They hunt', 'They hunt'],
+  ['no source link', 'They hunt\n- **Source**: [Owls](https://example.org)', 'They hunt'],
   ['a C++ name', 'Count with std::size', 'Count with std::size'],
 ])('reads %s in a point', (_name, point, expectedBack) => {
   expect(listCards(`# Owls\n- ${point}`)).toEqual([['', 'Owls', expectedBack]]);
@@ -204,7 +207,7 @@ test('reads a bold item above its explanation as a term', () => {
   ]);
 });
 
-test.each(['=== Owls ===', 'Owls ========'])('reads %j as a heading', (heading) => {
+test.each(['=== Owls ===', 'Owls ========', '##Owls'])('reads %j as a heading', (heading) => {
   expect(listCards(`${heading}\n\nThey hunt.`)).toEqual([['', 'Owls', 'They hunt.']]);
 });
 

@@ -15,7 +15,7 @@ const SIGNIFICANT_CHARACTER = /[-*_`$<&[\\=~^%#:?\t–—：？؟]/;
 const MARKUP_CHARACTER = /[*_`$<&[\\~^#]|==|%%/;
 /** "https://example.org", "Source: <https://example.org>", "[Reference](https://…)", "[^1]: …" */
 const LINK_LINE =
-  /^(?:(?:sources?|references?|explanation|link|see(?: also)?):? *)?(?:<?https?:\/\/\S+|\[[^[\]]*\]\((?:https?:\/\/|#)\S*\)\.?)$|^\[\^[\w-]+\]:/i;
+  /^(?:\*{0,2}(?:sources?|references?|explanation|link|doi|see(?: also)?)[:*]{0,3} *)?(?:<?https?:\/\/\S+|\[[^[\]]*\]\((?:https?:\/\/|#)\S*\)\.?)$|^\[\^[\w-]+\]:/i;
 /** "=== Owls ===" or "OWLS ========", capturing the title. */
 const RULED_HEADING = /^(?:=+ )?([^=:–—]{1,80}) (?:={4,}|(?<=^=.*)===)$/;
 

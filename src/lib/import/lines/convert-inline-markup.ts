@@ -13,6 +13,7 @@ import {
   LINK,
   LITERAL_SPAN,
   MEDIA_EMBED,
+  UNPAIRED_BOLD_MARK,
   WIKI_LINK,
   WRAPPER_TAG,
 } from './inline-patterns';
@@ -128,6 +129,8 @@ export function convertInlineMarkup(source: string): InlineText {
     .replace(ANNOTATION, '');
   const outerMarkedText = convertEmphasis(convertHtml(convertLinks(visibleText)));
   const hasNestedEmphasis = outerMarkedText.includes('**') || outerMarkedText.includes('==');
-  const markedText = hasNestedEmphasis ? convertEmphasis(outerMarkedText) : outerMarkedText;
+  const markedText = hasNestedEmphasis
+    ? convertEmphasis(outerMarkedText).replace(UNPAIRED_BOLD_MARK, '')
+    : outerMarkedText;
   return { ...resolvePlaceholders(markedText.trim(), literals), media, missingMediaCount };
 }

@@ -1,9 +1,9 @@
 /** "Causes", "Key points": a heading that means nothing without the one above it. */
 const GENERIC_HEADING =
   /^(?:(?:key|some|main|common|other|general|important|basic|clinical|diagnostic|nursing|medical|risk|side|adverse|vital) )?(?:overview|intro(?:duction)?|summary|definitions?|examples?|notes?|types?|causes?|signs(?: (?:and|&) symptoms)?|symptoms|diagnos\w+|treatments?|management|(?:dis)?advantages|pros|cons|benefits|features|characteristics|properties|functions?|uses?|steps|process|effects|factors|points|terms|concepts|manifestations|complications|interventions|considerations|assessment|etiology|prevention|structure|techniques|methods?|challenges|examinations?|findings|components|elements|applications|limitations|rules|formulas?|results?|facts|details|basics|background|purpose|solution|proof|ideas|problems?|issues|answers?|strengths|weaknesses|evaluation|procedure|mechanisms?|consequences)$/i;
-/** "Example 2", "Worked examples", "Proof". The plural "Examples" lists facts instead. */
+/** "Example 2: Flight", "Worked examples", "Proof". The plural "Examples" lists facts instead. */
 const WORKED_EXAMPLE_HEADING =
-  /^(?:worked examples?|example|exercise(?= \d)|solution|answer|proof)(?: #?[\d.]{1,6})?[.:]?$/i;
+  /^(?:worked examples?|example|exercise(?= \d)|solution|answer|proof)(?: #?[\d.]{1,6})?[.:]?$|^(?:worked )?example[ \d.]{0,6}: /i;
 /** "Table of contents", "Further reading" */
 const NAVIGATION_HEADING =
   /^(?:table of contents?|(?:today['’]s )?agenda|see also|(?:further|recommended|suggested) readings?|bibliography|works cited|(?:useful|external|related) (?:links|notes)|to[- ]?do)$/i;

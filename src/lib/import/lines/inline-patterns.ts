@@ -58,7 +58,8 @@ export const WIKI_LINK = /\[\[(?!\d+,)([^[\]]+)\]\]/g;
 export const LINK =
   /\[([^[\]]*)\]\((?=<|[^()]*[./#])(?:[^()]|\([^()]*\))*\)|<(https?:\/\/[^<> ]+)>/g;
 /** "</span>", `<div class="a">`, "one<br>two": HTML in use, as opposed to a tag as the subject. */
-export const HTML_USAGE = /<\/[a-z]+\d?>|<[a-z]+ [a-z-]+=|\S ?<br ?\/?>(?! tag| elem)/i;
+export const HTML_USAGE =
+  /<\/[a-z]+\d?>|<[a-z]+ [a-z-]+=|\S ?<br ?\/?>(?! tag| elem)|^<br ?\/?>[^\s:,]/i;
 /** "<br/>" */
 export const LINE_BREAK_TAG = / ?(?:<br ?\/?>|<\/li>(?=<li>)) ?/gi;
 /** "<b>term</b>" */
@@ -74,6 +75,9 @@ const UNDERSCORE_BOLD = /__(?<!\w__)(?![a-z]+__| )([^_]+)__(?!\w)/;
 const HIGHLIGHT = /==(?<![\w=]==)(?! )([^=]+)==/;
 
 export const EMPHASIS = joinPatterns([ASTERISK_BOLD, UNDERSCORE_BOLD, HIGHLIGHT]);
+
+/** Half of a bold span: "**Term" or "the end.**", but not "**kwargs" or "char**". */
+export const UNPAIRED_BOLD_MARK = /\*\*(?:(?<!\S\*\*)(?=[A-Z][a-z])|(?<=[a-z][.,:]\*\*)(?!\S))/g;
 
 /** "*term*" or "_term_", but not "2*3*4" or "snake_case_name". */
 export const ITALIC =

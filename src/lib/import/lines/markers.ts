@@ -7,8 +7,8 @@ const LETTER_SEARCH_LINE_COUNT = 30;
 const LINE_PREFIX = /^(?:[ \t\u3000]*>(?![=>]| ?\d+(?![.)] |\d)| [-–—=] [a-z]+ than) ?){0,8}\s*/;
 /** "[!note]- ", with any emoji shortcode after it. */
 const CALLOUT_MARK = /^\[![\w-]+\][+-]? *(?::\w+: *)?/;
-/** "## " */
-const HEADING_MARK = /^(#{1,6})[ \t]+/;
+/** "## ", or the marks of "##Title". */
+const HEADING_MARK = /^(#{1,6})(?:[ \t]+|(?<=##)(?=[A-Z]))/;
 /** "- ", "•", Word's "o" before a tab, or the hyphen of "-Makes ATP" but not of "-ing". */
 const BULLET =
   /^(?:(?:[-*+.–—·]|\\-|-{2,6})[ \t]|[•◦▪‣●○■➢➤❖⁃▸►◆❑\uF000-\uF8FF]|[o§Ø](?:\t| {2})|-(?=[A-Z][a-z]|[a-z]+ [a-z]+ ))\s*/;

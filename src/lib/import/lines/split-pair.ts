@@ -9,6 +9,7 @@ const MAX_SUBTITLE_LENGTH = 20;
 /** " - ", " = ", ": ", "::" or a tab. Also matches "(a: b)" and `"a - b"`, to pass over them. */
 const SEPARATOR_OR_ENCLOSURE =
   /[ \t](?:--?|[–—=])[ \t]|::(?<!\bstd::):?|:[ \t]|：|\t|\([^()]*\)|\[[^[\]]*\]|"[^"]*"|“[^“”]*”/g;
+const OTHER_SEPARATORS = ['=', '::', '：', '\t'];
 /** The ": " of ": definition". */
 const LEADING_SEPARATOR = /^\s*(?:(?:--?|=|[-=]>)\s|[–—→：]|:{1,3})\s*/;
 /** The " -" of "**term -** definition". */
@@ -33,6 +34,15 @@ type Separator = { kind: Pair['separator']; start: number; end: number };
 
 function hasDash(text: string): boolean {
   return text.includes('-') || text.includes('–') || text.includes('—');
+}
+
+/** False for a plain question, and for the colon of "3:16". */
+function mayHaveSeparator(mask: string): boolean {
+  return (
+    mask.includes(': ') ||
+    hasDash(mask) ||
+    OTHER_SEPARATORS.some((separator) => mask.includes(separator))
+  );
 }
 
 /** Returns the first separator, but prefers a dash to a colon, and a colon to a numeric range. */
@@ -118,7 +128,7 @@ export function splitPair(line: InlineText): Pair | null {
   const boldPair =
     line.emphasisRanges.length > 0 ? (splitBoldDefinition(line) ?? splitAfterBoldTerm(line)) : null;
   if (boldPair && (boldPair.separator === 'bold' || !boldPair.isAmbiguous)) return boldPair;
-  const separator = findSeparator(line.mask);
+  const separator = mayHaveSeparator(line.mask) && findSeparator(line.mask);
   if (!separator || separator.end === line.text.length) return boldPair;
   return {
     front: line.text.slice(0, separator.start).trim(),
