@@ -13,12 +13,16 @@ import { useViewport } from '@/hooks/ui/use-viewport';
 
 const TOPICS = [
   { id: 'notes', symbol: icons.paste, color: moduleColors.study },
+  { id: 'cards', symbol: icons.image, color: moduleColors.study },
   { id: 'study', symbol: moduleIcons.study, color: moduleColors.study },
+  { id: 'exam', symbol: icons.calendar, color: moduleColors.study },
+  { id: 'memorization', symbol: icons.heart, color: moduleColors.study },
   { id: 'review', symbol: icons.bolt, color: moduleColors.study, isProFeature: true },
   { id: 'pacer', symbol: moduleIcons.pacer, color: moduleColors.pacer },
   { id: 'focus', symbol: moduleIcons.focus, color: moduleColors.focus },
   { id: 'ambience', symbol: moduleIcons.ambience, color: moduleColors.ambience },
   { id: 'brew', symbol: moduleIcons.brew, color: moduleColors.brew, isProFeature: true },
+  { id: 'backup', symbol: icons.shield, color: moduleColors.pacer },
   { id: 'streak', symbol: icons.flame, color: STREAK_COLOR },
 ] as const;
 

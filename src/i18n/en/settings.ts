@@ -79,22 +79,42 @@ export const settings = {
     notes: {
       title: 'Turn notes into cards',
       tips: [
-        'Open Study and paste your notes. Questions, numbered lists, verses and spreadsheet rows become cards.',
-        'Check the preview, then save the cards to a set.',
+        'Open Study and paste your notes. Outlines, questions, quizzes, verses and tables become cards.',
+        'You can also open an Anki deck, or a Word, PowerPoint or Excel file. Check the preview, then save.',
+      ],
+    },
+    cards: {
+      title: 'Add blanks and pictures',
+      tips: [
+        'Tap a card in a set to edit it. Blanks hides words of a sentence, and Formula typesets math and chemistry.',
+        'Add a picture, then tap Hide parts to get a card for each label.',
       ],
     },
     study: {
       title: 'Study in flocks',
       tips: [
         'The slider splits a set into flocks small enough for one sitting.',
-        'While you study, the options hide answers, swap sides, flip cards or show first letters only.',
-        'Deleted something by mistake? Find it in the Library, under Recently deleted.',
+        'Learn asks until you know every card. Weak gathers the ones you keep missing.',
+      ],
+    },
+    exam: {
+      title: 'Plan for an exam',
+      tips: [
+        'Choose Exam date in a set’s menu. Each day, one button starts the new and weak cards.',
+        'The plan ends with a Test, a mock exam that you can also take any time.',
+      ],
+    },
+    memorization: {
+      title: 'Learn a text by heart',
+      tips: [
+        'Paste a poem, a speech or a scene, then tap By heart in its set.',
+        'Read each part, let Fade out hide its words, then Recite it by typing first letters.',
       ],
     },
     review: {
       title: 'Make it stick',
       tips: [
-        'Cards you’ve studied come back just before you’d forget them. Up to 20 new ones join each day, or as many as you choose.',
+        'Cards you’ve studied come back just before you’d forget them.',
         'Swift Review on Home gathers every due card. Grade each one Again, Hard, Good or Easy.',
       ],
     },
@@ -102,25 +122,34 @@ export const settings = {
       title: 'Read at a steady pace',
       tips: [
         'Tell Readrunner how many pages to read in how many minutes. A soft cue marks each step, even with the screen locked.',
+        'Add a book, and it keeps its own page and pace.',
       ],
     },
     focus: {
       title: 'Focus on one thing',
       tips: [
         'Pick a length and start. Allow notifications to hear the end while you’re in another app.',
+        'The options add rounds and breaks. Each finished round brings a bird.',
       ],
     },
     ambience: {
       title: 'Set the mood',
       tips: [
-        'Mix sounds in Ambiance, each at its own volume. They keep playing in the background.',
+        'Mix sounds in Ambiance, each at its own volume. Save a mix to use it with either timer.',
       ],
     },
     brew: {
       title: 'Brew a better cup',
       tips: [
-        'Choose a method or a tea in Brewed. It works out the amounts and times each step.',
-        'Too sour or too bitter? The guides say what to change.',
+        'Choose a brewer or a tea in Brewed. It works out the amounts and times each step.',
+        'Add your beans and rate each cup, and their page suggests what to change.',
+      ],
+    },
+    backup: {
+      title: 'Keep your work safe',
+      tips: [
+        'Everything lives on this device. Export a backup from Settings now and then, and keep the file somewhere else.',
+        'Deleted something by mistake? Find it in the Library, under Recently deleted.',
       ],
     },
     streak: {
