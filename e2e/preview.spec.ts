@@ -13,6 +13,7 @@ test('starts empty in a new browser', async ({ page }) => {
 test('keeps the sample data over a reload', async ({ page }) => {
   await openApp(page);
   await runDeveloperAction(page, 'Load sample data');
+  await page.getByRole('button', { name: /^Continue Cardiac drugs/ }).waitFor();
 
   await page.reload();
 

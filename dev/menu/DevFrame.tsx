@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { colors, spacing } from '@/constants/theme';
 
 import { DevMenu, type DevMenuProps } from './DevMenu';
+import { SampleDataHint } from './SampleDataHint';
 
 const MIN_DESKTOP_WIDTH = 900;
 
@@ -13,6 +15,7 @@ type Props = DevMenuProps & { children: ReactNode };
 /** Puts the developer menu beside a phone-sized frame on a desktop, and under the app elsewhere. */
 export function DevFrame({ children, ...menuProps }: Props): ReactNode {
   const { width } = useWindowDimensions();
+  const runtime = useStore(menuProps.launchStore, (state) => state.runtime);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isDesktop = Platform.OS === 'web' && width >= MIN_DESKTOP_WIDTH;
 
@@ -22,10 +25,13 @@ export function DevFrame({ children, ...menuProps }: Props): ReactNode {
       <View testID="developer-menu" style={isDesktop ? styles.sidePanel : styles.bottomPanel}>
         <Pressable
           role="button"
+          aria-label="Developer menu"
           aria-expanded={isMenuOpen}
           onPress={() => setIsMenuOpen(!isMenuOpen)}
         >
-          <Text style={styles.toggleLabel}>Developer menu</Text>
+          <Text style={styles.toggleLabel}>
+            Developer menu{runtime && !isMenuOpen && <SampleDataHint runtime={runtime} />}
+          </Text>
         </Pressable>
         {isMenuOpen && <DevMenu {...menuProps} />}
       </View>

@@ -11,7 +11,7 @@ import type { LaunchStore } from '@/stores/launch-store';
 import { BILLING_OUTCOMES, type BillingOutcome } from '../billing.fake';
 import type { DevServices } from '../dev-services';
 import { DevButton } from './DevButton';
-import { insertSampleData } from '../sample-data/insert-sample-data';
+import { loadSampleData } from '../sample-data/load-sample-data';
 
 export type DevMenuProps = { services: DevServices; launchStore: LaunchStore };
 
@@ -28,6 +28,12 @@ export function DevMenu({ services, launchStore }: DevMenuProps): ReactNode {
   async function setOwnership(isOwned: boolean): Promise<void> {
     billing.setOwnership(isOwned);
     await runtime?.entitlementStore.getState().verifyEntitlement();
+  }
+
+  /** Review, Stats and Brewed show their samples only with Pro. */
+  async function loadSamplesWithPro(): Promise<void> {
+    await setOwnership(true);
+    if (runtime) await loadSampleData(runtime);
   }
 
   async function advanceOneDay(): Promise<void> {
@@ -48,7 +54,7 @@ export function DevMenu({ services, launchStore }: DevMenuProps): ReactNode {
 
   return (
     <View style={styles.menu}>
-      <DevButton label="Load sample data" onPress={() => runtime?.commit(insertSampleData)} />
+      <DevButton label="Load sample data" onPress={loadSamplesWithPro} />
       <DevButton label="Reset app" onPress={resetApp} />
       <DevButton label="Advance clock 1 day" onPress={advanceOneDay} />
       <Text style={styles.caption}>Store account</Text>

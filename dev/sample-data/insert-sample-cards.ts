@@ -1,6 +1,6 @@
 import { insertCards } from '@/db/cards/insert-cards';
 import type { Transaction } from '@/db/database';
-import { createFolder } from '@/db/library/folders';
+import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
 import { createSet } from '@/db/library/sets';
 import type { NoteDraft } from '@/lib/cards/card-content';
 
@@ -62,7 +62,7 @@ export const SAMPLE_NOTES = {
 
 /** Inserts a set with each kind of card. The caller stores `SAMPLE_CARD_MEDIA`. */
 export function insertSampleCards(transaction: Transaction): void {
-  const folderId = createFolder(transaction, 'Science');
+  const folderId = findOrCreateFolder(transaction, { id: null, name: 'Science' });
   const setId = createSet(transaction, folderId, 'Diagrams, blanks and formulas');
   insertCards(transaction, setId, Object.values(SAMPLE_NOTES));
 }

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { listCards } from '@/db/cards/cards';
 import { insertCards } from '@/db/cards/insert-cards';
 import type { Transaction } from '@/db/database';
-import { createFolder } from '@/db/library/folders';
+import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
 import { createSet, updateSet } from '@/db/library/sets';
 import { cards, srsStates } from '@/db/schema/library';
 import { applyAnswerResult } from '@/lib/study/mastery';
@@ -13,7 +13,7 @@ import { insertSampleHistory } from './insert-sample-history';
 import { insertSampleStudy } from './insert-sample-study';
 import { SAMPLE_LIBRARY, type SampleSet } from './sample-library';
 
-const HISTORY_DAY_COUNT = 60;
+export const HISTORY_DAY_COUNT = 60;
 
 /** Puts the first `cardCount` cards of `setId` in review, with every second card due. */
 function scheduleCards({ database, now }: Transaction, setId: string, cardCount: number): void {
@@ -62,16 +62,21 @@ function insertSampleSet(
   });
 }
 
-/** Inserts folders of cards, their review state and two months of activity. */
-export function insertSampleData(transaction: Transaction): void {
+/** Inserts the named folders of `SAMPLE_LIBRARY` with their cards and review state. */
+export function insertSampleFolders(transaction: Transaction, folderNames: string[]): void {
   let studiedAt = transaction.now;
-  for (const [folderName, sampleSets] of Object.entries(SAMPLE_LIBRARY)) {
-    const folderId = createFolder(transaction, folderName);
-    for (const sampleSet of sampleSets) {
+  for (const name of folderNames) {
+    const folderId = findOrCreateFolder(transaction, { id: null, name });
+    for (const sampleSet of SAMPLE_LIBRARY[name] ?? []) {
       studiedAt -= HOUR_MS;
       insertSampleSet(transaction, folderId, sampleSet, studiedAt);
     }
   }
+}
+
+/** Inserts the tests' fixture: `SAMPLE_LIBRARY`, two studied sets and two months of activity. */
+export function insertSampleData(transaction: Transaction): void {
+  insertSampleFolders(transaction, Object.keys(SAMPLE_LIBRARY));
   insertSampleHistory(transaction, HISTORY_DAY_COUNT);
   insertSampleStudy(transaction);
 }

@@ -109,6 +109,15 @@ function insertKnownHistory(transaction: Transaction, random: Random, dayCount: 
   }
 }
 
+/** Inserts a seeded study session for each of the `dayCount` days that end today. */
+export function insertStudyHistory(transaction: Transaction, dayCount: number): void {
+  const random = createRandom(RANDOM_SEED);
+  for (let dayOffset = dayCount - 1; dayOffset >= 0; dayOffset--) {
+    insertStudySession({ ...transaction, now: transaction.now - dayOffset * DAY_MS }, random);
+  }
+  insertKnownHistory(transaction, random, dayCount);
+}
+
 /** Inserts seeded sessions and brews for the `dayCount` days that end today. */
 export function insertSampleHistory(transaction: Transaction, dayCount: number): void {
   const random = createRandom(RANDOM_SEED);
