@@ -1,9 +1,14 @@
 import '@expo/metro-runtime';
 
+import { Platform } from 'react-native';
+
 import { registerApp } from '@/register-app';
 
 import { createDevServices } from './dev-services';
 import { DevFrame } from './menu/DevFrame';
+import { emulatePhoneText } from './preview/emulate-phone-text';
+
+if (Platform.OS === 'web') emulatePhoneText();
 
 const services = createDevServices();
 

@@ -3,3 +3,6 @@ export const DATABASE_KEY = 'nuthatch.db';
 
 /** The `localStorage` key of the simulated notification permission. */
 export const NOTIFICATION_PERMISSION_KEY = 'notificationPermission';
+
+/** The `localStorage` key of the simulated system text scale. */
+export const FONT_SCALE_KEY = 'fontScale';

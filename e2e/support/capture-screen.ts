@@ -1,5 +1,9 @@
 import sharp from 'sharp';
 
+import { FONT_SCALE_KEY } from '../../dev/preview/storage-keys';
+
+/** `FONT_SCALE=2 npm run screenshots` captures 200% text on the first device only. */
+const FONT_SCALE = process.env.FONT_SCALE;
 const OUTPUT_DIRECTORY = 'screenshots';
 const SHEET_GAP = 16;
 const LAYOUT_TIMEOUT_MS = 700;
@@ -19,16 +23,25 @@ export async function emulateDevice(page, { width, height, insets } = DEVICES[0]
   await cdpSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+/** Sets the system text size to `FONT_SCALE`. Call it before the app loads in `page`. */
+export async function emulateFontScale(page) {
+  if (!FONT_SCALE) return;
+  await page.addInitScript((entries) => Object.assign(localStorage, entries), {
+    [FONT_SCALE_KEY]: FONT_SCALE,
+  });
+}
+
 async function captureDevice(page, name, device) {
-  const { width, height } = device;
+  const directoryName = FONT_SCALE
+    ? `font-scale-${FONT_SCALE}`
+    : `${device.width}x${device.height}`;
   await emulateDevice(page, device);
   await page.waitForTimeout(LAYOUT_TIMEOUT_MS);
-  return page.screenshot({ path: `${OUTPUT_DIRECTORY}/${width}x${height}/${name}.png` });
+  return page.screenshot({ path: `${OUTPUT_DIRECTORY}/${directoryName}/${name}.png` });
 }
 
 /** Saves the page at each device size, and all sizes side by side as `<name>.png`. */
-export async function captureScreen(page, name) {
-  await page.addStyleTag({ content: '[data-testid="developer-menu"] { display: none; }' });
+async function captureAllDevices(page, name) {
   const sheetHeight = DEVICES[0].height;
   const images = [];
   let left = 0;
@@ -44,4 +57,10 @@ export async function captureScreen(page, name) {
   })
     .composite(images)
     .toFile(`${OUTPUT_DIRECTORY}/${name}.png`);
+}
+
+export async function captureScreen(page, name) {
+  await page.addStyleTag({ content: '[data-testid="developer-menu"] { display: none; }' });
+  if (FONT_SCALE) await captureDevice(page, name, DEVICES[0]);
+  else await captureAllDevices(page, name);
 }
