@@ -119,7 +119,7 @@ export const brew = {
     brewer: 'Brewer',
     brewBest: 'Brew the best one again',
     brewFirst: 'Brew these beans',
-    columns: { day: 'Day', grind: 'Grind', time: 'Time', taste: 'Taste' },
+    columns: { day: 'Day', grind: 'Grind', grindAndDay: 'Grind', time: 'Time', taste: 'Taste' },
     empty: {
       title: 'No beans yet',
       message: 'Add the bag you’re drinking to compare its brews and find its best grind.',

@@ -10,14 +10,16 @@ import type { BrewLog } from '@/db/schema/brew';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useSetting } from '@/hooks/settings/use-settings';
 import { useViewport } from '@/hooks/ui/use-viewport';
-import { formatTemperature, getMethodName, joinDetails } from '@/i18n/brew-text';
+import { formatTemperature, getMethodName, joinDetails, MISSING_AMOUNT } from '@/i18n/brew-text';
 import { i18n } from '@/i18n/i18n';
+import { abbreviateGrindSetting } from '@/lib/brew/beans/grind-setting';
 import type { UnitSystem } from '@/lib/brew/units';
 
 import { BrewTableHeader } from './BrewTableHeader';
 import { BrewTableRow } from './BrewTableRow';
 
 const PAGE_SIZE = 40;
+const MAX_GRIND_CELL_LENGTH = 5;
 
 type Props = {
   beanId: string;
@@ -43,6 +45,9 @@ export function BrewTable({ beanId, methodId, bestLogId, children }: Props): Rea
   const [limit, setLimit] = useState(PAGE_SIZE);
   const logs = useQuery(listBeanBrews, beanId, methodId, limit);
   const referenceGrind = logs.find((log) => log.grindSetting !== null)?.grindSetting ?? '';
+  const formatGrind = ({ grindSetting }: BrewLog): string =>
+    abbreviateGrindSetting(grindSetting ?? MISSING_AMOUNT, referenceGrind);
+  const hasGrindColumn = logs.every((log) => formatGrind(log).length <= MAX_GRIND_CELL_LENGTH);
 
   function renderLog(log: BrewLog, index: number): ReactElement {
     const caption = formatCaption(log, unitSystem);
@@ -57,11 +62,16 @@ export function BrewTable({ beanId, methodId, bestLogId, children }: Props): Rea
         {isFirst && <SectionCaption title={caption} />}
         {hasColumnHeader && (
           <RowSurface isFirst isLast={false}>
-            <BrewTableHeader />
+            <BrewTableHeader hasGrindColumn={hasGrindColumn} />
           </RowSurface>
         )}
         <RowSurface isFirst={isFirst && !hasColumnHeader} isLast={isLast}>
-          <BrewTableRow log={log} isBest={log.id === bestLogId} referenceGrind={referenceGrind} />
+          <BrewTableRow
+            log={log}
+            isBest={log.id === bestLogId}
+            grindText={formatGrind(log)}
+            hasGrindColumn={hasGrindColumn}
+          />
         </RowSurface>
       </View>
     );

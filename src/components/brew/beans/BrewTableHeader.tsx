@@ -7,13 +7,16 @@ import { Text } from '@/components/ui/content/Text';
 import { tableStyles } from './table-styles';
 
 const COLUMNS = ['day', 'grind', 'time', 'taste'] as const;
+const MERGED_COLUMNS = ['grindAndDay', 'time', 'taste'] as const;
+
+type Props = { hasGrindColumn: boolean };
 
 /** Hidden from screen readers, because the label of each row is complete. */
-export function BrewTableHeader(): ReactNode {
+export function BrewTableHeader({ hasGrindColumn }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View aria-hidden style={tableStyles.row}>
-      {COLUMNS.map((column) => (
+      {(hasGrindColumn ? COLUMNS : MERGED_COLUMNS).map((column) => (
         <Text key={column} variant="label" numberOfLines={1} style={tableStyles[column]}>
           {t(`brew.beans.columns.${column}`)}
         </Text>

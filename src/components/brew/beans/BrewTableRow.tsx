@@ -13,24 +13,22 @@ import { useTodayKey } from '@/hooks/runtime/use-query';
 import { useLocale } from '@/hooks/ui/use-locale';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { formatAmount, formatSeconds, joinDetails, MISSING_AMOUNT } from '@/i18n/brew-text';
-import { abbreviateGrindSetting } from '@/lib/brew/beans/grind-setting';
 import { isEspresso } from '@/lib/brew/recipe';
 import { parseDayKey } from '@/lib/time/day-key';
 
 import { openBrewLog } from '../brew-navigation';
 import { tableStyles } from './table-styles';
 
-const MAX_GRIND_CELL_LENGTH = 5;
-
 type Props = {
   log: BrewLog;
   isBest: boolean;
-  /** A grind setting on the same scale is shown as its number alone. */
-  referenceGrind: string;
+  grindText: string;
+  /** Without a column of its own, the grind setting is shown above the day. */
+  hasGrindColumn: boolean;
 };
 
-/** One brew in columns, or as a list row when its text does not fit them. */
-export function BrewTableRow({ log, isBest, referenceGrind }: Props): ReactNode {
+/** One brew in columns, or as a list row at large text sizes. */
+export function BrewTableRow({ log, isBest, grindText, hasGrindColumn }: Props): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const { isCompact, isLargeText } = useViewport();
@@ -50,8 +48,7 @@ export function BrewTableRow({ log, isBest, referenceGrind }: Props): ReactNode 
     rating,
     isBest ? t('brew.beans.best') : null,
   );
-  const grind = abbreviateGrindSetting(log.grindSetting ?? MISSING_AMOUNT, referenceGrind);
-  if (isLargeText || grind.length > MAX_GRIND_CELL_LENGTH)
+  if (isLargeText)
     return <ListRow title={day} subtitle={summary} onPress={() => openBrewLog(log.id)} />;
 
   const cellProps = {
@@ -71,12 +68,23 @@ export function BrewTableRow({ log, isBest, referenceGrind }: Props): ReactNode 
         pressed && styles.pressed,
       ]}
     >
-      <Text {...cellProps} style={tableStyles.day}>
-        {day}
-      </Text>
-      <Text {...cellProps} style={[tableStyles.grind, styles.grind]}>
-        {grind}
-      </Text>
+      {hasGrindColumn ? (
+        <>
+          <Text {...cellProps} style={tableStyles.day}>
+            {day}
+          </Text>
+          <Text {...cellProps} style={[tableStyles.grind, styles.grind]}>
+            {grindText}
+          </Text>
+        </>
+      ) : (
+        <View style={tableStyles.grindAndDay}>
+          <Text {...cellProps} style={styles.grind}>
+            {grindText}
+          </Text>
+          <Text variant="footnote">{day}</Text>
+        </View>
+      )}
       <View style={tableStyles.time}>
         <Text {...cellProps}>{time ?? MISSING_AMOUNT}</Text>
         {shotWeight !== null && <Text variant="footnote">{shotWeight}</Text>}

@@ -12,6 +12,7 @@ export const tableStyles = StyleSheet.create({
   },
   day: { flex: 5 },
   grind: { flex: 4.6 },
+  grindAndDay: { flex: 11 },
   time: { flex: 4.2 },
   taste: { flex: 7 },
   rating: { width: 28, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
