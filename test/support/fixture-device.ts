@@ -9,7 +9,14 @@ export function readFixtureBytes(path) {
   return Uint8Array.from(readFileSync(path));
 }
 
-/** Starts the app at `now` on the database, key-value storage and local backups in `directory`. */
+function copyFixtureFiles(directory, { storedFiles }, pathPrefix = '') {
+  if (!existsSync(directory)) return;
+  for (const fileName of readdirSync(directory)) {
+    storedFiles.set(pathPrefix + fileName, readFixtureBytes(`${directory}/${fileName}`));
+  }
+}
+
+/** Starts the app at `now` on the database, key-value storage, backups and media in `directory`. */
 export async function startFixtureDevice(directory, { now, configure }) {
   const databaseBytes = readFixtureBytes(`${directory}/nuthatch.db`);
   const services = createTestServices({ now, databaseBytes });
@@ -19,12 +26,9 @@ export async function startFixtureDevice(directory, { now, configure }) {
     await services.keyValueStorage.setItem(key, value);
   }
   for (const kind of ['automatic', 'beforeRestore']) {
-    const backupDirectory = `${directory}/backups/${kind}`;
-    for (const fileName of existsSync(backupDirectory) ? readdirSync(backupDirectory) : []) {
-      const bytes = readFixtureBytes(`${backupDirectory}/${fileName}`);
-      services.backupStorage.storedFiles.set(`${kind}/${fileName}`, bytes);
-    }
+    copyFixtureFiles(`${directory}/backups/${kind}`, services.backupStorage, `${kind}/`);
   }
+  copyFixtureFiles(`${directory}/media`, services.mediaStorage);
   services.notifier.status = 'granted';
   configure?.(services);
 
