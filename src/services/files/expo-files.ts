@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import type { ReadableFile } from '@/lib/files/readable-file';
 
+import { completeCopy } from './complete-copy';
 import { createExpoReadableFile } from './expo-readable-file';
 import type { Files } from './files';
 
@@ -33,8 +34,7 @@ async function cachePickedFile({ uri, name }: DocumentPickerAsset): Promise<Read
     await source.move(copy);
   } else {
     await source.copy(copy);
-    // `copy` takes the size of a provider's pipe for zero, whereas `bytes` reads to its end.
-    if (copy.size === 0) await copy.write(await source.bytes());
+    await completeCopy(source, copy);
   }
   return createExpoReadableFile(copy, name);
 }

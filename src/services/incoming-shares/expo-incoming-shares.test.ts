@@ -31,8 +31,17 @@ jest.mock('expo-file-system', () => ({
   },
   File: class {
     name = 'Heart.docx';
+    constructor(uri) {
+      this.size = uri.includes('pipe') ? 0 : 3;
+    }
+    async bytes() {
+      return Uint8Array.of(1, 2, 3);
+    }
     async copy(directory) {
       directory.entries.push(this);
+    }
+    write(bytes) {
+      this.size = bytes.length;
     }
   },
 }));
@@ -93,6 +102,10 @@ test('reads a shared file', async () => {
 
 test('reads an opened file', async () => {
   expect(await readLaunchShare('content://mail/7')).toMatchObject({ file: { name: 'Heart.docx' } });
+});
+
+test('reads a file that its provider streams through a pipe', async () => {
+  expect(await readLaunchShare('content://pipe/7')).toMatchObject({ file: { sizeBytes: 3 } });
 });
 
 test('rejects a share without payloads', async () => {

@@ -7,6 +7,7 @@ import {
 } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { completeCopy } from '@/services/files/complete-copy';
 import { createExpoReadableFile } from '@/services/files/expo-readable-file';
 
 import type { IncomingShare, IncomingShares, ReadShare } from './incoming-shares';
@@ -14,13 +15,15 @@ import { getIncomingUrlKind } from './incoming-url';
 
 /** Copies `uri` over the previous incoming file, since most content URIs allow no range reads. */
 async function copyToCache(uri: string): Promise<IncomingShare> {
+  const source = new File(uri);
   const directory = new Directory(Paths.cache, 'incoming');
   if (directory.exists) directory.delete();
   directory.create();
   // A copy into a directory gets the provider's display name, which a content URI does not contain.
-  await new File(uri).copy(directory);
+  await source.copy(directory);
   const [copy] = directory.list();
   if (!(copy instanceof File)) throw new Error(`Copying uri "${uri}" produced no file`);
+  await completeCopy(source, copy);
   return { kind: 'file', file: createExpoReadableFile(copy) };
 }
 

@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
@@ -11,6 +11,7 @@ import type { ImageSize } from '@/lib/media/image-size';
 
 type Props = {
   fileName: string;
+  /** Unless it is `cover`, `style` must take the aspect ratio that `onLoad` reports. */
   contentFit: 'contain' | 'cover' | 'fill';
   /** Shown under the placeholder's icon. */
   missingLabel?: string;
@@ -19,6 +20,15 @@ type Props = {
   /** Drawn over the image, but not over the placeholder. */
   children?: ReactNode;
 };
+
+/** A whole image can be zoomed, so it keeps its resolution. A cropped one is downscaled. */
+function getScalingProps(contentFit: Props['contentFit']): ImageProps {
+  if (contentFit === 'cover') return { contentFit, allowDownscaling: true };
+  // Android crashes when it draws a bitmap above 100 MB. With these two values expo-image
+  // downscales only such an image.
+  if (Platform.OS === 'android') return { contentFit: 'fill', allowDownscaling: true };
+  return { contentFit, allowDownscaling: false };
+}
 
 /** A file of `MediaStorage` on a light backing, or a placeholder when it is missing or damaged. */
 export function StoredImage({
@@ -50,10 +60,8 @@ export function StoredImage({
         <Image
           source={{ uri }}
           accessibilityLabel=""
-          contentFit={contentFit}
           cachePolicy="memory"
-          // A whole image can be zoomed, so it keeps its resolution.
-          allowDownscaling={contentFit === 'cover'}
+          {...getScalingProps(contentFit)}
           onLoad={({ source }) => onLoad?.({ width: source.width, height: source.height })}
           onError={() => setFailedFileName(fileName)}
           style={styles.image}

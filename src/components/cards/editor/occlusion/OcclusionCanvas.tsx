@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useSharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
+import { createStore } from 'zustand/vanilla';
 
 import { StoredImage } from '@/components/cards/media/StoredImage';
 import { sizes, spacing } from '@/constants/theme';
@@ -16,6 +17,7 @@ import { EditableBox } from './EditableBox';
 const HANDLE_RADIUS = sizes.touchTarget / 2;
 const MIN_DRAG_DISTANCE = 6;
 
+type DragState = { origin: Point | null };
 type DraggedBox = { index: number; box: OcclusionBox };
 
 type Props = {
@@ -43,11 +45,12 @@ export function OcclusionCanvas({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [draggedBox, setDraggedBox] = useState<DraggedBox | null>(null);
-  // `null` once a second finger has made the touch a zoom.
-  const dragOrigin = useSharedValue<Point | null>(null);
+  // `origin` is `null` once a second finger has made the touch a zoom. Unlike React state and a
+  // shared value, a store is written synchronously, so the next event never reads the old origin.
+  const [dragStore] = useState(() => createStore<DragState>(() => ({ origin: null })));
 
   function getDraggedBox(framePoint: Point): DraggedBox | null {
-    const origin = dragOrigin.get();
+    const { origin } = dragStore.getState();
     if (!origin) return null;
     const point = zoom.getImagePoint(framePoint);
     const radius = HANDLE_RADIUS / zoom.scale;
@@ -67,9 +70,9 @@ export function OcclusionCanvas({
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE)
-    .onBegin((event) => dragOrigin.set(zoom.getImagePoint(event)))
+    .onBegin((event) => dragStore.setState({ origin: zoom.getImagePoint(event) }))
     .onUpdate((event) => {
-      if (event.numberOfPointers > 1) dragOrigin.set(null);
+      if (event.numberOfPointers > 1) dragStore.setState({ origin: null });
       setDraggedBox(getDraggedBox(event));
     })
     .onEnd((event, isReleased) => finishDrag(isReleased ? getDraggedBox(event) : null));
