@@ -13,13 +13,13 @@ import { Screen } from '@/components/ui/layout/Screen';
 import { icons } from '@/constants/icons';
 import { listFolderSummaries } from '@/db/library/library-summary';
 import { findContinuation } from '@/db/study/continuation';
-import { useQuery } from '@/hooks/runtime/use-query';
+import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 
 export default function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
   const folders = useQuery(listFolderSummaries);
   const hasFolders = folders.length > 0;
-  const continuation = useQuery(findContinuation);
+  const continuation = useQuery(findContinuation, useTodayKey());
   const canContinue = continuation?.kind === 'resume';
   const banners = <LibraryBanners continuation={canContinue ? continuation : undefined} />;
 

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { ExamScreen } from '@/components/practice-exam/ExamScreen';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { findExamScope } from '@/db/practice-exam/exam-cards';
+import { findCardScope } from '@/db/library/card-scope';
 import { useQuery } from '@/hooks/runtime/use-query';
 
 export default function PracticeExamRoute(): ReactNode {
   const { setId, folderId } = useLocalSearchParams<{ setId?: string; folderId?: string }>();
-  const scope = useQuery(findExamScope, String(setId ?? folderId));
+  const scope = useQuery(findCardScope, String(setId ?? folderId));
   return scope ? <ExamScreen key={scope.id} scope={scope} /> : <NotFoundScreen />;
 }

@@ -9,13 +9,13 @@ import { icons } from '@/constants/icons';
 import { getReviewStatus } from '@/db/review/review-status';
 import { findContinuation } from '@/db/study/continuation';
 import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
-import { useNow, useQuery } from '@/hooks/runtime/use-query';
+import { useNow, useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 import { useLocale } from '@/hooks/ui/use-locale';
 
 /** Continues a set, or invites an import when there is no card to study. */
 function NextStudyBanner({ isPrimary }: { isPrimary: boolean }): ReactNode {
   const { t } = useTranslation();
-  const continuation = useQuery(findContinuation);
+  const continuation = useQuery(findContinuation, useTodayKey());
   if (continuation) return <ContinueBanner continuation={continuation} isPrimary={isPrimary} />;
   return (
     <ActionBanner

@@ -11,7 +11,13 @@ import type { Continuation } from '@/db/study/continuation';
 import { findUrgentExamPlan } from '@/db/study/exam-plans';
 import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 import { formatDailyWork, formatExamCountdown } from '@/i18n/exam-labels';
-import { getNextExamTask } from '@/lib/study/exam-plan';
+import { getNextExamTask, type ExamPlan } from '@/lib/study/exam-plan';
+
+function opensExamPlan(continuation: Continuation | undefined, plan: ExamPlan): boolean {
+  if (continuation?.scopeId !== plan.setId) return false;
+  if (continuation.mode === 'selection') return continuation.selectionKind === 'examPlan';
+  return continuation.mode === 'examPlan';
+}
 
 type Props = { continuation?: Continuation };
 
@@ -19,7 +25,8 @@ type Props = { continuation?: Continuation };
 export function LibraryBanners({ continuation }: Props): ReactNode {
   const { t } = useTranslation();
   const plan = useQuery(findUrgentExamPlan, useTodayKey());
-  const hasExamWork = plan !== undefined && getNextExamTask(plan) !== null;
+  const hasExamWork =
+    plan !== undefined && getNextExamTask(plan) !== null && !opensExamPlan(continuation, plan);
   if (!continuation && !hasExamWork) return null;
 
   return (

@@ -13,14 +13,14 @@ import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { SectionCaption } from '@/components/ui/lists/SectionCaption';
 import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { spacing } from '@/constants/theme';
-import type { ExamScope } from '@/db/practice-exam/exam-cards';
+import type { CardScope } from '@/db/library/card-scope';
 import type { ExamState } from '@/stores/practice-exam/exam-state';
 
 import { MistakeRow } from './MistakeRow';
 import { ScoreHistory } from './ScoreHistory';
 import { ScorePanel } from './ScorePanel';
 
-type Props = { scope: ExamScope; exam: ExamState; onRestart: () => void; onClose: () => void };
+type Props = { scope: CardScope; exam: ExamState; onRestart: () => void; onClose: () => void };
 
 export function ExamResults({ scope, exam, onRestart, onClose }: Props): ReactNode {
   const { t } = useTranslation();

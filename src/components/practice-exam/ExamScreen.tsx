@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 
-import type { ExamScope } from '@/db/practice-exam/exam-cards';
+import type { CardScope } from '@/db/library/card-scope';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
 import type { ExamOptions } from '@/lib/practice-exam/exam-options';
 
 import { ExamSession } from './ExamSession';
 import { ExamSetup } from './ExamSetup';
 
-type Props = { scope: ExamScope };
+type Props = { scope: CardScope };
 
 /** Alternates between the setup form and one exam with the chosen options. */
 export function ExamScreen({ scope }: Props): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
-import type { ExamScope } from '@/db/practice-exam/exam-cards';
+import type { CardScope } from '@/db/library/card-scope';
 import { useLeaveGuard } from '@/hooks/navigation/use-leave-guard';
 import { usePracticeExam } from '@/hooks/practice-exam/use-practice-exam';
 import type { ExamOptions } from '@/lib/practice-exam/exam-options';
@@ -12,7 +12,7 @@ import { ExamQuestionScreen } from './ExamQuestionScreen';
 import { ExamResults } from './ExamResults';
 import { SelfGradingScreen } from './SelfGradingScreen';
 
-type Props = { scope: ExamScope; options: ExamOptions; onRestart: () => void; onClose: () => void };
+type Props = { scope: CardScope; options: ExamOptions; onRestart: () => void; onClose: () => void };
 
 /** Runs one exam through its phases, and asks before an unsaved one is left. */
 export function ExamSession({ scope, options, onRestart, onClose }: Props): ReactNode {

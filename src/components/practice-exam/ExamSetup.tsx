@@ -13,7 +13,8 @@ import { PickerRow } from '@/components/ui/lists/PickerRow';
 import { SectionCaption } from '@/components/ui/lists/SectionCaption';
 import { SwitchRow } from '@/components/ui/lists/SwitchRow';
 import { icons } from '@/constants/icons';
-import { countExamCards, type ExamScope } from '@/db/practice-exam/exam-cards';
+import { type CardScope } from '@/db/library/card-scope';
+import { countExamCards } from '@/db/practice-exam/exam-cards';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
 import {
@@ -29,7 +30,7 @@ import { ScoreHistory } from './ScoreHistory';
 
 const KIND_ICONS = { choice: icons.list, trueFalse: icons.checkCircle, typed: icons.keyboard };
 
-type Props = { scope: ExamScope; onStart: (options: ExamOptions) => void; onClose: () => void };
+type Props = { scope: CardScope; onStart: (options: ExamOptions) => void; onClose: () => void };
 
 export function ExamSetup({ scope, onStart, onClose }: Props): ReactNode {
   const { t } = useTranslation();

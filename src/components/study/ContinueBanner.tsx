@@ -4,17 +4,27 @@ import { useTranslation } from 'react-i18next';
 
 import { icons } from '@/constants/icons';
 import type { Continuation } from '@/db/study/continuation';
+import { formatDailyWork, formatExamCountdown } from '@/i18n/exam-labels';
 
 import { ActionBanner } from './ActionBanner';
 import { openContinuation } from './study-navigation';
 
 function describePosition(continuation: Continuation, t: TFunction): string {
-  const { kind, mode, chunkIndex, cardIndex, cardCount } = continuation;
-  const chunkNumber = chunkIndex + 1;
+  if (continuation.mode === 'examPlan') {
+    const { plan } = continuation;
+    return `${formatExamCountdown(plan.daysUntilExam)} · ${formatDailyWork(plan)}`;
+  }
+  const { kind, mode, cardIndex, cardCount } = continuation;
+  const cardNumber = cardIndex + 1;
+  if (mode === 'selection') {
+    const selection = t(`study.selection.${continuation.selectionKind}`);
+    return t('library.continuation.selection', { selection, cardNumber, cardCount });
+  }
+  const chunkNumber = continuation.chunkIndex + 1;
   if (mode === 'memorization') return t('library.continuation.memorization');
   if (mode === 'adaptive') return t('library.continuation.adaptive', { chunkNumber });
   if (kind !== 'resume') return t('library.continuation.firstCards', { count: cardCount });
-  return t('library.continuation.study', { chunkNumber, cardNumber: cardIndex + 1, cardCount });
+  return t('library.continuation.study', { chunkNumber, cardNumber, cardCount });
 }
 
 type Props = { continuation: Continuation; isPrimary: boolean };
@@ -24,7 +34,7 @@ export function ContinueBanner({ continuation, isPrimary }: Props): ReactNode {
   return (
     <ActionBanner
       symbol={icons.play}
-      title={t(`library.continuation.${continuation.kind}`, { name: continuation.setName })}
+      title={t(`library.continuation.${continuation.kind}`, { name: continuation.name })}
       caption={describePosition(continuation, t)}
       isPrimary={isPrimary}
       onPress={() => openContinuation(continuation)}

@@ -21,12 +21,15 @@ function AdvanceButtons({ set, study, onDone }: Props): ReactNode {
   const doneButton = <Button label={t('common.done')} variant={variant} onPress={onDone} />;
 
   if (batch.kind === 'selection') {
-    if (batch.remainingCardIds.length === 0) return doneButton;
+    const { selection, remainingCardIds } = batch;
+    if (remainingCardIds.length === 0) return doneButton;
     return (
       <Button
         label={t('study.summary.nextCards')}
         variant={variant}
-        onPress={() => startBatch(readSelectionBatch(database, batch.remainingCardIds, set))}
+        onPress={() =>
+          startBatch({ ...readSelectionBatch(database, remainingCardIds, set), selection })
+        }
       />
     );
   }

@@ -4,13 +4,13 @@ import type { CardFilter } from '@/db/study/card-filters';
 import type { Continuation } from '@/db/study/continuation';
 import { getNextExamTask, type ExamPlan } from '@/lib/study/exam-plan';
 
-type CardScope = { setId: string } | { folderId: string };
+type ScopeParameters = { setId: string } | { folderId: string };
 
-export function openFilteredStudy(scope: CardScope, filter: CardFilter): void {
+export function openFilteredStudy(scope: ScopeParameters, filter: CardFilter): void {
   router.navigate({ pathname: '/study/selection', params: { ...scope, filter } });
 }
 
-export function openPracticeExam(scope: CardScope): void {
+export function openPracticeExam(scope: ScopeParameters): void {
   router.navigate({ pathname: '/practice-exam', params: scope });
 }
 
@@ -20,8 +20,13 @@ export function openExamTask(plan: ExamPlan): void {
   else router.navigate({ pathname: '/study/exam-plan', params });
 }
 
-export function openContinuation({ setId, mode }: Continuation): void {
-  if (mode === 'memorization') {
+export function openContinuation(continuation: Continuation): void {
+  const { scopeId: setId, mode } = continuation;
+  if (mode === 'selection') {
+    router.navigate('/study/resume-selection');
+  } else if (mode === 'examPlan') {
+    openExamTask(continuation.plan);
+  } else if (mode === 'memorization') {
     router.navigate({ pathname: '/memorization/[setId]', params: { setId, resume: 'true' } });
   } else {
     const pathname = mode === 'adaptive' ? '/learn/[setId]' : '/study/[setId]';

@@ -10,7 +10,7 @@ import { soundMixes } from '@/db/schema/preferences';
 import { runningTimers } from '@/db/schema/running-timers';
 import { stagedCards, stagedSrsStates } from '@/db/schema/staging';
 import { dayActivities } from '@/db/schema/stats';
-import { answerLogs, studySessions } from '@/db/schema/study';
+import { answerLogs, selectionResumePoints, studySessions } from '@/db/schema/study';
 import { books, focusBirds, focusSessions, readingSessions } from '@/db/schema/timers';
 import {
   trashedCards,
@@ -79,6 +79,7 @@ export const BACKUP_TABLES = {
 /** Work in progress on this device. An export omits these tables, and a restore keeps their rows. */
 export const DEVICE_TABLES: SQLiteTable[] = [
   runningTimers,
+  selectionResumePoints,
   importDraftEntries,
   stagedCards,
   stagedSrsStates,

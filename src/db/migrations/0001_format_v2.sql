@@ -130,6 +130,14 @@ CREATE TABLE `answer_logs` (
 --> statement-breakpoint
 CREATE INDEX `answer_logs_by_card` ON `answer_logs` (`card_id`);
 --> statement-breakpoint
+CREATE TABLE `selection_resume_points` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`selection` text NOT NULL,
+	`passed_card_ids` text NOT NULL,
+	`pending_card_ids` text NOT NULL,
+	`remaining_count` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `books` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
@@ -290,6 +298,10 @@ CREATE INDEX `cards_by_mastery` ON `cards` (`set_id`,`is_suspended`,`mastery_lev
 CREATE INDEX `cards_by_weakness` ON `cards` (`set_id`,`position`) WHERE "cards"."is_weak";
 --> statement-breakpoint
 CREATE INDEX `cards_by_star` ON `cards` (`set_id`,`position`) WHERE "cards"."is_starred";
+--> statement-breakpoint
+CREATE INDEX `cards_by_short_front` ON `cards` (lower("front"),`set_id`) WHERE length("cards"."front") <= 40;
+--> statement-breakpoint
+CREATE INDEX `cards_by_short_back` ON `cards` (lower("back"),`set_id`) WHERE length("cards"."back") <= 40;
 --> statement-breakpoint
 CREATE INDEX `cards_by_note` ON `cards` (`note_id`) WHERE "cards"."note_id" is not null;
 --> statement-breakpoint

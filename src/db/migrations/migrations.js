@@ -11,4 +11,4 @@ import m0001 from './0001_format_v2.sql';
 m0001
     }
   }
-// 8c063d8762e7b35a0b3710d0e473e64c1950adf9
+// 24ec2cfb691510c5638e598a7c3312477534671d

@@ -2,23 +2,12 @@ import { and, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import { listActiveCardsByIds } from '@/db/cards/cards';
 import type { Database } from '@/db/database';
-import { findFolder } from '@/db/library/folders';
-import { findSet } from '@/db/library/sets';
 import { cards, sets, type Card } from '@/db/schema/library';
 import { groupItems } from '@/lib/collection/group-items';
 import { separateSiblings } from '@/lib/study/separate-siblings';
 
 /** Drawing more cards than needed leaves enough after siblings are set aside. */
 const OVERSAMPLING_FACTOR = 3;
-
-export type ExamScope = { kind: 'set' | 'folder'; id: string; name: string };
-
-export function findExamScope(database: Database, id: string): ExamScope | undefined {
-  const set = findSet(database, id);
-  if (set) return { kind: 'set', id, name: set.name };
-  const folder = findFolder(database, id);
-  return folder && { kind: 'folder', id, name: folder.name };
-}
 
 /** Matches the cards of the set or folder `scopeId` that are not suspended and have an answer. */
 function matchExamCards(database: Database, scopeId: string): SQL | undefined {

@@ -1,8 +1,8 @@
-import { and, asc, desc, eq, gt, like, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, between, desc, eq, gt, like, lt, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { findSet } from '@/db/library/sets';
-import { cards, type Card } from '@/db/schema/library';
+import { cards, matchShortSide, type Card } from '@/db/schema/library';
 import { renderCard } from '@/lib/cards/render-card';
 import { isUsableAsOption } from '@/lib/questions/answer-traits';
 import {
@@ -17,6 +17,8 @@ import type { Verdict } from '@/lib/study/check-typed-answer';
 
 /** Bounds each query, so that no question loads its whole set. */
 const MAX_ROW_COUNT = 30;
+/** Bounds a scan of `searchText` to this many positions on either side of a card. */
+const MAX_SCAN_DISTANCE = 500;
 const NON_WORD_RUN = /[^\p{L}\p{M}\d]+/gu;
 
 function listSetCards(
@@ -68,6 +70,33 @@ export function readQuestion(database: Database, card: Card, request: QuestionRe
   return buildQuestion(card, otherCards, { ...request, shouldSwapSides });
 }
 
+/**
+ * Returns the cards that `typedText` may answer: those of the whole set whose side equals it, and
+ * the nearby ones that contain it, for example as an alternative or a deletion.
+ */
+function listCardsWithAnswer(
+  database: Database,
+  { card, answer }: Question,
+  typedText: string,
+): QuestionCard[] {
+  const side = cards[answer.source];
+  const hasEqualSide = and(matchShortSide(side), sql`lower(${side}) = lower(${typedText.trim()})`);
+
+  const position = sql`(select position from ${cards} where id = ${card.id})`;
+  const pattern = ` ${normalizeSearchText(typedText)} `.replace(NON_WORD_RUN, '%');
+  const isNearbyMatch = and(
+    between(
+      cards.position,
+      sql`${position} - ${MAX_SCAN_DISTANCE}`,
+      sql`${position} + ${MAX_SCAN_DISTANCE}`,
+    ),
+    like(cards.searchText, pattern),
+  );
+  return [hasEqualSide, isNearbyMatch].flatMap((condition) =>
+    listSetCards(database, card.setId, condition, sql`length(${cards.searchText})`),
+  );
+}
+
 /** Grades `response`. For a near match it searches the set for a card with the typed answer. */
 export function checkResponse(
   database: Database,
@@ -77,13 +106,7 @@ export function checkResponse(
   const verdict = gradeResponse(question, response);
   if (verdict !== 'nearMatch') return verdict;
 
-  const pattern = ` ${normalizeSearchText(response.typedText)} `.replace(NON_WORD_RUN, '%');
-  const matchingCards = listSetCards(
-    database,
-    question.card.setId,
-    like(cards.searchText, pattern),
-    sql`length(${cards.searchText})`,
-  );
+  const matchingCards = listCardsWithAnswer(database, question, response.typedText);
   const otherAnswers = renderOtherCards(question, matchingCards)
     .filter(isUsableAsOption)
     .map(({ expectedText }) => expectedText);

@@ -1,5 +1,5 @@
-import { sql } from 'drizzle-orm';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql, type SQL } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { cardColumns } from './columns/card-columns';
 import { setColumns } from './columns/set-columns';
@@ -29,6 +29,11 @@ export const sets = sqliteTable(
   ],
 );
 
+/** Matches a side that is short enough to be a typed answer. Only those sides are indexed. */
+export function matchShortSide(column: SQLiteColumn): SQL {
+  return sql`length(${column}) <= 40`;
+}
+
 export const cards = sqliteTable(
   'cards',
   {
@@ -56,6 +61,12 @@ export const cards = sqliteTable(
     index('cards_by_star')
       .on(table.setId, table.position)
       .where(sql`${table.isStarred}`),
+    index('cards_by_short_front')
+      .on(sql`lower("front")`, table.setId)
+      .where(matchShortSide(table.front)),
+    index('cards_by_short_back')
+      .on(sql`lower("back")`, table.setId)
+      .where(matchShortSide(table.back)),
     index('cards_by_note')
       .on(table.noteId)
       .where(sql`${table.noteId} is not null`),

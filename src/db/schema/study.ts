@@ -2,6 +2,7 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { GRADES } from '@/lib/srs/types';
 import { ANSWER_MODES, ANSWER_RESULTS } from '@/lib/study/mastery';
+import type { StudySelection } from '@/lib/study/study-selection';
 
 import { sets } from './library';
 
@@ -21,6 +22,17 @@ export const studySessions = sqliteTable(
   },
   (table) => [index('study_sessions_by_set').on(table.setId, table.endedAt)],
 );
+
+/** At most one row: the unfinished selection that Continue opens in place of a set. */
+export const selectionResumePoints = sqliteTable('selection_resume_points', {
+  id: integer('id').primaryKey(),
+  selection: text('selection', { mode: 'json' }).$type<StudySelection>().notNull(),
+  /** The current batch in display order, split before the card on screen. */
+  passedCardIds: text('passed_card_ids', { mode: 'json' }).$type<string[]>().notNull(),
+  pendingCardIds: text('pending_card_ids', { mode: 'json' }).$type<string[]>().notNull(),
+  /** The number of cards in later batches. */
+  remainingCount: integer('remaining_count').notNull(),
+});
 
 /** One row per answer. `cardId` has no foreign key, so that the row outlives a deletion. */
 export const answerLogs = sqliteTable(

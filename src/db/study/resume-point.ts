@@ -3,6 +3,7 @@ import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
 import { findCard } from '@/db/cards/cards';
 import type { Database, Transaction } from '@/db/database';
 import { cards, sets, type Card, type CardSet } from '@/db/schema/library';
+import { selectionResumePoints } from '@/db/schema/study';
 import { countRows } from '@/db/sql/count-rows';
 
 import { matchSetCards } from './card-filters';
@@ -27,6 +28,7 @@ export function saveResumePoint(
   resumeMode: ResumeMode,
   resumeCardId: string | null,
 ): void {
+  database.delete(selectionResumePoints).run();
   database
     .update(sets)
     .set({ resumeMode, resumeCardId, lastStudiedAt: now })

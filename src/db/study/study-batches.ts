@@ -3,11 +3,13 @@ import type { Database } from '@/db/database';
 import type { Card, CardSet } from '@/db/schema/library';
 import { DEFAULT_CHUNK_SIZE } from '@/lib/study/chunks';
 import { separateSiblings } from '@/lib/study/separate-siblings';
+import type { StudySelection } from '@/lib/study/study-selection';
+import type { SessionStart } from '@/lib/study/study-session';
 
 import { findResumeCard } from './resume-point';
 import { readStudyChunk, type StudyChunk } from './study-chunks';
 
-type BatchCards = { cards: Card[]; resumeCardId: string | null; shouldShuffle: boolean };
+type BatchCards = SessionStart<Card>;
 
 type ChunkBatch = BatchCards &
   StudyChunk & {
@@ -17,10 +19,13 @@ type ChunkBatch = BatchCards &
     isRevisit: boolean;
   };
 
-type SelectionBatch = BatchCards & {
+export type SelectionBatch = BatchCards & {
   kind: 'selection';
   /** `null` for cards of several sets. */
   setId: string | null;
+  /** Without it, Continue does not reopen the session. */
+  selection?: StudySelection;
+  batchSize: number;
   remainingCardIds: string[];
 };
 
@@ -59,6 +64,7 @@ export function readSelectionBatch(
     kind: 'selection',
     setId: set?.id ?? null,
     cards: separateSiblings(listActiveCardsByIds(database, cardIds.slice(0, batchSize))),
+    batchSize,
     remainingCardIds: cardIds.slice(batchSize),
     resumeCardId: null,
     shouldShuffle: set?.shouldShuffle ?? false,

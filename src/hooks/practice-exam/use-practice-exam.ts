@@ -2,14 +2,14 @@ import { useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { ExamScope } from '@/db/practice-exam/exam-cards';
+import type { CardScope } from '@/db/library/card-scope';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { ExamOptions } from '@/lib/practice-exam/exam-options';
 import type { ExamState } from '@/stores/practice-exam/exam-state';
 import { createExamStore } from '@/stores/practice-exam/exam-store';
 
 /** Runs one exam for the lifetime of the caller. Edits show when its screen regains focus. */
-export function usePracticeExam(scope: ExamScope, options: ExamOptions): ExamState {
+export function usePracticeExam(scope: CardScope, options: ExamOptions): ExamState {
   const runtime = useRuntime();
   const [store] = useState(() => createExamStore(runtime, scope, options));
   const state = useStore(store);

@@ -78,6 +78,7 @@ export const library = {
     start: 'Start {{name}}',
     restart: 'Revise {{name}}',
     study: 'Flock {{chunkNumber, number}} · card {{cardNumber, number}} of {{cardCount, number}}',
+    selection: '{{selection}} · card {{cardNumber, number}} of {{cardCount, number}}',
     adaptive: 'Learn · Flock {{chunkNumber, number}}',
     memorization: 'By heart',
     firstCards_one: 'Begin with {{count, number}} card',

@@ -30,10 +30,12 @@ export type StudySession = {
   elapsedMs: number;
 };
 
-type SessionStart = {
-  cards: SessionCard[];
+export type SessionStart<Card = SessionCard> = {
+  cards: Card[];
   resumeCardId: string | null;
   shouldShuffle: boolean;
+  /** Whether `cards` are in the order in which an earlier session showed them. */
+  isInDisplayOrder?: boolean;
 };
 
 /** Returns the cards that precede the resume card. A new card is never among them. */
@@ -41,11 +43,12 @@ export function listPassedCards({
   cards,
   resumeCardId,
   shouldShuffle,
+  isInDisplayOrder = !shouldShuffle,
 }: SessionStart): SessionCard[] {
   const resumeIndex = cards.findIndex(({ id }) => id === resumeCardId);
   if (resumeIndex < 0) return [];
   const isStudied = (card: SessionCard): boolean => card.masteryLevel !== 'new';
-  if (!shouldShuffle) return cards.slice(0, resumeIndex).filter(isStudied);
+  if (isInDisplayOrder) return cards.slice(0, resumeIndex).filter(isStudied);
   // The shuffled order is not stored, so only a first pass shows which cards came earlier.
   return cards.every(isStudied)
     ? []

@@ -1,5 +1,5 @@
 import type { Transaction } from '@/db/database';
-import type { ExamScope } from '@/db/practice-exam/exam-cards';
+import type { CardScope } from '@/db/library/card-scope';
 import { saveExamScore, type SavedScore } from '@/db/practice-exam/exam-scores';
 import { recordAnswer, revertAnswer, type AnswerRecord } from '@/db/study/record-answer';
 import type { SessionScope } from '@/db/study/session-counts';
@@ -23,7 +23,7 @@ type ExamRecorder = {
 /** Creates the writer of one exam's results. */
 export function createExamRecorder(
   { commit, services }: Pick<CoreRuntime, 'commit' | 'services'>,
-  scope: ExamScope,
+  scope: CardScope,
 ): ExamRecorder {
   const sessionScope: SessionScope = {
     kind: 'study',

@@ -1,6 +1,6 @@
 import { findCard } from '@/db/cards/cards';
 import { updateNote } from '@/db/cards/update-note';
-import { findExamScope } from '@/db/practice-exam/exam-cards';
+import { findCardScope } from '@/db/library/card-scope';
 import { practiceExams } from '@/db/schema/practice-exams';
 import { answerLogs } from '@/db/schema/study';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
@@ -24,7 +24,7 @@ async function startExam(cards, { scopeId = 'set-1', ...options } = {}) {
       seedSet(transaction, { id: 'set-3', folderId: 'folder-2', cards: buildCards(1) });
     },
   });
-  const scope = findExamScope(runtime.database, scopeId);
+  const scope = findCardScope(runtime.database, scopeId);
   const examOptions = { questionCount: 20, kinds: ['typed'], timeLimitMin: null, ...options };
   return { runtime, getExam: createExamStore(runtime, scope, examOptions).getState };
 }

@@ -1,7 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { listActiveCardsByIds } from '@/db/cards/cards';
-import { sampleExamCards, type ExamScope } from '@/db/practice-exam/exam-cards';
+import { type CardScope } from '@/db/library/card-scope';
+import { sampleExamCards } from '@/db/practice-exam/exam-cards';
 import type { SavedScore } from '@/db/practice-exam/exam-scores';
 import { checkResponse, readQuestion } from '@/db/questions/questions';
 import type { Card } from '@/db/schema/library';
@@ -27,7 +28,7 @@ type Item = ExamItem<Card>;
 /** Starts a practice exam on random cards of `scope`. */
 export function createExamStore(
   runtime: Pick<CoreRuntime, 'database' | 'services' | 'commit'>,
-  scope: ExamScope,
+  scope: CardScope,
   { questionCount, kinds, timeLimitMin }: ExamOptions,
 ): StoreApi<ExamState> {
   const { database, services } = runtime;

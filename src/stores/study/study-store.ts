@@ -8,7 +8,6 @@ import {
   revertAnswer,
   type AnswerRecord,
 } from '@/db/study/record-answer';
-import { findCardIdAfterChunk, saveResumePoint } from '@/db/study/resume-point';
 import type { SessionScope } from '@/db/study/session-counts';
 import type { StudyBatch } from '@/db/study/study-batches';
 import {
@@ -24,10 +23,8 @@ import {
   type StudySession,
 } from '@/lib/study/study-session';
 
+import { saveSessionPosition } from './save-session-position';
 import type { CoreRuntime } from '../core-runtime';
-
-/** With fewer marks, an unfinished revisit leaves the resume point unchanged. */
-const MIN_REVISIT_MARK_COUNT = 5;
 
 /** An action that returns `false` was not saved, and has left `session` unchanged. */
 export type StudyState = {
@@ -44,23 +41,6 @@ export type StudyState = {
   refreshCards: () => void;
   startBatch: (batch: StudyBatch) => void;
 };
-
-function saveSessionPosition(
-  transaction: Transaction,
-  batch: StudyBatch,
-  session: StudySession,
-): void {
-  if (batch.setId === null || session.isRepeatRound) return;
-  if (batch.kind === 'selection') {
-    const hasNewCards = batch.cards.some((card) => card.masteryLevel === 'new');
-    if (hasNewCards) saveResumePoint(transaction, batch.setId, 'study', null);
-    return;
-  }
-  const card = getCurrentCard(session);
-  if (card && batch.isRevisit && session.marks.size < MIN_REVISIT_MARK_COUNT) return;
-  const cardId = card?.id ?? findCardIdAfterChunk(transaction.database, batch.cards);
-  saveResumePoint(transaction, batch.setId, 'study', cardId);
-}
 
 /** Creates a study session over `firstBatch`. Each step is saved in one commit. */
 export function createStudyStore(

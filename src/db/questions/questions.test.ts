@@ -1,0 +1,28 @@
+import { findCard } from '@/db/cards/cards';
+
+import { checkResponse, readQuestion } from './questions';
+import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { buildTypedResponse } from '../../../test/builders/question-builders';
+import { createTestTransaction } from '../../../test/support/test-transaction';
+
+test.each([
+  ['no other answer', [], 'nearMatch'],
+  [
+    'an alternative of a nearby card',
+    [{ front: 'el efecto', back: 'result; effect' }],
+    'incorrect',
+  ],
+  [
+    'the answer of a distant card',
+    [...buildCards(501), { front: 'el efecto', back: 'Effect' }],
+    'incorrect',
+  ],
+])('grades a near match that spells %s', async (_, otherCards, expectedVerdict) => {
+  const transaction = await createTestTransaction();
+  const { database } = transaction;
+  seedSet(transaction, { cards: [{ front: 'afectar', back: 'affect' }, ...otherCards] });
+  const card = findCard(database, 'set-1-card-1');
+  const question = readQuestion(database, card, { kinds: ['typed'], seed: 0 });
+
+  expect(checkResponse(database, question, buildTypedResponse('effect'))).toBe(expectedVerdict);
+});
