@@ -107,6 +107,10 @@ test.each([
     'a conjugation outline',
     'Singular:\n- I was running.\n\nPlural:\n- We were running.\n\n'.repeat(2),
   ],
+  [
+    'proofs',
+    'Inductive Step:\nWe assume that it holds.\n\nConclusion:\nWe have shown it.\n\n'.repeat(2),
+  ],
   ['lyrics', 'VERSE\nI walk the wood.\n\nCHORUS\nWill you come?\n\n'.repeat(2)],
 ])('finds no script in %s', (_, text) => {
   expect(parseNotes(text, 'auto').script).toBeUndefined();

@@ -9,7 +9,7 @@ const MAX_ACRONYM_LENGTH = 4;
 
 /** Labels that recur in notes, phrase lists and lyrics. */
 const FIELD_NAME =
-  /^(?:question|answer|ans|front|back|term|word|definition|meaning|example|explanation|note|hint|source|translation|english|verse|bridge|refrain)\b/i;
+  /^(?:question|answer|ans|front|back|term|word|definition|meaning|example|explanation|note|hint|source|translation|english|verse|bridge|refrain|claim|theorem|lemma|proof|solution|conclusion|summary)\b| (?:step|case)$/i;
 /** A bullet, a numbered item or a table row. */
 const OUTLINE_LINE = /^\s*(?:[-*+•|]|\d+[.)])\s/;
 const SENTENCE_END = /[.!?…—。！？؟-]["'”’」]?$/;
