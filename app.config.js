@@ -55,6 +55,11 @@ const IMPORT_DOCUMENT_TYPE = {
   ],
 };
 
+/** Embedded, so that start-up does not wait for them to load. */
+const TEXT_FONT_PATHS = ['300Light', '400Regular', '600SemiBold', '700Bold', '800ExtraBold'].map(
+  (weight) => require.resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`),
+);
+
 /** expo-symbols draws Android's icons in this font. Embedded, it is ready for the first frame. */
 const SYMBOL_FONT_PATH =
   require.resolve('@expo-google-fonts/material-symbols/400Regular/MaterialSymbols_400Regular.ttf');
@@ -120,7 +125,7 @@ module.exports = ({ projectRoot }, { hasShareExtension = true } = {}) => {
       ['expo-localization', { supportsRTL: false }],
       // An app built with Xcode 27 crashes at launch without the scene lifecycle.
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-      ['expo-font', { android: { fonts: [SYMBOL_FONT_PATH] } }],
+      ['expo-font', { fonts: TEXT_FONT_PATHS, android: { fonts: [SYMBOL_FONT_PATH] } }],
       [
         'expo-image-picker',
         {

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { registerApp } from '@/register-app';
 
 import { createDevServices } from './dev-services';
+import { FontLoader } from './FontLoader';
 import { DevFrame } from './menu/DevFrame';
 import { emulatePhoneText } from './preview/emulate-phone-text';
 
@@ -16,7 +17,7 @@ registerApp(
   () => services,
   (app, launchStore) => (
     <DevFrame services={services} launchStore={launchStore}>
-      {app}
+      <FontLoader>{app}</FontLoader>
     </DevFrame>
   ),
 );

@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
@@ -9,7 +8,6 @@ import { useStore } from 'zustand';
 
 import { DatabaseErrorScreen } from '@/components/backup/DatabaseErrorScreen';
 import { DoubleTapGuard } from '@/components/ui/buttons/DoubleTapGuard';
-import { fontSources } from '@/constants/typography';
 import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
 import type { LaunchStore } from '@/stores/launch-store';
@@ -20,26 +18,28 @@ import { RuntimeContext } from './hooks/runtime/use-runtime';
 
 type Props = { services: Services; launchStore: LaunchStore; children: ReactNode };
 
-/** Keeps the splash screen until the fonts and the runtime are ready, then renders `children`. */
+/**
+ * Keeps the splash screen until the runtime is ready, then renders `children`. The providers mount
+ * at once, so that their libraries are evaluated while the database opens.
+ */
 export function AppRoot({ services, launchStore, children }: Props): ReactNode {
   const { runtime, hasFailed, launchApp, checkDatabase } = useStore(launchStore);
-  const [hasLoadedFonts, fontError] = useFonts(fontSources);
-  const isReady = (hasLoadedFonts || fontError !== null) && (runtime !== null || hasFailed);
+  const isReady = runtime !== null || hasFailed;
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
-  if (!isReady) return null;
   return (
     <I18nextProvider i18n={i18n}>
       <StatusBar style="light" />
       <KeyboardProvider preload={false}>
-        {runtime ? (
+        {runtime && (
           <RuntimeContext value={runtime}>
             <DatabaseCheckContext value={checkDatabase}>{children}</DatabaseCheckContext>
           </RuntimeContext>
-        ) : (
+        )}
+        {hasFailed && (
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <DoubleTapGuard>
               <OverlayProvider>

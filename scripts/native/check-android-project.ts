@@ -4,6 +4,8 @@ import path from 'node:path';
 
 import { AndroidConfig, type AndroidManifest } from 'expo/config-plugins';
 
+import { TEXT_FONT_FILE_NAMES } from './text-fonts';
+
 /** Libraries add their own, such as `CAMERA`, when Gradle merges the manifests. */
 const PRODUCTION_PERMISSIONS = [
   'FOREGROUND_SERVICE',
@@ -56,6 +58,7 @@ export async function checkAndroidProject(
   );
   assert.equal(application.$['android:allowBackup'], 'false');
   assert.deepEqual(readdirSync(path.join(sourceDirectory, 'assets/fonts')), [
+    ...TEXT_FONT_FILE_NAMES,
     'MaterialSymbols_400Regular.ttf',
   ]);
 }

@@ -5,6 +5,8 @@ import path from 'node:path';
 import plist from '@expo/plist';
 import { IOSConfig } from 'expo/config-plugins';
 
+import { TEXT_FONT_FILE_NAMES } from './text-fonts';
+
 const PRODUCTION_ENTITLEMENTS = [
   'aps-environment',
   'com.apple.developer.usernotifications.time-sensitive',
@@ -17,6 +19,7 @@ function checkInfoPlist(sourceDirectory: string): void {
   const [ankiType] = infoPlist.UTImportedTypeDeclarations;
 
   assert.deepEqual(infoPlist.UIBackgroundModes, ['audio']);
+  assert.deepEqual(infoPlist.UIAppFonts, TEXT_FONT_FILE_NAMES);
   assert.deepEqual(usageKeys.sort(), [
     'NSCameraUsageDescription',
     'NSPhotoLibraryUsageDescription',

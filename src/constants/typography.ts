@@ -1,26 +1,16 @@
-import { Inter_300Light } from '@expo-google-fonts/inter/300Light';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
-export const fontSources = {
-  Inter_300Light,
-  Inter_400Regular,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  Inter_800ExtraBold,
-};
-
-/** Android selects the weight of a loaded font by family name and ignores `fontWeight`. */
+/**
+ * The fonts that `app.config.js` embeds. iOS knows each by its PostScript name and Android by its
+ * file name. Android ignores `fontWeight` for them.
+ */
 export const fonts = {
-  light: 'Inter_300Light',
-  regular: 'Inter_400Regular',
-  semiBold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  extraBold: 'Inter_800ExtraBold',
-} satisfies Record<string, keyof typeof fontSources>;
+  light: Platform.select({ ios: 'Inter-Light', default: 'Inter_300Light' }),
+  regular: Platform.select({ ios: 'Inter-Regular', default: 'Inter_400Regular' }),
+  semiBold: Platform.select({ ios: 'Inter-SemiBold', default: 'Inter_600SemiBold' }),
+  bold: Platform.select({ ios: 'Inter-Bold', default: 'Inter_700Bold' }),
+  extraBold: Platform.select({ ios: 'Inter-ExtraBold', default: 'Inter_800ExtraBold' }),
+};
 
 export const textVariants = {
   numeral: {

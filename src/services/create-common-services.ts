@@ -25,7 +25,8 @@ export function createCommonServices(): CommonServices {
     audio: createExpoAudioService(),
     clock: { now: () => Date.now() },
     device: expoDevice,
-    generateId: randomUUID,
+    // A direct reference would evaluate expo-crypto at start-up.
+    generateId: () => randomUUID(),
     haptics: expoHaptics,
     keyValueStorage: AsyncStorage,
     logError: console.warn,

@@ -15,7 +15,7 @@ import { useSetting } from '@/hooks/settings/use-settings';
 export default function HomeScreen(): ReactNode {
   const enabledModules = useSetting('enabledModules');
   return (
-    <Screen header={<TopTabBar activeTab="index" />} isSceneProminent>
+    <Screen header={<TopTabBar activeTab="index" />} isSceneProminent isKeyboardAware={false}>
       <ScrollContent contentStyle={styles.content}>
         <Greeting />
         <BackupPrompt />

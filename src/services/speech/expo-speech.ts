@@ -1,4 +1,4 @@
-import * as ExpoSpeech from 'expo-speech';
+import { getAvailableVoicesAsync, maxSpeechInputLength, speak, stop } from 'expo-speech';
 
 import { selectVoice, type Voice } from '@/lib/study/select-voice';
 
@@ -7,12 +7,12 @@ import type { Speech, SpeechResult } from './speech';
 /** The list is not cached, because the user can install a voice while the app runs. */
 function listDeviceVoices(): Promise<Voice[]> {
   // Android rejects when the device has no speech engine.
-  return ExpoSpeech.getAvailableVoicesAsync().catch(() => []);
+  return getAvailableVoicesAsync().catch(() => []);
 }
 
 function speakWithVoice(text: string, voice: Voice): Promise<SpeechResult> {
   return new Promise((resolve) => {
-    ExpoSpeech.speak(text.slice(0, ExpoSpeech.maxSpeechInputLength), {
+    speak(text.slice(0, maxSpeechInputLength), {
       // Given only `language`, Android silently falls back to the default voice.
       voice: voice.identifier,
       // In its own iOS audio session, speech is independent of the timers' audio mode.
@@ -31,7 +31,7 @@ export function createExpoSpeech(listVoices: () => Promise<Voice[]> = listDevice
   function stopSpeaking(): void {
     stopCount += 1;
     // On Android any call starts the speech engine, which most sessions never need.
-    if (isEngineStarted) void ExpoSpeech.stop();
+    if (isEngineStarted) void stop();
   }
 
   return {

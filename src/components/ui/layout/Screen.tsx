@@ -22,6 +22,8 @@ type Props = SceneProps & {
   header?: ReactNode;
   /** Stays at the bottom, above the home indicator and the keyboard. */
   footer?: ReactNode;
+  /** `false` keeps the keyboard components of a screen without text fields out of start-up. */
+  isKeyboardAware?: boolean;
   children: ReactNode;
 };
 
@@ -31,7 +33,13 @@ function getDimOpacity({ isSceneProminent, isSceneCalm }: SceneProps): number {
 }
 
 /** The opaque root of every screen: the scene, safe areas, keyboard avoidance and tablet width. */
-export function Screen({ header, footer, children, ...sceneProps }: Props): ReactNode {
+export function Screen({
+  header,
+  footer,
+  isKeyboardAware = true,
+  children,
+  ...sceneProps
+}: Props): ReactNode {
   const slots = use(ScreenSlotsContext);
   const hasScene = useTheme().sceneId !== null;
   const insets = useSafeAreaInsets();
@@ -39,8 +47,30 @@ export function Screen({ header, footer, children, ...sceneProps }: Props): Reac
   const bottomPadding = Math.max(insets.bottom + spacing.xs, spacing.lg);
   const hasFooter = Boolean(footer);
   const context = useMemo(
-    () => ({ blurTargetRef: hasScene ? blurTargetRef : null, hasFooter, bottomPadding }),
-    [hasScene, hasFooter, bottomPadding],
+    () => ({
+      blurTargetRef: hasScene ? blurTargetRef : null,
+      hasFooter,
+      isKeyboardAware,
+      bottomPadding,
+    }),
+    [hasScene, hasFooter, isKeyboardAware, bottomPadding],
+  );
+  const columnStyle = [
+    styles.column,
+    {
+      paddingTop: Math.max(insets.top, spacing.sm),
+      paddingLeft: insets.left,
+      paddingRight: insets.right,
+    },
+  ];
+  const columnContent = (
+    <>
+      {slots.status}
+      {header}
+      <View style={styles.content}>{children}</View>
+      {slots.toast}
+      {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
+    </>
   );
 
   return (
@@ -50,26 +80,17 @@ export function Screen({ header, footer, children, ...sceneProps }: Props): Reac
         <SceneBackground dimOpacity={getDimOpacity(sceneProps)} />
       </BlurTargetView>
       <ScreenContext value={context}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={footer ? spacing.md - bottomPadding : 0}
-          style={[
-            styles.column,
-            {
-              paddingTop: Math.max(insets.top, spacing.sm),
-              paddingLeft: insets.left,
-              paddingRight: insets.right,
-            },
-          ]}
-        >
-          {slots.status}
-          {header}
-          <View style={styles.content}>{children}</View>
-          {slots.toast}
-          {footer && (
-            <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
-          )}
-        </KeyboardAvoidingView>
+        {isKeyboardAware ? (
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={footer ? spacing.md - bottomPadding : 0}
+            style={columnStyle}
+          >
+            {columnContent}
+          </KeyboardAvoidingView>
+        ) : (
+          <View style={columnStyle}>{columnContent}</View>
+        )}
       </ScreenContext>
     </View>
   );
