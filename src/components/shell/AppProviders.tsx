@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { TimerCountdowns } from '@/components/timers/countdown/TimerCountdowns';
@@ -26,13 +26,17 @@ export function AppProviders({ children }: Props): ReactNode {
   const themeId = useSetting('themeId');
   const paletteId = useSetting('paletteId');
   const theme = useMemo(() => buildTheme(themeId, paletteId), [themeId, paletteId]);
-  const [viewportSize, setViewportSize] = useState<ViewportSize | null>(null);
+  const windowSize = useWindowDimensions();
+  const [rootSize, setRootSize] = useState<ViewportSize | null>(null);
+  const { width, height } = rootSize ?? windowSize;
+  // A root view that fills the window keeps this value, so its first layout renders no screen again.
+  const viewportSize = useMemo(() => ({ width, height }), [width, height]);
   useToastTimeout();
 
   return (
     <GestureHandlerRootView
       style={styles.root}
-      onLayout={(event) => setViewportSize(event.nativeEvent.layout)}
+      onLayout={(event) => setRootSize(event.nativeEvent.layout)}
     >
       <ThemeContext value={theme}>
         <ViewportContext value={viewportSize}>

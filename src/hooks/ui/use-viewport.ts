@@ -19,7 +19,7 @@ type Viewport = ViewportSize & {
   isLargeText: boolean;
 };
 
-/** The measured size of the app's root view, or `null` before its first layout. */
+/** The size of the app's root view, or `null` outside `AppProviders`. */
 export const ViewportContext = createContext<ViewportSize | null>(null);
 
 export function useViewport(): Viewport {
