@@ -69,8 +69,6 @@ export type ParseResult = {
   canSplitListItems?: boolean;
   /** Whether `ParseOptions.shouldJoinListItems` changes the cards. */
   canJoinListItems?: boolean;
-  /** Whether `ParseOptions.shouldJoinListItems` is on, by the user's choice or by default. */
-  areListItemsJoined?: boolean;
   title?: string | null;
   /** The number of pictures and sounds that the text names but that are not stored. */
   missingMediaCount?: number;

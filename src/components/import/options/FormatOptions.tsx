@@ -40,12 +40,12 @@ const LIST_OPTION_SYMBOLS = {
   shouldJoinListItems: icons.merge,
 };
 
-type ListOptionProps = { name: keyof typeof LIST_OPTION_SYMBOLS; isEnabledByDefault?: boolean };
+type ListOptionProps = { name: keyof typeof LIST_OPTION_SYMBOLS };
 
-function ListOption({ name, isEnabledByDefault }: ListOptionProps): ReactNode {
+function ListOption({ name }: ListOptionProps): ReactNode {
   const { t } = useTranslation();
   const updateDraft = useUpdateDraft();
-  const isEnabled = useDraft(({ parseOptions }) => parseOptions[name]) ?? isEnabledByDefault;
+  const isEnabled = useDraft(({ parseOptions }) => parseOptions[name]);
 
   function toggleOption(): void {
     updateDraft((draft) => ({
@@ -66,16 +66,13 @@ function ListOption({ name, isEnabledByDefault }: ListOptionProps): ReactNode {
 
 /** The chips that apply only to some notes. Each one edits the draft's `parseOptions` or `notes`. */
 export function FormatOptions(): ReactNode {
-  const { table, script, hasParts, canSplitListItems, canJoinListItems, areListItemsJoined } =
-    usePreview().parsedDraft;
+  const { table, script, hasParts, canSplitListItems, canJoinListItems } = usePreview().parsedDraft;
   const hasSheets = useDraft(({ notes }) => notes.sheets.length > 0);
   const options = [
     hasSheets && <SheetOption key="sheet" />,
     table && <TableOptions key="table" table={table} />,
     canSplitListItems && <ListOption key="split" name="shouldSplitListItems" />,
-    canJoinListItems && (
-      <ListOption key="join" name="shouldJoinListItems" isEnabledByDefault={areListItemsJoined} />
-    ),
+    canJoinListItems && <ListOption key="join" name="shouldJoinListItems" />,
     script?.role && <RoleOption key="role" script={script} />,
     hasParts && <PartSizeOption key="partSize" isScript={script !== undefined} />,
   ].filter(Boolean);

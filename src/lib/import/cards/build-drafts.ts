@@ -10,7 +10,7 @@ import type { OutlineNode } from '../outline/outline-node';
 import { getProgress, isStepEnd } from '../steps';
 import type { NoteFormat, ParsedCard, ParseOptions, ParseResult, Steps } from '../types';
 
-type ListFlags = Pick<ParseResult, 'canSplitListItems' | 'canJoinListItems' | 'areListItemsJoined'>;
+type ListFlags = Pick<ParseResult, 'canSplitListItems' | 'canJoinListItems'>;
 
 function buildCard(line: Line, role: NodeRole): ParsedCard {
   const lineRange = { startIndex: line.startIndex, endIndex: line.endIndex };
@@ -44,9 +44,8 @@ export function* buildDrafts(
   const readsNotes = format === 'auto' || format === 'qa';
   const rootNodes = nodes.filter(({ parent }) => parent === null);
   const rootScope = createScope(null, rootNodes);
-  const areListsIncidental = format === 'auto' && hasIncidentalLists(nodes);
-  const areListItemsJoined = shouldJoinListItems ?? areListsIncidental;
-  const areListsInOutline = areListsIncidental && areListItemsJoined;
+  const areListsInOutline =
+    shouldJoinListItems === true && format === 'auto' && hasIncidentalLists(nodes);
   const scopes = new Map<OutlineNode, Scope>();
   const drafts: Draft[] = [];
   let canSplitListItems = false;
@@ -59,7 +58,7 @@ export function* buildDrafts(
     canSplitListItems ||= canSplit;
     if (canSplit && shouldSplitListItems) return 'pair';
     canJoinListItems ||= canJoin;
-    return canJoin && areListItemsJoined ? outlineRole : 'item';
+    return canJoin && shouldJoinListItems ? outlineRole : 'item';
   }
 
   function mustListEveryChild(node: OutlineNode, scope: Scope): boolean {
@@ -128,5 +127,5 @@ export function* buildDrafts(
       drafts.push({ node, role: 'block', card: node.card, points: [] });
     if (isStepEnd(++nodeCount)) yield getProgress('drafts', nodeCount / nodes.length);
   }
-  return { drafts, canSplitListItems, canJoinListItems, areListItemsJoined };
+  return { drafts, canSplitListItems, canJoinListItems };
 }
