@@ -3,6 +3,7 @@ import { readDraft } from '@/db/import/draft-entries';
 import { readMissCounts } from '@/db/memorization/passage-progress';
 import { stagedCards } from '@/db/schema/staging';
 import { countRows } from '@/db/sql/count-rows';
+import { findSelectionResumePoint } from '@/db/study/study-selections';
 import { buildParts } from '@/lib/memorization/parts';
 import { getCurrentPositionMs } from '@/lib/timer/step-timer';
 
@@ -154,6 +155,10 @@ describe('the version 2 device', () => {
 
   test('keeps its import draft', () => {
     expect(readDraft(runtime.database).notes.text).toBe('le geai – jay');
+  });
+
+  test('keeps its unfinished selection', () => {
+    expect(findSelectionResumePoint(runtime.database, '2027-04-05').selection.kind).toBe('starred');
   });
 
   test('still matches the progress of a part to its text', () => {
