@@ -86,3 +86,12 @@ export function reorderSet(
     database.update(sets).set({ sortIndex }).where(eq(sets.id, id)).run();
   });
 }
+
+export function listSwappedSetIds(database: Database): string[] {
+  return database
+    .select({ id: sets.id })
+    .from(sets)
+    .where(eq(sets.shouldSwapSides, true))
+    .all()
+    .map(({ id }) => id);
+}

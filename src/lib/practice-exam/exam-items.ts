@@ -57,6 +57,11 @@ export function replaceItemCards<Card extends QuestionCard>(
   });
 }
 
+/** Clears the grade of each item whose question `replaceItemCards` has discarded. */
+export function clearEditedGrades<Card>(items: ExamItem<Card>[]): ExamItem<Card>[] {
+  return items.map((item) => (item.question ? item : { ...item, isCorrect: null }));
+}
+
 /**
  * Returns `kinds` in the order of preference for `itemIndex`. Each kind leads in one contiguous
  * section of the exam, so the keyboard does not open and close on every question.

@@ -9,7 +9,7 @@ import { getAnswerResult } from '@/lib/questions/grade-response';
 import type { CoreRuntime } from '../core-runtime';
 
 /** Keeps each commit short enough not to block the interface. */
-const ANSWERS_PER_COMMIT = 5;
+const ANSWERS_PER_COMMIT = 2;
 const TIME_SLICE_MS = 16;
 
 /** Each function reports whether its writes succeeded. */

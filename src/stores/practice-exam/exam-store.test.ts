@@ -104,6 +104,17 @@ describe('questions', () => {
     expect(getExam()).toMatchObject({ itemIndex: 0, items: [{ card: { id: 'set-1-card-2' } }] });
   });
 
+  test('grades an answer that is changed on a second visit', async () => {
+    const { getExam } = await startExam(buildCards(1));
+    getExam().setResponse(buildTypedResponse('Wrong'));
+    getExam().showItem(0);
+    getExam().setResponse(buildTypedResponse('Answer 1'));
+
+    await submitExam(getExam);
+
+    expect(getExam().items[0].isCorrect).toBe(true);
+  });
+
   test('grades against a card that is edited during the exam', async () => {
     const { runtime, getExam } = await startExam(buildCards(1));
     getExam().setResponse(buildTypedResponse('Edited'));

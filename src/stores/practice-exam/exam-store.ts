@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { listActiveCardsByIds } from '@/db/cards/cards';
 import { type CardScope } from '@/db/library/card-scope';
+import { listSwappedSetIds } from '@/db/library/sets';
 import { sampleExamCards } from '@/db/practice-exam/exam-cards';
 import type { SavedScore } from '@/db/practice-exam/exam-scores';
 import { checkResponse, readQuestion } from '@/db/questions/questions';
@@ -9,6 +10,7 @@ import type { Card } from '@/db/schema/library';
 import { clampNumber } from '@/lib/number/clamp-number';
 import {
   calculateScore,
+  clearEditedGrades,
   createExamItem,
   orderKinds,
   replaceItemCards,
@@ -16,6 +18,7 @@ import {
   type ExamItem,
 } from '@/lib/practice-exam/exam-items';
 import type { ExamOptions } from '@/lib/practice-exam/exam-options';
+import { buildQuestion } from '@/lib/questions/build-question';
 import { isResponseEmpty } from '@/lib/questions/question';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 
@@ -52,11 +55,22 @@ export function createExamStore(
     return buildQuestions(updateItem(items, itemIndex, { isVisited: true }));
   }
 
-  function gradeItem(item: Item): Item {
-    const question = item.question ?? readQuestion(database, item.card, { kinds: [], seed: 0 });
-    if (question.kind === 'selfGraded' && !isResponseEmpty(item.response)) return item;
-    const isCorrect = checkResponse(database, question, item.response) !== 'incorrect';
-    return { ...item, question, isCorrect };
+  /** Returns `null` for a response that only the user can grade. */
+  function checkItem({ question, response }: Item): boolean | null {
+    if (isResponseEmpty(response)) return false;
+    if (!question || question.kind === 'selfGraded') return null;
+    return checkResponse(database, question, response) !== 'incorrect';
+  }
+
+  /** An item that was never shown gets a question without options, for the list of mistakes. */
+  function gradeRemainingItems(items: Item[]): Item[] {
+    const swappedSetIds = listSwappedSetIds(database);
+    return items.map((item) => {
+      const shouldSwapSides = swappedSetIds.includes(item.card.setId);
+      const question =
+        item.question ?? buildQuestion(item.card, [], { kinds: [], seed: 0, shouldSwapSides });
+      return { ...item, question, isCorrect: item.isCorrect ?? checkItem(item) };
+    });
   }
 
   return createStore<ExamState>((set, get) => {
@@ -69,14 +83,14 @@ export function createExamStore(
       return { id: examId, scopeId: scope.id, ...calculateScore(items), ...timing };
     }
 
-    /** Returns the items with the time on screen added to the current one. */
-    function addItemDuration(): Item[] {
+    /** Adds the time on screen to the current item and grades it, which spreads that work. */
+    function closeCurrentItem(): Item[] {
       const { items, itemIndex } = get();
-      const shownMs = Math.max(0, getExamTime() - itemShownAt);
+      const item = items[itemIndex];
+      if (!item) return items;
+      const durationMs = item.durationMs + Math.max(0, getExamTime() - itemShownAt);
       itemShownAt = getExamTime();
-      return updateItem(items, itemIndex, {
-        durationMs: (items[itemIndex]?.durationMs ?? 0) + shownMs,
-      });
+      return updateItem(items, itemIndex, { durationMs, isCorrect: checkItem(item) });
     }
 
     async function saveResults(): Promise<void> {
@@ -108,12 +122,12 @@ export function createExamStore(
       },
       showItem(itemIndex) {
         if (get().phase !== 'answering' || !get().items[itemIndex]) return;
-        set({ items: visitItem(addItemDuration(), itemIndex), itemIndex });
+        set({ items: visitItem(closeCurrentItem(), itemIndex), itemIndex });
       },
       submitExam() {
         if (get().phase !== 'answering') return;
         set({ durationMs: getExamTime() - startedAt });
-        continueGrading(addItemDuration().map(gradeItem));
+        continueGrading(gradeRemainingItems(closeCurrentItem()));
       },
       markItem(isCorrect) {
         const { phase, items, itemIndex } = get();
@@ -138,7 +152,7 @@ export function createExamStore(
         const earlierCards = cards.filter(({ id }) => cardIds.indexOf(id) < get().itemIndex);
         const itemIndex = Math.min(earlierCards.length, items.length - 1);
         if (phase === 'selfGrading') continueGrading(buildQuestions(items));
-        else set({ items: visitItem(items, itemIndex), itemIndex });
+        else set({ items: visitItem(clearEditedGrades(items), itemIndex), itemIndex });
       },
     };
   });
