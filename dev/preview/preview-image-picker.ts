@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { canHaveTransparency, limitImageSize } from '@/lib/media/image-size';
 import type { ImagePicker, PickedImage } from '@/services/image-picker/image-picker';
 
-async function encodeImage(file: File, mimeType: string): Promise<Uint8Array> {
+async function encodeImage(file: Blob, mimeType: string): Promise<Uint8Array> {
   const bitmap = await createImageBitmap(file);
   const { width, height } = limitImageSize(bitmap);
   const canvas = new OffscreenCanvas(width, height);
@@ -29,4 +29,6 @@ export const previewImagePicker: ImagePicker = {
     const files = (assets ?? []).flatMap(({ file }) => file ?? []);
     return files.slice(0, maxCount).map(buildPickedImage);
   },
+  reencodeImage: (bytes, extension) =>
+    encodeImage(new Blob([bytes.slice()]), extension === 'png' ? 'image/png' : 'image/jpeg'),
 };

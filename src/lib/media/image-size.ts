@@ -21,6 +21,10 @@ export function limitImageSize(size: ImageSize): ImageSize {
   });
 }
 
+export function exceedsImageLimit({ width, height }: ImageSize): boolean {
+  return Math.max(width, height) > MAX_IMAGE_EDGE_PX;
+}
+
 export function canHaveTransparency(mimeType: string = ''): boolean {
   return !OPAQUE_MIME_TYPES.includes(mimeType);
 }

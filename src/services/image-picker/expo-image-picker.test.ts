@@ -18,9 +18,13 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-file-system', () => ({
-  File: jest.fn((uri) => ({
+  Paths: { cache: 'file:///cache' },
+  File: jest.fn((...pathParts) => ({
+    uri: pathParts.join('/'),
+    create() {},
+    async write() {},
     bytes: async () => Uint8Array.of(1),
-    delete: () => mockDeleteFile(uri),
+    delete: () => mockDeleteFile(pathParts.join('/')),
   })),
 }));
 
@@ -65,6 +69,14 @@ test('deletes the copy that has location metadata', async () => {
   await encodeImage();
 
   expect(mockDeleteFile).toHaveBeenLastCalledWith('file:///source');
+});
+
+test('deletes the copy of an image that cannot be re-encoded', async () => {
+  mockContext.renderAsync.mockRejectedValue(new Error('Decoding failed'));
+
+  await expect(expoImagePicker.reencodeImage(Uint8Array.of(7), 'png')).rejects.toThrow('Decoding');
+
+  expect(mockDeleteFile).toHaveBeenLastCalledWith('file:///cache/source-image.png');
 });
 
 test('returns no images on cancellation', async () => {

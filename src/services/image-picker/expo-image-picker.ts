@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   launchCameraAsync,
@@ -26,7 +26,7 @@ async function encodeImage(sourceUri: string, format: SaveFormat): Promise<Uint8
     return bytes;
   } finally {
     context.release();
-    // The picker's copy in the cache directory still has the location metadata.
+    // The source copy in the cache directory still has the location metadata.
     new File(sourceUri).delete();
   }
 }
@@ -51,5 +51,12 @@ export const expoImagePicker: ImagePicker = {
             orderedSelection: true,
           });
     return (assets ?? []).slice(0, maxCount).map(buildPickedImage);
+  },
+
+  async reencodeImage(bytes, extension) {
+    const sourceFile = new File(Paths.cache, `source-image.${extension}`);
+    sourceFile.create({ overwrite: true });
+    await sourceFile.write(bytes);
+    return encodeImage(sourceFile.uri, extension === 'png' ? SaveFormat.PNG : SaveFormat.JPEG);
   },
 };

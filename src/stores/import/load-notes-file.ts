@@ -8,19 +8,22 @@ import { buildMediaFileName } from '@/lib/media/media-file-name';
 import type { Services } from '@/services/services';
 import type { CoreRuntime } from '@/stores/core-runtime';
 
+import { shrinkImage } from './shrink-image';
+
 type LoadResult =
   | { status: 'completed'; value: LoadedNotes }
   | { status: 'cancelled' }
   | { status: 'refused'; failure: NotesFailure };
 
 async function readWithImages(
-  { files, generateId, mediaStorage }: Services,
+  { files, generateId, imagePicker, logError, mediaStorage }: Services,
   file: ReadableFile,
   reportProgress: ReportProgress,
 ): Promise<LoadedNotes> {
   const imageFileNames: string[] = [];
 
-  async function storeImage(sourceName: string, bytes: Uint8Array): Promise<string> {
+  async function storeImage(sourceName: string, sourceBytes: Uint8Array): Promise<string> {
+    const bytes = await shrinkImage({ imagePicker, logError }, sourceBytes);
     if (bytes.length > files.getFreeSpaceBytes()) {
       throw new NotesFileError('storageFull', `${bytes.length} bytes exceed the free space`);
     }

@@ -1,9 +1,9 @@
 import type { NoteContent, OcclusionBox } from '@/lib/cards/card-content';
 import { getMediaKind } from '@/lib/media/media-file-name';
+import { readImageSize } from '@/lib/media/read-image-size';
 
 import type { AnkiArchive } from './archive/anki-archive';
 import { parseOcclusionMask } from './notes/occlusion-mask';
-import { readPixelSize } from './notes/read-pixel-size';
 import { fitBoxToImage, isInPixels } from './notes/shape-bounds';
 import type { CardSkipReason, ConvertedNote, SkippedMedia } from './types';
 
@@ -28,7 +28,7 @@ async function resolveOcclusionBoxes(
     return occlusionBoxes.map((box) => fitBoxToImage(box, UNIT_SIZE));
 
   const image = await readMedia(frontMedia[0] ?? '');
-  const size = typeof image === 'string' ? null : readPixelSize(image);
+  const size = typeof image === 'string' ? null : readImageSize(image);
   return size ? occlusionBoxes.map((box) => fitBoxToImage(box, size)) : [];
 }
 

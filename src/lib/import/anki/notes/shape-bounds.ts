@@ -1,8 +1,7 @@
 import type { OcclusionBox } from '@/lib/cards/card-content';
+import type { ImageSize } from '@/lib/media/image-size';
 import { clampNumber } from '@/lib/number/clamp-number';
 import { removeFloatError } from '@/lib/number/remove-float-error';
-
-import type { PixelSize } from './read-pixel-size';
 
 export type Bounds = Omit<OcclusionBox, 'variant'>;
 
@@ -35,7 +34,7 @@ export function isInPixels({ width, height }: Bounds): boolean {
  * Returns the part of `box` that lies on an image of `size`, in fractions. A box that misses the
  * image covers all of it, so that its card still hides the answer.
  */
-export function fitBoxToImage(box: OcclusionBox, size: PixelSize): OcclusionBox {
+export function fitBoxToImage(box: OcclusionBox, size: ImageSize): OcclusionBox {
   const x = clampNumber(box.x / size.width, 0, 1);
   const y = clampNumber(box.y / size.height, 0, 1);
   const width = removeFloatError(clampNumber((box.x + box.width) / size.width, 0, 1) - x);

@@ -1,4 +1,4 @@
-export type PixelSize = { width: number; height: number };
+import type { ImageSize } from './image-size';
 
 const PNG = { signature: 0x89504e47, widthOffset: 16, heightOffset: 20, headerBytes: 24 };
 const JPEG_SIGNATURE = 0xffd8;
@@ -10,7 +10,7 @@ const JPEG_FRAME = {
   headerBytes: 9,
 };
 
-function readJpegSize(view: DataView): PixelSize | null {
+function readJpegSize(view: DataView): ImageSize | null {
   // Each segment is a two-byte marker followed by its own length.
   for (
     let offset = 2;
@@ -26,11 +26,15 @@ function readJpegSize(view: DataView): PixelSize | null {
   return null;
 }
 
+export function isJpeg([firstByte = 0, secondByte = 0]: Uint8Array): boolean {
+  return ((firstByte << 8) | secondByte) === JPEG_SIGNATURE;
+}
+
 /** Reads the header of a PNG or JPEG file. Returns `null` for any other `image`. */
-export function readPixelSize(image: Uint8Array): PixelSize | null {
+export function readImageSize(image: Uint8Array): ImageSize | null {
   if (image.length < PNG.headerBytes) return null;
   const view = new DataView(image.buffer, image.byteOffset, image.length);
-  if (view.getUint16(0) === JPEG_SIGNATURE) return readJpegSize(view);
+  if (isJpeg(image)) return readJpegSize(view);
   if (view.getUint32(0) !== PNG.signature) return null;
   return { width: view.getUint32(PNG.widthOffset), height: view.getUint32(PNG.heightOffset) };
 }
