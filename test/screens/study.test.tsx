@@ -112,12 +112,12 @@ describe('summary', () => {
     expect(screen.getAllByLabelText(/^(Got it: 1|Missed: 0|Time: 1:12)$/)).toHaveLength(3);
   });
 
-  test('says what remains of the set', async () => {
+  test('says how a card becomes known when none is', async () => {
     await renderStudy(7);
 
     await pressButtons(Array(5).fill('Next'));
 
-    expect(screen.getByText('0% known · 2 new cards to go')).toBeOnTheScreen();
+    expect(screen.getByText('A card counts as known once you mark it Got it.')).toBeOnTheScreen();
   });
 
   test('advances one chunk on a double tap of Next flock', async () => {

@@ -7,7 +7,12 @@ import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
 import { PickerRow } from '@/components/ui/lists/PickerRow';
 import { icons } from '@/constants/icons';
 import { colors, sizes, spacing } from '@/constants/theme';
-import { useDraft, usePreview, useUpdateDraft } from '@/hooks/import/use-import-stores';
+import {
+  useDraft,
+  useInclusionPredicate,
+  usePreview,
+  useUpdateDraft,
+} from '@/hooks/import/use-import-stores';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { countCards } from '@/lib/import/draft/inclusion';
 import { NOTE_FORMATS } from '@/lib/import/types';
@@ -28,6 +33,12 @@ export function ImportToolbar({ view, onChangeView }: Props): ReactNode {
   const { parsedDraft, entries, skippedSources } = usePreview();
   const flaggedCount = entries.filter(({ flag }) => flag !== null).length + skippedSources.length;
   const flaggedLabel = t('importNotes.flagged.count', { count: flaggedCount });
+  const cardCount = countCards(entries);
+  const includedCount = countCards(entries.filter(useInclusionPredicate()));
+  const cardsLabel =
+    includedCount === cardCount
+      ? t('importNotes.tabs.cards', { count: cardCount })
+      : t('importNotes.tabs.includedCards', { includedCount, count: cardCount });
   const isFiltered = view === 'flagged';
 
   return (
@@ -36,7 +47,7 @@ export function ImportToolbar({ view, onChangeView }: Props): ReactNode {
         label={t('importNotes.tabs.label')}
         options={[
           { value: 'notes', label: t('importNotes.tabs.notes') },
-          { value: 'cards', label: t('importNotes.tabs.cards', { count: countCards(entries) }) },
+          { value: 'cards', label: cardsLabel },
         ]}
         value={isFiltered ? 'cards' : view}
         onChange={onChangeView}

@@ -7,7 +7,13 @@ import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { getMasteryCounts } from '@/db/study/card-filters';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { getKnownPercent, type MasteryCounts } from '@/lib/study/mastery';
-import { countCorrectCards, hasManyMisses, listMissedCards } from '@/lib/study/study-session';
+import {
+  countCorrectCards,
+  countUnmarkedCards,
+  hasManyMisses,
+  isMostlyCorrect,
+  listMissedCards,
+} from '@/lib/study/study-session';
 import { formatElapsed } from '@/lib/time/format-duration';
 import type { StudyState } from '@/stores/study/study-store';
 
@@ -25,9 +31,13 @@ function getTitle({ batch, session }: StudyState, counts: MasteryCounts, t: TFun
 
 function getMessage({ batch, session }: StudyState, counts: MasteryCounts, t: TFunction): string {
   if (hasManyMisses(session)) return t('study.summary.missedMessage');
+  if (session.marks.size > 0 && !isMostlyCorrect(session)) {
+    return t('study.summary.unmarkedMessage', { count: countUnmarkedCards(session) });
+  }
   if (batch.kind === 'selection') {
     return t('study.summary.selectionMessage', { count: batch.remainingCardIds.length });
   }
+  if (counts.known === 0) return t('study.summary.noneKnownMessage');
   const percent = getKnownPercent(counts);
   if (percent === 100) return t('study.summary.setMessage');
   return t('study.summary.chunkMessage', { count: counts.new, percent });
@@ -60,7 +70,7 @@ export function StudySummary({ study }: Props): ReactNode {
     <SessionSummary
       title={getTitle(study, counts, t)}
       message={getMessage(study, counts, t)}
-      isCelebration={!hasManyMisses(session)}
+      isCelebration={isMostlyCorrect(session)}
       metrics={[
         ...cardMetrics,
         { label: t('study.summary.time'), value: formatElapsed(session.elapsedMs) },

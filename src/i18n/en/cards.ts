@@ -118,8 +118,8 @@ export const cards = {
   },
   photoCards: {
     title: 'One card for each photo',
-    added_one: 'Card added. Tap it to write its answer.',
-    added_other: '{{count, number}} cards added. Tap one to write its answer.',
+    added_one: 'Card added at the end. Tap it to write its answer.',
+    added_other: '{{count, number}} cards added at the end. Tap one to write its answer.',
   },
   picker: {
     camera: 'Take a photo',

@@ -8,6 +8,8 @@ export const importNotes = {
     cards_zero: 'Cards',
     cards_one: '{{count, number}} card',
     cards_other: '{{count, number}} cards',
+    includedCards_one: '{{includedCount, number}} of {{count, number}} card',
+    includedCards_other: '{{includedCount, number}} of {{count, number}} cards',
   },
   finishTyping: 'Done typing',
   paste: 'Paste',

@@ -3,6 +3,7 @@ import {
   countCorrectCards,
   getCurrentCard,
   hasManyMisses,
+  isMostlyCorrect,
   listMissedCards,
   markCard,
   repeatMissedCards,
@@ -54,6 +55,15 @@ test.each([
   [[false, true, true, true, true], false],
 ])('rates the marks %j as many misses: %s', (marks, isExpectedMany) => {
   expect(hasManyMisses(marks.reduce(markCard, buildSession('abcdef')))).toBe(isExpectedMany);
+});
+
+test.each([
+  [[], false],
+  [[true], false],
+  [[true, true, true, true], true],
+  [[false, true, true, true, true], true],
+])('rates the marks %j on five cards as mostly correct: %s', (marks, isExpectedCorrect) => {
+  expect(isMostlyCorrect(marks.reduce(markCard, buildSession('abcde')))).toBe(isExpectedCorrect);
 });
 
 describe('resuming', () => {

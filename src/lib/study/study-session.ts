@@ -103,6 +103,16 @@ export function hasManyMisses(session: StudySession): boolean {
   return missedCount > 0 && missedCount >= MANY_MISSES_FRACTION * markedCount;
 }
 
+export function countUnmarkedCards({ cards, marks }: StudySession): number {
+  return cards.filter((card) => !marks.has(card.id)).length;
+}
+
+/** Unlike `hasManyMisses`, this counts a card that was passed without a mark against the user. */
+export function isMostlyCorrect(session: StudySession): boolean {
+  const cardCount = session.cards.length;
+  return cardCount - countCorrectCards(session) < MANY_MISSES_FRACTION * cardCount;
+}
+
 export function showNextCard(session: StudySession): StudySession {
   const cardIndex = Math.min(session.cardIndex + 1, session.queue.length);
   return { ...session, cardIndex, isRevealed: false };
