@@ -1,5 +1,8 @@
 // A zone west of UTC with daylight saving exposes date code that assumes UTC or 24-hour days.
 process.env.TZ = 'America/New_York';
+// Workers inherit this. Babel and React allocate many short-lived objects, which a larger young
+// generation collects far less often.
+process.env.NODE_OPTIONS = `--max-semi-space-size=128 ${process.env.NODE_OPTIONS ?? ''}`;
 
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
@@ -11,11 +14,26 @@ const moduleNameMapper = {
 const COMPILED_PACKAGES =
   '@gorhom|pbf|htmlparser2|entities|domhandler|domutils|domelementtype|dom-serializer';
 
+/** These files are already CommonJS, although the presets would compile them. */
+const PRECOMPILED_PATTERNS = [
+  '/node_modules/expo-router/(build|vendor)/.+\\.js$',
+  '/node_modules/.+/lib/commonjs/.+\\.js$',
+];
+
 /** Tests of code that branches on `Platform.OS` run under both presets, and all others once. */
 const CROSS_PLATFORM_TESTS = [
   '<rootDir>/test/{acceptance,platform}/**/*.test.tsx',
   '<rootDir>/src/services/**/*.test.ts',
 ];
+
+/** Compiles as Metro does for Hermes, which keeps classes, generators and async functions native. */
+function createTransform(platform) {
+  const babelOptions = {
+    configFile: require.resolve('./test/support/babel.config.js'),
+    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+  };
+  return { '\\.[jt]sx?$': ['babel-jest', babelOptions] };
+}
 
 function createPlatformProject(platform, testMatch) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
@@ -24,15 +42,22 @@ function createPlatformProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch,
+    // The mocks of native components would otherwise retain the props of every rendered tree.
+    clearMocks: true,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup-platform.ts'],
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${COMPILED_PACKAGES}|`),
-    ),
+    transform: createTransform(platform),
+    transformIgnorePatterns: [
+      ...transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${COMPILED_PACKAGES}|`),
+      ),
+      ...PRECOMPILED_PATTERNS,
+    ],
     moduleNameMapper,
   };
 }
 
 module.exports = {
+  filter: '<rootDir>/test/support/filter-batched-tests.js',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [
@@ -40,6 +65,7 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/services/'],
+      transform: createTransform('ios'),
       transformIgnorePatterns: [`/node_modules/(?!(${COMPILED_PACKAGES})/)`],
       moduleNameMapper,
     },

@@ -22,12 +22,6 @@ import { renderApp, renderOnDevice } from '../support/render-app';
 import { prepareDevice } from '../support/test-runtime';
 import { createTestServices } from '../support/test-services';
 
-// Without the native module's initial metrics, `SafeAreaProvider` renders no children.
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-
 function renderBackupScreen(configure?) {
   return renderApp({ path: '/backup', seed: seedFiveCards, configure });
 }

@@ -10,8 +10,14 @@ function failLocale(services) {
   });
 }
 
+let consoleErrorSpy;
+
 beforeAll(() => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
+  consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+});
+
+afterAll(() => {
+  consoleErrorSpy.mockRestore();
 });
 
 test('shows the crash screen when a screen throws', async () => {

@@ -3,15 +3,14 @@ import { ENTITLEMENT_CACHE_KEY } from '@/lib/pro/entitlement';
 import { SECOND_MS } from '@/lib/time/units';
 import { startRuntime } from '@/stores/runtime';
 
-import { createTestServices } from './test-services';
-import { createTestTransaction } from './test-transaction';
+import { createMigratedServices, createTestTransaction } from './test-transaction';
 
 /**
  * Creates the services of a device before the app starts. `seed(transaction)` inserts rows and
  * `configure(services)` adjusts the fakes.
  */
 export async function prepareDevice({ now, isPro = false, settings = {}, seed, configure } = {}) {
-  const services = createTestServices({ now, isPro });
+  const services = await createMigratedServices({ now, isPro });
   const transaction = await createTestTransaction(services);
   transaction.database.transaction(() => {
     seed?.(transaction);

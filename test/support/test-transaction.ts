@@ -2,9 +2,24 @@ import { migrateDatabase } from '@/db/migrate-database';
 
 import { createTestServices } from './test-services';
 
-/** Returns a Pro user's `Transaction` on the migrated database of `services`. */
-export async function createTestTransaction(services = createTestServices()) {
-  const database = await services.databaseFile.open();
+let migratedDatabaseBytes;
+
+async function buildMigratedDatabaseBytes() {
+  const { databaseFile } = createTestServices();
+  await migrateDatabase(await databaseFile.open());
+  return databaseFile.exportBytes();
+}
+
+/** Creates services on a copy of an empty database that is migrated once per test file. */
+export async function createMigratedServices(options = {}) {
+  migratedDatabaseBytes ??= await buildMigratedDatabaseBytes();
+  return createTestServices({ ...options, databaseBytes: migratedDatabaseBytes.slice() });
+}
+
+/** Returns a Pro user's `Transaction` on the migrated database of `services`, or on a new one. */
+export async function createTestTransaction(services?) {
+  const { databaseFile, clock, generateId } = services ?? (await createMigratedServices());
+  const database = await databaseFile.open();
   await migrateDatabase(database);
-  return { database, now: services.clock.now(), isPro: true, generateId: services.generateId };
+  return { database, now: clock.now(), isPro: true, generateId };
 }
