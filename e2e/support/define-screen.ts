@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-import { captureScreen, emulateDevice } from './capture-screen';
+import { captureScreen, emulateDevice, emulateFontScale } from './capture-screen';
 import { openApp } from './open-app';
 import { test } from './test';
 
@@ -11,6 +11,8 @@ async function listSeriousViolations(page) {
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // Every rule still runs, but axe builds no selectors for the nodes that pass.
+    .options({ resultTypes: ['violations'] })
     .exclude('[data-testid="developer-menu"]')
     .analyze();
   return violations
@@ -20,10 +22,13 @@ async function listSeriousViolations(page) {
 
 /**
  * Declares one state of one screen. `options` go to `openApp`, and `prepare(page)` reaches the
- * state. `npm run screenshots` captures it; `npm run test:e2e` scans it with axe.
+ * state. `npm run screenshots` captures it; `npm run test:e2e` scans it with axe. Console errors
+ * that match `options.expectedConsoleError` are allowed.
  */
 export function defineScreen(name, options, prepare?) {
-  test(name, async ({ page }, testInfo) => {
+  test(name, async ({ page, expectedConsoleErrors }, testInfo) => {
+    if (options.expectedConsoleError) expectedConsoleErrors.push(options.expectedConsoleError);
+    await emulateFontScale(page);
     await openApp(page, options);
     await emulateDevice(page);
     await prepare?.(page);

@@ -2,10 +2,14 @@ import { test as baseTest, expect } from '@playwright/test';
 
 /** Fails a test on a console error, an uncaught exception or a request that leaves localhost. */
 export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
+  /** A test pushes a pattern here for each console error that it provokes. */
+  expectedConsoleErrors: async ({}, runTest) => runTest([]),
+  page: async ({ page, expectedConsoleErrors }, runTest) => {
     const failures = [];
     page.on('console', (message) => {
-      if (message.type() === 'error') failures.push(`Console error: ${message.text()}`);
+      const text = message.text();
+      const isExpected = expectedConsoleErrors.some((pattern) => pattern.test(text));
+      if (message.type() === 'error' && !isExpected) failures.push(`Console error: ${text}`);
     });
     page.on('pageerror', (error) => failures.push(`Uncaught error: ${error.stack}`));
     await page.route(
