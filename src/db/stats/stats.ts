@@ -6,6 +6,7 @@ import { brewLogs } from '@/db/schema/brew';
 import { dayActivities } from '@/db/schema/stats';
 import { studySessions } from '@/db/schema/study';
 import type { DayActivity } from '@/lib/stats/day-activity';
+import { selectCurrentStreak } from '@/lib/stats/streak';
 import { getDayStart, shiftDayKey } from '@/lib/time/day-key';
 import { shiftMonthKey } from '@/lib/time/month-grid';
 
@@ -49,22 +50,22 @@ export function findFirstActiveDayKey(database: Database): string | undefined {
     .get()?.date;
 }
 
-function getMaxStreakLength(database: Database, condition?: SQL): number {
-  const row = database
-    .select({ dayCount: max(dayActivities.streakLength) })
-    .from(dayActivities)
-    .where(condition)
-    .get();
-  return row?.dayCount ?? 0;
-}
-
 /** Equals `calculateStreak` over all days, but reads only today and yesterday. */
 export function getCurrentStreak(database: Database, todayKey: string): number {
-  return getMaxStreakLength(database, between(date, shiftDayKey(todayKey, -1), todayKey));
+  const recentDays = database
+    .select()
+    .from(dayActivities)
+    .where(between(date, shiftDayKey(todayKey, -1), todayKey))
+    .all();
+  return selectCurrentStreak(recentDays, todayKey);
 }
 
 export function getBestStreak(database: Database): number {
-  return getMaxStreakLength(database);
+  const row = database
+    .select({ dayCount: max(dayActivities.streakLength) })
+    .from(dayActivities)
+    .get();
+  return row?.dayCount ?? 0;
 }
 
 export function getTotalFocusSec(database: Database): number {

@@ -1,5 +1,5 @@
-export const MIN_STREAK_CARD_COUNT = 1;
-export const MIN_STREAK_DURATION_SEC = 60;
+const MIN_STREAK_CARD_COUNT = 1;
+const MIN_STREAK_DURATION_SEC = 60;
 
 export type DayActivity = {
   /** A day key. */

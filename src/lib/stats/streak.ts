@@ -1,16 +1,38 @@
 import { isStreakDay, type DayActivity } from './day-activity';
-import { countDaysBetween } from '../time/day-key';
+import { countDaysBetween, shiftDayKey } from '../time/day-key';
+
+/** `streakLength` is the number of consecutive streak days that end on `date`. */
+type DayStreak = { date: string; streakLength: number };
+
+/** Returns one entry for each of `sortedDays`. `precedingDay` is the last entry before them. */
+export function listDayStreaks(
+  sortedDays: readonly DayActivity[],
+  precedingDay?: DayStreak,
+): DayStreak[] {
+  const dayStreaks: DayStreak[] = [];
+  for (const day of sortedDays) {
+    const previousDay = dayStreaks.at(-1) ?? precedingDay;
+    const isConsecutive = previousDay && countDaysBetween(previousDay.date, day.date) === 1;
+    const previousLength = isConsecutive ? previousDay.streakLength : 0;
+    dayStreaks.push({ date: day.date, streakLength: isStreakDay(day) ? previousLength + 1 : 0 });
+  }
+  return dayStreaks;
+}
+
+/** Returns the length of the streak that ends on `todayKey` or the day before. */
+export function selectCurrentStreak(dayStreaks: readonly DayStreak[], todayKey: string): number {
+  const dayKeys = [shiftDayKey(todayKey, -1), todayKey];
+  const recentDays = dayStreaks.filter(({ date }) => dayKeys.includes(date));
+  return Math.max(0, ...recentDays.map(({ streakLength }) => streakLength));
+}
 
 /**
- * Returns the number of consecutive streak days that end on `todayKey` or the day before.
- * `dayActivities` may be in any order. The stored `streakLength` is tested against this definition.
+ * Returns the current streak for `dayActivities` in any order. The app runs the two steps apart: it
+ * stores the result of `listDayStreaks`, so that a screen reads only two days.
  */
 export function calculateStreak(dayActivities: readonly DayActivity[], todayKey: string): number {
-  const agesInDays = new Set(
-    dayActivities.filter(isStreakDay).map(({ date }) => countDaysBetween(date, todayKey)),
+  const sortedDays = [...dayActivities].sort((first, second) =>
+    countDaysBetween(second.date, first.date),
   );
-  const lastAgeDays = agesInDays.has(0) ? 0 : 1;
-  let dayCount = 0;
-  while (agesInDays.has(lastAgeDays + dayCount)) dayCount += 1;
-  return dayCount;
+  return selectCurrentStreak(listDayStreaks(sortedDays), todayKey);
 }
