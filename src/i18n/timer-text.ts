@@ -1,8 +1,8 @@
 import { minutesInHour, secondsInMinute } from 'date-fns/constants';
 
-import type { FocusPhase } from '@/lib/focus/focus-cycle';
 import type { FocusPlan } from '@/lib/focus/focus-plan';
 import type { BookPosition } from '@/lib/pacer/book';
+import type { FocusPhase } from '@/lib/timer/focus-cycle';
 
 import { i18n } from './i18n';
 

@@ -228,7 +228,7 @@ describe('with nothing due', () => {
   });
 
   describe('in a set whose new cards wait for another set', () => {
-    function renderWaitingSet() {
+    function renderPendingSet() {
       return renderReview([], {
         path: '/review?setId=set-1',
         seed(transaction) {
@@ -239,13 +239,13 @@ describe('with nothing due', () => {
     }
 
     test('names the reason', async () => {
-      await renderWaitingSet();
+      await renderPendingSet();
 
       expect(screen.getByText(/^New cards in other sets hold your limit of 20/)).toBeOnTheScreen();
     });
 
     test('adds its cards on request', async () => {
-      await renderWaitingSet();
+      await renderPendingSet();
 
       await pressControl('Add more now');
 

@@ -1,4 +1,4 @@
-/** One measured figure and its verdict. `target` and `tolerance` are display text. */
+/** One measured figure and its answerStatus. `target` and `tolerance` are display text. */
 export type Check = {
   name: string;
   value: number;

@@ -16,12 +16,18 @@ import { TypedFooter } from './TypedFooter';
 type Props = { question: Question; adaptive: AdaptiveState };
 
 function RecallCard({ question, adaptive }: Props): ReactNode {
-  const { response, verdict, isRevealed, revealCard } = adaptive;
+  const { response, answerStatus, isRevealed, revealCard } = adaptive;
   if (question.kind === 'selfGraded') {
     return <StudyCard card={question.card} isRevealed={isRevealed} onReveal={revealCard} />;
   }
-  if (!verdict) return <PromptCard question={question} />;
-  return <TypedFeedbackCard question={question} typedText={response.typedText} verdict={verdict} />;
+  if (!answerStatus) return <PromptCard question={question} />;
+  return (
+    <TypedFeedbackCard
+      question={question}
+      typedText={response.typedText}
+      answerStatus={answerStatus}
+    />
+  );
 }
 
 export function AdaptiveQuestionBody({ question, adaptive }: Props): ReactNode {
@@ -42,7 +48,7 @@ export function AdaptiveQuestionBody({ question, adaptive }: Props): ReactNode {
       question={question}
       selectedIndexes={adaptive.response.selectedIndexes}
       singleOptionRole="button"
-      hasFeedback={adaptive.verdict !== null}
+      hasFeedback={adaptive.answerStatus !== null}
       onChange={selectOptions}
     />
   );

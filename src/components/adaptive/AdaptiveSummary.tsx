@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { getMasteryCounts } from '@/db/study/card-filters';
 import { useQuery } from '@/hooks/runtime/use-query';
+import { getPercent } from '@/lib/number/get-percent';
 import { getKnownPercent } from '@/lib/study/mastery';
 import { formatElapsed } from '@/lib/time/format-duration';
 import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
@@ -36,7 +37,7 @@ export function AdaptiveSummary({ setId, adaptive }: Props): ReactNode {
       : [
           {
             label: t('adaptive.summary.accuracy'),
-            value: t('common.percent', { percent: Math.round((100 * correctCount) / answerCount) }),
+            value: t('common.percent', { percent: getPercent(correctCount, answerCount) }),
           },
           { label: t('study.summary.time'), value: formatElapsed(elapsedMs) },
         ];

@@ -17,11 +17,11 @@ const MAX_SOURCE_LABEL_LENGTH = 36;
 
 function describeFeedback(
   question: Question,
-  { response, verdict }: AdaptiveState,
+  { response, answerStatus }: AdaptiveState,
   t: TFunction,
 ): string {
-  if (verdict === null) return '';
-  if (verdict === 'correct') {
+  if (answerStatus === null) return '';
+  if (answerStatus === 'correct') {
     return t(
       question.kind === 'quiz' ? 'adaptive.feedback.recalled' : 'adaptive.feedback.recognized',
     );
@@ -36,12 +36,14 @@ type Props = { question: Question; adaptive: AdaptiveState };
 
 export function ChoiceFooter({ question, adaptive }: Props): ReactNode {
   const { t } = useTranslation();
-  const { response, verdict, submitResponse, showNextQuestion } = adaptive;
+  const { response, answerStatus, submitResponse, showNextQuestion } = adaptive;
   const isEmpty = isResponseEmpty(response);
   const message = describeFeedback(question, adaptive, t);
   const answer = getSpokenText(question.expectedText);
   useAnnouncement(
-    verdict === 'incorrect' ? t('adaptive.feedback.announcement', { message, answer }) : message,
+    answerStatus === 'incorrect'
+      ? t('adaptive.feedback.announcement', { message, answer })
+      : message,
   );
 
   return (
@@ -49,7 +51,7 @@ export function ChoiceFooter({ question, adaptive }: Props): ReactNode {
       <View style={styles.message}>
         <PlainCardText text={message} variant="footnote" numberOfLines={2} isCentered />
       </View>
-      {verdict ? (
+      {answerStatus ? (
         <Button label={t('adaptive.continue')} onPress={showNextQuestion} />
       ) : (
         <Button

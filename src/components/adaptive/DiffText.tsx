@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui/content/Text';
-import type { DiffRun } from '@/lib/questions/typed-answer/diff-answer';
+import type { DiffRun } from '@/lib/study/typed-answer/diff-answer';
 
 type Props = Pick<ComponentProps<typeof Text>, 'variant' | 'style'> & {
   runs: DiffRun[];

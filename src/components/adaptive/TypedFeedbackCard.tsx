@@ -16,9 +16,9 @@ import { useViewport } from '@/hooks/ui/use-viewport';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 import { clampNumber } from '@/lib/number/clamp-number';
 import { buildTextSide, type Question } from '@/lib/questions/question';
-import { diffAnswer, type AnswerDiff } from '@/lib/questions/typed-answer/diff-answer';
-import type { Verdict } from '@/lib/study/check-typed-answer';
-import { getMaxFontSize } from '@/lib/study/max-font-size';
+import type { AnswerStatus } from '@/lib/study/check-typed-answer';
+import { diffAnswer, type AnswerDiff } from '@/lib/study/typed-answer/diff-answer';
+import { getMaxFontSize } from '@/lib/text/max-font-size';
 
 import { DiffText } from './DiffText';
 
@@ -52,18 +52,18 @@ function MarkedAnswer({
   );
 }
 
-type Props = { question: Question; typedText: string; verdict: Verdict };
+type Props = { question: Question; typedText: string; answerStatus: AnswerStatus };
 
 /** Shows the answer above what the user typed, with the differing letters marked. */
-export function TypedFeedbackCard({ question, typedText, verdict }: Props): ReactNode {
+export function TypedFeedbackCard({ question, typedText, answerStatus }: Props): ReactNode {
   const { t } = useTranslation();
   const { expectedText } = question;
-  const isMiss = verdict === 'incorrect';
+  const isMiss = answerStatus === 'incorrect';
   const isSkipped = typedText.trim() === '';
-  const isCompared = verdict !== 'correct' && !isSkipped;
+  const isCompared = answerStatus !== 'correct' && !isSkipped;
   const diff = isCompared ? diffAnswer(typedText, expectedText) : null;
-  const verdictKey = verdict === 'nearMatch' && diff?.isAccentOnly ? 'accent' : verdict;
-  const message = t(`adaptive.feedback.${isSkipped ? 'skipped' : verdictKey}`);
+  const feedbackKey = answerStatus === 'nearMatch' && diff?.isAccentOnly ? 'accent' : answerStatus;
+  const message = t(`adaptive.feedback.${isSkipped ? 'skipped' : feedbackKey}`);
   useAnnouncement(
     t('adaptive.feedback.announcement', { message, answer: getSpokenText(expectedText) }),
   );
@@ -87,7 +87,7 @@ export function TypedFeedbackCard({ question, typedText, verdict }: Props): Reac
           />
         </View>
       )}
-      <View style={styles.verdict}>
+      <View style={styles.answerStatus}>
         <Badge
           label={message}
           symbol={isMiss ? icons.repeat : icons.check}
@@ -104,5 +104,5 @@ export function TypedFeedbackCard({ question, typedText, verdict }: Props): Reac
 
 const styles = StyleSheet.create({
   lines: { gap: spacing.xxs },
-  verdict: { alignItems: 'center' },
+  answerStatus: { alignItems: 'center' },
 });

@@ -14,20 +14,26 @@ type Props = { adaptive: AdaptiveState };
 /** The field and its button share one row, which leaves room for the card above the keyboard. */
 export function TypedFooter({ adaptive }: Props): ReactNode {
   const { t } = useTranslation();
-  const { response, verdict, setResponse, submitResponse, overrideVerdict, showNextQuestion } =
-    adaptive;
+  const {
+    response,
+    answerStatus,
+    setResponse,
+    submitResponse,
+    overrideAnswerStatus,
+    showNextQuestion,
+  } = adaptive;
   const isEmpty = isResponseEmpty(response);
 
-  if (verdict) {
+  if (answerStatus) {
     return (
       <ButtonRow>
-        {verdict !== 'correct' && !isEmpty && (
+        {answerStatus !== 'correct' && !isEmpty && (
           <Button
             label={t(
-              verdict === 'incorrect' ? 'adaptive.countAsCorrect' : 'adaptive.countAsMissed',
+              answerStatus === 'incorrect' ? 'adaptive.countAsCorrect' : 'adaptive.countAsMissed',
             )}
             variant="secondary"
-            onPress={overrideVerdict}
+            onPress={overrideAnswerStatus}
             style={styles.override}
           />
         )}

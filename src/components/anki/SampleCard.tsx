@@ -10,7 +10,7 @@ import { icons } from '@/constants/icons';
 import { colors, radii, spacing } from '@/constants/theme';
 import { renderNoteText } from '@/lib/cards/render-card';
 import { getMediaKind } from '@/lib/media/media-file-name';
-import { collapseWhitespace } from '@/lib/search/normalize-search-text';
+import { collapseWhitespace } from '@/lib/text/collapse-whitespace';
 import type { SampleNote } from '@/stores/anki/read-sample-notes';
 
 const THUMBNAIL_SIZE = 56;

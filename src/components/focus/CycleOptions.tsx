@@ -5,13 +5,13 @@ import type { Option } from '@/components/ui/inputs/OptionPicker';
 import { ListSection } from '@/components/ui/lists/ListSection';
 import { PickerRow } from '@/components/ui/lists/PickerRow';
 import { SwitchRow } from '@/components/ui/lists/SwitchRow';
+import type { NumberRange } from '@/lib/number/step-number';
 import {
   LONG_BREAK_MINUTES_RANGE,
   ROUND_COUNT_RANGE,
   SHORT_BREAK_MINUTES_RANGE,
   type FocusCycle,
-} from '@/lib/focus/focus-cycle';
-import type { NumberRange } from '@/lib/number/step-number';
+} from '@/lib/timer/focus-cycle';
 
 function listOptions(
   { min, max, step }: NumberRange,

@@ -40,9 +40,9 @@ function Attempt({ passage, contextLabel, onFinish }: AttemptProps): ReactNode {
     }
   }
 
-  function judgeLetters(baseLetters: string[]): number {
+  function checkLetters(baseLetters: string[]): number {
     const result = enterLetters(passage, latestRecitationRef.current, baseLetters);
-    if (result.hasWrongLetter) haptics.play('error');
+    if (result.hasIncorrectLetter) haptics.play('error');
     applyRecitation(result.recitation);
     return result.pendingCount;
   }
@@ -58,7 +58,7 @@ function Attempt({ passage, contextLabel, onFinish }: AttemptProps): ReactNode {
       />
       <View style={styles.controls}>
         <ReciteControls
-          onEnterLetters={judgeLetters}
+          onEnterLetters={checkLetters}
           onHint={() => applyRecitation(revealWord(passage, latestRecitationRef.current))}
         />
       </View>

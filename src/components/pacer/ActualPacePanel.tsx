@@ -10,8 +10,8 @@ import { moduleColors, spacing } from '@/constants/theme';
 import { updateBook, type Book } from '@/db/pacer/books';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting, useUpdateSettings } from '@/hooks/settings/use-settings';
-import { getMsPerPage, suggestPace, type Pace } from '@/lib/pacer/pacer';
 import { formatElapsed } from '@/lib/time/format-duration';
+import { getMsPerPage, suggestPace, type Pace } from '@/lib/timer/pacer';
 
 type Props = { plannedPace: Pace; actualMsPerPage: number; book?: Book };
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PanelHeading } from '@/components/timers/PanelHeading';
+import { PanelHeading } from '@/components/ui/content/PanelHeading';
 import { ProgressBar } from '@/components/ui/feedback/ProgressBar';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { colors, moduleColors } from '@/constants/theme';

@@ -10,8 +10,8 @@ import { Dialog } from '@/components/ui/overlays/Dialog';
 import { icons } from '@/constants/icons';
 import type { PacerForm } from '@/hooks/pacer/use-pacer-form';
 import type { Range } from '@/lib/number/range';
-import { GOAL_UNITS, READING_MINUTES_RANGE, type ReadingGoal } from '@/lib/pacer/pacer-session';
-import { parsePage, parseTimerInput } from '@/lib/timer/timer-input';
+import { GOAL_UNITS, type ReadingGoal } from '@/lib/pacer/pacer-session';
+import { parsePage, parseTimerInput, READING_MINUTES_RANGE } from '@/lib/timer/timer-input';
 
 type FormProps = { goal?: ReadingGoal; pageRange: Range; onSubmit: (goal?: ReadingGoal) => void };
 

@@ -7,8 +7,8 @@ import { spacing } from '@/constants/theme';
 import { findBook } from '@/db/pacer/books';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { FIRST_PAGE, MAX_PAGE } from '@/lib/pacer/pacer';
 import { getSessionProgress, type PacerSession } from '@/lib/pacer/pacer-session';
+import { FIRST_PAGE, MAX_PAGE } from '@/lib/timer/pacer';
 import { getElapsedMs } from '@/lib/timer/stopwatch';
 
 import { PageDialog } from './PageDialog';

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { moduleIcons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
-import { getPagesPerHour, type Pace } from '@/lib/pacer/pacer';
+import { getPagesPerHour, type Pace } from '@/lib/timer/pacer';
 
 type Props = { pace: Pace | null };
 

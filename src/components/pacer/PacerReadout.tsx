@@ -5,9 +5,9 @@ import { TimerRing } from '@/components/timers/TimerRing';
 import { MetricPanel } from '@/components/ui/content/MetricPanel';
 import { moduleColors } from '@/constants/theme';
 import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
-import { getCueIntervalMs, getMsPerPage } from '@/lib/pacer/pacer';
 import { getGoalFraction, getSessionProgress, type PacerSession } from '@/lib/pacer/pacer-session';
 import { formatCountdown, formatElapsed } from '@/lib/time/format-duration';
+import { getCueIntervalMs, getMsPerPage } from '@/lib/timer/pacer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
 import { GoalPanel } from './GoalPanel';

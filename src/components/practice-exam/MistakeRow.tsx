@@ -74,7 +74,7 @@ export function MistakeRow({ question, response, onAccept }: Props): ReactNode {
   const { topic, prompt, answer, expectedText, isAnswerInline } = question;
   const isAnswerInPlace = isAnswerInline && !hasStandaloneAnswer(question);
   // A formula or a diagram may have been answered on paper.
-  const isDisputable =
+  const canOverride =
     question.kind === 'selfGraded' || (question.kind === 'typed' && !isResponseEmpty(response));
 
   return (
@@ -102,7 +102,7 @@ export function MistakeRow({ question, response, onAccept }: Props): ReactNode {
       {question.explanation !== '' && (
         <PlainCardText text={question.explanation} variant="footnote" />
       )}
-      {onAccept && isDisputable && (
+      {onAccept && canOverride && (
         <View style={styles.action}>
           <Chip label={t('adaptive.countAsCorrect')} onPress={onAccept} />
         </View>

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PanelHeading } from '@/components/timers/PanelHeading';
 import { Chip } from '@/components/ui/buttons/Chip';
 import { ChipGroup } from '@/components/ui/buttons/ChipGroup';
+import { PanelHeading } from '@/components/ui/content/PanelHeading';
 import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { moduleColors, spacing } from '@/constants/theme';

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FocusChart } from '@/components/focus/stats/FocusChart';
-import { FocusLabelsPanel } from '@/components/focus/stats/FocusLabelsPanel';
 import { ReadingTotalsPanel } from '@/components/pacer/ReadingTotalsPanel';
 import { Grid } from '@/components/ui/layout/Grid';
 import { listDayActivities } from '@/db/stats/stats';
@@ -12,6 +10,8 @@ import { getChartStartKey } from '@/lib/stats/periods';
 
 import { ActivityCalendar } from './ActivityCalendar';
 import { CardsChart } from './CardsChart';
+import { FocusChart } from './FocusChart';
+import { FocusLabelsPanel } from './FocusLabelsPanel';
 import { HardestCardsPanel } from './HardestCardsPanel';
 import { KnownCardsPanel } from './KnownCardsPanel';
 import { ReadingChart } from './ReadingChart';

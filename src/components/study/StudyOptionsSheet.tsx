@@ -1,14 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DividedRows } from '@/components/ui/lists/DividedRows';
 import { Divider } from '@/components/ui/lists/Divider';
-import { ListRow } from '@/components/ui/lists/ListRow';
-import { icons } from '@/constants/icons';
 
-import { LanguageSheet } from './LanguageSheet';
+import { OptionsSheet } from './OptionsSheet';
 import { StudyOptionRow } from './StudyOptionRow';
-import { TopSheet } from './TopSheet';
 
 type Props = {
   setId: string;
@@ -20,15 +17,9 @@ type Props = {
 /** The toggles of `setId`, open while mounted. */
 export function StudyOptionsSheet({ setId, onClose, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const [isChoosingLanguages, setIsChoosingLanguages] = useState(false);
-  if (isChoosingLanguages) return <LanguageSheet setId={setId} onClose={onClose} />;
 
   return (
-    <TopSheet
-      title={t('study.options.title')}
-      closeLabel={t('study.options.close')}
-      onClose={onClose}
-    >
+    <OptionsSheet title={t('study.options.title')} setId={setId} onClose={onClose}>
       <StudyOptionRow setId={setId} optionKey="shouldHideAnswer" />
       <Divider />
       <StudyOptionRow setId={setId} optionKey="shouldSwapSides" />
@@ -37,12 +28,6 @@ export function StudyOptionsSheet({ setId, onClose, children }: Props): ReactNod
       <Divider />
       <StudyOptionRow setId={setId} optionKey="isFirstLetterMode" />
       <DividedRows>{children}</DividedRows>
-      <Divider />
-      <ListRow
-        title={t('study.speech.title')}
-        symbol={icons.globe}
-        onPress={() => setIsChoosingLanguages(true)}
-      />
-    </TopSheet>
+    </OptionsSheet>
   );
 }

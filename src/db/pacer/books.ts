@@ -5,7 +5,7 @@ import { books } from '@/db/schema/timers';
 import { countRows } from '@/db/sql/count-rows';
 import { replaceNulCharacters } from '@/db/sql/replace-nul-characters';
 import { isOnLastPage } from '@/lib/pacer/book';
-import { FIRST_PAGE, type Pace } from '@/lib/pacer/pacer';
+import { FIRST_PAGE, type Pace } from '@/lib/timer/pacer';
 
 export type Book = typeof books.$inferSelect;
 export type BookDetails = Pick<

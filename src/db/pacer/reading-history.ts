@@ -3,7 +3,7 @@ import { and, count, desc, eq, getTableColumns, gte, lt, sql } from 'drizzle-orm
 import type { Database } from '@/db/database';
 import { books, readingSessions } from '@/db/schema/timers';
 import { countRows } from '@/db/sql/count-rows';
-import { MAX_PAGE } from '@/lib/pacer/pacer';
+import { MAX_PAGE } from '@/lib/timer/pacer';
 
 import type { ReadingSession } from './reading-sessions';
 

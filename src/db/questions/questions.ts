@@ -13,7 +13,7 @@ import {
 import { gradeResponse } from '@/lib/questions/grade-response';
 import type { Question, QuestionCard, QuestionResponse } from '@/lib/questions/question';
 import { normalizeSearchText } from '@/lib/search/normalize-search-text';
-import type { Verdict } from '@/lib/study/check-typed-answer';
+import type { AnswerStatus } from '@/lib/study/check-typed-answer';
 
 /** Bounds each query, so that no question loads its whole set. */
 const MAX_ROW_COUNT = 30;
@@ -102,9 +102,9 @@ export function checkResponse(
   database: Database,
   question: Question,
   response: QuestionResponse,
-): Verdict {
-  const verdict = gradeResponse(question, response);
-  if (verdict !== 'nearMatch') return verdict;
+): AnswerStatus {
+  const answerStatus = gradeResponse(question, response);
+  if (answerStatus !== 'nearMatch') return answerStatus;
 
   const matchingCards = listCardsWithAnswer(database, question, response.typedText);
   const otherAnswers = renderOtherCards(question, matchingCards)

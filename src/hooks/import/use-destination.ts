@@ -7,7 +7,7 @@ import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useLocale } from '@/hooks/ui/use-locale';
 import { getDefaultFolder, type Destination } from '@/lib/import/draft/destination';
-import { getSourceName, makeNameUnique, suggestSetName } from '@/lib/import/draft/set-name';
+import { getSourceName, buildUniqueName, suggestSetName } from '@/lib/import/draft/set-name';
 
 import { useDraft, usePreview } from './use-import-stores';
 
@@ -40,7 +40,7 @@ export function useDestination(): Destination {
   const setNames = setChoices.map(({ name }) => name);
   return {
     kind: 'newSet',
-    setName: newSetName ?? makeNameUnique(suggestedName, setNames),
+    setName: newSetName ?? buildUniqueName(suggestedName, setNames),
     folder:
       newSetFolder?.id === null
         ? newSetFolder

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { getMaxFontScale, textVariants } from '@/constants/typography';
 import { useViewport } from '@/hooks/ui/use-viewport';
-import { getMaxFontSize } from '@/lib/study/max-font-size';
+import { getMaxFontSize } from '@/lib/text/max-font-size';
 
 /**
  * Returns the lines that a row's title may take beside `reservedWidth`. When a word of `name` is

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Book, BookDetails } from '@/db/pacer/books';
 import { getLengthError } from '@/i18n/text-errors';
 import { MAX_BOOK_AUTHOR_LENGTH, MAX_BOOK_TITLE_LENGTH } from '@/lib/pacer/book';
-import { FIRST_PAGE, MAX_PAGE } from '@/lib/pacer/pacer';
+import { FIRST_PAGE, MAX_PAGE } from '@/lib/timer/pacer';
 import { parsePage } from '@/lib/timer/timer-input';
 
 const PAGE_COUNT_RANGE = { min: FIRST_PAGE, max: MAX_PAGE };

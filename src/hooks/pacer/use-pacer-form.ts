@@ -5,8 +5,8 @@ import { findLastPage } from '@/db/pacer/reading-sessions';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useSetting } from '@/hooks/settings/use-settings';
 import type { Range } from '@/lib/number/range';
-import { FIRST_PAGE, MAX_PAGE, type PacerPlan } from '@/lib/pacer/pacer';
 import type { ReadingGoal } from '@/lib/pacer/pacer-session';
+import { FIRST_PAGE, MAX_PAGE, type PacerPlan } from '@/lib/timer/pacer';
 import { parsePage, parseTimerInput } from '@/lib/timer/timer-input';
 
 type FieldName = keyof PacerPlan;

@@ -4,6 +4,8 @@ export const common = {
   close: 'Close',
   cancel: 'Cancel',
   done: 'Done',
+  today: 'Today',
+  yesterday: 'Yesterday',
   save: 'Save',
   delete: 'Delete',
   undo: 'Undo',

@@ -17,8 +17,6 @@ export const timers = {
   },
   history: {
     title: 'Sessions',
-    today: 'Today',
-    yesterday: 'Yesterday',
     inProgress: 'In progress',
     showCalendar: 'Show calendar',
     hideCalendar: 'Hide calendar',

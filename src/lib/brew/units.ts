@@ -1,10 +1,10 @@
 import { roundToTenth } from './round-to-tenth';
 import type { Range } from '../number/range';
-import type { Settings } from '../settings/settings';
 
 const ML_PER_OUNCE = 29.5735;
 
-export type UnitSystem = Settings['units'];
+export const UNIT_SYSTEMS = ['g_ml', 'oz'] as const;
+export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 /** `oz` is the US fluid ounce. Amounts are stored in metric units, at 1 g = 1 ml. */
 export type VolumeUnit = 'ml' | 'oz';

@@ -1,14 +1,11 @@
-import { isPlainRun, type StyledRun } from './styled-runs';
+import { CJK_RANGES, getTextDirection, type TextDirection } from '@/lib/text/unicode-scripts';
 
-/** The ranges of Chinese and Japanese characters, between any two of which a line can break. */
-export const CJK_RANGES = '\\u3005-\\u3007\\u3041-\\u30FF\\u3400-\\u9FFF\\u{20000}-\\u{2FA1F}';
+import { isPlainRun, type StyledRun } from './styled-runs';
 
 /** A line break, a run of spaces, one CJK character or one word: "\n", "  ", "食" or "cell,". */
 const FLOW_TOKEN = new RegExp(`\\n|[ \\t]+|[${CJK_RANGES}]|[^\\n \\t${CJK_RANGES}]+`, 'gu');
 /** Text before which a line can break without a space: "食", but not "ー" or a small "ょ". */
 const CJK_WORD_START = new RegExp(`^(?![ーゃゅょっャュョッ々])[${CJK_RANGES}]`, 'u');
-const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
-const LETTER = /\p{L}/u;
 
 /** A longer pill wraps between its words. */
 const MAX_UNBROKEN_PILL_LENGTH = 16;
@@ -82,10 +79,10 @@ function mergePlainLine(line: Fragment[]): Fragment[] {
 }
 
 /** Returns the direction of the first letter outside a formula, or `null` without one. */
-function getDirection(fragments: Fragment[]): 'ltr' | 'rtl' | null {
+function getDirection(fragments: Fragment[]): TextDirection | null {
   for (const { kind, text } of fragments) {
-    const letter = kind === 'formula' ? undefined : LETTER.exec(text)?.[0];
-    if (letter) return RIGHT_TO_LEFT_LETTER.test(letter) ? 'rtl' : 'ltr';
+    const direction = kind === 'formula' ? null : getTextDirection(text);
+    if (direction) return direction;
   }
   return null;
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { focusCycleSchema, listFocusPhases, type FocusPhase } from './focus-cycle';
+import { focusCycleSchema, listFocusPhases, type FocusPhase } from '@/lib/timer/focus-cycle';
+
 import { MINUTE_MS } from '../time/units';
 import type { SavedStepTimerSchema } from '../timer/saved-step-timer';
 import { stopwatchSchema } from '../timer/stopwatch';

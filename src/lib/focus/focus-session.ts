@@ -1,4 +1,5 @@
-import type { FocusPhase } from './focus-cycle';
+import type { FocusPhase } from '@/lib/timer/focus-cycle';
+
 import { getRoundId, listPlanPhases, type FocusPlan } from './focus-plan';
 import { MINUTE_MS } from '../time/units';
 import { isInOvertime, type StepTimer } from '../timer/step-timer';

@@ -1,7 +1,7 @@
+import { getTextDirection } from '@/lib/text/unicode-scripts';
+
 import type { PassageCell } from './passage';
 
-const LETTER = /\p{L}/u;
-const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
 const NUMBER = /^\p{Nd}/u;
 const RIGHT_TO_LEFT_MARK = '\u200F';
 
@@ -15,8 +15,8 @@ export type BidiRun = {
 
 /** Returns `undefined` for a cell without a letter, which has no direction of its own. */
 function isCellRightToLeft({ kind, text }: PassageCell): boolean | undefined {
-  const letter = kind === 'formula' ? undefined : LETTER.exec(text)?.[0];
-  return letter === undefined ? undefined : RIGHT_TO_LEFT_LETTER.test(letter);
+  const direction = kind === 'formula' ? null : getTextDirection(text);
+  return direction === null ? undefined : direction === 'rtl';
 }
 
 /** The "3" of "3:16", which reads from left to right in any script. */

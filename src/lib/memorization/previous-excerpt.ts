@@ -1,5 +1,5 @@
 import { getSpokenText } from '@/lib/cards/spoken-text';
-import { collapseWhitespace } from '@/lib/search/normalize-search-text';
+import { collapseWhitespace } from '@/lib/text/collapse-whitespace';
 
 import { removeStageDirections } from './tokenize-lines';
 

@@ -13,8 +13,8 @@ export type Recitation = {
 
 type InputResult = {
   recitation: Recitation;
-  hasWrongLetter: boolean;
-  /** The number of trailing letters that were not judged, because they are still being composed. */
+  hasIncorrectLetter: boolean;
+  /** The number of trailing letters that were not checked, because they are still being composed. */
   pendingCount: number;
 };
 
@@ -36,7 +36,7 @@ export function enterLetters(
   baseLetters: readonly string[],
 ): InputResult {
   let recitation = initialRecitation;
-  let hasWrongLetter = false;
+  let hasIncorrectLetter = false;
   let pendingCount = 0;
   for (const [letterIndex, letter] of baseLetters.entries()) {
     const word = words[recitation.wordIndex];
@@ -53,10 +53,10 @@ export function enterLetters(
       recitation = { ...recitation, wordIndex: recitation.wordIndex + 1 };
     } else {
       recitation = markWordMissed(recitation);
-      hasWrongLetter = true;
+      hasIncorrectLetter = true;
     }
   }
-  return { recitation, hasWrongLetter, pendingCount };
+  return { recitation, hasIncorrectLetter, pendingCount };
 }
 
 /** Advances past the current word, if there is one, which counts as missed. */

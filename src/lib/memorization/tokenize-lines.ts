@@ -1,6 +1,6 @@
 import { removeFurigana, splitTextRuns, type TextRun } from '@/lib/cards/text-runs';
-import { collapseWhitespace } from '@/lib/search/normalize-search-text';
-import { tokenizeRecitedWords, type Token } from '@/lib/study/tokenize-words';
+import { collapseWhitespace } from '@/lib/text/collapse-whitespace';
+import { tokenizeRecitedWords, type Token } from '@/lib/text/tokenize-words';
 
 /** "[Aside]". The group makes `split` keep each match, at the odd indexes. */
 const STAGE_DIRECTION = /(\[[^[\]]*\])/g;

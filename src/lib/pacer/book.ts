@@ -1,4 +1,5 @@
-import { getMsPerPage, type Pace } from './pacer';
+import { getMsPerPage, type Pace } from '@/lib/timer/pacer';
+
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time/units';
 
 export const MAX_BOOK_TITLE_LENGTH = 120;

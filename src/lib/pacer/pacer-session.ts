@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { getCueIntervalMs, getPacerProgress, pageSchema } from './pacer';
-import { createIntegerSchema } from '../number/range';
+import { getCueIntervalMs, getPacerProgress, pageSchema } from '@/lib/timer/pacer';
+
 import { stepNumber } from '../number/step-number';
 import { MINUTE_MS } from '../time/units';
 import { stopwatchSchema } from '../timer/stopwatch';
@@ -11,10 +11,7 @@ import {
   pagesPerCueSchema,
 } from '../timer/timer-preferences';
 
-export const READING_MINUTES_RANGE = { min: 1, max: 1440 };
 const PACE_ADJUSTMENT_RANGE = { ...MINUTES_PER_CUE_RANGE, step: 0.25 };
-
-export const readingMinutesSchema = createIntegerSchema(READING_MINUTES_RANGE);
 
 export const GOAL_UNITS = ['page', 'minutes'] as const;
 

@@ -1,4 +1,5 @@
-import { MAX_PAGE } from './pacer';
+import { MAX_PAGE } from '@/lib/timer/pacer';
+
 import type { Range } from '../number/range';
 import { SECOND_MS } from '../time/units';
 

@@ -1,8 +1,7 @@
 import type { RenderedCard } from '@/lib/cards/render-card';
 import { findFormulas, hasFormula, removeFurigana } from '@/lib/cards/text-runs';
 import { isImageFile } from '@/lib/media/media-file-name';
-
-import { removeOptionalParts, splitAlternatives } from './typed-answer/accepted-forms';
+import { removeOptionalParts, splitAlternatives } from '@/lib/study/typed-answer/accepted-forms';
 
 const MAX_OPTION_LENGTH = 220;
 const MAX_OPTION_LINE_COUNT = 4;

@@ -179,9 +179,9 @@ describe('quiz cards', () => {
     [[2, 0], 'correct'],
     [[0], 'incorrect'],
     [[0, 1, 2], 'incorrect'],
-  ])('grades the selection %j as %s', (selectedIndexes, expectedVerdict) => {
+  ])('grades the selection %j as %s', (selectedIndexes, expectedStatus) => {
     const question = askFirstCard([[QUIZ_FRONT, 'A) Neon\nC) Argon']]);
 
-    expect(gradeResponse(question, { selectedIndexes, typedText: '' })).toBe(expectedVerdict);
+    expect(gradeResponse(question, { selectedIndexes, typedText: '' })).toBe(expectedStatus);
   });
 });

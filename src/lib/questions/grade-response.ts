@@ -1,4 +1,4 @@
-import { checkTypedAnswer, type Verdict } from '@/lib/study/check-typed-answer';
+import { checkTypedAnswer, type AnswerStatus } from '@/lib/study/check-typed-answer';
 import type { AnswerResult } from '@/lib/study/mastery';
 
 import { listCorrectIndexes, type Question, type QuestionResponse } from './question';
@@ -11,7 +11,7 @@ export function gradeResponse(
   question: Question,
   { selectedIndexes, typedText }: QuestionResponse,
   otherAnswers: readonly string[] = [],
-): Verdict {
+): AnswerStatus {
   if (question.kind === 'selfGraded') return 'incorrect';
   if (question.kind === 'typed') {
     const isEquivalent = question.equivalentAnswers.some(

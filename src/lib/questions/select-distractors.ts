@@ -1,14 +1,14 @@
 import type { RenderedCard } from '@/lib/cards/render-card';
-
-import { classifyAnswer, isUsableAsOption } from './answer-traits';
-import type { ChoiceOption } from './question';
-import { rankBySimilarity } from './rank-by-similarity';
-import { listAcceptedForms, splitAlternatives } from './typed-answer/accepted-forms';
+import { listAcceptedForms, splitAlternatives } from '@/lib/study/typed-answer/accepted-forms';
 import {
   normalizeAnswer,
   removeWhitespace,
   removeWordHyphens,
-} from './typed-answer/normalize-answer';
+} from '@/lib/study/typed-answer/normalize-answer';
+
+import { classifyAnswer, isUsableAsOption } from './answer-traits';
+import type { ChoiceOption } from './question';
+import { rankBySimilarity } from './rank-by-similarity';
 
 const DISTRACTOR_COUNT = 3;
 /** A prompt under this many topics, such as "Class", asks for an attribute of its topic. */

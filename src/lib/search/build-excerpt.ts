@@ -1,7 +1,8 @@
 import { findFormulas, type FormulaRange } from '@/lib/cards/text-runs';
+import { collapseWhitespace } from '@/lib/text/collapse-whitespace';
 
 import { findFirstMatch } from './find-first-match';
-import { collapseWhitespace, normalizeSearchText } from './normalize-search-text';
+import { normalizeSearchText } from './normalize-search-text';
 import type { SearchQuery } from './search-query';
 
 const MAX_EXCERPT_LENGTH = 110;

@@ -1,9 +1,9 @@
 import type { NoteDraft } from '@/lib/cards/card-content';
 import { removeClozeMarks } from '@/lib/cards/cloze';
 import { removeFurigana, replaceWithReadings } from '@/lib/cards/text-runs';
+import { collapseWhitespace } from '@/lib/text/collapse-whitespace';
 
 const NON_ASCII_CHARACTER = /[^\t-~]/;
-const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 
 /** Lists ranges instead of `\p{M}`, which includes Indic and Thai vowels and kana voicing marks. */
 const IGNORED_RANGES = [
@@ -60,11 +60,6 @@ function foldUnicodeText(text: string): string {
       // Recomposition keeps "か" from matching the first half of a decomposed "が".
       .normalize('NFC')
   );
-}
-
-/** Replaces each run of whitespace in `text` with one space. */
-export function collapseWhitespace(text: string): string {
-  return text.replace(IRREGULAR_WHITESPACE, ' ');
 }
 
 /**

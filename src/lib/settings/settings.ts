@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { soundVolumesSchema } from '@/lib/ambience/volumes';
 
 import { brewPreferencesSchema } from '../brew/brew-preferences';
+import { UNIT_SYSTEMS } from '../brew/units';
 import { examOptionsSchema } from '../practice-exam/exam-options';
 import { DEFAULT_REMINDER_TIME } from '../reminders/reminder-time';
 import { reviewPreferencesSchema } from '../srs/review-preferences';
@@ -38,7 +39,7 @@ export const settingsSchema = v.object({
   /** The time that the reminder takes when it is switched on. */
   lastReminderTime: v.optional(v.pipe(v.string(), v.isoTime()), DEFAULT_REMINDER_TIME),
   roastMode: v.optional(v.boolean(), false),
-  units: v.optional(v.picklist(['g_ml', 'oz']), 'g_ml'),
+  units: v.optional(v.picklist(UNIT_SYSTEMS), 'g_ml'),
   /** When `false`, an adaptive session asks for self-grading instead of a typed answer. */
   shouldTypeAnswers: v.optional(v.boolean(), true),
   practiceExam: v.optional(examOptionsSchema, {}),

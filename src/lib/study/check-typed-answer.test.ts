@@ -140,10 +140,10 @@ describe.each([
   ['correct', CORRECT_PAIRS],
   ['nearMatch', NEAR_PAIRS],
   ['incorrect', INCORRECT_PAIRS],
-])('%s', (expectedVerdict, pairsByRule) => {
+])('%s', (expectedStatus, pairsByRule) => {
   describe.each(Object.entries(pairsByRule))('%s', (_, pairs) => {
     test.each(pairs)('"%s" for "%s"', (typedText, expectedText) => {
-      expect(checkTypedAnswer(typedText, expectedText)).toBe(expectedVerdict);
+      expect(checkTypedAnswer(typedText, expectedText)).toBe(expectedStatus);
     });
   });
 });

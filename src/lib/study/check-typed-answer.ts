@@ -1,13 +1,14 @@
 import { removeFurigana } from '@/lib/cards/text-runs';
-import { listAcceptedForms, splitAlternatives } from '@/lib/questions/typed-answer/accepted-forms';
-import { isNearMatch } from '@/lib/questions/typed-answer/near-match';
+
+import { listAcceptedForms, splitAlternatives } from './typed-answer/accepted-forms';
+import { isNearMatch } from './typed-answer/near-match';
 import {
   normalizeAnswer,
   removeWhitespace,
   removeWordHyphens,
-} from '@/lib/questions/typed-answer/normalize-answer';
+} from './typed-answer/normalize-answer';
 
-export type Verdict = 'correct' | 'nearMatch' | 'incorrect';
+export type AnswerStatus = 'correct' | 'nearMatch' | 'incorrect';
 
 function listNormalizedForms(text: string): string[] {
   const normalizedText = normalizeAnswer(text);
@@ -22,7 +23,7 @@ function checkWholeText(
   typedText: string,
   expectedText: string,
   otherAnswers: readonly string[],
-): Verdict {
+): AnswerStatus {
   const typedForms = listNormalizedForms(removeFurigana(typedText));
   const hasMatch = (answer: string, isMatch: typeof isExactMatch): boolean =>
     listAcceptedForms(answer)
@@ -42,15 +43,16 @@ export function checkTypedAnswer(
   typedText: string,
   expectedText: string,
   otherAnswers: readonly string[] = [],
-): Verdict {
+): AnswerStatus {
   if (typedText.trim() === '') return 'incorrect';
-  const verdict = checkWholeText(typedText, expectedText, otherAnswers);
-  if (verdict !== 'incorrect' || splitAlternatives(expectedText).length < 2) return verdict;
+  const answerStatus = checkWholeText(typedText, expectedText, otherAnswers);
+  if (answerStatus !== 'incorrect' || splitAlternatives(expectedText).length < 2)
+    return answerStatus;
 
   // Several alternatives may be typed in any order, and then each of them must be right.
-  const verdicts = splitAlternatives(typedText.replaceAll(', ', ';')).map((alternative) =>
+  const answerStatuses = splitAlternatives(typedText.replaceAll(', ', ';')).map((alternative) =>
     checkWholeText(alternative, expectedText, otherAnswers),
   );
-  if (verdicts.length === 0 || verdicts.includes('incorrect')) return 'incorrect';
-  return verdicts.includes('nearMatch') ? 'nearMatch' : 'correct';
+  if (answerStatuses.length === 0 || answerStatuses.includes('incorrect')) return 'incorrect';
+  return answerStatuses.includes('nearMatch') ? 'nearMatch' : 'correct';
 }

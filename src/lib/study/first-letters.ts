@@ -1,4 +1,5 @@
-import { tokenizeWords, type Token } from './tokenize-words';
+import { tokenizeWords, type Token } from '@/lib/text/tokenize-words';
+
 import { removeFurigana, splitTextRuns, type TextRun } from '../cards/text-runs';
 
 function maskToken(token: Token): string {

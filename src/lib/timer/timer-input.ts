@@ -2,15 +2,15 @@ import { minutesToSeconds } from 'date-fns/minutesToSeconds';
 import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import * as v from 'valibot';
 
-import { pageSchema } from '@/lib/pacer/pacer';
-import { readingMinutesSchema } from '@/lib/pacer/pacer-session';
-
+import { pageSchema } from './pacer';
 import { focusMinutesSchema, minutesPerCueSchema, pagesPerCueSchema } from './timer-preferences';
 import { parseDecimal } from '../number/parse-decimal';
-import type { Range } from '../number/range';
+import { createIntegerSchema, type Range } from '../number/range';
+
+export const READING_MINUTES_RANGE = { min: 1, max: 1440 };
 
 const FIELD_SCHEMAS = {
-  readingMin: readingMinutesSchema,
+  readingMin: createIntegerSchema(READING_MINUTES_RANGE),
   page: pageSchema,
   pagesPerCue: pagesPerCueSchema,
   minutesPerCue: minutesPerCueSchema,

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { AMBIENCE_IDS, CUE_IDS } from '@/lib/ambience/catalog';
 
-import { focusCycleSchema } from '../focus/focus-cycle';
+import { focusCycleSchema } from './focus-cycle';
 import { createIntegerSchema, createRangeSchema } from '../number/range';
 import type { NumberRange } from '../number/step-number';
 

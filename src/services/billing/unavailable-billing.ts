@@ -1,13 +1,13 @@
 import { BillingError, type Billing } from './billing';
 
-function refuseRequest(): Promise<never> {
+function rejectRequest(): Promise<never> {
   return Promise.reject(new BillingError('refused'));
 }
 
 /** The `Billing` of a build that is connected to no store. It never grants Pro. */
 export const unavailableBilling: Billing = {
   getProduct: () => Promise.resolve(null),
-  buy: refuseRequest,
-  restore: refuseRequest,
-  getEntitlement: refuseRequest,
+  buy: rejectRequest,
+  restore: rejectRequest,
+  getEntitlement: rejectRequest,
 };

@@ -1,6 +1,6 @@
 import type { AdaptiveChunk } from '@/db/adaptive/adaptive-chunks';
 import type { Question, QuestionResponse } from '@/lib/questions/question';
-import type { Verdict } from '@/lib/study/check-typed-answer';
+import type { AnswerStatus } from '@/lib/study/check-typed-answer';
 
 /** An action whose write fails leaves the state unchanged. */
 export type AdaptiveState = AdaptiveChunk & {
@@ -10,14 +10,14 @@ export type AdaptiveState = AdaptiveChunk & {
   questionNumber: number;
   response: QuestionResponse;
   /** Set from submission until the next question. `session` already includes that answer. */
-  verdict: Verdict | null;
+  answerStatus: AnswerStatus | null;
   /** Whether the answer of a self-graded question is shown. */
   isRevealed: boolean;
   setResponse: (response: QuestionResponse) => void;
   /** Grades and records `response`. An empty one is a miss. */
   submitResponse: () => void;
   /** Replaces the submitted answer with the opposite result, and advances. */
-  overrideVerdict: () => void;
+  overrideAnswerStatus: () => void;
   showNextQuestion: () => void;
   revealCard: () => void;
   /** Grades a revealed card, and advances. */

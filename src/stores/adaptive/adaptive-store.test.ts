@@ -167,7 +167,7 @@ describe('typed answers', () => {
 
     submitAnswer(getState, buildTypedResponse('Adduction.'));
 
-    expect(getState().verdict).toBe('incorrect');
+    expect(getState().answerStatus).toBe('incorrect');
   });
 
   test('accepts the answer of a distant card with the same prompt', async () => {
@@ -178,7 +178,7 @@ describe('typed answers', () => {
 
     submitAnswer(getState, buildTypedResponse('estar'));
 
-    expect(getState().verdict).toBe('correct');
+    expect(getState().answerStatus).toBe('correct');
   });
 
   test.each([
@@ -188,7 +188,7 @@ describe('typed answers', () => {
     const { runtime, getState } = await startSession(ANIMAL_CARDS.slice(0, 1));
     submitAnswer(getState, buildTypedResponse(typedText));
 
-    getState().overrideVerdict();
+    getState().overrideAnswerStatus();
 
     expect(listLoggedResults(runtime)).toEqual([expectedResult]);
   });
@@ -197,7 +197,7 @@ describe('typed answers', () => {
     const { getState } = await startSession(buildCards(1));
     submitAnswer(getState, buildTypedResponse('other'));
 
-    getState().overrideVerdict();
+    getState().overrideAnswerStatus();
 
     expect(getState().session).toMatchObject({
       queue: [],
@@ -248,7 +248,7 @@ describe('changes during a session', () => {
     runtime.commit(editFirstCard);
     getState().refreshCards();
 
-    getState().overrideVerdict();
+    getState().overrideAnswerStatus();
 
     expect(listLoggedResults(runtime)).toEqual(['recalled']);
   });
@@ -281,17 +281,17 @@ describe('failed write', () => {
 
     submitAnswer(getState);
 
-    expect(getState()).toMatchObject({ verdict: null, response: { typedText: 'Answer 1' } });
+    expect(getState()).toMatchObject({ answerStatus: null, response: { typedText: 'Answer 1' } });
   });
 
   test('logs one row when an override is retried', async () => {
     const { runtime, getState } = await startSession(buildCards(1));
     submitAnswer(getState, buildTypedResponse('other'));
     runtime.services.databaseFile.failWrites();
-    getState().overrideVerdict();
+    getState().overrideAnswerStatus();
     runtime.services.databaseFile.allowWrites();
 
-    getState().overrideVerdict();
+    getState().overrideAnswerStatus();
 
     expect(listLoggedResults(runtime)).toEqual(['recalled']);
   });

@@ -20,7 +20,7 @@ import { EMPTY_RESPONSE, type GeneratedKind, type Question } from '@/lib/questio
 import type { AdaptiveState } from './adaptive-state';
 import type { CoreRuntime } from '../core-runtime';
 
-const UNANSWERED_STATE = { response: EMPTY_RESPONSE, verdict: null, isRevealed: false };
+const UNANSWERED_STATE = { response: EMPTY_RESPONSE, answerStatus: null, isRevealed: false };
 
 type Session = AdaptiveSession<Card>;
 type Dependencies = Pick<CoreRuntime, 'database' | 'services' | 'commit' | 'settingsStore'>;
@@ -100,21 +100,21 @@ export function createAdaptiveStore(
       questionNumber: 1,
       ...UNANSWERED_STATE,
       setResponse(response) {
-        if (!get().verdict) set({ response });
+        if (!get().answerStatus) set({ response });
       },
       submitResponse() {
         const { question, response } = get();
-        if (!question || get().verdict) return;
-        const verdict = checkResponse(database, question, response);
-        const session = commitAnswer(question, verdict !== 'incorrect');
-        if (session) set({ session, verdict });
+        if (!question || get().answerStatus) return;
+        const answerStatus = checkResponse(database, question, response);
+        const session = commitAnswer(question, answerStatus !== 'incorrect');
+        if (session) set({ session, answerStatus });
       },
-      overrideVerdict() {
-        const { question, verdict } = get();
-        if (question && verdict) commitAndAdvance(question, verdict === 'incorrect');
+      overrideAnswerStatus() {
+        const { question, answerStatus } = get();
+        if (question && answerStatus) commitAndAdvance(question, answerStatus === 'incorrect');
       },
       showNextQuestion() {
-        if (get().verdict) showQuestion(get().session);
+        if (get().answerStatus) showQuestion(get().session);
       },
       revealCard() {
         const card = get().question?.card;

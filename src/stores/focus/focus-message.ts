@@ -1,8 +1,8 @@
 import { i18n } from '@/i18n/i18n';
 import { describePhaseEnd } from '@/i18n/timer-text';
-import type { FocusPhase } from '@/lib/focus/focus-cycle';
 import { listPlanPhases } from '@/lib/focus/focus-plan';
 import type { FocusTimer } from '@/lib/focus/focus-session';
+import type { FocusPhase } from '@/lib/timer/focus-cycle';
 import type { NotificationMessage } from '@/services/notifications/notifier';
 
 function describeNextPhase(phase: FocusPhase | undefined): string {

@@ -37,13 +37,13 @@ export function createPreviewStore(
   let latestRunId = 0;
   let debounceTimeout: ReturnType<typeof setTimeout> | undefined;
 
-  function abandonRun(): void {
+  function cancelRun(): void {
     clearTimeout(debounceTimeout);
     latestRunId += 1;
   }
 
   async function refreshPreview(): Promise<void> {
-    abandonRun();
+    cancelRun();
     const runId = latestRunId;
     const { draft } = draftStore.getState();
     const timeSliceMs = draft.notes.isSummarized ? undefined : TYPING_TIME_SLICE_MS;
@@ -76,7 +76,7 @@ export function createPreviewStore(
     if (PREVIEW_INPUT_KEYS.every((key) => draft[key] === previousDraft[key])) return;
     const hasNewNotes = draft.notes !== previousDraft.notes;
     if (hasNewNotes && draft.notes.isEdited && !draft.notes.isSummarized) {
-      abandonRun();
+      cancelRun();
       previewStore.setState({ isStale: true });
       debounceTimeout = setTimeout(refreshPreview, TYPING_DEBOUNCE_MS);
       return;
@@ -84,6 +84,6 @@ export function createPreviewStore(
     if (hasNewNotes) previewStore.setState({ preview: blankPreview });
     void refreshPreview();
   });
-  lifecycle.onDispose(abandonRun);
+  lifecycle.onDispose(cancelRun);
   return previewStore;
 }

@@ -88,7 +88,7 @@ export function createPassageStore(
         }).isCommitted,
       enterLetters(baseLetters) {
         const result = enterLetters(get().passage, get().recitation, baseLetters);
-        if (result.hasWrongLetter) haptics.play('error');
+        if (result.hasIncorrectLetter) haptics.play('error');
         commitRecitation(result.recitation);
         return result.pendingCount;
       },

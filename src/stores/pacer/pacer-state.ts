@@ -2,8 +2,8 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { ReadingSession } from '@/db/pacer/reading-sessions';
 import type { PausedStatus, PlaybackStatus } from '@/lib/ambience/channels';
-import type { PacerPlan } from '@/lib/pacer/pacer';
 import type { PacerSession, ReadingGoal } from '@/lib/pacer/pacer-session';
+import type { PacerPlan } from '@/lib/timer/pacer';
 
 export type PacerState = {
   /** `restored` is a paused session from a process that was killed. */

@@ -30,7 +30,7 @@ async function fetchEntitlement(
 }
 
 /** A store that is not connected also rejects with `refused`, but it offers no product. */
-async function classifyRefusal({ services }: CoreRuntime): Promise<PurchaseFailure> {
+async function classifyRejection({ services }: CoreRuntime): Promise<PurchaseFailure> {
   const product = await fetchProduct(services.billing, services.logError);
   return product.status === 'failed' && product.failure === 'unavailable'
     ? 'unavailable'
@@ -47,7 +47,7 @@ export async function requestPurchase(
 ): Promise<PurchaseFailure | null> {
   const result = await settleBillingRequest(fetchEntitlement(core, method), core.services.logError);
   if (result.status === 'cancelled') return null;
-  if (result.status === 'refused') return classifyRefusal(core);
+  if (result.status === 'refused') return classifyRejection(core);
   if (result.status !== 'answered') return result.status;
   if (result.value) return null;
   return method === 'restore' ? 'nothingToRestore' : 'refused';

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/buttons/Button';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
+import { DayCaption } from '@/components/ui/lists/DayCaption';
 import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { spacing } from '@/constants/theme';
@@ -12,7 +13,6 @@ import { listBrewLogs } from '@/db/brew/brew-logs';
 import { useQuery } from '@/hooks/runtime/use-query';
 
 import { BrewLogRow } from './BrewLogRow';
-import { DayCaption } from './DayCaption';
 import { BrewerDrawing } from '../drawings/BrewerDrawing';
 
 const PAGE_SIZE = 40;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PanelHeading } from '@/components/timers/PanelHeading';
+import { PanelHeading } from '@/components/ui/content/PanelHeading';
 import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { spacing } from '@/constants/theme';

@@ -2,8 +2,7 @@ import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/buttons/Button';
-import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
+import { CorrectionForm } from '@/components/timers/history/CorrectionForm';
 import { TextField } from '@/components/ui/inputs/TextField';
 import { correctFocusSession, type SavedFocusSession } from '@/db/focus/focus-sessions';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
@@ -29,16 +28,13 @@ export function FocusCorrectionForm({ session, onClose }: Props): ReactNode {
   }
 
   return (
-    <>
-      <TextField
-        label={t('timers.history.minutes')}
-        value={minutesText}
-        onChangeText={setMinutesText}
-        error={actualSec === null ? t('timers.minutesError', FOCUS_MINUTES_RANGE) : undefined}
-        inputMode="numeric"
-        autoFocus
-        selectTextOnFocus
-      />
+    <CorrectionForm
+      minutesText={minutesText}
+      minutesError={actualSec === null ? t('timers.minutesError', FOCUS_MINUTES_RANGE) : undefined}
+      onChangeMinutes={setMinutesText}
+      onSave={saveCorrection}
+      onCancel={onClose}
+    >
       <TextField
         label={t('focus.label.title')}
         value={labelText}
@@ -47,10 +43,6 @@ export function FocusCorrectionForm({ session, onClose }: Props): ReactNode {
         error={labelError}
         returnKeyType="done"
       />
-      <ButtonRow>
-        <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
-        <Button label={t('common.save')} onPress={saveCorrection} />
-      </ButtonRow>
-    </>
+    </CorrectionForm>
   );
 }

@@ -29,7 +29,7 @@ export function SkippedLineRow({ source }: Props): ReactNode {
     maxBackLength: MAX_BACK_LENGTH,
   });
 
-  function makeCard(): void {
+  function createCard(): void {
     const location = { group: createNoteGroup(source), noteIndex: 0 };
     openNoteEditor(location, { front: convertLineToCardText(text), back: '' });
   }
@@ -45,10 +45,10 @@ export function SkippedLineRow({ source }: Props): ReactNode {
         </Text>
         {text.length <= MAX_CONVERTIBLE_LENGTH && (
           <Chip
-            label={t('importNotes.skipped.makeCard')}
+            label={t('importNotes.skipped.createCard')}
             aria-label={t('importNotes.skipped.makeCardLabel', { lineNumber })}
             symbol={icons.add}
-            onPress={makeCard}
+            onPress={createCard}
           />
         )}
       </View>

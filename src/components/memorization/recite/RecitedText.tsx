@@ -10,7 +10,7 @@ import { useCue } from '@/hooks/memorization/use-cue';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { MAX_BLOCK_LENGTH, type Passage, type PassageBlock } from '@/lib/memorization/passage';
 import { isCurrentWordMissed, type Recitation } from '@/lib/memorization/recitation';
-import { hasUnspacedScript } from '@/lib/study/tokenize-words';
+import { hasUnspacedScript } from '@/lib/text/tokenize-words';
 
 import { RecitedBlock } from './RecitedBlock';
 

@@ -17,7 +17,7 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting } from '@/hooks/settings/use-settings';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import { useViewport } from '@/hooks/ui/use-viewport';
-import { FIRST_PAGE } from '@/lib/pacer/pacer';
+import { FIRST_PAGE } from '@/lib/timer/pacer';
 
 import { CoverField } from './CoverField';
 

@@ -8,7 +8,7 @@ import { getBookTotals } from '@/db/pacer/reading-history';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useLocale } from '@/hooks/ui/use-locale';
 import { describeDuration } from '@/i18n/timer-text';
-import { getPagesPerHour } from '@/lib/pacer/pacer';
+import { getPagesPerHour } from '@/lib/timer/pacer';
 
 type Props = { book: Book; onOpenSessions?: () => void };
 

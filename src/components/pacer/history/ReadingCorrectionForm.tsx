@@ -2,15 +2,13 @@ import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/buttons/Button';
-import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
+import { CorrectionForm } from '@/components/timers/history/CorrectionForm';
 import { TextField } from '@/components/ui/inputs/TextField';
 import type { ReadingHistoryEntry } from '@/db/pacer/reading-history';
 import { correctReadingSession } from '@/db/pacer/reading-sessions';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { READING_MINUTES_RANGE } from '@/lib/pacer/pacer-session';
 import { estimateEndPage, getEndPageRange } from '@/lib/pacer/reading-result';
-import { parseCorrectedSec, parsePage } from '@/lib/timer/timer-input';
+import { parseCorrectedSec, parsePage, READING_MINUTES_RANGE } from '@/lib/timer/timer-input';
 
 type Props = { session: ReadingHistoryEntry; onClose: () => void };
 
@@ -36,16 +34,15 @@ export function ReadingCorrectionForm({ session, onClose }: Props): ReactNode {
   }
 
   return (
-    <>
-      <TextField
-        label={t('timers.history.minutes')}
-        value={minutesText}
-        onChangeText={setMinutesText}
-        error={durationSec === null ? t('timers.minutesError', READING_MINUTES_RANGE) : undefined}
-        inputMode="numeric"
-        autoFocus
-        selectTextOnFocus
-      />
+    <CorrectionForm
+      minutesText={minutesText}
+      minutesError={
+        durationSec === null ? t('timers.minutesError', READING_MINUTES_RANGE) : undefined
+      }
+      onChangeMinutes={setMinutesText}
+      onSave={saveCorrection}
+      onCancel={onClose}
+    >
       <TextField
         label={t('pacer.pageDialog.field')}
         value={pageText}
@@ -56,10 +53,6 @@ export function ReadingCorrectionForm({ session, onClose }: Props): ReactNode {
         returnKeyType="done"
         selectTextOnFocus
       />
-      <ButtonRow>
-        <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
-        <Button label={t('common.save')} onPress={saveCorrection} />
-      </ButtonRow>
-    </>
+    </CorrectionForm>
   );
 }

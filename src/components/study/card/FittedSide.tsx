@@ -6,7 +6,7 @@ import { colors, spacing } from '@/constants/theme';
 import { fonts, textVariants, type TextVariant } from '@/constants/typography';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import type { CardSide } from '@/lib/cards/render-card';
-import { getMaxFontSize } from '@/lib/study/max-font-size';
+import { getMaxFontSize } from '@/lib/text/max-font-size';
 
 /** `secondary` is for a prompt above its answer. */
 type Emphasis = 'primary' | 'secondary' | 'firstLetters';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
-import { getCueIntervalMs } from '@/lib/pacer/pacer';
 import { getSessionProgress, type PacerSession } from '@/lib/pacer/pacer-session';
 import { formatCountdown } from '@/lib/time/format-duration';
+import { getCueIntervalMs } from '@/lib/timer/pacer';
 
 import { CountdownChip } from './CountdownChip';
 

@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DayCaption } from '@/components/brew/log/DayCaption';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
+import { DayCaption } from '@/components/ui/lists/DayCaption';
 import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { icons } from '@/constants/icons';

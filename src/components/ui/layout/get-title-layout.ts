@@ -1,19 +1,12 @@
 import { textVariants, type TextVariant } from '@/constants/typography';
+import { estimateWidthEm } from '@/lib/text/max-font-size';
 
 const TITLE_VARIANTS = ['title', 'heading', 'bodyStrong'] as const;
 const MAX_LARGE_TITLE_LENGTH = 16;
-/** Slightly above the average advances of bold Inter. */
-const LOWERCASE_WIDTH_EM = 0.58;
-const UPPERCASE_WIDTH_EM = 0.72;
 /** A line can break at a space or a hyphen, and between any two CJK characters. */
 const LINE_BREAK_PATTERN = /[\s\-\u2E80-\u9FFF]/;
 
 type TitleLayout = { variant: TextVariant; numberOfLines: number };
-
-function estimateWidthEm(word: string): number {
-  const uppercaseCount = word.match(/\p{Lu}/gu)?.length ?? 0;
-  return uppercaseCount * UPPERCASE_WIDTH_EM + (word.length - uppercaseCount) * LOWERCASE_WIDTH_EM;
-}
 
 /** Returns the largest variant at which no word of `title` wraps, or else one truncated line. */
 export function getTitleLayout(title: string, width: number, isCompact: boolean): TitleLayout {

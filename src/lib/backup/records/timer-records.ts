@@ -11,8 +11,8 @@ import {
 } from '@/lib/backup/value-schemas';
 import { MAX_MIX_NAME_LENGTH } from '@/lib/limits';
 import { MAX_BOOK_AUTHOR_LENGTH, MAX_BOOK_TITLE_LENGTH } from '@/lib/pacer/book';
-import { pageSchema } from '@/lib/pacer/pacer';
 import { PALETTE_IDS } from '@/lib/settings/settings';
+import { pageSchema } from '@/lib/timer/pacer';
 import {
   focusLabelSchema,
   focusMinutesSchema,

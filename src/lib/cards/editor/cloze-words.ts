@@ -1,5 +1,5 @@
-import { CJK_RANGES } from '@/lib/cards/text-flow';
 import { findFormulas, FURIGANA } from '@/lib/cards/text-runs';
+import { CJK_RANGES } from '@/lib/text/unicode-scripts';
 
 export type TextRange = { start: number; end: number };
 

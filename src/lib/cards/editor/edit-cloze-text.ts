@@ -1,5 +1,5 @@
 import { decodeCloze, type ClozeDeletion, type ClozeText } from '@/lib/cards/cloze';
-import { CJK_RANGES } from '@/lib/cards/text-flow';
+import { CJK_RANGES } from '@/lib/text/unicode-scripts';
 
 import { encodeCloze } from './encode-cloze';
 

@@ -32,7 +32,7 @@ export function findFormulaAtCursor({ text, selection }: FieldState): FormulaRan
   );
 }
 
-function placeCursor(text: string, index: number): FieldState {
+function setCursorIndex(text: string, index: number): FieldState {
   return { text, selection: { start: index, end: index } };
 }
 
@@ -41,7 +41,7 @@ export function insertTemplate({ text, selection }: FieldState, template: string
   const [prefix, suffix] = template.split('|');
   const { start, end } = selection;
   const textBeforeCursor = `${text.slice(0, start)}${prefix}${text.slice(start, end)}`;
-  return placeCursor(`${textBeforeCursor}${suffix}${text.slice(end)}`, textBeforeCursor.length);
+  return setCursorIndex(`${textBeforeCursor}${suffix}${text.slice(end)}`, textBeforeCursor.length);
 }
 
 export function startFormula(field: FieldState): FieldState {
@@ -54,6 +54,6 @@ export function advanceCursor(field: FieldState): FieldState {
   if (!formula) return field;
   const { text, selection } = field;
   const braceIndex = text.indexOf('}', selection.end);
-  if (braceIndex === -1 || braceIndex >= formula.end) return placeCursor(text, formula.end);
-  return placeCursor(text, braceIndex + (text[braceIndex + 1] === '{' ? 2 : 1));
+  if (braceIndex === -1 || braceIndex >= formula.end) return setCursorIndex(text, formula.end);
+  return setCursorIndex(text, braceIndex + (text[braceIndex + 1] === '{' ? 2 : 1));
 }

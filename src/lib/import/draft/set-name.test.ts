@@ -1,5 +1,5 @@
 import { EMPTY_DRAFT } from './import-draft';
-import { getSourceName, makeNameUnique, suggestSetName } from './set-name';
+import { getSourceName, buildUniqueName, suggestSetName } from './set-name';
 
 test.each([
   ['spanish_week-3.csv', 'Spanish week 3'],
@@ -37,5 +37,5 @@ test('suggests no name from an overlong title', () => {
 });
 
 test('numbers a name that is already in use', () => {
-  expect(makeNameUnique('Birds', ['Birds', 'Birds (2)'])).toBe('Birds (3)');
+  expect(buildUniqueName('Birds', ['Birds', 'Birds (2)'])).toBe('Birds (3)');
 });

@@ -3,7 +3,7 @@ import { MAX_SET_NAME_LENGTH } from '@/lib/limits';
 
 import type { ImportDraft } from './import-draft';
 
-/** Reserves the length of the suffix that `makeNameUnique` appends. */
+/** Reserves the length of the suffix that `buildUniqueName` appends. */
 const MAX_SUGGESTION_LENGTH = MAX_SET_NAME_LENGTH - ' (9999)'.length;
 const CHAPTER_OF_REFERENCE = /^(.+ \d+):\d+$/;
 /** A sheet name that the spreadsheet program generated: "Sheet1". */
@@ -48,7 +48,7 @@ export function suggestSetName(
 }
 
 /** Appends " (2)", " (3)" and so on to `name` until it is not among `existingNames`. */
-export function makeNameUnique(name: string, existingNames: string[]): string {
+export function buildUniqueName(name: string, existingNames: string[]): string {
   let uniqueName = name;
   for (let suffix = 2; existingNames.includes(uniqueName); suffix++)
     uniqueName = `${name} (${suffix})`;

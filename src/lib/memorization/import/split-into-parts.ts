@@ -1,6 +1,6 @@
 import { splitSentences } from '@/lib/import/lines/split-sentences';
 import { MAX_BACK_LENGTH } from '@/lib/limits';
-import { tokenizeRecitedWords } from '@/lib/study/tokenize-words';
+import { tokenizeRecitedWords } from '@/lib/text/tokenize-words';
 
 import type { PartSize } from './part-sizes';
 

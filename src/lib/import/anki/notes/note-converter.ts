@@ -1,7 +1,7 @@
 import { removeClozeMarks } from '@/lib/cards/cloze';
 import { convertHtmlToCardText } from '@/lib/import/html/convert-html-to-card-text';
 import { MAX_BACK_LENGTH, MAX_FRONT_LENGTH } from '@/lib/limits';
-import { collapseWhitespace } from '@/lib/search/normalize-search-text';
+import { collapseWhitespace } from '@/lib/text/collapse-whitespace';
 
 import { convertClozeNote, nestSharedDeletions } from './convert-cloze-note';
 import { convertOcclusionNote, hasOcclusionShapes } from './convert-occlusion-note';

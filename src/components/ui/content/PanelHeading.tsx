@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/content/Text';
 import { spacing } from '@/constants/theme';
+
+import { Text } from './Text';
 
 type Props = { title: string; detail?: string };
 

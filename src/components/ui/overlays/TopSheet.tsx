@@ -6,11 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Text } from '@/components/ui/content/Text';
-import { Overlay } from '@/components/ui/overlays/Overlay';
-import { SheetHandle } from '@/components/ui/overlays/SheetHandle';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
+
+import { Overlay } from './Overlay';
+import { SheetHandle } from './SheetHandle';
 
 const SNAP_POINTS = ['100%'];
 const CLOSE_DRAG_DISTANCE = 24;

@@ -2,7 +2,6 @@ import { secondsToMinutes } from 'date-fns/secondsToMinutes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BarChart } from '@/components/stats/BarChart';
 import { moduleColors } from '@/constants/theme';
 import { readDayTotals } from '@/db/timers/session-days';
 import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';
@@ -10,6 +9,8 @@ import { useLocale } from '@/hooks/ui/use-locale';
 import { describeDuration } from '@/i18n/timer-text';
 import { parseDayKey, shiftDayKey } from '@/lib/time/day-key';
 import { sumSeconds } from '@/lib/timer/seconds-by-day';
+
+import { BarChart } from './BarChart';
 
 const DAY_COUNT = 7;
 

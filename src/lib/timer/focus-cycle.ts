@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { createIntegerSchema } from '../number/range';
-import type { NumberRange } from '../number/step-number';
+import { createIntegerSchema } from '@/lib/number/range';
+import type { NumberRange } from '@/lib/number/step-number';
 
 export const ROUND_COUNT_RANGE: NumberRange = { min: 2, max: 8, step: 1 };
 export const SHORT_BREAK_MINUTES_RANGE: NumberRange = { min: 1, max: 30, step: 1 };

@@ -1,7 +1,8 @@
-import { clampNumber } from '../number/clamp-number';
-import { createIntegerSchema } from '../number/range';
-import { HOUR_MS, MINUTE_MS } from '../time/units';
-import { MINUTES_PER_CUE_RANGE, PAGES_PER_CUE_RANGE } from '../timer/timer-preferences';
+import { clampNumber } from '@/lib/number/clamp-number';
+import { createIntegerSchema } from '@/lib/number/range';
+import { HOUR_MS, MINUTE_MS } from '@/lib/time/units';
+
+import { MINUTES_PER_CUE_RANGE, PAGES_PER_CUE_RANGE } from './timer-preferences';
 
 export const FIRST_PAGE = 1;
 export const MAX_PAGE = 99_999;

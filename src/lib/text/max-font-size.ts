@@ -4,7 +4,7 @@ const UPPERCASE_WIDTH_EM = 0.72;
 /** Scripts from U+0E00 on mostly wrap between any two characters. */
 const UNBREAKABLE_WORD = /[\w\u00c0-\u0dff]+/g;
 
-function estimateWidthEm(word: string): number {
+export function estimateWidthEm(word: string): number {
   const uppercaseCount = word.match(/\p{Lu}/gu)?.length ?? 0;
   return uppercaseCount * UPPERCASE_WIDTH_EM + (word.length - uppercaseCount) * LOWERCASE_WIDTH_EM;
 }

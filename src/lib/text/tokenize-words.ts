@@ -1,4 +1,4 @@
-import { CJK_RANGES } from '../cards/text-flow';
+import { CJK_RANGES } from './unicode-scripts';
 
 export type Token =
   { kind: 'word'; text: string; firstLetter: string } | { kind: 'separator'; text: string };
