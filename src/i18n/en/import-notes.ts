@@ -217,7 +217,7 @@ export const importNotes = {
       'These cards need their pictures or sounds, which a CSV can’t hold. Export a backup instead.',
   },
   skipped: {
-    createCard: 'Make a card',
+    makeCard: 'Make a card',
     makeCardLabel: 'Make a card from line {{lineNumber, number}}',
     count_one: '{{count, number}} line skipped',
     count_other: '{{count, number}} lines skipped',

@@ -1,4 +1,3 @@
-import { getPercent } from '@/lib/number/get-percent';
 import { hasSameContent } from '@/lib/questions/build-question';
 import {
   EMPTY_RESPONSE,
@@ -86,7 +85,7 @@ export function calculateScore(items: ExamItem[]): ExamScore {
 }
 
 export function getScorePercent({ questionCount, correctCount }: ExamScore): number {
-  return getPercent(correctCount, questionCount);
+  return Math.round((100 * correctCount) / Math.max(1, questionCount));
 }
 
 export function classifyScore(score: ExamScore): 'perfect' | 'high' | 'medium' | 'low' {

@@ -45,7 +45,7 @@ export function SkippedLineRow({ source }: Props): ReactNode {
         </Text>
         {text.length <= MAX_CONVERTIBLE_LENGTH && (
           <Chip
-            label={t('importNotes.skipped.createCard')}
+            label={t('importNotes.skipped.makeCard')}
             aria-label={t('importNotes.skipped.makeCardLabel', { lineNumber })}
             symbol={icons.add}
             onPress={createCard}
