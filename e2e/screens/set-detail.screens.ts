@@ -115,6 +115,19 @@ defineScreen(
   openLanguages,
 );
 
+const REVERSED_SET = {
+  hasReverseCards: true,
+  cards: ['basic', 'reverse'].flatMap((kind) =>
+    buildSampleCards(12).map((card, index) => ({ ...card, kind, noteId: `note-${index}` })),
+  ),
+};
+
+defineScreen('set-detail-remove-reverse-cards', buildOptions(REVERSED_SET), async (page) => {
+  await openLanguages(page);
+  await page.getByRole('switch', { name: 'Both directions' }).click();
+  await page.getByRole('heading', { name: 'Remove 12 reverse cards?' }).waitFor();
+});
+
 defineScreen('set-detail-language-choice', buildOptions(STARTED_SET), async (page) => {
   await openLanguages(page);
   await clickButtons('Back, Device language')(page);
