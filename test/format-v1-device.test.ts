@@ -208,6 +208,19 @@ describe('the first start after the upgrade', () => {
   });
 });
 
+test('completes on the next start after a full disk stopped the migration', async () => {
+  const databaseBytes = readFixtureBytes(`${FIXTURE_DIRECTORY}/nuthatch.db`);
+  const { databaseFile } = createTestServices({ databaseBytes });
+  const database = await databaseFile.open();
+  databaseFile.failWrites(/DROP COLUMN `contents`/);
+  await expect(migrateDatabase(database)).rejects.toThrow();
+  databaseFile.allowWrites();
+
+  await migrateDatabase(database);
+
+  expect(dumpTables(database)).toMatchObject(EXPECTED_CONTENTS);
+});
+
 test('keeps Pro while the store is unreachable', async () => {
   const { entitlementStore } = await startUpgradedApp(({ billing }) =>
     jest.spyOn(billing, 'getEntitlement').mockRejectedValue(new Error('Offline')),

@@ -159,7 +159,8 @@ export const backup = {
   },
   databaseError: {
     title: 'Your data won’t open',
-    message: 'It may be damaged or missing. Try again, or restore a backup.',
+    message:
+      'If your storage is full, free some space and try again. If the data is damaged or missing, restore a backup.',
     reset: {
       action: 'Start fresh',
       hint: 'If you have no backup',
