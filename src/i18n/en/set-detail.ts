@@ -44,7 +44,7 @@ export const setDetail = {
     removeTitle_one: 'Remove {{count, number}} reverse card?',
     removeTitle_other: 'Remove {{count, number}} reverse cards?',
     removeMessage:
-      'Reverse cards wait in Recently deleted for 30 days. Turn this on again by then to keep their progress.',
+      'Reverse cards wait in Recently deleted for 30 days. Turn “Both directions” back on by then to keep their progress.',
     remove: 'Remove',
   },
   empty: {
