@@ -1,5 +1,5 @@
-import { addScriptCards } from '@/lib/memorization/import/add-script-cards';
-import { detectScript } from '@/lib/memorization/import/detect-script';
+import { addScriptCards } from './passages/add-script-cards';
+import { detectScript } from './passages/detect-script';
 
 import type { ReaderContext } from './blocks/block';
 import { createBlockReader } from './blocks/create-block-reader';

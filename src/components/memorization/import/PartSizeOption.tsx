@@ -5,7 +5,7 @@ import { PickerRow } from '@/components/ui/lists/PickerRow';
 import { useDraft } from '@/hooks/import/use-import-stores';
 import { useUpdateParseOptions } from '@/hooks/memorization/use-update-parse-options';
 import type { ParseOptions } from '@/lib/import/types';
-import { PART_SIZES, type PartSize } from '@/lib/memorization/import/part-sizes';
+import { PART_SIZES, type PartSize } from '@/lib/import/passages/part-sizes';
 
 type Props = { isScript: boolean };
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { NOTE_FORMATS } from '@/lib/import/types';
-import { PART_SIZES } from '@/lib/memorization/import/part-sizes';
+import { PART_SIZES } from '@/lib/import/passages/part-sizes';
 
 const notesSchema = v.object({
   text: v.string(),

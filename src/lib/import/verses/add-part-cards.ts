@@ -1,5 +1,5 @@
-import type { PartSize } from '@/lib/memorization/import/part-sizes';
-import { splitIntoParts } from '@/lib/memorization/import/split-into-parts';
+import type { PartSize } from '@/lib/import/passages/part-sizes';
+import { splitIntoParts } from '@/lib/import/passages/split-into-parts';
 
 import { getTextWithMarker, type Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';

@@ -7,9 +7,9 @@ import { readSpeeches, type Speech } from './read-speeches';
 import type { ScriptLayout } from './script-layout';
 import { cleanScriptLine, isSceneHeading, isUnmarkedDirection } from './speaker-label';
 import { splitIntoParts } from './split-into-parts';
-import { formatSpeechCue } from '../cue';
-import { extractEndExcerpt } from '../previous-excerpt';
-import { removeStageDirections } from '../tokenize-lines';
+import { formatSpeechCue } from '@/lib/memorization/cue';
+import { extractEndExcerpt } from '@/lib/memorization/previous-excerpt';
+import { removeStageDirections } from '@/lib/memorization/tokenize-lines';
 
 const OPENING_FRONT = 'You open the scene';
 const FINAL_DIRECTION = /\[[^[\]]{1,120}\]$/;

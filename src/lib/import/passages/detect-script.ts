@@ -1,7 +1,7 @@
 import { readSpeeches, type Speech } from './read-speeches';
 import { calculateShare, detectLayout, type ScriptLayout } from './script-layout';
 import { parseSpeakerLabel } from './speaker-label';
-import { removeStageDirections } from '../tokenize-lines';
+import { removeStageDirections } from '@/lib/memorization/tokenize-lines';
 
 const SAMPLE_LINE_COUNT = 300;
 const MAX_SAMPLE_LINE_LENGTH = 2000;
