@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
-import { createStepTimerStore } from '@/stores/timers/step-timer-store';
+import { createStepTimerStore } from '@/stores/timing/step-timer-store';
 
 import {
   advanceClockAndTimers,

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useLeaveGuard, type LeaveGuard } from '@/hooks/navigation/use-leave-guard';
 import type { StepTimer } from '@/lib/timer/step-timer';
-import type { StepTimerStore } from '@/stores/timers/step-timer-state';
+import type { StepTimerStore } from '@/stores/timing/step-timer-state';
 
 /**
  * Returns the timer to display and the guard that asks before leaving it. A timer that has just

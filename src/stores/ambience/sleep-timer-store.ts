@@ -11,7 +11,7 @@ import {
   startStopwatch,
   type Stopwatch,
 } from '@/lib/timer/stopwatch';
-import type { ClockMonitor } from '@/stores/timers/clock-monitor';
+import type { ClockMonitor } from '@/stores/timing/clock-monitor';
 
 import type { MixerStore } from './mixer-store';
 

@@ -1,6 +1,6 @@
 import type { CoffeePlan } from '@/lib/brew/coffee-plan';
 import type { TeaPlan } from '@/lib/brew/tea-plan';
-import type { StepTimerStore } from '@/stores/timers/step-timer-state';
+import type { StepTimerStore } from '@/stores/timing/step-timer-state';
 
 import type { CoreRuntime } from '../core-runtime';
 import { createCoffeeTimerStore } from './coffee-timer';

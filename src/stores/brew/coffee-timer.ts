@@ -12,8 +12,8 @@ import { createVersion1BrewSchema } from '@/lib/timer/saved-step-timer';
 import { getElapsedMs } from '@/lib/timer/stopwatch';
 import { LEAD_IN_STEP_INDEX, type Timeline } from '@/lib/timer/timeline';
 import type { NotificationMessage } from '@/services/notifications/notifier';
-import type { StepTimerStore } from '@/stores/timers/step-timer-state';
-import { createStepTimerStore } from '@/stores/timers/step-timer-store';
+import type { StepTimerStore } from '@/stores/timing/step-timer-state';
+import { createStepTimerStore } from '@/stores/timing/step-timer-store';
 
 import type { CoreRuntime } from '../core-runtime';
 import { getBrewCueId } from './brew-cue';

@@ -10,8 +10,8 @@ import {
 } from '@/lib/brew/tea-plan';
 import { createVersion1BrewSchema } from '@/lib/timer/saved-step-timer';
 import type { NotificationMessage } from '@/services/notifications/notifier';
-import type { StepTimerStore } from '@/stores/timers/step-timer-state';
-import { createStepTimerStore } from '@/stores/timers/step-timer-store';
+import type { StepTimerStore } from '@/stores/timing/step-timer-state';
+import { createStepTimerStore } from '@/stores/timing/step-timer-store';
 
 import type { CoreRuntime } from '../core-runtime';
 import { getBrewCueId } from './brew-cue';

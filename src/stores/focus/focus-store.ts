@@ -17,8 +17,8 @@ import {
 import { HOUR_MS, MINUTE_MS } from '@/lib/time/units';
 import { getOvertimeMs, isCountingDown, isInOvertime } from '@/lib/timer/step-timer';
 import type { CoreRuntime } from '@/stores/core-runtime';
-import { createStepTimerStore } from '@/stores/timers/step-timer-store';
-import { getTimerCueId } from '@/stores/timers/timer-cue';
+import { createStepTimerStore } from '@/stores/timing/step-timer-store';
+import { getTimerCueId } from '@/stores/timing/timer-cue';
 
 import { buildFocusMessage } from './focus-message';
 

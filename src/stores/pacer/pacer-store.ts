@@ -29,8 +29,8 @@ import {
   type ClockJump,
 } from '@/lib/timer/stopwatch';
 import type { CoreRuntime } from '@/stores/core-runtime';
-import type { ClockMonitor } from '@/stores/timers/clock-monitor';
-import { getGoalCueId, getTimerCueId } from '@/stores/timers/timer-cue';
+import type { ClockMonitor } from '@/stores/timing/clock-monitor';
+import { getGoalCueId, getTimerCueId } from '@/stores/timing/timer-cue';
 
 import type { PacerState, PacerStore } from './pacer-state';
 

@@ -7,7 +7,7 @@ import { useStepReadout } from '@/hooks/brew/use-step-readout';
 import { joinDetails } from '@/i18n/brew-text';
 import { isInOvertime, type StepTimer } from '@/lib/timer/step-timer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
-import type { StepTimerStore } from '@/stores/timers/step-timer-state';
+import type { StepTimerStore } from '@/stores/timing/step-timer-state';
 
 type Props<Plan> = {
   timerStore: StepTimerStore<Plan>;

@@ -7,7 +7,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/buttons/Button';
 import { icons } from '@/constants/icons';
 import { isInOvertime } from '@/lib/timer/step-timer';
-import type { StepTimerStore } from '@/stores/timers/step-timer-state';
+import type { StepTimerStore } from '@/stores/timing/step-timer-state';
 
 import { TimerChoiceDialog } from './TimerChoiceDialog';
 

@@ -3,8 +3,8 @@ import { SECOND_MS } from '@/lib/time/units';
 import { isCountingDown, listTransitions, type StepTimer } from '@/lib/timer/step-timer';
 import type { NotificationMessage } from '@/services/notifications/notifier';
 
-import type { CoreRuntime } from '../core-runtime';
-import type { PendingNotification } from '../notification-store';
+import type { CoreRuntime } from '@/stores/core-runtime';
+import type { PendingNotification } from '@/stores/notification-store';
 import type { StepTimerStore } from './step-timer-state';
 
 const POLL_INTERVAL_MS = 250;

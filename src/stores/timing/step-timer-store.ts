@@ -31,7 +31,7 @@ import type { Timeline } from '@/lib/timer/timeline';
 import { createClockMonitor } from './clock-monitor';
 import { startStepAlerts, type StepAlertOptions } from './step-alerts';
 import type { StepTimerState, StepTimerStore } from './step-timer-state';
-import type { CoreRuntime } from '../core-runtime';
+import type { CoreRuntime } from '@/stores/core-runtime';
 
 type Options<Plan> = StepAlertOptions<Plan> & {
   kind: 'focus' | 'brew' | 'tea';
