@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PlainCardText } from '@/components/questions/PlainCardText';
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { Button } from '@/components/ui/buttons/Button';
 import { sizes, spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';

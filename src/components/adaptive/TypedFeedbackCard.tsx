@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnswerCard } from '@/components/questions/AnswerCard';
 import { AnswerMedia } from '@/components/questions/AnswerMedia';
-import { PlainCardText } from '@/components/questions/PlainCardText';
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { FittedSide } from '@/components/study/card/FittedSide';
 import { Badge } from '@/components/ui/content/Badge';
 import { Text } from '@/components/ui/content/Text';

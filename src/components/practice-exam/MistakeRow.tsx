@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSideView } from '@/components/cards/CardSideView';
-import { PlainCardText } from '@/components/questions/PlainCardText';
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { Chip } from '@/components/ui/buttons/Chip';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';

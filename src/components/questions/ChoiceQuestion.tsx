@@ -13,7 +13,7 @@ import { getOptionLetter } from '@/lib/questions/parse-quiz';
 import { isMultipleSelection, listCorrectIndexes, type Question } from '@/lib/questions/question';
 
 import { OptionButton, type OptionState } from './OptionButton';
-import { PlainCardText } from './PlainCardText';
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { PromptCard } from './PromptCard';
 
 const MAX_SHORT_OPTION_LENGTH = 60;

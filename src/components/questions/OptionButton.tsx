@@ -14,7 +14,7 @@ import { useViewport } from '@/hooks/ui/use-viewport';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 import { inlineFormulas } from '@/lib/questions/inline-formulas';
 
-import { PlainCardText } from './PlainCardText';
+import { PlainCardText } from '@/components/cards/PlainCardText';
 
 const TEXT_COLORS = {
   open: colors.text,

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardText } from '@/components/cards/CardText';
 import { MasteryIcon } from '@/components/study/mastery/MasteryIcon';
 import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Icon } from '@/components/ui/content/Icon';
@@ -17,6 +16,7 @@ import type { PlanStep } from '@/lib/memorization/plan';
 
 import { StageChips } from './StageChips';
 import { describeStep } from '../describe-step';
+import { PlainCardText } from '@/components/cards/PlainCardText';
 
 const ICON_SIZE = 22;
 const SYMBOLS = { join: icons.link, whole: icons.flag };
@@ -60,14 +60,12 @@ export function StepRow({ page, step, isExpanded, onPress }: Props): ReactNode {
           <Icon symbol={SYMBOLS[kind]} size={ICON_SIZE} color={masteryColors[masteryLevel]} />
         )}
         <View style={styles.labels}>
-          <CardText
-            segments={[{ kind: 'text', text: title }]}
+          <PlainCardText text={title}
             variant="bodyStrong"
             numberOfLines={2}
           />
           {subtitle ? (
-            <CardText
-              segments={[{ kind: 'text', text: subtitle }]}
+            <PlainCardText text={subtitle}
               variant="footnote"
               numberOfLines={1}
             />

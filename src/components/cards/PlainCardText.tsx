@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { CardText, type CardTextProps } from '@/components/cards/CardText';
+import { CardText, type CardTextProps } from './CardText';
 import type { TextSegment } from '@/lib/cards/render-card';
 
 type Props = CardTextProps & { text: string };
