@@ -22,7 +22,6 @@ export const memorize = {
     allCards: 'All cards in a row',
   },
   plan: {
-    percent: '{{percent}}%',
     knownWords_one: '{{knownCount, number}} of {{count, number}} word by heart',
     knownWords_other: '{{knownCount, number}} of {{count, number}} words by heart',
     best: 'Best: {{percent}}%',

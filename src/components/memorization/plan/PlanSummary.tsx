@@ -21,7 +21,7 @@ export function PlanSummary({ title, plan }: Props): ReactNode {
     <BlurSurface style={[styles.panel, !isLargeText && styles.widePanel]}>
       <MasteryRing counts={counts} diameter={68}>
         <Text variant="button" maxFontSizeMultiplier={1}>
-          {t('memorize.plan.percent', { percent: getKnownPercent(counts) })}
+          {t('common.percent', { percent: getKnownPercent(counts) })}
         </Text>
       </MasteryRing>
       <View style={styles.labels}>

@@ -72,7 +72,7 @@ export function StepRow({ page, step, isExpanded, onPress }: Props): ReactNode {
           ) : null}
         </View>
         {percent !== null && (
-          <Text variant="footnote">{t('memorize.plan.percent', { percent })}</Text>
+          <Text variant="footnote">{t('common.percent', { percent })}</Text>
         )}
       </Pressable>
       {isExpanded && (
