@@ -31,7 +31,7 @@ export function ReviewSummary({ title, message, summary, children }: Props): Rea
     },
     {
       label: t('review.summary.correct'),
-      value: t('review.summary.percent', { percent: recalledPercent }),
+      value: t('common.percent', { percent: recalledPercent }),
     },
     { label: t('review.summary.time'), value: formatElapsed(durationMs) },
   ];

@@ -54,7 +54,6 @@ export const review = {
     cardsSeen: 'Reviewed',
     correct: 'Recalled',
     count: '{{count, number}}',
-    percent: '{{percent, number}}%',
     time: 'Time',
     moreMisses: 'And {{count, number}} more',
   },

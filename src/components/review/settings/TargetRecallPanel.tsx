@@ -20,7 +20,7 @@ export function TargetRecallPanel({ percent, onChange }: Props): ReactNode {
         <Text variant="bodyStrong" style={styles.label}>
           {label}
         </Text>
-        <Text variant="heading">{t('review.summary.percent', { percent })}</Text>
+        <Text variant="heading">{t('common.percent', { percent })}</Text>
       </View>
       <Slider
         label={label}
