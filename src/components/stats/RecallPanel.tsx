@@ -24,7 +24,7 @@ export function RecallPanel(): ReactNode {
       <ListRow
         title={title}
         subtitle={t('stats.recall.detail', { correctCount, count: answerCount })}
-        trailing={<Text variant="heading">{t('stats.recall.percent', { percent })}</Text>}
+        trailing={<Text variant="heading">{t('common.percent', { percent })}</Text>}
       />
       <View style={styles.progress}>
         <ProgressBar label={title} value={percent} total={100} color={moduleColors.study} />

@@ -64,7 +64,6 @@ export const stats = {
   },
   recall: {
     title: 'Reviews recalled',
-    percent: '{{percent}}%',
     detail_one: '{{correctCount, number}} of {{count, number}} review',
     detail_other: '{{correctCount, number}} of {{count, number}} reviews',
   },
