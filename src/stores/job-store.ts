@@ -5,7 +5,7 @@ import type { Services } from '@/services/services';
 
 type JobOptions = { title: string; isCancellable?: boolean };
 
-export type JobResult<Value> =
+type JobResult<Value> =
   | { status: 'completed'; value: Value }
   | { status: 'cancelled' }
   | { status: 'failed'; error: unknown };

@@ -14,7 +14,7 @@ const MAX_UNBROKEN_PILL_LENGTH = 16;
 export type Fragment = StyledRun & { isPillStart: boolean; isPillEnd: boolean };
 
 /** Fragments with no line break between them, such as a pill and the period after it. */
-export type Word = { fragments: Fragment[]; hasTrailingSpace: boolean };
+type Word = { fragments: Fragment[]; hasTrailingSpace: boolean };
 
 export type Paragraph = { words: Word[]; indentLength: number; isRightToLeft: boolean };
 
