@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { AnswerCard } from '@/components/questions/AnswerCard';
 import { AnswerMedia } from '@/components/questions/AnswerMedia';
-import { PlainCardText } from '@/components/cards/PlainCardText';
 import { FittedSide } from '@/components/study/card/FittedSide';
 import { Badge } from '@/components/ui/content/Badge';
 import { Text } from '@/components/ui/content/Text';

@@ -1,7 +1,8 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { CardText, type CardTextProps } from './CardText';
 import type { TextSegment } from '@/lib/cards/render-card';
+
+import { CardText, type CardTextProps } from './CardText';
 
 type Props = CardTextProps & { text: string };
 

@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { useScrollStyles } from '@/components/ui/layout/use-scroll-styles';
@@ -13,7 +14,6 @@ import { getOptionLetter } from '@/lib/questions/parse-quiz';
 import { isMultipleSelection, listCorrectIndexes, type Question } from '@/lib/questions/question';
 
 import { OptionButton, type OptionState } from './OptionButton';
-import { PlainCardText } from '@/components/cards/PlainCardText';
 import { PromptCard } from './PromptCard';
 
 const MAX_SHORT_OPTION_LENGTH = 60;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
@@ -13,8 +14,6 @@ import { useTheme } from '@/hooks/ui/use-theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 import { inlineFormulas } from '@/lib/questions/inline-formulas';
-
-import { PlainCardText } from '@/components/cards/PlainCardText';
 
 const TEXT_COLORS = {
   open: colors.text,

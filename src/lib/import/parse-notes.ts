@@ -1,6 +1,3 @@
-import { addScriptCards } from './passages/add-script-cards';
-import { detectScript } from './passages/detect-script';
-
 import type { ReaderContext } from './blocks/block';
 import { createBlockReader } from './blocks/create-block-reader';
 import { findAnswerKeyIndex } from './blocks/read-answer-key';
@@ -13,6 +10,8 @@ import { createLineStream, isAlignmentRow } from './lines/line-stream';
 import { normalizeLineEndings, normalizeText, splitLines } from './normalize-text';
 import { buildOutline } from './outline/build-outline';
 import type { OutlineNode } from './outline/outline-node';
+import { addScriptCards } from './passages/add-script-cards';
+import { detectScript } from './passages/detect-script';
 import { createResultBuilder, type ResultBuilder } from './result-builder';
 import { addTableCards } from './table/add-table-cards';
 import { detectTable } from './table/detect-table';

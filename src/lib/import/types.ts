@@ -1,4 +1,5 @@
 import type { NoteDraft } from '@/lib/cards/card-content';
+
 import type { PartSize } from './passages/part-sizes';
 
 export const NOTE_FORMATS = ['auto', 'qa', 'list', 'verse'] as const;

@@ -3,8 +3,8 @@ import { createSleepTimerStore, type SleepTimerStore } from '@/stores/ambience/s
 import { createFocusStore, type FocusStore } from '@/stores/focus/focus-store';
 import type { PacerStore } from '@/stores/pacer/pacer-state';
 import { createPacerStore } from '@/stores/pacer/pacer-store';
-
 import { createClockMonitor } from '@/stores/timing/clock-monitor';
+
 import { startPlaybackSync } from './playback-sync';
 import { startTimerAmbience } from './timer-ambience';
 import type { CoreRuntime } from '../core-runtime';

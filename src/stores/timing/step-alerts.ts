@@ -2,9 +2,9 @@ import type { CueId } from '@/lib/ambience/catalog';
 import { SECOND_MS } from '@/lib/time/units';
 import { isCountingDown, listTransitions, type StepTimer } from '@/lib/timer/step-timer';
 import type { NotificationMessage } from '@/services/notifications/notifier';
-
 import type { CoreRuntime } from '@/stores/core-runtime';
 import type { PendingNotification } from '@/stores/notification-store';
+
 import type { StepTimerStore } from './step-timer-state';
 
 const POLL_INTERVAL_MS = 250;

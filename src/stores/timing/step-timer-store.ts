@@ -27,11 +27,11 @@ import {
   startStopwatch,
 } from '@/lib/timer/stopwatch';
 import type { Timeline } from '@/lib/timer/timeline';
+import type { CoreRuntime } from '@/stores/core-runtime';
 
 import { createClockMonitor } from './clock-monitor';
 import { startStepAlerts, type StepAlertOptions } from './step-alerts';
 import type { StepTimerState, StepTimerStore } from './step-timer-state';
-import type { CoreRuntime } from '@/stores/core-runtime';
 
 type Options<Plan> = StepAlertOptions<Plan> & {
   kind: 'focus' | 'brew' | 'tea';

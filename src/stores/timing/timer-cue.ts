@@ -1,7 +1,6 @@
 import type { CueId } from '@/lib/ambience/catalog';
 import { resolveCueId, resolveGoalCueId } from '@/lib/ambience/premium-sounds';
 import type { SessionTimerKind } from '@/lib/timer/timer-preferences';
-
 import type { CoreRuntime } from '@/stores/core-runtime';
 
 /** Returns the cue that `timerKind` plays under the current settings and entitlement. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PickerRow } from '@/components/ui/lists/PickerRow';
 import { useDraft } from '@/hooks/import/use-import-stores';
 import { useUpdateParseOptions } from '@/hooks/memorization/use-update-parse-options';
-import type { ParseOptions } from '@/lib/import/types';
 import { PART_SIZES, type PartSize } from '@/lib/import/passages/part-sizes';
+import type { ParseOptions } from '@/lib/import/types';
 
 type Props = { isScript: boolean };
 

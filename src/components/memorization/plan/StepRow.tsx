@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { MasteryIcon } from '@/components/study/mastery/MasteryIcon';
 import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Icon } from '@/components/ui/content/Icon';
@@ -16,7 +17,6 @@ import type { PlanStep } from '@/lib/memorization/plan';
 
 import { StageChips } from './StageChips';
 import { describeStep } from '../describe-step';
-import { PlainCardText } from '@/components/cards/PlainCardText';
 
 const ICON_SIZE = 22;
 const SYMBOLS = { join: icons.link, whole: icons.flag };
@@ -60,20 +60,10 @@ export function StepRow({ page, step, isExpanded, onPress }: Props): ReactNode {
           <Icon symbol={SYMBOLS[kind]} size={ICON_SIZE} color={masteryColors[masteryLevel]} />
         )}
         <View style={styles.labels}>
-          <PlainCardText text={title}
-            variant="bodyStrong"
-            numberOfLines={2}
-          />
-          {subtitle ? (
-            <PlainCardText text={subtitle}
-              variant="footnote"
-              numberOfLines={1}
-            />
-          ) : null}
+          <PlainCardText text={title} variant="bodyStrong" numberOfLines={2} />
+          {subtitle ? <PlainCardText text={subtitle} variant="footnote" numberOfLines={1} /> : null}
         </View>
-        {percent !== null && (
-          <Text variant="footnote">{t('common.percent', { percent })}</Text>
-        )}
+        {percent !== null && <Text variant="footnote">{t('common.percent', { percent })}</Text>}
       </Pressable>
       {isExpanded && (
         <View style={[styles.chips, !isCompact && styles.indentedChips]}>

@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Text } from '@/components/ui/content/Text';
 import { applyOpacity, colors, moduleColors, sizes, spacing } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
 import { applyDirection } from '@/lib/memorization/bidi-runs';
 import type { PassageCell } from '@/lib/memorization/passage';
-import { PlainCardText } from '@/components/cards/PlainCardText';
 
 /** A status with a `maskColor` hides the word. */
 const STATUS_COLORS = {

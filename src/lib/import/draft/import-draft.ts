@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { NOTE_FORMATS } from '@/lib/import/types';
 import { PART_SIZES } from '@/lib/import/passages/part-sizes';
+import { NOTE_FORMATS } from '@/lib/import/types';
 
 const notesSchema = v.object({
   text: v.string(),

@@ -2,14 +2,14 @@ import { groupItems } from '@/lib/collection/group-items';
 import type { ResultBuilder } from '@/lib/import/result-builder';
 import { getProgress } from '@/lib/import/steps';
 import type { DetectedScript, ParseOptions, Steps } from '@/lib/import/types';
+import { formatSpeechCue } from '@/lib/memorization/cue';
+import { extractEndExcerpt } from '@/lib/memorization/previous-excerpt';
+import { removeStageDirections } from '@/lib/memorization/tokenize-lines';
 
 import { readSpeeches, type Speech } from './read-speeches';
 import type { ScriptLayout } from './script-layout';
 import { cleanScriptLine, isSceneHeading, isUnmarkedDirection } from './speaker-label';
 import { splitIntoParts } from './split-into-parts';
-import { formatSpeechCue } from '@/lib/memorization/cue';
-import { extractEndExcerpt } from '@/lib/memorization/previous-excerpt';
-import { removeStageDirections } from '@/lib/memorization/tokenize-lines';
 
 const OPENING_FRONT = 'You open the scene';
 const FINAL_DIRECTION = /\[[^[\]]{1,120}\]$/;

@@ -1,7 +1,8 @@
+import { removeStageDirections } from '@/lib/memorization/tokenize-lines';
+
 import { readSpeeches, type Speech } from './read-speeches';
 import { calculateShare, detectLayout, type ScriptLayout } from './script-layout';
 import { parseSpeakerLabel } from './speaker-label';
-import { removeStageDirections } from '@/lib/memorization/tokenize-lines';
 
 const SAMPLE_LINE_COUNT = 300;
 const MAX_SAMPLE_LINE_LENGTH = 2000;

@@ -1,17 +1,18 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { Pressable } from '@/components/ui/buttons/Pressable';
 import { colors, DISABLED_OPACITY, moduleColors, sizes, spacing } from '@/constants/theme';
 import { getSpokenText } from '@/lib/cards/spoken-text';
-import { PlainCardText } from '@/components/cards/PlainCardText';
 
 type LabelProps = { text: string; isDeleted: boolean };
 
 /** Memoized, because every word renders again on each keystroke in a hint. */
 const WordLabel = memo(function WordLabel({ text, isDeleted }: LabelProps): ReactNode {
   return (
-    <PlainCardText text={text}
+    <PlainCardText
+      text={text}
       color={isDeleted ? colors.onAccent : colors.text}
       numberOfLines={1}
     />
