@@ -63,6 +63,7 @@ export function Chip({
 
 const styles = StyleSheet.create({
   target: {
+    paddingVertical: spacing.xs,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',

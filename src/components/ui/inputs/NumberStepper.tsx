@@ -66,7 +66,7 @@ export function NumberStepper({
             selectionColor={applyOpacity(accent, 0.5)}
             style={[styles.input, error !== undefined && styles.invalidInput]}
           />
-          <Text variant="caption" isCentered>
+          <Text variant="caption" isCentered maxFontSizeMultiplier={1.4}>
             {caption}
           </Text>
         </View>

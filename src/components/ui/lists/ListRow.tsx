@@ -39,6 +39,7 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactNode {
   const { isLargeText } = useViewport();
+  const maxSubtitleLineCount = maxLineCount && isLargeText ? 2 * maxLineCount : maxLineCount;
   const content = (
     <>
       {leading}
@@ -48,7 +49,7 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="footnote" numberOfLines={maxLineCount}>
+          <Text variant="footnote" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}
