@@ -11,6 +11,7 @@ import type { LaunchStore } from '@/stores/launch-store';
 import { BILLING_OUTCOMES, type BillingOutcome } from '../billing.fake';
 import type { DevServices } from '../dev-services';
 import { DevButton } from './DevButton';
+import { createIndexedDbFileStore } from '../preview/preview-sql-js';
 import { loadSampleData } from '../sample-data/load-sample-data';
 
 export type DevMenuProps = { services: DevServices; launchStore: LaunchStore };
@@ -47,9 +48,11 @@ export function DevMenu({ services, launchStore }: DevMenuProps): ReactNode {
     billing.setOwnership(false);
     selectOutcome('succeed');
     await Promise.all([resetDatabase(services), AsyncStorage.clear()]);
+    if (Platform.OS !== 'web') return launchApp();
+    // IndexedDB answers this read after the pending write, which the reload would abort.
+    await createIndexedDbFileStore().listFileNames();
     // A remounted router would return to the address at which the page was loaded.
-    if (Platform.OS === 'web') location.assign('/');
-    else await launchApp();
+    location.assign('/');
   }
 
   return (
