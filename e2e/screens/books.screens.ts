@@ -1,5 +1,6 @@
 import { insertSampleTimers } from '../../dev/sample-data/insert-sample-timers';
 import { seedBook } from '../../test/builders/timer-builders';
+import { recordAudioElements, waitForPlayback } from '../support/audio-elements';
 import { clickButtons } from '../support/click-buttons';
 import { defineScreen } from '../support/define-screen';
 
@@ -33,7 +34,11 @@ defineScreen('books-reading', pacerOptions, async (page) => {
 });
 
 defineScreen('books-finished', pacerOptions, async (page) => {
-  await clickButtons('Start on page 312', 'Stop')(page);
+  await recordAudioElements(page);
+  await clickButtons('Start on page 312')(page);
+  // A browser rejects a `play` call that is interrupted before playback starts.
+  await waitForPlayback(page, 'silence');
+  await clickButtons('Stop')(page);
   await page.getByRole('textbox', { name: 'Page reached' }).fill('880');
   await clickButtons('Save')(page);
 });

@@ -49,7 +49,7 @@ export function ChoiceFooter({ question, adaptive }: Props): ReactNode {
   return (
     <>
       <View style={styles.message}>
-        <PlainCardText text={message} variant="footnote" numberOfLines={2} isCentered />
+        <PlainCardText text={message} variant="footnote" numberOfLines={3} isCentered />
       </View>
       {answerStatus ? (
         <Button label={t('adaptive.continue')} onPress={showNextQuestion} />

@@ -4,11 +4,13 @@ import { Grid } from '@/components/ui/layout/Grid';
 import { spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { AMBIENCE_IDS } from '@/lib/ambience/catalog';
+import { clampNumber } from '@/lib/number/clamp-number';
 
 import { SCENE_VIEW_BOX } from './artwork/scene-parts';
 import { SoundTile } from './SoundTile';
 
 const MIN_TILE_HEIGHT = 158;
+const MAX_TILE_HEIGHT = 260;
 
 export function SoundGrid(): ReactNode {
   const { contentWidth, isTablet, isLargeText } = useViewport();
@@ -23,7 +25,7 @@ export function SoundGrid(): ReactNode {
         <SoundTile
           key={ambienceId}
           ambienceId={ambienceId}
-          height={Math.max(MIN_TILE_HEIGHT, Math.round(sceneHeight))}
+          height={clampNumber(Math.round(sceneHeight), MIN_TILE_HEIGHT, MAX_TILE_HEIGHT)}
         />
       ))}
     </Grid>

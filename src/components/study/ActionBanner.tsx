@@ -13,8 +13,9 @@ import { useNameLineCount } from '@/hooks/library/use-name-line-count';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 
-/** The padding, the circle and the arrow beside the labels. */
-const RESERVED_WIDTH = 124;
+/** The padding and the arrow beside the labels. */
+const RESERVED_WIDTH = 68;
+const CIRCLE_WIDTH = sizes.touchTarget + spacing.md;
 
 type Props = {
   symbol: IconSymbol;
@@ -36,15 +37,19 @@ export function ActionBanner({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { accent } = useTheme();
-  const { isCompact } = useViewport();
+  const { isCompact, isLargeText } = useViewport();
   const rowStyle = [styles.row, isCompact && styles.compactRow];
-  const titleLineCount = useNameLineCount(title, RESERVED_WIDTH);
+  const titleLineCount = useNameLineCount(title, RESERVED_WIDTH + (isLargeText ? 0 : CIRCLE_WIDTH));
 
   const content = (
     <>
-      <View style={[styles.circle, { backgroundColor: isPrimary ? colors.onAccent : colors.fill }]}>
-        <Icon symbol={symbol} size={24} color={accent} />
-      </View>
+      {!isLargeText && (
+        <View
+          style={[styles.circle, { backgroundColor: isPrimary ? colors.onAccent : colors.fill }]}
+        >
+          <Icon symbol={symbol} size={24} color={accent} />
+        </View>
+      )}
       <View style={styles.labels}>
         <Text
           variant={isCompact ? 'button' : 'bodyStrong'}

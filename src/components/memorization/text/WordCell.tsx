@@ -1,13 +1,16 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { PlainCardText } from '@/components/cards/PlainCardText';
 import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Text } from '@/components/ui/content/Text';
 import { applyOpacity, colors, moduleColors, sizes, spacing } from '@/constants/theme';
-import type { TextVariant } from '@/constants/typography';
+import { getMaxFontScale, textVariants, type TextVariant } from '@/constants/typography';
 import { applyDirection } from '@/lib/memorization/bidi-runs';
 import type { PassageCell } from '@/lib/memorization/passage';
+
+/** The gap between words at the default text size. */
+const SPACE_WIDTH = 6;
 
 /** A status with a `maskColor` hides the word. */
 const STATUS_COLORS = {
@@ -73,6 +76,8 @@ function Word({ cell, status, variant, gapLabel, onPressGap }: Props): ReactNode
 export const WordCell = memo(function WordCell(props: Props): ReactNode {
   const { cell, variant, isRightToLeft, onPressGap } = props;
   const { kind, text, prefix, suffix, hasSpaceAfter } = cell;
+  const maxFontScale = getMaxFontScale(textVariants[variant].fontSize);
+  const spaceWidth = SPACE_WIDTH * Math.min(PixelRatio.getFontScale(), maxFontScale);
 
   function renderPunctuation(punctuation: string): ReactNode {
     if (punctuation === '') return null;
@@ -89,7 +94,7 @@ export const WordCell = memo(function WordCell(props: Props): ReactNode {
         styles.cell,
         onPressGap && styles.tallCell,
         isRightToLeft && styles.reversed,
-        hasSpaceAfter && (isRightToLeft ? styles.spaceLeft : styles.spaceRight),
+        hasSpaceAfter && (isRightToLeft ? { marginLeft: spaceWidth } : { marginRight: spaceWidth }),
       ]}
     >
       {renderPunctuation(prefix)}
@@ -103,14 +108,10 @@ export const WordCell = memo(function WordCell(props: Props): ReactNode {
   );
 });
 
-const SPACE_WIDTH = 6;
-
 const styles = StyleSheet.create({
   cell: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   tallCell: { minHeight: sizes.touchTarget },
   reversed: { flexDirection: 'row-reverse' },
-  spaceLeft: { marginLeft: SPACE_WIDTH },
-  spaceRight: { marginRight: SPACE_WIDTH },
   shrinking: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   punctuation: { maxWidth: '100%' },
   transparent: { opacity: 0 },

@@ -24,7 +24,7 @@ export function GradientDrawing({
       width="100%"
       height="100%"
       viewBox={`0 0 ${width} ${height}`}
-      preserveAspectRatio="xMidYMid slice"
+      preserveAspectRatio="xMidYMin slice"
       style={StyleSheet.absoluteFill}
     >
       <Defs>

@@ -7,6 +7,7 @@ import { PanelInput } from '@/components/cards/editor/PanelInput';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
 import { colors, spacing } from '@/constants/theme';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 
 type Props = {
@@ -18,10 +19,11 @@ type Props = {
 
 export function HintRow({ answer, hint, onChangeHint, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useViewport();
   const spokenAnswer = getSpokenText(answer);
   return (
-    <View style={styles.row}>
-      <View style={styles.answer}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
+      <View style={isLargeText ? styles.fullWidthAnswer : styles.answer}>
         <CardText
           segments={[{ kind: 'highlight', text: answer }]}
           variant="secondary"
@@ -57,7 +59,9 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
+  wrappingRow: { flexWrap: 'wrap', paddingTop: spacing.sm },
   answer: { flex: 2 },
+  fullWidthAnswer: { width: '100%' },
   input: { flex: 3 },
   removeButton: { marginRight: -spacing.md },
 });
