@@ -9,17 +9,14 @@ const MAX_TITLE_LINE_LENGTH = 200;
 const TRAILING_DELIMITERS = /[,;\s]+$/;
 
 /** Returns the text of the first node if the whole outline, or its first heading level, is under it. */
-export function findOutlineTitle(nodes: OutlineNode[]): string | null {
-  const [first] = nodes;
+export function findOutlineTitle(rootNodes: OutlineNode[]): string | null {
+  const [first] = rootNodes;
   if (!first || first.card || first.line.isQuestion) return null;
   const { kind, headingLevel, pair, text } = first.line;
   const isHeading =
     headingLevel !== null || (kind === 'text' && !pair && first.children.length > 0);
-  const hasPeer = nodes.some(
-    (node) =>
-      node !== first &&
-      !node.parent &&
-      (headingLevel === null || node.line.headingLevel === headingLevel),
+  const hasPeer = rootNodes.some(
+    (node) => node !== first && (headingLevel === null || node.line.headingLevel === headingLevel),
   );
   const title = removeFinalColon(text);
   return isHeading && !hasPeer && isTitleText(title) ? title : null;

@@ -26,19 +26,25 @@ export function normalizeLineEndings(text: string): string {
   return text.includes('\r') ? text.replace(CARRIAGE_RETURN, '\n') : text;
 }
 
-/** Normalizes `text` in chunks of whole lines, and returns its lines. */
-export function* splitLines(text: string, normalize: (text: string) => string): Steps<string[]> {
-  const chunks: string[][] = [];
+/** Normalizes `text` in chunks of whole lines, and returns the chunks and their lines. */
+export function* splitLines(
+  text: string,
+  normalize: (text: string) => string,
+): Steps<{ chunks: string[]; lines: string[] }> {
+  const chunks: string[] = [];
+  const linesByChunk: string[][] = [];
   for (let start = 0; start < text.length;) {
     const end = text.indexOf('\n', start + STEP_CHARACTER_COUNT) + 1 || text.length;
-    const lines = normalize(text.slice(start, end)).split('\n');
+    const chunk = normalize(text.slice(start, end));
+    const lines = chunk.split('\n');
     // The empty string after a chunk's last line break is not a line.
     if (end < text.length) lines.pop();
-    chunks.push(lines);
+    chunks.push(chunk);
+    linesByChunk.push(lines);
     start = end;
     yield getProgress('normalize', end / text.length);
   }
-  return ([] as string[]).concat(...chunks);
+  return { chunks, lines: ([] as string[]).concat(...linesByChunk) };
 }
 
 export function normalizeText(text: string): string {

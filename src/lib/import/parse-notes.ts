@@ -6,6 +6,7 @@ import { assignTopics } from './cards/assign-topics';
 import { buildDrafts } from './cards/build-drafts';
 import { mergeRepeatedFronts } from './cards/merge-repeated-fronts';
 import { findOutlineTitle, findSkippedTitle } from './find-title';
+import { END_LINE } from './lines/line';
 import { createLineStream, isAlignmentRow } from './lines/line-stream';
 import { normalizeLineEndings, normalizeText, splitLines } from './normalize-text';
 import { buildOutline } from './outline/build-outline';
@@ -15,13 +16,20 @@ import { detectScript } from './passages/detect-script';
 import { createResultBuilder, type ResultBuilder } from './result-builder';
 import { addTableCards } from './table/add-table-cards';
 import { detectTable } from './table/detect-table';
+import { detectTextFeatures } from './text-features';
 import type { NoteFormat, ParseOptions, ParseResult, Steps } from './types';
 import { addPartCards } from './verses/add-part-cards';
 
 /** The first row that `formatCardsCsv` writes: "Front,Back,Topic" and CRLF. */
 const CSV_EXPORT_HEADER = /^\uFEFF?Front,Back(?:,Topic)?\r\n/;
 
-type Source = { text: string; lines: string[]; format: NoteFormat; options: ParseOptions };
+type Source = {
+  text: string;
+  chunks: string[];
+  lines: string[];
+  format: NoteFormat;
+  options: ParseOptions;
+};
 type Description = Omit<ParseResult, 'cards' | 'skippedLines' | 'missingMediaCount'>;
 
 /** Returns whether the verses among `nodes` hold less than a third of their text. */
@@ -35,26 +43,34 @@ function isMostlyUnnumbered(nodes: OutlineNode[]): boolean {
 }
 
 function* addNotesCards(
-  { text, lines, format, options }: Source,
+  { text, chunks, lines, format, options }: Source,
   result: ResultBuilder,
 ): Steps<Description> {
   const hasOneTable = options.table !== undefined && lines.filter(isAlignmentRow).length <= 1;
+  const features = detectTextFeatures(chunks);
+  const { getLine, skipBlank, wrapWidth } = createLineStream(lines, features, result);
   const context: ReaderContext = {
-    ...createLineStream(lines, result),
+    getLine,
+    skipBlank,
+    wrapWidth,
+    features,
     format,
     result,
     tableOptions: hasOneTable ? options.table : undefined,
     nodes: [],
+    rootNodes: [],
     openNode: null,
+    nextLine: END_LINE,
+    minCardCount: 0,
     previousBlock: null,
     markdownTables: [],
     answerKeyIndex: findAnswerKeyIndex(text, lines),
     keyedNodeCount: 0,
     optionSearchIndex: 0,
   };
-  yield* buildOutline(context, createBlockReader(context, lines), lines.length);
-  const { nodes, markdownTables } = context;
-  const title = findOutlineTitle(nodes);
+  yield* buildOutline(context, createBlockReader(context), lines.length);
+  const { nodes, rootNodes, markdownTables } = context;
+  const title = findOutlineTitle(rootNodes);
   if (format === 'verse' && isMostlyUnnumbered(nodes)) {
     const plainTitle = yield* addPartCards(
       context,
@@ -69,9 +85,12 @@ function* addNotesCards(
     };
   }
 
-  const { drafts, ...listFlags } = yield* buildDrafts(nodes, format, options);
-  mergeRepeatedFronts(drafts);
-  yield* assignTopics(drafts);
+  const { drafts, ...listFlags } = yield* buildDrafts(nodes, rootNodes, format, options);
+  const isNested = rootNodes.length < nodes.length;
+  if (isNested) {
+    mergeRepeatedFronts(drafts);
+    yield* assignTopics(drafts);
+  }
   yield* addDraftCards(drafts, result);
   const table = markdownTables.length === 1 ? (markdownTables[0]?.layout ?? null) : null;
   return { table, title, ...listFlags };
@@ -106,9 +125,12 @@ export function* parseNotesInSteps(
   options: ParseOptions = {},
 ): Steps<ParseResult> {
   const isVerbatim = CSV_EXPORT_HEADER.test(text);
-  const lines = yield* splitLines(text, isVerbatim ? normalizeLineEndings : normalizeText);
+  const { chunks, lines } = yield* splitLines(
+    text,
+    isVerbatim ? normalizeLineEndings : normalizeText,
+  );
   const result = createResultBuilder(lines);
-  const description = yield* addCards({ text, lines, format, options }, result);
+  const description = yield* addCards({ text, chunks, lines, format, options }, result);
 
   const { cards } = result;
   const skippedLines = yield* result.listSkippedLines();

@@ -2,6 +2,7 @@ import { END_LINE, getTextWithMarker, isBlockBoundary, type Line } from '../line
 import type { LineStream } from '../lines/line-stream';
 import type { Block, OutlineNode } from '../outline/outline-node';
 import type { ResultBuilder } from '../result-builder';
+import type { TextFeatures } from '../text-features';
 import type { DetectedTable, LineRange, NoteFormat, ParsedCard, TableOptions } from '../types';
 
 /** More lines than a valid card can have. It bounds the time that reading one block takes. */
@@ -11,13 +12,20 @@ export type MarkdownTable = { layout: DetectedTable; shouldLabelCells: boolean }
 
 /** What the block readers know of the text above the current line. */
 export type ReaderContext = LineStream & {
+  features: TextFeatures;
   format: NoteFormat;
   result: ResultBuilder;
   tableOptions: TableOptions | undefined;
   /** The outline so far, in the order of the text. */
   nodes: OutlineNode[];
+  /** The `nodes` without a parent. */
+  rootNodes: OutlineNode[];
   /** The node that the next line may nest under, directly or through an ancestor. */
   openNode: OutlineNode | null;
+  /** The first non-blank line below the current one. */
+  nextLine: Line;
+  /** The number of cards that `nodes` are certain to give. */
+  minCardCount: number;
   /** Null if an outline line followed it. */
   previousBlock: Block | null;
   markdownTables: MarkdownTable[];

@@ -29,7 +29,8 @@ export function formatOptions(options: string[], indexes?: number[]): string {
 
 /** Returns 0 for "A" and "a", 1 for "B" and "b", and so on. */
 export function getLetterIndex(letter: string): number {
-  return letter.toUpperCase().charCodeAt(0) - CODE_OF_A;
+  const upperCaseLetter = letter < 'a' ? letter : letter.toUpperCase();
+  return upperCaseLetter.charCodeAt(0) - CODE_OF_A;
 }
 
 function simplifyText(text: string): string {
@@ -41,7 +42,7 @@ export function formatKeyedAnswer(options: string[], key: string): string {
   // A single letter is a key even if an option, such as the vitamin "C", has the same text.
   const letterIndex = key.length === 1 ? getLetterIndex(key) : -1;
   if (letterIndex >= 0 && letterIndex < options.length)
-    return formatOptions(options, [letterIndex]);
+    return formatOption(options[letterIndex] ?? '', letterIndex);
   const simpleKey = simplifyText(key);
   const textIndex =
     simpleKey.length > 1 ? options.findIndex((option) => simplifyText(option) === simpleKey) : -1;

@@ -11,19 +11,14 @@ import {
   readFootnoteSection,
   readReferencedVerse,
 } from '../verses/read-referenced-verse';
-import { DIGITS_AROUND_COLON } from '../verses/verse-line';
 
-/** Returns the readers that can match `sourceLines`, in order of precedence. */
-function listReaders(
-  { format, answerKeyIndex }: ReaderContext,
-  sourceLines: string[],
-): BlockReader[] {
-  const text = sourceLines.join('\n');
+/** Returns the readers that can match the text, in order of precedence. */
+function listReaders({ features, format, answerKeyIndex }: ReaderContext): BlockReader[] {
   const readsNotes = format === 'auto' || format === 'qa';
   const readsVerses = format === 'auto' || format === 'verse';
-  const readsReferences = readsVerses && text.includes(':') && DIGITS_AROUND_COLON.test(text);
+  const readsReferences = readsVerses && features.hasVerseReference;
   return [
-    readsNotes && text.includes('{{c') && readCloze,
+    readsNotes && features.hasCloze && readCloze,
     readsNotes && answerKeyIndex !== -1 && readAnswerKey,
     readsNotes && readChoiceQuestion,
     readsVerses && readFootnoteSection,
@@ -36,11 +31,8 @@ function listReaders(
 }
 
 /** Combines the block readers into one. A line that starts no block is an outline line. */
-export function createBlockReader(
-  initialContext: ReaderContext,
-  sourceLines: string[],
-): BlockReader {
-  const readers = listReaders(initialContext, sourceLines);
+export function createBlockReader(initialContext: ReaderContext): BlockReader {
+  const readers = listReaders(initialContext);
   return (context, line, index) => {
     if (line.kind === 'tableRow') return readTableRow(context, line, index);
     if (line.kind === 'code') return null;

@@ -55,19 +55,21 @@ function isNextNumberedQuestion(line: Line, question: Line, innerNumber: number)
   return question.kind === 'numbered' && line.number !== innerNumber + 1 && line.text !== '';
 }
 
-function startsNextCard(
+function startsOtherBlock(context: ReaderContext, line: Line, question: Line): boolean {
+  return (
+    isBlockBoundary(line) ||
+    isClozeLine(line) ||
+    (question.number !== null && isAnswerKeyHeading(context, line))
+  );
+}
+
+function startsNextQuestion(
   context: ReaderContext,
   index: number,
   question: Line,
   isFirstLine: boolean,
 ): boolean {
   const line = context.getLine(index);
-  if (
-    isBlockBoundary(line) ||
-    isClozeLine(line) ||
-    (question.number !== null && isAnswerKeyHeading(context, line))
-  )
-    return true;
   if (line.label)
     return (
       line.label.kind !== 'answer' && (line.label.kind === 'question' || question.label !== null)
@@ -125,11 +127,13 @@ function continuesAnswer(
 export function findAnswerEnd(context: ReaderContext, question: Line, startIndex: number): number {
   let endIndex = startIndex;
   let innerNumber = 0;
-  while (endIndex < startIndex + MAX_BLOCK_LINE_COUNT) {
+  const maxEndIndex = startIndex + MAX_BLOCK_LINE_COUNT;
+  while (endIndex < maxEndIndex) {
     const index = context.skipBlank(endIndex);
     const line = context.getLine(index);
     const isFirstLine = endIndex === startIndex;
-    if (startsNextCard(context, index, question, isFirstLine)) break;
+    if (startsNextQuestion(context, index, question, isFirstLine)) break;
+    if (startsOtherBlock(context, line, question)) break;
     if (isNextNumberedQuestion(line, question, innerNumber)) break;
     if (line.isAfterBlank) {
       const isPartOfAnswer = isFirstLine
@@ -157,10 +161,11 @@ export function formatAnswerLines(lines: Line[]): string {
   let answer = '';
   let listIndent = Infinity;
   lines.forEach((line, index) => {
-    if (isListLine(line)) listIndent = Math.min(listIndent, line.indent);
+    const isListItem = isListLine(line);
+    if (isListItem) listIndent = Math.min(listIndent, line.indent);
     if (answer === '') {
       answer = formatFirstLine(line, lines[index + 1]);
-    } else if (isListLine(line)) {
+    } else if (isListItem) {
       answer += `\n${' '.repeat(line.indent - listIndent)}${getTextWithMarker(line)}`;
     } else if (line.text !== '') {
       answer += `${line.isAfterBlank ? '\n\n' : '\n'}${line.text}`;

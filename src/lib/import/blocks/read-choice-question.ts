@@ -1,6 +1,5 @@
 import {
   attachMedia,
-  findBlockEnd,
   getSourceRange,
   listLines,
   MAX_BLOCK_LINE_COUNT,
@@ -35,7 +34,9 @@ function startsOptionList({ getLine }: ReaderContext, index: number): boolean {
   if (line.kind === 'checkbox') return getLine(index - 1).kind !== 'checkbox';
   if (line.kind === 'lettered') return getOptionIndex(line) === 0;
   return (
-    line.pair !== null && getOptionIndex(line) === 0 && getOptionIndex(getLine(index + 1)) === 1
+    line.pair?.front.length === 1 &&
+    getOptionIndex(line) === 0 &&
+    getOptionIndex(getLine(index + 1)) === 1
   );
 }
 
@@ -50,7 +51,9 @@ function findFirstOption(context: ReaderContext, index: number): number {
 
 /** Lettered statements above checkboxes belong to the stem. Returns the index of the options. */
 function skipStatements(context: ReaderContext, listIndex: number): number {
-  const endIndex = findBlockEnd(context, listIndex, ({ kind }) => kind !== 'lettered');
+  const maxEndIndex = listIndex + MAX_BLOCK_LINE_COUNT;
+  let endIndex = listIndex;
+  while (endIndex < maxEndIndex && context.getLine(endIndex).kind === 'lettered') endIndex++;
   const nextIndex = context.skipBlank(endIndex);
   return context.getLine(nextIndex).kind === 'checkbox' ? nextIndex : listIndex;
 }
@@ -93,17 +96,12 @@ function isOneStem(first: Line, otherLines: Line[]): boolean {
   });
 }
 
-function formatStem(lines: Line[]): string {
-  return lines
-    .reduce((stem, line, index) => {
-      if (index === 0) return getTextWithoutLabel(line);
-      const isWrapped =
-        line.kind === 'text' &&
-        !line.isAfterBlank &&
-        (startsInLowerCase(line.text) || !endsInPunctuation(stem));
-      return `${stem}${isWrapped ? ' ' : '\n'}${getTextWithMarker(line)}`;
-    }, '')
-    .trim();
+function appendStemLine(stem: string, line: Line): string {
+  const isWrapped =
+    line.kind === 'text' &&
+    !line.isAfterBlank &&
+    (startsInLowerCase(line.text) || !endsInPunctuation(stem));
+  return `${stem}${isWrapped ? ' ' : '\n'}${getTextWithMarker(line)}`;
 }
 
 /** Returns the index after the answer line and the explanation below the options. */
@@ -115,7 +113,8 @@ function findExplanationEnd(
 ): number {
   let endIndex = startIndex;
   let hasKey = isTicked;
-  while (endIndex < startIndex + MAX_BLOCK_LINE_COUNT) {
+  const maxEndIndex = startIndex + MAX_BLOCK_LINE_COUNT;
+  while (endIndex < maxEndIndex) {
     const index = context.skipBlank(endIndex);
     const line = context.getLine(index);
     if (
@@ -141,13 +140,22 @@ function findExplanationEnd(
   return endIndex;
 }
 
+function hasLabel({ label }: Line): boolean {
+  return label !== null;
+}
+
+function hasAnswerLabel({ label }: Line): boolean {
+  return label?.kind === 'answer';
+}
+
+function hasAnswerText({ kind, marker, text, label }: Line): boolean {
+  return kind !== 'link' && (marker !== '' || text.length > (label?.text.length ?? 0));
+}
+
 function formatBack(options: string[], tickedIndexes: number[], lines: Line[]): string {
-  const textLines = lines.filter(
-    (line) => line.kind !== 'link' && getTextWithoutLabel(line) + line.marker !== '',
-  );
-  const hasAnswerLabel = lines.some(({ label }) => label?.kind === 'answer');
-  const keyLine = hasAnswerLabel
-    ? (textLines.find(({ label }) => label) ?? textLines[0])
+  const textLines = lines.filter(hasAnswerText);
+  const keyLine = lines.some(hasAnswerLabel)
+    ? (textLines.find(hasLabel) ?? textLines[0])
     : undefined;
   const key =
     keyLine &&
@@ -155,6 +163,7 @@ function formatBack(options: string[], tickedIndexes: number[], lines: Line[]): 
   const answer = key
     ? formatKeyedAnswer(options, removeTestBankFields(key))
     : formatOptions(options, tickedIndexes);
+  if (keyLine && textLines.length === 1) return answer;
   const explanationLines = textLines.filter((line) => line !== keyLine);
   // The label of a link that was left out.
   if (explanationLines.at(-1)?.text.endsWith(':')) explanationLines.pop();
@@ -171,12 +180,12 @@ export function readChoiceQuestion(
   const listIndex = findFirstOption(context, index);
   if (listIndex === -1) return null;
   const optionIndex = skipStatements(context, listIndex);
-  const stemLines = listLines(context, index, optionIndex);
-  if (!isOneStem(line, stemLines.slice(1))) return null;
+  const otherStemLines = listLines(context, index + 1, optionIndex);
+  if (!isOneStem(line, otherStemLines)) return null;
   const { options, tickedIndexes, endIndex: optionEndIndex } = readOptions(context, optionIndex);
   if (options.length < 2) return null;
 
-  const stem = formatStem(stemLines);
+  const stem = otherStemLines.reduce(appendStemLine, getTextWithoutLabel(line)).trim();
   const isTicked = tickedIndexes.length > 0;
   const endIndex = findExplanationEnd(context, line, optionEndIndex, isTicked);
   const answerLines = listLines(context, optionEndIndex, endIndex);
@@ -184,7 +193,7 @@ export function readChoiceQuestion(
   const isAmongQuestions =
     context.previousBlock?.kind === 'choice' || context.answerKeyIndex > line.startIndex;
   const isQuiz =
-    answerLines.some(({ label }) => label) ||
+    answerLines.some(hasLabel) ||
     line.label !== null ||
     QUIZ_WORDING.test(stem) ||
     (line.number !== null && (isTicked || isAmongQuestions)) ||
@@ -196,10 +205,12 @@ export function readChoiceQuestion(
     back: formatBack(options, tickedIndexes, answerLines),
     lineRange: getSourceRange(context, index, endIndex),
   };
-  attachMedia(card, 'frontMedia', listLines(context, index, optionEndIndex));
-  attachMedia(card, 'backMedia', answerLines);
-  for (const answerLine of answerLines) {
-    if (answerLine.kind === 'link') context.result.skipLines(answerLine, 'unrecognized');
+  if (context.features.hasImage) {
+    attachMedia(card, 'frontMedia', listLines(context, index, optionEndIndex));
+    attachMedia(card, 'backMedia', answerLines);
   }
+  answerLines.forEach((answerLine) => {
+    if (answerLine.kind === 'link') context.result.skipLines(answerLine, 'unrecognized');
+  });
   return { kind: 'choice', cards: [card], endIndex, options };
 }

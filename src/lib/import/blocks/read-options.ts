@@ -10,8 +10,10 @@ const TICK =
   /^[✓✔✅]\uFE0F? *|(?:[✓✔✅]\uFE0F?|[([]correct(?: answer)?[)\]]| [-–—] correct|(?<=[a-z]{3}) \*)$/i;
 /** The " c. " of "Iron c. Neon", capturing the letter. */
 const SECOND_COLUMN_MARKER = / \(?([c-f])[.)] /i;
-/** Every `TICK` has one of these. */
-const TICK_FRAGMENTS = ['✓', '✔', '✅', '*', 'rrect', 'RRECT'];
+/** Every `TICK` has one of these: "✓", "*", or the end of "correct". */
+const TICK_FRAGMENT = /[✓✔✅*]|rrect|RRECT/;
+const TICK_INITIALS = new Set('✓✔✅');
+const TICK_ENDS = new Set('✓✔✅\uFE0F)]*tT');
 const TICKED_CHECKBOXES = ['[x]', '[X]', '☑', '☒'];
 
 type OptionList = { options: string[]; tickedIndexes: number[]; endIndex: number };
@@ -32,13 +34,14 @@ function isOptionContinuation(line: Line, option: Line): boolean {
 }
 
 function hasTick(text: string): boolean {
-  return TICK_FRAGMENTS.some((fragment) => text.includes(fragment)) && TICK.test(text);
+  const mayHaveTick =
+    TICK_INITIALS.has(text.charAt(0)) || TICK_ENDS.has(text.charAt(text.length - 1));
+  return mayHaveTick && TICK_FRAGMENT.test(text) && TICK.test(text);
 }
 
-function listMarkedIndexes(isMarked: boolean[]): number[] {
-  // A mark that every option has distinguishes none.
-  if (!isMarked.includes(true) || !isMarked.includes(false)) return [];
-  return isMarked.flatMap((value, index) => (value ? [index] : []));
+/** A mark that every option has distinguishes none. */
+function isDistinguishing(markedIndexes: number[], optionCount: number): boolean {
+  return markedIndexes.length > 0 && markedIndexes.length < optionCount;
 }
 
 /** Splits the rows "a. Iron  c. Neon" and "b. Tin  d. Zinc" of options that are set in two columns. */
@@ -59,43 +62,42 @@ function splitColumns(texts: string[]): string[] {
 /** Reads the lettered or checkbox options that start at `startIndex`. */
 export function readOptions({ getLine, skipBlank }: LineStream, startIndex: number): OptionList {
   const isCheckboxList = getLine(startIndex).kind === 'checkbox';
-  const optionLines: Line[] = [];
   const texts: string[] = [];
+  const tickedIndexes: number[] = [];
+  const boldIndexes: number[] = [];
   let endIndex = startIndex;
+  let nextIndex = startIndex;
+  let next = getLine(nextIndex);
   while (texts.length < MAX_OPTION_COUNT) {
-    const index = skipBlank(endIndex);
-    const option = getLine(index);
+    const option = next;
     if (isCheckboxList ? option.kind !== 'checkbox' : getOptionIndex(option) !== texts.length)
       break;
     let text =
       isCheckboxList || option.kind === 'lettered' ? option.text : (option.pair?.back ?? '');
-    endIndex = index + 1;
-    for (let next = getLine(skipBlank(endIndex)); isOptionContinuation(next, option);) {
-      text = `${text}${next.kind === 'code' ? '\n' : ' '}${next.text}`.trimStart();
-      endIndex = skipBlank(endIndex) + 1;
-      next = getLine(skipBlank(endIndex));
-    }
-    optionLines.push(option);
+    do {
+      if (next !== option)
+        text = `${text}${next.kind === 'code' ? '\n' : ' '}${next.text}`.trimStart();
+      endIndex = nextIndex + 1;
+      nextIndex = skipBlank(endIndex);
+      next = getLine(nextIndex);
+    } while (isOptionContinuation(next, option));
+
+    const isTicked = isCheckboxList
+      ? TICKED_CHECKBOXES.includes(option.marker)
+      : option.marker[0] === '*' || hasTick(text);
+    if (isTicked) tickedIndexes.push(texts.length);
+    if (option.emphasisRanges.length > 0 && isFullyEmphasized(option))
+      boldIndexes.push(texts.length);
     texts.push(text);
   }
 
-  if (isCheckboxList) {
-    const tickedIndexes = optionLines.flatMap(({ marker }, index) =>
-      TICKED_CHECKBOXES.includes(marker) ? [index] : [],
-    );
-    return { options: texts, tickedIndexes, endIndex };
-  }
-  const tickedIndexes = listMarkedIndexes(
-    texts.map(
-      (text, index) => hasTick(text) || optionLines[index]?.marker.startsWith('*') === true,
-    ),
-  );
-  if (tickedIndexes.length > 0) {
+  if (isCheckboxList) return { options: texts, tickedIndexes, endIndex };
+  if (isDistinguishing(tickedIndexes, texts.length)) {
     return { options: texts.map((text) => text.replace(TICK, '').trim()), tickedIndexes, endIndex };
   }
   return {
     options: splitColumns(texts),
-    tickedIndexes: listMarkedIndexes(optionLines.map(isFullyEmphasized)),
+    tickedIndexes: isDistinguishing(boldIndexes, texts.length) ? boldIndexes : [],
     endIndex,
   };
 }

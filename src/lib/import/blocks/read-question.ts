@@ -42,7 +42,7 @@ function isPairWithQuestionBack(
   index: number,
 ): boolean {
   if (!pair) return false;
-  const next = context.getLine(context.skipBlank(index + 1));
+  const next = context.nextLine;
   const isInterrogative = startsWithInterrogative(text);
   if (next.label?.kind === 'answer') return false;
   if (
@@ -82,7 +82,8 @@ function findAnswerLabel(context: ReaderContext, line: Line, index: number): num
   const labelLine = context.getLine(labelIndex);
   if (labelLine.marker === 'A.') return labelIndex;
   const isBulletAmongOthers = labelLine.kind === 'bullet' && labelIndex > index + 1;
-  const isAnswer = line.label ? labelLine.label?.kind === 'answer' : hasAnswerWordLabel(labelLine);
+  const isAnswer =
+    labelLine.label?.kind === 'answer' && (line.label !== null || hasAnswerWordLabel(labelLine));
   return isAnswer && !isBulletAmongOthers ? labelIndex : -1;
 }
 
@@ -107,23 +108,24 @@ function findFrontEnd(context: ReaderContext, line: Line, index: number, next: L
     return index + 1;
   if (next.kind !== 'text' || next.isAfterBlank) return -1;
   const isAmongPairs = line.pair !== null && next.pair !== null;
-  if (
-    !isAmongPairs &&
-    isInstruction(line.text) &&
-    !endsInColon(line.text) &&
-    !isInstruction(next.text)
-  )
+  if (isAmongPairs) return -1;
+  if (isInstruction(line.text) && !endsInColon(line.text) && !isInstruction(next.text))
     return index + 1;
   return findWrappedQuestionEnd(context, index);
 }
 
-function formatFront(lines: Line[]): string {
-  return lines
-    .reduce((front, line, index) => {
-      if (index === 0) return getTextWithoutLabel(line);
-      return `${front}${line.kind === 'text' ? ' ' : '\n'}${getTextWithMarker(line)}`;
-    }, '')
-    .trim();
+function formatFront({ getLine }: ReaderContext, startIndex: number, endIndex: number): string {
+  let front = getTextWithoutLabel(getLine(startIndex));
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    const line = getLine(index);
+    if (line.kind !== 'blank')
+      front += `${line.kind === 'text' ? ' ' : '\n'}${getTextWithMarker(line)}`;
+  }
+  return front.trim();
+}
+
+function isCode({ kind }: Line): boolean {
+  return kind === 'code';
 }
 
 /** Splits "Q: Capital of Peru? Lima" and "Q: Largest ocean A: Pacific", or returns null. */
@@ -139,7 +141,7 @@ function splitInlineAnswer(line: Line, next: Line): { front: string; back: strin
 
 /** Reads a question or an instruction outside an outline, with its answer as typed. */
 export function readQuestion(context: ReaderContext, line: Line, index: number): Block | null {
-  const next = context.getLine(context.skipBlank(index + 1));
+  const next = context.nextLine;
   const frontEndIndex = findFrontEnd(context, line, index, next);
   if (frontEndIndex === -1 || isInOutline(context, line, next)) return null;
 
@@ -151,11 +153,10 @@ export function readQuestion(context: ReaderContext, line: Line, index: number):
       return null;
   }
 
-  const frontLines = listLines(context, index, frontEndIndex);
   const answerLines = listLines(context, frontEndIndex, endIndex);
   const answer = formatAnswerLines(answerLines);
   const card = {
-    front: inlineCard?.front ?? formatFront(frontLines),
+    front: inlineCard?.front ?? formatFront(context, index, frontEndIndex),
     back: inlineCard ? `${inlineCard.back}\n${answer}`.trim() : answer,
     lineRange: getSourceRange(context, index, endIndex),
   };
@@ -164,8 +165,10 @@ export function readQuestion(context: ReaderContext, line: Line, index: number):
     card.front += `\n${choice.options}`;
     card.back = choice.back;
   }
-  attachMedia(card, 'frontMedia', frontLines);
-  attachMedia(card, 'backMedia', answerLines);
-  const hasCode = answerLines.some(({ kind }) => kind === 'code');
+  if (context.features.hasImage) {
+    attachMedia(card, 'frontMedia', listLines(context, index, frontEndIndex));
+    attachMedia(card, 'backMedia', answerLines);
+  }
+  const hasCode = answerLines.some(isCode);
   return { kind: hasCode ? 'codeQuestion' : 'question', cards: [card], endIndex };
 }

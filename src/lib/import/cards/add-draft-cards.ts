@@ -5,8 +5,8 @@ import type { Line } from '../lines/line';
 import { endsInColon, MAX_TITLE_LENGTH } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
 import type { ResultBuilder } from '../result-builder';
-import { getProgress, isStepEnd } from '../steps';
-import type { Steps } from '../types';
+import { visitInSteps } from '../steps';
+import type { ParsedCard, Steps } from '../types';
 
 /** With this many parts, a part's number no longer tells a student what it asks for. */
 const MIN_CUED_PART_COUNT = 3;
@@ -30,7 +30,21 @@ function isLeadIn({ kind, text, media }: Line): boolean {
 
 /** A final "as shown here:" introduces a missing picture or nothing, so it is reported as skipped. */
 function removeFinalLeadIns({ points }: Draft): void {
-  points.length = points.findLastIndex((line) => !isLeadIn(line)) + 1;
+  for (let last = points.at(-1); last && isLeadIn(last); last = points.at(-1)) points.pop();
+}
+
+/** Returns a copy of `card` whose front names `part`, which is at `index` of `partCount` parts. */
+function createPartCard(
+  card: ParsedCard,
+  part: BackPart,
+  index: number,
+  partCount: number,
+): ParsedCard {
+  const partCard = { ...card, front: `${card.front} (${index + 1}/${partCount})` };
+  const cue = index > 0 && partCount >= MIN_CUED_PART_COUNT && getCue(part);
+  if (cue) partCard.front += `\n${cue} …`;
+  if (index > 0) delete partCard.backMedia;
+  return partCard;
 }
 
 function addSplitCards(draft: Draft, result: ResultBuilder): void {
@@ -38,17 +52,15 @@ function addSplitCards(draft: Draft, result: ResultBuilder): void {
   const parts = splitBack(draft);
   parts.forEach((part, index) => {
     const { back, lines } = part;
-    const card = { ...draft.card, back };
-    if (parts.length > 1) card.front += ` (${index + 1}/${parts.length})`;
-    const cue = index > 0 && parts.length >= MIN_CUED_PART_COUNT && getCue(part);
-    if (cue) card.front += `\n${cue} …`;
-    if (index > 0) delete card.backMedia;
+    const card =
+      parts.length > 1 ? createPartCard(draft.card, part, index, parts.length) : draft.card;
+    card.back = back;
     card.lineRange = {
       startIndex: ((index > 0 && lines[0]) || ownRange).startIndex,
       endIndex: (lines[lines.length - 1] ?? ownRange).endIndex,
     };
     attachMedia(card, 'backMedia', lines);
-    result.addCard(card, [ownRange].concat(lines));
+    result.addCard(card, [ownRange, ...lines]);
   });
 }
 
@@ -66,9 +78,8 @@ function isHeading({ line, children }: OutlineNode): boolean {
 }
 
 /** Adds the cards of `drafts` to `result`, and marks headings and the lines of topics as used. */
-export function* addDraftCards(drafts: Draft[], result: ResultBuilder): Steps<void> {
-  let draftCount = 0;
-  for (const draft of drafts) {
+export function addDraftCards(drafts: Draft[], result: ResultBuilder): Steps<void> {
+  return visitInSteps('cards', drafts, (draft) => {
     const { node, card } = draft;
     const previousCardCount = result.cards.length;
     if (draft.role === 'parent') removeFinalLeadIns(draft);
@@ -76,6 +87,5 @@ export function* addDraftCards(drafts: Draft[], result: ResultBuilder): Steps<vo
     else if (isCard(draft)) result.addCard(card, [card.lineRange ?? node.line]);
     else if (isHeading(node)) result.markUsed(node.line);
     if (result.cards.length > previousCardCount) draft.topicLines?.forEach(result.markUsed);
-    if (isStepEnd(++draftCount)) yield getProgress('cards', draftCount / drafts.length);
-  }
+  });
 }

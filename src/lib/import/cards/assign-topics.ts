@@ -1,9 +1,11 @@
+import { groupItems } from '@/lib/collection/group-items';
+
 import type { Draft } from './card-draft';
 import { isGenericHeading } from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
 import { isSameName } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
-import { getProgress, isStepEnd } from '../steps';
+import { visitInSteps } from '../steps';
 import type { Steps } from '../types';
 
 const TOPIC_SEPARATOR = ' › ';
@@ -25,6 +27,8 @@ type Ancestor = {
   needsParent: boolean;
   /** Whether the node is no heading and no card, so that only a topic can show its text. */
   isOnlyTopic: boolean;
+  /** The drafts whose topic ends with this node. */
+  drafts: Draft[];
 };
 
 type Entry = { draft: Draft; ancestor: Ancestor };
@@ -47,6 +51,7 @@ function createAncestor(
       card.back === '' &&
       points.length === 0 &&
       node.children.every(({ children }) => children.length > 0),
+    drafts: [],
   };
 }
 
@@ -68,10 +73,15 @@ function formatTopic(ancestors: Ancestor[]): string {
   return ancestors.map(({ name }) => name).join(TOPIC_SEPARATOR);
 }
 
-function setTopic({ draft, ancestor }: Entry, minDepth: number): void {
+/** Sets the topic of `drafts`, which ends with `ancestor`. */
+function setTopic(drafts: Draft[], ancestor: Ancestor, minDepth: number): void {
   const ancestors = listTopicAncestors(ancestor, minDepth);
-  draft.card.topic = formatTopic(ancestors);
-  draft.topicLines = ancestors.map(({ line }) => line);
+  const topic = formatTopic(ancestors);
+  const topicLines = ancestors.map(({ line }) => line);
+  drafts.forEach((draft) => {
+    draft.card.topic = topic;
+    draft.topicLines = topicLines;
+  });
 }
 
 /** Adds ancestors to the topics of cards with one front and topic, until the topics differ. */
@@ -82,7 +92,21 @@ function distinguishTopics(entries: Entry[]): void {
   const maxTopicCount = countTopics(MAX_TOPIC_DEPTH);
   let depth = 1;
   while (countTopics(depth) < maxTopicCount) depth++;
-  if (depth > 1) entries.forEach((entry) => setTopic(entry, depth));
+  if (depth > 1) entries.forEach(({ draft, ancestor }) => setTopic([draft], ancestor, depth));
+}
+
+/** Distinguishes the cards that have one front and one topic, but different `ancestors`. */
+function distinguishRepeatedTopics(ancestors: Ancestor[]): void {
+  const ancestorsByTopic = groupItems(ancestors, ({ drafts }) => drafts[0]?.card.topic);
+  for (const group of ancestorsByTopic.values()) {
+    if (group.length === 1) continue;
+    const entries = group.flatMap((ancestor) =>
+      ancestor.drafts.map((draft) => ({ draft, ancestor })),
+    );
+    for (const frontEntries of groupItems(entries, ({ draft }) => draft.card.front).values()) {
+      if (frontEntries.length > 1) distinguishTopics(frontEntries);
+    }
+  }
 }
 
 function isDescendant(node: OutlineNode | undefined, ancestor: OutlineNode): boolean {
@@ -93,30 +117,34 @@ function isDescendant(node: OutlineNode | undefined, ancestor: OutlineNode): boo
 
 /** Sets the topic of each card to its parent in the outline. `drafts` are in the text's order. */
 export function* assignTopics(drafts: Draft[]): Steps<void> {
-  const ancestorsByNode = new Map<OutlineNode, Ancestor | null>();
-  const entriesByKey = new Map<string, Entry[]>();
-  let draftCount = 0;
-  for (const draft of drafts) {
-    const { node, card } = draft;
-    let { parent } = node;
-    while (parent && !ancestorsByNode.has(parent)) parent = parent.parent;
-    let ancestor = (parent && ancestorsByNode.get(parent)) ?? null;
-    if (ancestor && isSameName(ancestor.name, card.front)) ancestor = ancestor.parent;
+  // The topics above the current draft, from the outermost down.
+  const openTopics: { node: OutlineNode; ancestor: Ancestor | null }[] = [];
+  const usedAncestors: Ancestor[] = [];
+  let nextIndex = 0;
 
-    // The drafts below a node directly follow its own.
-    const isTopic = node.children.length > 0 && isDescendant(drafts[draftCount + 1]?.node, node);
-    if (isTopic) ancestorsByNode.set(node, createAncestor(draft, ancestor));
-    if (ancestor && card.topic === undefined) {
-      const entry = { draft, ancestor };
-      setTopic(entry, 1);
-      const key = `${card.topic}\n${card.front}`;
-      const entries = entriesByKey.get(key);
-      if (entries) entries.push(entry);
-      else entriesByKey.set(key, [entry]);
+  function findAncestor({ node, card }: Draft): Ancestor | null {
+    let topic = openTopics.at(-1);
+    while (topic && !isDescendant(node, topic.node)) {
+      openTopics.pop();
+      topic = openTopics.at(-1);
     }
-    if (isStepEnd(++draftCount)) yield getProgress('topics', draftCount / drafts.length);
+    const ancestor = topic?.ancestor ?? null;
+    return ancestor && isSameName(ancestor.name, card.front) ? ancestor.parent : ancestor;
   }
-  entriesByKey.forEach((entries) => {
-    if (entries.length > 1) distinguishTopics(entries);
+
+  yield* visitInSteps('ancestors', drafts, (draft) => {
+    const { node, card } = draft;
+    const ancestor = findAncestor(draft);
+    // The drafts below a node directly follow its own.
+    const nextNode = drafts[++nextIndex]?.node;
+    if (node.children.length > 0 && isDescendant(nextNode, node))
+      openTopics.push({ node, ancestor: createAncestor(draft, ancestor) });
+    if (!ancestor || card.topic !== undefined) return;
+    if (ancestor.drafts.length === 0) usedAncestors.push(ancestor);
+    ancestor.drafts.push(draft);
   });
+  yield* visitInSteps('topics', usedAncestors, (ancestor) =>
+    setTopic(ancestor.drafts, ancestor, 1),
+  );
+  distinguishRepeatedTopics(usedAncestors);
 }

@@ -7,7 +7,7 @@ import { attachMedia } from '../blocks/block';
 import { getTextWithoutLabel, isListLine, type Line } from '../lines/line';
 import { removeFinalColon } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
-import { getProgress, isStepEnd } from '../steps';
+import { visitInSteps } from '../steps';
 import type { NoteFormat, ParsedCard, ParseOptions, ParseResult, Steps } from '../types';
 
 type ListFlags = Pick<ParseResult, 'canSplitListItems' | 'canJoinListItems'>;
@@ -32,21 +32,22 @@ function createDraft(node: OutlineNode, role: NodeRole): OutlineDraft {
   const card = buildCard(line, role);
   if (line.media.length > 0)
     attachMedia(card, role === 'question' ? 'frontMedia' : 'backMedia', [line]);
-  return { node, role, card, points: [] };
+  return { node, role, card, points: [], topicLines: null };
 }
 
 /** Decides which `nodes` are cards, and gives each plain node to the card above it. */
 export function* buildDrafts(
   nodes: OutlineNode[],
+  rootNodes: OutlineNode[],
   format: NoteFormat,
   { shouldSplitListItems, shouldJoinListItems }: ParseOptions,
 ): Steps<ListFlags & { drafts: Draft[] }> {
   const readsNotes = format === 'auto' || format === 'qa';
-  const rootNodes = nodes.filter(({ parent }) => parent === null);
   const rootScope = createScope(null, rootNodes);
   const areListsInOutline =
     shouldJoinListItems === true && format === 'auto' && hasIncidentalLists(nodes);
-  const scopes = new Map<OutlineNode, Scope>();
+  // The descendants of a node directly follow it, so each depth has one open scope.
+  const scopesByDepth = [rootScope];
   const drafts: Draft[] = [];
   let canSplitListItems = false;
   let canJoinListItems = false;
@@ -79,7 +80,7 @@ export function* buildDrafts(
 
   function addLooseNode(node: OutlineNode): boolean {
     const { line } = node;
-    const previousDraft = drafts[drafts.length - 1];
+    const previousDraft = drafts.at(-1);
     // A picture between two cards illustrates the one above it.
     if (line.text === '' && line.media.length > 0 && previousDraft) {
       previousDraft.points.push(line);
@@ -89,14 +90,15 @@ export function* buildDrafts(
     if (!card) return false;
     card.lineRange = { startIndex: line.startIndex, endIndex: line.endIndex };
     attachMedia(card, 'backMedia', [line]);
-    drafts.push({ node, role: 'block', card, points: [] });
+    drafts.push({ node, role: 'block', card, points: [], topicLines: null });
     return true;
   }
 
   function addOutlineNode(node: OutlineNode): void {
-    const scope = (node.parent && scopes.get(node.parent)) ?? rootScope;
+    const scope = scopesByDepth[node.depth] ?? rootScope;
+    const childDepth = node.depth + 1;
     if (scope.isNavigation && isListLine(node.line)) {
-      scopes.set(node, scope);
+      scopesByDepth[childDepth] = scope;
       return;
     }
     const defaultRole = getNodeRole(node, scope, format);
@@ -111,21 +113,24 @@ export function* buildDrafts(
     if (role === 'point') {
       if (readsNotes || scope.parentRole === 'item') scope.draft?.points.push(node.line);
       if (node.children.length > 0)
-        scopes.set(node, { ...scope, isNumberedOutline: true, hasPoint: true, listStyle: null });
+        scopesByDepth[childDepth] = {
+          ...scope,
+          isNumberedOutline: true,
+          hasPoint: true,
+          listStyle: null,
+        };
       return;
     }
     const draft = createDraft(node, role);
     drafts.push(draft);
-    if (node.children.length > 0) scopes.set(node, createScope(draft, node.children));
-    repeatInParent(draft, scope);
+    if (node.children.length > 0) scopesByDepth[childDepth] = createScope(draft, node.children);
+    if (scope.draft) repeatInParent(draft, scope);
   }
 
-  let nodeCount = 0;
-  for (const node of nodes) {
+  yield* visitInSteps('drafts', nodes, (node) => {
     if (!node.card) addOutlineNode(node);
-    else if (!isExampleDataRow(node))
-      drafts.push({ node, role: 'block', card: node.card, points: [] });
-    if (isStepEnd(++nodeCount)) yield getProgress('drafts', nodeCount / nodes.length);
-  }
+    else if (!node.parent || !isExampleDataRow(node.line, node.parent))
+      drafts.push({ node, role: 'block', card: node.card, points: [], topicLines: null });
+  });
   return { drafts, canSplitListItems, canJoinListItems };
 }

@@ -10,7 +10,7 @@ export type Draft = {
   card: ParsedCard;
   points: Line[];
   /** The lines that `card.topic` shows. */
-  topicLines?: Line[];
+  topicLines: Line[] | null;
 };
 
 export type OutlineDraft = Draft & { role: NodeRole };

@@ -1,14 +1,10 @@
-import { getOutlineRole, isPlainPoint, type NodeRole } from './node-role';
+import { getOutlineRole, isNumbered, isPlainPoint, type NodeRole } from './node-role';
 import type { ListStyle, Scope } from './scope';
 import { isTitleText, removeFinalColon } from '../lines/text-patterns';
 import { MAX_PARENT_LENGTH } from '../outline/find-parent';
 import type { OutlineNode } from '../outline/outline-node';
 
 const MIN_OUTLINE_LINE_COUNT = 12;
-
-function isNumbered({ line }: OutlineNode): boolean {
-  return line.kind === 'numbered';
-}
 
 function isParagraph({ line }: OutlineNode): boolean {
   return line.text.length > MAX_PARENT_LENGTH && line.pair?.isAmbiguous !== false;

@@ -42,15 +42,23 @@ export function isPlainPoint({ line, card, children }: OutlineNode): boolean {
   return !card && children.length === 0 && !line.isQuestion && line.pair?.isAmbiguous !== false;
 }
 
-function hasListChildren({ children }: OutlineNode): boolean {
-  return children.some(({ line, card }) => card !== null || isListLine(line));
+export function isNumbered({ line }: OutlineNode): boolean {
+  return line.kind === 'numbered';
+}
+
+function isCardOrListItem({ line, card }: OutlineNode): boolean {
+  return card !== null || isListLine(line);
+}
+
+function isNumberedSection({ line, children }: OutlineNode): boolean {
+  return children.length > 0 && line.kind === 'numbered' && children.some(isCardOrListItem);
 }
 
 /** Returns whether numbered `nodes` nest in another list, or mostly have lists of their own. */
 export function isNumberedOutline(nodes: OutlineNode[], parent: OutlineNode | null): boolean {
   if (parent && isListLine(parent.line) && parent.line.headingLevel === null) return true;
-  const numberedNodes = nodes.filter(({ line }) => line.kind === 'numbered');
-  return numberedNodes.filter(hasListChildren).length > numberedNodes.length / 2;
+  const sectionCount = nodes.filter(isNumberedSection).length;
+  return sectionCount > 0 && sectionCount > nodes.filter(isNumbered).length / 2;
 }
 
 /** In a Markdown document, "1. **Term**: definition" is an entry of a glossary. */
@@ -120,9 +128,9 @@ function isSection({ line, children }: OutlineNode): boolean {
   );
 }
 
-/** Returns whether `node` is a table row that holds only the numbers of an exercise. */
-export function isExampleDataRow({ line, parent }: OutlineNode): boolean {
-  if (line.kind !== 'tableRow' || !parent) return false;
+/** Returns whether `line` is a table row that holds only the numbers of an exercise. */
+export function isExampleDataRow(line: Line, parent: OutlineNode): boolean {
+  if (line.kind !== 'tableRow') return false;
   const firstCell = NUMERIC_ROW.exec(line.text)?.[1];
   return (
     firstCell !== undefined &&

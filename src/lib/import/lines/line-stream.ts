@@ -7,12 +7,15 @@ import { isMetadata } from './metadata-lines';
 import { splitInlineOptions } from './split-inline-options';
 import { isTitleText } from './text-patterns';
 import type { ResultBuilder } from '../result-builder';
+import type { TextFeatures } from '../text-features';
 
 /** Longer than any paragraph or chapter. It bounds the time that one line takes. */
 export const MAX_LINE_LENGTH = 20_000;
 
 /** The start of a fence, a rule, a table row, a tag or a quote: "```", "---", "|", "<", ">". */
-const BLOCK_SYNTAX_START = /^\s*(?:[`~|<>%\\]|#\S|[-*_=—] ?[-*_=—`])/;
+const BLOCK_SYNTAX_START = /^(?:[`~|<>%\\]|#\S|[-*_=—] ?[-*_=—`])/;
+/** The first characters of `BLOCK_SYNTAX_START`. */
+const BLOCK_SYNTAX_INITIALS = new Set('`~|<>%\\#-*_=—');
 /** "---", "* * *" */
 const HORIZONTAL_RULE = /^(?:[-*_=—][-*_=— ]{2,}|<hr ?\/?>)$/;
 /** The row under a Markdown table's header: "|:--|--:|". */
@@ -37,8 +40,12 @@ export function isAlignmentRow(source: string): boolean {
   return source.includes('-') && source.includes('|') && ALIGNMENT_ROW.test(source);
 }
 
-function mayBeBlockSyntax(source: string): boolean {
-  return BLOCK_SYNTAX_START.test(source) || source.includes('|') || source.includes('$$');
+function mayBeBlockSyntax(content: string, features: TextFeatures): boolean {
+  return (
+    (features.hasPipe && content.includes('|')) ||
+    (features.hasDisplayFormula && content.includes('$$')) ||
+    (BLOCK_SYNTAX_INITIALS.has(content.charAt(0)) && BLOCK_SYNTAX_START.test(content))
+  );
 }
 
 function mayHaveInlineOptions({ kind, pair, mask }: Line): boolean {
@@ -50,16 +57,25 @@ function mayHaveInlineOptions({ kind, pair, mask }: Line): boolean {
   );
 }
 
-export function createLineStream(sourceLines: string[], result: ResultBuilder): LineStream {
+export function createLineStream(
+  sourceLines: string[],
+  features: TextFeatures,
+  result: ResultBuilder,
+): LineStream {
   const lines: Line[] = [];
   let lastLine = BLANK_LINE;
   let sourceIndex = 0;
 
   function addLine(line: Line): void {
-    if (line === BLANK_LINE && lastLine === BLANK_LINE) return;
-    if (line !== BLANK_LINE) line.isAfterBlank = lastLine === BLANK_LINE;
+    line.isAfterBlank = lastLine.kind === 'blank';
     lines.push(line);
     lastLine = line;
+  }
+
+  function addBlankLine(): void {
+    if (lastLine.kind === 'blank') return;
+    lastLine = BLANK_LINE;
+    lines.push(lastLine);
   }
 
   function addClassifiedLine(line: Line): void {
@@ -118,7 +134,7 @@ export function createLineStream(sourceLines: string[], result: ResultBuilder): 
 
   function addBlankQuoteLine(index: number): void {
     markStructure(index);
-    addLine(BLANK_LINE);
+    addBlankLine();
   }
 
   /** The answer to "Which tag breaks a line?" is "<br>", which is markup anywhere else. */
@@ -126,30 +142,35 @@ export function createLineStream(sourceLines: string[], result: ResultBuilder): 
     return lastLine.isQuestion && !sourceLines[index + 1]?.trim();
   }
 
+  function addInlineOptions(parts: string[], index: number): void {
+    parts.forEach((part, partIndex) => {
+      const line = classifyLine(part, partIndex, parts);
+      line.startIndex = index;
+      line.endIndex = index + 1;
+      addClassifiedLine(line);
+    });
+  }
+
   function classifyNextLine(): void {
     const index = sourceIndex++;
     const source = sourceLines[index] ?? '';
-    if (source.trim() === '') return addLine(BLANK_LINE);
+    const content = source.trimStart();
+    if (content === '') return addBlankLine();
     if (source.length > MAX_LINE_LENGTH) {
       result.skipLines({ startIndex: index, endIndex: index + 1 }, 'backTooLong');
       return addLine(createLine('rule', '', index));
     }
-    if (mayBeBlockSyntax(source) && addBlockSyntax(source, index)) return;
+    if (mayBeBlockSyntax(content, features) && addBlockSyntax(source, index)) return;
     if (isMetadata(source, index) && !isWholeAnswer(index)) return markStructure(index);
 
     const line = classifyLine(source, index, sourceLines);
     const parts = mayHaveInlineOptions(line) && splitInlineOptions(source);
-    if (!parts) return addClassifiedLine(line);
-    parts.forEach((part, partIndex) =>
-      addClassifiedLine({
-        ...classifyLine(part, partIndex, parts),
-        startIndex: index,
-        endIndex: index + 1,
-      }),
-    );
+    if (parts) addInlineOptions(parts, index);
+    else addClassifiedLine(line);
   }
 
   function getLine(index: number): Line {
+    if (index < 0) return END_LINE;
     // One line ahead is classified as well, because an underline changes the line above it.
     while (index + 1 >= lines.length && sourceIndex < sourceLines.length) classifyNextLine();
     return lines[index] ?? END_LINE;
@@ -159,7 +180,7 @@ export function createLineStream(sourceLines: string[], result: ResultBuilder): 
   if (frontMatter) addFencedBlock(frontMatter, 0);
   return {
     getLine,
-    skipBlank: (index) => (getLine(index) === BLANK_LINE ? index + 1 : index),
+    skipBlank: (index) => (getLine(index).kind === 'blank' ? index + 1 : index),
     wrapWidth: detectWrapWidth(sourceLines),
   };
 }

@@ -23,7 +23,17 @@ export type Pair = {
 };
 
 /** "Q1.", "Front:" or "Answer:" at the start of a line. */
-export type Label = { kind: 'question' | 'front' | 'answer'; text: string };
+export type Label = { kind: 'question' | 'front' | 'answer'; text: string; number: number | null };
+
+export type Reference = {
+  /** The reference as typed, without a translation: "1 John 4:8". */
+  label: string;
+  /** The part of `label` before the chapter number, with its trailing space: "1 John ". */
+  bookPrefix: string;
+  chapter: number;
+  verse: number;
+  text: string;
+};
 
 type LineKind =
   | 'text'
@@ -52,6 +62,8 @@ export type Line = LineRange &
     headingLevel: number | null;
     label: Label | null;
     pair: Pair | null;
+    /** The cached result of `matchReference`. Undefined until its first call. */
+    reference: Reference | null | undefined;
     /** Whether the line ends with a question. */
     isQuestion: boolean;
     isAfterBlank: boolean;
@@ -82,6 +94,7 @@ export function createLine(kind: LineKind, text: string, startIndex: number): Li
     headingLevel: null,
     label: null,
     pair: null,
+    reference: undefined,
     isQuestion: false,
     isAfterBlank: false,
     isQuoted: false,

@@ -14,9 +14,11 @@ const BULLET =
   /^(?:(?:[-*+.–—·]|\\-|-{2,6})[ \t]|[•◦▪‣●○■➢➤❖⁃▸►◆❑\uF000-\uF8FF]|[o§Ø](?:\t| {2})|-(?=[A-Z][a-z]|[a-z]+ [a-z]+ ))\s*/;
 /** "[x] " */
 const CHECKBOX = /^(?:\[[ xX]\]|[☐☑☒])(?:\s+|$)/;
+const CHECKBOX_INITIALS = new Set('[☐☑☒');
 /** "1. ", "(2) ", "3.Mix", "４、" or an exam's "___ 5. ", but not "3.14". */
 const NUMBER_MARKER =
   /^(?:_{2,20} {0,4})?\(?(\d{1,6})(?:[.)](?:\)?\s+|$|(?=\p{Lu}|\p{L}{2}|¿))|[．、）](?!\d)\s*)/u;
+const NUMBER_MARKER_INITIALS = new Set('0123456789(_');
 /** "a) ", "(B) ", "iv. ", "D.Neon", or "*C. " with the asterisk of a correct option. */
 const LETTER_MARKER =
   /^\*?\(?([a-pA-P]|[ivx]{1,5}|[IVX]{1,5})([.)])(?:\s+|$|(?=[A-Z\d](?!\.))|(?<=^\w\))(?=\w))/;
@@ -70,7 +72,7 @@ export function readBlockMarkers(line: Line, source: string): string {
     line.headingLevel = heading[1].length;
     return content.slice(heading[0].length);
   }
-  const checkbox = CHECKBOX.exec(content)?.[0];
+  const checkbox = CHECKBOX_INITIALS.has(content.charAt(0)) && CHECKBOX.exec(content)?.[0];
   if (!checkbox) return content;
   line.kind = 'checkbox';
   line.marker = checkbox.trimEnd();
@@ -99,8 +101,9 @@ function moveTextToMarker(line: Line, length: number): void {
   // The heading "(a)" has no other text.
   if (line.kind === 'heading' && length === line.text.length) return;
   line.marker = line.text.slice(0, length).trimEnd();
+  const isMasked = line.mask !== line.text;
   line.text = line.text.slice(length);
-  line.mask = line.mask.slice(length);
+  line.mask = isMasked ? line.mask.slice(length) : line.text;
   if (line.emphasisRanges.length === 0) return;
   line.emphasisRanges = line.emphasisRanges
     .map(({ start, end }) => ({ start: Math.max(0, start - length), end: end - length }))
@@ -109,7 +112,7 @@ function moveTextToMarker(line: Line, length: number): void {
 
 /** Reads a leading number or letter of `line.text`, which may have stood inside bold marks. */
 export function readSequenceMarker(line: Line, sourceLines: string[]): void {
-  const number = NUMBER_MARKER.exec(line.mask);
+  const number = NUMBER_MARKER_INITIALS.has(line.mask.charAt(0)) && NUMBER_MARKER.exec(line.mask);
   if (number) {
     line.number = Number(number[1]);
     if (line.kind !== 'heading') line.kind = 'numbered';

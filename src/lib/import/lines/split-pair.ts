@@ -9,7 +9,8 @@ const MAX_SUBTITLE_LENGTH = 20;
 /** " - ", " = ", ": ", "::" or a tab. Also matches "(a: b)" and `"a - b"`, to pass over them. */
 const SEPARATOR_OR_ENCLOSURE =
   /[ \t](?:--?|[–—=])[ \t]|::(?<!\bstd::):?|:[ \t]|：|\t|\([^()]*\)|\[[^[\]]*\]|"[^"]*"|“[^“”]*”/g;
-const OTHER_SEPARATORS = ['=', '::', '：', '\t'];
+/** "-", "–" or "—" */
+const DASH = /[-–—]/;
 /** The ": " of ": definition". */
 const LEADING_SEPARATOR = /^\s*(?:(?:--?|=|[-=]>)\s|[–—→：]|:{1,3})\s*/;
 /** The " -" of "**term -** definition". */
@@ -32,19 +33,6 @@ const CAPITALIZED_WORD = /^ \p{Lu}/u;
 
 type Separator = { kind: Pair['separator']; start: number; end: number };
 
-function hasDash(text: string): boolean {
-  return text.includes('-') || text.includes('–') || text.includes('—');
-}
-
-/** False for a plain question, and for the colon of "3:16". */
-function mayHaveSeparator(mask: string): boolean {
-  return (
-    mask.includes(': ') ||
-    hasDash(mask) ||
-    OTHER_SEPARATORS.some((separator) => mask.includes(separator))
-  );
-}
-
 /** Returns the first separator, but prefers a dash to a colon, and a colon to a numeric range. */
 function findSeparator(mask: string): Separator | null {
   let colon: Separator | null = null;
@@ -60,8 +48,8 @@ function findSeparator(mask: string): Separator | null {
     if (symbol === '=') return colon ?? { kind: 'equals', start, end };
     if (symbol === ':' || symbol === '：') {
       colon ??= { kind: 'colon', start, end };
-      if (!hasDash(mask)) break;
-    } else if (hasDash(symbol)) {
+      if (!DASH.test(mask.slice(end, end + MAX_SUBTITLE_LENGTH + ' -'.length))) break;
+    } else if (DASH.test(symbol)) {
       const isRange = isDigit(mask.charAt(start - 1)) && isDigit(mask.charAt(end));
       if (!isRange) return { kind: 'dash', start, end };
       rangeDash ??= { kind: 'dash', start, end };
@@ -128,7 +116,7 @@ export function splitPair(line: InlineText): Pair | null {
   const boldPair =
     line.emphasisRanges.length > 0 ? (splitBoldDefinition(line) ?? splitAfterBoldTerm(line)) : null;
   if (boldPair && (boldPair.separator === 'bold' || !boldPair.isAmbiguous)) return boldPair;
-  const separator = mayHaveSeparator(line.mask) && findSeparator(line.mask);
+  const separator = findSeparator(line.mask);
   if (!separator || separator.end === line.text.length) return boldPair;
   return {
     front: line.text.slice(0, separator.start).trim(),

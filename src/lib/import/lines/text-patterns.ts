@@ -29,6 +29,14 @@ export function isDigit(character: string): boolean {
   return character >= '0' && character <= '9';
 }
 
+/** Returns whether `text` has a colon like that of "3:16". */
+export function hasDigitsAroundColon(text: string): boolean {
+  for (let offset = text.indexOf(':'); offset !== -1; offset = text.indexOf(':', offset + 1)) {
+    if (isDigit(text.charAt(offset + 1)) && isDigit(text.charAt(offset - 1))) return true;
+  }
+  return false;
+}
+
 export function endsInPunctuation(text: string): boolean {
   return PUNCTUATION_MARKS.has(getFinalCharacter(text));
 }

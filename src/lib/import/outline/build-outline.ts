@@ -10,7 +10,7 @@ import { removeContinuationMark } from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
 import { splitSentences } from '../lines/split-sentences';
 import { endsInColon } from '../lines/text-patterns';
-import { getProgress, isStepEnd } from '../steps';
+import { getProgress, STEP_ITEM_COUNT } from '../steps';
 import type { ParsedCard, Steps } from '../types';
 
 /** A line of a diagram that is drawn with characters: "|  \___". */
@@ -42,8 +42,9 @@ function addNode(
 ): void {
   const parent = findParent(context.openNode, line);
   if (line.marker === '1.') countUpRepeatedNumber(line, parent, context.openNode);
-  const node: OutlineNode = { line, parent, children: [], card, block };
-  parent?.children.push(node);
+  const depth = parent ? parent.depth + 1 : 0;
+  const node: OutlineNode = { line, parent, depth, children: [], card, block };
+  (parent?.children ?? context.rootNodes).push(node);
   context.nodes.push(node);
   context.openNode = node;
 }
@@ -51,8 +52,9 @@ function addNode(
 /** Only the last sentence of "Cells divide. There are two ways:" introduces the lines below it. */
 function addLineNodes(context: ReaderContext, line: Line): void {
   const isLeadIn =
-    line.kind === 'text' && endsInColon(line.text) && (line.pair?.isAmbiguous ?? true);
-  const sentences = isLeadIn && findParent(context.openNode, line) ? splitSentences(line.text) : [];
+    line.kind === 'text' && (line.pair?.isAmbiguous ?? true) && endsInColon(line.text);
+  if (!isLeadIn || !findParent(context.openNode, line)) return addNode(context, line, null, null);
+  const sentences = splitSentences(line.text);
   const lastSentence = sentences.pop();
   if (!lastSentence || sentences.length === 0) return addNode(context, line, null, null);
   for (const text of [sentences.join('').trim(), lastSentence]) {
@@ -97,43 +99,61 @@ function closeSection(context: ReaderContext): void {
   }
 }
 
+/** Adds `line`, which starts no block, and returns the index after its wrapped lines. */
+function addOutlineLine(context: ReaderContext, line: Line, index: number): number {
+  const readsNotes = context.format === 'auto' || context.format === 'qa';
+  if (readsNotes) classifyByNeighbours(context, line, index);
+  const joined = joinWrappedLines(context, line, index);
+  if (line.headingLevel === null || !reopenSection(context, line))
+    addLineNodes(context, joined.line);
+  const isCard =
+    readsNotes &&
+    line.indent === 0 &&
+    (line.kind === 'numbered' || line.pair?.isAmbiguous === false);
+  if (isCard && line.headingLevel === null) context.minCardCount++;
+  return joined.endIndex;
+}
+
+/** Adds the cards of `block`, which starts with `line`, and returns the index after it. */
+function addBlock(context: ReaderContext, line: Line, block: Block): number {
+  block.cards.forEach((card) => addNode(context, line, card, block));
+  context.minCardCount += block.cards.length;
+  return block.endIndex;
+}
+
+/** Reads the blocks and lines of one step from `startIndex`, and returns the index after them. */
+function readStep(context: ReaderContext, readBlock: BlockReader, startIndex: number): number {
+  const { getLine } = context;
+  let index = startIndex;
+  for (let remainingCount = STEP_ITEM_COUNT; remainingCount > 0; remainingCount--) {
+    const line = getLine(index);
+    if (line.kind === 'end') break;
+    if (line.kind === 'rule') closeSection(context);
+    if (!hasContent(line)) {
+      index++;
+      continue;
+    }
+
+    const lineBelow = getLine(index + 1);
+    context.nextLine = lineBelow.kind === 'blank' ? getLine(index + 2) : lineBelow;
+    const block = readBlock(context, line, index);
+    index = block ? addBlock(context, line, block) : addOutlineLine(context, line, index);
+    context.previousBlock = block;
+  }
+  return index;
+}
+
 /** Reads all lines into `context.nodes`. Throws as soon as they are certain to be too many cards. */
 export function* buildOutline(
   context: ReaderContext,
   readBlock: BlockReader,
   sourceLineCount: number,
 ): Steps<void> {
-  const readsNotes = context.format === 'auto' || context.format === 'qa';
-  let cardCount = 0;
-  let readCount = 0;
   let index = 0;
-  for (let line = context.getLine(0); line.kind !== 'end'; line = context.getLine(index)) {
-    if (line.kind === 'rule') closeSection(context);
-    if (line.kind !== 'blank' && isStepEnd(++readCount))
-      yield getProgress('outline', line.startIndex / sourceLineCount);
-    if (!hasContent(line)) {
-      index++;
-      continue;
-    }
-
-    const block = readBlock(context, line, index);
-    if (block) {
-      for (const card of block.cards) addNode(context, line, card, block);
-      cardCount += block.cards.length;
-      index = block.endIndex;
-    } else {
-      if (readsNotes) classifyByNeighbours(context, line, index);
-      const joined = joinWrappedLines(context, line, index);
-      if (line.headingLevel === null || !reopenSection(context, line))
-        addLineNodes(context, joined.line);
-      const isCard =
-        readsNotes &&
-        line.indent === 0 &&
-        (line.kind === 'numbered' || line.pair?.isAmbiguous === false);
-      if (isCard && line.headingLevel === null) cardCount++;
-      index = joined.endIndex;
-    }
-    context.previousBlock = block;
-    if (cardCount > MAX_IMPORT_CARD_COUNT) throw new TooManyCardsError();
+  while (context.getLine(index).kind !== 'end') {
+    if (index > 0)
+      yield getProgress('outline', context.getLine(index).startIndex / sourceLineCount);
+    index = context.skipBlank(readStep(context, readBlock, index));
+    if (context.minCardCount > MAX_IMPORT_CARD_COUNT) throw new TooManyCardsError();
   }
 }

@@ -68,10 +68,8 @@ function splitDefinition(line: Line): Pair | null {
   };
 }
 
-function classifyDefinition(stream: LineStream, line: Line, index: number): void {
-  const previous = getPreviousLine(stream, line, index);
-  const next = stream.getLine(stream.skipBlank(index + 1));
-  const definition = (isSibling(line, previous) || isSibling(line, next)) && splitDefinition(line);
+function classifyDefinition(line: Line, previous: Line, next: Line): void {
+  const definition = splitDefinition(line);
   if (!definition) return;
   const isAmongDefinitions = [previous, next].some((other) => {
     const pair = isSibling(line, other) ? (other.pair ?? splitDefinition(other)) : null;
@@ -80,12 +78,19 @@ function classifyDefinition(stream: LineStream, line: Line, index: number): void
   if (isAmongDefinitions) line.pair = definition;
 }
 
+/** Sets the `pair` of a line whose separator counts only because its siblings have one too. */
+function classifyImpliedPair(context: ReaderContext, line: Line, index: number): void {
+  const previous = getPreviousLine(context, line, index);
+  if (!isSibling(line, previous) && !isSibling(line, context.nextLine)) return;
+  classifyPairBlock(context, line, index);
+  if (line.kind !== 'numbered') classifyDefinition(line, previous, context.nextLine);
+}
+
 /** Completes the classification of `line` with what only the lines around it can show. */
 export function classifyByNeighbours(context: ReaderContext, line: Line, index: number): void {
   const { kind } = line;
   if ((kind !== 'text' && kind !== 'bullet' && kind !== 'numbered') || line.headingLevel !== null)
     return;
-  if (!line.pair) classifyPairBlock(context, line, index);
-  if (!line.pair && kind !== 'numbered') classifyDefinition(context, line, index);
+  if (!line.pair) classifyImpliedPair(context, line, index);
   if (kind === 'text' && line.indent === 0) classifyImpliedHeading(context, line, index);
 }

@@ -15,21 +15,31 @@ const SYMBOL_LEGEND = /^where\b[^?]*$/i;
 /** "iv.", "(I)" */
 const ROMAN_MARKER = /^\(?[ivx]+[.)]/i;
 
+/** Returns the indentation level of `line` relative to that of `upper`. */
+function compareIndent(line: Line, upper: Line): 'deeper' | 'equal' | 'shallower' {
+  if (line.indent > upper.indent && isIndentedBelow(line, upper)) return 'deeper';
+  return line.indent < upper.indent && isIndentedBelow(upper, line) ? 'shallower' : 'equal';
+}
+
+function hasLowerCaseMarker({ marker }: Line): boolean {
+  return marker === marker.toLowerCase();
+}
+
 /** Returns whether two list lines count in the same way: "A." and "B.", but not "A." and "a.". */
 function hasSameMarkerStyle(first: Line, second: Line): boolean {
   if (first.kind !== second.kind) return false;
   if (first.kind !== 'lettered') return true;
-  const isLowerCase = ({ marker }: Line): boolean => marker === marker.toLowerCase();
   return (
-    isLowerCase(first) === isLowerCase(second) &&
+    hasLowerCaseMarker(first) === hasLowerCaseMarker(second) &&
     ROMAN_MARKER.test(first.marker) === ROMAN_MARKER.test(second.marker)
   );
 }
 
 function findPreviousListItem(openNode: OutlineNode | null, line: Line): OutlineNode | null {
   for (let node = openNode; node && node.line.headingLevel === null; node = node.parent) {
-    if (isIndentedBelow(line, node.line)) return null;
-    if (!isIndentedBelow(node.line, line) && hasSameMarkerStyle(node.line, line)) return node;
+    const level = compareIndent(line, node.line);
+    if (level === 'deeper') return null;
+    if (level === 'equal' && hasSameMarkerStyle(node.line, line)) return node;
   }
   return null;
 }
@@ -62,7 +72,7 @@ function illustratesDefinition(line: Line): boolean {
 
 /** A line that ends in a colon introduces the block below it, and a short line the list below it. */
 function canTextContain({ line: text, children, parent }: OutlineNode, line: Line): boolean {
-  const lastChild = children[children.length - 1]?.line;
+  const lastChild = children.at(-1)?.line;
   const isDefinition = text.pair !== null && !text.pair.isAmbiguous;
   if (isDefinition && illustratesDefinition(line)) return true;
   if (lastChild && line.isAfterBlank) return false;
@@ -79,6 +89,19 @@ function canTextContain({ line: text, children, parent }: OutlineNode, line: Lin
   return isTitleText(text.text) || text.isQuestion || (!parent && !line.isAfterBlank);
 }
 
+function canNestByLayout(node: OutlineNode, line: Line): boolean {
+  const upper = node.line;
+  const level = compareIndent(line, upper);
+  if (level === 'shallower') return false;
+  if (isListLine(upper)) return level === 'deeper' || canListItemContain(upper, line);
+
+  const isParagraph = upper.text.length > MAX_PARENT_LENGTH && !upper.pair;
+  if (isParagraph && (node.parent || !endsInColon(upper.text))) return false;
+  const isAttached =
+    !line.isAfterBlank || node.children.length > 0 || (!upper.pair && isTitleText(upper.text));
+  return (level === 'deeper' && isAttached) || canTextContain(node, line);
+}
+
 function canContain(node: OutlineNode, line: Line): boolean {
   const upper = node.line;
   if (node.card) return false;
@@ -91,30 +114,20 @@ function canContain(node: OutlineNode, line: Line): boolean {
       !isWorkedExampleHeading(upper.text)
     );
   }
-  if (line.headingLevel !== null || upper.kind === 'code' || isIndentedBelow(upper, line))
-    return false;
-  if (upper.text === '' || ENCLOSED_LINE.test(upper.text)) return false;
-  if (isListLine(upper)) return isIndentedBelow(line, upper) || canListItemContain(upper, line);
-
-  const isParagraph = upper.text.length > MAX_PARENT_LENGTH && !upper.pair;
-  if (isParagraph && (node.parent || !endsInColon(upper.text))) return false;
-  const isAttached =
-    !line.isAfterBlank || node.children.length > 0 || (!upper.pair && isTitleText(upper.text));
-  return (isIndentedBelow(line, upper) && isAttached) || canTextContain(node, line);
+  if (line.headingLevel !== null || upper.kind === 'code' || upper.text === '') return false;
+  return canNestByLayout(node, line) && !ENCLOSED_LINE.test(upper.text);
 }
 
 /** Returns the node that `line` nests under: `openNode`, one of its ancestors, or null. */
 export function findParent(openNode: OutlineNode | null, line: Line): OutlineNode | null {
+  if (!openNode || (openNode.card && !openNode.parent)) return null;
   const explainsFormula =
-    openNode !== null &&
-    isDisplayFormula(openNode.line) &&
-    SYMBOL_LEGEND.test(line.text) &&
-    line.headingLevel === null;
+    isDisplayFormula(openNode.line) && SYMBOL_LEGEND.test(line.text) && line.headingLevel === null;
   if (explainsFormula) return openNode.parent;
   const isListItem = isListLine(line) && line.headingLevel === null;
   const previousItem = isListItem ? findPreviousListItem(openNode, line) : null;
   if (previousItem) return previousItem.parent;
-  let node = openNode;
+  let node: OutlineNode | null = openNode;
   while (node && !canContain(node, line)) node = node.parent;
   return node;
 }

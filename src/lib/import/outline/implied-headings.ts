@@ -1,6 +1,6 @@
 import { findBlockEnd, getPreviousLine, listLines, type ReaderContext } from '../blocks/block';
 import { isGenericHeading, removeContinuationMark } from '../lines/heading-patterns';
-import { END_LINE, HEADING_LEVELS, isListLine, type Line } from '../lines/line';
+import { HEADING_LEVELS, isListLine, type Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
 import {
   countWords,
@@ -119,11 +119,11 @@ function isListHeading(context: ReaderContext, line: Line, index: number): boole
 }
 
 /** "Lecture 4: The cell" is a heading, unless it stands in a list of such lines. */
-function isSectionHeading(stream: LineStream, line: Line, index: number): boolean {
-  const next = stream.getLine(stream.skipBlank(index + 1));
-  if (next === END_LINE || (!line.isAfterBlank && !isListLine(next))) return false;
+function isSectionHeading(context: ReaderContext, line: Line, index: number): boolean {
+  const next = context.nextLine;
+  if (next.kind === 'end' || (!line.isAfterBlank && !isListLine(next))) return false;
   if (!startsWithSectionLabel(line.text) || !isTitleText(line.text)) return false;
-  return [getPreviousLine(stream, line, index), next].every(
+  return [getPreviousLine(context, line, index), next].every(
     (other) => isListLine(other) || !startsWithSectionLabel(other.text),
   );
 }

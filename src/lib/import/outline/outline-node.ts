@@ -16,6 +16,8 @@ export type OutlineNode = {
   /** The node's line, joined with its wrapped lines. For a block, its first line. */
   line: Line;
   parent: OutlineNode | null;
+  /** The number of its ancestors. */
+  depth: number;
   children: OutlineNode[];
   /** A finished card. Its node is a leaf, and takes only its topic from the outline. */
   card: ParsedCard | null;

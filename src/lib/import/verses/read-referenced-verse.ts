@@ -1,14 +1,12 @@
-import {
-  DIGITS_AROUND_COLON,
-  isFootnoteHeading,
-  isVerseBreak,
-  matchReference,
-  removeFootnoteMarks,
-  type Reference,
-} from './verse-line';
+import { isFootnoteHeading, isVerseBreak, matchReference, removeFootnoteMarks } from './verse-line';
 import { findBlockEnd, getSourceRange, joinLines, type ReaderContext } from '../blocks/block';
-import { isListLine, type Line } from '../lines/line';
-import { endsInColon, endsInPunctuation, startsInLowerCase } from '../lines/text-patterns';
+import { isListLine, type Line, type Reference } from '../lines/line';
+import {
+  endsInColon,
+  endsInPunctuation,
+  hasDigitsAroundColon,
+  startsInLowerCase,
+} from '../lines/text-patterns';
 import type { Block } from '../outline/outline-node';
 import type { LineRange, ParsedCard } from '../types';
 
@@ -47,8 +45,7 @@ function splitAtInlineReferences(
   let position: Position = reference;
   let front = reference.label;
   let offset = 0;
-  const hasReference = text.includes(':') && DIGITS_AROUND_COLON.test(text);
-  for (const match of hasReference ? text.matchAll(INLINE_REFERENCE) : []) {
+  for (const match of text.matchAll(INLINE_REFERENCE)) {
     const next = { chapter: Number(match[1]), verse: Number(match[2]) };
     if (!isNextVerse(position, next)) continue;
     const verseText = text.slice(offset, match.index + 1);
@@ -96,7 +93,10 @@ export function readReferencedVerse(
       : reference.text,
   );
   if (text === '' || !isLikelyVerse(context, reference, text, endIndex)) return null;
-  const cards = splitAtInlineReferences(reference, text, getSourceRange(context, index, endIndex));
+  const lineRange = getSourceRange(context, index, endIndex);
+  const cards = hasDigitsAroundColon(text)
+    ? splitAtInlineReferences(reference, text, lineRange)
+    : [{ front: reference.label, back: text, sequenceNumber: reference.verse, lineRange }];
   return { kind: 'verse', cards, endIndex };
 }
 

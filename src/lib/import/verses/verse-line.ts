@@ -1,16 +1,6 @@
-import { getTextWithMarker, isBlockBoundary, type Line } from '../lines/line';
+import { getTextWithMarker, isBlockBoundary, type Line, type Reference } from '../lines/line';
 import { matchLeadingSeparator } from '../lines/split-pair';
-import { startsInLowerCase } from '../lines/text-patterns';
-
-export type Reference = {
-  /** The reference as typed, without a translation: "1 John 4:8". */
-  label: string;
-  /** The part of `label` before the chapter number, with its trailing space: "1 John ". */
-  bookPrefix: string;
-  chapter: number;
-  verse: number;
-  text: string;
-};
+import { hasDigitsAroundColon, startsInLowerCase } from '../lines/text-patterns';
 
 export type VerseNumber = {
   number: number;
@@ -36,6 +26,7 @@ const CHAPTER_HEADING = new RegExp(
   String.raw`^(${BOOK_PREFIX}\d{1,3})(?::\d{1,3}(?:[-–]\d{1,3})?)?(?: (?:${TRANSLATION}))?:?$`,
   'u',
 );
+const CHAPTER_HEADING_ENDS = new Set('0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ):');
 /** "9:05", "10:30 am", "9:30-10:15", "Monday 10:30" */
 const CLOCK_TIME =
   /^\D*\d{1,2}:(?:0\d\b|\d\d ?(?:[ap]\.?m|[AP]\.?M)\b|\d\d ?[-–] ?\d{1,2}:\d[05])|^\D*\b(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun|To)day \d/;
@@ -44,8 +35,6 @@ const SENTENCE_WORD =
   /^(?:at|in|see|read|what|which|who|how) |\b(?:at|is|by|to|from|until|of|ratio|scale) $/i;
 /** The lower-case word of "Song of Solomon". */
 const INNER_LOWER_CASE_WORD = /\p{L} \p{Ll}/u;
-/** The colon of "3:16". */
-export const DIGITS_AROUND_COLON = /\d:\d/;
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const VERSE_NUMBER_STARTS = new Set(`[0123456789${SUPERSCRIPT_DIGITS}`);
@@ -70,9 +59,8 @@ function isBookName(bookPrefix: string, text: string): boolean {
   return !(INNER_LOWER_CASE_WORD.test(bookPrefix) && startsInLowerCase(text));
 }
 
-/** Matches a line that starts with "3:16" or "John 3:16". */
-export function matchReference(line: Line): Reference | null {
-  if (!line.mask.includes(':') || !DIGITS_AROUND_COLON.test(line.mask)) return null;
+function parseReference(line: Line): Reference | null {
+  if (!hasDigitsAroundColon(line.mask)) return null;
   // The number of "1. Mose 1:1" was read as a list marker.
   const source = line.kind === 'numbered' ? getTextWithMarker(line) : line.text;
   const match = REFERENCE.exec(source);
@@ -93,9 +81,14 @@ export function matchReference(line: Line): Reference | null {
   };
 }
 
-/** A chapter heading ends in a digit, a capital or ASCII punctuation, which all sort before "a". */
+/** Matches a line that starts with "3:16" or "John 3:16". */
+export function matchReference(line: Line): Reference | null {
+  if (line.reference === undefined) line.reference = parseReference(line);
+  return line.reference;
+}
+
 function mayEndChapterHeading(text: string): boolean {
-  return text.charAt(text.length - 1) < 'a';
+  return CHAPTER_HEADING_ENDS.has(text.charAt(text.length - 1));
 }
 
 /** Rules out most lines that are neither a numbered verse nor a chapter heading. */

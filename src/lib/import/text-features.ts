@@ -1,0 +1,23 @@
+import { hasDigitsAroundColon } from './lines/text-patterns';
+
+/** Syntax that most texts lack. Without it, the rules that need it run for no line. */
+export type TextFeatures = {
+  hasCloze: boolean;
+  hasDisplayFormula: boolean;
+  hasImage: boolean;
+  hasPipe: boolean;
+  hasVerseReference: boolean;
+};
+
+/** `chunks` are the normalized text, in parts of whole lines. */
+export function detectTextFeatures(chunks: string[]): TextFeatures {
+  const hasFragment = (fragment: string): boolean =>
+    chunks.some((chunk) => chunk.includes(fragment));
+  return {
+    hasCloze: hasFragment('{{c'),
+    hasDisplayFormula: hasFragment('$$'),
+    hasImage: hasFragment('!['),
+    hasPipe: hasFragment('|'),
+    hasVerseReference: chunks.some(hasDigitsAroundColon),
+  };
+}
