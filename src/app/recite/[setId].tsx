@@ -36,7 +36,12 @@ function ReciteScreen({ set, params, session }: PassageScreenProps): ReactNode {
       }
       footer={<ReciteControls onEnterLetters={session.enterLetters} onHint={session.revealWord} />}
     >
-      <RecitedText passage={passage} recitation={recitation} currentBlock={currentBlock} />
+      <RecitedText
+        passage={passage}
+        recitation={recitation}
+        currentBlock={currentBlock}
+        contextLabel={params.isWarmUp && t('memorize.recite.warmUp')}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { Screen } from '@/components/ui/layout/Screen';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useStudyOptions } from '@/hooks/study/use-study-options';
 import { buildParts, type PartCard } from '@/lib/memorization/parts';
@@ -18,12 +17,14 @@ import { ReciteControls } from './recite/ReciteControls';
 import { RecitedText } from './recite/RecitedText';
 
 type AttemptProps = {
+  header: ReactNode;
   passage: Passage;
   contextLabel?: string;
   onFinish: (accuracyPercent: number) => void;
+  onStop: () => void;
 };
 
-function Attempt({ passage, contextLabel, onFinish }: AttemptProps): ReactNode {
+function Attempt({ header, passage, contextLabel, onFinish, onStop }: AttemptProps): ReactNode {
   const { haptics } = useRuntime().services;
   const [recitation, setRecitation] = useState(INITIAL_RECITATION);
   // Several text changes can arrive between two renders.
@@ -48,27 +49,28 @@ function Attempt({ passage, contextLabel, onFinish }: AttemptProps): ReactNode {
   }
 
   if (!currentBlock) return null;
+  const controls = (
+    <ReciteControls
+      onEnterLetters={checkLetters}
+      onHint={() => applyRecitation(revealWord(passage, latestRecitationRef.current))}
+      onStop={onStop}
+    />
+  );
   return (
-    <>
+    <Screen header={header} footer={controls}>
       <RecitedText
         passage={passage}
         recitation={recitation}
         currentBlock={currentBlock}
         contextLabel={contextLabel}
       />
-      <View style={styles.controls}>
-        <ReciteControls
-          onEnterLetters={checkLetters}
-          onHint={() => applyRecitation(revealWord(passage, latestRecitationRef.current))}
-        />
-      </View>
-    </>
+    </Screen>
   );
 }
 
 type Props = Omit<AttemptProps, 'passage'> & { card: PartCard };
 
-/** The body of a `Screen` on which `card` is recited. It saves nothing; a rewording restarts it. */
+/** The screen on which `card` is recited. It saves nothing; a rewording restarts it. */
 export function ReviewRecitation({ card, ...attemptProps }: Props): ReactNode {
   const { shouldSwapSides } = useStudyOptions(card.setId);
   const passage = useMemo(
@@ -77,7 +79,3 @@ export function ReviewRecitation({ card, ...attemptProps }: Props): ReactNode {
   );
   return <Attempt key={passage.parts[0]?.initials} passage={passage} {...attemptProps} />;
 }
-
-const styles = StyleSheet.create({
-  controls: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md },
-});

@@ -6,20 +6,30 @@ import type { PartRange } from '@/lib/memorization/plan';
 import type { Stage } from '@/lib/memorization/stages';
 
 /** The route parameters of Fade out and Recite. `pageIndex` makes the passage a step of a plan. */
-export type PassageParams = PassageScope & { setId: string; stage?: Stage; pageIndex?: string };
+export type PassageParams = PassageScope & {
+  setId: string;
+  stage?: Stage;
+  pageIndex?: string;
+  isWarmUp?: 'true';
+};
 
 export function getStageHref(params: PassageParams, stage: Stage): Href {
   const pathname = stage === 'recite' ? '/recite/[setId]' : '/fade/[setId]';
   return { pathname, params: { ...params, stage } };
 }
 
-export function getStepHref(page: PlanPage, range: PartRange, stage: Stage): Href {
-  const params = {
+export function getStepHref(
+  page: PlanPage,
+  range: PartRange & { isWarmUp?: boolean },
+  stage: Stage,
+): Href {
+  const params: PassageParams = {
     setId: page.setId,
     cardId: page.parts[range.startIndex]?.card.id,
     lastCardId: page.parts[range.endIndex - 1]?.card.id,
     pageIndex: String(page.pageIndex),
   };
+  if (range.isWarmUp) params.isWarmUp = 'true';
   return getStageHref(params, stage);
 }
 

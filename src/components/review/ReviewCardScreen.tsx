@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReviewRecitation } from '@/components/memorization/ReviewRecitation';
 import { RevealButton } from '@/components/study/RevealButton';
-import { Button } from '@/components/ui/buttons/Button';
 import { Screen } from '@/components/ui/layout/Screen';
 import type { ReviewCard } from '@/db/review/review-queue';
 import { useStudyOptions } from '@/hooks/study/use-study-options';
@@ -17,7 +15,6 @@ type Props = { header: ReactNode; card: ReviewCard; session: ReviewSession };
 
 /** Shows `card` for grading. Reciting, once chosen, stays on for each card that can be recited. */
 export function ReviewCardScreen({ header, card, session }: Props): ReactNode {
-  const { t } = useTranslation();
   const [shouldRecite, setShouldRecite] = useState(false);
   const { isRevealed, recitedPercent, revealCard, finishRecitation, gradeCard } = session;
   const { setId, setName, srsState } = card;
@@ -25,22 +22,15 @@ export function ReviewCardScreen({ header, card, session }: Props): ReactNode {
   const isRecitable = !isRevealed && canReciteCard(card, shouldSwapSides);
 
   if (shouldRecite && isRecitable) {
-    const stopButton = (
-      <Button
-        label={t('review.stopReciting')}
-        variant="text"
-        onPress={() => setShouldRecite(false)}
-      />
-    );
     return (
-      <Screen header={header} footer={stopButton}>
-        <ReviewRecitation
-          key={card.id}
-          card={card}
-          contextLabel={setName}
-          onFinish={finishRecitation}
-        />
-      </Screen>
+      <ReviewRecitation
+        key={card.id}
+        header={header}
+        card={card}
+        contextLabel={setName}
+        onFinish={finishRecitation}
+        onStop={() => setShouldRecite(false)}
+      />
     );
   }
 

@@ -53,6 +53,8 @@ export const memorize = {
     inputLabel: 'Type first letters',
     showKeyboard: 'Tap to type',
     hint: 'Hint',
+    stop: 'Stop reciting',
+    warmUp: 'Warm-up',
     restart: 'Start over',
     restartTitle: 'Start over?',
     restartMessage_one: 'You’ve recited {{count, number}} word. This attempt will be cleared.',

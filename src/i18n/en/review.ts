@@ -10,7 +10,6 @@ export const review = {
   undo: 'Undo last grade',
   undoDeleted: 'That card was deleted, so its grade can’t be undone.',
   undoAbsent: 'Grade undone. That card is no longer in this review.',
-  stopReciting: 'Stop reciting',
   cardLocation: '{{folderName}} · {{setName}}',
   grades: { again: 'Again', hard: 'Hard', good: 'Good', easy: 'Easy' },
   shortIntervals: {

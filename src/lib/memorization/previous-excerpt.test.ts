@@ -14,6 +14,12 @@ test('omits a stage direction', () => {
   );
 });
 
+test('keeps a line whole that is one word too long', () => {
+  const line = 'Could beauty, my lord, have better commerce than with honesty?';
+
+  expect(extractEndExcerpt(line)).toBe(line);
+});
+
 test('starts the excerpt of a long text at a word boundary', () => {
   const text = 'The nuthatch walks the oak head down, and reads the bark as I read books.';
 

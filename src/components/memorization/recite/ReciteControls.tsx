@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { Button } from '@/components/ui/buttons/Button';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
@@ -11,10 +12,15 @@ import { useTheme } from '@/hooks/ui/use-theme';
 import { createInputReader, type LetterHandler } from '@/lib/memorization/input-reader';
 import { MAX_INPUT_LENGTH } from '@/lib/memorization/typed-letters';
 
-type Props = { onEnterLetters: LetterHandler; onHint: () => void };
+type Props = {
+  onEnterLetters: LetterHandler;
+  onHint: () => void;
+  /** Adds a button that leaves the recitation, for a screen whose Close ends more than that. */
+  onStop?: () => void;
+};
 
 /** Hint, and an input that shows only uncommitted text. A tap on it reopens the keyboard natively. */
-export function ReciteControls({ onEnterLetters, onHint }: Props): ReactNode {
+export function ReciteControls({ onEnterLetters, onHint, onStop }: Props): ReactNode {
   const { t } = useTranslation();
   const { accent, translucentFill } = useTheme();
   const [isFocused, setIsFocused] = useState(true);
@@ -44,6 +50,14 @@ export function ReciteControls({ onEnterLetters, onHint }: Props): ReactNode {
 
   return (
     <View style={styles.row}>
+      {onStop && (
+        <IconButton
+          symbol={icons.arrowLeft}
+          label={t('memorize.recite.stop')}
+          onPress={onStop}
+          style={styles.stopButton}
+        />
+      )}
       <View
         style={[
           styles.field,
@@ -97,6 +111,7 @@ export function ReciteControls({ onEnterLetters, onHint }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  stopButton: { alignSelf: 'center' },
   field: {
     flex: 1,
     flexDirection: 'row',
