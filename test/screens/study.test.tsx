@@ -98,7 +98,7 @@ describe('summary', () => {
   test('offers a miss again after a repeat round passes it', async () => {
     await renderStudy(1);
 
-    await pressButtons(['Reveal', 'Missed it', 'Repeat the 1 you missed', 'Next']);
+    await pressButtons(['Reveal', 'Missed it', 'Repeat the one you missed', 'Next']);
 
     expect(screen.getByRole('heading', { name: '1 card to repeat' })).toBeOnTheScreen();
   });

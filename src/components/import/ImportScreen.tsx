@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/ui/buttons/Button';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
@@ -14,9 +13,9 @@ import { useNotesInput } from '@/hooks/import/use-notes-input';
 import { useTypingLayout } from '@/hooks/import/use-typing-layout';
 
 import { ImportBody } from './ImportBody';
+import { ImportFooter } from './ImportFooter';
 import type { ImportView } from './ImportToolbar';
 import { NotesInputDialog } from './NotesInputDialog';
-import { SaveButton } from './SaveButton';
 
 type Props = { link: ImportLink };
 
@@ -60,13 +59,7 @@ export function ImportScreen({ link }: Props): ReactNode {
           )}
         </Header>
       }
-      footer={
-        hasText ? (
-          <SaveButton onSaved={openSavedSet} />
-        ) : (
-          <Button label={t('importNotes.paste')} symbol={icons.paste} onPress={input.pasteText} />
-        )
-      }
+      footer={<ImportFooter hasText={hasText} onPaste={input.pasteText} onSaved={openSavedSet} />}
     >
       <ImportBody
         input={input}

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardPreviewLines } from '@/components/study/card/CardPreviewLines';
+import { describeCard } from '@/components/study/card/describe-card';
 import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Badge } from '@/components/ui/content/Badge';
 import { colors, sizes, spacing } from '@/constants/theme';
 import type { HardCard } from '@/db/stats/hardest-cards';
 import { useViewport } from '@/hooks/ui/use-viewport';
-import { renderCard } from '@/lib/cards/render-card';
-import { getSpokenText } from '@/lib/cards/spoken-text';
 
 type Props = { card: HardCard };
 
@@ -18,14 +17,12 @@ type Props = { card: HardCard };
 export function HardCardRow({ card }: Props): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useViewport();
-  const { topic, prompt, expectedText } = renderCard(card);
   const missLabel = t('stats.hardest.missCount', { count: card.missCount });
-  const labelParts = [topic, prompt.text, expectedText, missLabel];
 
   return (
     <Pressable
       role="button"
-      aria-label={getSpokenText(labelParts.filter(Boolean).join(', '))}
+      aria-label={describeCard(card, missLabel)}
       onPress={() => router.navigate({ pathname: '/cards/[cardId]', params: { cardId: card.id } })}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >

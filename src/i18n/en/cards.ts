@@ -97,6 +97,7 @@ export const cards = {
       replaceImage: 'Replace the back picture',
       removeImage: 'Remove the back picture',
     },
+    extraPlaceholder: 'Add a note if you like',
     captionPlaceholder: 'Add text if you like',
     frontRequired: 'Add text or a picture to the front.',
     unreadableBlank: 'A blank is empty or has a { without its }. Change or remove that blank.',

@@ -80,8 +80,8 @@ export const study = {
     chunkMessage_other:
       'You know {{percent}}% of this set, with {{count, number}} new cards to go.',
     noneKnownMessage: 'A card counts as known once you mark it Got it.',
-    unmarkedMessage_one: 'You passed {{count, number}} card without marking it.',
-    unmarkedMessage_other: 'You passed {{count, number}} cards without marking them.',
+    unmarkedMessage_one: 'You left {{count, number}} card unmarked.',
+    unmarkedMessage_other: 'You left {{count, number}} cards unmarked.',
     setMessage: 'You know every card in this set.',
     selectionMessage_zero: 'That was the last of these cards.',
     selectionMessage_one: '{{count, number}} more card to go.',
@@ -94,7 +94,8 @@ export const study = {
     time: 'Time',
     nextChunk: 'Next flock',
     restart: 'Study again',
-    repeat: 'Repeat the {{count, number}} you missed',
+    repeat_one: 'Repeat the one you missed',
+    repeat_other: 'Repeat the {{count, number}} you missed',
   },
   noCards: {
     title: 'Nothing to study here',

@@ -13,6 +13,8 @@ export type Quiz = {
   explanation: string;
 };
 
+type QuizSource = { kind?: CardContent['kind']; front: string; back: string };
+
 export function getOptionLetter(index: number): string {
   return String.fromCharCode('A'.charCodeAt(0) + index);
 }
@@ -42,7 +44,7 @@ function parseKey(options: string[], back: string): Pick<Quiz, 'correctIndexes' 
 }
 
 /** Reads a card whose front ends in "A) …" lines. Returns `null` for any other card. */
-export function parseQuiz({ kind, front, back }: CardContent): Quiz | null {
+export function parseQuiz({ kind, front, back }: QuizSource): Quiz | null {
   if (kind === 'cloze' || kind === 'occlusion') return null;
   const lines = front.split('\n');
   const startIndex = lines.findLastIndex((line) => line.startsWith('A) '));
@@ -57,4 +59,11 @@ export function parseQuiz({ kind, front, back }: CardContent): Quiz | null {
   const [keyLine = '', ...otherLines] = back.split('\n');
   const expandedBack = [formatKeyedAnswer(options, keyLine), ...otherLines].join('\n');
   return { stem, options, ...parseKey(options, expandedBack) };
+}
+
+/** Splits the front above its "A) …" lines. `optionsText` is empty for any other card. */
+export function splitQuizFront(source: QuizSource): { stem: string; optionsText: string } {
+  const quiz = parseQuiz(source);
+  if (!quiz) return { stem: source.front, optionsText: '' };
+  return { stem: quiz.stem, optionsText: formatOptions(quiz.options, [...quiz.options.keys()]) };
 }

@@ -19,6 +19,12 @@ test.each([
   ['masks the front of a one-sided card', ONE_SIDED_CARD, FIRST_LETTERS, ['S f.']],
   ['does not swap a one-sided card', ONE_SIDED_CARD, SWAP, ['Snow falls.']],
   [
+    'sets the options of a quiz card apart, also under Swap',
+    { front: 'Small bird?\nA) Wren\nB) Swan', back: 'A) Wren' },
+    SWAP,
+    ['Small bird?\n\nA) Wren\nB) Swan'],
+  ],
+  [
     'fills only the asked blank with first letters',
     { kind: 'cloze', variant: 2, front: '{{c1::Owls}} hunt {{c2::at night}}.' },
     FIRST_LETTERS,

@@ -1,5 +1,12 @@
 import type { CardContent } from '@/lib/cards/card-content';
-import { isSideEmpty, renderCard, type CardSide, type TextSegment } from '@/lib/cards/render-card';
+import {
+  isSideEmpty,
+  renderCard,
+  type CardSide,
+  type RenderedCard,
+  type TextSegment,
+} from '@/lib/cards/render-card';
+import { splitQuizFront } from '@/lib/questions/parse-quiz';
 
 import { extractFirstLetters } from './first-letters';
 import type { StudyOptions } from './study-options';
@@ -31,12 +38,19 @@ function buildFace(main: CardSide, context: CardSide | null = null): FaceContent
   return { context, main, isMasked: false };
 }
 
+/** A quiz card has a blank line above its options and, as in every other mode, ignores Swap. */
+function renderStudyCard(card: CardContent, shouldSwapSides: boolean): RenderedCard {
+  const { stem, optionsText } = splitQuizFront(card);
+  if (optionsText === '') return renderCard(card, shouldSwapSides);
+  return renderCard({ ...card, front: `${stem}\n\n${optionsText}`.trim() });
+}
+
 /** Applies Swap and first-letter mode. A card with an empty back is masked on its front. */
 export function buildCardFaces(
   card: CardContent,
   { shouldSwapSides, isFirstLetterMode }: StudyOptions,
 ): CardFaces {
-  const { prompt, answer, isAnswerInline } = renderCard(card, shouldSwapSides);
+  const { prompt, answer, isAnswerInline } = renderStudyCard(card, shouldSwapSides);
   if (isAnswerInline) {
     const front = buildFace(isFirstLetterMode ? maskBlanks(prompt, answer) : prompt);
     return { prompt, front, back: buildFace(answer) };

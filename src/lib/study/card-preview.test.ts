@@ -14,6 +14,11 @@ test.each([
     ['Left-sided heart failure', 'Question', 'Answer'],
   ],
   [
+    'puts the topic of a long prompt in the caption',
+    { topic: 'Cells', front: 'Which organelle packages proteins for export?' },
+    ['Cells', 'Which organelle packages proteins for export?', 'Answer'],
+  ],
+  [
     'shows the deletion of a cloze card as its answer',
     { kind: 'cloze', variant: 1, front: 'An {{c1::owl}} hoots' },
     ['', 'An … hoots', 'owl'],

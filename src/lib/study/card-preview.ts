@@ -1,11 +1,17 @@
 import type { CardContent } from '@/lib/cards/card-content';
 import { renderCard, type TextSegment } from '@/lib/cards/render-card';
 
-/** A longer topic would push the prompt out of a truncated title. */
+/** Past either length, a topic would push the prompt out of a truncated title. */
 const MAX_INLINE_TOPIC_LENGTH = 20;
+const MAX_INLINE_TITLE_LENGTH = 48;
 
-/** `caption` holds a topic that is too long to precede the prompt in `title`. */
-type CardPreview = { caption: string; title: TextSegment[]; subtitle: TextSegment[] };
+/** `caption` holds a topic that does not fit before the prompt in `title`. */
+type CardPreview = {
+  caption: string;
+  title: TextSegment[];
+  subtitle: TextSegment[];
+  promptMedia: string[];
+};
 
 function buildSegments(text: string): TextSegment[] {
   return text === '' ? [] : [{ kind: 'text', text }];
@@ -15,9 +21,12 @@ function buildSegments(text: string): TextSegment[] {
 export function buildCardPreview(card: CardContent): CardPreview {
   const { topic, prompt, answer, expectedText, isAnswerInline } = renderCard(card);
   const subtitle = isAnswerInline ? buildSegments(expectedText || card.back) : answer.segments;
-  if (prompt.text === '') return { caption: '', title: buildSegments(topic), subtitle };
-  if (topic === '' || topic.length > MAX_INLINE_TOPIC_LENGTH) {
-    return { caption: topic, title: prompt.segments, subtitle };
-  }
-  return { caption: '', title: [...buildSegments(`${topic} · `), ...prompt.segments], subtitle };
+  const preview = { caption: '', subtitle, promptMedia: prompt.media };
+  if (prompt.text === '') return { ...preview, title: buildSegments(topic) };
+
+  const fitsInline =
+    topic.length <= MAX_INLINE_TOPIC_LENGTH &&
+    topic.length + prompt.text.length <= MAX_INLINE_TITLE_LENGTH;
+  if (topic === '' || !fitsInline) return { ...preview, caption: topic, title: prompt.segments };
+  return { ...preview, title: [...buildSegments(`${topic} · `), ...prompt.segments] };
 }

@@ -26,6 +26,7 @@ export function NoteFields({ form }: Props): ReactNode {
   const isNewNote = initialDraft.front === '' && initialDraft.frontMedia.length === 0;
   const [activeField, setActiveField] = useState<ActiveField>(isNewNote ? 'front' : null);
   const clozeText = { text: draft.front, deletions: draft.deletions };
+  const hasAnswerOnFront = draft.deletions.length > 0 || draft.occlusionBoxes.length > 0;
 
   function updateFront({ text, deletions }: ClozeText): void {
     updateDraft({ front: text, deletions });
@@ -105,6 +106,7 @@ export function NoteFields({ form }: Props): ReactNode {
           storedText={note.back}
           isActive={activeField === 'back'}
           hasImage={draft.backMedia.some(isImageFile)}
+          placeholder={hasAnswerOnFront ? t('cards.editor.extraPlaceholder') : undefined}
           onActivate={() => setActiveField('back')}
           onChangeText={(back) => updateDraft({ back })}
         >

@@ -77,13 +77,11 @@ function SideImage({ sideName, form, fileName }: Props & { fileName: string }): 
         <Chip
           label={t('cards.editor.replace')}
           aria-label={t(`cards.editor.${sideName}.replaceImage`)}
-          symbol={icons.image}
           onPress={() => setOverlay('picker')}
         />
         <Chip
           label={t('cards.editor.remove')}
           aria-label={t(`cards.editor.${sideName}.removeImage`)}
-          symbol={icons.close}
           onPress={() => updateDraft(removeMedia(draft, sideName, fileName))}
         />
       </ChipRow>

@@ -30,6 +30,8 @@ type Props = {
   storedText: string;
   isActive: boolean;
   hasImage: boolean;
+  /** Replaces the placeholder of the side. */
+  placeholder?: string;
   onActivate: () => void;
   onChangeText: (text: string) => void;
   onOpenClozePicker?: (selection: TextRange) => void;
@@ -44,6 +46,7 @@ export function SideText({
   storedText,
   isActive,
   hasImage,
+  placeholder,
   onActivate,
   onChangeText,
   onOpenClozePicker,
@@ -75,9 +78,10 @@ export function SideText({
         <PanelInput
           ref={inputRef}
           aria-label={t(`cards.editor.${sideName}.label`)}
-          placeholder={t(
-            hasImage ? 'cards.editor.captionPlaceholder' : `cards.editor.${sideName}.placeholder`,
-          )}
+          placeholder={
+            placeholder ??
+            t(hasImage ? 'cards.editor.captionPlaceholder' : `cards.editor.${sideName}.placeholder`)
+          }
           value={text}
           onChangeText={changeText}
           onFocus={onActivate}

@@ -8,12 +8,13 @@ import { Pressable } from '@/components/ui/buttons/Pressable';
 import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
 import { Text } from '@/components/ui/content/Text';
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, masteryColors, sizes, spacing } from '@/constants/theme';
 import { useUpdateDraft } from '@/hooks/import/use-import-stores';
 import { renderNoteText } from '@/lib/cards/render-card';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 import { setInclusion } from '@/lib/import/draft/inclusion';
 import type { Entry } from '@/lib/import/draft/preview';
+import { splitQuizFront } from '@/lib/questions/parse-quiz';
 
 import { describeFront } from './describe-front';
 
@@ -33,6 +34,7 @@ export const EntryRow = memo(function EntryRow({
   const flagText = flag && t(`importNotes.flagged.${flag}`);
   const frontText = describeFront(note);
   const label = [frontText, getSpokenText(note.back), flagText].filter(Boolean).join(', ');
+  const { stem, optionsText } = splitQuizFront(note);
 
   return (
     <View>
@@ -44,11 +46,18 @@ export const EntryRow = memo(function EntryRow({
         style={({ pressed }) => [styles.content, pressed && styles.pressed]}
       >
         <View style={styles.texts}>
-          {note.front !== '' && (
+          {stem !== '' && (
             <CardText
-              segments={renderNoteText(note.front)}
+              segments={renderNoteText(stem)}
               variant="bodyStrong"
               color={isIncluded || flag ? colors.text : colors.textTertiary}
+              numberOfLines={MAX_LINE_COUNT}
+            />
+          )}
+          {optionsText !== '' && (
+            <CardText
+              segments={renderNoteText(optionsText)}
+              variant="footnote"
               numberOfLines={MAX_LINE_COUNT}
             />
           )}
@@ -56,6 +65,7 @@ export const EntryRow = memo(function EntryRow({
             <CardText
               segments={renderNoteText(note.back)}
               variant="footnote"
+              color={optionsText === '' ? undefined : masteryColors.known}
               numberOfLines={MAX_LINE_COUNT}
             />
           )}

@@ -28,7 +28,7 @@ export function PreviewNotices(): ReactNode {
 
   return (
     <View style={styles.notices}>
-      {hasStatusNotice && <StatusNotice parsedDraft={parsedDraft} />}
+      {hasStatusNotice && <StatusNotice parsedDraft={parsedDraft} hasCards={entries.length > 0} />}
       {existingCount > 0 && (
         <Notice
           tone="warning"

@@ -12,16 +12,24 @@ import type { ParsedDraft } from '@/lib/import/draft/parse-draft';
 import type { NoteFormat } from '@/lib/import/types';
 import { MAX_IMPORT_CARD_COUNT } from '@/lib/limits';
 
-type Props = { parsedDraft: ParsedDraft };
+type Props = { parsedDraft: ParsedDraft; hasCards: boolean };
 
 /** Says what to do next when the notes gave no cards, or would suit another format. */
-export function StatusNotice({ parsedDraft: { status, format, script } }: Props): ReactNode {
+export function StatusNotice({
+  parsedDraft: { status, format, script },
+  hasCards,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const updateDraft = useUpdateDraft();
 
   function selectFormat(nextFormat: NoteFormat): void {
     updateDraft((draft) => ({ ...draft, format: nextFormat }));
   }
+
+  const verseAction = {
+    label: t('importNotes.verseSuggestion.action'),
+    onPress: () => selectFormat('verse'),
+  };
 
   if (script?.role === null) return <RoleQuestion script={script} />;
   switch (status) {
@@ -47,10 +55,8 @@ export function StatusNotice({ parsedDraft: { status, format, script } }: Props)
           symbol={icons.lightbulb}
           title={t('importNotes.verseSuggestion.title')}
           message={t('importNotes.verseSuggestion.message')}
-          action={{
-            label: t('importNotes.verseSuggestion.action'),
-            onPress: () => selectFormat('verse'),
-          }}
+          // Without cards, the footer offers this action.
+          action={hasCards ? verseAction : undefined}
         />
       );
     case 'ready':

@@ -75,7 +75,8 @@ export function CardList({ set, filter, selection, ref, heading, children }: Pro
       }
       renderItem={({ item, index }) => (
         <CardRow
-          card={item}
+          // A topic that repeats the title above the list tells no cards apart.
+          card={item.topic === set.name ? { ...item, topic: '' } : item}
           isFirst={index === 0}
           isLast={index === cardCount - 1}
           isSelected={selection.selectedIds?.has(item.id)}

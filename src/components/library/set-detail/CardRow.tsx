@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardPreviewLines } from '@/components/study/card/CardPreviewLines';
+import { describeCard } from '@/components/study/card/describe-card';
 import { StarButton } from '@/components/study/card/StarButton';
 import { MasteryIcon } from '@/components/study/mastery/MasteryIcon';
 import { Pressable } from '@/components/ui/buttons/Pressable';
@@ -14,8 +14,6 @@ import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { icons } from '@/constants/icons';
 import { colors, sizes, spacing } from '@/constants/theme';
 import type { ListedCard } from '@/db/library/card-rows';
-import { renderCard } from '@/lib/cards/render-card';
-import { getSpokenText } from '@/lib/cards/spoken-text';
 
 type Props = {
   card: ListedCard;
@@ -26,12 +24,6 @@ type Props = {
   /** Must have a stable identity. */
   onToggle: (cardId: string) => void;
 };
-
-function describeCard(card: ListedCard, t: TFunction): string {
-  const { topic, prompt, expectedText } = renderCard(card);
-  const status = t(`setDetail.filters.${card.isSuspended ? 'suspended' : card.masteryLevel}`);
-  return getSpokenText([topic, prompt.text, expectedText, status].filter(Boolean).join(', '));
-}
 
 function StatusIcon({ card }: Pick<Props, 'card'>): ReactNode {
   if (card.isSuspended) return <Icon symbol={icons.pauseCircle} color={colors.textTertiary} />;
@@ -52,6 +44,7 @@ export const CardRow = memo(function CardRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const isSelecting = isSelected !== undefined;
+  const status = t(`setDetail.filters.${card.isSuspended ? 'suspended' : card.masteryLevel}`);
   const toggleCard = (): void => onToggle(card.id);
   const openEditor = (): void =>
     router.navigate({ pathname: '/cards/[cardId]', params: { cardId: card.id } });
@@ -60,7 +53,7 @@ export const CardRow = memo(function CardRow({
     <RowSurface isFirst={isFirst} isLast={isLast}>
       <Pressable
         role={isSelecting ? 'checkbox' : 'button'}
-        aria-label={describeCard(card, t)}
+        aria-label={describeCard(card, status)}
         aria-checked={isSelected}
         onPress={isSelecting ? toggleCard : openEditor}
         onLongPress={toggleCard}

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardText } from '@/components/cards/CardText';
@@ -8,17 +7,17 @@ import { Text } from '@/components/ui/content/Text';
 import { spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import type { CardContent } from '@/lib/cards/card-content';
-import { isImageFile } from '@/lib/media/media-file-name';
 import { buildCardPreview } from '@/lib/study/card-preview';
+
+import { describeMedia, describeTextlessAnswer } from './describe-card';
 
 type Props = { card: CardContent };
 
 /** Fills a list row with the topic, prompt, answer and thumbnail of `card`. */
 export function CardPreviewLines({ card }: Props): ReactNode {
-  const { t } = useTranslation();
   const lineCount = useViewport().isLargeText ? 4 : 2;
-  const { caption, title, subtitle } = buildCardPreview(card);
-  const hasImage = [...card.frontMedia, ...card.backMedia].some(isImageFile);
+  const { caption, title, subtitle, promptMedia } = buildCardPreview(card);
+  const textlessAnswer = describeTextlessAnswer(card);
 
   return (
     <View style={styles.row}>
@@ -31,14 +30,12 @@ export function CardPreviewLines({ card }: Props): ReactNode {
         {title.length > 0 ? (
           <CardText segments={title} variant="bodyStrong" numberOfLines={lineCount} />
         ) : (
-          <Text variant="bodyStrong">{t(hasImage ? 'study.card.image' : 'study.card.audio')}</Text>
+          <Text variant="bodyStrong">{describeMedia(promptMedia)}</Text>
         )}
         {subtitle.length > 0 && (
           <CardText segments={subtitle} variant="footnote" numberOfLines={lineCount} />
         )}
-        {card.kind === 'occlusion' && (
-          <Text variant="footnote">{t('study.card.occlusion', { boxNumber: card.variant })}</Text>
-        )}
+        {textlessAnswer !== '' && <Text variant="footnote">{textlessAnswer}</Text>}
       </View>
       <CardThumbnail card={card} />
     </View>
