@@ -112,7 +112,6 @@ export const setDetail = {
     promptMessage: 'Get a daily plan',
     clear: 'Remove exam date',
     dayPassed: 'passed',
-    unstudiedCount: '{{count, number}} to go',
     passedTitle: 'Exam was on {{date}}',
     passedMessage: 'Change or remove it',
   },
