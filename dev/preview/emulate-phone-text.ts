@@ -3,6 +3,9 @@ import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-n
 
 import { FONT_SCALE_KEY } from './storage-keys';
 
+/** On a phone, a multi-line input grows with its content, and a double tap selects no label. */
+const PHONE_TEXT_CSS = 'textarea { field-sizing: content; } #root { user-select: none; }';
+
 /** react-native-web builds `Text` and `TextInput` with `forwardRef`. */
 type ForwardRefComponent = { render: (props: TextProps, ref: unknown) => ReactNode };
 
@@ -31,10 +34,10 @@ function applyFontScale(fontScale: number): void {
   }
 }
 
-/** Makes multi-line inputs grow with their content, and applies the scale at `FONT_SCALE_KEY`. */
+/** Applies `PHONE_TEXT_CSS`, and the text scale stored at `FONT_SCALE_KEY`. */
 export function emulatePhoneText(): void {
   const styleElement = document.createElement('style');
-  styleElement.textContent = 'textarea { field-sizing: content; }';
+  styleElement.textContent = PHONE_TEXT_CSS;
   document.head.append(styleElement);
 
   const fontScale = localStorage.getItem(FONT_SCALE_KEY);
