@@ -49,6 +49,14 @@ test('disables Start while a value is invalid', async () => {
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
 });
 
+test('steps the minutes by half a minute', async () => {
+  await renderApp({ path: '/pacer' });
+
+  await pressControl('Increase Minutes');
+
+  expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('2.5');
+});
+
 test('counts down to the next cue', async () => {
   const { services } = await readForSixMinutes();
 
@@ -189,6 +197,28 @@ describe('books', () => {
     await enterText('Current page', '201');
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a page from 1 to 200.');
+  });
+
+  test('names the selected book on Home', async () => {
+    await renderApp({ path: '/pacer', seed: seedBook });
+    await pressControl('Walden', 'radio');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Page 100 of Walden')).toBeOnTheScreen();
+  });
+
+  test('expects no page after the last one', async () => {
+    const { services } = await renderApp({
+      path: '/pacer',
+      seed: (transaction) => seedBook(transaction, { currentPage: 299 }),
+    });
+    await pressControl('Walden', 'radio');
+    await pressControl('Start on page 299');
+
+    await runAndSettle(() => services.audio.advancePlayback(6 * MINUTE_MS));
+
+    expect(screen.getByText('300')).toBeOnTheScreen();
   });
 
   test('celebrates reaching the last page', async () => {

@@ -11,11 +11,18 @@ import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 export function PacerTile({ isWide }: TileLayoutProps): ReactNode {
   const { t } = useTranslation();
   const lastPage = useQuery(findLastPage);
-  const page = useSelectedBook()?.currentPage ?? lastPage;
+  const book = useSelectedBook();
+
+  function getCaption(): string {
+    if (book) return t('pacer.tile.bookPage', { page: book.currentPage, title: book.title });
+    if (lastPage === null) return t('pacer.tile.firstUse');
+    return t('pacer.tile.lastPage', { page: lastPage });
+  }
+
   return (
     <ModuleTile
       moduleId="pacer"
-      caption={page === null ? t('pacer.tile.firstUse') : t('pacer.tile.lastPage', { page })}
+      caption={getCaption()}
       isWide={isWide}
       onPress={() => router.navigate('/pacer')}
     />

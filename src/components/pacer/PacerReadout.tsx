@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TimerRing } from '@/components/timers/TimerRing';
 import { MetricPanel } from '@/components/ui/content/MetricPanel';
 import { moduleColors } from '@/constants/theme';
-import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
-import { getGoalFraction, getSessionProgress, type PacerSession } from '@/lib/pacer/pacer-session';
+import { usePacerProgress } from '@/hooks/pacer/use-pacer-progress';
+import { getGoalFraction, type PacerSession } from '@/lib/pacer/pacer-session';
 import { formatCountdown, formatElapsed } from '@/lib/time/format-duration';
 import { getCueIntervalMs, getMsPerPage } from '@/lib/timer/pacer';
 import { isStopwatchRunning } from '@/lib/timer/stopwatch';
@@ -16,8 +16,7 @@ type Props = { session: PacerSession; children: ReactNode };
 
 export function PacerReadout({ session, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const elapsedMs = useElapsedMs(session.stopwatch);
-  const { cueCount, expectedPage, sinceLastCueMs } = getSessionProgress(session, elapsedMs);
+  const { cueCount, elapsedMs, expectedPage, sinceLastCueMs } = usePacerProgress(session);
   const intervalMs = getCueIntervalMs(session);
   const countdown = formatCountdown(intervalMs - sinceLastCueMs);
   const isPaused = !isStopwatchRunning(session.stopwatch);

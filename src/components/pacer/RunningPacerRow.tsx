@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RunningRow } from '@/components/timers/RunningRow';
-import { useElapsedMs } from '@/hooks/timers/use-elapsed-ms';
+import { usePacerProgress } from '@/hooks/pacer/use-pacer-progress';
 import { usePacerStore } from '@/hooks/timers/use-timer-stores';
-import { getSessionProgress, type PacerSession } from '@/lib/pacer/pacer-session';
+import type { PacerSession } from '@/lib/pacer/pacer-session';
 import { formatElapsed } from '@/lib/time/format-duration';
 
 type Props = { session: PacerSession };
@@ -15,8 +15,7 @@ export function RunningPacerRow({ session }: Props): ReactNode {
   const status = usePacerStore((state) => state.status);
   const pausePacer = usePacerStore((state) => state.pausePacer);
   const resumePacer = usePacerStore((state) => state.resumePacer);
-  const elapsedMs = useElapsedMs(session.stopwatch);
-  const page = getSessionProgress(session, elapsedMs).expectedPage;
+  const { elapsedMs, expectedPage: page } = usePacerProgress(session);
   const isPaused = status !== 'playing';
   const progress = isPaused
     ? t('pacer.row.paused', { page })

@@ -1,5 +1,9 @@
 export const pacer = {
-  tile: { firstUse: 'Find your pace', lastPage: 'Last on page {{page}}' },
+  tile: {
+    firstUse: 'Find your pace',
+    lastPage: 'Last on page {{page}}',
+    bookPage: 'Page {{page}} of {{title}}',
+  },
   row: {
     running: 'Page {{page}} · {{elapsed}}',
     goalReached: 'Goal reached · {{elapsed}}',
