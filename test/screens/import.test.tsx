@@ -192,7 +192,7 @@ describe('preview', () => {
     [
       'gives items for a list in a longer outline',
       `## Steps\n1. Assess\n2. Plan\n## Signs\n${'- Fever\n'.repeat(12)}`,
-      ['One card for each item'],
+      [],
       /^Item 2, Plan/,
     ],
     [
