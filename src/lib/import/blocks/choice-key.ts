@@ -1,4 +1,5 @@
 const CODE_OF_A = 'A'.charCodeAt(0);
+const LETTER_COUNT = 26;
 
 /** "B", "(b)", "Option B", "B, C", "B and C" or "DE", but not the article of "A cell wall". */
 const KEY_LETTERS =
@@ -29,8 +30,8 @@ export function formatOptions(options: string[], indexes?: number[]): string {
 
 /** Returns 0 for "A" and "a", 1 for "B" and "b", and so on. */
 export function getLetterIndex(letter: string): number {
-  const upperCaseLetter = letter < 'a' ? letter : letter.toUpperCase();
-  return upperCaseLetter.charCodeAt(0) - CODE_OF_A;
+  const index = letter.charCodeAt(0) - CODE_OF_A;
+  return index < LETTER_COUNT ? index : letter.toUpperCase().charCodeAt(0) - CODE_OF_A;
 }
 
 function simplifyText(text: string): string {

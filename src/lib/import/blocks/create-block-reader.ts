@@ -12,8 +12,11 @@ import {
   readReferencedVerse,
 } from '../verses/read-referenced-verse';
 
-/** Returns the readers that can match the text, in order of precedence. */
-function listReaders({ features, format, answerKeyIndex }: ReaderContext): BlockReader[] {
+/** Returns the readers that can match a text line, or else a line with a marker, in order of precedence. */
+function listReaders(
+  { features, format, answerKeyIndex }: ReaderContext,
+  isTextLine: boolean,
+): BlockReader[] {
   const readsNotes = format === 'auto' || format === 'qa';
   const readsVerses = format === 'auto' || format === 'verse';
   const readsReferences = readsVerses && features.hasVerseReference;
@@ -25,17 +28,19 @@ function listReaders({ features, format, answerKeyIndex }: ReaderContext): Block
     readsVerses && readNumberedVerses,
     readsReferences && readReferencedVerse,
     readsNotes && readQuestion,
-    readsReferences && readCitedVerse,
-    readsNotes && readAlternatingLines,
+    readsReferences && isTextLine && readCitedVerse,
+    readsNotes && isTextLine && readAlternatingLines,
   ].filter((reader) => reader !== false);
 }
 
 /** Combines the block readers into one. A line that starts no block is an outline line. */
 export function createBlockReader(initialContext: ReaderContext): BlockReader {
-  const readers = listReaders(initialContext);
+  const textReaders = listReaders(initialContext, true);
+  const markedLineReaders = listReaders(initialContext, false);
   return (context, line, index) => {
     if (line.kind === 'tableRow') return readTableRow(context, line, index);
     if (line.kind === 'code') return null;
+    const readers = line.kind === 'text' ? textReaders : markedLineReaders;
     for (let readerIndex = 0; readerIndex < readers.length; readerIndex++) {
       const block = readers[readerIndex]?.(context, line, index);
       if (block) return block;

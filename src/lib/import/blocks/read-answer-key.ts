@@ -10,19 +10,10 @@ import type { LineRange } from '../types';
 /** "Answers", "## Answer key", "**Solutions:**", or the start of "Answers: 1. B 2. A". */
 const ANSWER_KEY_HEADING =
   /^[^\p{L}\d]{0,12}(?:(?:correct |quiz )?answers(?: (?:and|&|with) \w+)?|answer (?:key|sheet|section)s?(?: (?:and|&|with) \w+)?|solutions|key)[\s:*=-]{0,12}(?:$|(?=1[.)-] ?[a-h][,;]? +2[.)-]))/iu;
-/** Every `ANSWER_KEY_HEADING` has one of these. A rare first letter makes the search fast. */
-const HEADING_FRAGMENTS = [
-  'wers',
-  'wer K',
-  'wer k',
-  'wer S',
-  'wer s',
-  'WER',
-  'Key',
-  'KEY',
-  'utions',
-  'UTIONS',
-];
+/** Parts of an `ANSWER_KEY_HEADING`. A rare first letter makes the search fast. */
+const HEADING_FRAGMENTS = ['WER', 'Key', 'KEY', 'utions', 'UTIONS'];
+/** What follows the "wer" of the other headings: the "s" of "Answers", the " k" of "Answer key". */
+const ANSWER_SUFFIX = /^(?:s| [KkSs])/;
 /** "1. B", "2-c" or "| 3 | D |" among others on a line, capturing the number and the letter. */
 const COMPACT_KEY = /(\d{1,4})[\s.):|*–-]{1,8}([A-H])(?![\w'’])\)?/gi;
 /** What is left of a line of `COMPACT_KEY`s: ", " or " | ". */
@@ -36,9 +27,16 @@ const TRUTH_VALUE = /^(?:true|false)\b|^[TF]$/i;
 
 type Key = { number: number; text: string; explanation: string; lineRange: LineRange };
 
+function mayHaveAnswerKey(text: string): boolean {
+  return (
+    HEADING_FRAGMENTS.some((fragment) => text.includes(fragment)) ||
+    text.split('wer').some((part, index) => index > 0 && ANSWER_SUFFIX.test(part))
+  );
+}
+
 /** Returns the index of the last heading of an answer section in `sourceLines`, or -1. */
 export function findAnswerKeyIndex(text: string, sourceLines: string[]): number {
-  if (!HEADING_FRAGMENTS.some((fragment) => text.includes(fragment))) return -1;
+  if (!mayHaveAnswerKey(text)) return -1;
   return sourceLines.findLastIndex((source, index) => {
     if (!ANSWER_KEY_HEADING.test(source)) return false;
     const nextLines = sourceLines.slice(index + 1, index + 3);

@@ -65,11 +65,11 @@ function startsOtherBlock(context: ReaderContext, line: Line, question: Line): b
 
 function startsNextQuestion(
   context: ReaderContext,
+  line: Line,
   index: number,
   question: Line,
   isFirstLine: boolean,
 ): boolean {
-  const line = context.getLine(index);
   if (line.label)
     return (
       line.label.kind !== 'answer' && (line.label.kind === 'question' || question.label !== null)
@@ -132,7 +132,7 @@ export function findAnswerEnd(context: ReaderContext, question: Line, startIndex
     const index = context.skipBlank(endIndex);
     const line = context.getLine(index);
     const isFirstLine = endIndex === startIndex;
-    if (startsNextQuestion(context, index, question, isFirstLine)) break;
+    if (startsNextQuestion(context, line, index, question, isFirstLine)) break;
     if (startsOtherBlock(context, line, question)) break;
     if (isNextNumberedQuestion(line, question, innerNumber)) break;
     if (line.isAfterBlank) {

@@ -33,11 +33,9 @@ function startsOptionList({ getLine }: ReaderContext, index: number): boolean {
   const line = getLine(index);
   if (line.kind === 'checkbox') return getLine(index - 1).kind !== 'checkbox';
   if (line.kind === 'lettered') return getOptionIndex(line) === 0;
-  return (
-    line.pair?.front.length === 1 &&
-    getOptionIndex(line) === 0 &&
-    getOptionIndex(getLine(index + 1)) === 1
-  );
+  if (line.pair?.front.length !== 1) return false;
+  const next = getLine(index + 1);
+  return next.kind !== 'blank' && getOptionIndex(line) === 0 && getOptionIndex(next) === 1;
 }
 
 /** Returns the index of the first option shortly below line `index`, or -1. */

@@ -80,10 +80,10 @@ export function* buildDrafts(
 
   function addLooseNode(node: OutlineNode): boolean {
     const { line } = node;
-    const previousDraft = drafts.at(-1);
     // A picture between two cards illustrates the one above it.
-    if (line.text === '' && line.media.length > 0 && previousDraft) {
-      previousDraft.points.push(line);
+    const illustratedDraft = line.text === '' && line.media.length > 0 && drafts.at(-1);
+    if (illustratedDraft) {
+      illustratedDraft.points.push(line);
       return true;
     }
     const card = buildClozeCard(line);

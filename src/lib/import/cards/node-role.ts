@@ -56,7 +56,7 @@ function isNumberedSection({ line, children }: OutlineNode): boolean {
 
 /** Returns whether numbered `nodes` nest in another list, or mostly have lists of their own. */
 export function isNumberedOutline(nodes: OutlineNode[], parent: OutlineNode | null): boolean {
-  if (parent && isListLine(parent.line) && parent.line.headingLevel === null) return true;
+  if (parent?.line.headingLevel === null && isListLine(parent.line)) return true;
   const sectionCount = nodes.filter(isNumberedSection).length;
   return sectionCount > 0 && sectionCount > nodes.filter(isNumbered).length / 2;
 }

@@ -1,5 +1,3 @@
-import { groupItems } from '@/lib/collection/group-items';
-
 import type { Label, Line } from './line';
 import { matchLeadingSeparator } from './split-pair';
 import {
@@ -21,6 +19,8 @@ const SHORT_ANSWER_LABEL = /^(?:a ?\d* ?(?:[:：]|[.)](?= |$))|(?:back|definitio
 /** "Ans.", "Correct answer:", "Answer - ", "The correct answer is ", or "Answer" alone. */
 const ANSWER_WORD_LABEL =
   /^(?:(?:the )?correct answer is:? |(?:(?:correct |show )?ans(?:wers?)?|correct(?: option)?(?=:)) ?\d* ?(?:[:：]-?|[-–—=.)](?= |$)|$))\s*/i;
+/** The first letters of the labels above. */
+const LABEL_HINT = /^(?:q|a(?:ns|\b|\d)|front|term|back|defin|correct|the correct|show)/i;
 /** A question mark that ends the line or precedes an answer. "?q=1" and "a ? b : c" do not match. */
 const QUESTION_MARK = /[?؟](?=$|::|: | (?![^?]{1,40} : ))|？(?![」』”）])/g;
 /** The end of `Who said "Et tu?"`. */
@@ -29,34 +29,23 @@ const QUOTED_QUESTION_MARK = /\?["”'’](?=$| \P{Ll})/u;
 const QUESTION_SUFFIX =
   /^(?:[([]\d+ ?(?:marks?|points?|pts?)[)\]]|[([]?(?:choose|select|pick) (?:all|one|two|three|\d)\b.*|explain\.?)$/i;
 
-type LabelRule = { kind: Label['kind']; pattern: RegExp; initials: string };
-
-/** In order of precedence. `initials` are the characters that a match can start with. */
-const LABEL_RULES: LabelRule[] = [
-  { kind: 'question', pattern: QUESTION_LABEL, initials: 'Qq' },
-  { kind: 'front', pattern: FRONT_LABEL, initials: 'FfTt' },
-  { kind: 'answer', pattern: SHORT_ANSWER_LABEL, initials: 'AaBbDd' },
-  { kind: 'answer', pattern: ANSWER_WORD_LABEL, initials: 'AaCcSsTt' },
-];
-const LABEL_RULES_BY_INITIAL = groupItems(
-  LABEL_RULES.flatMap(({ kind, pattern, initials }) =>
-    [...initials].map((initial) => ({ kind, pattern, initial })),
-  ),
-  ({ initial }) => initial,
-);
-
 export function hasAnswerWordLabel({ label }: Line): boolean {
   return label?.kind === 'answer' && ANSWER_WORD_LABEL.test(label.text);
 }
 
 export function matchLabel(text: string): Label | null {
-  const rules = LABEL_RULES_BY_INITIAL.get(text.charAt(0));
-  if (!rules) return null;
-  for (const { kind, pattern } of rules) {
-    const match = pattern.exec(text);
-    if (match) return { kind, text: match[0], number: match[1] ? Number(match[1]) : null };
-  }
-  return null;
+  if (!LABEL_HINT.test(text)) return null;
+  const question = QUESTION_LABEL.exec(text);
+  if (question)
+    return {
+      kind: 'question',
+      text: question[0],
+      number: question[1] ? Number(question[1]) : null,
+    };
+  const answer = SHORT_ANSWER_LABEL.exec(text) ?? ANSWER_WORD_LABEL.exec(text);
+  if (answer) return { kind: 'answer', text: answer[0], number: null };
+  const front = FRONT_LABEL.exec(text);
+  return front && { kind: 'front', text: front[0], number: null };
 }
 
 /** Returns the offset after the first question mark before a separator, else the last, else 0. */

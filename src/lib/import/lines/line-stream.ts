@@ -11,6 +11,8 @@ import type { TextFeatures } from '../text-features';
 
 /** Longer than any paragraph or chapter. It bounds the time that one line takes. */
 export const MAX_LINE_LENGTH = 20_000;
+/** The number of lines that are classified beyond the one that is requested. */
+const LOOKAHEAD_LINE_COUNT = 100;
 
 /** The start of a fence, a rule, a table row, a tag or a quote: "```", "---", "|", "<", ">". */
 const BLOCK_SYNTAX_START = /^(?:[`~|<>%\\]|#\S|[-*_=—] ?[-*_=—`])/;
@@ -65,6 +67,8 @@ export function createLineStream(
   const lines: Line[] = [];
   let lastLine = BLANK_LINE;
   let sourceIndex = 0;
+  /** The number of `lines` that no later line can change. */
+  let finalLineCount = 0;
 
   function addLine(line: Line): void {
     line.isAfterBlank = lastLine.kind === 'blank';
@@ -169,18 +173,24 @@ export function createLineStream(
     else addClassifiedLine(line);
   }
 
+  function classifyAhead(index: number): void {
+    const lineCount = index + LOOKAHEAD_LINE_COUNT;
+    while (lines.length < lineCount && sourceIndex < sourceLines.length) classifyNextLine();
+    // An underline changes the line above it.
+    finalLineCount = lines.length - 1;
+  }
+
   function getLine(index: number): Line {
-    if (index < 0) return END_LINE;
-    // One line ahead is classified as well, because an underline changes the line above it.
-    while (index + 1 >= lines.length && sourceIndex < sourceLines.length) classifyNextLine();
-    return lines[index] ?? END_LINE;
+    if (index >= finalLineCount) classifyAhead(index);
+    return index < 0 ? END_LINE : (lines[index] ?? END_LINE);
+  }
+
+  function skipBlank(index: number): number {
+    if (index >= finalLineCount) classifyAhead(index);
+    return lines[index]?.kind === 'blank' ? index + 1 : index;
   }
 
   const frontMatter = readFrontMatter(sourceLines);
   if (frontMatter) addFencedBlock(frontMatter, 0);
-  return {
-    getLine,
-    skipBlank: (index) => (getLine(index).kind === 'blank' ? index + 1 : index),
-    wrapWidth: detectWrapWidth(sourceLines),
-  };
+  return { getLine, skipBlank, wrapWidth: detectWrapWidth(sourceLines) };
 }

@@ -11,7 +11,7 @@ const CALLOUT_MARK = /^\[![\w-]+\][+-]? *(?::\w+: *)?/;
 const HEADING_MARK = /^(#{1,6})(?:[ \t]+|(?<=##)(?=[A-Z]))/;
 /** "- ", "•", Word's "o" before a tab, or the hyphen of "-Makes ATP" but not of "-ing". */
 const BULLET =
-  /^(?:(?:[-*+.–—·]|\\-|-{2,6})[ \t]|[•◦▪‣●○■➢➤❖⁃▸►◆❑\uF000-\uF8FF]|[o§Ø](?:\t| {2})|-(?=[A-Z][a-z]|[a-z]+ [a-z]+ ))\s*/;
+  /^(?:(?:[-*+.–—·]|\\-|-{2,6})[ \t]|[•◦▪‣●○■➢➤❖⁃▸►◆❑\uF000-\uF8FF]|[o§Ø](?:\t| {2})|-(?=[A-Z][a-z]|[a-z]+ [a-z]+ ))\s*/y;
 /** "[x] " */
 const CHECKBOX = /^(?:\[[ xX]\]|[☐☑☒])(?:\s+|$)/;
 const CHECKBOX_INITIALS = new Set('[☐☑☒');
@@ -21,7 +21,9 @@ const NUMBER_MARKER =
 const NUMBER_MARKER_INITIALS = new Set('0123456789(_');
 /** "a) ", "(B) ", "iv. ", "D.Neon", or "*C. " with the asterisk of a correct option. */
 const LETTER_MARKER =
-  /^\*?\(?([a-pA-P]|[ivx]{1,5}|[IVX]{1,5})([.)])(?:\s+|$|(?=[A-Z\d](?!\.))|(?<=^\w\))(?=\w))/;
+  /^\*?\(?(?:[a-pA-P]|[ivx]{1,5}|[IVX]{1,5})[.)](?:\s+|$|(?=[A-Z\d](?!\.))|(?<=^\w\))(?=\w))/y;
+/** The "E" of "E. " or the "iv" of "(iv.". */
+const LETTERS_BEFORE_PERIOD = /[a-z]+(?=\.)/i;
 /** "B. " at the start of an input line, after any bullet or emphasis. */
 const SOURCE_LETTER_MARKER = /^[-*>#\s]{0,20}([A-Za-z]{1,4})\.(?:[\s*]|[A-Z\d](?!\.))/;
 
@@ -30,6 +32,12 @@ const BULLET_LEVELS = new Map(
   Object.entries({ o: 1, '◦': 1, '○': 1, '§': 2, '▪': 2, '■': 2, '\uF0A7': 2 }),
 );
 const ADJACENT_ROMAN_NUMERALS = new Map(Object.entries({ i: 'ii', v: 'iv', x: 'ix' }));
+
+/** Returns what the sticky `pattern` matches at the start of `text`, without a match array. */
+function matchPrefix(pattern: RegExp, text: string): string {
+  pattern.lastIndex = 0;
+  return pattern.test(text) ? text.slice(0, pattern.lastIndex) : '';
+}
 
 /** A quote mark counts as indentation, so that quoted lines nest below the line above them. */
 export function measureIndent(prefix: string): number {
@@ -49,19 +57,20 @@ export function readBlockMarkers(line: Line, source: string): string {
   const prefix = getLinePrefix(source);
   let content = source.slice(prefix.length).trimEnd();
   if (prefix !== '') {
-    line.indent = measureIndent(prefix) + (prefix.endsWith('>') ? 1 : 0);
     line.isQuoted = prefix.includes('>');
+    line.indent = measureIndent(prefix) + (line.isQuoted && prefix.endsWith('>') ? 1 : 0);
   }
   if (content[0] === '[' && CALLOUT_MARK.test(content)) {
     line.indent = Math.max(0, line.indent - MIN_NESTING_INDENT);
     return content.replace(CALLOUT_MARK, '');
   }
 
-  const bullet = BULLET.exec(content)?.[0];
+  const bullet = matchPrefix(BULLET, content);
   if (bullet) {
     line.kind = 'bullet';
-    line.marker = bullet.startsWith('\\') ? '-' : bullet.trimEnd();
-    line.indent += (BULLET_LEVELS.get(line.marker) ?? 0) * MIN_NESTING_INDENT;
+    line.marker = bullet[0] === '\\' ? '-' : bullet.trimEnd();
+    const level = BULLET_LEVELS.get(line.marker);
+    if (level) line.indent += level * MIN_NESTING_INDENT;
     content = content.slice(bullet.length);
   }
   const heading = content[0] === '#' ? HEADING_MARK.exec(content) : null;
@@ -97,6 +106,13 @@ function hasAdjacentLetter(letter: string, sourceLines: string[], lineIndex: num
   return false;
 }
 
+/** Returns the letters of `marker` if it can also be text: "E. " or "E.", or all of `mask`. */
+function getPossibleInitial(marker: string, mask: string): string | undefined {
+  if (marker === mask) return LETTERS_BEFORE_PERIOD.exec(marker)?.[0];
+  const punctuation = marker.slice(1);
+  return punctuation === '. ' || punctuation === '.' ? marker[0] : undefined;
+}
+
 function moveTextToMarker(line: Line, length: number): void {
   // The heading "(a)" has no other text.
   if (line.kind === 'heading' && length === line.text.length) return;
@@ -119,15 +135,10 @@ export function readSequenceMarker(line: Line, sourceLines: string[]): void {
     moveTextToMarker(line, number[0].length);
     return;
   }
-  const match = LETTER_MARKER.exec(line.mask);
-  if (!match?.[1]) return;
-  const mayBeInitial = `${match[1].charAt(0)}. `.startsWith(match[0]) || match[0] === line.mask;
-  if (
-    mayBeInitial &&
-    match[2] === '.' &&
-    !hasAdjacentLetter(match[1], sourceLines, line.startIndex)
-  )
-    return;
+  const marker = matchPrefix(LETTER_MARKER, line.mask);
+  if (marker === '') return;
+  const initial = getPossibleInitial(marker, line.mask);
+  if (initial && !hasAdjacentLetter(initial, sourceLines, line.startIndex)) return;
   if (line.kind !== 'heading') line.kind = 'lettered';
-  moveTextToMarker(line, match[0].length);
+  moveTextToMarker(line, marker.length);
 }

@@ -74,6 +74,7 @@ function isAmbiguousSplit(mask: string, { kind, start, end }: Separator): boolea
   if (front === '' || front.length > MAX_TERM_LENGTH) return true;
   if (kind === 'colon' && isAsideLabel(front)) return true;
   if (kind === 'equals' && (mask.includes(' = ', end) || hasCalculation(mask, end))) return true;
+  if (!front.includes(' ')) return false;
   if (front.includes('. ') && SENTENCE_BOUNDARY.test(front)) return true;
   return countWords(front) > MAX_TERM_WORD_COUNT && !endsSentence(front);
 }

@@ -87,7 +87,7 @@ function reopenSection(context: ReaderContext, line: Line): boolean {
 }
 
 function hasContent({ kind, text, indent }: Line): boolean {
-  if (kind === 'blank' || kind === 'rule' || kind === 'link') return false;
+  if (kind === 'rule' || kind === 'link') return false;
   const isEmptyBullet = text === '-';
   return !isEmptyBullet && !(kind === 'text' && indent > 0 && DRAWING_LINE.test(text));
 }
@@ -99,19 +99,23 @@ function closeSection(context: ReaderContext): void {
   }
 }
 
+function mayBeWrapped({ nextLine, format }: ReaderContext): boolean {
+  return (nextLine.kind === 'text' || format === 'list') && !nextLine.isAfterBlank;
+}
+
 /** Adds `line`, which starts no block, and returns the index after its wrapped lines. */
 function addOutlineLine(context: ReaderContext, line: Line, index: number): number {
   const readsNotes = context.format === 'auto' || context.format === 'qa';
   if (readsNotes) classifyByNeighbours(context, line, index);
-  const joined = joinWrappedLines(context, line, index);
+  const joined = mayBeWrapped(context) ? joinWrappedLines(context, line, index) : null;
   if (line.headingLevel === null || !reopenSection(context, line))
-    addLineNodes(context, joined.line);
+    addLineNodes(context, joined?.line ?? line);
   const isCard =
     readsNotes &&
     line.indent === 0 &&
     (line.kind === 'numbered' || line.pair?.isAmbiguous === false);
   if (isCard && line.headingLevel === null) context.minCardCount++;
-  return joined.endIndex;
+  return joined?.endIndex ?? index + 1;
 }
 
 /** Adds the cards of `block`, which starts with `line`, and returns the index after it. */
@@ -121,23 +125,24 @@ function addBlock(context: ReaderContext, line: Line, block: Block): number {
   return block.endIndex;
 }
 
-/** Reads the blocks and lines of one step from `startIndex`, and returns the index after them. */
+/** Reads the blocks and lines of one step from `startIndex`, and returns the index of the next. */
 function readStep(context: ReaderContext, readBlock: BlockReader, startIndex: number): number {
-  const { getLine } = context;
+  const { getLine, skipBlank } = context;
   let index = startIndex;
   for (let remainingCount = STEP_ITEM_COUNT; remainingCount > 0; remainingCount--) {
     const line = getLine(index);
     if (line.kind === 'end') break;
     if (line.kind === 'rule') closeSection(context);
     if (!hasContent(line)) {
-      index++;
+      index = skipBlank(index + 1);
       continue;
     }
 
     const lineBelow = getLine(index + 1);
     context.nextLine = lineBelow.kind === 'blank' ? getLine(index + 2) : lineBelow;
     const block = readBlock(context, line, index);
-    index = block ? addBlock(context, line, block) : addOutlineLine(context, line, index);
+    const endIndex = block ? addBlock(context, line, block) : addOutlineLine(context, line, index);
+    index = skipBlank(endIndex);
     context.previousBlock = block;
   }
   return index;
@@ -153,7 +158,7 @@ export function* buildOutline(
   while (context.getLine(index).kind !== 'end') {
     if (index > 0)
       yield getProgress('outline', context.getLine(index).startIndex / sourceLineCount);
-    index = context.skipBlank(readStep(context, readBlock, index));
+    index = readStep(context, readBlock, index);
     if (context.minCardCount > MAX_IMPORT_CARD_COUNT) throw new TooManyCardsError();
   }
 }
