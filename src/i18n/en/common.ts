@@ -36,7 +36,7 @@ export const common = {
   tabs: { stats: 'Stats', index: 'Home', settings: 'Settings' },
   discard: {
     title: 'Discard your changes?',
-    message: 'What you typed hasn’t been saved.',
+    message: 'They haven’t been saved yet.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
