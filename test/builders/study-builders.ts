@@ -12,9 +12,6 @@ const VERSE_CARDS = [
   },
 ];
 
-/** The first letters of each of `VERSE_CARDS`. */
-export const VERSE_LETTERS = ['twimsisnh', 'ikmsitfbilmbtfr', 'ttsldoebiwsmif'];
-
 export function buildLongText(length) {
   const sentence = 'A nuthatch walks down the trunk and finds what other birds have missed. ';
   return sentence.repeat(Math.ceil(length / sentence.length)).slice(0, length - 9) + ' The end.';

@@ -1,8 +1,7 @@
 import { publishStagedSets } from '@/db/import/staged-sets';
-import { deleteReverseCards } from '@/db/library/reverse-cards';
 import { cards } from '@/db/schema/library';
 import { stagedCards } from '@/db/schema/staging';
-import { moveSetToTrash } from '@/db/trash/move-to-trash';
+import { moveCardsToTrash, moveSetToTrash } from '@/db/trash/move-to-trash';
 import { restoreFromTrash } from '@/db/trash/restore-from-trash';
 
 import { getKnownHistory } from './known-counts';
@@ -60,10 +59,10 @@ test('keeps the past after a restore from the trash', async () => {
   expect(getKnownCounts(transaction)).toEqual([0, 2, 5, 5]);
 });
 
-test('keeps the past after reverse cards are removed', async () => {
+test('keeps the past after one card is deleted', async () => {
   const transaction = await seedKnownCards();
 
-  deleteReverseCards(transaction, ['set-1-card-5']);
+  moveCardsToTrash(transaction, ['set-1-card-5']);
 
   expect(getKnownCounts(transaction)).toEqual([0, 2, 5, 4]);
 });
