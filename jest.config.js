@@ -20,6 +20,9 @@ const PRECOMPILED_PATTERNS = [
   '/node_modules/.+/lib/commonjs/.+\\.js$',
 ];
 
+/** Reading a global is slow in Jest's `vm` context, so each module receives these as parameters. */
+const sandboxInjectedGlobals = ['Array', 'Math', 'Number', 'Object', 'String', 'Uint8Array'];
+
 /** Tests of code that branches on `Platform.OS` run under both presets, and all others once. */
 const CROSS_PLATFORM_TESTS = [
   '<rootDir>/test/{acceptance,platform}/**/*.test.tsx',
@@ -42,6 +45,7 @@ function createPlatformProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch,
+    sandboxInjectedGlobals,
     // The mocks of native components would otherwise retain the props of every rendered tree.
     clearMocks: true,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup-platform.ts'],
@@ -65,6 +69,7 @@ module.exports = {
       displayName: 'unit',
       testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/services/'],
+      sandboxInjectedGlobals,
       transform: createTransform('ios'),
       transformIgnorePatterns: [`/node_modules/(?!(${COMPILED_PACKAGES})/)`],
       moduleNameMapper,

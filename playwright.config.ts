@@ -9,6 +9,8 @@ const previewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  // The default, half of the cores, leaves a two-core CI machine with one worker.
+  workers: process.env.CI ? '100%' : undefined,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -3,6 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 /** Fails a test on a console error, an uncaught exception or a request that leaves localhost. */
 export const test = baseTest.extend({
   /** A test pushes a pattern here for each console error that it provokes. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   expectedConsoleErrors: async ({}, runTest) => runTest([]),
   page: async ({ page, expectedConsoleErrors }, runTest) => {
     const failures = [];

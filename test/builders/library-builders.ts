@@ -1,4 +1,5 @@
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
+import { prepareInsert } from '@/db/sql/prepare-insert';
 import { buildCardSearchText } from '@/lib/search/normalize-search-text';
 
 export const LEARNING_CARD = { stage: 'studied', masteryLevel: 'learning' };
@@ -61,6 +62,8 @@ export function seedSet({ database, now }, options = {}) {
     })
     .run();
 
+  const insertCard = prepareInsert(database, cards);
+  const insertSrsState = prepareInsert(database, srsStates);
   cardOptions.forEach(({ srs, stage = 'unstudied', ...card }, position) => {
     const row = {
       id: `${id}-card-${position + 1}`,
@@ -71,13 +74,8 @@ export function seedSet({ database, now }, options = {}) {
       ...timestamps,
       ...card,
     };
-    database.insert(cards).values(row).run();
-    if (srs) {
-      database
-        .insert(srsStates)
-        .values(buildSrsState({ cardId: row.id, setId: id, dueAt: now, ...srs }))
-        .run();
-    }
+    insertCard(row);
+    if (srs) insertSrsState(buildSrsState({ cardId: row.id, setId: id, dueAt: now, ...srs }));
   });
 }
 
