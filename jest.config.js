@@ -61,7 +61,7 @@ function createPlatformProject(platform, testMatch) {
 }
 
 module.exports = {
-  filter: '<rootDir>/test/support/filter-batched-tests.js',
+  filter: require.resolve('./test/support/filter-batched-tests.js'),
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform, StyleSheet, TextInput } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform, StyleSheet, TextInput } from 'react-native';
 
 import { OptionPicker } from '@/components/ui/inputs/OptionPicker';
 
@@ -49,7 +49,22 @@ test('warns about calls beside the audio mixing switch only on Android', async (
   );
 });
 
+test('names the font of an input as its platform registers it', async () => {
+  await renderApp({ path: '/import' });
+
+  expect(screen.getByLabelText('Your notes')).toHaveStyle({
+    fontFamily: Platform.select({ ios: 'Inter-Regular', android: 'Inter_400Regular' }),
+  });
+});
+
 describe('the hour picker', () => {
+  // The preset's font scale of 2 stacks the pickers at full width.
+  const presetWindow = Dimensions.get('window');
+
+  beforeAll(() => Dimensions.set({ window: { ...presetWindow, fontScale: 1 } }));
+
+  afterAll(() => Dimensions.set({ window: presetWindow }));
+
   async function openHourPicker() {
     await renderApp({ path: '/settings', settings: { reminderTime: '19:30' } });
     await pressControl(/^Remind me at/);
