@@ -7,7 +7,6 @@ import { CardSideView } from '@/components/cards/CardSideView';
 import { PlainCardText } from '@/components/cards/PlainCardText';
 import { Chip } from '@/components/ui/buttons/Chip';
 import { Icon } from '@/components/ui/content/Icon';
-import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
 import { masteryColors, spacing } from '@/constants/theme';
 import { hasStandaloneAnswer } from '@/lib/questions/answer-traits';
@@ -80,7 +79,7 @@ export function MistakeRow({ question, response, onAccept }: Props): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.prompt}>
-        {topic !== '' && <Text variant="caption">{topic}</Text>}
+        {topic !== '' && <PlainCardText text={topic} variant="caption" />}
         <CardSideView side={isAnswerInPlace ? answer : prompt} variant="bodyStrong" />
       </View>
       <AnswerLine isCorrect={false}>

@@ -42,6 +42,14 @@ test('keeps the past sessions of a deleted set', () => {
   expect(transaction.database.select().from(studySessions).all()).toMatchObject([counts]);
 });
 
+test('titles an entry without the marks of its card', () => {
+  seedSet(transaction, { id: 'set-2', cards: [{ front: String.raw`円[えん] \(\pi\)`, back: '' }] });
+
+  moveCardsToTrash(transaction, ['set-2-card-1']);
+
+  expect(listTrashEntries(transaction.database)).toMatchObject([{ title: '円 pi' }]);
+});
+
 test('lists one entry per deletion, newest first', () => {
   moveCardsToTrash(transaction, ['set-1-card-4', 'set-1-card-2']);
   moveSetToTrash(transaction, 'set-1');

@@ -16,6 +16,7 @@ import { matchBatch } from '@/db/sql/match-batch';
 import { matchIds } from '@/db/sql/match-ids';
 import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
 import { renderCard } from '@/lib/cards/render-card';
+import { getSpokenText } from '@/lib/cards/spoken-text';
 
 import { findTrashEntry, type BatchResult, type TrashEntry } from './trash-entries';
 
@@ -179,7 +180,7 @@ export function moveCardsToTrash(
     transaction,
     {
       kind: 'cards',
-      title: renderCard(firstRow.card).prompt.text,
+      title: getSpokenText(renderCard(firstRow.card).prompt.text),
       parentName: firstRow.setName,
       folderFilter,
       setFilter,

@@ -1,6 +1,7 @@
 import type { CardContent } from '@/lib/cards/card-content';
 import { removeClozeMarks } from '@/lib/cards/cloze';
 import { isSideEmpty, renderCard, type CardSide } from '@/lib/cards/render-card';
+import { getSpokenText } from '@/lib/cards/spoken-text';
 
 import { tokenizeLines, type LineToken } from './tokenize-lines';
 
@@ -77,5 +78,5 @@ export function getFirstLine({ lines: [tokens = []] }: Part): string {
 /** Import names an untitled text after its first line, with a suffix such as " (2)" if necessary. */
 export function isNamedAfterFirstLine(setName: string, parts: readonly Part[]): boolean {
   const name = setName.replace(/ \(\d+\)$/, '').toLowerCase();
-  return parts.some(({ text }) => text.slice(0, name.length).toLowerCase() === name);
+  return parts.some(({ text }) => getSpokenText(text).slice(0, name.length).toLowerCase() === name);
 }

@@ -6,7 +6,7 @@ import { getMaxFontScale, textVariants } from '@/constants/typography';
 
 export type FlowTextProps = Pick<
   ComponentProps<typeof Text>,
-  'variant' | 'color' | 'isCentered' | 'numberOfLines' | 'style'
+  'variant' | 'color' | 'isCentered' | 'numberOfLines' | 'maxFontSizeMultiplier' | 'style'
 >;
 
 /** The style of each word. Its sizes include the system's text scale, so that formulas match. */
@@ -17,7 +17,13 @@ type FlowStyle = { font: FlowFont; containerStyle: ViewStyle };
 
 /** Divides the props of a `Text` into the font of the words and the layout of their container. */
 export function resolveFlowStyle(
-  { variant = 'body', color: colorProp, isCentered = false, style }: FlowTextProps,
+  {
+    variant = 'body',
+    color: colorProp,
+    isCentered = false,
+    maxFontSizeMultiplier,
+    style,
+  }: FlowTextProps,
   systemFontScale: number,
 ): FlowStyle {
   const variantStyle = textVariants[variant];
@@ -31,7 +37,10 @@ export function resolveFlowStyle(
     textAlign,
     ...containerStyle
   } = StyleSheet.flatten<TextStyle>([variantStyle, style]);
-  const scale = Math.min(systemFontScale, getMaxFontScale(variantStyle.fontSize));
+  const scale = Math.min(
+    systemFontScale,
+    maxFontSizeMultiplier ?? getMaxFontScale(variantStyle.fontSize),
+  );
 
   return {
     font: {

@@ -8,6 +8,7 @@ import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { icons } from '@/constants/icons';
 import { colors, moduleColors, spacing } from '@/constants/theme';
 import { renderNoteText } from '@/lib/cards/render-card';
+import { getSpokenText } from '@/lib/cards/spoken-text';
 import { listSplitOffsets } from '@/lib/import/draft/note-edits';
 
 type Props = { back: string; onSplit: (offset: number) => void };
@@ -29,7 +30,7 @@ export function SplitChoices({ back, onSplit }: Props): ReactNode {
                   <View style={styles.line} />
                   <Chip
                     label={t('importNotes.entry.splitHere')}
-                    aria-label={t('importNotes.entry.splitBefore', { text })}
+                    aria-label={t('importNotes.entry.splitBefore', { text: getSpokenText(text) })}
                     symbol={icons.scissors}
                     color={moduleColors.study}
                     onPress={() => onSplit(offset)}

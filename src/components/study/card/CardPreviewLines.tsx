@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardText } from '@/components/cards/CardText';
 import { CardThumbnail } from '@/components/cards/CardThumbnail';
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { Text } from '@/components/ui/content/Text';
 import { spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
@@ -22,11 +23,7 @@ export function CardPreviewLines({ card }: Props): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.lines}>
-        {caption !== '' && (
-          <Text variant="footnote" numberOfLines={1}>
-            {caption}
-          </Text>
-        )}
+        {caption !== '' && <PlainCardText text={caption} variant="footnote" numberOfLines={1} />}
         {title.length > 0 ? (
           <CardText segments={title} variant="bodyStrong" numberOfLines={lineCount} />
         ) : (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/content/Text';
+import { PlainCardText } from '@/components/cards/PlainCardText';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 import { findCard } from '@/db/cards/cards';
@@ -32,9 +32,13 @@ export function CardToolbar({ card, contextLabel, spokenSide, actions }: Props):
 
   return (
     <View style={styles.header}>
-      <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.topic}>
-        {[contextLabel, card.topic].filter(Boolean).join(' · ')}
-      </Text>
+      <PlainCardText
+        text={[contextLabel, card.topic].filter(Boolean).join(' · ')}
+        variant="caption"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={styles.topic}
+      />
       {actions}
       {spokenSide && spokenSide.text !== '' && (
         <SpeakerButton key={spokenSide.text} setId={card.setId} side={spokenSide} />

@@ -39,3 +39,10 @@ test('suggests no name from an overlong title', () => {
 test('numbers a name that is already in use', () => {
   expect(buildUniqueName('Birds', ['Birds', 'Birds (2)'])).toBe('Birds (3)');
 });
+
+test.each([
+  ['動詞[どうし]', '動詞'],
+  [String.raw`The \(\chi^2\) test`, 'The chi squared test'],
+])('suggests a name without the marks of %s', (title, expectedName) => {
+  expect(suggestSetName(null, title, undefined)).toBe(expectedName);
+});

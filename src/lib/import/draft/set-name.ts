@@ -1,4 +1,5 @@
 import type { NoteDraft } from '@/lib/cards/card-content';
+import { getSpokenText } from '@/lib/cards/spoken-text';
 import { MAX_SET_NAME_LENGTH } from '@/lib/limits';
 
 import type { ImportDraft } from './import-draft';
@@ -44,7 +45,11 @@ export function suggestSetName(
   title: string | null | undefined,
   firstNote: NoteDraft | undefined,
 ): string | undefined {
-  return [sourceName, title, firstNote && getPassageName(firstNote)].find(isUsableName);
+  // A name is plain text, so it keeps no formula marks or furigana brackets.
+  const namesFromText = [title, firstNote && getPassageName(firstNote)].map(
+    (name) => name && getSpokenText(name),
+  );
+  return [sourceName, ...namesFromText].find(isUsableName);
 }
 
 /** Appends " (2)", " (3)" and so on to `name` until it is not among `existingNames`. */
