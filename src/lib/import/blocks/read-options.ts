@@ -12,6 +12,7 @@ const TICK =
 const SECOND_COLUMN_MARKER = / \(?([c-f])[.)] /i;
 /** Every `TICK` has one of these: "✓", "*", or the end of "correct". */
 const TICK_FRAGMENT = /[✓✔✅*]|rrect|RRECT/;
+/** A text with a `TICK` starts or ends with one of these. */
 const TICK_INITIALS = new Set('✓✔✅');
 const TICK_ENDS = new Set('✓✔✅\uFE0F)]*tT');
 const TICKED_CHECKBOXES = ['[x]', '[X]', '☑', '☒'];

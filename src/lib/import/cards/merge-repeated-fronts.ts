@@ -14,11 +14,8 @@ function hasSameBack(first: Draft, second: Draft): boolean {
 }
 
 function findTwin(drafts: Draft[], front: string, parent: OutlineNode | null): Draft | null {
-  for (
-    let index = drafts.length - 1;
-    index >= 0 && index >= drafts.length - SEARCH_DRAFT_COUNT;
-    index--
-  ) {
+  const minIndex = Math.max(0, drafts.length - SEARCH_DRAFT_COUNT);
+  for (let index = drafts.length - 1; index >= minIndex; index--) {
     const draft = drafts[index];
     if (draft?.card.front === front && draft.node.parent === parent && canMerge(draft))
       return draft;

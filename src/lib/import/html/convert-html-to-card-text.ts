@@ -2,7 +2,12 @@ import { decode } from 'html-entities';
 import { Parser } from 'htmlparser2';
 
 import { appendElementText, closeElement, createRootElement, openElement } from './element-stack';
-import { appendInlineText, appendLineBreak, createTextBuffer } from './text-buffer';
+import {
+  appendInlineText,
+  appendLineBreak,
+  collapseHtmlWhitespace,
+  createTextBuffer,
+} from './text-buffer';
 
 /** A name is as the HTML gives it. It may be a URL, and must never be fetched or used as a path. */
 export type ConvertedHtml = { text: string; imageNames: string[]; soundNames: string[] };
@@ -18,7 +23,8 @@ const OTHER_MARKUP = /<(?!br>)|&(?!(?:amp|gt|lt|nbsp|quot);)/;
 /** Converts the fields that most decks consist of without the cost of a parser, or returns null. */
 function convertSimpleHtml(html: string): string | null {
   const text = html.includes('<') ? html.replace(TYPEFACE_TAG, '') : html;
-  if ((text.includes('&') || text.includes('<')) && OTHER_MARKUP.test(text)) return null;
+  if (!text.includes('&') && !text.includes('<')) return collapseHtmlWhitespace(text).trim();
+  if (OTHER_MARKUP.test(text)) return null;
   const buffer = createTextBuffer();
   text.split('<br>').forEach((line) => {
     appendInlineText(buffer, line.includes('&') ? decode(line) : line);

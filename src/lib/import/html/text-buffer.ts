@@ -10,7 +10,7 @@ export function createTextBuffer(): TextBuffer {
   return { text: '', pendingLineBreakCount: 0, pendingSpaces: '' };
 }
 
-function collapseHtmlWhitespace(text: string): string {
+export function collapseHtmlWhitespace(text: string): string {
   return text.replace(IRREGULAR_WHITESPACE, ' ');
 }
 

@@ -5,6 +5,7 @@ import { MEDIA_FILE_NAME } from '@/lib/media/media-file-name';
 import { convertDollarFormula } from './formulas';
 import {
   ANNOTATION,
+  ANNOTATION_CHARACTER,
   EMPHASIS,
   EMPHASIS_ELEMENT,
   HTML_USAGE,
@@ -27,7 +28,13 @@ const LITERAL_DELIMITER = '\uFDD2';
 /** An emphasis mark, or the index of a literal between two `LITERAL_DELIMITER`s. */
 const PLACEHOLDER = /([\uFDD0\uFDD1]|\uFDD2\d+\uFDD2)/;
 
+/** A character of any markup but emphasis and entities: the "`" of code, the "[" of a link. */
+const SPAN_CHARACTER = /[`\\$<%[^#~]/;
+
 const STORED_MEDIA_SCHEME = 'media:';
+
+/** What has been taken out of a text. A placeholder stands for each of `literals`. */
+type ExtractedContent = { literals: string[]; media: string[]; missingMediaCount: number };
 
 function decodeEntities(text: string): string {
   return text.includes('&') ? decode(text, { scope: 'strict' }).replaceAll('\u00A0', ' ') : text;
@@ -61,18 +68,26 @@ function convertHtml(text: string): string {
     .replace(WRAPPER_TAG, '');
 }
 
+function markEmphasisSpan(
+  _span: string,
+  bold?: string,
+  underscored?: string,
+  highlighted?: string,
+): string {
+  return markEmphasis(bold ?? underscored ?? highlighted ?? '');
+}
+
 function convertEmphasis(text: string): string {
-  return text
-    .replace(EMPHASIS, (_span, bold?: string, underscored?: string, highlighted?: string) =>
-      markEmphasis(bold ?? underscored ?? highlighted ?? ''),
-    )
-    .replace(ITALIC, '$1$2');
+  const mayHaveEmphasis = text.includes('**') || text.includes('__') || text.includes('==');
+  const markedText = mayHaveEmphasis ? text.replace(EMPHASIS, markEmphasisSpan) : text;
+  const mayHaveItalic = markedText.includes('*') || markedText.includes('_');
+  return mayHaveItalic ? markedText.replace(ITALIC, '$1$2') : markedText;
 }
 
 function resolvePlaceholders(
   markedText: string,
-  literals: string[],
-): Pick<InlineText, 'text' | 'mask' | 'emphasisRanges'> {
+  { literals, media, missingMediaCount }: ExtractedContent,
+): InlineText {
   const emphasisRanges: TextRange[] = [];
   const openOffsets: number[] = [];
   let text = '';
@@ -93,44 +108,50 @@ function resolvePlaceholders(
       mask += decodedPart;
     }
   }
-  return { text, mask, emphasisRanges };
+  return { text, mask, emphasisRanges, media, missingMediaCount };
+}
+
+function storeLiteral(literal: string, { literals }: ExtractedContent): string {
+  if (literal.includes(LITERAL_DELIMITER)) return literal;
+  literals.push(literal);
+  return `${LITERAL_DELIMITER}${literals.length - 1}${LITERAL_DELIMITER}`;
+}
+
+function storeMedia(target: string, content: ExtractedContent): void {
+  const fileName = target.slice(STORED_MEDIA_SCHEME.length);
+  const isStored = target.startsWith(STORED_MEDIA_SCHEME) && MEDIA_FILE_NAME.test(fileName);
+  if (isStored) content.media.push(fileName);
+  else content.missingMediaCount++;
+}
+
+function convertLinks(text: string, content: ExtractedContent): string {
+  if (!text.includes('[') && !text.includes('<')) return text;
+  return text
+    .replace(MEDIA_EMBED, (_embed, target: string = '') => {
+      storeMedia(target, content);
+      return '';
+    })
+    .replace(WIKI_LINK, (_link, target: string) => storeLiteral(getWikiLinkText(target), content))
+    .replace(LINK, '$1$2');
+}
+
+/** Converts the code, formulas, escapes, annotations, links and HTML of `source`. */
+function convertSpans(source: string, content: ExtractedContent): string {
+  if (!SPAN_CHARACTER.test(source)) return source;
+  const text = source.replace(LITERAL_SPAN, (span) =>
+    storeLiteral(convertLiteralSpan(span), content),
+  );
+  const visibleText = ANNOTATION_CHARACTER.test(text) ? text.replace(ANNOTATION, '') : text;
+  return convertHtml(convertLinks(visibleText, content));
 }
 
 /** Converts the Markdown and HTML inside one line or table cell to card text. */
 export function convertInlineMarkup(source: string): InlineText {
-  const literals: string[] = [];
-  const media: string[] = [];
-  let missingMediaCount = 0;
-
-  function storeLiteral(literal: string): string {
-    if (literal.includes(LITERAL_DELIMITER)) return literal;
-    literals.push(literal);
-    return `${LITERAL_DELIMITER}${literals.length - 1}${LITERAL_DELIMITER}`;
-  }
-
-  function extractMedia(_embed: string, target = ''): string {
-    const fileName = target.slice(STORED_MEDIA_SCHEME.length);
-    const isStored = target.startsWith(STORED_MEDIA_SCHEME) && MEDIA_FILE_NAME.test(fileName);
-    if (isStored) media.push(fileName);
-    else missingMediaCount++;
-    return '';
-  }
-
-  function convertLinks(text: string): string {
-    if (!text.includes('[') && !text.includes('<')) return text;
-    return text
-      .replace(MEDIA_EMBED, extractMedia)
-      .replace(WIKI_LINK, (_link, target: string) => storeLiteral(getWikiLinkText(target)))
-      .replace(LINK, '$1$2');
-  }
-
-  const visibleText = source
-    .replace(LITERAL_SPAN, (span) => storeLiteral(convertLiteralSpan(span)))
-    .replace(ANNOTATION, '');
-  const outerMarkedText = convertEmphasis(convertHtml(convertLinks(visibleText)));
+  const content: ExtractedContent = { literals: [], media: [], missingMediaCount: 0 };
+  const outerMarkedText = convertEmphasis(convertSpans(source, content));
   const hasNestedEmphasis = outerMarkedText.includes('**') || outerMarkedText.includes('==');
   const markedText = hasNestedEmphasis
     ? convertEmphasis(outerMarkedText).replace(UNPAIRED_BOLD_MARK, '')
     : outerMarkedText;
-  return { ...resolvePlaceholders(markedText.trim(), literals), media, missingMediaCount };
+  return resolvePlaceholders(markedText.trim(), content);
 }

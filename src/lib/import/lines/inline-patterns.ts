@@ -44,6 +44,8 @@ export const ANNOTATION = joinPatterns([
   HARD_LINE_BREAK,
   STRUCK_TEXT,
 ]);
+/** Every `ANNOTATION` has one of these: the "^" of "[^1]". */
+export const ANNOTATION_CHARACTER = /[<%[^#\\~]/;
 
 /** "![heart](media:a1.png)", capturing the target. */
 const MARKDOWN_IMAGE = /!\[[^[\]]*\]\(((?:[^()]|\([^()]*\))*)\)/;

@@ -48,7 +48,8 @@ function findSeparator(mask: string): Separator | null {
     if (symbol === '=') return colon ?? { kind: 'equals', start, end };
     if (symbol === ':' || symbol === '：') {
       colon ??= { kind: 'colon', start, end };
-      if (!DASH.test(mask.slice(end, end + MAX_SUBTITLE_LENGTH + ' -'.length))) break;
+      const subtitle = mask.slice(end, end + MAX_SUBTITLE_LENGTH + ' -'.length);
+      if (!DASH.test(subtitle)) break;
     } else if (DASH.test(symbol)) {
       const isRange = isDigit(mask.charAt(start - 1)) && isDigit(mask.charAt(end));
       if (!isRange) return { kind: 'dash', start, end };

@@ -37,7 +37,8 @@ const SENTENCE_WORD =
 const INNER_LOWER_CASE_WORD = /\p{L} \p{Ll}/u;
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-const VERSE_NUMBER_STARTS = new Set(`[0123456789${SUPERSCRIPT_DIGITS}`);
+/** The start of "[1] ", "¹" or "16 ", but not of "3:16". */
+const VERSE_NUMBER_HINT = new RegExp(String.raw`^(?:[[${SUPERSCRIPT_DIGITS}]|\d{1,5}[^\d:])`);
 /** "[1] ", "¹" or "1 " before a word, capturing the number in that order. */
 export const VERSE_NUMBER_SOURCE =
   String.raw`(?:\[(\d{1,5})\]|([${SUPERSCRIPT_DIGITS}]{1,5})|(\d{1,5})(?= |\p{Lu}\p{Ll}|[IOA] |[“‘]))` +
@@ -93,7 +94,7 @@ function mayEndChapterHeading(text: string): boolean {
 
 /** Rules out most lines that are neither a numbered verse nor a chapter heading. */
 export function mayStartPassage({ text }: Line): boolean {
-  return VERSE_NUMBER_STARTS.has(text.charAt(0)) || mayEndChapterHeading(text);
+  return VERSE_NUMBER_HINT.test(text) || mayEndChapterHeading(text);
 }
 
 /** Returns "Psalm 23" for a heading such as "Psalm 23" or "Psalm 23:1-6 (KJV)". */
