@@ -134,7 +134,8 @@ export function* parseNotesInSteps(
 
   const { cards } = result;
   const skippedLines = yield* result.listSkippedLines();
-  const skippedTitle = cards.length > 0 ? findSkippedTitle(skippedLines[0], lines) : null;
+  const isRecognized = cards.length > 0 || description.script !== undefined;
+  const skippedTitle = isRecognized ? findSkippedTitle(skippedLines[0], lines) : null;
   if (skippedTitle !== null) skippedLines.shift();
   return {
     canSplitListItems: false,

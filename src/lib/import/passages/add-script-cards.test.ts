@@ -121,3 +121,10 @@ test('parses a script as notes on request', () => {
 
   expect(cards.length).toBeGreaterThan(0);
 });
+
+test('reads the title before a role is chosen', () => {
+  expect(parseNotes(`The Lighthouse\n\n${formatScript()}`, 'auto')).toMatchObject({
+    title: 'The Lighthouse',
+    skippedLines: [],
+  });
+});
