@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
 import { prepareInsert } from '@/db/sql/prepare-insert';
 import { buildCardSearchText } from '@/lib/search/normalize-search-text';
@@ -64,6 +66,8 @@ export function seedSet({ database, now }, options = {}) {
 
   const insertCard = prepareInsert(database, cards);
   const insertSrsState = prepareInsert(database, srsStates);
+  // One commit for all rows. Unlike `transaction`, a savepoint can nest in the caller's transaction.
+  database.run(sql`savepoint seed_set`);
   cardOptions.forEach(({ srs, stage = 'unstudied', ...card }, position) => {
     const row = {
       id: `${id}-card-${position + 1}`,
@@ -77,6 +81,7 @@ export function seedSet({ database, now }, options = {}) {
     insertCard(row);
     if (srs) insertSrsState(buildSrsState({ cardId: row.id, setId: id, dueAt: now, ...srs }));
   });
+  database.run(sql`release seed_set`);
 }
 
 /** Inserts "Cell structure" (`set-1`) in the folder "Biology", and "Verbs" (`set-2`) in "French". */
