@@ -16,7 +16,7 @@ async function startPacer(page) {
   await openApp(page, { path: '/pacer' });
   await recordAudioElements(page);
   await page.getByRole('textbox', { name: 'Minutes' }).fill('0.5');
-  await page.getByRole('button', { name: 'Start' }).click();
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
   await waitForPlayback(page, 'silence');
 }
 
