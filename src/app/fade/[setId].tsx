@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describePart } from '@/components/memorization/describe-step';
 import { FadedText } from '@/components/memorization/fade/FadedText';
 import { getStageHref } from '@/components/memorization/passage-links';
 import { PassageHeader } from '@/components/memorization/PassageHeader';
@@ -73,6 +74,7 @@ function FadeScreen({ set, params, session }: PassageScreenProps): ReactNode {
         blocks={passage.blocks}
         missCounts={missCounts}
         hiddenPercent={hiddenPercent}
+        getPartLabel={(part) => describePart(passage, part, params, t)}
         onShowPart={markPartSeen}
       />
     </Screen>

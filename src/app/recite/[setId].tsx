@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describePart } from '@/components/memorization/describe-step';
 import { PassageHeader } from '@/components/memorization/PassageHeader';
 import { PassageLoader, type PassageScreenProps } from '@/components/memorization/PassageLoader';
 import { ReciteControls } from '@/components/memorization/recite/ReciteControls';
@@ -40,6 +41,7 @@ function ReciteScreen({ set, params, session }: PassageScreenProps): ReactNode {
         passage={passage}
         recitation={recitation}
         currentBlock={currentBlock}
+        partLabel={describePart(passage, currentBlock.part, params, t)}
         contextLabel={params.isWarmUp && t('memorize.recite.warmUp')}
       />
     </Screen>

@@ -3,6 +3,7 @@ import type { Href } from 'expo-router';
 import type { PassageScope } from '@/db/memorization/passage-cards';
 import type { PlanPage } from '@/db/memorization/plan-page';
 import type { PartRange } from '@/lib/memorization/plan';
+import { getRangeName } from '@/lib/memorization/range-name';
 import type { Stage } from '@/lib/memorization/stages';
 
 /** The route parameters of Fade out and Recite. `pageIndex` makes the passage a step of a plan. */
@@ -11,6 +12,8 @@ export type PassageParams = PassageScope & {
   stage?: Stage;
   pageIndex?: string;
   isWarmUp?: 'true';
+  /** Present when the plan names its steps by their lines. */
+  firstLineNumber?: string;
 };
 
 export function getStageHref(params: PassageParams, stage: Stage): Href {
@@ -29,6 +32,8 @@ export function getStepHref(
     lastCardId: page.parts[range.endIndex - 1]?.card.id,
     pageIndex: String(page.pageIndex),
   };
+  const rangeName = getRangeName(page, range, page.cardOffset);
+  if (rangeName.unit === 'line') params.firstLineNumber = String(rangeName.first);
   if (range.isWarmUp) params.isWarmUp = 'true';
   return getStageHref(params, stage);
 }

@@ -26,6 +26,18 @@ function joinLabels(firstLabel: string, lastLabel: string): string {
     : '';
 }
 
+/** Returns the line numbers of one of `parts`, the first of which starts at `firstLineNumber`. */
+export function getPartLineRange(
+  parts: Part[],
+  partIndex: number,
+  firstLineNumber: number,
+): { first: number; last: number } {
+  return {
+    first: firstLineNumber + countLines(parts.slice(0, partIndex)),
+    last: firstLineNumber + countLines(parts.slice(0, partIndex + 1)) - 1,
+  };
+}
+
 /** Names a range of `plan`, whose first part follows `cardOffset` earlier cards of the set. */
 export function getRangeName(
   { parts, isSequence }: Plan,

@@ -5,7 +5,7 @@ import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { selectHiddenIndexes, type HiddenPercent } from '@/lib/memorization/fade';
-import type { PassageBlock, PassageCell } from '@/lib/memorization/passage';
+import type { PassageBlock, PassageCell, PassagePart } from '@/lib/memorization/passage';
 
 import { PartHeading } from './PartHeading';
 import { WordBlock } from '../text/WordBlock';
@@ -19,12 +19,19 @@ type Props = {
   blocks: PassageBlock[];
   missCounts: number[];
   hiddenPercent: HiddenPercent;
+  getPartLabel: (part: PassagePart) => string;
   /** Receives the index of the last part that is on screen. It must not change between renders. */
   onShowPart: (partIndex: number) => void;
 };
 
 /** A passage with `hiddenPercent` of its words hidden. A tap shows one of them briefly. */
-export function FadedText({ blocks, missCounts, hiddenPercent, onShowPart }: Props): ReactNode {
+export function FadedText({
+  blocks,
+  missCounts,
+  hiddenPercent,
+  getPartLabel,
+  onShowPart,
+}: Props): ReactNode {
   const listRef = useRef<FlatList<PassageBlock>>(null);
   const [peekedWord, setPeekedWord] = useState<PassageCell | null>(null);
   const hiddenIndexes = useMemo(
@@ -63,7 +70,9 @@ export function FadedText({ blocks, missCounts, hiddenPercent, onShowPart }: Pro
         keyExtractor={(block) => String(block.blockIndex)}
         renderItem={({ item: block }) => (
           <>
-            {block.isPartStart && <PartHeading part={block.part} />}
+            {block.isPartStart && (
+              <PartHeading part={block.part} label={getPartLabel(block.part)} />
+            )}
             <View style={styles.block}>
               <WordBlock
                 block={block}

@@ -8,13 +8,13 @@ import type { PassagePart } from '@/lib/memorization/passage';
 
 import { CueView } from '../text/CueView';
 
-type Props = { part: PassagePart };
+type Props = { part: PassagePart; label: string };
 
-export function PartHeading({ part }: Props): ReactNode {
+export function PartHeading({ part, label }: Props): ReactNode {
   const cue = useCue(part);
   return (
     <>
-      <CardToolbar card={part.card} contextLabel={part.label} spokenSide={cue?.spokenSide} />
+      <CardToolbar card={part.card} contextLabel={label} spokenSide={cue?.spokenSide} />
       <View style={styles.cue}>
         <CueView part={part} />
       </View>

@@ -22,10 +22,18 @@ type Props = {
   recitation: Recitation;
   currentBlock: PassageBlock;
   contextLabel?: string;
+  /** Defaults to the label of the current part. */
+  partLabel?: string;
 };
 
 /** The text so far. It ends with the current word, so scrolling to the end keeps that in view. */
-export function RecitedText({ passage, recitation, currentBlock, contextLabel }: Props): ReactNode {
+export function RecitedText({
+  passage,
+  recitation,
+  currentBlock,
+  contextLabel,
+  partLabel = currentBlock.part.label,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const { isCompact, isLargeText } = useViewport();
@@ -48,7 +56,7 @@ export function RecitedText({ passage, recitation, currentBlock, contextLabel }:
     <View style={styles.container} onLayout={scrollToEnd}>
       <CardPanel
         card={part.card}
-        contextLabel={[contextLabel, part.label].filter(Boolean).join(' · ')}
+        contextLabel={[contextLabel, partLabel].filter(Boolean).join(' · ')}
         spokenSide={cue?.spokenSide}
         scrollViewRef={scrollViewRef}
       >
