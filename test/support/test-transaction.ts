@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import { migrateDatabase } from '@/db/migrate-database';
 
 import { createTestServices } from './test-services';
@@ -21,5 +23,7 @@ export async function createTestTransaction(services?) {
   const { databaseFile, clock, generateId } = services ?? (await createMigratedServices());
   const database = await databaseFile.open();
   await migrateDatabase(database);
+  // A journal file in sql.js's emulated file system slows each commit.
+  database.run(sql`PRAGMA journal_mode = MEMORY`);
   return { database, now: clock.now(), isPro: true, generateId };
 }
