@@ -13,7 +13,7 @@ import { useViewport } from '@/hooks/ui/use-viewport';
 
 type Props = { card: HardCard };
 
-/** Opens `card` in the editor. */
+/** Opens `card` in the editor. Without a topic, the name of its set gives the context. */
 export function HardCardRow({ card }: Props): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useViewport();
@@ -27,7 +27,7 @@ export function HardCardRow({ card }: Props): ReactNode {
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={[styles.preview, isLargeText && styles.fullWidthPreview]}>
-        <CardPreviewLines card={card} />
+        <CardPreviewLines card={{ ...card, topic: card.topic || card.setName }} />
       </View>
       <Badge label={missLabel} color={colors.warning} />
     </Pressable>

@@ -1,10 +1,10 @@
-import { and, desc, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { cards, type Card } from '@/db/schema/library';
+import { cards, sets, type Card } from '@/db/schema/library';
 
 /** `missCount` is the number of misses among the card's last five answers. */
-export type HardCard = Card & { missCount: number };
+export type HardCard = Card & { missCount: number; setName: string };
 
 const HARDEST_CARD_COUNT = 5;
 
@@ -14,8 +14,9 @@ export function listHardestCards(database: Database): HardCard[] {
   const missCount = sql.join(bits, sql` + `).mapWith(Number);
   return (
     database
-      .select({ ...getTableColumns(cards), missCount })
+      .select({ ...getTableColumns(cards), missCount, setName: sets.name })
       .from(cards)
+      .innerJoin(sets, eq(sets.id, cards.setId))
       // The bare `isWeak` repeats the expression of the partial index `cards_by_weakness`.
       .where(and(sql`${cards.isWeak}`, sql`not ${cards.isSuspended}`))
       .orderBy(desc(missCount), desc(cards.lastStudiedDate), cards.position)
