@@ -32,12 +32,12 @@ import { createNodeImportRuntime, openNodeFile } from '../dev/node-import-runtim
 type PrintedCard = Pick<CardContent, 'front' | 'back'> & Partial<CardContent>;
 type Output = { sets: { name: string; cards: PrintedCard[] }[]; skipped: unknown[] };
 
-function formatRefusal({ title, message }: { title: string; message: string }): string {
+function formatFailure({ title, message }: { title: string; message: string }): string {
   return `${title}. ${message}`;
 }
 
 function describeError(error: Error): string {
-  if (error instanceof NotesFileError) return formatRefusal(describeNotesFailure(error.failure));
+  if (error instanceof NotesFileError) return formatFailure(describeNotesFailure(error.failure));
   if (!(error instanceof TooManyCardsError)) return error.message;
   return `One import holds up to ${MAX_IMPORT_CARD_COUNT.toLocaleString('en')} cards.`;
 }
@@ -66,7 +66,7 @@ async function parseAnkiPackage(file: ReadableFile): Promise<Output> {
   }
 
   const { step } = store.getState();
-  if (step.kind === 'failed') throw new Error(formatRefusal(describeAnkiFailure(step.failure)));
+  if (step.kind === 'failed') throw new Error(formatFailure(describeAnkiFailure(step.failure)));
   if (step.kind !== 'finished') throw new Error(`The import stopped at step "${step.kind}"`);
   const { setIds, cardCount, skippedCards, skippedMedia } = step.report;
   return {

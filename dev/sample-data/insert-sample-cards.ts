@@ -1,6 +1,6 @@
 import { insertCards } from '@/db/cards/insert-cards';
 import type { Transaction } from '@/db/database';
-import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
+import { findOrCreateFolder } from '@/db/library/find-or-create-folder';
 import { createSet } from '@/db/library/sets';
 import type { NoteDraft } from '@/lib/cards/card-content';
 

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { listCards } from '@/db/cards/cards';
 import { insertCards } from '@/db/cards/insert-cards';
 import type { Transaction } from '@/db/database';
-import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
+import { findOrCreateFolder } from '@/db/library/find-or-create-folder';
 import { createSet, updateSet } from '@/db/library/sets';
 import { cards, srsStates } from '@/db/schema/library';
 import { applyAnswerResult } from '@/lib/study/mastery';

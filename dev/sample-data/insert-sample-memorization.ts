@@ -1,6 +1,6 @@
 import { insertCards } from '@/db/cards/insert-cards';
 import type { Transaction } from '@/db/database';
-import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
+import { findOrCreateFolder } from '@/db/library/find-or-create-folder';
 import { createSet, updateSet } from '@/db/library/sets';
 import { parseNotes } from '@/lib/import/parse-notes';
 import { MINUTE_MS } from '@/lib/time/units';

@@ -1,7 +1,7 @@
 import { listCards } from '@/db/cards/cards';
 import { insertCards } from '@/db/cards/insert-cards';
 import type { Transaction } from '@/db/database';
-import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
+import { findOrCreateFolder } from '@/db/library/find-or-create-folder';
 import { createSet, updateSet } from '@/db/library/sets';
 import type { CardSet } from '@/db/schema/library';
 import { setCardsStarred } from '@/db/study/card-flags';

@@ -18,7 +18,7 @@ export function BackupIntro({ counts }: Props): ReactNode {
   const { t } = useTranslation();
   const metrics = METRIC_KEYS.map((key) => ({
     label: t(`backup.counts.${key}`),
-    value: t('backup.number', { value: counts[key] }),
+    value: t('common.number', { value: counts[key] }),
   }));
 
   return (

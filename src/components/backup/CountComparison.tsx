@@ -34,11 +34,11 @@ function CountRow({ label, backupCount, currentCount }: RowProps): ReactNode {
       </Text>
       {currentCount !== undefined && (
         <Text variant="secondary" style={styles.cell}>
-          {t('backup.number', { value: currentCount })}
+          {t('common.number', { value: currentCount })}
         </Text>
       )}
       <Text variant="button" color={backupColor} style={styles.cell}>
-        {t('backup.number', { value: backupCount })}
+        {t('common.number', { value: backupCount })}
       </Text>
     </View>
   );

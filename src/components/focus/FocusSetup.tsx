@@ -80,7 +80,7 @@ export function FocusSetup(): ReactNode {
         <ListRow
           title={t('timers.history.title')}
           symbol={icons.history}
-          value={t('timers.number', { value: sessionCount })}
+          value={t('common.number', { value: sessionCount })}
           onPress={() => router.navigate('/sessions/focus')}
         />
       </ListSection>

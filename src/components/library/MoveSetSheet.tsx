@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
+import { findOrCreateFolder } from '@/db/library/find-or-create-folder';
 import { findFolder } from '@/db/library/folders';
 import { moveSet } from '@/db/library/sets';
 import type { CardSet } from '@/db/schema/library';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceSheet } from '@/components/ui/overlays/ChoiceSheet';
-import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
+import { findOrCreateFolder } from '@/db/library/find-or-create-folder';
 import { listFolders } from '@/db/library/folders';
 import { createSet } from '@/db/library/sets';
 import { useQuery } from '@/hooks/runtime/use-query';

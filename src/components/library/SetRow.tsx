@@ -58,7 +58,7 @@ export function SetRow({ set, dueCount, todayKey, onReorder }: Props): ReactNode
   const ring = (
     <MasteryRing counts={counts} diameter={sizes.touchTarget}>
       <Text variant="button" maxFontSizeMultiplier={1} style={styles.readout}>
-        {isStarted ? t('library.progress.percent', { percent }) : t('setDetail.filters.new')}
+        {isStarted ? t('common.percent', { percent }) : t('setDetail.filters.new')}
       </Text>
     </MasteryRing>
   );

@@ -56,7 +56,7 @@ export function PacerOptions({ form }: Props): ReactNode {
       <ListRow
         title={t('timers.history.title')}
         symbol={icons.history}
-        value={t('timers.number', { value: sessionCount })}
+        value={t('common.number', { value: sessionCount })}
         onPress={() => router.navigate('/sessions/reading')}
       />
     </ListSection>

@@ -24,15 +24,15 @@ export function ReadingTotalsPanel(): ReactNode {
       metrics={[
         {
           label: t('pacer.stats.weekPages', { count: weekPageCount }),
-          value: t('timers.number', { value: weekPageCount }),
+          value: t('common.number', { value: weekPageCount }),
         },
         {
           label: t('pacer.stats.yearPages', { count: yearPageCount }),
-          value: t('timers.number', { value: yearPageCount }),
+          value: t('common.number', { value: yearPageCount }),
         },
         {
           label: t('pacer.stats.books', { count: bookCount }),
-          value: t('timers.number', { value: bookCount }),
+          value: t('common.number', { value: bookCount }),
         },
       ]}
     />

@@ -27,7 +27,7 @@ export function ReviewSummary({ title, message, summary, children }: Props): Rea
   const metrics = [
     {
       label: t('review.summary.cardsSeen'),
-      value: t('review.summary.count', { count: cardCount }),
+      value: t('common.number', { value: cardCount }),
     },
     {
       label: t('review.summary.correct'),

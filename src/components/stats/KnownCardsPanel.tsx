@@ -41,7 +41,7 @@ export function KnownCardsPanel({ todayKey }: Props): ReactNode {
         title={t('stats.known.title')}
         detail={difference > 0 ? t(`stats.known.${direction}`, { difference, date }) : undefined}
       />
-      <Text variant="title">{t('stats.known.count', { knownCount })}</Text>
+      <Text variant="title">{t('common.number', { value: knownCount })}</Text>
       {hasHistory ? (
         <View
           accessible

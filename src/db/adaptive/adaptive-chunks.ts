@@ -2,8 +2,8 @@ import type { Database } from '@/db/database';
 import type { Card, CardSet } from '@/db/schema/library';
 import { readStudyChunk } from '@/db/study/study-chunks';
 import { startAdaptiveSession, type AdaptiveSession } from '@/lib/adaptive/adaptive-session';
+import { shuffleItems } from '@/lib/collection/shuffle-items';
 import { separateSiblings } from '@/lib/study/separate-siblings';
-import { shuffleItems } from '@/lib/study/shuffle-items';
 
 import { findRecognizedCardIds } from './adaptive-progress';
 

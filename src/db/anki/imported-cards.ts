@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
-import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
+import { findOrCreateFolder } from '@/db/library/find-or-create-folder';
 import { createSet, findSet } from '@/db/library/sets';
 import { cards, sets } from '@/db/schema/library';
 import { matchIds } from '@/db/sql/match-ids';

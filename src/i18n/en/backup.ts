@@ -38,7 +38,6 @@ export const backup = {
     message: 'Export it as one file, pictures included, and keep that away from this device.',
   },
   counts: { cards: 'Cards', sets: 'Sets', sessions: 'Sessions', brews: 'Brews' },
-  number: '{{value, number}}',
   pickFile: { title: 'Restore from a file', subtitle: 'Choose one you exported' },
   local: {
     automatic: {

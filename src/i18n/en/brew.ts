@@ -234,8 +234,6 @@ export const brew = {
   },
   log: {
     title: 'Log',
-    today: 'Today',
-    yesterday: 'Yesterday',
     yield: '{{amount}} in the cup',
     saved: 'Brew updated',
     empty: {

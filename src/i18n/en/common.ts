@@ -19,6 +19,7 @@ export const common = {
   decrease: 'Decrease {{label}}',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
+  number: '{{value, number}}',
   percent: '{{percent}}%',
   cardCount_one: '{{count, number}} card',
   cardCount_other: '{{count, number}} cards',

@@ -65,7 +65,6 @@ export const library = {
     examCountdown_zero: 'Exam today',
     examCountdown_one: 'Exam tomorrow',
     examCountdown_other: 'Exam in {{count, number}} days',
-    percent: '{{percent}}%',
     known: '{{percent}}% known',
     examTitle: 'Today: {{name}}',
     newCount: '{{count, number}} new',

@@ -52,7 +52,6 @@ export const review = {
   summary: {
     cardsSeen: 'Reviewed',
     correct: 'Recalled',
-    count: '{{count, number}}',
     time: 'Time',
     moreMisses: 'And {{count, number}} more',
   },

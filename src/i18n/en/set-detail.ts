@@ -11,7 +11,6 @@ export const setDetail = {
   add: 'Add',
   addCard: 'Add a card',
   addPhotos: 'Add from photos',
-  count: '{{count, number}}',
   filterTitle: 'Show cards',
   filterLabel: 'Filter: {{filter}}',
   filters: {

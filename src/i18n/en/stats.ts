@@ -25,7 +25,6 @@ export const stats = {
   },
   known: {
     title: 'Cards known',
-    count: '{{knownCount, number}}',
     increase: '+{{difference, number}} since {{date}}',
     decrease: '−{{difference, number}} since {{date}}',
     chart: 'Cards known: {{firstCount, number}} on {{date}}, {{knownCount, number}} today',

@@ -1,6 +1,5 @@
 export const timers = {
   off: 'Off',
-  number: '{{value, number}}',
   duration: {
     underOneMinute: 'Under 1 min',
     minutes: '{{minutes, number}} min',

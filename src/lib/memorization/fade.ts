@@ -1,4 +1,4 @@
-import { shuffleItems } from '@/lib/study/shuffle-items';
+import { shuffleItems } from '@/lib/collection/shuffle-items';
 
 import type { Stage } from './stages';
 

@@ -1,3 +1,4 @@
+import { getPercent } from '@/lib/number/get-percent';
 import { hasSameContent } from '@/lib/questions/build-question';
 import {
   EMPTY_RESPONSE,
@@ -85,7 +86,7 @@ export function calculateScore(items: ExamItem[]): ExamScore {
 }
 
 export function getScorePercent({ questionCount, correctCount }: ExamScore): number {
-  return Math.round((100 * correctCount) / Math.max(1, questionCount));
+  return getPercent(correctCount, questionCount);
 }
 
 export function classifyScore(score: ExamScore): 'perfect' | 'high' | 'medium' | 'low' {

@@ -1,7 +1,7 @@
 import type { CardContent } from '@/lib/cards/card-content';
 import { renderCard, type RenderedCard } from '@/lib/cards/render-card';
+import { shuffleItems } from '@/lib/collection/shuffle-items';
 import { formatOptions } from '@/lib/import/blocks/choice-key';
-import { shuffleItems } from '@/lib/study/shuffle-items';
 
 import { isTypeable } from './answer-traits';
 import { parseQuiz, type Quiz } from './parse-quiz';

@@ -1,5 +1,5 @@
 import type { RenderedCard } from '@/lib/cards/render-card';
-import { shuffleItems } from '@/lib/study/shuffle-items';
+import { shuffleItems } from '@/lib/collection/shuffle-items';
 
 import { classifyAnswer } from './answer-traits';
 

@@ -1,10 +1,10 @@
 import type { CardContent } from '@/lib/cards/card-content';
+import { shuffleItems } from '@/lib/collection/shuffle-items';
 import { clampNumber } from '@/lib/number/clamp-number';
 import { MINUTE_MS } from '@/lib/time/units';
 
 import { isLastAnswerMissed, type Mastery } from './mastery';
 import { separateSiblings } from './separate-siblings';
-import { shuffleItems } from './shuffle-items';
 
 /** The longest gap between two actions that counts toward `elapsedMs`. */
 const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;

@@ -36,7 +36,7 @@ async function deleteUnreferencedMedia(core: CoreRuntime, isAborted: () => boole
   }
 }
 
-async function deleteJobLeftovers({ database, services }: CoreRuntime): Promise<void> {
+async function deleteTemporaryJobData({ database, services }: CoreRuntime): Promise<void> {
   services.files.clearCache('picked');
   services.files.clearCache('shared');
   services.scratchDatabases.deleteAll();
@@ -54,6 +54,6 @@ export function startCleaning(core: CoreRuntime): void {
   lifecycle.onDispose(jobStore.subscribe(abortCleaning));
   lifecycle.onDispose(abortCleaning);
 
-  deleteJobLeftovers(core).catch(services.logError);
+  deleteTemporaryJobData(core).catch(services.logError);
   deleteUnreferencedMedia(core, () => isAborted).catch(services.logError);
 }

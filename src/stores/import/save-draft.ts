@@ -1,6 +1,6 @@
 import type { Transaction } from '@/db/database';
 import { deleteDraft } from '@/db/import/draft-entries';
-import { findOrCreateFolder } from '@/db/import/find-or-create-folder';
+import { findOrCreateFolder } from '@/db/library/find-or-create-folder';
 import { createSet, findSet, updateSet } from '@/db/library/sets';
 import { i18n } from '@/i18n/i18n';
 import type { Destination } from '@/lib/import/draft/destination';

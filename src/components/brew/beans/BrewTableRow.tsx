@@ -33,9 +33,7 @@ export function BrewTableRow({ log, isBest, grindText, hasGrindColumn }: Props):
   const locale = useLocale();
   const { isCompact, isLargeText } = useViewport();
   const isToday = log.dayKey === useTodayKey();
-  const day = isToday
-    ? t('brew.log.today')
-    : locale.formatDate(parseDayKey(log.dayKey), 'monthDay');
+  const day = isToday ? t('common.today') : locale.formatDate(parseDayKey(log.dayKey), 'monthDay');
   const time = log.durationSec === null ? null : formatSeconds(log.durationSec);
   const shotWeight = isEspresso(log.methodId) ? formatAmount(log.yieldMl, 'g') : null;
   const taste = log.taste && t(`brew.feedback.tastes.${log.taste}`);

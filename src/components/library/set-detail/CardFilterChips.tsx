@@ -17,7 +17,7 @@ export function CardFilterChips({ counts, filter, onChange }: Props): ReactNode 
   const { t } = useTranslation();
   const { isCompact } = useViewport();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const formatCount = (key: ListFilter): string => t('setDetail.count', { count: counts[key] });
+  const formatCount = (key: ListFilter): string => t('common.number', { value: counts[key] });
   const formatFilter = (key: ListFilter): string =>
     `${t(`setDetail.filters.${key}`)} ${formatCount(key)}`;
 

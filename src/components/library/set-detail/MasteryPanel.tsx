@@ -20,7 +20,7 @@ export function MasteryPanel({ counts }: Props): ReactNode {
   const legend = LEGEND_LEVELS.map((level) => ({
     level,
     name: t(`setDetail.filters.${level}`),
-    value: t('setDetail.count', { count: counts[level] }),
+    value: t('common.number', { value: counts[level] }),
   }));
   const label = [
     t('library.progress.known', { percent }),
@@ -36,7 +36,7 @@ export function MasteryPanel({ counts }: Props): ReactNode {
     >
       <MasteryRing counts={counts} diameter={84}>
         <Text variant="heading" maxFontSizeMultiplier={1} style={styles.percent}>
-          {t('library.progress.percent', { percent })}
+          {t('common.percent', { percent })}
         </Text>
       </MasteryRing>
       <View style={styles.legend}>

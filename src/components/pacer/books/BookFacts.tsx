@@ -33,7 +33,7 @@ export function BookFacts({ book, onOpenSessions }: Props): ReactNode {
       <ListRow title={t('pacer.summary.readingTime')} value={describeDuration(durationSec)} />
       <ListRow
         title={t('timers.history.title')}
-        value={t('timers.number', { value: sessionCount })}
+        value={t('common.number', { value: sessionCount })}
         onPress={onOpenSessions}
       />
     </ListSection>

@@ -13,7 +13,7 @@ function hasSameBack(first: Draft, second: Draft): boolean {
   return first.card.back === second.card.back && first.points[0]?.text === second.points[0]?.text;
 }
 
-function findTwin(drafts: Draft[], front: string, parent: OutlineNode | null): Draft | null {
+function findDuplicate(drafts: Draft[], front: string, parent: OutlineNode | null): Draft | null {
   const minIndex = Math.max(0, drafts.length - SEARCH_DRAFT_COUNT);
   for (let index = drafts.length - 1; index >= minIndex; index--) {
     const draft = drafts[index];
@@ -40,14 +40,14 @@ function takePoints(draft: Draft): Line[] {
 export function mergeRepeatedFronts(drafts: Draft[]): void {
   const earlierDrafts: Draft[] = [];
   for (const draft of drafts) {
-    const twin = canMerge(draft)
-      ? findTwin(earlierDrafts, draft.card.front, draft.node.parent)
+    const duplicate = canMerge(draft)
+      ? findDuplicate(earlierDrafts, draft.card.front, draft.node.parent)
       : null;
-    if (!twin || hasSameBack(twin, draft)) {
+    if (!duplicate || hasSameBack(duplicate, draft)) {
       earlierDrafts.push(draft);
       continue;
     }
-    if (twin.card.back !== '') twin.points = takePoints(twin);
-    for (const point of takePoints(draft)) twin.points.push(point);
+    if (duplicate.card.back !== '') duplicate.points = takePoints(duplicate);
+    for (const point of takePoints(draft)) duplicate.points.push(point);
   }
 }

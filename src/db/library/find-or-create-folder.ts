@@ -1,6 +1,7 @@
 import type { Transaction } from '@/db/database';
-import { createFolder, listFolders } from '@/db/library/folders';
 import type { DestinationFolder } from '@/lib/import/draft/destination';
+
+import { createFolder, listFolders } from './folders';
 
 /** Returns `id`. Without one, returns the identifier of the folder `name`, created if absent. */
 export function findOrCreateFolder(
