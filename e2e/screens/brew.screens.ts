@@ -91,7 +91,7 @@ defineProScreen('brew-calculator-advice', {
 defineProScreen('brew-calculator-espresso', { path: '/brew/espresso' }, scrollToText('Pre-infuse'));
 defineProScreen('brew-calculator-invalid', { path: '/brew/moka_pot' }, async (page) => {
   await page.getByRole('radio', { name: 'From water' }).click();
-  await page.getByRole('textbox', { name: 'Water' }).fill('2000');
+  await page.getByRole('textbox', { name: 'Water', exact: true }).fill('2000');
 });
 defineProScreen(
   'brew-calculator-conflict',
