@@ -6,13 +6,13 @@ const MAX_TERM_WORD_COUNT = 8;
 /** A dash further than this from a colon is punctuation inside the definition. */
 const MAX_SUBTITLE_LENGTH = 20;
 
-/** " - ", " = ", ": ", "::" or a tab. Also matches "(a: b)" and `"a - b"`, to pass over them. */
+/** " - ", " = ", ": ", ":- ", "::" or a tab. Also matches "(a: b)" and `"a - b"`, to pass over them. */
 const SEPARATOR_OR_ENCLOSURE =
-  /[ \t](?:--?|[–—=])[ \t]|::(?<!\bstd::):?|:[ \t]|：|\t|\([^()]*\)|\[[^[\]]*\]|"[^"]*"|“[^“”]*”/g;
+  /[ \t](?:--?|[–—=])[ \t]|::(?<!\bstd::):?|:-?[ \t]|：|\t|\([^()]*\)|\[[^[\]]*\]|"[^"]*"|“[^“”]*”/g;
 /** "-", "–" or "—" */
 const DASH = /[-–—]/;
 /** The ": " of ": definition". */
-const LEADING_SEPARATOR = /^\s*(?:(?:--?|=|[-=]>)\s|[–—→：]|:{1,3})\s*/;
+const LEADING_SEPARATOR = /^\s*(?:(?:--?|=|:-|[-=]>)\s|[–—→：]|:{1,3})\s*/;
 /** The " -" of "**term -** definition". */
 const TRAILING_SEPARATOR = / [-–—=]$/;
 /** "Note", "e.g.", "For example": a front that says nothing about its back. */

@@ -45,13 +45,15 @@ export function endsSentence(text: string): boolean {
   return SENTENCE_END_MARKS.has(getFinalCharacter(text));
 }
 
+/** Many writers type ":-" for a colon. */
 export function endsInColon(text: string): boolean {
   const lastCharacter = text[text.length - 1];
-  return lastCharacter === ':' || lastCharacter === '：';
+  return lastCharacter === ':' || lastCharacter === '：' || text.endsWith(':-');
 }
 
 export function removeFinalColon(text: string): string {
-  return endsInColon(text) ? text.slice(0, -1).trimEnd() : text;
+  if (!endsInColon(text)) return text;
+  return text.slice(0, text.endsWith(':-') ? -2 : -1).trimEnd();
 }
 
 export function startsInLowerCase(text: string): boolean {

@@ -128,3 +128,10 @@ test.each(['Name: ______  Date: ______', 'Date: 2026-09-07'])(
     expect(listCards(`${header}\nOwlet: a young owl`)).toEqual([['', 'Owlet', 'a young owl']]);
   },
 );
+
+test.each(['Eggs:- 5', 'Eggs :- 5', '**Eggs**:- 5', '**Eggs:-** 5', 'Eggs:-\n- 5'])(
+  'reads ":-" as a colon in %j',
+  (text) => {
+    expect(listCards(text)).toEqual([['', 'Eggs', '5']]);
+  },
+);
