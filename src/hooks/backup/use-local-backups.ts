@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { BackupKind } from '@/lib/backup/retention';
 import type { Services } from '@/services/services';
@@ -29,7 +29,15 @@ async function fetchListing({ backupStorage, logError }: Services): Promise<Back
 /** Lists the backups on the device, and again after each automatic backup of `backupStore`. */
 export function useLocalBackups(services: Services, backupStore?: BackupStore): LocalBackups {
   const [listing, setListing] = useState<BackupListing>({ status: 'loading', ...NO_BACKUPS });
-  const reloadListing = useCallback(() => fetchListing(services).then(setListing), [services]);
+  const latestRequestRef = useRef<Promise<BackupListing> | null>(null);
+  const reloadListing = useCallback(() => {
+    const request = fetchListing(services);
+    latestRequestRef.current = request;
+    return request.then((nextListing) => {
+      // An earlier request can resolve after a later one.
+      if (latestRequestRef.current === request) setListing(nextListing);
+    });
+  }, [services]);
 
   useEffect(() => {
     void reloadListing();
