@@ -14,11 +14,15 @@ import { countAllCards, getNextPosition } from './cards';
 /** A new card before it has a set and a position. */
 export type NewCardRow = Omit<typeof cards.$inferInsert, 'setId' | 'position'>;
 
-/** @throws CardLimitError when `addedCount` more cards exceed `FREE_CARD_LIMIT` without Pro. */
-export function assertCardLimit({ database, isPro }: Transaction, addedCount: number): void {
+/** @throws CardLimitError when `addedCount` more cards exceed `cardLimit` without Pro. */
+export function assertCardLimit(
+  { database, isPro }: Transaction,
+  addedCount: number,
+  cardLimit: number = FREE_CARD_LIMIT,
+): void {
   if (isPro || addedCount <= 0) return;
   const cardTotal = countAllCards(database) + addedCount;
-  if (cardTotal > FREE_CARD_LIMIT) throw new CardLimitError(cardTotal, FREE_CARD_LIMIT);
+  if (cardTotal > cardLimit) throw new CardLimitError(cardTotal, cardLimit);
 }
 
 export function buildContentColumns(note: NoteDraft): NoteContent & Pick<Card, 'searchText'> {

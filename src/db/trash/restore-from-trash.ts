@@ -11,10 +11,9 @@ import {
   sql,
 } from 'drizzle-orm';
 
-import { countAllCards } from '@/db/cards/cards';
+import { assertCardLimit } from '@/db/cards/insert-cards';
 import type { Database, Transaction } from '@/db/database';
 import { listFolders } from '@/db/library/folders';
-import { CardLimitError } from '@/db/pro/card-limit-error';
 import { cards, folders, sets, srsStates, type CardSet, type Folder } from '@/db/schema/library';
 import {
   trashedCards,
@@ -37,13 +36,6 @@ import {
   type TrashedBatch,
   type TrashEntry,
 } from './trash-entries';
-
-function assertCardLimit({ database, isPro }: Transaction, entry: TrashEntry): void {
-  if (isPro || entry.cardCount === 0) return;
-  const cardTotal = countAllCards(database) + entry.cardCount;
-  const cardLimit = Math.max(FREE_CARD_LIMIT, entry.previousCardTotal);
-  if (cardTotal > cardLimit) throw new CardLimitError(cardTotal, cardLimit);
-}
 
 function restoreFolder(database: Database, { kind }: TrashEntry, folder: Folder): void {
   const currentFolders = listFolders(database);
@@ -181,7 +173,8 @@ export function restoreFromTrash(
 
   const entryFilter = eq(trashEntries.id, entryId);
   if (!entry.isRestoring) {
-    assertCardLimit(transaction, entry);
+    const cardLimit = Math.max(FREE_CARD_LIMIT, entry.previousCardTotal);
+    assertCardLimit(transaction, entry.cardCount, cardLimit);
     if (hasSetInLibrary(database, entryId)) shiftCollidingCards(database, entryId);
     database.update(trashEntries).set({ isRestoring: true }).where(entryFilter).run();
   }
