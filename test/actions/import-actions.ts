@@ -3,6 +3,9 @@ import { listSetChoices } from '@/db/library/set-choices';
 
 import { enterText, pressControl, runAndSettle } from './user-actions';
 import { buildCards } from '../builders/library-builders';
+import { renderApp } from '../support/render-app';
+
+export const TWO_CARD_NOTES = 'nido – nest\nala – wing';
 
 const PREVIEW_TIMEOUT_MS = 500;
 
@@ -20,6 +23,16 @@ export function buildNotes(cardCount) {
 export async function pasteNotes(text) {
   await enterText('Your notes', text);
   await waitForPreview();
+}
+
+export function renderImport(options = {}) {
+  return renderApp({ path: '/import', ...options });
+}
+
+export async function renderWithNotes(text = TWO_CARD_NOTES, options = {}) {
+  const runtime = await renderImport(options);
+  await pasteNotes(text);
+  return runtime;
 }
 
 /** Takes the parameters of `setPickedFile` after `services`, and returns the picked file. */

@@ -13,6 +13,10 @@ export async function runAndSettle(action) {
   });
 }
 
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
 /** Presses the control with the accessible `name`, a string or a pattern. */
 export async function pressControl(name, role = 'button') {
   const control = screen.getByRole(role, { name });
@@ -24,13 +28,13 @@ export async function pressButtons(names) {
 }
 
 export async function fireButtonEvent(name, eventName, event?) {
-  const button = screen.getByRole('button', { name });
+  const button = getButton(name);
   await runAndSettle(() => fireEvent(button, eventName, event));
 }
 
 /** Taps a button twice before React renders again, then lets the double-tap timeout pass. */
 export async function doublePressControl(name) {
-  const control = screen.getByRole('button', { name });
+  const control = getButton(name);
   const event = { nativeEvent: { pageX: 100, pageY: 100 } };
   await runAndSettle(() => {
     fireEvent.press(control, event);

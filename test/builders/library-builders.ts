@@ -17,6 +17,10 @@ export function buildCards(cardCount, overrides = {}) {
   }));
 }
 
+export function buildDueCards(cardCount) {
+  return buildCards(cardCount, { srs: {} });
+}
+
 export function buildSrsState(overrides = {}) {
   return {
     cardId: 'card-1',

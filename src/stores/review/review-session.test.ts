@@ -4,44 +4,22 @@ import { answerLogs, studySessions } from '@/db/schema/study';
 import { getDayCounts } from '@/db/stats/day-activities';
 import { getCurrentStreak } from '@/db/stats/stats';
 import { setCardsSuspended } from '@/db/study/card-flags';
-import { moveCardsToTrash } from '@/db/trash/move-to-trash';
-import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
 import { summarizeGrades } from '@/lib/srs/grade-history';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time/units';
 
 import { createReviewSession } from './review-session';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
-import { TEST_START_TIME } from '../../../test/fakes/clock.fake';
-import { exportFile, restoreContent } from '../../../test/support/backup-runtime';
-import { findSrsState, gradeCards, resumeAfter } from '../../../test/support/review-support';
-import { startTestRuntime } from '../../../test/support/test-runtime';
-
-/** Starts a session on `set-1`, which has `dueCount` due cards, beside an empty `set-2`. */
-async function startSession(dueCount, noteIds = []) {
-  const runtime = await startTestRuntime({
-    isPro: true,
-    seed(transaction) {
-      const cards = buildCards(dueCount, { srs: {} }).map((card, index) => ({
-        ...card,
-        noteId: noteIds[index],
-      }));
-      seedSet(transaction, { cards });
-      seedSet(transaction, { id: 'set-2' });
-    },
-  });
-  const session = createReviewSession(runtime, 'set-1');
-  runtime.revisionStore.subscribe(session.getState().refreshCard);
-  return { runtime, database: runtime.database, session };
-}
-
-function selectScheduler({ settingsStore }, schedulerId) {
-  settingsStore.getState().updateSettings({ review: { ...DEFAULT_SETTINGS.review, schedulerId } });
-}
+import {
+  findSrsState,
+  gradeCards,
+  resumeAfter,
+  startReviewSession,
+} from '../../../test/support/review-support';
 
 describe('a session left open overnight', () => {
   /** Grades two cards on 1 March, and again on 2 March in 30 seconds. */
   async function gradeOnTwoDays() {
-    const { runtime, database, session } = await startSession(2);
+    const { runtime, database, session } = await startReviewSession(2);
     gradeCards(session, ['good', 'good']);
     resumeAfter(runtime, DAY_MS + HOUR_MS);
     runtime.services.clock.advance(30_000);
@@ -72,7 +50,7 @@ describe('a session left open overnight', () => {
   });
 
   test('counts five minutes for the card that stayed on screen', async () => {
-    const { runtime, session } = await startSession(1);
+    const { runtime, session } = await startReviewSession(1);
     resumeAfter(runtime, DAY_MS);
 
     gradeCards(session, ['good']);
@@ -83,7 +61,7 @@ describe('a session left open overnight', () => {
 
 describe('siblings', () => {
   test('are separated by another due card', async () => {
-    const { session } = await startSession(3, ['note-1', 'note-1', null]);
+    const { session } = await startReviewSession(3, ['note-1', 'note-1', null]);
 
     gradeCards(session, ['good']);
 
@@ -91,7 +69,7 @@ describe('siblings', () => {
   });
 
   test('follow each other when no other card is due', async () => {
-    const { session } = await startSession(2, ['note-1', 'note-1']);
+    const { session } = await startReviewSession(2, ['note-1', 'note-1']);
 
     gradeCards(session, ['good']);
 
@@ -99,54 +77,9 @@ describe('siblings', () => {
   });
 });
 
-describe('the scheduler setting', () => {
-  test('makes FSRS schedule the next grade', async () => {
-    const { runtime, database, session } = await startSession(1);
-    selectScheduler(runtime, 'fsrs');
-
-    gradeCards(session, ['good']);
-
-    expect(findSrsState(database)).toMatchObject({ intervalDays: 2, stability: 2.3065 });
-  });
-
-  test.each([
-    ['sm2', 'fsrs'],
-    ['fsrs', 'sm2'],
-  ])('changes no review state on a switch from %s to %s', async (firstId, secondId) => {
-    const { runtime, database, session } = await startSession(1);
-    selectScheduler(runtime, firstId);
-    gradeCards(session, ['easy']);
-    const previousState = findSrsState(database);
-
-    selectScheduler(runtime, secondId);
-
-    expect(findSrsState(database)).toEqual(previousState);
-  });
-});
-
-describe('a restored backup', () => {
-  async function restoreFsrsGrade() {
-    const { runtime, session } = await startSession(1);
-    selectScheduler(runtime, 'fsrs');
-    gradeCards(session, ['good']);
-    const { bytes } = await exportFile(runtime);
-    const targetRuntime = await startTestRuntime();
-    await restoreContent(targetRuntime, bytes);
-    return targetRuntime.database;
-  }
-
-  test('keeps the FSRS memory state', async () => {
-    expect(findSrsState(await restoreFsrsGrade()).stability).toBe(2.3065);
-  });
-
-  test('keeps the streak', async () => {
-    expect(getCurrentStreak(await restoreFsrsGrade(), '2027-03-01')).toBe(1);
-  });
-});
-
 describe('gradeCard', () => {
   test('logs the answer', async () => {
-    const { runtime, database, session } = await startSession(1);
+    const { runtime, database, session } = await startReviewSession(1);
     runtime.services.clock.advance(4000);
 
     gradeCards(session, ['hard']);
@@ -160,7 +93,7 @@ describe('gradeCard', () => {
     ['again', 'learning'],
     ['hard', 'known'],
   ])('makes a card graded %s %s', async (grade, expectedLevel) => {
-    const { database, session } = await startSession(1);
+    const { database, session } = await startReviewSession(1);
 
     gradeCards(session, [grade]);
 
@@ -168,7 +101,7 @@ describe('gradeCard', () => {
   });
 
   test('records the totals of the session', async () => {
-    const { database, session } = await startSession(3);
+    const { database, session } = await startReviewSession(3);
 
     gradeCards(session, ['again', 'hard', 'good']);
 
@@ -178,7 +111,7 @@ describe('gradeCard', () => {
   });
 
   test('counts a card that rejoins the session once', async () => {
-    const { runtime, database, session } = await startSession(1);
+    const { runtime, database, session } = await startReviewSession(1);
     gradeCards(session, ['again']);
     resumeAfter(runtime, 10 * MINUTE_MS);
 
@@ -189,7 +122,7 @@ describe('gradeCard', () => {
   });
 
   test('ignores a grade before the reveal', async () => {
-    const { database, session } = await startSession(1);
+    const { database, session } = await startReviewSession(1);
 
     session.getState().gradeCard('good');
 
@@ -197,7 +130,7 @@ describe('gradeCard', () => {
   });
 
   test('rolls the schedule back when the last write fails', async () => {
-    const { runtime, database, session } = await startSession(1);
+    const { runtime, database, session } = await startReviewSession(1);
     runtime.services.databaseFile.failWrites(/^insert into "study_sessions"/);
 
     gradeCards(session, ['good']);
@@ -206,110 +139,9 @@ describe('gradeCard', () => {
   });
 });
 
-describe('undoGrade', () => {
-  test('restores the state of each graded card in turn', async () => {
-    const { database, session } = await startSession(2);
-    gradeCards(session, ['again', 'good']);
-
-    session.getState().undoGrade();
-    session.getState().undoGrade();
-
-    expect(findSrsState(database)).toMatchObject({
-      state: 'new',
-      ease: 2.5,
-      intervalDays: 0,
-      lapses: 0,
-      lastGrade: null,
-      dueAt: TEST_START_TIME,
-    });
-  });
-
-  test('reverts the count of the day on which the grade was given', async () => {
-    const { runtime, database, session } = await startSession(2);
-    gradeCards(session, ['easy', 'easy']);
-    resumeAfter(runtime, DAY_MS);
-
-    session.getState().undoGrade();
-
-    expect(getDayCounts(database, '2027-03-01').cardsStudied).toBe(1);
-  });
-
-  test('reverts the totals of the session', async () => {
-    const { database, session } = await startSession(2);
-    gradeCards(session, ['again', 'good']);
-
-    session.getState().undoGrade();
-
-    expect(database.select().from(studySessions).all()).toMatchObject([
-      { cardsSeen: 1, answerCount: 1, correct: 0 },
-    ]);
-  });
-
-  test('deletes the session with its only grade', async () => {
-    const { database, session } = await startSession(1);
-    gradeCards(session, ['good']);
-
-    session.getState().undoGrade();
-
-    expect(database.select().from(studySessions).all()).toEqual([]);
-  });
-
-  test('keeps the grade undoable when the disk is full', async () => {
-    const { runtime, session } = await startSession(1);
-    gradeCards(session, ['good']);
-    runtime.services.databaseFile.failWrites();
-
-    session.getState().undoGrade();
-
-    expect(session.getState().history).toHaveLength(1);
-  });
-
-  test('keeps the current card when the graded card has been deleted', async () => {
-    const { runtime, session } = await startSession(2);
-    gradeCards(session, ['good']);
-    runtime.commit((transaction) => moveCardsToTrash(transaction, ['set-1-card-1']));
-
-    session.getState().undoGrade();
-
-    expect(session.getState()).toMatchObject({ history: [], card: { id: 'set-1-card-2' } });
-  });
-
-  test('explains that the graded card has been deleted', async () => {
-    const { runtime, session } = await startSession(2);
-    gradeCards(session, ['good']);
-    runtime.commit((transaction) => moveCardsToTrash(transaction, ['set-1-card-1']));
-
-    session.getState().undoGrade();
-
-    expect(runtime.toastStore.getState().toast.message).toBe(
-      'That card was deleted, so its grade can’t be undone.',
-    );
-  });
-
-  test('reverts the FSRS memory state', async () => {
-    const { runtime, database, session } = await startSession(1);
-    selectScheduler(runtime, 'fsrs');
-    gradeCards(session, ['good']);
-
-    session.getState().undoGrade();
-
-    expect(findSrsState(database)).toMatchObject({ stability: null, lastReviewedAt: null });
-  });
-
-  test('leaves a moved card in its new set', async () => {
-    const { runtime, database, session } = await startSession(2);
-    gradeCards(session, ['good']);
-    runtime.commit((transaction) => moveCards(transaction, ['set-1-card-1'], 'set-2'));
-
-    session.getState().undoGrade();
-
-    expect(findSrsState(database)).toMatchObject({ setId: 'set-2', state: 'new' });
-  });
-});
-
 describe('refreshCard', () => {
   test('keeps the card when a card with an earlier dueAt joins the set', async () => {
-    const { runtime, session } = await startSession(1);
+    const { runtime, session } = await startReviewSession(1);
 
     runtime.commit((transaction) => {
       seedSet(transaction, { id: 'set-3', cards: buildCards(1, { srs: { dueAt: 0 } }) });
@@ -320,7 +152,7 @@ describe('refreshCard', () => {
   });
 
   test('keeps the card when the clock is set backwards', async () => {
-    const { runtime, session } = await startSession(1);
+    const { runtime, session } = await startReviewSession(1);
 
     resumeAfter(runtime, -DAY_MS);
 
@@ -328,7 +160,7 @@ describe('refreshCard', () => {
   });
 
   test('replaces a revealed card that moves out of the set with an unrevealed one', async () => {
-    const { runtime, session } = await startSession(2);
+    const { runtime, session } = await startReviewSession(2);
     session.getState().revealCard();
 
     runtime.commit((transaction) => moveCards(transaction, ['set-1-card-1'], 'set-2'));
@@ -337,7 +169,7 @@ describe('refreshCard', () => {
   });
 
   test('replaces a card that is suspended', async () => {
-    const { runtime, session } = await startSession(2);
+    const { runtime, session } = await startReviewSession(2);
 
     runtime.commit((transaction) => setCardsSuspended(transaction, ['set-1-card-1'], true));
 
@@ -345,7 +177,7 @@ describe('refreshCard', () => {
   });
 
   test('replaces a card that another session has graded', async () => {
-    const { runtime, session } = await startSession(2);
+    const { runtime, session } = await startReviewSession(2);
 
     gradeCards(createReviewSession(runtime), ['good']);
 
