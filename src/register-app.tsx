@@ -1,12 +1,17 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode } from 'react';
 
+import { DeferredRouter } from '@/components/shell/DeferredRouter';
 import type { Services } from '@/services/services';
 import { createLaunchStore, type LaunchStore } from '@/stores/launch-store';
 
 import { AppRoot } from './AppRoot';
-import { AppRoutes } from './AppRoutes';
+
+const AppRoutes = lazy(async () => ({ default: (await import('./deferred-roots')).AppRoutes }));
+const RecoveryRoot = lazy(async () => ({
+  default: (await import('./deferred-roots')).RecoveryRoot,
+}));
 
 type WrapApp = (app: ReactNode, launchStore: LaunchStore) => ReactNode;
 
@@ -15,12 +20,18 @@ export function registerApp(createServices: () => Services, wrapApp: WrapApp = (
   const services = createServices();
   preventAutoHideAsync().catch(services.logError);
   const launchStore = createLaunchStore(services);
-  void launchStore.getState().launchApp();
+  const { launchApp } = launchStore.getState();
+  void launchApp();
 
   registerRootComponent(() =>
     wrapApp(
-      <AppRoot services={services} launchStore={launchStore}>
-        <AppRoutes />
+      <AppRoot
+        launchStore={launchStore}
+        recovery={<RecoveryRoot services={services} onRetry={launchApp} />}
+      >
+        <DeferredRouter>
+          <AppRoutes />
+        </DeferredRouter>
       </AppRoot>,
       launchStore,
     ),

@@ -1,7 +1,8 @@
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { AppProviders } from '@/components/shell/AppProviders';
+import { RouteProviders } from '@/components/shell/RouteProviders';
+import { renderScreenLayout } from '@/components/shell/screen-layout';
 import { useNotificationRouting } from '@/hooks/navigation/use-notification-routing';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -13,10 +14,10 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 export default function RootLayout(): ReactNode {
   useNotificationRouting();
   return (
-    <AppProviders>
+    <RouteProviders>
       <ThemeProvider value={DarkTheme}>
-        <Stack screenOptions={SCREEN_OPTIONS} />
+        <Stack screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS} />
       </ThemeProvider>
-    </AppProviders>
+    </RouteProviders>
   );
 }

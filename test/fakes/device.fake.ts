@@ -6,6 +6,7 @@ export function createFakeDevice() {
     locale: { languageTag: 'en-US', weekStartsOn: 0, is24HourClock: false },
     keepAwakeTags: new Set(),
     getLocale: () => device.locale,
+    hasLaunchLink: () => false,
     isForeground: () => isForeground,
     setForeground(isNowForeground) {
       isForeground = isNowForeground;

@@ -22,7 +22,7 @@ describe('a locked action', () => {
 
     await pressControl(/^Swift Review/);
 
-    expect(screen).toHavePathnameWithParams('/paywall?reason=review');
+    expect(screen).toHavePathnameWithParams('/paywall?reason=review&nextHref=%2Freview');
   });
 
   test('runs after a purchase', async () => {

@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppRoot } from '@/AppRoot';
+import { RecoveryRoot } from '@/components/shell/RecoveryRoot';
 import { createLaunchStore } from '@/stores/launch-store';
 
 import { flushPromises, prepareDevice } from './test-runtime';
@@ -9,16 +10,20 @@ import { flushPromises, prepareDevice } from './test-runtime';
 /** Launches the app on `services` and renders the real routes at `path`. */
 export async function renderOnDevice(services, path = '/') {
   const launchStore = createLaunchStore(services);
+  const { launchApp } = launchStore.getState();
   renderRouter('src/app', {
     initialUrl: path,
     wrapper: ({ children }) => (
-      <AppRoot services={services} launchStore={launchStore}>
+      <AppRoot
+        launchStore={launchStore}
+        recovery={<RecoveryRoot services={services} onRetry={launchApp} />}
+      >
         {children}
       </AppRoot>
     ),
   });
   // `renderRouter` installs new fake timers, so the runtime starts its own timers after it.
-  await act(launchStore.getState().launchApp);
+  await act(launchApp);
   await act(flushPromises);
   return launchStore.getState().runtime;
 }

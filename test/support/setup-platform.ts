@@ -12,6 +12,8 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
+
 // Without the native module's initial metrics, `SafeAreaProvider` renders no children.
 jest.mock(
   'react-native-safe-area-context',

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findLastBrewLog } from '@/db/brew/brew-logs';
-import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useIsPro, useOpenProRoute } from '@/hooks/pro/use-pro';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { formatDose, getMethodName } from '@/i18n/brew-text';
 
@@ -12,7 +11,7 @@ import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 export function BrewTile({ isWide }: TileLayoutProps): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
-  const requirePro = useRequirePro();
+  const openProRoute = useOpenProRoute();
   const lastLog = useQuery(findLastBrewLog);
   const caption =
     isPro && lastLog
@@ -28,7 +27,7 @@ export function BrewTile({ isWide }: TileLayoutProps): ReactNode {
       caption={caption}
       isWide={isWide}
       isLocked={!isPro}
-      onPress={() => requirePro('brew', () => router.navigate('/brew'))}
+      onPress={() => openProRoute('brew', '/brew')}
     />
   );
 }

@@ -8,7 +8,7 @@ import { ContinueBanner } from '@/components/study/ContinueBanner';
 import { icons } from '@/constants/icons';
 import { getReviewStatus } from '@/db/review/review-status';
 import { findContinuation } from '@/db/study/continuation';
-import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useIsPro, useOpenProRoute } from '@/hooks/pro/use-pro';
 import { useNow, useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 import { useLocale } from '@/hooks/ui/use-locale';
 
@@ -31,7 +31,7 @@ function NextStudyBanner({ isPrimary }: { isPrimary: boolean }): ReactNode {
 /** The review of all sets leads while cards are due. Otherwise Continue does. */
 export function StudyBanners(): ReactNode {
   const { t } = useTranslation();
-  const requirePro = useRequirePro();
+  const openProRoute = useOpenProRoute();
   const locale = useLocale();
   const now = useNow();
   const status = useQuery(getReviewStatus, now, useIsPro());
@@ -46,7 +46,7 @@ export function StudyBanners(): ReactNode {
         caption={describeReviewStatus(status, now, locale)}
         isPrimary={isDue}
         isLocked={status.kind === 'locked'}
-        onPress={() => requirePro('review', () => router.navigate('/review'))}
+        onPress={() => openProRoute('review', '/review')}
       />
       {isDue && <NextStudyBanner isPrimary={false} />}
     </>

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/lists/ListRow';
 import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { icons } from '@/constants/icons';
 import { countTrashEntries } from '@/db/trash/trash-entries';
-import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useIsPro, useOpenProRoute } from '@/hooks/pro/use-pro';
 import { useQuery } from '@/hooks/runtime/use-query';
 
 type Props = { isLibraryEmpty: boolean };
@@ -16,7 +16,7 @@ type Props = { isLibraryEmpty: boolean };
 export function LibraryLinks({ isLibraryEmpty }: Props): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
-  const requirePro = useRequirePro();
+  const openProRoute = useOpenProRoute();
   const trashCount = useQuery(countTrashEntries);
   if (isLibraryEmpty && trashCount === 0) return null;
 
@@ -29,7 +29,7 @@ export function LibraryLinks({ isLibraryEmpty }: Props): ReactNode {
             symbol={icons.calendar}
             trailing={!isPro && <ProBadge />}
             accessibilityHint={isPro ? undefined : t('common.pro')}
-            onPress={() => requirePro('review', () => router.navigate('/review/calendar'))}
+            onPress={() => openProRoute('review', '/review/calendar')}
           />
         </RowSurface>
       )}

@@ -34,3 +34,13 @@ export function useRequirePro(): (reason: PaywallReason, action: () => void) => 
     router.navigate({ pathname: '/paywall', params: { reason } });
   };
 }
+
+/**
+ * Returns `openProRoute`, which opens `href` for a Pro user. For a free user it opens the Paywall,
+ * which continues to `href` after a purchase, whether or not the caller is still mounted.
+ */
+export function useOpenProRoute(): (reason: PaywallReason, href: string) => void {
+  const isPro = useIsPro();
+  return (reason, href) =>
+    router.navigate(isPro ? href : { pathname: '/paywall', params: { reason, nextHref: href } });
+}

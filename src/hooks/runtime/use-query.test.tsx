@@ -1,19 +1,19 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useIsFocused } from 'expo-router';
 
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { createRevisionStore } from '@/stores/revision-store';
 
 import { useQuery } from './use-query';
 import { RuntimeContext } from './use-runtime';
 import { createFakeClock } from '../../../test/fakes/clock.fake';
 
-jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+jest.mock('@/hooks/navigation/use-is-screen-focused');
 
 function renderQuery({ isFocused }) {
   const revisionStore = createRevisionStore({ clock: createFakeClock() });
   const runtime = { database: {}, revisionStore };
   const query = jest.fn();
-  useIsFocused.mockReturnValue(isFocused);
+  useIsScreenFocused.mockReturnValue(isFocused);
   const { rerender } = renderHook(() => useQuery(query), {
     wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
   });
@@ -42,7 +42,7 @@ test('reruns once when a screen that missed commits regains focus', () => {
   emitCommit();
   emitCommit();
 
-  useIsFocused.mockReturnValue(true);
+  useIsScreenFocused.mockReturnValue(true);
   rerender();
 
   expect(query).toHaveBeenCalledTimes(1);

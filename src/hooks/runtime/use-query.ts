@@ -1,8 +1,8 @@
-import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Database } from '@/db/database';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { getDayKey } from '@/lib/time/day-key';
 
 import { useRuntime } from './use-runtime';
@@ -14,7 +14,7 @@ function useFocusedSelection<Value extends string | number>(
   selectValue: (state: { revision: number; now: number }) => Value,
 ): Value {
   const { revisionStore } = useRuntime();
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const [lastValue, setLastValue] = useState(() => selectValue(revisionStore.getState()));
   const value = useStore(revisionStore, (state) => (isFocused ? selectValue(state) : lastValue));
   if (value !== lastValue) setLastValue(value);

@@ -1,6 +1,6 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useReducer } from 'react';
 
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { getElapsedMs, isStopwatchRunning, type Stopwatch } from '@/lib/timer/stopwatch';
 
@@ -12,7 +12,7 @@ const TICK_INTERVAL_MS = 250;
  */
 export function useElapsedMs(stopwatch: Stopwatch): number {
   const { clock } = useRuntime().services;
-  const shouldTick = useIsFocused() && isStopwatchRunning(stopwatch);
+  const shouldTick = useIsScreenFocused() && isStopwatchRunning(stopwatch);
   const [, incrementTickCount] = useReducer((tickCount: number) => tickCount + 1, 0);
 
   useEffect(() => {

@@ -19,7 +19,7 @@ type Viewport = ViewportSize & {
   isLargeText: boolean;
 };
 
-/** The size of the app's root view, or `null` outside `AppProviders`. */
+/** The size of the app's root view, or `null` outside `AppearanceProvider`. */
 export const ViewportContext = createContext<ViewportSize | null>(null);
 
 export function useViewport(): Viewport {

@@ -9,6 +9,8 @@ export type DeviceLocale = {
 export type Device = {
   appVersion: string;
   getLocale: () => DeviceLocale;
+  /** Returns `true` if a share, a file or a link to a route launched the app. */
+  hasLaunchLink: () => boolean;
   isForeground: () => boolean;
   /** Calls `listener` on each move between foreground and background. Returns the unsubscriber. */
   subscribeToForeground: (listener: (isForeground: boolean) => void) => () => void;

@@ -1,3 +1,4 @@
+import { getLinkingURL } from 'expo-linking';
 import { AppState } from 'react-native';
 
 import { expoDevice } from './expo-device';
@@ -5,6 +6,11 @@ import { expoDevice } from './expo-device';
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'de-DE' }],
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
+}));
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  getLinkingURL: jest.fn(),
 }));
 
 function recordForegroundChanges(appStates) {
@@ -28,4 +34,17 @@ test('reports each move between background and foreground once', () => {
 
 test('ignores the inactive state of a system prompt', () => {
   expect(recordForegroundChanges(['inactive', 'active'])).toEqual([]);
+});
+
+test.each([
+  [null, false],
+  ['nuthatch://', false],
+  ['exp://127.0.0.1:8081', false],
+  ['nuthatch:///library', true],
+  ['nuthatch://expo-sharing', true],
+  ['content://downloads/7', true],
+])('for the launch URL %s, hasLaunchLink returns %s', (launchUrl, expectedResult) => {
+  getLinkingURL.mockReturnValue(launchUrl);
+
+  expect(expoDevice.hasLaunchLink()).toBe(expectedResult);
 });

@@ -1,11 +1,16 @@
 import { getStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { openSettings } from 'expo-linking';
+import { getLinkingURL, openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
+import { getIncomingUrlKind } from '@/services/incoming-shares/incoming-url';
+
 import type { Device, DeviceLocale } from './device';
+
+/** A link to a route: "nuthatch:///library". */
+const URL_WITH_PATH = /^[\w+.-]+:\/\/[^/]*\/[^?#]/;
 
 /** iOS reports `inactive` under a system prompt, while the app is still visible and running. */
 function isForeground(): boolean {
@@ -22,6 +27,12 @@ function getLocale(): DeviceLocale {
   };
 }
 
+function hasLaunchLink(): boolean {
+  const url = getLinkingURL();
+  if (!url) return false;
+  return getIncomingUrlKind(url) !== null || URL_WITH_PATH.test(url);
+}
+
 function subscribeToForeground(listener: (isForeground: boolean) => void): () => void {
   let wasForeground = isForeground();
   const subscription = AppState.addEventListener('change', (state) => {
@@ -36,6 +47,7 @@ function subscribeToForeground(listener: (isForeground: boolean) => void): () =>
 export const expoDevice: Device = {
   appVersion: Constants.expoConfig?.version ?? '',
   getLocale,
+  hasLaunchLink,
   isForeground,
   subscribeToForeground,
   setKeepAwake: (tag, isEnabled) =>

@@ -1,4 +1,3 @@
-import { useRoute } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -19,12 +18,13 @@ import { StepCountdown } from './StepCountdown';
 /** How long the end of a timer stays on other screens. */
 const ENDED_TIMEOUT_MS = 15 * MINUTE_MS;
 /** Home lists the timers in full. */
-const HOME_ROUTE_NAME = 'index';
+export const HOME_ROUTE_NAME = 'index';
+
+type Props = { routeName: string };
 
 /** One chip per running timer, on every screen but Home and the timer's own. */
-export function TimerCountdowns(): ReactNode {
+export function TimerCountdowns({ routeName }: Props): ReactNode {
   const { t } = useTranslation();
-  const routeName = useRoute().name;
   const now = useNow();
   const { coffeeTimerStore, teaTimerStore } = useRuntime();
   const pacerSession = usePacerStore(({ session, status }) =>

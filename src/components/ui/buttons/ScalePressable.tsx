@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
-import { type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
+import { Animated, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPRING_CONFIG } from '@/constants/theme';
 
@@ -14,17 +13,20 @@ type Props = Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> & {
   style?: StyleProp<ViewStyle>;
 };
 
-/** A button that shrinks on a spring while pressed. */
+/** A button that shrinks on a spring while pressed. It avoids Reanimated, which start-up defers. */
 export function ScalePressable({ style, ...pressableProps }: Props): ReactNode {
-  const scale = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [scale] = useState(() => new Animated.Value(1));
+
+  function animateScale(toValue: number): void {
+    Animated.spring(scale, { ...SPRING_CONFIG, toValue, useNativeDriver: true }).start();
+  }
 
   return (
     <AnimatedPressable
       role="button"
-      onPressIn={() => scale.set(withSpring(PRESSED_SCALE, SPRING_CONFIG))}
-      onPressOut={() => scale.set(withSpring(1, SPRING_CONFIG))}
-      style={[style, animatedStyle]}
+      onPressIn={() => animateScale(PRESSED_SCALE)}
+      onPressOut={() => animateScale(1)}
+      style={[style, { transform: [{ scale }] }]}
       {...pressableProps}
     />
   );

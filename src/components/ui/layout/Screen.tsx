@@ -1,7 +1,6 @@
 import { BlurTargetView } from 'expo-blur';
 import { use, useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sceneDimOpacities, sizes, spacing } from '@/constants/theme';
@@ -22,8 +21,6 @@ type Props = SceneProps & {
   header?: ReactNode;
   /** Stays at the bottom, above the home indicator and the keyboard. */
   footer?: ReactNode;
-  /** `false` keeps the keyboard components of a screen without text fields out of start-up. */
-  isKeyboardAware?: boolean;
   children: ReactNode;
 };
 
@@ -33,13 +30,7 @@ function getDimOpacity({ isSceneProminent, isSceneCalm }: SceneProps): number {
 }
 
 /** The opaque root of every screen: the scene, safe areas, keyboard avoidance and tablet width. */
-export function Screen({
-  header,
-  footer,
-  isKeyboardAware = true,
-  children,
-  ...sceneProps
-}: Props): ReactNode {
+export function Screen({ header, footer, children, ...sceneProps }: Props): ReactNode {
   const slots = use(ScreenSlotsContext);
   const hasScene = useTheme().sceneId !== null;
   const insets = useSafeAreaInsets();
@@ -50,10 +41,9 @@ export function Screen({
     () => ({
       blurTargetRef: hasScene ? blurTargetRef : null,
       hasFooter,
-      isKeyboardAware,
       bottomPadding,
     }),
-    [hasScene, hasFooter, isKeyboardAware, bottomPadding],
+    [hasScene, hasFooter, bottomPadding],
   );
   const columnStyle = [
     styles.column,
@@ -63,15 +53,6 @@ export function Screen({
       paddingRight: insets.right,
     },
   ];
-  const columnContent = (
-    <>
-      {slots.status}
-      {header}
-      <View style={styles.content}>{children}</View>
-      {slots.toast}
-      {footer && <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>}
-    </>
-  );
 
   return (
     <View style={styles.screen}>
@@ -80,17 +61,19 @@ export function Screen({
         <SceneBackground dimOpacity={getDimOpacity(sceneProps)} />
       </BlurTargetView>
       <ScreenContext value={context}>
-        {isKeyboardAware ? (
-          <KeyboardAvoidingView
-            behavior="padding"
-            keyboardVerticalOffset={footer ? spacing.md - bottomPadding : 0}
-            style={columnStyle}
-          >
-            {columnContent}
-          </KeyboardAvoidingView>
-        ) : (
-          <View style={columnStyle}>{columnContent}</View>
-        )}
+        <slots.ColumnView
+          behavior="padding"
+          keyboardVerticalOffset={footer ? spacing.md - bottomPadding : 0}
+          style={columnStyle}
+        >
+          {slots.status}
+          {header}
+          <View style={styles.content}>{children}</View>
+          {slots.toast}
+          {footer && (
+            <View style={[styles.footer, { paddingBottom: bottomPadding }]}>{footer}</View>
+          )}
+        </slots.ColumnView>
       </ScreenContext>
     </View>
   );

@@ -5,7 +5,6 @@ type ScreenContextValue = {
   /** The scene that Android blurs. `null` in an overlay and under the plain theme. */
   blurTargetRef: RefObject<View | null> | null;
   hasFooter: boolean;
-  isKeyboardAware: boolean;
   /** The padding that clears the home indicator. */
   bottomPadding: number;
 };
@@ -13,6 +12,5 @@ type ScreenContextValue = {
 export const ScreenContext = createContext<ScreenContextValue>({
   blurTargetRef: null,
   hasFooter: false,
-  isKeyboardAware: true,
   bottomPadding: 0,
 });

@@ -1,0 +1,43 @@
+import { Component, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HomeScreen } from '@/components/home/HomeScreen';
+import { HOME_ROUTE_NAME, TimerCountdowns } from '@/components/timers/countdown/TimerCountdowns';
+import { RunActionContext, type RunAction } from '@/components/ui/buttons/Pressable';
+import { DEFAULT_SCREEN_SLOTS, ScreenSlotsContext } from '@/components/ui/layout/screen-slots';
+
+const SCREEN_SLOTS = {
+  ...DEFAULT_SCREEN_SLOTS,
+  status: <TimerCountdowns routeName={HOME_ROUTE_NAME} />,
+};
+
+type Props = {
+  /** Receives the action of each pressed control, which may need the router. */
+  onAction: RunAction;
+};
+type State = { hasFailed: boolean };
+
+/**
+ * Home outside the router. It is its own error boundary: the routed Home then throws the same
+ * error, and gets the crash screen.
+ */
+export class LaunchHome extends Component<Props, State> {
+  override state: State = { hasFailed: false };
+
+  static getDerivedStateFromError(): State {
+    return { hasFailed: true };
+  }
+
+  override render(): ReactNode {
+    if (this.state.hasFailed) return null;
+    return (
+      <View style={StyleSheet.absoluteFill}>
+        <RunActionContext value={this.props.onAction}>
+          <ScreenSlotsContext value={SCREEN_SLOTS}>
+            <HomeScreen />
+          </ScreenSlotsContext>
+        </RunActionContext>
+      </View>
+    );
+  }
+}

@@ -1,0 +1,128 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { lazy } from 'react';
+
+import { AppRoot } from '@/AppRoot';
+import { DeferredRouter, RouterMountReporter } from '@/components/shell/DeferredRouter';
+import { createLaunchStore } from '@/stores/launch-store';
+
+import { pressControl } from '../actions/user-actions';
+import { flushPromises, prepareDevice } from '../support/test-runtime';
+
+// The router must load after its testing library, which mocks expo-linking.
+const { ExpoRoot } = jest.requireActual('expo-router');
+const routeContext = getMockContext('src/app');
+
+function TestRoutes() {
+  return <ExpoRoot context={routeContext} wrapper={RouterMountReporter} />;
+}
+
+/** Launches the app as `registerApp` does, but loads the routes only at `mountRouter`. */
+async function launchWithoutRouter(deviceOptions) {
+  const { services } = await prepareDevice(deviceOptions);
+  jest.useFakeTimers();
+  const launchStore = createLaunchStore(services);
+  let resolveRoutes;
+  const routesModule = new Promise((resolve) => (resolveRoutes = resolve));
+  const Routes = lazy(() => routesModule);
+  render(
+    <AppRoot launchStore={launchStore}>
+      <DeferredRouter>
+        <Routes />
+      </DeferredRouter>
+    </AppRoot>,
+  );
+  await act(launchStore.getState().launchApp);
+
+  async function mountRouter() {
+    await act(async () => resolveRoutes({ default: TestRoutes }));
+    await act(flushPromises);
+  }
+  return { runtime: launchStore.getState().runtime, mountRouter };
+}
+
+function addLaunchLink(services) {
+  services.device.hasLaunchLink = () => true;
+}
+
+describe('before the router mounts', () => {
+  test('shows Home', async () => {
+    await launchWithoutRouter();
+
+    expect(screen.getByText('Good morning')).toBeOnTheScreen();
+  });
+
+  test('hides the splash screen', async () => {
+    await launchWithoutRouter();
+
+    expect(hideSplashScreen).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows a running timer on Home', async () => {
+    const { runtime } = await launchWithoutRouter();
+
+    act(() => runtime.focusStore.getState().startFocus(25));
+
+    expect(screen.getByText(/^25:00/)).toBeOnTheScreen();
+  });
+
+  test('keeps the splash screen when a link launched the app', async () => {
+    await launchWithoutRouter({ configure: addLaunchLink });
+
+    expect(hideSplashScreen).not.toHaveBeenCalled();
+  });
+});
+
+describe('when the router mounts', () => {
+  test('leaves one Home', async () => {
+    const { mountRouter } = await launchWithoutRouter();
+
+    await mountRouter();
+
+    expect(screen.getAllByText('Good morning')).toHaveLength(1);
+  });
+
+  test('opens the tile that was pressed earlier', async () => {
+    const { mountRouter } = await launchWithoutRouter();
+    await pressControl(/^Study,/);
+
+    await mountRouter();
+
+    expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
+  });
+
+  test('continues after a purchase to the locked tile that was pressed earlier', async () => {
+    const { mountRouter } = await launchWithoutRouter();
+    await pressControl(/^Brewed,/);
+    await mountRouter();
+
+    await pressControl(/^Buy/);
+
+    expect(screen.getByRole('heading', { name: 'Brewed' })).toBeOnTheScreen();
+  });
+
+  test('hides the splash screen that a link kept', async () => {
+    const { mountRouter } = await launchWithoutRouter({ configure: addLaunchLink });
+
+    await mountRouter();
+
+    expect(hideSplashScreen).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows the crash screen if Home threw earlier', async () => {
+    const consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { mountRouter } = await launchWithoutRouter({
+      configure(services) {
+        services.device.getLocale = () => {
+          throw new Error('getLocale failed');
+        };
+      },
+    });
+
+    await mountRouter();
+    consoleErrorSpy.mockRestore();
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+});
