@@ -9,8 +9,6 @@ import { FontLoader } from './FontLoader';
 import { DevFrame } from './menu/DevFrame';
 import { emulatePhoneText } from './preview/emulate-phone-text';
 
-if (Platform.OS === 'web') emulatePhoneText();
-
 const services = createDevServices();
 
 registerApp(
@@ -21,3 +19,6 @@ registerApp(
     </DevFrame>
   ),
 );
+
+// React renders in a later task, so this runs before any text and while the database opens.
+if (Platform.OS === 'web') emulatePhoneText();

@@ -54,11 +54,12 @@ function listCueTimes(notifications: PendingNotification[]): number[] {
  * is muted just before it fires, and the app plays its cue.
  */
 export function createNotificationStore(services: Services): NotificationStore {
-  const { audio, clock, notifier, logError } = services;
+  const { audio, clock, notifier, scheduler, logError } = services;
   const sources: NotificationSource[] = [];
   const mutedTimes = new Set<number>();
   let cueTimes: number[] = [];
-  let lastSync = Promise.resolve();
+  // The first synchronization evaluates the notifier's library, so it follows Home's first frame.
+  let lastSync = scheduler.yieldToInterface(0);
 
   function applyMuting(notification: PendingNotification): PendingNotification {
     if (notification.kind !== 'once' || !mutedTimes.has(notification.fireAt)) return notification;

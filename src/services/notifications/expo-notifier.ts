@@ -104,6 +104,7 @@ export function createExpoNotifier(): Notifier {
         },
       });
     },
-    cancelAll: cancelAllScheduledNotificationsAsync,
+    // A direct reference would evaluate expo-notifications at start-up.
+    cancelAll: () => cancelAllScheduledNotificationsAsync(),
   };
 }
