@@ -9,6 +9,7 @@ import type { ReadableFile } from '@/lib/files/readable-file';
 import type { MediaStorage } from '@/services/media/media-storage';
 import { createScheduler } from '@/services/scheduler/scheduler';
 import type { AnkiRuntime } from '@/stores/anki/anki-package';
+import { createCommitter } from '@/stores/commit';
 import { createJobStore } from '@/stores/job-store';
 
 import { createSqlJsScratchDatabases } from './sql-js-scratch-databases';
@@ -32,24 +33,23 @@ export function createNodeImportRuntime(
   database: Database,
   writeFile: MediaStorage['writeFile'] = async () => {},
 ): AnkiRuntime {
-  const generateId = (): string => randomUUID();
-  return {
-    database,
-    commit: (write) => ({
-      isCommitted: true,
-      value: database.transaction(() =>
-        write({ database, now: Date.now(), isPro: true, generateId }),
-      ),
-    }),
-    showToast: ({ message }) => console.error(message),
-    jobStore: createJobStore({ scheduler: createScheduler() }),
-    services: {
-      clock: { now: Date.now },
-      files: { getFreeSpaceBytes: () => Infinity },
-      generateId,
-      logError: console.error,
-      mediaStorage: { writeFile, deleteFile: async () => {} },
-      scratchDatabases: createSqlJsScratchDatabases(initSqlJs),
-    },
+  const services = {
+    clock: { now: Date.now },
+    files: { getFreeSpaceBytes: () => Infinity },
+    generateId: () => randomUUID(),
+    logError: console.error,
+    mediaStorage: { writeFile, deleteFile: async () => {} },
+    scheduler: createScheduler(),
+    scratchDatabases: createSqlJsScratchDatabases(initSqlJs),
   };
+  const showToast: AnkiRuntime['showToast'] = ({ message }) => console.error(message);
+  const { startCommit } = createCommitter({
+    services,
+    database,
+    isProActive: () => true,
+    refreshQueries() {},
+    showToast,
+    reportDatabaseDamage() {},
+  });
+  return { database, startCommit, showToast, jobStore: createJobStore(services), services };
 }

@@ -1,10 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { moveSetToTrash } from '@/db/trash/move-to-trash';
-
 import { openApp } from './support/open-app';
 import { test } from './support/test';
 import { buildCards, seedSet, seedTwoFolders } from '../test/builders/library-builders';
+import { moveSetToTrash } from '../test/support/stepped-writes';
 
 test('a double tap on Restore restores one entry', async ({ page }) => {
   await openApp(page, {

@@ -1,7 +1,6 @@
 import { countAllCards, listCards } from '@/db/cards/cards';
 import { migrateDatabase } from '@/db/migrate-database';
 import { searchLibrary } from '@/db/search/search-library';
-import { restoreFromTrash } from '@/db/trash/restore-from-trash';
 import { listTrashEntries } from '@/db/trash/trash-entries';
 import { renderCard } from '@/lib/cards/render-card';
 import { getCurrentPositionMs } from '@/lib/timer/step-timer';
@@ -17,6 +16,7 @@ import {
 } from './support/backup-runtime';
 import { dumpTables } from './support/backup-support';
 import { readFixtureBytes, startFixtureDevice } from './support/fixture-device';
+import { restoreFromTrash } from './support/stepped-writes';
 import { startTestRuntime } from './support/test-runtime';
 import { createTestServices } from './support/test-services';
 

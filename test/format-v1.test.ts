@@ -5,7 +5,6 @@ import { sql } from 'drizzle-orm';
 import { migrateDatabase } from '@/db/migrate-database';
 import { searchLibrary } from '@/db/search/search-library';
 import { getCurrentStreak } from '@/db/stats/stats';
-import { restoreFromTrash } from '@/db/trash/restore-from-trash';
 import { listTrashEntries } from '@/db/trash/trash-entries';
 import { startRuntime } from '@/stores/runtime';
 
@@ -16,6 +15,7 @@ import {
   storeVersion1Backup,
 } from './support/backup-runtime';
 import { dumpTables } from './support/backup-support';
+import { restoreFromTrash } from './support/stepped-writes';
 import { startTestRuntime } from './support/test-runtime';
 import { createTestServices } from './support/test-services';
 import { createTestTransaction } from './support/test-transaction';

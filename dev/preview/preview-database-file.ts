@@ -5,10 +5,20 @@ import { createSqlJsDatabaseFile } from '../sql-js-storage';
 
 const databaseStore = createIndexedDbFileStore();
 
-function saveAfterCommit(source: string): void {
-  if (!/^commit$/i.test(source)) return;
-  // The microtask runs once the synchronous transaction has ended.
-  queueMicrotask(() => databaseStore.writeFile(DATABASE_KEY, previewDatabaseFile.exportBytes()));
+let isInTransaction = false;
+
+/** sql.js cannot export during a transaction. The end of that transaction saves instead. */
+function saveDatabase(): void {
+  if (isInTransaction) return;
+  void databaseStore.writeFile(DATABASE_KEY, previewDatabaseFile.exportBytes());
+}
+
+function saveAfterTransaction(source: string): void {
+  if (source === 'begin') isInTransaction = true;
+  if (source !== 'commit' && source !== 'rollback') return;
+  isInTransaction = false;
+  // The microtask runs once the statement has ended.
+  queueMicrotask(saveDatabase);
 }
 
 /** SQLite compiled to WebAssembly, saved to IndexedDB after each commit. */
@@ -16,5 +26,5 @@ export const previewDatabaseFile = createSqlJsDatabaseFile({
   loadSqlJs,
   databaseStore,
   backupStore,
-  onQuery: saveAfterCommit,
+  onQuery: saveAfterTransaction,
 });

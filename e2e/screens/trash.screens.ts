@@ -1,7 +1,8 @@
-import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from '@/db/trash/move-to-trash';
+import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 import { DAY_MS } from '@/lib/time/units';
 
 import { buildCards, seedSet } from '../../test/builders/library-builders';
+import { moveFolderToTrash, moveSetToTrash } from '../../test/support/stepped-writes';
 import { defineScreen } from '../support/define-screen';
 
 function seed(transaction) {

@@ -6,8 +6,8 @@ import { migrateDatabase } from './migrate-database';
 import migrations from './migrations/migrations';
 import { readSettings, writeSettings } from './settings/settings';
 import { moveCardsToTrash } from './trash/move-to-trash';
-import { restoreFromTrash } from './trash/restore-from-trash';
 import { buildCards, seedSet } from '../../test/builders/library-builders';
+import { restoreFromTrash } from '../../test/support/stepped-writes';
 import { createTestTransaction } from '../../test/support/test-transaction';
 
 test('enables foreign keys', async () => {

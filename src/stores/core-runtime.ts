@@ -2,7 +2,7 @@ import type { Database } from '@/db/database';
 import type { Entitlement } from '@/lib/pro/entitlement';
 import type { Services } from '@/services/services';
 
-import { createCommit, type Commit } from './commit';
+import { createCommitter, type Committer } from './commit';
 import { createJobStore, type JobStore } from './job-store';
 import { createLifecycle, type Lifecycle } from './lifecycle';
 import { createNotificationStore, type NotificationStore } from './notification-store';
@@ -12,10 +12,9 @@ import { createSettingsStore, type SettingsStore } from './settings-store';
 import { createToastStore, type Toast, type ToastStore } from './toast-store';
 
 /** The services and stores on which every feature depends. */
-export type CoreRuntime = {
+export type CoreRuntime = Committer & {
   services: Services;
   database: Database;
-  commit: Commit;
   showToast: (toast: Toast) => void;
   /** Stops this runtime and shows the recovery screen. */
   reportDatabaseDamage: () => void;
@@ -39,24 +38,31 @@ export function createCoreRuntime(
   const revisionStore = createRevisionStore(services);
   const toastStore = createToastStore();
   const { showToast } = toastStore.getState();
-  const commit = createCommit({
+  const committer = createCommitter({
     services,
     database,
-    entitlementStore,
-    revisionStore,
+    isProActive: () => entitlementStore.getState().isPro,
+    refreshQueries: revisionStore.getState().incrementRevision,
     showToast,
     reportDatabaseDamage,
   });
+  const { commit, getOpenCommit } = committer;
   const settingsStore = createSettingsStore(database, commit);
 
   const lifecycle = createLifecycle(services);
   lifecycle.onTimeChange(entitlementStore.getState().checkExpiry);
-  lifecycle.onTimeChange(revisionStore.getState().refreshTime);
+  lifecycle.onTimeChange(() => {
+    // Queries would see uncommitted rows. The end of the open commit refreshes the time.
+    if (!getOpenCommit()) revisionStore.getState().refreshTime();
+  });
+  // In the background Android suspends the timers between steps, and a kill would undo the write.
+  lifecycle.onBackground(() => getOpenCommit()?.finish());
+  lifecycle.onDispose(() => getOpenCommit()?.rollBack());
 
   return {
+    ...committer,
     services,
     database,
-    commit,
     showToast,
     reportDatabaseDamage,
     lifecycle,

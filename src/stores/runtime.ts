@@ -49,9 +49,10 @@ export async function startRuntime(
       backupStore: createBackupStore(core),
     };
     startNewCardQueue(core);
-    startTrashExpiry(core);
     startDailyReminder(core);
     startCleaning(core);
+    // This can leave a commit open, which the cleaning's direct write must not join.
+    startTrashExpiry(core);
     refreshExternalState(core);
     core.lifecycle.onForeground(() => refreshExternalState(core));
     return runtime;

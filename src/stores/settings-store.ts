@@ -4,7 +4,7 @@ import type { Database } from '@/db/database';
 import { readSettings, writeSettings } from '@/db/settings/settings';
 import type { Settings } from '@/lib/settings/settings';
 
-import type { Commit } from './commit';
+import type { Committer } from './commit';
 
 type SettingsState = {
   settings: Settings;
@@ -16,7 +16,10 @@ type SettingsState = {
 
 export type SettingsStore = StoreApi<SettingsState>;
 
-export function createSettingsStore(database: Database, commit: Commit): SettingsStore {
+export function createSettingsStore(
+  database: Database,
+  commit: Committer['commit'],
+): SettingsStore {
   return createStore<SettingsState>((set, get) => ({
     settings: readSettings(database),
     updateSettings(changes) {

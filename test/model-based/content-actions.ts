@@ -1,9 +1,8 @@
 import { findCard } from '@/db/cards/cards';
 import { insertCards } from '@/db/cards/insert-cards';
-import { updateNote } from '@/db/cards/update-note';
-import { moveCards } from '@/db/library/card-order';
 import { createFolder } from '@/db/library/folders';
 import { createSet, moveSet } from '@/db/library/sets';
+import { updateNote } from '@/db/notes/update-note';
 import { cards, folders } from '@/db/schema/library';
 import { trashedCards } from '@/db/schema/trash';
 import { EMPTY_DRAFT } from '@/lib/import/draft/import-draft';
@@ -20,6 +19,7 @@ import {
   storePicture,
 } from './action-support';
 import { importPackageBytes } from '../support/anki-support';
+import { moveCards } from '../support/stepped-writes';
 import { flushPromises } from '../support/test-runtime';
 
 const ANKI_CARD_COUNT = 8;

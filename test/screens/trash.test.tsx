@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { countSetCards } from '@/db/cards/cards';
-import { moveCardsToTrash, moveSetToTrash } from '@/db/trash/move-to-trash';
+import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 import { countTrashEntries, listTrashEntries } from '@/db/trash/trash-entries';
 import { DAY_MS } from '@/lib/time/units';
 
@@ -13,6 +13,7 @@ import {
 } from '../actions/user-actions';
 import { buildCards, seedSet } from '../builders/library-builders';
 import { renderApp } from '../support/render-app';
+import { moveSetToTrash } from '../support/stepped-writes';
 
 function renderTrash(libraryCardCount = 0) {
   return renderApp({

@@ -1,10 +1,11 @@
 import { and, gt, max, type SQL } from 'drizzle-orm';
 
+import { listCardIds } from '@/db/cards/cards';
 import type { Database } from '@/db/database';
 import { cards, type Card } from '@/db/schema/library';
 import { answerLogs } from '@/db/schema/study';
 import { matchIds } from '@/db/sql/match-ids';
-import { listCardIds, matchSetCards } from '@/db/study/card-filters';
+import { matchSetCards } from '@/db/study/card-filters';
 
 const UNKNOWN_LEVELS = ['new', 'learning'] as const;
 

@@ -1,8 +1,7 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import type { Card } from '@/db/schema/library';
-import { trashedCards, trashEntries } from '@/db/schema/trash';
 import { prepareInsert } from '@/db/sql/prepare-insert';
 import { BackupError } from '@/lib/backup/backup-error';
 import { parseBackupValue } from '@/lib/backup/parse-backup-value';
@@ -19,12 +18,8 @@ import {
 /** Captures the last column of SQLite's message. */
 const UNIQUE_VIOLATION = /UNIQUE constraint failed: (?:\w+\.\w+, )*\w+\.(\w+)/;
 
-type RecordWriter = {
-  /** @throws BackupError when `input` is invalid or repeats a key. */
-  insertRecord: (tableName: TableName, input: unknown) => void;
-  /** Derives `trashEntries.cardCount`, once every record has been inserted. */
-  updateTrashCounts: () => void;
-};
+/** @throws BackupError when `input` is invalid or repeats a key. */
+type RecordWriter = (tableName: TableName, input: unknown) => void;
 
 /** Returns `undefined` unless `error` reports a repeated key. */
 function findDuplicateField({ table }: BackupTable, error: unknown): string | undefined {
@@ -34,7 +29,8 @@ function findDuplicateField({ table }: BackupTable, error: unknown): string | un
 
 /**
  * Validates records and inserts them, with their derived columns, into the empty `database`. A card
- * must precede its review state. `checkIntegrity` checks the other references afterwards.
+ * must precede its review state. `checkIntegrity` checks the other references afterwards, and
+ * `updateTrashCardCounts` derives the last column.
  */
 export function createRecordWriter(database: Database): RecordWriter {
   const rowInserters = mapBackupTables(({ table }) => prepareInsert(database, table));
@@ -57,25 +53,17 @@ export function createRecordWriter(database: Database): RecordWriter {
     }
   }
 
-  return {
-    insertRecord(tableName, input) {
-      const backupTable: BackupTable = BACKUP_TABLES[tableName];
-      const index = recordCounts[tableName]++;
-      const record = parseBackupValue(backupTable.recordSchema, input, [tableName, index]);
-      addDerivedColumns(tableName, index, record);
-      try {
-        rowInserters[tableName](record);
-      } catch (error) {
-        const field = findDuplicateField(backupTable, error);
-        if (!field) throw error;
-        throw new BackupError({ cause: 'duplicateId', path: [tableName, index, field] });
-      }
-    },
-
-    updateTrashCounts() {
-      const cardCount = sql`(select count(*) from ${trashedCards}
-        where ${trashedCards.entryId} = ${trashEntries.id})`;
-      database.update(trashEntries).set({ cardCount }).run();
-    },
+  return (tableName, input) => {
+    const backupTable: BackupTable = BACKUP_TABLES[tableName];
+    const index = recordCounts[tableName]++;
+    const record = parseBackupValue(backupTable.recordSchema, input, [tableName, index]);
+    addDerivedColumns(tableName, index, record);
+    try {
+      rowInserters[tableName](record);
+    } catch (error) {
+      const field = findDuplicateField(backupTable, error);
+      if (!field) throw error;
+      throw new BackupError({ cause: 'duplicateId', path: [tableName, index, field] });
+    }
   };
 }

@@ -1,12 +1,15 @@
-import { eq, max } from 'drizzle-orm';
+import { eq, inArray, max, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { cards, type Card } from '@/db/schema/library';
+import { cards, srsStates, type Card } from '@/db/schema/library';
 import { trashedCards } from '@/db/schema/trash';
 import { countRows } from '@/db/sql/count-rows';
+import { listValues } from '@/db/sql/list-values';
 import { matchIds } from '@/db/sql/match-ids';
+import { visitBatches, type Steps } from '@/lib/jobs/steps';
 
 export type CardText = Pick<Card, 'front' | 'back'>;
+type CardLocation = Pick<Card, 'setId' | 'position'> & { rowId: number };
 
 export function countAllCards(database: Database): number {
   return countRows(database, cards);
@@ -44,16 +47,39 @@ export function listActiveCardsByIds(database: Database, cardIds: readonly strin
   return cardIds.flatMap((id) => cardsById.get(id) ?? []).filter((card) => !card.isSuspended);
 }
 
-export function listCardPositions(
+/** Returns the identifiers of up to `limit` cards that match `condition`, in position order. */
+export function listCardIds(
   database: Database,
-  setId: string,
-): Pick<Card, 'id' | 'position'>[] {
-  return database
-    .select({ id: cards.id, position: cards.position })
-    .from(cards)
-    .where(eq(cards.setId, setId))
-    .orderBy(cards.position)
-    .all();
+  condition: SQL | undefined,
+  limit: number = Number.MAX_SAFE_INTEGER,
+): string[] {
+  const query = database.select({ id: cards.id }).from(cards).where(condition);
+  return listValues(database, query.orderBy(cards.position).limit(limit));
+}
+
+/** Looks up those of `cardIds` that exist, and returns them in position order. */
+export function* locateCardsInSteps(
+  database: Database,
+  cardIds: readonly string[],
+): Steps<CardLocation[]> {
+  const locations: CardLocation[] = [];
+  const columns = { rowId: sql<number>`rowid`, setId: cards.setId, position: cards.position };
+  yield* visitBatches(cardIds, (batch) =>
+    locations.push(
+      ...database
+        .select(columns)
+        .from(cards)
+        .where(matchIds(cards.id, batch))
+        .orderBy(cards.position)
+        .all(),
+    ),
+  );
+  return locations.sort((first, second) => first.position - second.position);
+}
+
+/** Matches the review states of the cards that `cardFilter` matches. */
+export function matchSrsStates(database: Database, cardFilter: SQL): SQL {
+  return inArray(srsStates.cardId, database.select({ id: cards.id }).from(cards).where(cardFilter));
 }
 
 /** Skips the positions of cards in the trash, so that a restore finds them free. */

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import type { Database } from '@/db/database';
 import { importDraftEntries } from '@/db/schema/import-draft';
+import { bindJson } from '@/db/sql/bind-json';
 import { EMPTY_DRAFT, importDraftSchema, type ImportDraft } from '@/lib/import/draft/import-draft';
 import { parseJson } from '@/lib/json/parse-json';
 
@@ -30,11 +31,9 @@ export function readDraft(
 export function writeDraft(database: Database, draft: ImportDraft, storedDraft: ImportDraft): void {
   for (const key of DRAFT_KEYS) {
     if (draft[key] === storedDraft[key]) continue;
-    // A driver copies bound bytes, but transcodes a bound string character by character.
-    const jsonBytes = new TextEncoder().encode(JSON.stringify(draft[key]));
     database
       .insert(importDraftEntries)
-      .values({ key, json: sql`cast(${jsonBytes} as text)` })
+      .values({ key, json: bindJson(draft[key]) })
       .onConflictDoUpdate({ target: importDraftEntries.key, set: { json: sql`excluded.json` } })
       .run();
   }

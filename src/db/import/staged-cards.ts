@@ -2,7 +2,7 @@ import type { NewCardRow } from '@/db/cards/insert-cards';
 import type { Database, Transaction } from '@/db/database';
 import { stagedCards, stagedSrsStates } from '@/db/schema/staging';
 import { countRows } from '@/db/sql/count-rows';
-import { prepareInsert } from '@/db/sql/prepare-insert';
+import { insertRows } from '@/db/sql/insert-rows';
 
 export type StagedCard = NewCardRow & {
   srsState?: Omit<typeof stagedSrsStates.$inferInsert, 'cardId' | 'setId' | 'isSuspended'>;
@@ -13,20 +13,20 @@ export type ResolveSetId = (transaction: Transaction) => string;
 
 export type StagedSet = { placeholderId: string; resolveSetId: ResolveSetId; cardCount: number };
 
-/** Returns a function that stores a batch after the `cardCount` cards of a set, in one transaction. */
-export function prepareStagedInsert(
+/** Stores `cards` after the `cardCount` cards of a set, in one transaction. */
+export function insertStagedCards(
   database: Database,
-): (stagedSet: StagedSet, cards: readonly StagedCard[]) => void {
-  const insertCard = prepareInsert(database, stagedCards);
-  const insertSrsState = prepareInsert(database, stagedSrsStates);
-  return ({ placeholderId: setId, cardCount }, cards) =>
-    database.transaction(() => {
-      cards.forEach((card, index) => {
-        const { id: cardId, isSuspended, srsState } = card;
-        insertCard({ setId, position: cardCount + index, ...card });
-        if (srsState) insertSrsState({ cardId, setId, isSuspended, ...srsState });
-      });
-    });
+  { placeholderId: setId, cardCount }: StagedSet,
+  cards: readonly StagedCard[],
+): void {
+  const cardRows = cards.map((card, index) => ({ ...card, setId, position: cardCount + index }));
+  const srsStateRows = cards.flatMap(({ id: cardId, isSuspended, srsState }) =>
+    srsState ? { ...srsState, cardId, setId, isSuspended } : [],
+  );
+  database.transaction(() => {
+    insertRows(database, stagedCards, cardRows);
+    insertRows(database, stagedSrsStates, srsStateRows);
+  });
 }
 
 /** Writes nothing when no card is staged, so that start-up works on a full disk. */

@@ -1,9 +1,9 @@
 import { and, between } from 'drizzle-orm';
 
-import { findCard } from '@/db/cards/cards';
+import { findCard, listCardIds } from '@/db/cards/cards';
 import type { Database } from '@/db/database';
 import { cards, type CardSet } from '@/db/schema/library';
-import { listCardIds, matchSetCards } from '@/db/study/card-filters';
+import { matchSetCards } from '@/db/study/card-filters';
 import { readStudyChunk } from '@/db/study/study-chunks';
 
 import { PLAN_PAGE_SIZE } from './plan-page';

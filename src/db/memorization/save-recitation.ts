@@ -1,9 +1,9 @@
 import { and, gt, ne } from 'drizzle-orm';
 
-import { findCard } from '@/db/cards/cards';
+import { findCard, listCardIds } from '@/db/cards/cards';
 import type { Database, Transaction } from '@/db/database';
 import { cards } from '@/db/schema/library';
-import { listCardIds, matchSetCards } from '@/db/study/card-filters';
+import { matchSetCards } from '@/db/study/card-filters';
 import { recordAnswer } from '@/db/study/record-answer';
 import { saveResumePoint } from '@/db/study/resume-point';
 import { getPartAt, type Passage, type PassagePart } from '@/lib/memorization/passage';

@@ -1,9 +1,9 @@
 import { createSoundMix } from '@/db/ambience/sound-mixes';
 import { updateBrewLog } from '@/db/brew/brew-logs';
 import { insertCards } from '@/db/cards/insert-cards';
-import { updateNote } from '@/db/cards/update-note';
 import { createFolder, renameFolder } from '@/db/library/folders';
 import { createSet, updateSet } from '@/db/library/sets';
+import { updateNote } from '@/db/notes/update-note';
 
 import { seedBrewLog } from '../../../test/builders/brew-builders';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';

@@ -1,12 +1,13 @@
-import { publishStagedSets } from '@/db/import/staged-sets';
+import { publishStagedSetsInSteps } from '@/db/import/staged-sets';
 import { cards } from '@/db/schema/library';
 import { stagedCards } from '@/db/schema/staging';
-import { moveCardsToTrash, moveSetToTrash } from '@/db/trash/move-to-trash';
-import { restoreFromTrash } from '@/db/trash/restore-from-trash';
+import { moveCardsToTrash } from '@/db/trash/move-to-trash';
+import { runSteps } from '@/lib/jobs/steps';
 
 import { getKnownHistory } from './known-counts';
 import { seedDayActivities } from '../../../test/builders/activity-builders';
 import { buildCards, KNOWN_CARD, seedSet } from '../../../test/builders/library-builders';
+import { moveSetToTrash, restoreFromTrash } from '../../../test/support/stepped-writes';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
 const CHANGES = { '2027-02-27': { knownCountChange: 2 }, '2027-02-28': { knownCountChange: 3 } };
@@ -75,8 +76,9 @@ test('adds imported known cards on the day of the import', async () => {
     .insert(stagedCards)
     .values({ ...knownCard, id: 'imported', setId: 'staged' })
     .run();
+  const stagedSet = { placeholderId: 'staged', resolveSetId: () => 'set-1', cardCount: 1 };
 
-  publishStagedSets(transaction, [{ placeholderId: 'staged', resolveSetId: () => 'set-1' }]);
+  runSteps(publishStagedSetsInSteps(transaction, [stagedSet]));
 
   expect(getKnownCounts(transaction)).toEqual([0, 2, 5, 6]);
 });

@@ -1,5 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
+import { listCardIds } from '@/db/cards/cards';
 import type { Database } from '@/db/database';
 import { cards, sets } from '@/db/schema/library';
 import { countRows } from '@/db/sql/count-rows';
@@ -43,22 +44,6 @@ export function getMasteryCounts(database: Database, setId: string): MasteryCoun
     learning: countFilteredCards(database, setId, 'learning'),
     known: countFilteredCards(database, setId, 'known'),
   };
-}
-
-/** Returns the identifiers of up to `limit` cards that match `condition`, in position order. */
-export function listCardIds(
-  database: Database,
-  condition: SQL | undefined,
-  limit: number = Number.MAX_SAFE_INTEGER,
-): string[] {
-  return database
-    .select({ id: cards.id })
-    .from(cards)
-    .where(condition)
-    .orderBy(cards.position)
-    .limit(limit)
-    .values()
-    .map(([id]) => String(id));
 }
 
 export function listSetCardIds(database: Database, setId: string, filter: CardFilter): string[] {

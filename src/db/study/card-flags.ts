@@ -1,7 +1,9 @@
-import { min } from 'drizzle-orm';
+import { and, not } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database, Transaction } from '@/db/database';
 import { cards, srsStates } from '@/db/schema/library';
+import { countRows } from '@/db/sql/count-rows';
 import { matchIds } from '@/db/sql/match-ids';
 
 export function setCardsStarred(
@@ -22,15 +24,20 @@ export function setCardsSuspended(
   database.update(srsStates).set({ isSuspended }).where(matchIds(srsStates.cardId, cardIds)).run();
 }
 
+function isFlagCommon(database: Database, cardIds: readonly string[], flag: SQLiteColumn): boolean {
+  const isSetOnAll = (ids: readonly string[]): boolean =>
+    countRows(database, cards, and(matchIds(cards.id, ids), not(flag))) === 0;
+  // The first card usually decides, which spares a lookup of every card of a large selection.
+  return cardIds.length > 0 && isSetOnAll(cardIds.slice(0, 1)) && isSetOnAll(cardIds);
+}
+
 /** Returns each flag as `true` only when `cardIds` is not empty and all of its cards have it. */
 export function getCommonFlags(
   database: Database,
   cardIds: readonly string[],
 ): { isStarred: boolean; isSuspended: boolean } {
-  const row = database
-    .select({ isStarred: min(cards.isStarred), isSuspended: min(cards.isSuspended) })
-    .from(cards)
-    .where(matchIds(cards.id, cardIds))
-    .get();
-  return { isStarred: Boolean(row?.isStarred), isSuspended: Boolean(row?.isSuspended) };
+  return {
+    isStarred: isFlagCommon(database, cardIds, cards.isStarred),
+    isSuspended: isFlagCommon(database, cardIds, cards.isSuspended),
+  };
 }

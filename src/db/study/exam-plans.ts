@@ -1,5 +1,6 @@
 import { and, eq, gte, lt, max, or, sql, type SQL } from 'drizzle-orm';
 
+import { listCardIds } from '@/db/cards/cards';
 import type { Database } from '@/db/database';
 import { findSet } from '@/db/library/sets';
 import { cards, sets, type CardSet } from '@/db/schema/library';
@@ -8,7 +9,7 @@ import { countRows } from '@/db/sql/count-rows';
 import { buildExamSchedule, getNextExamTask, type ExamPlan } from '@/lib/study/exam-plan';
 import { getDayKey, getDayStart } from '@/lib/time/day-key';
 
-import { countFilteredCards, hasActiveCards, listCardIds, matchSetCards } from './card-filters';
+import { countFilteredCards, hasActiveCards, matchSetCards } from './card-filters';
 
 /** A card answered today stays in the day's work only while its last answer is a miss. */
 function matchRevisionCards(

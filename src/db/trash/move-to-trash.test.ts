@@ -2,10 +2,11 @@ import { countAllCards } from '@/db/cards/cards';
 import { countDueCards } from '@/db/review/due-counts';
 import { studySessions } from '@/db/schema/study';
 
-import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from './move-to-trash';
+import { moveCardsToTrash } from './move-to-trash';
 import { listTrashEntries } from './trash-entries';
 import { seedStudySession } from '../../../test/builders/activity-builders';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { moveFolderToTrash, moveSetToTrash } from '../../../test/support/stepped-writes';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
 let transaction;

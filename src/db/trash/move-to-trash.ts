@@ -1,6 +1,6 @@
 import { eq, inArray, type SQL } from 'drizzle-orm';
 
-import { countAllCards } from '@/db/cards/cards';
+import { countAllCards, locateCardsInSteps, matchSrsStates } from '@/db/cards/cards';
 import type { Transaction } from '@/db/database';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
 import {
@@ -11,46 +11,42 @@ import {
   trashEntries,
 } from '@/db/schema/trash';
 import { copyRows } from '@/db/sql/copy-rows';
-import { countRows } from '@/db/sql/count-rows';
-import { matchBatch } from '@/db/sql/match-batch';
 import { matchIds } from '@/db/sql/match-ids';
+import { listRowIds, matchRowIds } from '@/db/sql/row-ids';
 import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
 import { renderCard } from '@/lib/cards/render-card';
 import { getSpokenText } from '@/lib/cards/spoken-text';
+import { runSteps, scaleSteps, visitBatches, type Steps } from '@/lib/jobs/steps';
 
-import { findTrashEntry, type BatchResult, type TrashEntry } from './trash-entries';
+import type { TrashEntry } from './trash-entries';
 
-/** Limits a move to one batch. A move with the `entryId` of an earlier one continues it. */
-export type MoveOptions = { entryId?: string; maxCardCount?: number };
+const LOOKUP_PROGRESS_FRACTION = 0.1;
 
-export type MoveResult = TrashEntry & BatchResult;
-
-/** The filters match the deleted rows and their ancestors. */
+/** The filters match the deleted folder or sets, and the ancestors of everything deleted. */
 type Deletion = Pick<TrashEntry, 'kind' | 'title' | 'parentName'> & {
   folderFilter: SQL;
   setFilter: SQL;
-  cardFilter: SQL;
+  cardRowIds: number[];
 };
 
 /** Creates an entry that holds copies of the folders and sets, and no cards yet. */
 function insertEntry(
-  { database, now }: Transaction,
-  entryId: string,
-  { kind, title, parentName, folderFilter, setFilter }: Deletion,
+  { database, now, generateId }: Transaction,
+  { kind, title, parentName, folderFilter, setFilter, cardRowIds }: Deletion,
 ): TrashEntry {
   const entry = {
-    id: entryId,
+    id: generateId(),
     kind,
     title,
     parentName,
-    cardCount: 0,
+    cardCount: cardRowIds.length,
     previousCardTotal: countAllCards(database),
     deletedAt: now,
     expiryObservedDate: null,
     isRestoring: false,
   };
   database.insert(trashEntries).values(entry).run();
-  const overrides = { entryId };
+  const overrides = { entryId: entry.id };
   copyRows(database, {
     source: folders,
     target: trashedFolders,
@@ -61,71 +57,58 @@ function insertEntry(
   return entry;
 }
 
-function moveCards(transaction: Transaction, entryId: string, cardFilter: SQL): void {
+function moveCardRows(transaction: Transaction, entryId: string, rowIds: number[]): void {
   const { database } = transaction;
+  const cardFilter = matchRowIds(cards, rowIds);
   recordKnownCountChange(transaction, -countKnownCards(database, cards, cardFilter));
   const overrides = { entryId };
-  const cardIds = database.select({ id: cards.id }).from(cards).where(cardFilter);
   copyRows(database, { source: cards, target: trashedCards, condition: cardFilter, overrides });
   copyRows(database, {
     source: srsStates,
     target: trashedSrsStates,
-    condition: inArray(srsStates.cardId, cardIds),
+    condition: matchSrsStates(database, cardFilter),
     overrides,
   });
   database.delete(cards).where(cardFilter).run();
 }
 
-/** Moves one batch of cards. A deleted folder or set leaves the library with its last card. */
-function moveToTrash(
-  transaction: Transaction,
-  deletion: Deletion,
-  { entryId = transaction.generateId(), maxCardCount = Infinity }: MoveOptions = {},
-): MoveResult {
+function* moveToTrash(transaction: Transaction, deletion: Deletion): Steps<TrashEntry> {
   const { database } = transaction;
-  const { kind, folderFilter, setFilter, cardFilter } = deletion;
-  const entry = findTrashEntry(database, entryId) ?? insertEntry(transaction, entryId, deletion);
-  moveCards(transaction, entryId, matchBatch(database, cards, cardFilter, maxCardCount));
-
-  const cardCount = countRows(database, trashedCards, eq(trashedCards.entryId, entryId));
-  database.update(trashEntries).set({ cardCount }).where(eq(trashEntries.id, entryId)).run();
-  const remainingCardCount = countRows(database, cards, cardFilter);
-  if (remainingCardCount === 0) {
-    if (kind === 'folder') database.delete(folders).where(folderFilter).run();
-    if (kind === 'set') database.delete(sets).where(setFilter).run();
-  }
-  return { ...entry, cardCount, remainingCardCount };
+  const { kind, folderFilter, setFilter, cardRowIds } = deletion;
+  const entry = insertEntry(transaction, deletion);
+  yield* visitBatches(cardRowIds, (batch) => moveCardRows(transaction, entry.id, batch));
+  if (kind === 'folder') database.delete(folders).where(folderFilter).run();
+  if (kind === 'set') database.delete(sets).where(setFilter).run();
+  return entry;
 }
 
 /** Returns `null` when `folderId` does not exist. */
-export function moveFolderToTrash(
+export function* moveFolderToTrashInSteps(
   transaction: Transaction,
   folderId: string,
-  options?: MoveOptions,
-): MoveResult | null {
+): Steps<TrashEntry | null> {
   const { database } = transaction;
   const folderFilter = eq(folders.id, folderId);
   const folder = database.select().from(folders).where(folderFilter).get();
   if (!folder) return null;
 
   const setFilter = eq(sets.folderId, folderId);
-  const cardFilter = inArray(
-    cards.setId,
-    database.select({ id: sets.id }).from(sets).where(setFilter),
-  );
-  return moveToTrash(
-    transaction,
-    { kind: 'folder', title: folder.name, parentName: null, folderFilter, setFilter, cardFilter },
-    options,
-  );
+  const setIds = database.select({ id: sets.id }).from(sets).where(setFilter);
+  return yield* moveToTrash(transaction, {
+    kind: 'folder',
+    title: folder.name,
+    parentName: null,
+    folderFilter,
+    setFilter,
+    cardRowIds: listRowIds(database, cards, inArray(cards.setId, setIds)),
+  });
 }
 
 /** Returns `null` when `setId` does not exist. */
-export function moveSetToTrash(
+export function* moveSetToTrashInSteps(
   transaction: Transaction,
   setId: string,
-  options?: MoveOptions,
-): MoveResult | null {
+): Steps<TrashEntry | null> {
   const { database } = transaction;
   const setFilter = eq(sets.id, setId);
   const row = database
@@ -136,56 +119,47 @@ export function moveSetToTrash(
     .get();
   if (!row) return null;
 
-  return moveToTrash(
-    transaction,
-    {
-      kind: 'set',
-      title: row.setName,
-      parentName: row.folder.name,
-      folderFilter: eq(folders.id, row.folder.id),
-      setFilter,
-      cardFilter: eq(cards.setId, setId),
-    },
-    options,
-  );
+  return yield* moveToTrash(transaction, {
+    kind: 'set',
+    title: row.setName,
+    parentName: row.folder.name,
+    folderFilter: eq(folders.id, row.folder.id),
+    setFilter,
+    cardRowIds: listRowIds(database, cards, eq(cards.setId, setId)),
+  });
 }
 
 /** Returns `null` when none of `cardIds` exists. */
-export function moveCardsToTrash(
+export function* moveCardsToTrashInSteps(
   transaction: Transaction,
-  cardIds: string[],
-  options?: MoveOptions,
-): MoveResult | null {
+  cardIds: readonly string[],
+): Steps<TrashEntry | null> {
   const { database } = transaction;
-  const cardFilter = matchIds(cards.id, cardIds);
+  const lookup = locateCardsInSteps(database, cardIds);
+  const locations = yield* scaleSteps(lookup, 0, LOOKUP_PROGRESS_FRACTION);
+  const cardRowIds = locations.map(({ rowId }) => rowId);
   const firstRow = database
     .select({ card: cards, setName: sets.name })
     .from(cards)
     .innerJoin(sets, eq(sets.id, cards.setId))
-    .where(cardFilter)
-    .orderBy(cards.position)
-    .limit(1)
+    .where(matchRowIds(cards, cardRowIds.slice(0, 1)))
     .get();
   if (!firstRow) return null;
 
-  const setFilter = inArray(
-    sets.id,
-    database.select({ id: cards.setId }).from(cards).where(cardFilter),
-  );
-  const folderFilter = inArray(
-    folders.id,
-    database.select({ id: sets.folderId }).from(sets).where(setFilter),
-  );
-  return moveToTrash(
-    transaction,
-    {
-      kind: 'cards',
-      title: getSpokenText(renderCard(firstRow.card).prompt.text),
-      parentName: firstRow.setName,
-      folderFilter,
-      setFilter,
-      cardFilter,
-    },
-    options,
-  );
+  const setFilter = matchIds(sets.id, [...new Set(locations.map(({ setId }) => setId))]);
+  const folderIds = database.select({ id: sets.folderId }).from(sets).where(setFilter);
+  const move = moveToTrash(transaction, {
+    kind: 'cards',
+    title: getSpokenText(renderCard(firstRow.card).prompt.text),
+    parentName: firstRow.setName,
+    folderFilter: inArray(folders.id, folderIds),
+    setFilter,
+    cardRowIds,
+  });
+  return yield* scaleSteps(move, LOOKUP_PROGRESS_FRACTION, 1);
+}
+
+/** Runs `moveCardsToTrashInSteps` without a pause, for the few cards of one note. */
+export function moveCardsToTrash(transaction: Transaction, cardIds: string[]): TrashEntry | null {
+  return runSteps(moveCardsToTrashInSteps(transaction, cardIds));
 }

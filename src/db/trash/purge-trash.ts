@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, notInArray, or, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, inArray, not, notInArray, or, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
 import { folders, sets } from '@/db/schema/library';
@@ -6,10 +6,11 @@ import { passageProgress } from '@/db/schema/memorization';
 import { practiceExams } from '@/db/schema/practice-exams';
 import { answerLogs } from '@/db/schema/study';
 import { trashedCards, trashedFolders, trashedSets, trashEntries } from '@/db/schema/trash';
-import { countRows } from '@/db/sql/count-rows';
 import { matchIds } from '@/db/sql/match-ids';
+import { listRowIds } from '@/db/sql/row-ids';
+import { visitBatches, type Steps } from '@/lib/jobs/steps';
 
-import { deleteTrashedBatch, matchTrashedBatch, type BatchResult } from './trash-entries';
+import { deleteTrashedRows, matchTrashedRows } from './trashed-rows';
 
 const SCOPE_TABLES = [
   { table: folders, trashedTable: trashedFolders },
@@ -27,14 +28,15 @@ function deleteCardHistory(database: Database, cardFilter: SQL): void {
 }
 
 /** Keeps the scores of a folder or set that is still in the library or in another entry. */
-function deletePracticeExams(database: Database, entryId: string): void {
+function deletePracticeExams(database: Database, entryIds: string[]): void {
   for (const { table, trashedTable } of SCOPE_TABLES) {
     const selectTrashedIds = (entryFilter: SQL): SQLWrapper =>
       database.select({ id: trashedTable.id }).from(trashedTable).where(entryFilter);
+    const isPurged = matchIds(trashedTable.entryId, entryIds);
     const { scopeId } = practiceExams;
     const examFilter = and(
-      inArray(scopeId, selectTrashedIds(eq(trashedTable.entryId, entryId))),
-      notInArray(scopeId, selectTrashedIds(ne(trashedTable.entryId, entryId))),
+      inArray(scopeId, selectTrashedIds(isPurged)),
+      notInArray(scopeId, selectTrashedIds(not(isPurged))),
       notInArray(scopeId, database.select({ id: table.id }).from(table)),
     );
     database.delete(practiceExams).where(examFilter).run();
@@ -42,24 +44,16 @@ function deletePracticeExams(database: Database, entryId: string): void {
 }
 
 /** Permanently deletes the entries `entryIds`, with the answers, progress and scores of their rows. */
-export function purgeTrashEntries(
+export function* purgeTrashEntriesInSteps(
   { database }: Transaction,
   entryIds: string[],
-  maxCardCount: number = Infinity,
-): BatchResult {
-  const entryFilter = matchIds(trashEntries.id, entryIds);
-  let purgedCount = 0;
-  for (const { id, cardCount } of database.select().from(trashEntries).where(entryFilter).all()) {
-    if (purgedCount >= maxCardCount) break;
-    const batch = matchTrashedBatch(database, id, maxCardCount - purgedCount);
-    deleteCardHistory(database, batch.cardFilter);
-    if (deleteTrashedBatch(database, batch).remainingCardCount === 0) {
-      deletePracticeExams(database, id);
-      database.delete(trashEntries).where(eq(trashEntries.id, id)).run();
-    }
-    purgedCount += cardCount;
-  }
-  return {
-    remainingCardCount: countRows(database, trashedCards, matchIds(trashedCards.entryId, entryIds)),
-  };
+): Steps<void> {
+  const rowIds = listRowIds(database, trashedCards, matchIds(trashedCards.entryId, entryIds));
+  yield* visitBatches(rowIds, (batch) => {
+    const filters = matchTrashedRows(database, batch);
+    deleteCardHistory(database, filters.cardFilter);
+    deleteTrashedRows(database, filters);
+  });
+  deletePracticeExams(database, entryIds);
+  database.delete(trashEntries).where(matchIds(trashEntries.id, entryIds)).run();
 }

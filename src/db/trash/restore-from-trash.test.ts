@@ -6,10 +6,14 @@ import { findSet, updateSet } from '@/db/library/sets';
 import { CardLimitError } from '@/db/pro/card-limit-error';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
 
-import { moveCardsToTrash, moveFolderToTrash, moveSetToTrash } from './move-to-trash';
-import { restoreFromTrash } from './restore-from-trash';
+import { moveCardsToTrash } from './move-to-trash';
 import { countTrashEntries } from './trash-entries';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import {
+  moveFolderToTrash,
+  moveSetToTrash,
+  restoreFromTrash,
+} from '../../../test/support/stepped-writes';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
 let transaction;
@@ -110,6 +114,16 @@ describe('order', () => {
     restoreEntries(...entries);
 
     expect(readCardOrder()).toBe('ABCDExyz');
+  });
+
+  test('shifts a colliding card behind every batch', () => {
+    seedSet(transaction, { id: 'set-2', cards: buildCards(300) });
+    const entry = moveSetToTrash(transaction, 'set-2');
+    seedSet(transaction, { id: 'set-2', cards: [{ id: 'x', front: 'x', back: '' }] });
+
+    restoreEntries(entry);
+
+    expect(listCards(database, 'set-2', 1, 300)).toMatchObject([{ id: 'x', position: 300 }]);
   });
 
   test('leaves no two cards at one position', () => {

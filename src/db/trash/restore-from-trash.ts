@@ -1,15 +1,4 @@
-import {
-  and,
-  eq,
-  getTableColumns,
-  gte,
-  inArray,
-  lte,
-  max,
-  min,
-  notInArray,
-  sql,
-} from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, lte, notInArray, sql } from 'drizzle-orm';
 
 import { assertCardLimit } from '@/db/cards/insert-cards';
 import type { Database, Transaction } from '@/db/database';
@@ -24,18 +13,16 @@ import {
 } from '@/db/schema/trash';
 import { copyRows } from '@/db/sql/copy-rows';
 import { countRows } from '@/db/sql/count-rows';
-import { matchIds } from '@/db/sql/match-ids';
+import { listRowIds } from '@/db/sql/row-ids';
 import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
+import { scaleSteps, visitBatches, type Steps } from '@/lib/jobs/steps';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 
-import {
-  deleteTrashedBatch,
-  findTrashEntry,
-  matchTrashedBatch,
-  type BatchResult,
-  type TrashedBatch,
-  type TrashEntry,
-} from './trash-entries';
+import { shiftCollidingCardsInSteps } from './shift-colliding-cards';
+import { findTrashEntry, updateTrashCardCounts, type TrashEntry } from './trash-entries';
+import { deleteTrashedRows, matchTrashedRows } from './trashed-rows';
+
+const SHIFT_PROGRESS_FRACTION = 0.05;
 
 function restoreFolder(database: Database, { kind }: TrashEntry, folder: Folder): void {
   const currentFolders = listFolders(database);
@@ -98,88 +85,52 @@ function hasSetInLibrary(database: Database, entryId: string): boolean {
   return countRows(database, sets, inArray(sets.id, setIds)) > 0;
 }
 
-/** Shifts cards that occupy positions of the entry's cards, so that they follow the restored ones. */
-function shiftCollidingCards(database: Database, entryId: string): void {
-  const collisions = database
-    .select({
-      setId: trashedCards.setId,
-      firstPosition: min(cards.position),
-      lastPosition: max(trashedCards.position),
-    })
-    .from(trashedCards)
-    .leftJoin(
-      cards,
-      and(eq(cards.setId, trashedCards.setId), eq(cards.position, trashedCards.position)),
-    )
-    .where(eq(trashedCards.entryId, entryId))
-    .groupBy(trashedCards.setId)
-    .all();
-
-  for (const { setId, firstPosition, lastPosition } of collisions) {
-    if (firstPosition === null || lastPosition === null) continue;
-    database
-      .update(cards)
-      .set({ position: sql`${cards.position} + ${lastPosition - firstPosition + 1}` })
-      .where(and(eq(cards.setId, setId), gte(cards.position, firstPosition)))
-      .run();
-  }
-}
-
-function restoreBatch(transaction: Transaction, batch: TrashedBatch): BatchResult {
+function restoreCardRows(transaction: Transaction, trashedRowIds: number[]): Steps<void> {
   const { database } = transaction;
-  recordKnownCountChange(transaction, countKnownCards(database, trashedCards, batch.cardFilter));
-  copyRows(database, { source: trashedCards, target: cards, condition: batch.cardFilter });
-  copyRows(database, {
-    source: trashedSrsStates,
-    target: srsStates,
-    condition: batch.srsStateFilter,
+  return visitBatches(trashedRowIds, (batch) => {
+    const { cardFilter, srsStateFilter } = matchTrashedRows(database, batch);
+    recordKnownCountChange(transaction, countKnownCards(database, trashedCards, cardFilter));
+    copyRows(database, { source: trashedCards, target: cards, condition: cardFilter });
+    copyRows(database, { source: trashedSrsStates, target: srsStates, condition: srsStateFilter });
+    deleteTrashedRows(database, { cardFilter, srsStateFilter });
   });
-  return deleteTrashedBatch(database, batch);
 }
 
-/** Moves `cardIds` from `entryId` back into their sets, which must be in the library. */
-export function restoreTrashedCards(
+/** Moves cards of any entries back into their sets, which must be in the library. */
+export function* restoreTrashedCardsInSteps(
   transaction: Transaction,
-  entryId: string,
-  cardIds: string[],
-): void {
-  const { remainingCardCount } = restoreBatch(transaction, {
-    entryId,
-    cardFilter: matchIds(trashedCards.id, cardIds),
-    srsStateFilter: matchIds(trashedSrsStates.cardId, cardIds),
-  });
-  if (remainingCardCount > 0) return;
+  trashedRowIds: number[],
+): Steps<void> {
+  const { database } = transaction;
+  yield* restoreCardRows(transaction, trashedRowIds);
+  updateTrashCardCounts(database);
   // The entry of a folder or a set has more to restore than its cards.
-  transaction.database
+  database
     .delete(trashEntries)
-    .where(and(eq(trashEntries.id, entryId), eq(trashEntries.kind, 'cards')))
+    .where(and(eq(trashEntries.kind, 'cards'), eq(trashEntries.cardCount, 0)))
     .run();
 }
 
 /**
- * Moves the rows of `entryId` back into the library, recreating their missing ancestors. Returns
- * `null` when the entry no longer exists.
+ * Moves the rows of `entryId` back into the library, recreating their missing ancestors. Does
+ * nothing when the entry no longer exists.
  * @throws CardLimitError when the total would exceed both `FREE_CARD_LIMIT` and the entry's
  * `previousCardTotal` without Pro.
  */
-export function restoreFromTrash(
-  transaction: Transaction,
-  entryId: string,
-  maxCardCount: number = Infinity,
-): BatchResult | null {
+export function* restoreFromTrashInSteps(transaction: Transaction, entryId: string): Steps<void> {
   const { database } = transaction;
   const entry = findTrashEntry(database, entryId);
-  if (!entry) return null;
+  if (!entry) return;
 
-  const entryFilter = eq(trashEntries.id, entryId);
+  const rowIds = listRowIds(database, trashedCards, eq(trashedCards.entryId, entryId));
   if (!entry.isRestoring) {
     const cardLimit = Math.max(FREE_CARD_LIMIT, entry.previousCardTotal);
-    assertCardLimit(transaction, entry.cardCount, cardLimit);
-    if (hasSetInLibrary(database, entryId)) shiftCollidingCards(database, entryId);
-    database.update(trashEntries).set({ isRestoring: true }).where(entryFilter).run();
+    assertCardLimit(transaction, rowIds.length, cardLimit);
+  }
+  if (hasSetInLibrary(database, entryId)) {
+    yield* scaleSteps(shiftCollidingCardsInSteps(database, rowIds), 0, SHIFT_PROGRESS_FRACTION);
   }
   restoreFoldersAndSets(database, entry);
-  const result = restoreBatch(transaction, matchTrashedBatch(database, entryId, maxCardCount));
-  if (result.remainingCardCount === 0) database.delete(trashEntries).where(entryFilter).run();
-  return result;
+  yield* scaleSteps(restoreCardRows(transaction, rowIds), SHIFT_PROGRESS_FRACTION, 1);
+  database.delete(trashEntries).where(eq(trashEntries.id, entryId)).run();
 }

@@ -1,16 +1,10 @@
-import { desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
-import { trashedCards, trashedSrsStates, trashEntries } from '@/db/schema/trash';
+import { trashedCards, trashEntries } from '@/db/schema/trash';
 import { countRows } from '@/db/sql/count-rows';
-import { matchBatch } from '@/db/sql/match-batch';
 
 export type TrashEntry = typeof trashEntries.$inferSelect;
-
-/** The result of a write that is limited to `maxCardCount`. Repeating the write continues it. */
-export type BatchResult = { remainingCardCount: number };
-
-export type TrashedBatch = { entryId: string; cardFilter: SQL; srsStateFilter: SQL };
 
 export function countTrashEntries(database: Database): number {
   return countRows(database, trashEntries);
@@ -35,36 +29,9 @@ export function listRestoringEntryIds(database: Database): string[] {
   return rows.map((row) => row.id);
 }
 
-/** Matches at most `maxCardCount` cards of `entryId`, and their review states. */
-export function matchTrashedBatch(
-  database: Database,
-  entryId: string,
-  maxCardCount: number,
-): TrashedBatch {
-  const cardFilter = matchBatch(
-    database,
-    trashedCards,
-    eq(trashedCards.entryId, entryId),
-    maxCardCount,
-  );
-  const cardIds = database.select({ id: trashedCards.id }).from(trashedCards).where(cardFilter);
-  const srsStateFilter = matchBatch(
-    database,
-    trashedSrsStates,
-    inArray(trashedSrsStates.cardId, cardIds),
-    maxCardCount,
-  );
-  return { entryId, cardFilter, srsStateFilter };
-}
-
-export function deleteTrashedBatch(
-  database: Database,
-  { entryId, cardFilter, srsStateFilter }: TrashedBatch,
-): BatchResult {
-  database.delete(trashedSrsStates).where(srsStateFilter).run();
-  database.delete(trashedCards).where(cardFilter).run();
-
-  const cardCount = countRows(database, trashedCards, eq(trashedCards.entryId, entryId));
-  database.update(trashEntries).set({ cardCount }).where(eq(trashEntries.id, entryId)).run();
-  return { remainingCardCount: cardCount };
+/** Derives the `cardCount` of every entry from its rows. */
+export function updateTrashCardCounts(database: Database): void {
+  const cardCount = sql`(select count(*) from ${trashedCards}
+    where ${trashedCards.entryId} = ${trashEntries.id})`;
+  database.update(trashEntries).set({ cardCount }).run();
 }

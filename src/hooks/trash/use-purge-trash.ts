@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { purgeTrashEntries } from '@/db/trash/purge-trash';
+import { purgeTrashEntriesInSteps } from '@/db/trash/purge-trash';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { commitInBatches } from '@/stores/trash/commit-in-batches';
+import { commitInSteps } from '@/stores/commit-in-steps';
 
 /** Returns a function that permanently deletes the entries `entryIds`. */
 export function usePurgeTrash(): (entryIds: string[]) => void {
@@ -10,9 +10,8 @@ export function usePurgeTrash(): (entryIds: string[]) => void {
   const runtime = useRuntime();
 
   return (entryIds) =>
-    commitInBatches(runtime, {
+    commitInSteps(runtime, {
       jobTitle: t('trash.jobs.delete'),
-      writeBatch: (transaction, maxCardCount) =>
-        purgeTrashEntries(transaction, entryIds, maxCardCount),
+      write: (transaction) => purgeTrashEntriesInSteps(transaction, entryIds),
     });
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { restoreFromTrash } from '@/db/trash/restore-from-trash';
+import { restoreFromTrashInSteps } from '@/db/trash/restore-from-trash';
 import type { TrashEntry } from '@/db/trash/trash-entries';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { commitInBatches } from '@/stores/trash/commit-in-batches';
+import { commitInSteps } from '@/stores/commit-in-steps';
 
 /** Returns a function that restores `entry`, or calls `onCardLimit` if the free limit blocks it. */
 export function useRestoreFromTrash(
@@ -12,17 +12,17 @@ export function useRestoreFromTrash(
   const { t } = useTranslation();
   const runtime = useRuntime();
 
-  return (entry) => {
-    const result = commitInBatches(runtime, {
+  return (entry) =>
+    commitInSteps(runtime, {
       jobTitle: t('trash.jobs.restore'),
-      writeBatch: (transaction, maxCardCount) =>
-        restoreFromTrash(transaction, entry.id, maxCardCount),
-      onComplete: () =>
-        runtime.showToast({
-          message: t(`trash.restored.${entry.kind}`, { count: entry.cardCount }),
-          tone: 'success',
-        }),
+      write: (transaction) => restoreFromTrashInSteps(transaction, entry.id),
+      onEnd(result) {
+        if (result.isCommitted) {
+          const message = t(`trash.restored.${entry.kind}`, { count: entry.cardCount });
+          runtime.showToast({ message, tone: 'success' });
+        } else if (result.cause === 'cardLimit') {
+          onCardLimit(entry);
+        }
+      },
     });
-    if (!result.isCommitted && result.cause === 'cardLimit') onCardLimit(entry);
-  };
 }

@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Transaction } from '@/db/database';
 import {
-  moveCardsToTrash,
-  moveFolderToTrash,
-  moveSetToTrash,
-  type MoveOptions,
-  type MoveResult,
+  moveCardsToTrashInSteps,
+  moveFolderToTrashInSteps,
+  moveSetToTrashInSteps,
 } from '@/db/trash/move-to-trash';
+import type { TrashEntry } from '@/db/trash/trash-entries';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { commitInBatches } from '@/stores/trash/commit-in-batches';
+import type { SteppedWrite } from '@/stores/commit';
+import { commitInSteps } from '@/stores/commit-in-steps';
 
 import { useRestoreFromTrash } from './use-restore-from-trash';
 
 /**
- * Each action commits, shows a toast with Undo, and returns whether it deleted anything. A large
- * deletion returns after its first batch and continues under the progress dialog.
+ * Each action commits and shows a toast with Undo, or returns `false` if it fails at once. A large
+ * deletion continues under the progress dialog.
  */
 type TrashActions = {
   trashFolder: (folderId: string) => boolean;
@@ -26,36 +25,33 @@ type TrashActions = {
 export function useTrashActions(): TrashActions {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { services, showToast } = runtime;
+  const { showToast } = runtime;
   const restoreEntry = useRestoreFromTrash(() =>
     showToast({ message: t('trash.undoOverLimit'), tone: 'error' }),
   );
 
-  function commitWithUndo<Target>(
-    moveToTrash: (
-      transaction: Transaction,
-      target: Target,
-      options: MoveOptions,
-    ) => MoveResult | null,
-    target: Target,
-  ): boolean {
-    const entryId = services.generateId();
-    const result = commitInBatches(runtime, {
-      jobTitle: t('trash.jobs.delete'),
-      writeBatch: (transaction, maxCardCount) =>
-        moveToTrash(transaction, target, { entryId, maxCardCount }),
-      onComplete: (entry) =>
-        showToast({
-          message: t(`trash.deleted.${entry.kind}`, { count: entry.cardCount }),
-          action: { label: t('common.undo'), onPress: () => restoreEntry(entry) },
-        }),
+  function offerUndo(entry: TrashEntry): void {
+    showToast({
+      message: t(`trash.deleted.${entry.kind}`, { count: entry.cardCount }),
+      action: { label: t('common.undo'), onPress: () => restoreEntry(entry) },
     });
-    return result.isCommitted && result.value !== null;
+  }
+
+  function commitWithUndo(write: SteppedWrite<TrashEntry | null>): boolean {
+    return commitInSteps(runtime, {
+      jobTitle: t('trash.jobs.delete'),
+      write,
+      onEnd(result) {
+        if (result.isCommitted && result.value) offerUndo(result.value);
+      },
+    });
   }
 
   return {
-    trashFolder: (folderId) => commitWithUndo(moveFolderToTrash, folderId),
-    trashSet: (setId) => commitWithUndo(moveSetToTrash, setId),
-    trashCards: (cardIds) => commitWithUndo(moveCardsToTrash, cardIds),
+    trashFolder: (folderId) =>
+      commitWithUndo((transaction) => moveFolderToTrashInSteps(transaction, folderId)),
+    trashSet: (setId) => commitWithUndo((transaction) => moveSetToTrashInSteps(transaction, setId)),
+    trashCards: (cardIds) =>
+      commitWithUndo((transaction) => moveCardsToTrashInSteps(transaction, cardIds)),
   };
 }

@@ -72,6 +72,7 @@ export const setDetail = {
     count_one: '{{count, number}} selected',
     count_other: '{{count, number}} selected',
     selectAll: 'Select all',
+    jobs: { move: 'Moving cards…', update: 'Updating cards…' },
     selectNone: 'Select none',
     star_zero: 'Star',
     star_one: 'Star {{count, number}}',

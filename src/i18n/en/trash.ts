@@ -5,7 +5,7 @@ export const trash = {
   remainingDays_other: '{{count, number}} days left',
   moreCards: '{{title}} and {{count, number}} more',
   untitledCard: 'Card without text',
-  jobs: { delete: 'Deleting…', restore: 'Restoring…' },
+  jobs: { delete: 'Deleting…', restore: 'Restoring…', purgeExpired: 'Clearing old deleted items…' },
   summary: {
     folder: 'Folder · {{cards}}',
     set: 'Set from {{parentName}} · {{cards}}',

@@ -2,8 +2,8 @@ export const REORDER_DIRECTIONS = ['top', 'up', 'down', 'bottom'] as const;
 export type ReorderDirection = (typeof REORDER_DIRECTIONS)[number];
 
 /** Moves each run of selected identifiers before the unselected identifier that precedes it. */
-function shiftUp(ids: readonly string[], selectedIds: ReadonlySet<string>): string[] {
-  const shiftedIds: string[] = [];
+function shiftUp<Id>(ids: readonly Id[], selectedIds: ReadonlySet<Id>): Id[] {
+  const shiftedIds: Id[] = [];
   for (const id of ids) {
     const previousId = shiftedIds.at(-1);
     const shouldSwap =
@@ -15,11 +15,11 @@ function shiftUp(ids: readonly string[], selectedIds: ReadonlySet<string>): stri
 }
 
 /** Returns `ids` with `selectedIds` moved in `direction`. The selection keeps its relative order. */
-export function reorderIds(
-  ids: readonly string[],
-  selectedIds: ReadonlySet<string>,
+export function reorderIds<Id>(
+  ids: readonly Id[],
+  selectedIds: ReadonlySet<Id>,
   direction: ReorderDirection,
-): string[] {
+): Id[] {
   if (direction === 'up') return shiftUp(ids, selectedIds);
   if (direction === 'down') return shiftUp([...ids].reverse(), selectedIds).reverse();
 

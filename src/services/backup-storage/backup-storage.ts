@@ -1,7 +1,6 @@
 import type { BackupKind } from '@/lib/backup/retention';
 import type { ReadableFile } from '@/lib/files/readable-file';
-
-import type { DatabaseConnection } from '../database/database-connection';
+import type { DatabaseConnection } from '@/services/database-connection/database-connection';
 
 /** `temporary` holds unfinished files, and `damaged` the media lists of archived databases. */
 type BackupDirectory = BackupKind | 'temporary' | 'damaged';

@@ -1,7 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import {
+  openNativeConnection,
+  wrapNativeConnection,
+} from '@/services/database-connection/expo-connection';
+
 import type { BackupPath, BackupStorage } from './backup-storage';
-import { openNativeConnection, wrapNativeConnection } from '../database/expo-connection';
 import { createExpoReadableFile } from '../files/expo-readable-file';
 
 const ROOT_DIRECTORY_NAME = 'backups';

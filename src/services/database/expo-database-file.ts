@@ -2,9 +2,12 @@ import { File } from 'expo-file-system';
 import { backupDatabaseAsync, defaultDatabaseDirectory, type SQLiteDatabase } from 'expo-sqlite';
 
 import { BYTES_PER_MEGABYTE } from '@/lib/limits';
+import {
+  openNativeConnection,
+  wrapNativeConnection,
+} from '@/services/database-connection/expo-connection';
 
 import type { DatabaseFile } from './database-file';
-import { openNativeConnection, wrapNativeConnection } from './expo-connection';
 import { resolveBackupFile } from '../backup-storage/expo-backup-storage';
 
 const DATABASE_NAME = 'nuthatch.db';

@@ -1,6 +1,6 @@
 import { findCard } from '@/db/cards/cards';
-import { updateNote } from '@/db/cards/update-note';
 import { findSet, updateSet } from '@/db/library/sets';
+import { updateNote } from '@/db/notes/update-note';
 import { answerLogs } from '@/db/schema/study';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 import { EMPTY_RESPONSE } from '@/lib/questions/question';

@@ -9,9 +9,10 @@ import type { Database } from '@/db/database';
 import { migrateDatabase } from '@/db/migrate-database';
 import { writeSettings } from '@/db/settings/settings';
 import { updateStreakLengths } from '@/db/stats/streak-lengths';
+import { updateTrashCardCounts } from '@/db/trash/trash-entries';
 import type { ReadableFile } from '@/lib/files/readable-file';
 import { scaleProgress, type ReportProgress } from '@/lib/jobs/report-progress';
-import type { DatabaseConnection } from '@/services/database/database-connection';
+import type { DatabaseConnection } from '@/services/database-connection/database-connection';
 import type { Services } from '@/services/services';
 
 import { openBackupReader, type BackupReader } from './backup-reader';
@@ -37,7 +38,7 @@ async function insertParts(
   database: Database,
   reportProgress: ReportProgress,
 ): Promise<number> {
-  const { insertRecord, updateTrashCounts } = createRecordWriter(database);
+  const insertRecord = createRecordWriter(database);
   let createdAt = 0;
   for (let partIndex = 0; partIndex < reader.partCount; partIndex++) {
     const part = parseBackupPart(await reader.readPart(partIndex));
@@ -58,7 +59,7 @@ async function insertParts(
       }
     }
   }
-  updateTrashCounts();
+  updateTrashCardCounts(database);
   updateStreakLengths(database);
   return createdAt;
 }

@@ -8,7 +8,7 @@ import { clearExpiryObservations } from '@/db/trash/trash-expiry';
 import { BackupError } from '@/lib/backup/backup-error';
 import type { ReadableFile } from '@/lib/files/readable-file';
 import type { ReportProgress } from '@/lib/jobs/report-progress';
-import type { DatabaseConnection } from '@/services/database/database-connection';
+import type { DatabaseConnection } from '@/services/database-connection/database-connection';
 import type { Services } from '@/services/services';
 
 import { loadBackupFile } from './load-backup-file';

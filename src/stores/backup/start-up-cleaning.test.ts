@@ -1,5 +1,4 @@
 import { writeDraft } from '@/db/import/draft-entries';
-import { moveSetToTrash } from '@/db/trash/move-to-trash';
 import { EMPTY_DRAFT } from '@/lib/import/draft/import-draft';
 import { DAY_MS } from '@/lib/time/units';
 
@@ -12,6 +11,7 @@ import {
   restoreContent,
   startWithFiveCards,
 } from '../../../test/support/backup-runtime';
+import { moveSetToTrash } from '../../../test/support/stepped-writes';
 import { flushPromises, restartRuntime } from '../../../test/support/test-runtime';
 
 let runtime;

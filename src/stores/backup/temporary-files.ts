@@ -1,7 +1,7 @@
 import { BackupError } from '@/lib/backup/backup-error';
 import { BYTES_PER_MEGABYTE } from '@/lib/limits';
 import type { BackupPath } from '@/services/backup-storage/backup-storage';
-import type { DatabaseConnection } from '@/services/database/database-connection';
+import type { DatabaseConnection } from '@/services/database-connection/database-connection';
 import type { Services } from '@/services/services';
 
 /** Left free for the commits of the app itself. */

@@ -18,7 +18,12 @@ type DraftState = {
 /** The unsaved input of the Import screen, which outlives the screen and the process. */
 export type DraftStore = StoreApi<DraftState>;
 
-export function createDraftStore({ database, lifecycle, services }: CoreRuntime): DraftStore {
+export function createDraftStore({
+  database,
+  getOpenCommit,
+  lifecycle,
+  services,
+}: CoreRuntime): DraftStore {
   let storedDraft: ImportDraft | null = null;
   let persistTimeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -45,6 +50,7 @@ export function createDraftStore({ database, lifecycle, services }: CoreRuntime)
       const { draft } = get();
       const previousDraft = storedDraft;
       if (!previousDraft || draft === previousDraft) return;
+      getOpenCommit()?.finish();
       try {
         database.transaction(() => writeDraft(database, draft, previousDraft));
         storedDraft = draft;

@@ -173,6 +173,56 @@ test('leaves nothing after a kill and the next start', async () => {
   expect(countStoredItems(runtime)).toEqual({ folders: 1, cards: 0, stagedCards: 0, files: 0 });
 });
 
+describe('between two batches of publishing', () => {
+  const NOTHING_IMPORTED = { folders: 1, cards: 0, stagedCards: 0, files: 0 };
+  let runtime;
+
+  beforeEach(async () => {
+    runtime = await startTestRuntime({ seed: seedSet });
+  });
+
+  function interruptPublishing(interrupt) {
+    runtime.services.scheduler.yieldToInterface.mockImplementation(async () => {
+      if (countAllCards(runtime.database) === 250) await interrupt();
+    });
+  }
+
+  test('Cancel leaves nothing', async () => {
+    interruptPublishing(runtime.jobStore.getState().cancelJob);
+
+    await importBatches(runtime, 5);
+
+    expect(countStoredItems(runtime)).toEqual(NOTHING_IMPORTED);
+  });
+
+  test('a failure leaves nothing', async () => {
+    interruptPublishing(() => runtime.services.databaseFile.failWrites(/^insert into "cards"/));
+
+    await importBatches(runtime, 5);
+
+    expect(countStoredItems(runtime)).toEqual(NOTHING_IMPORTED);
+  });
+
+  test('a kill leaves nothing', async () => {
+    interruptPublishing(() => new Promise(() => {}));
+    void importBatches(runtime, 5);
+    await flushPromises();
+
+    expect(countStoredItems(await restartRuntime(runtime))).toEqual(NOTHING_IMPORTED);
+  });
+
+  test('Cancel keeps an import that another commit has finished', async () => {
+    interruptPublishing(() => {
+      runtime.commit(() => {});
+      runtime.jobStore.getState().cancelJob();
+    });
+
+    await importBatches(runtime, 5);
+
+    expect(countStoredItems(runtime)).toEqual({ folders: 2, cards: 500, stagedCards: 0, files: 1 });
+  });
+});
+
 test('publishes no card of an import that was killed', async () => {
   const killedRuntime = await startTestRuntime();
   interruptStaging(killedRuntime, () => new Promise(() => {}));

@@ -1,21 +1,25 @@
 import {
   deleteStagedCards,
-  prepareStagedInsert,
+  insertStagedCards,
   type ResolveSetId,
   type StagedCard,
   type StagedSet,
 } from '@/db/import/staged-cards';
-import { publishStagedSets } from '@/db/import/staged-sets';
+import { publishStagedSetsInSteps } from '@/db/import/staged-sets';
 import { i18n } from '@/i18n/i18n';
 import { scaleProgress, type ReportProgress } from '@/lib/jobs/report-progress';
 import { buildMediaFileName } from '@/lib/media/media-file-name';
 import type { MediaStorage } from '@/services/media/media-storage';
+import { continueCommit } from '@/stores/commit-in-steps';
 import type { CoreRuntime } from '@/stores/core-runtime';
 
-const STAGING_PROGRESS_FRACTION = 0.95;
+const STAGING_PROGRESS_FRACTION = 0.8;
 
-export type ImportRuntime = Pick<CoreRuntime, 'database' | 'commit' | 'showToast' | 'jobStore'> & {
-  services: Pick<CoreRuntime['services'], 'clock' | 'generateId' | 'logError'> & {
+export type ImportRuntime = Pick<
+  CoreRuntime,
+  'database' | 'startCommit' | 'showToast' | 'jobStore'
+> & {
+  services: Pick<CoreRuntime['services'], 'clock' | 'generateId' | 'logError' | 'scheduler'> & {
     mediaStorage: Pick<MediaStorage, 'writeFile' | 'deleteFile'>;
   };
 };
@@ -47,14 +51,13 @@ function createImportWriter(
   { database, services }: ImportRuntime,
   stagedImport: StagedImport,
 ): ImportWriter {
-  const insertStagedCards = prepareStagedInsert(database);
   return {
     openSet(resolveSetId) {
       const stagedSet = { placeholderId: services.generateId(), resolveSetId, cardCount: 0 };
       stagedImport.sets.push(stagedSet);
       return (cards) => {
         try {
-          insertStagedCards(stagedSet, cards);
+          insertStagedCards(database, stagedSet, cards);
         } catch (error) {
           throw new ImportWriteError(error);
         }
@@ -75,13 +78,17 @@ function createImportWriter(
   };
 }
 
-function publishImport<Value>(
-  { commit }: ImportRuntime,
+async function publishImport<Value>(
+  { startCommit }: ImportRuntime,
   stagedImport: StagedImport,
   value: Value,
-): ImportResult<Value> {
+  reportProgress: ReportProgress,
+): Promise<ImportResult<Value>> {
   const stagedSets = stagedImport.sets.filter(({ cardCount }) => cardCount > 0);
-  const result = commit((transaction) => publishStagedSets(transaction, stagedSets));
+  const result = await continueCommit(
+    startCommit((transaction) => publishStagedSetsInSteps(transaction, stagedSets)),
+    reportProgress,
+  );
   if (!result.isCommitted) return { status: result.cause };
   const cardCount = stagedSets.reduce((total, stagedSet) => total + stagedSet.cardCount, 0);
   return { status: 'saved', setIds: result.value, cardCount, value };
@@ -94,7 +101,10 @@ async function discardImport(
 ): Promise<void> {
   try {
     // Files go first, because deleting rows needs free space.
-    for (const fileName of mediaFileNames) await services.mediaStorage.deleteFile(fileName);
+    for (const fileName of mediaFileNames) {
+      await services.mediaStorage.deleteFile(fileName);
+      await services.scheduler.yieldToInterface();
+    }
     database.transaction(() => deleteStagedCards(database));
   } catch (error) {
     services.logError(error);
@@ -117,8 +127,8 @@ export async function runImportJob<Value>(
       deleteStagedCards(runtime.database);
       const reportStaging = scaleProgress(reportProgress, 0, STAGING_PROGRESS_FRACTION);
       const value = await stageImport(createImportWriter(runtime, stagedImport), reportStaging);
-      await reportStaging(1);
-      result = publishImport(runtime, stagedImport, value);
+      const reportPublishing = scaleProgress(reportProgress, STAGING_PROGRESS_FRACTION, 1);
+      result = await publishImport(runtime, stagedImport, value, reportPublishing);
       return result;
     } finally {
       if (result?.status !== 'saved') await discardImport(runtime, stagedImport);

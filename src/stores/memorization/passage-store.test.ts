@@ -3,7 +3,6 @@ import { findSet } from '@/db/library/sets';
 import { findPlanPage } from '@/db/memorization/plan-page';
 import { getDayCounts } from '@/db/stats/day-activities';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
-import { restoreFromTrash } from '@/db/trash/restore-from-trash';
 import { getDayKey } from '@/lib/time/day-key';
 import { DAY_MS, SECOND_MS } from '@/lib/time/units';
 
@@ -11,6 +10,7 @@ import { createPassageStore } from './passage-store';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
 import { buildNumberedCards } from '../../../test/builders/memorization-builders';
 import { commitSql, exportFile, restoreContent } from '../../../test/support/backup-runtime';
+import { restoreFromTrash } from '../../../test/support/stepped-writes';
 import { restartRuntime, startTestRuntime } from '../../../test/support/test-runtime';
 
 const CARDS = buildNumberedCards([

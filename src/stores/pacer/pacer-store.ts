@@ -191,6 +191,8 @@ export function createPacerStore(core: CoreRuntime, clockMonitor: ClockMonitor):
         else if (isCueDue) services.audio.playCue(getTimerCueId(core, 'pacer'));
         const nextSession = isGoalDue ? { ...session, hasReachedGoal: true } : session;
         set({ session: nextSession, cueCount });
+        // Saving now would make a long write finish without a pause, so a later tick saves.
+        if (core.getOpenCommit()) return;
         lastSavedAt = now;
         saveProgress(core, nextSession);
       },

@@ -1,6 +1,6 @@
 import { findCard } from '@/db/cards/cards';
-import { updateNote } from '@/db/cards/update-note';
 import { findCardScope } from '@/db/library/card-scope';
+import { updateNote } from '@/db/notes/update-note';
 import { practiceExams } from '@/db/schema/practice-exams';
 import { answerLogs } from '@/db/schema/study';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';

@@ -1,22 +1,22 @@
 import { enqueueNewCards, listEligibleCards } from '@/db/review/new-card-queue';
 import { getDayKey } from '@/lib/time/day-key';
-import { createCommit } from '@/stores/commit';
 import type { CoreRuntime } from '@/stores/core-runtime';
 
 /** Moves a Pro user's studied cards into review whenever the daily limit allows it. */
 export function startNewCardQueue(core: CoreRuntime): void {
-  const { database, services, entitlementStore, revisionStore, lifecycle } = core;
-  const commitWithoutToast = createCommit({ ...core, showToast() {} });
+  const { commit, database, services, entitlementStore, revisionStore, lifecycle } = core;
   let hasLastWriteFailed = false;
 
   function enqueuePendingCards(): void {
-    if (!entitlementStore.getState().isPro) return;
+    // The end of an open commit changes the revision, which calls this again.
+    if (!entitlementStore.getState().isPro || core.getOpenCommit()) return;
     const eligibleCards = listEligibleCards(database, getDayKey(services.clock.now()));
     if (eligibleCards.length === 0) return;
 
-    const commit = hasLastWriteFailed ? commitWithoutToast : core.commit;
-    hasLastWriteFailed = !commit((transaction) => enqueueNewCards(transaction, eligibleCards))
-      .isCommitted;
+    const { isCommitted } = commit((transaction) => enqueueNewCards(transaction, eligibleCards), {
+      isSilent: hasLastWriteFailed,
+    });
+    hasLastWriteFailed = !isCommitted;
   }
 
   enqueuePendingCards();

@@ -1,5 +1,4 @@
 import { findCard } from '@/db/cards/cards';
-import { moveCards } from '@/db/library/card-order';
 import { findSet } from '@/db/library/sets';
 import { answerLogs, studySessions } from '@/db/schema/study';
 import { getDayCounts } from '@/db/stats/day-activities';
@@ -11,6 +10,7 @@ import { DAY_MS } from '@/lib/time/units';
 
 import { createStudyStore } from './study-store';
 import { buildCards, KNOWN_CARD, seedSet } from '../../../test/builders/library-builders';
+import { moveCards } from '../../../test/support/stepped-writes';
 import { restartRuntime, startTestRuntime } from '../../../test/support/test-runtime';
 
 /** Starts the app with three chunks of five cards in `set-1`, and an empty `set-2`. */

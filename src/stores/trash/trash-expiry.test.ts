@@ -1,8 +1,10 @@
-import { moveSetToTrash } from '@/db/trash/move-to-trash';
+import { countSets } from '@/db/library/sets';
+import { trashEntries } from '@/db/schema/trash';
 import { countTrashEntries } from '@/db/trash/trash-entries';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/time/units';
 
 import { seedSet } from '../../../test/builders/library-builders';
+import { moveSetToTrash } from '../../../test/support/stepped-writes';
 import { restartRuntime, startTestRuntime } from '../../../test/support/test-runtime';
 
 let runtime;
@@ -65,6 +67,23 @@ test('keeps an entry when the clock is set backwards', () => {
   advanceClock(-60 * DAY_MS);
 
   expect(countTrashEntries(runtime.database)).toBe(1);
+});
+
+test('postpones the deletion while a job runs', () => {
+  advanceClock(30 * DAY_MS);
+  void runtime.jobStore.getState().runJob({ title: 'Exporting' }, () => new Promise(() => {}));
+
+  advanceClock(DAY_MS);
+
+  expect(countTrashEntries(runtime.database)).toBe(1);
+});
+
+test('finishes a partial restore of an earlier release at start-up', async () => {
+  runtime.database.update(trashEntries).set({ isRestoring: true }).run();
+
+  const { database } = await restartRuntime(runtime);
+
+  expect(countSets(database)).toBe(1);
 });
 
 test('commits nothing while no entry has expired', () => {

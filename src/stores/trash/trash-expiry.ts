@@ -1,5 +1,5 @@
-import { purgeTrashEntries } from '@/db/trash/purge-trash';
-import { restoreFromTrash } from '@/db/trash/restore-from-trash';
+import { purgeTrashEntriesInSteps } from '@/db/trash/purge-trash';
+import { restoreFromTrashInSteps } from '@/db/trash/restore-from-trash';
 import { listRestoringEntryIds } from '@/db/trash/trash-entries';
 import {
   hasOutdatedObservations,
@@ -7,46 +7,45 @@ import {
   updateExpiryObservations,
 } from '@/db/trash/trash-expiry';
 import { i18n } from '@/i18n/i18n';
+import { commitInSteps } from '@/stores/commit-in-steps';
 import type { CoreRuntime } from '@/stores/core-runtime';
 
-import { commitInBatches } from './commit-in-batches';
-
-/** Finishes each restore that was killed between two batches, so that its rest cannot expire. */
-function resumeRestores(core: CoreRuntime): void {
+/** Format version 2 can hold a partly restored entry, from a release that committed each batch. */
+function finishPartialRestores(core: CoreRuntime): void {
   for (const entryId of listRestoringEntryIds(core.database)) {
-    commitInBatches(core, {
+    commitInSteps(core, {
       jobTitle: i18n.t('trash.jobs.restore'),
-      writeBatch: (transaction, maxCardCount) =>
-        restoreFromTrash(transaction, entryId, maxCardCount),
+      write: (transaction) => restoreFromTrashInSteps(transaction, entryId),
     });
   }
 }
 
 /** Purges each entry that is found expired on two separate days, at start-up and as time passes. */
 export function startTrashExpiry(core: CoreRuntime): void {
-  const { commit, database, lifecycle, services } = core;
+  const { commit, database, jobStore, lifecycle, services } = core;
   // A failed commit shows an error toast, so it is retried on the next launch, not each minute.
   let hasFailed = false;
+  const canWrite = (): boolean => !hasFailed && jobStore.getState().job === null;
 
   function observeExpiry(): void {
-    if (hasFailed || !hasOutdatedObservations(database, services.clock.now())) return;
+    if (!canWrite() || !hasOutdatedObservations(database, services.clock.now())) return;
     hasFailed = !commit(updateExpiryObservations).isCommitted;
   }
 
   function purgeExpiredEntries(): void {
-    if (hasFailed || listPurgeableEntryIds(database, services.clock.now()).length === 0) return;
-    hasFailed = !commitInBatches(core, {
-      // Each batch lists the entries again, because the user can restore one meanwhile.
-      writeBatch: (transaction, maxCardCount) =>
-        purgeTrashEntries(
-          transaction,
-          listPurgeableEntryIds(database, transaction.now),
-          maxCardCount,
-        ),
-    }).isCommitted;
+    if (!canWrite()) return;
+    const entryIds = listPurgeableEntryIds(database, services.clock.now());
+    if (entryIds.length === 0) return;
+    commitInSteps(core, {
+      jobTitle: i18n.t('trash.jobs.purgeExpired'),
+      write: (transaction) => purgeTrashEntriesInSteps(transaction, entryIds),
+      onEnd({ isCommitted }) {
+        hasFailed = !isCommitted;
+      },
+    });
   }
 
-  resumeRestores(core);
+  finishPartialRestores(core);
   for (const listener of [observeExpiry, purgeExpiredEntries]) {
     listener();
     lifecycle.onTimeChange(listener);

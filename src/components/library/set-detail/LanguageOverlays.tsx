@@ -7,7 +7,7 @@ import { ListSection } from '@/components/ui/lists/ListSection';
 import { SwitchRow } from '@/components/ui/lists/SwitchRow';
 import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { icons } from '@/constants/icons';
-import { listRemovableReverseCardIds } from '@/db/library/reverse-cards';
+import { countRemovableReverseCards } from '@/db/notes/reverse-cards';
 import type { CardSet } from '@/db/schema/library';
 import { useRequirePro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
@@ -42,7 +42,7 @@ export function LanguageOverlays({ set, isOpen, onClose }: Props): ReactNode {
   }
 
   function switchReverseCards(isOn: boolean): void {
-    const cardCount = isOn ? 0 : listRemovableReverseCardIds(runtime.database, set.id).length;
+    const cardCount = isOn ? 0 : countRemovableReverseCards(runtime.database, set.id);
     if (cardCount > 0) setDialog({ kind: 'removal', cardCount });
     else void saveReverseCards(isOn);
   }

@@ -6,15 +6,16 @@ import { ReorderBar } from '@/components/library/ReorderBar';
 import { Icon } from '@/components/ui/content/Icon';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
-import type { Transaction } from '@/db/database';
-import { reorderCards } from '@/db/library/card-order';
+import { reorderCardsInSteps } from '@/db/cards/card-order';
 import type { CardSet } from '@/db/schema/library';
 import { getCommonFlags, setCardsStarred, setCardsSuspended } from '@/db/study/card-flags';
 import { useAndroidBack } from '@/hooks/navigation/use-android-back';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useTrashActions } from '@/hooks/trash/use-trash-actions';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
+import { visitBatches } from '@/lib/jobs/steps';
 import type { ReorderDirection } from '@/lib/library/reorder-ids';
+import { commitInSteps } from '@/stores/commit-in-steps';
 
 import { ActionTiles } from './ActionTiles';
 import { MoveCardsSheet } from './MoveCardsSheet';
@@ -37,7 +38,8 @@ export function SelectionFooter({
   onEndSelection,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { database, commit, showToast } = useRuntime();
+  const runtime = useRuntime();
+  const { database, showToast } = runtime;
   const { trashCards } = useTrashActions();
   const [isMoving, setIsMoving] = useState(false);
   const cardIds = useMemo(() => [...selectedIds], [selectedIds]);
@@ -51,20 +53,28 @@ export function SelectionFooter({
   useAndroidBack(onEndSelection);
 
   function reorderSelection(direction: ReorderDirection): void {
-    const result = commit((transaction) =>
-      reorderCards(transaction, set.id, selectedIds, direction),
-    );
-    if (!result.isCommitted) return;
-    AccessibilityInfo.announceForAccessibility(
-      t('setDetail.selection.reordered', { cardNumber: result.value + 1 }),
-    );
-    onReordered(result.value);
+    commitInSteps(runtime, {
+      jobTitle: t('setDetail.selection.jobs.move'),
+      write: (transaction) => reorderCardsInSteps(transaction, set.id, cardIds, direction),
+      onEnd(result) {
+        if (!result.isCommitted) return;
+        AccessibilityInfo.announceForAccessibility(
+          t('setDetail.selection.reordered', { cardNumber: result.value + 1 }),
+        );
+        onReordered(result.value);
+      },
+    });
   }
 
-  function saveFlag(write: (transaction: Transaction) => void, message: string): void {
-    if (!commit(write).isCommitted) return;
-    showToast({ message, tone: 'success' });
-    onEndSelection();
+  function saveFlag(writeFlag: typeof setCardsStarred, isOn: boolean, message: string): void {
+    const isAccepted = commitInSteps(runtime, {
+      jobTitle: t('setDetail.selection.jobs.update'),
+      write: (transaction) => visitBatches(cardIds, (batch) => writeFlag(transaction, batch, isOn)),
+      onEnd({ isCommitted }) {
+        if (isCommitted) showToast({ message, tone: 'success' });
+      },
+    });
+    if (isAccepted) onEndSelection();
   }
 
   const deleteSelection = useSingleFlight(() => {
@@ -78,17 +88,15 @@ export function SelectionFooter({
       label: t(`setDetail.selection.${starKey}`, { count }),
       icon: <Icon symbol={icons.star} />,
       onPress: () =>
-        saveFlag(
-          (transaction) => setCardsStarred(transaction, cardIds, !isStarred),
-          t(`setDetail.selection.saved.${starKey}`, { count }),
-        ),
+        saveFlag(setCardsStarred, !isStarred, t(`setDetail.selection.saved.${starKey}`, { count })),
     },
     {
       label: t(`setDetail.selection.${suspendKey}`, { count }),
       icon: <Icon symbol={isSuspended ? icons.playCircle : icons.pauseCircle} />,
       onPress: () =>
         saveFlag(
-          (transaction) => setCardsSuspended(transaction, cardIds, !isSuspended),
+          setCardsSuspended,
+          !isSuspended,
           t(`setDetail.selection.saved.${suspendKey}`, { count }),
         ),
     },

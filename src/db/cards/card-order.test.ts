@@ -1,12 +1,14 @@
-import { listCardPositions } from '@/db/cards/cards';
 import { srsStates } from '@/db/schema/library';
+import { runSteps } from '@/lib/jobs/steps';
 
-import { moveCards, reorderCards } from './card-order';
+import { reorderCardsInSteps } from './card-order';
+import { listCards } from './cards';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { moveCards } from '../../../test/support/stepped-writes';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
 function listCardIds({ database }, setId) {
-  return listCardPositions(database, setId).map(({ id }) => id);
+  return listCards(database, setId, 1000).map(({ id }) => id);
 }
 
 async function seedTwoSets(cards = buildCards(3)) {
@@ -25,6 +27,17 @@ test('appends moved cards to the target set in position order', async () => {
     'set-2-card-1',
     'set-1-card-1',
     'set-1-card-3',
+  ]);
+});
+
+test('keeps that order across batches', async () => {
+  const transaction = await seedTwoSets(buildCards(300));
+
+  moveCards(transaction, listCardIds(transaction, 'set-1').reverse(), 'set-2');
+
+  expect(listCards(transaction.database, 'set-2', 2, 250)).toMatchObject([
+    { id: 'set-1-card-250', position: 250 },
+    { id: 'set-1-card-251', position: 251 },
   ]);
 });
 
@@ -51,9 +64,9 @@ test('reorders cards on their existing positions', async () => {
     [0, 4, 9].flatMap((position) => buildCards(1, { position })),
   );
 
-  reorderCards(transaction, 'set-1', new Set(['set-1-card-3']), 'top');
+  runSteps(reorderCardsInSteps(transaction, 'set-1', ['set-1-card-3'], 'top'));
 
-  expect(listCardPositions(transaction.database, 'set-1')).toEqual([
+  expect(listCards(transaction.database, 'set-1', 10)).toMatchObject([
     { id: 'set-1-card-3', position: 0 },
     { id: 'set-1-card-1', position: 4 },
     { id: 'set-1-card-2', position: 9 },
@@ -63,5 +76,5 @@ test('reorders cards on their existing positions', async () => {
 test('returns the new index of the first reordered card', async () => {
   const transaction = await seedTwoSets();
 
-  expect(reorderCards(transaction, 'set-1', new Set(['set-1-card-1']), 'down')).toBe(1);
+  expect(runSteps(reorderCardsInSteps(transaction, 'set-1', ['set-1-card-1'], 'down'))).toBe(1);
 });

@@ -1,12 +1,12 @@
-import { moveCards } from '@/db/library/card-order';
+import { findCard, listCards } from '@/db/cards/cards';
 import { CardLimitError } from '@/db/pro/card-limit-error';
 import { srsStates } from '@/db/schema/library';
 import { trashedCards } from '@/db/schema/trash';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
 
-import { findCard, listCards } from './cards';
 import { updateNote } from './update-note';
 import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { moveCards } from '../../../test/support/stepped-writes';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
 const FIRST_ID = 'set-1-card-1';

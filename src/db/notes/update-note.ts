@@ -1,5 +1,12 @@
 import { eq } from 'drizzle-orm';
 
+import { findCard } from '@/db/cards/cards';
+import {
+  appendCardRows,
+  assertCardLimit,
+  buildCardRows,
+  buildContentColumns,
+} from '@/db/cards/insert-cards';
 import type { Database, Transaction } from '@/db/database';
 import { findSet } from '@/db/library/sets';
 import { cards, type Card } from '@/db/schema/library';
@@ -13,14 +20,6 @@ import {
   planSiblingChanges,
   type SiblingChanges,
 } from '@/lib/cards/sibling-changes';
-
-import { findCard } from './cards';
-import {
-  appendCardRows,
-  assertCardLimit,
-  buildCardRows,
-  buildContentColumns,
-} from './insert-cards';
 
 function planUpdate(
   database: Database,
