@@ -56,6 +56,23 @@ defineScreen('import-typing', BLANK_IMPORT, (page) => enterNotes(page, OUTLINE))
 
 defineScreen('import-cards', BLANK_IMPORT, (page) => previewNotes(page, OUTLINE));
 
+defineScreen(
+  'import-failed',
+  { ...BLANK_IMPORT, expectedConsoleError: /Parser failure/ },
+  async (page) => {
+    // The parser normalizes only ligatures, so nothing else on the screen meets this failure.
+    await page.evaluate(() => {
+      Object.assign(String.prototype, {
+        normalize() {
+          throw new Error('Parser failure');
+        },
+      });
+    });
+    await enterNotes(page, 'ﬁnch – a seed eater');
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+  },
+);
+
 defineScreen('import-card-menu', BLANK_IMPORT, async (page) => {
   await previewNotes(page, OUTLINE);
   await clickButtons(/^Class/)(page);

@@ -184,6 +184,12 @@ export const importNotes = {
     message:
       'One import can hold up to {{limit, number}} cards. Split your notes and import each part.',
   },
+  parseFailed: {
+    title: 'Couldn’t make cards',
+    message:
+      'Something went wrong while reading your notes. They’re still here. Try again, choose another format, or import them in smaller parts.',
+    action: 'Try again',
+  },
   noCards: {
     title: 'No cards yet',
     autoMessage:

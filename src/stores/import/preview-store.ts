@@ -60,7 +60,7 @@ export function createPreviewStore(
     } catch (error) {
       // The notes stay editable, which a stored draft that crashed the screen would not be.
       services.logError(error);
-      const preview = createEmptyPreview(createEmptyParse('ready', draft.format ?? 'auto'));
+      const preview = createEmptyPreview(createEmptyParse('failed', draft.format ?? 'auto'));
       previewStore.setState({ preview, isStale: false });
     }
   }

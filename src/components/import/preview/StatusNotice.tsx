@@ -8,6 +8,7 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { icons } from '@/constants/icons';
 import { colors, spacing } from '@/constants/theme';
 import { useUpdateDraft } from '@/hooks/import/use-import-stores';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { ParsedDraft } from '@/lib/import/draft/parse-draft';
 import type { NoteFormat } from '@/lib/import/types';
 import { MAX_IMPORT_CARD_COUNT } from '@/lib/limits';
@@ -20,6 +21,7 @@ export function StatusNotice({
   hasCards,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const { importPreviewStore } = useRuntime();
   const updateDraft = useUpdateDraft();
 
   function selectFormat(nextFormat: NoteFormat): void {
@@ -47,6 +49,18 @@ export function StatusNotice({
           tone="error"
           title={t('importNotes.tooManyCards.title')}
           message={t('importNotes.tooManyCards.message', { limit: MAX_IMPORT_CARD_COUNT })}
+        />
+      );
+    case 'failed':
+      return (
+        <Notice
+          tone="error"
+          title={t('importNotes.parseFailed.title')}
+          message={t('importNotes.parseFailed.message')}
+          action={{
+            label: t('importNotes.parseFailed.action'),
+            onPress: () => void importPreviewStore.getState().refreshPreview(),
+          }}
         />
       );
     case 'verseSuggested':

@@ -8,7 +8,7 @@ import { isBlank } from './notes';
 import { listSources, type Source } from './sources';
 
 export type ParsedDraft = Omit<ParseResult, 'cards' | 'skippedLines'> & {
-  status: 'blank' | 'ready' | 'verseSuggested' | 'tooManyCards';
+  status: 'blank' | 'ready' | 'verseSuggested' | 'tooManyCards' | 'failed';
   /** The format that produced `sources`. */
   format: NoteFormat;
   sources: Source[];
