@@ -4,6 +4,7 @@ import { findAnswerKeyIndex } from './blocks/read-answer-key';
 import { addDraftCards } from './cards/add-draft-cards';
 import { assignTopics } from './cards/assign-topics';
 import { buildDrafts } from './cards/build-drafts';
+import { isLongOutline } from './cards/long-outline';
 import { mergeRepeatedFronts } from './cards/merge-repeated-fronts';
 import { findOutlineTitle, findSkippedTitle } from './find-title';
 import { END_LINE } from './lines/line';
@@ -85,13 +86,16 @@ function* addNotesCards(
     };
   }
 
-  const { drafts, ...listFlags } = yield* buildDrafts(nodes, rootNodes, format, options);
   const isNested = rootNodes.length < nodes.length;
+  const readsNotes = format === 'auto' || format === 'qa';
+  const isLong = readsNotes && isNested && isLongOutline(nodes, text.length);
+  const outline = { nodes, rootNodes, isLong };
+  const { drafts, ...listFlags } = yield* buildDrafts(outline, format, options);
   if (isNested) {
     mergeRepeatedFronts(drafts);
-    yield* assignTopics(drafts);
+    yield* assignTopics(drafts, outline);
   }
-  yield* addDraftCards(drafts, result);
+  yield* addDraftCards(drafts, isLong, result);
   const table = markdownTables.length === 1 ? (markdownTables[0]?.layout ?? null) : null;
   return { table, title, ...listFlags };
 }

@@ -1,3 +1,4 @@
+import { PAGE_BREAK } from './lines/metadata-lines';
 import { hasDigitsAroundColon } from './lines/text-patterns';
 
 /** Syntax that most texts lack. Without it, the rules that need it run for no line. */
@@ -5,6 +6,7 @@ export type TextFeatures = {
   hasCloze: boolean;
   hasDisplayFormula: boolean;
   hasImage: boolean;
+  hasPageBreak: boolean;
   hasPipe: boolean;
   hasVerseReference: boolean;
 };
@@ -17,6 +19,7 @@ export function detectTextFeatures(chunks: string[]): TextFeatures {
     hasCloze: hasFragment('{{c'),
     hasDisplayFormula: hasFragment('$$'),
     hasImage: hasFragment('!['),
+    hasPageBreak: hasFragment(PAGE_BREAK),
     hasPipe: hasFragment('|'),
     hasVerseReference: chunks.some(hasDigitsAroundColon),
   };

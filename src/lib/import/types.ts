@@ -38,10 +38,7 @@ export type ParseOptions = {
   shouldIgnoreScript?: boolean;
   /** Whether "1. term - definition" gives the front "term" instead of "Item 1". */
   shouldSplitListItems?: boolean;
-  /**
-   * Whether a numbered list is the back of its heading's card instead of one card per item.
-   * Defaults to true only where such lists are a minor part of a longer outline.
-   */
+  /** Whether a numbered list is the back of its heading's card instead of one card per item. */
   shouldJoinListItems?: boolean;
 };
 

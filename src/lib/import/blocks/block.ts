@@ -8,7 +8,13 @@ import type { DetectedTable, LineRange, NoteFormat, ParsedCard, TableOptions } f
 /** More lines than a valid card can have. It bounds the time that reading one block takes. */
 export const MAX_BLOCK_LINE_COUNT = 2002;
 
-export type MarkdownTable = { layout: DetectedTable; shouldLabelCells: boolean };
+export type MarkdownTable = {
+  layout: DetectedTable;
+  shouldLabelFront: boolean;
+  shouldLabelCells: boolean;
+  /** The back columns that move to the front, because the front column alone has repeats. */
+  keyIndexes: number[];
+};
 
 /** What the block readers know of the text above the current line. */
 export type ReaderContext = LineStream & {

@@ -3,7 +3,7 @@ import { groupItems } from '@/lib/collection/group-items';
 import { findBlockEnd, getSourceRange, joinLines, type ReaderContext } from './block';
 import { formatKeyedAnswer, removeTestBankFields } from './choice-key';
 import { getTextWithMarker, getTextWithoutLabel, type Line } from '../lines/line';
-import { isInstruction } from '../lines/text-patterns';
+import { isInstruction, startsWithSectionLabel } from '../lines/text-patterns';
 import type { Block, OutlineNode } from '../outline/outline-node';
 import type { LineRange } from '../types';
 
@@ -94,7 +94,8 @@ function readKeys(
       continue;
     }
     const isSubheading =
-      line.headingLevel !== null && context.getLine(context.skipBlank(index + 1)).number !== null;
+      (line.headingLevel !== null || startsWithSectionLabel(line.text)) &&
+      context.getLine(context.skipBlank(index + 1)).number !== null;
     if (compactKeys.length === 0 && line.kind !== 'tableRow' && !isSubheading) break;
     keys.push(...compactKeys);
     endIndex = index + 1;

@@ -67,3 +67,9 @@ describe('"Q:"', () => {
     expect(listFronts(text)).toEqual(expectedFronts);
   });
 });
+
+test('splits a card at a lone question mark', () => {
+  expect(parseNotes('Diet of owls\n?\nVoles', 'auto').cards).toMatchObject([
+    { front: 'Diet of owls', back: 'Voles' },
+  ]);
+});

@@ -1,26 +1,19 @@
 import type { Draft } from './card-draft';
+import { getProseCue, getSubjectCue } from './part-cue';
 import { hasFinalBack, splitBack, type BackPart } from './split-back';
+import { hasOnlyFragments, isNonStudyPart } from './weak-backs';
 import { attachMedia } from '../blocks/block';
+import { isSubjectlessHeading } from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
 import { endsInColon, MAX_TITLE_LENGTH } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
 import type { ResultBuilder } from '../result-builder';
 import { visitInSteps } from '../steps';
-import type { ParsedCard, Steps } from '../types';
+import type { Steps } from '../types';
 
 /** With this many parts, a part's number no longer tells a student what it asks for. */
 const MIN_CUED_PART_COUNT = 3;
 const MAX_LEAD_IN_LENGTH = 100;
-
-/** The first three to six words of a long sentence, up to any formula, after any list marker. */
-const OPENING_WORDS = /^(?:[•-] )?((?:[^\s\\]+ ){3,6})(?=.{50})/;
-
-/** Returns the opening words of a part that is prose or one long point, or null. */
-function getCue({ back, lines }: BackPart): string | null {
-  const kind = lines[0]?.kind ?? 'text';
-  const isProse = kind === 'text' || (kind !== 'code' && lines.length === 1);
-  return isProse ? (OPENING_WORDS.exec(back)?.[1]?.trimEnd() ?? null) : null;
-}
 
 function isLeadIn({ kind, text, media }: Line): boolean {
   return (
@@ -33,27 +26,34 @@ function removeFinalLeadIns({ points }: Draft): void {
   for (let last = points.at(-1); last && isLeadIn(last); last = points.at(-1)) points.pop();
 }
 
-/** Returns a copy of `card` whose front names `part`, which is at `index` of `partCount` parts. */
-function createPartCard(
-  card: ParsedCard,
-  part: BackPart,
-  index: number,
-  partCount: number,
-): ParsedCard {
-  const partCard = { ...card, front: `${card.front} (${index + 1}/${partCount})` };
-  const cue = index > 0 && partCount >= MIN_CUED_PART_COUNT && getCue(part);
-  if (cue) partCard.front += `\n${cue} …`;
-  if (index > 0) delete partCard.backMedia;
-  return partCard;
+/** Returns the words that the front of `part`, one of `partCount` parts, shows of it. */
+function getCue(part: BackPart, partCount: number, isLongOutline: boolean): string | null {
+  if (isLongOutline) return getSubjectCue(part);
+  return partCount >= MIN_CUED_PART_COUNT ? getProseCue(part) : null;
 }
 
-function addSplitCards(draft: Draft, result: ResultBuilder): void {
+/** Returns whether only the back says what `draft` is about, as with "Notes" under "Week 3". */
+function hasNoSubject({ card, topicLines }: Draft): boolean {
+  return (
+    isSubjectlessHeading(card.front) &&
+    (topicLines ?? []).every(({ text }) => isSubjectlessHeading(text))
+  );
+}
+
+function addSplitCards(draft: Draft, isLongOutline: boolean, result: ResultBuilder): void {
   const ownRange = draft.card.lineRange ?? draft.node.line;
-  const parts = splitBack(draft);
+  const isSection =
+    isLongOutline && draft.role === 'parent' && draft.node.line.headingLevel !== null;
+  const allParts = splitBack(draft, isLongOutline);
+  const parts = isSection ? allParts.filter((part) => !isNonStudyPart(part)) : allParts;
+  const needsSubject = isSection && hasNoSubject(draft);
   parts.forEach((part, index) => {
     const { back, lines } = part;
-    const card =
-      parts.length > 1 ? createPartCard(draft.card, part, index, parts.length) : draft.card;
+    const card = parts.length > 1 ? { ...draft.card } : draft.card;
+    if (parts.length > 1) card.front += ` (${index + 1}/${parts.length})`;
+    const cue = (index > 0 || needsSubject) && getCue(part, parts.length, isLongOutline);
+    if (cue) card.front += `\n${cue} …`;
+    if (index > 0) delete card.backMedia;
     card.back = back;
     card.lineRange = {
       startIndex: ((index > 0 && lines[0]) || ownRange).startIndex,
@@ -78,12 +78,18 @@ function isHeading({ line, children }: OutlineNode): boolean {
 }
 
 /** Adds the cards of `drafts` to `result`, and marks headings and the lines of topics as used. */
-export function addDraftCards(drafts: Draft[], result: ResultBuilder): Steps<void> {
+export function addDraftCards(
+  drafts: Draft[],
+  isLongOutline: boolean,
+  result: ResultBuilder,
+): Steps<void> {
   return visitInSteps('cards', drafts, (draft) => {
     const { node, card } = draft;
     const previousCardCount = result.cards.length;
     if (draft.role === 'parent') removeFinalLeadIns(draft);
-    if (!hasFinalBack(draft)) addSplitCards(draft, result);
+    if (isLongOutline && node.line.headingLevel !== null && hasOnlyFragments(draft))
+      draft.points = [];
+    if (!hasFinalBack(draft)) addSplitCards(draft, isLongOutline, result);
     else if (isCard(draft)) result.addCard(card, [card.lineRange ?? node.line]);
     else if (isHeading(node)) result.markUsed(node.line);
     if (result.cards.length > previousCardCount) draft.topicLines?.forEach(result.markUsed);

@@ -1,15 +1,18 @@
 import { groupItems } from '@/lib/collection/group-items';
 
 import type { Draft } from './card-draft';
-import { isGenericHeading } from '../lines/heading-patterns';
+import { isInPageHeader } from './study-material';
+import { isDateHeading, isGenericHeading, isSubjectlessHeading } from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
-import { isSameName } from '../lines/text-patterns';
-import type { OutlineNode } from '../outline/outline-node';
+import { isSameName, isTitleText } from '../lines/text-patterns';
+import type { Outline, OutlineNode } from '../outline/outline-node';
 import { visitInSteps } from '../steps';
 import type { Steps } from '../types';
 
 const TOPIC_SEPARATOR = ' › ';
 const MAX_TOPIC_DEPTH = 4;
+/** In a long outline, a shorter heading such as "Economic" rarely names the subject by itself. */
+const MIN_SUBJECT_LENGTH = 20;
 
 /** "Card 1", "Slide 12": a heading that only counts. */
 const COUNTER_HEADING = /^(?:(?:flash)?card|question|slide|page) #?\d+$/i;
@@ -33,19 +36,46 @@ type Ancestor = {
 
 type Entry = { draft: Draft; ancestor: Ancestor };
 
+/** A point or a short heading in a long outline is understood through the section that has it. */
+function needsSection(name: string, line: Line, parent: Ancestor): boolean {
+  if (line.kind !== 'heading') return true;
+  return name.length < MIN_SUBJECT_LENGTH && !name.includes(parent.name);
+}
+
+/** Returns a title that stands above the sections of a long outline without containing them. */
+function findTitleAncestor({ rootNodes: [first], isLong }: Outline): Ancestor | null {
+  if (!isLong || !first || first.card || first.children.length > 0) return null;
+  const { line } = first;
+  const isTitle = line.headingLevel !== null || (line.kind === 'text' && !line.pair);
+  if (!isTitle || !isTitleText(line.text) || isSubjectlessHeading(line.text)) return null;
+  return {
+    name: line.text,
+    line,
+    parent: null,
+    needsParent: false,
+    isOnlyTopic: false,
+    drafts: [],
+  };
+}
+
 function createAncestor(
   { node, role, card, points }: Draft,
   parent: Ancestor | null,
+  isLongOutline: boolean,
 ): Ancestor | null {
   const name = (role === 'item' ? node.line.text : card.front).replaceAll('\n', ' ');
   if (name === '' || COUNTER_HEADING.test(name)) return parent;
+  if (isLongOutline && isInPageHeader(node.line) && isDateHeading(name)) return parent;
   return {
     name,
     line: node.line,
     parent,
     needsParent:
       parent !== null &&
-      (parent.isOnlyTopic || isGenericHeading(name) || DEPENDENT_START.test(name)),
+      (parent.isOnlyTopic ||
+        (isLongOutline && needsSection(name, node.line, parent)) ||
+        isGenericHeading(name) ||
+        DEPENDENT_START.test(name)),
     isOnlyTopic:
       node.line.headingLevel === null &&
       card.back === '' &&
@@ -116,7 +146,8 @@ function isDescendant(node: OutlineNode | undefined, ancestor: OutlineNode): boo
 }
 
 /** Sets the topic of each card to its parent in the outline. `drafts` are in the text's order. */
-export function* assignTopics(drafts: Draft[]): Steps<void> {
+export function* assignTopics(drafts: Draft[], outline: Outline): Steps<void> {
+  const titleAncestor = findTitleAncestor(outline);
   // The topics above the current draft, from the outermost down.
   const openTopics: { node: OutlineNode; ancestor: Ancestor | null }[] = [];
   const usedAncestors: Ancestor[] = [];
@@ -128,7 +159,7 @@ export function* assignTopics(drafts: Draft[]): Steps<void> {
       openTopics.pop();
       topic = openTopics.at(-1);
     }
-    const ancestor = topic?.ancestor ?? null;
+    const ancestor = topic?.ancestor ?? titleAncestor;
     return ancestor && isSameName(ancestor.name, card.front) ? ancestor.parent : ancestor;
   }
 
@@ -138,7 +169,7 @@ export function* assignTopics(drafts: Draft[]): Steps<void> {
     // The drafts below a node directly follow its own.
     const nextNode = drafts[++nextIndex]?.node;
     if (node.children.length > 0 && isDescendant(nextNode, node))
-      openTopics.push({ node, ancestor: createAncestor(draft, ancestor) });
+      openTopics.push({ node, ancestor: createAncestor(draft, ancestor, outline.isLong) });
     if (!ancestor || card.topic !== undefined) return;
     if (ancestor.drafts.length === 0) usedAncestors.push(ancestor);
     ancestor.drafts.push(draft);

@@ -6,7 +6,9 @@ function listCards(text, options) {
 }
 
 describe('a numbered list in a longer outline', () => {
-  const GLOSSARY = [...'BCDEFGHIJKLM'].map((letter) => `- Owl ${letter}: a bird`).join('\n');
+  const GLOSSARY = [...'BCDEFGHIJKLM']
+    .map((letter) => `- Owl ${letter}: ${'a bird '.repeat(12)}`)
+    .join('\n');
   const buildNotes = (list) => `# Hunt\n${list}\n# Species\n${GLOSSARY}`;
   const listHuntCards = (list, options) => listCards(buildNotes(list), options).slice(0, -12);
 
@@ -177,6 +179,7 @@ test.each([
   ['an unpaired bold mark', 'They eat **Voles', 'They eat Voles'],
   ['a leading line break', '<br>They hunt', 'They hunt'],
   ['no source link', 'They hunt\n- **Source**: [Owls](https://example.org)', 'They hunt'],
+  ['a formula in backticks', 'Lift is $`v^2`$', 'Lift is \\(v^2\\)'],
   ['a C++ name', 'Count with std::size', 'Count with std::size'],
 ])('reads %s in a point', (_name, point, expectedBack) => {
   expect(listCards(`# Owls\n- ${point}`)).toEqual([['', 'Owls', expectedBack]]);

@@ -1,12 +1,15 @@
 import { buildClozeCard } from './build-cloze-card';
 import type { Draft, OutlineDraft } from './card-draft';
-import { getIncidentalItemRole, getListStyle, hasIncidentalLists } from './incidental-lists';
+import { getIncidentalItemRole, getListStyle, isInPlainList } from './incidental-lists';
+import { continuesPair, isQuestionInProse, reviseRole } from './long-outline';
 import { getNodeRole, isExampleDataRow, type NodeRole } from './node-role';
-import { createScope, type Scope } from './scope';
+import { createPointScope, createRootScope, createScope, type Scope } from './scope';
+import { isNonStudyLine } from './study-material';
+import { removeUnansweredDrafts } from './weak-backs';
 import { attachMedia } from '../blocks/block';
 import { getTextWithoutLabel, isListLine, type Line } from '../lines/line';
 import { removeFinalColon } from '../lines/text-patterns';
-import type { OutlineNode } from '../outline/outline-node';
+import type { Outline, OutlineNode } from '../outline/outline-node';
 import { visitInSteps } from '../steps';
 import type { NoteFormat, ParsedCard, ParseOptions, ParseResult, Steps } from '../types';
 
@@ -37,15 +40,12 @@ function createDraft(node: OutlineNode, role: NodeRole): OutlineDraft {
 
 /** Decides which `nodes` are cards, and gives each plain node to the card above it. */
 export function* buildDrafts(
-  nodes: OutlineNode[],
-  rootNodes: OutlineNode[],
+  { nodes, rootNodes, isLong }: Outline,
   format: NoteFormat,
   { shouldSplitListItems, shouldJoinListItems }: ParseOptions,
 ): Steps<ListFlags & { drafts: Draft[] }> {
   const readsNotes = format === 'auto' || format === 'qa';
-  const rootScope = createScope(null, rootNodes);
-  const areListsInOutline =
-    shouldJoinListItems === true && format === 'auto' && hasIncidentalLists(nodes);
+  const rootScope = createRootScope(rootNodes, isLong);
   // The descendants of a node directly follow it, so each depth has one open scope.
   const scopesByDepth = [rootScope];
   const drafts: Draft[] = [];
@@ -54,7 +54,10 @@ export function* buildDrafts(
 
   function applyListOptions(node: OutlineNode, scope: Scope): NodeRole {
     const canJoin = readsNotes && scope.draft !== null;
-    const outlineRole = canJoin && areListsInOutline ? getIncidentalItemRole(node, scope) : 'point';
+    const isInOutline = canJoin && isLong;
+    if (isInOutline && !isInPlainList(node, scope)) return getIncidentalItemRole(node, scope);
+    const outlineRole =
+      isInOutline && shouldJoinListItems ? getIncidentalItemRole(node, scope) : 'point';
     const canSplit = outlineRole === 'point' && node.line.pair?.isAmbiguous === false;
     canSplitListItems ||= canSplit;
     if (canSplit && shouldSplitListItems) return 'pair';
@@ -62,18 +65,21 @@ export function* buildDrafts(
     return canJoin && shouldJoinListItems ? outlineRole : 'item';
   }
 
-  function mustListEveryChild(node: OutlineNode, scope: Scope): boolean {
-    if (scope.isCounted && scope.hasPoint) return true;
+  /** A numbered list that is joined into one back must have no gap. */
+  function isJoinedItem({ node, role }: Draft, scope: Scope): boolean {
+    if (!isLong || role === 'item' || node.line.kind !== 'numbered') return false;
     return (
-      areListsInOutline && node.line.kind === 'numbered' && getListStyle(node, scope) !== 'terms'
+      getListStyle(node, scope) !== 'terms' &&
+      (shouldJoinListItems === true || scope.isNumberedOutline || !isInPlainList(node, scope))
     );
   }
 
   /** An answer and a counted list are incomplete without the children that are cards too. */
-  function repeatInParent({ node, card }: Draft, scope: Scope): void {
+  function repeatInParent(draft: Draft, scope: Scope): void {
+    const { node, role, card } = draft;
     if (scope.parentRole === 'question' && node.children.length > 0) {
       scope.draft?.points.push({ ...node.line, media: [] });
-    } else if (mustListEveryChild(node, scope)) {
+    } else if ((scope.mustListEveryChild && role !== 'item') || isJoinedItem(draft, scope)) {
       scope.draft?.points.push({ ...node.line, text: card.front, media: [] });
     }
   }
@@ -94,15 +100,36 @@ export function* buildDrafts(
     return true;
   }
 
+  function isSkippable(line: Line): boolean {
+    return isListLine(line) || (isLong && line.headingLevel === null);
+  }
+
+  function addBlockNode(node: OutlineNode, card: ParsedCard): void {
+    if (node.parent && isExampleDataRow(node.line, node.parent)) return;
+    const scope = scopesByDepth[node.depth] ?? rootScope;
+    if (isLong && scope.hasPoint && isQuestionInProse(node, card)) {
+      scope.draft?.points.push({
+        ...node.line,
+        ...card.lineRange,
+        text: `${card.front}\n${card.back}`.trim(),
+        media: [...(card.frontMedia ?? []), ...(card.backMedia ?? [])],
+      });
+    } else if (node.line.kind !== 'tableRow' || !(scope.isSkipped && isLong)) {
+      drafts.push({ node, role: 'block', card, points: [], topicLines: null });
+    }
+  }
+
   function addOutlineNode(node: OutlineNode): void {
     const scope = scopesByDepth[node.depth] ?? rootScope;
     const childDepth = node.depth + 1;
-    if (scope.isNavigation && isListLine(node.line)) {
+    if (scope.isSkipped && isSkippable(node.line)) {
       scopesByDepth[childDepth] = scope;
       return;
     }
-    const defaultRole = getNodeRole(node, scope, format);
-    const role = defaultRole === 'item' ? applyListOptions(node, scope) : defaultRole;
+    if (isLong && node.children.length === 0 && isNonStudyLine(node)) return;
+    let role = getNodeRole(node, scope, format);
+    if (role === 'item') role = applyListOptions(node, scope);
+    if (isLong) role = reviseRole(node, role, scope);
     const isLoose =
       readsNotes &&
       !scope.draft &&
@@ -111,26 +138,26 @@ export function* buildDrafts(
     if (isLoose && addLooseNode(node)) return;
 
     if (role === 'point') {
-      if (readsNotes || scope.parentRole === 'item') scope.draft?.points.push(node.line);
-      if (node.children.length > 0)
-        scopesByDepth[childDepth] = {
-          ...scope,
-          isNumberedOutline: true,
-          hasPoint: true,
-          listStyle: null,
-        };
+      const lastDraft = drafts[drafts.length - 1];
+      const isContinuation = isLong && lastDraft?.role === 'pair' && continuesPair(node, lastDraft);
+      const owner = isContinuation ? lastDraft : scope.draft;
+      if (readsNotes || scope.parentRole === 'item') owner?.points.push(node.line);
+      if (node.children.length > 0) scopesByDepth[childDepth] = createPointScope(node, scope);
       return;
     }
     const draft = createDraft(node, role);
     drafts.push(draft);
-    if (node.children.length > 0) scopesByDepth[childDepth] = createScope(draft, node.children);
+    if (node.children.length > 0) scopesByDepth[childDepth] = createScope(draft, scope);
     if (scope.draft) repeatInParent(draft, scope);
   }
 
   yield* visitInSteps('drafts', nodes, (node) => {
-    if (!node.card) addOutlineNode(node);
-    else if (!node.parent || !isExampleDataRow(node.line, node.parent))
-      drafts.push({ node, role: 'block', card: node.card, points: [], topicLines: null });
+    if (node.card) addBlockNode(node, node.card);
+    else addOutlineNode(node);
   });
-  return { drafts, canSplitListItems, canJoinListItems };
+  return {
+    drafts: isLong ? removeUnansweredDrafts(drafts) : drafts,
+    canSplitListItems,
+    canJoinListItems,
+  };
 }

@@ -1,8 +1,13 @@
 import type { OutlineDraft } from './card-draft';
 import { isNumberedOutline, isPlainPoint, type Siblings } from './node-role';
-import { isNavigationList, isWorkedExampleHeading } from '../lines/heading-patterns';
-import { endsInColon } from '../lines/text-patterns';
+import { isNonStudySection, isTaskList } from './study-material';
+import { isExerciseHeading, isWorkedExampleHeading } from '../lines/heading-patterns';
+import { isListLine } from '../lines/line';
+import { hasDependentStart } from '../lines/sentence-patterns';
+import { countWords, endsInColon } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
+
+const MAX_NAME_WORD_COUNT = 4;
 
 /** The "three kinds" of "There are three kinds". */
 const COUNT = /\b(?:two|three|four|five|six|seven|eight|[2-9]) (?:[a-z]+ )?[a-z]+s\b/i;
@@ -10,33 +15,98 @@ const COUNT = /\b(?:two|three|four|five|six|seven|eight|[2-9]) (?:[a-z]+ )?[a-z]
 /**
  * - `terms`: every numbered node can be a card, as a pair, a question or a parent.
  * - `mostlyTerms`: more than half of them can.
+ * - `plain`: most are plain points, and none is a paragraph or has children.
  * - `points`: the others.
  */
-export type ListStyle = 'terms' | 'mostlyTerms' | 'points';
+export type ListStyle = 'terms' | 'mostlyTerms' | 'plain' | 'points';
 
 /** The context that the children of one node share. */
 export type Scope = Siblings & {
   draft: OutlineDraft | null;
-  /** Whether the list lines are a table of contents or of sources, which gives no cards. */
-  isNavigation: boolean;
-  /** Whether the parent says how many they are, so that its back must name every one. */
-  isCounted: boolean;
+  isInLongOutline: boolean;
+  /** Whether an ancestor in a long outline is the heading of an example or an exercise. */
+  isInExercise: boolean;
+  /** Whether the lines are no study material, such as a table of contents, and give no cards. */
+  isSkipped: boolean;
+  /** Whether the parent's back is incomplete without the children that are cards themselves. */
+  mustListEveryChild: boolean;
   /** Set when the first numbered child needs it. */
   listStyle: ListStyle | null;
+  /** Whether the children mostly have one answer each. Set when the first card needs it. */
+  isGlossary: boolean | null;
 };
 
-/** `draft` is null for the nodes without a parent. */
-export function createScope(draft: OutlineDraft | null, children: OutlineNode[]): Scope {
-  const heading = draft?.role === 'parent' ? draft.card.front : '';
+function isName(text: string): boolean {
+  return countWords(text) <= MAX_NAME_WORD_COUNT && !hasDependentStart(text);
+}
+
+/** Returns whether `children` are a list of names, of which only some are explained. */
+function isListOfNames(children: OutlineNode[]): boolean {
+  return children.every(
+    (child) => isListLine(child.line) && (!isPlainPoint(child) || isName(child.line.text)),
+  );
+}
+
+function isEnumeration({ node }: OutlineDraft, isLongOutline: boolean): boolean {
+  const { line, children } = node;
+  if (children.length < 2) return false;
+  if (isLongOutline) return endsInColon(line.text) || isListOfNames(children);
+  return endsInColon(line.text) && COUNT.test(line.text);
+}
+
+/** Returns the scope of the nodes without a parent. */
+export function createRootScope(rootNodes: OutlineNode[], isInLongOutline: boolean): Scope {
+  return {
+    draft: null,
+    parentRole: null,
+    isInLongOutline,
+    isInExercise: false,
+    hasPoint: false,
+    isNumberedOutline: isNumberedOutline(rootNodes, null),
+    isWorkedExample: false,
+    isSkipped: false,
+    mustListEveryChild: false,
+    listStyle: null,
+    isGlossary: false,
+  };
+}
+
+/** Returns the scope of the children of `draft`, which itself is in `outerScope`. */
+export function createScope(draft: OutlineDraft, outerScope: Scope): Scope {
+  const { node, role, card } = draft;
+  const { children, line } = node;
+  const { isInLongOutline } = outerScope;
+  const isParent = role === 'parent';
+  const isWorkedExample = isParent && isWorkedExampleHeading(card.front);
+  const isSection = isInLongOutline && line.headingLevel !== null;
+  const hasPoint = children.some(isPlainPoint);
   return {
     draft,
-    parentRole: draft?.role ?? null,
-    hasPoint: draft !== null && children.some(isPlainPoint),
-    isNumberedOutline: isNumberedOutline(children, draft?.node ?? null),
-    isWorkedExample: isWorkedExampleHeading(heading),
-    isNavigation: isNavigationList(heading, children[0]?.line.text ?? ''),
-    isCounted:
-      children.length > 1 && endsInColon(draft?.node.line.text ?? '') && COUNT.test(heading),
+    parentRole: role,
+    isInLongOutline,
+    isInExercise:
+      outerScope.isInExercise || (isSection && (isWorkedExample || isExerciseHeading(card.front))),
+    hasPoint,
+    isNumberedOutline: isNumberedOutline(children, node),
+    isWorkedExample,
+    isSkipped:
+      isParent &&
+      (isSection || !outerScope.isGlossary) &&
+      (isNonStudySection(card.front, children) || (isInLongOutline && isTaskList(children))),
+    mustListEveryChild: isParent && hasPoint && isEnumeration(draft, isInLongOutline),
     listStyle: null,
+    isGlossary: null,
+  };
+}
+
+/** Returns the scope of the children of `point`, which join the same back as `point` itself. */
+export function createPointScope(point: OutlineNode, outerScope: Scope): Scope {
+  return {
+    ...outerScope,
+    isNumberedOutline: true,
+    hasPoint: true,
+    mustListEveryChild: outerScope.isInLongOutline && endsInColon(point.line.text),
+    listStyle: null,
+    isGlossary: null,
   };
 }

@@ -6,6 +6,7 @@ import {
   isListLine,
   type Line,
 } from '../lines/line';
+import { hasDependentStart } from '../lines/sentence-patterns';
 import { splitSentences } from '../lines/split-sentences';
 
 const MAX_POINT_COUNT = 6;
@@ -13,10 +14,20 @@ const MAX_POINT_COUNT = 6;
 const TARGET_PART_LENGTH = 400;
 const MAX_PART_LENGTH = 450;
 /** A back that its writer gave to one front is split only when it is much too long. */
-const MAX_WRITTEN_BACK_LENGTH = 650;
+export const MAX_WRITTEN_BACK_LENGTH = 650;
+
+/** The indentation of the nested point "  • talons" or "  2. dive". */
+const NESTING_INDENT = /^ {2}(?=• |\w{1,3}[.)] )/;
 
 /** A point or a run of sentences. `line` is null for the back that the card's own line gave. */
-type Segment = { text: string; separator: string; isPoint: boolean; line: Line | null };
+type Segment = {
+  text: string;
+  separator: string;
+  isPoint: boolean;
+  line: Line | null;
+  /** Whether it means little without the segment before it, so that no part should start with it. */
+  isDependent?: boolean;
+};
 
 export type BackPart = { back: string; lines: Line[] };
 
@@ -45,7 +56,7 @@ function convertPointToSegment(line: Line, draft: Draft, hasSeveralPoints: boole
 }
 
 /** Groups `items` into consecutive parts of similar length. */
-function groupEvenly<Item extends { text: string; isPoint?: boolean }>(
+function groupEvenly<Item extends { text: string; isPoint?: boolean; isDependent?: boolean }>(
   items: Item[],
   maxPointCount: number,
 ): Item[][] {
@@ -63,11 +74,12 @@ function groupEvenly<Item extends { text: string; isPoint?: boolean }>(
       length + item.text.length / 2 > targetLength &&
       length + item.text.length > TARGET_PART_LENGTH;
     // A line that ends in a colon stays with what it introduces.
-    if (
-      !group ||
-      (isFull && !group.at(-1)?.text.endsWith(':')) ||
-      (item.isPoint && pointCount === maxPointCount)
-    ) {
+    const shouldSplit =
+      (isFull && !group?.at(-1)?.text.endsWith(':')) ||
+      (item.isPoint && pointCount >= maxPointCount);
+    const staysWithPrevious =
+      item.isDependent && length + item.text.length <= MAX_WRITTEN_BACK_LENGTH;
+    if (!group || (shouldSplit && !staysWithPrevious)) {
       groups.push([]);
       length = 0;
       pointCount = 0;
@@ -79,9 +91,30 @@ function groupEvenly<Item extends { text: string; isPoint?: boolean }>(
   return groups;
 }
 
-function splitLongSegment(segment: Segment): Segment[] {
-  if (segment.text.length <= MAX_PART_LENGTH || segment.line?.kind === 'code') return [segment];
-  const sentences = splitSentences(segment.text).map((text) => ({ text }));
+/** Indents the points that nest in another point, and marks what depends on the text before it. */
+function markDependentSegments(segments: Segment[]): void {
+  let outerPoint: Line | null = null;
+  let isAfterLeadIn = false;
+  for (const segment of segments) {
+    const { line, isPoint, text } = segment;
+    if (!line || text === '') continue;
+    const isNested: boolean = isPoint && outerPoint !== null && isIndentedBelow(line, outerPoint);
+    if (isNested) segment.text = `  ${text}`;
+    else outerPoint = isPoint ? line : null;
+    const isIllustration = line.kind === 'code' || line.text.startsWith('\\');
+    segment.isDependent =
+      isNested || isIllustration || (isPoint && isAfterLeadIn) || hasDependentStart(line.text);
+    if (!isPoint) isAfterLeadIn = text.endsWith(':');
+  }
+}
+
+function splitLongSegment(segment: Segment, isLongOutline: boolean): Segment[] {
+  const maxLength = isLongOutline ? MAX_WRITTEN_BACK_LENGTH : MAX_PART_LENGTH;
+  if (segment.text.length <= maxLength || segment.line?.kind === 'code') return [segment];
+  const sentences = splitSentences(segment.text).map((text) => ({
+    text,
+    isDependent: isLongOutline && hasDependentStart(text),
+  }));
   return groupEvenly(sentences, Infinity).map((group, index) => ({
     ...segment,
     text: group
@@ -95,7 +128,8 @@ function splitLongSegment(segment: Segment): Segment[] {
 function joinSegments(segments: Segment[]): BackPart {
   const part: BackPart = { back: '', lines: [] };
   segments.forEach(({ text, separator, line }) => {
-    if (text !== '') part.back = part.back ? part.back + separator + text : text;
+    if (text !== '')
+      part.back = part.back ? part.back + separator + text : text.replace(NESTING_INDENT, '');
     if (line) part.lines.push(line);
   });
   return part;
@@ -108,7 +142,7 @@ export function hasFinalBack({ node, role, card, points }: Draft): boolean {
 }
 
 /** Joins the back and the points of `draft`, in several parts if they are too much for one card. */
-export function splitBack(draft: Draft): BackPart[] {
+export function splitBack(draft: Draft, isLongOutline: boolean): BackPart[] {
   const { card, points } = draft;
   const onlyPoint = points.length === 1 && card.back === '' ? points[0] : undefined;
   if (onlyPoint && onlyPoint.text.length <= MAX_PART_LENGTH) {
@@ -119,11 +153,13 @@ export function splitBack(draft: Draft): BackPart[] {
   const hasSeveralPoints = textCount > (card.back ? 0 : 1);
   const segments = points.map((line) => convertPointToSegment(line, draft, hasSeveralPoints));
   if (card.back) segments.unshift({ text: card.back, separator: '', isPoint: false, line: null });
+  if (isLongOutline) markDependentSegments(segments);
 
   const whole = joinSegments(segments);
   const pointCount = segments.filter(({ isPoint, text }) => isPoint && text !== '').length;
   const isShort = whole.back.length <= MAX_PART_LENGTH && pointCount <= MAX_POINT_COUNT;
   if (isShort || (textCount === 0 && hasFinalBack({ ...draft, points: [] }))) return [whole];
   const maxPointCount = Math.ceil(pointCount / Math.ceil(pointCount / MAX_POINT_COUNT));
-  return groupEvenly(segments.flatMap(splitLongSegment), maxPointCount).map(joinSegments);
+  const shortSegments = segments.flatMap((segment) => splitLongSegment(segment, isLongOutline));
+  return groupEvenly(shortSegments, maxPointCount).map(joinSegments);
 }

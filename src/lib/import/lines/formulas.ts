@@ -4,11 +4,14 @@ const DISPLAY_FORMULA = /\$\$[^$]+\$\$/;
 const INLINE_FORMULA =
   /\$(?! )(?:[^$\\]|\\.)+(?<! )(?:\$(?!\w)|(?<![-+*/=,.(:])\$(?!\d))|\$ [^$\\^]*[\\^][^$]*\$(?!\d)/;
 
+/** GitLab's "$`x^2`$", capturing the formula. */
+const BACKTICK_FORMULA = /^\$`(.+)`\$$/;
+
 export const DOLLAR_FORMULA = new RegExp(`${DISPLAY_FORMULA.source}|${INLINE_FORMULA.source}`, 'g');
 
 /** Replaces the dollar signs of a `DOLLAR_FORMULA` match with the delimiters that cards use. */
 export function convertDollarFormula(source: string): string {
-  return source.startsWith('$$')
-    ? `\\[${source.slice(2, -2).trim()}\\]`
-    : `\\(${source.slice(1, -1).trim()}\\)`;
+  if (source.startsWith('$$')) return `\\[${source.slice(2, -2).trim()}\\]`;
+  const formula = BACKTICK_FORMULA.exec(source)?.[1] ?? source.slice(1, -1);
+  return `\\(${formula.trim()}\\)`;
 }

@@ -3,7 +3,7 @@ import { detectWrapWidth } from './detect-wrap-width';
 import { readFencedBlock, readFrontMatter, type FencedBlock } from './fenced-blocks';
 import { BLANK_LINE, createLine, END_LINE, type Line } from './line';
 import { getLinePrefix } from './markers';
-import { isMetadata } from './metadata-lines';
+import { findPageMarginIndexes, isMetadata } from './metadata-lines';
 import { splitInlineOptions } from './split-inline-options';
 import { isTitleText } from './text-patterns';
 import type { ResultBuilder } from '../result-builder';
@@ -65,6 +65,7 @@ export function createLineStream(
   result: ResultBuilder,
 ): LineStream {
   const lines: Line[] = [];
+  const pageMarginIndexes = features.hasPageBreak ? findPageMarginIndexes(sourceLines) : null;
   let lastLine = BLANK_LINE;
   let sourceIndex = 0;
   /** The number of `lines` that no later line can change. */
@@ -146,6 +147,19 @@ export function createLineStream(
     return lastLine.isQuestion && !sourceLines[index + 1]?.trim();
   }
 
+  /** Obsidian's flashcards have a lone "?" between the front and the back. */
+  function isSideSeparator(index: number): boolean {
+    const isAfterFront = lastLine.kind === 'text' || lastLine.kind === 'heading';
+    const nextSource = sourceLines[index + 1]?.trim() ?? '';
+    return isAfterFront && nextSource !== '' && !nextSource.endsWith('?');
+  }
+
+  function addSideSeparator(index: number): void {
+    markStructure(index);
+    lastLine.isQuestion = true;
+    lastLine.pair = null;
+  }
+
   function addInlineOptions(parts: string[], index: number): void {
     parts.forEach((part, partIndex) => {
       const line = classifyLine(part, partIndex, parts);
@@ -160,11 +174,13 @@ export function createLineStream(
     const source = sourceLines[index] ?? '';
     const content = source.trimStart();
     if (content === '') return addBlankLine();
+    if (pageMarginIndexes?.has(index)) return;
     if (source.length > MAX_LINE_LENGTH) {
       result.skipLines({ startIndex: index, endIndex: index + 1 }, 'backTooLong');
       return addLine(createLine('rule', '', index));
     }
     if (mayBeBlockSyntax(content, features) && addBlockSyntax(source, index)) return;
+    if (content === '?' && isSideSeparator(index)) return addSideSeparator(index);
     if (isMetadata(source, index) && !isWholeAnswer(index)) return markStructure(index);
 
     const line = classifyLine(source, index, sourceLines);
@@ -176,7 +192,7 @@ export function createLineStream(
   function classifyAhead(index: number): void {
     const lineCount = index + LOOKAHEAD_LINE_COUNT;
     while (lines.length < lineCount && sourceIndex < sourceLines.length) classifyNextLine();
-    // An underline changes the line above it.
+    // An underline or a side separator changes the line above it.
     finalLineCount = lines.length - 1;
   }
 

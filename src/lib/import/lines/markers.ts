@@ -1,6 +1,7 @@
 import { MIN_NESTING_INDENT, type Line } from './line';
 
 const TAB_WIDTH = 4;
+const FIRST_SYMBOL_FONT_CHARACTER = '\uF000';
 const LETTER_SEARCH_LINE_COUNT = 30;
 
 /** Indentation and quote marks: "  > ". The sign in "> 100 bpm" and ">=" is text. */
@@ -71,6 +72,8 @@ export function readBlockMarkers(line: Line, source: string): string {
     line.marker = bullet[0] === '\\' ? '-' : bullet.trimEnd();
     const level = BULLET_LEVELS.get(line.marker);
     if (level) line.indent += level * MIN_NESTING_INDENT;
+    // A private-use character of Word's symbol fonts has no glyph on a phone.
+    if (line.marker >= FIRST_SYMBOL_FONT_CHARACTER) line.marker = '•';
     content = content.slice(bullet.length);
   }
   const heading = content[0] === '#' ? HEADING_MARK.exec(content) : null;

@@ -6,6 +6,8 @@ const CLOSING_MARKS = new Set(`"'”’»)]」 `);
 
 /** "membrane" */
 const LOWER_CASE_START = /^\p{Ll}/u;
+/** "USES OF A LIBRARY." */
+const UPPER_CASE_TITLE = /^\p{Lu}{2,20} [\p{Lu} ,&/'’-]{6,70}\.?$/u;
 const INTERROGATIVE = String.raw`(?:wh(?:o|om|ose|at|ich|en|ere|y)|how|true or false)\b`;
 /** "What is", "In which play", "True or false" */
 const INTERROGATIVE_START = new RegExp(`^(?:(?:in|to|of|from) )?${INTERROGATIVE}`, 'i');
@@ -77,6 +79,10 @@ export function isInstruction(text: string): boolean {
 
 export function isTitleText(text: string): boolean {
   return text !== '' && text.length <= MAX_TITLE_LENGTH && !endsInPunctuation(text);
+}
+
+export function isUpperCaseTitle(text: string): boolean {
+  return UPPER_CASE_TITLE.test(text);
 }
 
 export function countWords(text: string): number {

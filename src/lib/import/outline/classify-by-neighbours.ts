@@ -5,9 +5,9 @@ import type { LineStream } from '../lines/line-stream';
 
 const MAX_TERM_LENGTH = 60;
 
-/** "→", "->", "|", "a—b", "a- b", "a=b", "a:b" or a wide gap, but not "1–5", "9:30" or "http://". */
+/** "→", "->", "|", "a—b", "a---b", "a- b", "a=b", "a:b" or a wide gap, but not "1–5", "9:30" or "http://". */
 const BLOCK_SEPARATOR =
-  /→|[-=]{1,2}>|\||[–—](?!(?<=\d.)\d)|-(?<=\S-) | -(?=[^\s\d>])|[=＝]|:(?![/\\]|(?<=\d:)\d)| {3,}|\u3000/;
+  /→|[-=]{1,2}>|-(?<=[^\s-]-)-{1,2}(?![->])|\||[–—](?!(?<=\d.)\d)|-(?<=\S-) | -(?=[^\s\d>])|[=＝]|:(?![/\\]|(?<=\d:)\d)| {3,}|\u3000/;
 /** "Preload is the volume", capturing the subject, the verb and any article. */
 const DEFINITION =
   /^([^\s,;:]{1,40}(?: [^\s,;:]{1,40}){0,3}?) (is defined as|is|are|means|refers? to) (?=(an? |the )?)/;
@@ -51,7 +51,7 @@ function classifyPairBlock(stream: LineStream, line: Line, index: number): void 
     other.pair ??= splitAtBlockSeparator(other);
 }
 
-function splitDefinition(line: Line): Pair | null {
+export function splitDefinition(line: Line): Pair | null {
   const { text } = line;
   if (line.pair || line.isQuestion) return null;
   // Blank lines make each "term → meaning" a block of its own.

@@ -1,7 +1,7 @@
 import type { OutlineNode } from './outline-node';
-import { isWorkedExampleHeading } from '../lines/heading-patterns';
+import { isGenericHeading, isWorkedExampleHeading } from '../lines/heading-patterns';
 import { isIndentedBelow, isListLine, type Line } from '../lines/line';
-import { endsInColon, isTitleText } from '../lines/text-patterns';
+import { endsInColon, isTitleText, removeFinalColon } from '../lines/text-patterns';
 
 /** A longer line is a paragraph, which is no front for the lines below it. */
 export const MAX_PARENT_LENGTH = 160;
@@ -70,6 +70,11 @@ function illustratesDefinition(line: Line): boolean {
   );
 }
 
+/** "Pros:" directly below a short line is about that line. */
+function isAspectLabel({ text, isAfterBlank }: Line): boolean {
+  return !isAfterBlank && endsInColon(text) && isGenericHeading(removeFinalColon(text));
+}
+
 /** A line that ends in a colon introduces the block below it, and a short line the list below it. */
 function canTextContain({ line: text, children, parent }: OutlineNode, line: Line): boolean {
   const lastChild = children.at(-1)?.line;
@@ -83,15 +88,23 @@ function canTextContain({ line: text, children, parent }: OutlineNode, line: Lin
       (!lastChild || (lastChild.kind === 'text' && lastChild.indent === line.indent))
     );
   }
-  if (line.kind === 'text' || line.kind === 'link') return false;
+  if (line.kind === 'link') return false;
+  if (line.kind === 'text') return !text.pair && isAspectLabel(line) && isTitleText(text.text);
   if (isDefinition)
     return !line.isAfterBlank || (line.kind === 'bullet' && text.emphasisRanges.length > 0);
   return isTitleText(text.text) || text.isQuestion || (!parent && !line.isAfterBlank);
 }
 
+/** Word copies the text after a line break in a bullet, "• Talons:", without its indentation. */
+function isAfterLineBreak({ line: upper, children }: OutlineNode, line: Line): boolean {
+  if (line.kind !== 'text' || upper.kind !== 'bullet' || line.isAfterBlank) return false;
+  return children.length === 0 && endsInColon(upper.text) && !endsInColon(line.text);
+}
+
 function canNestByLayout(node: OutlineNode, line: Line): boolean {
   const upper = node.line;
   const level = compareIndent(line, upper);
+  if (isAfterLineBreak(node, line)) return true;
   if (level === 'shallower') return false;
   if (isListLine(upper)) return level === 'deeper' || canListItemContain(upper, line);
 

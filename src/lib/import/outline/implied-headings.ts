@@ -2,8 +2,10 @@ import { findBlockEnd, getPreviousLine, listLines, type ReaderContext } from '..
 import { isGenericHeading, removeContinuationMark } from '../lines/heading-patterns';
 import { HEADING_LEVELS, isListLine, type Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
+import { hasDependentStart } from '../lines/sentence-patterns';
 import {
   countWords,
+  isUpperCaseTitle,
   endsSentence,
   isTitleText,
   startsInLowerCase,
@@ -24,7 +26,9 @@ const MIN_POINT_TO_TITLE_RATIO = 1.5;
 const SLIDE_LABEL = /^slide \d+ ?[:–—-] /i;
 
 export function isTermLine({ kind, pair, text }: Line): boolean {
-  return kind === 'text' && !pair && isTitleText(text) && countWords(text) <= MAX_TERM_WORD_COUNT;
+  if (kind !== 'text' || pair) return false;
+  if (!isTitleText(text) || countWords(text) > MAX_TERM_WORD_COUNT) return isUpperCaseTitle(text);
+  return !text.startsWith('\\[');
 }
 
 /** Text that is copied from a slide loses its bullets. */
@@ -85,7 +89,8 @@ function startsSection({ getLine }: LineStream, index: number): boolean {
   const line = getLine(index);
   const next = getLine(index + 1);
   if (next.kind !== 'text' || next.isQuestion || next.label || line.label) return false;
-  if (!isTermLine(line) || startsInLowerCase(line.text)) return false;
+  if (!isTermLine(line) || startsInLowerCase(line.text) || hasDependentStart(line.text))
+    return false;
   const previous = getLine(index - 1);
   const isAfterTitle = index === 1;
   const isAfterFinishedText =

@@ -7,14 +7,17 @@ import {
   isFullyEmphasized,
   isIndentedBelow,
   type Line,
+  type Pair,
 } from '../lines/line';
 import { MAX_LINE_LENGTH } from '../lines/line-stream';
 import {
   endsInColon,
   endsSentence,
   isTitleText,
+  isUpperCaseTitle,
   removeFinalColon,
   startsInLowerCase,
+  startsWithInterrogative,
 } from '../lines/text-patterns';
 import { matchReference } from '../verses/verse-line';
 
@@ -42,6 +45,7 @@ function continuesItem(context: ReaderContext, item: Line, line: Line, index: nu
   if (
     line.isQuestion ||
     line.label ||
+    isUpperCaseTitle(line.text) ||
     matchReference(line)?.text ||
     isAnswerKeyHeading(context, line)
   )
@@ -58,6 +62,11 @@ function isWrapped({ wrapWidth }: ReaderContext, previous: Line, line: Line): bo
   const [firstWord = ''] = line.text.split(' ', 1);
   const length = previous.indent + `${getTextWithMarker(previous)} ${firstWord}`.length;
   return length >= wrapWidth * MIN_FULL_LINE_SHARE;
+}
+
+/** Text from a PDF has hard line breaks, and no Markdown heading. */
+function isCopiedFromPage({ wrapWidth, rootNodes }: ReaderContext): boolean {
+  return wrapWidth !== Infinity && rootNodes.at(-1)?.line.kind !== 'heading';
 }
 
 function continuesSentence(
@@ -90,14 +99,22 @@ function isItemTitle(item: Line, line: Line): boolean {
   if (item.pair || !isTitleText(title) || startsInLowerCase(line.text)) return false;
   return (
     isFullyEmphasized(item) ||
+    (startsWithInterrogative(title) && line.text.length > title.length) ||
     (title.length < MIN_WRAPPED_PAIR_LENGTH && line.text.length > 2 * title.length)
   );
 }
 
-function appendLine(joined: Line, line: Line): Line {
+/** "1. What is a clutch" above its answer is a question, although it lacks the mark. */
+function getTitleSeparator(item: Line): Pair['separator'] {
+  if (startsWithInterrogative(item.text)) return 'questionMark';
+  return isFullyEmphasized(item) ? 'bold' : 'block';
+}
+
+function appendLine(joined: Line, line: Line, isPageWrapped: boolean): Line {
   const text = getTextWithMarker(line);
-  // A list item and a paragraph keep their line breaks.
-  const separator = joined.kind === 'bullet' || joined.kind === 'lettered' ? ' ' : '\n';
+  // A numbered item and a paragraph keep the line breaks that their writer typed.
+  const isOneLine = isPageWrapped || joined.kind === 'bullet' || joined.kind === 'lettered';
+  const separator = isOneLine ? ' ' : '\n';
   const { pair } = joined;
   return {
     ...joined,
@@ -130,10 +147,11 @@ export function joinWrappedLines(
     if (!isContinuation || isClozeLine(line) || joined.text.length > MAX_LINE_LENGTH) break;
     if (isItem && joined === first && isItemTitle(first, line)) {
       const front = removeFinalColon(first.text);
-      const separator = isFullyEmphasized(first) ? 'bold' : 'block';
+      const separator = getTitleSeparator(first);
       joined = { ...first, pair: { front, back: '', separator, isAmbiguous: false } };
     }
-    joined = appendLine(joined, line);
+    const isPageWrapped = isCopiedFromPage(context) && isWrapped(context, previous, line);
+    joined = appendLine(joined, line, isPageWrapped);
     previous = line;
   }
   return { line: joined, endIndex };

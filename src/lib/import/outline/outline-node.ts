@@ -23,3 +23,11 @@ export type OutlineNode = {
   card: ParsedCard | null;
   block: Block | null;
 };
+
+export type Outline = {
+  /** In the order of the text. */
+  nodes: OutlineNode[];
+  rootNodes: OutlineNode[];
+  /** See `isLongOutline`. */
+  isLong: boolean;
+};

@@ -135,3 +135,55 @@ test.each(['Eggs:- 5', 'Eggs :- 5', '**Eggs**:- 5', '**Eggs:-** 5', 'Eggs:-\n- 5
     expect(listCards(text)).toEqual([['', 'Eggs', '5']]);
   },
 );
+
+test('gives a bullet the text after its line break', () => {
+  expect(listCards(`    • Diet:\n${DIET}`)).toEqual([['', 'Diet', DIET]]);
+});
+
+test('replaces the bullet of a symbol font', () => {
+  expect(listCards('What do owls eat?\n\uF0B7\tVoles')).toEqual([
+    ['', 'What do owls eat?', '• Voles'],
+  ]);
+});
+
+test('reads a numbered question that lacks its mark', () => {
+  expect(listCards(`1. What do barn owls eat\n${DIET}`)).toEqual([
+    ['', 'What do barn owls eat', DIET],
+  ]);
+});
+
+test('ends a numbered list at a heading in capitals', () => {
+  expect(listCards(`1. Voles\nNESTS OF OWLS\n${NESTS}`)[0]).toEqual(['', 'Item 1', 'Voles']);
+});
+
+test('removes the line breaks of a page from a paragraph', () => {
+  const text = 'Diet:\nBarn owls eat voles, shrews and mice, which they find in\nrough grass.';
+
+  expect(listCards(text)).toEqual([
+    ['', 'Diet', 'Barn owls eat voles, shrews and mice, which they find in rough grass.'],
+  ]);
+});
+
+test('keeps the options of a question together across a page break', () => {
+  const margin = (pageNumber) => `\n\nPage ${pageNumber}\n\n\fOwl quiz\n`;
+  const text = `1. Which is an owl?\nA. Rook${margin(1)}B. Tawny\nAnswer: B${'\n'.repeat(9)}${margin(2)}`;
+
+  expect(listCards(text)).toEqual([['', 'Which is an owl?\nA) Rook\nB) Tawny', 'B) Tawny']]);
+});
+
+test('reads an answer key that is divided into parts', () => {
+  const text = '1. Which is an owl?\nA. Rook\nB. Tawny\n\nAnswer Key\nPart I: Birds:\n1. B';
+
+  expect(listCards(text)[0][2]).toBe('B) Tawny');
+});
+
+test('gives "Pros:" the short line above it as its topic', () => {
+  expect(listCards('Nest box\nPros:\n- Dry')).toEqual([['Nest box', 'Pros', 'Dry']]);
+});
+
+test('splits an export that has several hyphens as its separator', () => {
+  expect(listCards('Clutch---a set of eggs\nRoost---a resting site')).toEqual([
+    ['', 'Clutch', 'a set of eggs'],
+    ['', 'Roost', 'a resting site'],
+  ]);
+});

@@ -1,0 +1,27 @@
+import { parseNotes } from '../parse-notes';
+
+const NOTES = '# Owls\n- Barn\n- Tawny\n- Snowy\n- Little\n- Eagle\n\n';
+
+function getLastCard(text) {
+  const { front, back } = parseNotes(text, 'auto').cards.at(-1);
+  return [front, back];
+}
+
+test('extends a front that repeats with the next column', () => {
+  expect(getLastCard('| A | B | Out |\n|-|-|-|\n| 1 | 0 | 0 |\n| 1 | 1 | 1 |')).toEqual([
+    'A: 1\nB: 1',
+    'Out: 1',
+  ]);
+});
+
+test('names two back columns inside notes', () => {
+  expect(getLastCard(`${NOTES}| Part | Barn | Tawny |\n|-|-|-|\n| Face | white | brown |`)).toEqual(
+    ['Face', 'Barn: white\nTawny: brown'],
+  );
+});
+
+test('names both sides of compared statements', () => {
+  expect(
+    getLastCard(`${NOTES}| Hawk | Kite |\n|-|-|\n| Hunts from a hidden perch | Soars |`),
+  ).toEqual(['Hawk: Hunts from a hidden perch', 'Kite: Soars']);
+});

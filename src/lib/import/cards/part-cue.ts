@@ -1,0 +1,42 @@
+import type { BackPart } from './split-back';
+import { findVerbEnd } from '../lines/sentence-patterns';
+import { countWords, removeFinalColon } from '../lines/text-patterns';
+
+const DEFAULT_CUE_WORD_COUNT = 6;
+const MAX_CUE_WORD_COUNT = 12;
+
+/** The first three to six words of a long sentence, up to any formula, after any list marker. */
+const OPENING_WORDS = /^(?:[•-] )?((?:[^\s\\]+ ){3,6})(?=.{50})/;
+/** The first line of a back, captured without its "• " or "3. ". */
+const FIRST_LINE = /^\s*(?:[•-] |\w{1,3}[.)] )?(.*)/;
+/** A word, or a whole formula with its spaces: "\(a + b\),". */
+const WORD = /(?:\\\(.*?\\\)|\\\[.*?\\\]|\S)+/g;
+/** The end of "In winter," or "Barn owls:". */
+const CLAUSE_END = /[,:;.]$/;
+
+/** Returns the opening words of a part that is prose or one long point, or null. */
+export function getProseCue({ back, lines }: BackPart): string | null {
+  const kind = lines[0]?.kind ?? 'text';
+  const isProse = kind === 'text' || (kind !== 'code' && lines.length === 1);
+  return isProse ? (OPENING_WORDS.exec(back)?.[1]?.trimEnd() ?? null) : null;
+}
+
+/**
+ * Returns the words that tell a student which part is asked for: the subject and verb of its first
+ * sentence, a short first line, or else its opening words. Code and formulas have none.
+ */
+export function getSubjectCue({ back, lines }: BackPart): string | null {
+  const firstLine = FIRST_LINE.exec(back)?.[1] ?? '';
+  if (lines[0]?.kind === 'code' || firstLine.startsWith('\\[')) return null;
+  const words = firstLine.match(WORD) ?? [];
+  // The cue must leave most of the part to be recalled.
+  const maxWordCount = Math.min(MAX_CUE_WORD_COUNT, Math.floor(countWords(back) / 2));
+  const opening = words.slice(0, maxWordCount).join(' ');
+  const verbEnd = findVerbEnd(opening);
+  const subject = opening.slice(0, verbEnd);
+  if (verbEnd !== -1 && countWords(subject) > 2 && !subject.includes('\\')) return subject;
+  if (words.length <= maxWordCount)
+    return removeFinalColon(opening).replace(CLAUSE_END, '') || null;
+  const cueWords = words.slice(0, Math.min(DEFAULT_CUE_WORD_COUNT, maxWordCount));
+  return cueWords.join(' ').replace(CLAUSE_END, '') || null;
+}

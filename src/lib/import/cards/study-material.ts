@@ -1,0 +1,96 @@
+import { isPlainPoint } from './node-role';
+import type { Line } from '../lines/line';
+import type { OutlineNode } from '../outline/outline-node';
+
+/** The lines at the top of a page in which it names its course and its writer. */
+const HEADER_LINE_COUNT = 15;
+
+/** "Table of contents", "Further reading" */
+const NAVIGATION_HEADING =
+  /table of contents?|(?:today['’]s )?agenda|see also|(?:further|recommended|suggested|required|additional) (?:readings?|resources)|bibliography|works cited|(?:useful|external|related) (?:links|notes)|to[- ]?do/;
+/** "Announcements", "Grading criteria" */
+const ADMINISTRATION_HEADING =
+  /announcements?|administrivia|office hours|syllabus|submission instructions|sample runs?|class activity|grading (?:criteria|policy|scheme)|(?:course|exam|midterm|assignment|tests?) (?:info(?:rmation)?|logistics|outline|schedule|syllabus|format)|next (?:class|lecture)/;
+const NON_STUDY_HEADING = new RegExp(
+  `^[^a-z]{0,8}(?:${NAVIGATION_HEADING.source}|${ADMINISTRATION_HEADING.source})$`,
+  'i',
+);
+/** "Learning objectives", which some students go on to answer. */
+const OBJECTIVES_HEADING = /^(?:learning|lesson|course|unit) (?:objectives|outcomes|goals)$/i;
+/** "References" or "Sources", which can also be a subject: the sources of vitamin C. */
+const SOURCES_HEADING = /^(?:references?|sources?|resources|readings?|links)$/i;
+/** "(2019)", "Smith, 2019", "Nature 2019, 12:3", "pp. 12", "https://" */
+const CITATION = /[(,] ?(?:19|20)\d\d\b|\b(?:19|20)\d\d[,;] ?\d|\bpp?\. ?\d|https?:/;
+/** "Explain why owls hoot", "Understand flight". The steps of a method start with other verbs. */
+const TASK_START =
+  /^(?:explain|describe|discuss|understand|prove|show that|be able to|know|learn|write (?:an?|and) )/i;
+
+/** "Figure 3: A wing" */
+const CAPTION = /(?:fig(?:ure|\.)?|image|diagram|screenshot) \d[\d.-]*(?:[:.] | [-–—] |$)/;
+/** "See the diagram below.", "(see slide 4)" */
+const PICTURE_REMARK =
+  /\(?(?:see|refer to) (?:the )?(?:above |below )?(?:diagram|figure|image|picture|graph|slide)s?\b.{0,30}$/;
+const PICTURE_TEXT = new RegExp(`^(?:${CAPTION.source}|${PICTURE_REMARK.source})`, 'i');
+/** The end of "2.1 Wings . . . . . . 14" or "Wings.......14" in a table of contents. */
+const DOT_LEADER = /(?:(?: \.){6} *\d*|\.{5} *\d+)$/;
+/** A page or section number that a PDF has put on a line of its own: "12", "4.1". */
+const LONE_NUMBER = /^\d{1,3}(?:\.\d{1,2}){0,2}$/;
+/** "https://example.org", "N/A", "TODO" */
+const PLACEHOLDER_BACK = /^(?:https?:\/\/\S+|N\/A|TODO|TB[ACD]|\?{2,})$/;
+/** "Lecturer", "Due date" */
+const COURSE_FIELD =
+  /^(?:professor|instructor|lecturer|teacher|semester|course(?: code| name)?|credits|ects.*|e-?mail|office(?: hours)?|due(?: date)?|student(?: name| id| number)?|journal|doi|pmid|tags)$/i;
+/** "Author" or "Date", which is a fact to learn unless the page is recent: see `RECENT_YEAR`. */
+const DOCUMENT_FIELD = /^(?:authors?|date|name|title|class|subject|created|published|updated)$/i;
+/** "2024" */
+const RECENT_YEAR = /\b20[12]\d\b/;
+
+function isTask(node: OutlineNode | undefined): boolean {
+  return node !== undefined && isPlainPoint(node) && TASK_START.test(node.line.text);
+}
+
+/** Returns whether `children` under `heading` point to other text, run the course or set tasks. */
+export function isNonStudySection(heading: string, children: OutlineNode[]): boolean {
+  if (NON_STUDY_HEADING.test(heading)) return true;
+  if (OBJECTIVES_HEADING.test(heading)) return children.every(isPlainPoint);
+  return SOURCES_HEADING.test(heading) && children.some(({ line }) => CITATION.test(line.text));
+}
+
+/** Returns whether most of `children` are exercises or objectives without an answer. */
+export function isTaskList(children: OutlineNode[]): boolean {
+  if (children.length < 2 || !(isTask(children[0]) || isTask(children[1]))) return false;
+  return children.filter(isTask).length > children.length / 2;
+}
+
+export function isInPageHeader({ startIndex }: Line): boolean {
+  return startIndex < HEADER_LINE_COUNT;
+}
+
+function isCourseField({ line: { pair } }: OutlineNode): boolean {
+  if (pair?.separator !== 'colon' && pair?.separator !== 'bold') return false;
+  return (
+    COURSE_FIELD.test(pair.front) ||
+    (DOCUMENT_FIELD.test(pair.front) && RECENT_YEAR.test(pair.back))
+  );
+}
+
+function isHeaderField(node: OutlineNode, front: string): boolean {
+  if (!isInPageHeader(node.line)) return false;
+  if (!COURSE_FIELD.test(front) && !DOCUMENT_FIELD.test(front)) return false;
+  const pairs = (node.parent?.children.slice(0, HEADER_LINE_COUNT) ?? [node]).filter(
+    ({ line }) => line.pair && line.headingLevel === null,
+  );
+  // A word list can have "teacher: maestro" among its many pairs.
+  return pairs.filter(isCourseField).length >= pairs.length / 4;
+}
+
+/** Returns whether the leaf `node` is about the page or a missing picture, and not its subject. */
+export function isNonStudyLine(node: OutlineNode): boolean {
+  const { kind, text, pair, media, isAfterBlank } = node.line;
+  const isAnswer = pair?.separator === 'questionMark' || node.parent?.line.isQuestion;
+  if (kind === 'code' || media.length > 0 || isAnswer) return false;
+  if (pair && (PLACEHOLDER_BACK.test(pair.back) || isHeaderField(node, pair.front))) return true;
+  if (kind !== 'text') return false;
+  if (PICTURE_TEXT.test(text) || DOT_LEADER.test(text.slice(-20))) return true;
+  return isAfterBlank && node.parent?.children[0] !== node && LONE_NUMBER.test(text);
+}
