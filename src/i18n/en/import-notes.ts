@@ -186,8 +186,7 @@ export const importNotes = {
   },
   parseFailed: {
     title: 'Couldn’t make cards',
-    message:
-      'Something went wrong while reading your notes. They’re still here. Try again, choose another format, or import them in smaller parts.',
+    message: 'Your notes are still here. Another format may work.',
     action: 'Try again',
   },
   noCards: {
