@@ -1,5 +1,6 @@
+import type { Steps } from '@/lib/jobs/steps';
+
 import { getProgress } from './steps';
-import type { Steps } from './types';
 
 const STEP_CHARACTER_COUNT = 50_000;
 

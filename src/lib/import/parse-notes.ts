@@ -1,3 +1,5 @@
+import { runSteps, type Steps } from '@/lib/jobs/steps';
+
 import type { ReaderContext } from './blocks/block';
 import { createBlockReader } from './blocks/create-block-reader';
 import { findAnswerKeyIndex } from './blocks/read-answer-key';
@@ -18,7 +20,7 @@ import { createResultBuilder, type ResultBuilder } from './result-builder';
 import { addTableCards } from './table/add-table-cards';
 import { detectTable } from './table/detect-table';
 import { detectTextFeatures } from './text-features';
-import type { NoteFormat, ParseOptions, ParseResult, Steps } from './types';
+import type { NoteFormat, ParseOptions, ParseResult } from './types';
 import { addPartCards } from './verses/add-part-cards';
 
 /** The first row that `formatCardsCsv` writes: "Front,Back,Topic" and CRLF. */
@@ -154,8 +156,5 @@ export function* parseNotesInSteps(
 
 /** Runs `parseNotesInSteps` to its end. */
 export function parseNotes(text: string, format: NoteFormat, options?: ParseOptions): ParseResult {
-  const steps = parseNotesInSteps(text, format, options);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runSteps(parseNotesInSteps(text, format, options));
 }

@@ -1,6 +1,8 @@
+import type { Steps } from '@/lib/jobs/steps';
+
 import { TooManyCardsError } from './import-limits';
 import { getProgress, isStepEnd } from './steps';
-import type { LineRange, ParsedCard, SkippedLine, SkipReason, Steps } from './types';
+import type { LineRange, ParsedCard, SkippedLine, SkipReason } from './types';
 import {
   MAX_BACK_LENGTH,
   MAX_FRONT_LENGTH,

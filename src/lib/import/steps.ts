@@ -1,4 +1,4 @@
-import type { Steps } from './types';
+import type { Steps } from '@/lib/jobs/steps';
 
 /** Rows, nodes or cards per step. A step takes about 2 ms without a JIT compiler. */
 export const STEP_ITEM_COUNT = 100;

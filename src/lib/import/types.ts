@@ -71,6 +71,3 @@ export type ParseResult = {
   /** The number of pictures and sounds that the text names but that are not stored. */
   missingMediaCount?: number;
 };
-
-/** Yields the completed fraction, from 0 to 1, after each short step and returns a `Result`. */
-export type Steps<Result> = Generator<number, Result, void>;

@@ -6,7 +6,7 @@ import { findSet } from '@/db/library/sets';
 import type { ImportDraft } from '@/lib/import/draft/import-draft';
 import { parseDraft, type ParsedDraft } from '@/lib/import/draft/parse-draft';
 import { buildPreview, getContentKey, type Preview } from '@/lib/import/draft/preview';
-import type { Steps } from '@/lib/import/types';
+import type { Steps } from '@/lib/jobs/steps';
 
 /** Runs `steps` only if `inputs` differ from those of the last completed run. */
 type CachedRun<Value> = (inputs: unknown[], steps: Steps<Value>) => Steps<Value>;

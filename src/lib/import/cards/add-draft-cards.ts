@@ -1,3 +1,5 @@
+import type { Steps } from '@/lib/jobs/steps';
+
 import type { Draft } from './card-draft';
 import { getProseCue, getSubjectCue } from './part-cue';
 import { hasFinalBack, splitBack, type BackPart } from './split-back';
@@ -9,7 +11,6 @@ import { endsInColon, MAX_TITLE_LENGTH } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
 import type { ResultBuilder } from '../result-builder';
 import { visitInSteps } from '../steps';
-import type { Steps } from '../types';
 
 /** With this many parts, a part's number no longer tells a student what it asks for. */
 const MIN_CUED_PART_COUNT = 3;

@@ -1,4 +1,5 @@
 import { groupItems } from '@/lib/collection/group-items';
+import type { Steps } from '@/lib/jobs/steps';
 
 import type { Draft } from './card-draft';
 import { isInPageHeader } from './study-material';
@@ -7,7 +8,6 @@ import type { Line } from '../lines/line';
 import { isSameName, isTitleText } from '../lines/text-patterns';
 import type { Outline, OutlineNode } from '../outline/outline-node';
 import { visitInSteps } from '../steps';
-import type { Steps } from '../types';
 
 const TOPIC_SEPARATOR = ' › ';
 const MAX_TOPIC_DEPTH = 4;

@@ -1,3 +1,5 @@
+import type { Steps } from '@/lib/jobs/steps';
+
 import { buildClozeCard } from './build-cloze-card';
 import type { Draft, OutlineDraft } from './card-draft';
 import { getIncidentalItemRole, getListStyle, isInPlainList } from './incidental-lists';
@@ -11,7 +13,7 @@ import { getTextWithoutLabel, isListLine, type Line } from '../lines/line';
 import { removeFinalColon } from '../lines/text-patterns';
 import type { Outline, OutlineNode } from '../outline/outline-node';
 import { visitInSteps } from '../steps';
-import type { NoteFormat, ParsedCard, ParseOptions, ParseResult, Steps } from '../types';
+import type { NoteFormat, ParsedCard, ParseOptions, ParseResult } from '../types';
 
 type ListFlags = Pick<ParseResult, 'canSplitListItems' | 'canJoinListItems'>;
 

@@ -1,7 +1,8 @@
 import { TooManyCardsError } from '@/lib/import/import-limits';
 import { parseNotesInSteps } from '@/lib/import/parse-notes';
 import { shouldSuggestVerseFormat } from '@/lib/import/suggest-format';
-import type { NoteFormat, ParseResult, Steps } from '@/lib/import/types';
+import type { NoteFormat, ParseResult } from '@/lib/import/types';
+import type { Steps } from '@/lib/jobs/steps';
 
 import type { ImportDraft } from './import-draft';
 import { isBlank } from './notes';

@@ -1,6 +1,6 @@
 import type { NoteDraft } from '@/lib/cards/card-content';
 import { listCardVariants } from '@/lib/cards/card-variants';
-import type { Steps } from '@/lib/import/types';
+import type { Steps } from '@/lib/jobs/steps';
 import { MAX_IMPORT_CARD_COUNT } from '@/lib/limits';
 
 import {

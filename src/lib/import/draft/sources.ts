@@ -1,5 +1,6 @@
 import type { NoteDraft } from '@/lib/cards/card-content';
-import type { ParsedCard, ParseResult, SkippedLine, Steps } from '@/lib/import/types';
+import type { ParsedCard, ParseResult, SkippedLine } from '@/lib/import/types';
+import type { Steps } from '@/lib/jobs/steps';
 
 export const SOURCES_PER_STEP = 200;
 

@@ -1,3 +1,4 @@
+import type { Steps } from '@/lib/jobs/steps';
 import { MAX_IMPORT_CARD_COUNT } from '@/lib/limits';
 
 import { classifyByNeighbours } from './classify-by-neighbours';
@@ -11,7 +12,7 @@ import type { Line } from '../lines/line';
 import { splitSentences } from '../lines/split-sentences';
 import { endsInColon } from '../lines/text-patterns';
 import { getProgress, STEP_ITEM_COUNT } from '../steps';
-import type { ParsedCard, Steps } from '../types';
+import type { ParsedCard } from '../types';
 
 /** A line of a diagram that is drawn with characters: "|  \___". */
 const DRAWING_LINE = /^[|\\/_^ -]+$/;

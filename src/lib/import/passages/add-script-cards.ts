@@ -1,7 +1,8 @@
 import { groupItems } from '@/lib/collection/group-items';
 import type { ResultBuilder } from '@/lib/import/result-builder';
 import { getProgress } from '@/lib/import/steps';
-import type { DetectedScript, ParseOptions, Steps } from '@/lib/import/types';
+import type { DetectedScript, ParseOptions } from '@/lib/import/types';
+import type { Steps } from '@/lib/jobs/steps';
 import { formatSpeechCue } from '@/lib/memorization/cue';
 import { extractEndExcerpt } from '@/lib/memorization/previous-excerpt';
 import { removeStageDirections } from '@/lib/memorization/tokenize-lines';

@@ -1,3 +1,5 @@
+import type { Steps } from '@/lib/jobs/steps';
+
 import { describeTable, isHeaderRow, listBackIndexes } from './columns';
 import type { DelimitedTable } from './detect-table';
 import { hasColumnCount } from './find-first-row';
@@ -7,7 +9,7 @@ import { convertDollarFormula, DOLLAR_FORMULA } from '../lines/formulas';
 import { MAX_LINE_LENGTH } from '../lines/line-stream';
 import type { ResultBuilder } from '../result-builder';
 import { getProgress, isStepEnd } from '../steps';
-import type { DetectedTable, ParsedCard, Steps, TableOptions } from '../types';
+import type { DetectedTable, ParsedCard, TableOptions } from '../types';
 
 /** The apostrophe that our CSV export puts before "=SUM(A1)". */
 const FORMULA_GUARD = /^'(?='*[=+\-@])/;

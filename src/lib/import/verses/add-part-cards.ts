@@ -1,12 +1,12 @@
 import type { PartSize } from '@/lib/import/passages/part-sizes';
 import { splitIntoParts } from '@/lib/import/passages/split-into-parts';
+import type { Steps } from '@/lib/jobs/steps';
 
 import { getTextWithMarker, type Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
 import { isTitleText } from '../lines/text-patterns';
 import type { ResultBuilder } from '../result-builder';
 import { getProgress } from '../steps';
-import type { Steps } from '../types';
 
 /** "II.", "3" or "PART THE SECOND." between stanzas. */
 const SECTION_MARK = /^(?:[IVXL]+|\d+|(?:PART|CANTO|BOOK) [A-Z\d ]+)\.?$/;
