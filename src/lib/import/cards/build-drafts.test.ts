@@ -180,6 +180,7 @@ test.each([
   ['a leading line break', '<br>They hunt', 'They hunt'],
   ['no source link', 'They hunt\n- **Source**: [Owls](https://example.org)', 'They hunt'],
   ['a formula in backticks', 'Lift is $`v^2`$', 'Lift is \\(v^2\\)'],
+  ['escaped brackets', 'They hunt \\(mostly at dusk\\)', 'They hunt (mostly at dusk)'],
   ['a C++ name', 'Count with std::size', 'Count with std::size'],
 ])('reads %s in a point', (_name, point, expectedBack) => {
   expect(listCards(`# Owls\n- ${point}`)).toEqual([['', 'Owls', expectedBack]]);

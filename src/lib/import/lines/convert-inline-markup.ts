@@ -31,6 +31,9 @@ const PLACEHOLDER = /([\uFDD0\uFDD1]|\uFDD2\d+\uFDD2)/;
 /** A character of any markup but emphasis and entities: the "`" of code, the "[" of a link. */
 const SPAN_CHARACTER = /[`\\$<%[^#~]/;
 
+/** GitBook's escaped brackets around words, "\(seen at dusk\)", which look like a formula. */
+const ESCAPED_REMARK = /^\\\((?=.*\p{L}{3} \p{L}{2})[\p{L}\d ,.'’"]+\\\)$/u;
+
 const STORED_MEDIA_SCHEME = 'media:';
 
 /** What has been taken out of a text. A placeholder stands for each of `literals`. */
@@ -43,6 +46,7 @@ function decodeEntities(text: string): string {
 function convertLiteralSpan(span: string): string {
   if (span.startsWith('`')) return span.replaceAll('`', '');
   if (span.startsWith('$')) return convertDollarFormula(span);
+  if (ESCAPED_REMARK.test(span)) return span.replaceAll('\\', '');
   if (span.startsWith('\\')) return span.length === 2 ? span.charAt(1) : span;
   const content = convertInlineMarkup(span.slice('<sup>'.length, -'</sup>'.length)).text;
   return formatScriptText(content, span.startsWith('<sup') ? 'superscript' : 'subscript');
