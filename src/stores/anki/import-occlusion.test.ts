@@ -85,3 +85,52 @@ test('reads the asked box from the mask of the Image Occlusion Enhanced add-on',
     occlusionBoxes: [{ variant: 1, x: 0.1, y: 0.2, width: 0.25, height: 0.1 }],
   });
 });
+
+describe('a note of the Closet add-on', () => {
+  const TEMPLATE = ['{{Title}}', '<div hidden>{{Boxes}}</div>{{Image}}'];
+  const TWO_BOXES = '[#!occlusions [[rect1::20,20,50,10]]\n<br>[[recth2::0,50,100,50]]\n#]';
+
+  async function importBoxes(boxes, { image = '<img src="a.png">', cards = [{}] } = {}) {
+    const noteType = { fields: ['Title', 'Image', 'Boxes'], templates: cards.map(() => TEMPLATE) };
+    const result = await importOnFreshDevice({
+      notes: [{ noteType, fields: ['Wing', image, boxes], cards }],
+      media: { 'a.png': PNG_HEADER },
+    });
+    return result.cards;
+  }
+
+  test('hides every box on its only card', async () => {
+    const [card] = await importBoxes(TWO_BOXES);
+
+    expect(card.occlusionBoxes).toEqual([
+      { variant: 1, x: 0.1, y: 0.2, width: 0.25, height: 0.1 },
+      { variant: 1, x: 0, y: 0.5, width: 0.5, height: 0.5 },
+    ]);
+  });
+
+  test('has its image on the front', async () => {
+    expect(await importBoxes(TWO_BOXES)).toMatchObject([
+      { kind: 'occlusion', frontMedia: [expect.stringMatching(/\.png$/)], backMedia: [] },
+    ]);
+  });
+
+  test('shows no box as text', async () => {
+    expect(await importBoxes(TWO_BOXES)).toMatchObject([{ front: 'Wing', back: '' }]);
+  });
+
+  test('gives each of several cards the boxes of its number', async () => {
+    expect(await importBoxes(TWO_BOXES, { cards: [{}, {}] })).toMatchObject([
+      { occlusionBoxes: [{ x: 0.1 }] },
+      { occlusionBoxes: [{ x: 0 }] },
+    ]);
+  });
+
+  test.each([
+    ['without an image', TWO_BOXES, 'Feathers'],
+    ['with a malformed box', '[[rect1::20,20]]', 'Feathers<img src="a.png">'],
+  ])('stays a plain card %s', async (_, boxes, image) => {
+    expect(await importBoxes(boxes, { image })).toMatchObject([
+      { kind: 'basic', back: 'Feathers' },
+    ]);
+  });
+});

@@ -3,6 +3,13 @@ import { convertHtmlToCardText } from '@/lib/import/html/convert-html-to-card-te
 import { MAX_BACK_LENGTH, MAX_FRONT_LENGTH } from '@/lib/limits';
 import { collapseWhitespace } from '@/lib/text/collapse-whitespace';
 
+import {
+  applyClosetBoxes,
+  parseClosetBoxes,
+  removeClosetBoxes,
+  selectAskedBoxes,
+  type ClosetBox,
+} from './closet-boxes';
 import { convertClozeNote, nestSharedDeletions } from './convert-cloze-note';
 import { convertOcclusionNote, hasOcclusionShapes } from './convert-occlusion-note';
 import { mergeReverseCards } from './merge-reverse-cards';
@@ -44,12 +51,14 @@ function convertStandardCards(
   layouts: (CardLayout | null)[],
   fieldValues: FieldValues,
   cards: AnkiCard[],
+  closetBoxes: ClosetBox[],
 ): ConvertedNote[] {
   const notes = cards.flatMap((source) => {
     const layout = layouts[source.ordinal];
     if (!layout) return [];
     const content = renderContent(layout, fieldValues);
-    return separateOcclusionMask({ content, cards: [{ kind: 'basic', variant: 0, source }] });
+    const note = separateOcclusionMask({ content, cards: [{ kind: 'basic', variant: 0, source }] });
+    return applyClosetBoxes(note, selectAskedBoxes(closetBoxes, source.ordinal, layouts.length));
   });
   return mergeReverseCards(notes);
 }
@@ -67,12 +76,15 @@ function convertNote(
   cards: AnkiCard[],
 ): Conversion {
   const fieldValues = new Map(
-    fieldNames.map((name, index) => [name, nestSharedDeletions(fields[index] ?? '')]),
+    fieldNames.map((name, index) => [
+      name,
+      nestSharedDeletions(removeClosetBoxes(fields[index] ?? '')),
+    ]),
   );
   const notes =
     isCloze && layouts[0]
       ? convertClozeCards(layouts[0], fieldValues, cards)
-      : convertStandardCards(layouts, fieldValues, cards);
+      : convertStandardCards(layouts, fieldValues, cards, fields.flatMap(parseClosetBoxes));
 
   function findSkipReason(card: AnkiCard): CardSkipReason | null {
     const note = notes.find((candidate) => candidate.cards.some(({ source }) => source === card));
