@@ -13,7 +13,7 @@ import {
 
 const { firstCardId, lastCardId } = passageProgress;
 
-function listCardIds(parts: readonly Part[]): string[] {
+function listPartCardIds(parts: readonly Part[]): string[] {
   return parts.map(({ card }) => card.id);
 }
 
@@ -32,7 +32,7 @@ export function listProgress(database: Database, parts: readonly Part[]): Passag
   return database
     .select()
     .from(passageProgress)
-    .where(matchIds(firstCardId, listCardIds(parts)))
+    .where(matchIds(firstCardId, listPartCardIds(parts)))
     .all();
 }
 
@@ -42,7 +42,7 @@ export function readMissCounts(database: Database, parts: readonly Part[]): numb
   const rows = database
     .select({ cardId: firstCardId, checksum, missCounts })
     .from(passageProgress)
-    .where(and(matchIds(firstCardId, listCardIds(parts)), eq(firstCardId, lastCardId)))
+    .where(and(matchIds(firstCardId, listPartCardIds(parts)), eq(firstCardId, lastCardId)))
     .all();
   const rowsByCardId = new Map(rows.map((row) => [row.cardId, row]));
   return parts.flatMap((part) => {
@@ -65,13 +65,13 @@ export function markPartsFailed({ database }: Transaction, parts: readonly Part[
   database
     .update(passageProgress)
     .set({ isPassed: false })
-    .where(and(matchIds(firstCardId, listCardIds(parts)), eq(firstCardId, lastCardId)))
+    .where(and(matchIds(firstCardId, listPartCardIds(parts)), eq(firstCardId, lastCardId)))
     .run();
 }
 
 export function deleteProgress({ database }: Transaction, parts: readonly Part[]): void {
   database
     .delete(passageProgress)
-    .where(matchIds(firstCardId, listCardIds(parts)))
+    .where(matchIds(firstCardId, listPartCardIds(parts)))
     .run();
 }

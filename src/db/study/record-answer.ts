@@ -1,4 +1,4 @@
-import { eq, max } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { findCard } from '@/db/cards/cards';
 import type { Transaction } from '@/db/database';
@@ -109,11 +109,11 @@ export function recordAnswer(
   database.update(cards).set(mastery).where(eq(cards.id, cardId)).run();
   incrementSessionCounts(transaction, sessionId, { answerCount: 1, correct });
   incrementDayCounts(transaction, dayKey, { knownCountChange });
-  const logId = getNextLogId(transaction);
-  database
+  const { logId } = database
     .insert(answerLogs)
-    .values({ ...answer, id: logId, cardId, answeredAt: now, durationMs })
-    .run();
+    .values({ ...answer, cardId, answeredAt: now, durationMs })
+    .returning({ logId: answerLogs.id })
+    .get();
   return { ...studyRecord, logId, correct, knownCountChange };
 }
 
@@ -147,13 +147,4 @@ export function revertAnswer(transaction: Transaction, record: AnswerRecord): bo
 
 function countKnown({ masteryLevel }: Mastery): number {
   return masteryLevel === 'known' ? 1 : 0;
-}
-
-function getNextLogId({ database }: Transaction): number {
-  return (
-    (database
-      .select({ id: max(answerLogs.id) })
-      .from(answerLogs)
-      .get()?.id ?? 0) + 1
-  );
 }

@@ -22,7 +22,7 @@ import { copyMediaList } from './media-lists';
 import type { CoreRuntime } from '../core-runtime';
 
 /** Makes `backup`, which still equals the data, the backup of today without copying it again. */
-async function redateBackup(
+async function updateBackupDate(
   { backupStorage, clock }: Services,
   backup: LocalBackup & { dataVersion: DataVersion },
 ): Promise<void> {
@@ -69,7 +69,7 @@ export async function saveAutomaticBackup(core: CoreRuntime): Promise<void> {
   const dataVersion = readDataVersion(database);
 
   if (newestBackup && isSameDataVersion(newestBackup.dataVersion, dataVersion)) {
-    await redateBackup(services, { ...newestBackup, dataVersion }).catch(services.logError);
+    await updateBackupDate(services, { ...newestBackup, dataVersion }).catch(services.logError);
   } else if (!newestBackup || dataVersion.commitCount > 0) {
     await saveWithEviction(core);
   }

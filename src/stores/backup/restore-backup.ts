@@ -17,7 +17,7 @@ import { assertFreeSpace, deleteTemporaryFiles, runWithDatabase } from './tempor
 import type { CoreRuntime } from '../core-runtime';
 
 /** An automatic backup of the same data does not count, because later ones evict it sooner. */
-async function hasUncopiedWork({ database, services }: CoreRuntime): Promise<boolean> {
+async function hasUncopiedChanges({ database, services }: CoreRuntime): Promise<boolean> {
   const currentVersion = readDataVersion(database);
   if (currentVersion.commitCount === 0 || !hasUserRecords(database)) return false;
   const copies = await listLocalBackups(services.backupStorage, 'beforeRestore');
@@ -32,7 +32,7 @@ async function prepareSwap(
 ): Promise<void> {
   const { database, services } = core;
   await assertStagedDatabaseExists(services);
-  const shouldSaveCopy = await hasUncopiedWork(core);
+  const shouldSaveCopy = await hasUncopiedChanges(core);
   const currentBytes = getDatabaseSizeBytes(database);
   // The swap writes every page to the write-ahead log, and then grows the database file.
   const swapBytes = backup.sizeBytes + Math.max(0, backup.sizeBytes - currentBytes);
