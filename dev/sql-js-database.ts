@@ -14,6 +14,9 @@ export type SqlJsConnectionWrapper = SqlJsDatabase & {
   replaceConnection: (nextConnection: SqlJsConnection) => void;
 };
 
+/** expo-sqlite is compiled with this as its default. */
+const TEMP_STORE_PRAGMA = 'PRAGMA temp_store = MEMORY';
+
 /**
  * Wraps `initialConnection` in drizzle with one cached statement per SQL text, as on a phone.
  * `onQuery` runs before each query.
@@ -24,6 +27,7 @@ export function wrapSqlJsConnection(
 ): SqlJsConnectionWrapper {
   let connection = initialConnection;
   const statements = new Map<string, Statement>();
+  connection.run(TEMP_STORE_PRAGMA);
 
   function prepareStatement(source: string): Partial<Statement> {
     onQuery?.(source);
@@ -49,14 +53,14 @@ export function wrapSqlJsConnection(
       // `export` reopens the connection, which frees its statements and resets its pragmas.
       const bytes = connection.export();
       statements.clear();
-      connection.run('PRAGMA foreign_keys = ON');
+      connection.run(`${TEMP_STORE_PRAGMA}; PRAGMA foreign_keys = ON`);
       return bytes;
     },
     replaceConnection(nextConnection) {
       connection.close();
       statements.clear();
       connection = nextConnection;
-      connection.run('PRAGMA foreign_keys = ON');
+      connection.run(`${TEMP_STORE_PRAGMA}; PRAGMA foreign_keys = ON`);
     },
   };
 }

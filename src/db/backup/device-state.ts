@@ -1,5 +1,5 @@
 import type { Database } from '@/db/database';
-import { prepareInsert } from '@/db/sql/prepare-insert';
+import { insertRows } from '@/db/sql/insert-rows';
 
 import { DEVICE_TABLES } from './backup-tables';
 
@@ -7,6 +7,6 @@ import { DEVICE_TABLES } from './backup-tables';
 export function replaceDeviceRows(target: Database, source: Database | null): void {
   for (const table of DEVICE_TABLES) {
     target.delete(table).run();
-    source?.select().from(table).all().forEach(prepareInsert(target, table));
+    insertRows(target, table, source?.select().from(table).all() ?? []);
   }
 }

@@ -3,7 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database, Transaction } from '@/db/database';
 import { cards, srsStates } from '@/db/schema/library';
 import { bindJson } from '@/db/sql/bind-json';
-import { listValues } from '@/db/sql/list-values';
+import { listValues } from '@/db/sql/json-results';
 import { listRowIds, matchRowIds } from '@/db/sql/row-ids';
 import { scaleSteps, visitBatches, type Steps } from '@/lib/jobs/steps';
 import { reorderIds, type ReorderDirection } from '@/lib/library/reorder-ids';

@@ -4,7 +4,7 @@ import type { Database } from '@/db/database';
 import { cards, srsStates, type Card } from '@/db/schema/library';
 import { trashedCards } from '@/db/schema/trash';
 import { countRows } from '@/db/sql/count-rows';
-import { listValues } from '@/db/sql/list-values';
+import { listValues } from '@/db/sql/json-results';
 import { matchIds } from '@/db/sql/match-ids';
 import { visitBatches, type Steps } from '@/lib/jobs/steps';
 

@@ -2,7 +2,7 @@ import type { Database, Transaction } from '@/db/database';
 import { findSet } from '@/db/library/sets';
 import { CardLimitError } from '@/db/pro/card-limit-error';
 import { cards, type Card } from '@/db/schema/library';
-import { prepareInsert } from '@/db/sql/prepare-insert';
+import { insertRows } from '@/db/sql/insert-rows';
 import { replaceNulCharacters } from '@/db/sql/replace-nul-characters';
 import type { CardVariant, NoteContent, NoteDraft } from '@/lib/cards/card-content';
 import { listCardVariants } from '@/lib/cards/card-variants';
@@ -64,8 +64,8 @@ export function buildCardRows(
 
 export function appendCardRows(database: Database, setId: string, rows: NewCardRow[]): void {
   const firstPosition = getNextPosition(database, setId);
-  const insertCard = prepareInsert(database, cards);
-  rows.forEach((row, index) => insertCard({ setId, position: firstPosition + index, ...row }));
+  const cardRows = rows.map((row, index) => ({ setId, position: firstPosition + index, ...row }));
+  insertRows(database, cards, cardRows);
 }
 
 /**

@@ -19,7 +19,7 @@ import { cards } from '@/db/schema/library';
 import { trashedCards } from '@/db/schema/trash';
 import { copyRows } from '@/db/sql/copy-rows';
 import { countRows } from '@/db/sql/count-rows';
-import { listValues } from '@/db/sql/list-values';
+import { listValues } from '@/db/sql/json-results';
 import { matchIds } from '@/db/sql/match-ids';
 import { listRowIds, matchRowIds } from '@/db/sql/row-ids';
 import { restoreTrashedCardsInSteps } from '@/db/trash/restore-from-trash';

@@ -4,8 +4,8 @@ import type { Database, Transaction } from '@/db/database';
 import { cards, sets, srsStates } from '@/db/schema/library';
 import { readSetting } from '@/db/settings/settings';
 import { countRows } from '@/db/sql/count-rows';
+import { insertRows } from '@/db/sql/insert-rows';
 import { matchIds } from '@/db/sql/match-ids';
-import { prepareInsert } from '@/db/sql/prepare-insert';
 import { getDayCounts, incrementDayCounts } from '@/db/stats/day-activities';
 import { createSrsState } from '@/lib/srs/schedule-review';
 import { getDayKey, getDayStart } from '@/lib/time/day-key';
@@ -117,9 +117,7 @@ export function enqueueNewCards(
   const { database, now } = transaction;
   const cardIds = pendingCards.map(({ cardId }) => cardId);
   database.update(cards).set({ stage: 'scheduled' }).where(matchIds(cards.id, cardIds)).run();
-  const insertSrsState = prepareInsert(database, srsStates);
-  for (const { cardId, setId } of pendingCards) {
-    insertSrsState({ ...createSrsState(cardId, now), setId });
-  }
+  const rows = pendingCards.map(({ cardId, setId }) => ({ ...createSrsState(cardId, now), setId }));
+  insertRows(database, srsStates, rows);
   incrementDayCounts(transaction, getDayKey(now), { newCardCount: pendingCards.length });
 }

@@ -2,6 +2,8 @@ import { and, between, desc, gt, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { cards, type Card } from '@/db/schema/library';
+import { listRows } from '@/db/sql/json-results';
+import { matchRowIds } from '@/db/sql/row-ids';
 import { MAX_BACK_LENGTH } from '@/lib/limits';
 import type { SearchQuery } from '@/lib/search/search-query';
 
@@ -71,6 +73,12 @@ function listCandidateRowIds(database: Database, conditions: SQL[], limit: numbe
   return rowIds;
 }
 
+/** Counts the `conditions` that a card meets, and evaluates none after the first that it fails. */
+function selectRank(conditions: SQL[]): SQL {
+  const cases = conditions.map((condition, index) => sql`when not ${condition} then ${index}`);
+  return sql`case ${sql.join(cases, sql` `)} else ${conditions.length} end`;
+}
+
 /** Returns the best `limit` matches, one per note. Within a rank, the front precedes the back. */
 export function findBestCards(
   database: Database,
@@ -80,14 +88,12 @@ export function findBestCards(
   const conditions = buildRankConditions(query);
   const rowIds = listCandidateRowIds(database, conditions, limit);
   const { id, setId, topic, front, back, frontMedia, backMedia } = cards;
-  return database
-    .select({ id, setId, topic, front, back, frontMedia, backMedia })
+  const columns = { id, setId, topic, front, back, frontMedia, backMedia };
+  const bestCards = database
+    .select(columns)
     .from(cards)
-    .where(sql`${rowId} in (select value from json_each(${JSON.stringify(rowIds)}))`)
-    .orderBy(
-      desc(sql.join(conditions, sql` + `)),
-      sql`nullif(${locateText(query.phrase)}, 0) nulls last`,
-    )
-    .limit(limit)
-    .all();
+    .where(matchRowIds(cards, rowIds))
+    .orderBy(desc(selectRank(conditions)), sql`nullif(${locateText(query.phrase)}, 0) nulls last`)
+    .limit(limit);
+  return listRows(database, bestCards, columns);
 }

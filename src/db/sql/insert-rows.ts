@@ -21,8 +21,9 @@ export function insertRows<Table extends SQLiteTable>(
       ? value
       : sql`coalesce(${value}, ${sql.param(column.default, column)})`;
   });
-  database
-    .insert<SQLiteTable>(table)
-    .select(sql`select ${sql.join(selection, sql`, `)} from json_each(${bindJson(rows)})`)
-    .run();
+  // Materializing parses each row once instead of once per column.
+  const query = sql`with parsed(value) as materialized (
+      select jsonb(value) from json_each(${bindJson(rows)}))
+    select ${sql.join(selection, sql`, `)} from parsed`;
+  database.insert<SQLiteTable>(table).select(query).run();
 }

@@ -3,7 +3,10 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/db/database';
 
-/** Returns a function that inserts one row into `table` through a reused statement. */
+/**
+ * Returns a function that inserts one row into `table` through a reused statement. Use `insertRows`
+ * unless an error must identify its row.
+ */
 export function prepareInsert<Table extends SQLiteTable>(
   database: Database,
   table: Table,

@@ -4,7 +4,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '@/db/database';
 
 import { bindJson } from './bind-json';
-import { listValues } from './list-values';
+import { listValues } from './json-results';
 
 /** Returns the `rowid` of each matching row, which identifies it within the current transaction. */
 export function listRowIds(

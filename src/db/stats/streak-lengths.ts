@@ -1,19 +1,17 @@
-import { desc, lt, sql } from 'drizzle-orm';
+import { desc, gte, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { dayActivities } from '@/db/schema/stats';
+import { listRows } from '@/db/sql/json-results';
 import type { DayActivity } from '@/lib/stats/day-activity';
 import { listDayStreaks } from '@/lib/stats/streak';
 
 const { date, cardsStudied, readingSec, focusSec } = dayActivities;
 
-/** Reads the days as one JSON value, because converting years of separate rows is slow. */
 function listDaysFrom(database: Database, firstDayKey: string): DayActivity[] {
-  const [row] = database.all<{ json: string }>(sql`
-    select json_group_array(json_object('date', ${date}, 'cardsStudied', ${cardsStudied},
-      'readingSec', ${readingSec}, 'focusSec', ${focusSec}) order by ${date}) as json
-    from ${dayActivities} where ${date} >= ${firstDayKey}`);
-  return JSON.parse(row?.json ?? '[]');
+  const columns = { date, cardsStudied, readingSec, focusSec };
+  const days = database.select(columns).from(dayActivities).where(gte(date, firstDayKey));
+  return listRows(database, days.orderBy(date), columns);
 }
 
 /** Derives `streakLength` for `firstDayKey` and every later day. It defaults to all days. */

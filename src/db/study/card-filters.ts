@@ -4,6 +4,7 @@ import { listCardIds } from '@/db/cards/cards';
 import type { Database } from '@/db/database';
 import { cards, sets } from '@/db/schema/library';
 import { countRows } from '@/db/sql/count-rows';
+import { listValues } from '@/db/sql/json-results';
 import type { MasteryCounts, MasteryLevel } from '@/lib/study/mastery';
 
 export type CardFilter = MasteryLevel | 'all' | 'active' | 'weak' | 'starred' | 'suspended';
@@ -61,12 +62,11 @@ export function listFolderCardIds(
   filter: CardFilter,
 ): string[] {
   // A cross join fixes the loop order, so SQLite reads only the sets of the folder.
-  return database
+  const query = database
     .select({ id: cards.id })
     .from(sets)
     .crossJoin(cards)
     .where(and(eq(sets.folderId, folderId), eq(cards.setId, sets.id), matchFilter(filter)))
-    .orderBy(sets.sortIndex, sets.createdAt, sets.id, cards.position)
-    .all()
-    .map(({ id }) => id);
+    .orderBy(sets.sortIndex, sets.createdAt, sets.id, cards.position);
+  return listValues(database, query);
 }

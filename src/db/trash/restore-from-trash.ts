@@ -23,6 +23,8 @@ import { findTrashEntry, updateTrashCardCounts, type TrashEntry } from './trash-
 import { deleteTrashedRows, matchTrashedRows } from './trashed-rows';
 
 const SHIFT_PROGRESS_FRACTION = 0.05;
+/** Restoring a card takes half as long as deleting it, and each batch has a fixed cost. */
+const RESTORE_BATCH_SIZE = 500;
 
 function restoreFolder(database: Database, { kind }: TrashEntry, folder: Folder): void {
   const currentFolders = listFolders(database);
@@ -87,13 +89,16 @@ function hasSetInLibrary(database: Database, entryId: string): boolean {
 
 function restoreCardRows(transaction: Transaction, trashedRowIds: number[]): Steps<void> {
   const { database } = transaction;
-  return visitBatches(trashedRowIds, (batch) => {
+
+  function restoreBatch(batch: number[]): void {
     const { cardFilter, srsStateFilter } = matchTrashedRows(database, batch);
     recordKnownCountChange(transaction, countKnownCards(database, trashedCards, cardFilter));
     copyRows(database, { source: trashedCards, target: cards, condition: cardFilter });
     copyRows(database, { source: trashedSrsStates, target: srsStates, condition: srsStateFilter });
     deleteTrashedRows(database, { cardFilter, srsStateFilter });
-  });
+  }
+
+  return visitBatches(trashedRowIds, restoreBatch, RESTORE_BATCH_SIZE);
 }
 
 /** Moves cards of any entries back into their sets, which must be in the library. */

@@ -83,6 +83,7 @@ test('keeps every word among any sequence of visible tags', () => {
 test.each([
   ' <b>one </b> <i> two</i> ',
   '<br>one<br><br><br>two<br>',
+  'one<div>two<br></div><br><div>&nbsp;&nbsp;three</div> four',
   'one<br>&nbsp;&nbsp;two &amp;lt; &lt;b&gt;',
 ])('converts %j as it does inside another element', (html) => {
   expect(convertHtmlToCardText(html)).toEqual(convertHtmlToCardText(`<span>${html}</span>`));

@@ -7,6 +7,7 @@ import {
   appendLineBreak,
   collapseHtmlWhitespace,
   createTextBuffer,
+  ensureLineBreaks,
 } from './text-buffer';
 
 /** A name is as the HTML gives it. It may be a URL, and must never be fetched or used as a path. */
@@ -17,8 +18,10 @@ const SOUND_MARK = /\[sound:(.{1,300}?\.\w{2,5})\]/g;
 const SOUND_TAGS = new Set(['audio', 'source', 'video']);
 /** "<b>", "</em>": a tag that changes only the look of its text. */
 const TYPEFACE_TAG = /<\/?(?:b|em|i|strong|u)>/g;
-/** A "<" or "&" that starts neither "<br>" nor one of the commonest entities. */
-const OTHER_MARKUP = /<(?!br>)|&(?!(?:amp|gt|lt|nbsp|quot);)/;
+/** The tags by which Anki's editor separates lines. */
+const LINE_TAG = /(<br>|<\/?div>)/;
+/** A "<" or "&" that starts neither a `LINE_TAG` nor one of the commonest entities. */
+const OTHER_MARKUP = /<(?!br>|\/?div>)|&(?!(?:amp|gt|lt|nbsp|quot);)/;
 
 /** Converts the fields that most decks consist of without the cost of a parser, or returns null. */
 function convertSimpleHtml(html: string): string | null {
@@ -26,10 +29,11 @@ function convertSimpleHtml(html: string): string | null {
   if (!text.includes('&') && !text.includes('<')) return collapseHtmlWhitespace(text).trim();
   if (OTHER_MARKUP.test(text)) return null;
   const buffer = createTextBuffer();
-  text.split('<br>').forEach((line) => {
-    appendInlineText(buffer, line.includes('&') ? decode(line) : line);
-    appendLineBreak(buffer);
-  });
+  for (const part of text.split(LINE_TAG)) {
+    if (part === '<br>') appendLineBreak(buffer);
+    else if (part.startsWith('<')) ensureLineBreaks(buffer, 1);
+    else if (part !== '') appendInlineText(buffer, part.includes('&') ? decode(part) : part);
+  }
   return buffer.text;
 }
 
