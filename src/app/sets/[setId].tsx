@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { SetDetail } from '@/components/library/set-detail/SetDetail';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
-import { findSetDetails } from '@/db/library/set-details';
+import { findSetDetails } from '@/db/set-detail/set-details';
 import { useQuery } from '@/hooks/runtime/use-query';
 
 export default function SetScreen(): ReactNode {

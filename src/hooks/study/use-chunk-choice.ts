@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import type { SetDetails } from '@/db/library/set-details';
 import { updateSet } from '@/db/library/sets';
+import type { SetDetails } from '@/db/set-detail/set-details';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 type ChunkPathname = '/study/[setId]' | '/learn/[setId]';

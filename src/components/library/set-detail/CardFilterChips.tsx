@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/buttons/Chip';
 import { ChoiceSheet } from '@/components/ui/overlays/ChoiceSheet';
 import { icons } from '@/constants/icons';
 import { colors, masteryColors } from '@/constants/theme';
-import type { FilterCounts, ListFilter } from '@/db/library/set-details';
+import type { FilterCounts, ListFilter } from '@/db/set-detail/set-details';
 import { useViewport } from '@/hooks/ui/use-viewport';
 
 const FILTERS: ListFilter[] = ['all', 'new', 'learning', 'known', 'weak', 'starred', 'suspended'];

@@ -4,8 +4,8 @@ import { StyleSheet, View, type FlatList } from 'react-native';
 
 import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { spacing } from '@/constants/theme';
-import { listCardRows, type ListedCard } from '@/db/library/card-rows';
-import type { ListFilter, SetDetails } from '@/db/library/set-details';
+import { listCardRows, type ListedCard } from '@/db/set-detail/card-rows';
+import type { ListFilter, SetDetails } from '@/db/set-detail/set-details';
 import type { CardSelection } from '@/hooks/library/use-card-selection';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/buttons/Chip';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import type { ListFilter, SetDetails } from '@/db/library/set-details';
+import type { ListFilter, SetDetails } from '@/db/set-detail/set-details';
 import type { CardSelection } from '@/hooks/library/use-card-selection';
 
 import { CardFilterChips } from './CardFilterChips';

@@ -13,7 +13,7 @@ import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
 import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { icons } from '@/constants/icons';
 import { colors, sizes, spacing } from '@/constants/theme';
-import type { ListedCard } from '@/db/library/card-rows';
+import type { ListedCard } from '@/db/set-detail/card-rows';
 
 type Props = {
   card: ListedCard;

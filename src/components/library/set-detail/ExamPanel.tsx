@@ -9,7 +9,7 @@ import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { ListRow } from '@/components/ui/lists/ListRow';
 import { icons, type IconSymbol } from '@/constants/icons';
 import { colors, masteryColors, spacing } from '@/constants/theme';
-import type { SetDetails } from '@/db/library/set-details';
+import type { SetDetails } from '@/db/set-detail/set-details';
 import { useTodayKey } from '@/hooks/runtime/use-query';
 import { useLocale } from '@/hooks/ui/use-locale';
 import { formatDailyWork, formatExamCountdown } from '@/i18n/exam-labels';

@@ -6,7 +6,7 @@ import { openFilteredStudy, openPracticeExam } from '@/components/study/study-na
 import { IconBadge } from '@/components/ui/content/IconBadge';
 import { icons } from '@/constants/icons';
 import { masteryColors, moduleColors } from '@/constants/theme';
-import type { SetDetails } from '@/db/library/set-details';
+import type { SetDetails } from '@/db/set-detail/set-details';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { ChunkChoice } from '@/hooks/study/use-chunk-choice';
 

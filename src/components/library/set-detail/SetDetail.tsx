@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 
 import { PhotoCardsSheet } from '@/components/cards/editor/PhotoCardsSheet';
 import { Screen } from '@/components/ui/layout/Screen';
-import type { ListFilter, SetDetails } from '@/db/library/set-details';
+import type { ListFilter, SetDetails } from '@/db/set-detail/set-details';
 import { findExamPlan } from '@/db/study/exam-plans';
 import { useCardSelection } from '@/hooks/library/use-card-selection';
 import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';

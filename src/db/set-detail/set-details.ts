@@ -1,10 +1,9 @@
 import type { Database } from '@/db/database';
+import type { SetSummary } from '@/db/library/library-summary';
+import { findSet } from '@/db/library/sets';
 import { countFilteredCards, getMasteryCounts, type CardFilter } from '@/db/study/card-filters';
 import { getResumeCardIndex } from '@/db/study/resume-point';
 import { sumMasteryCounts } from '@/lib/study/mastery';
-
-import type { SetSummary } from './library-summary';
-import { findSet } from './sets';
 
 export type ListFilter = Exclude<CardFilter, 'active'>;
 export type FilterCounts = Record<ListFilter, number>;
