@@ -1,4 +1,3 @@
-import { moveCards } from '@/db/library/card-order';
 import { studySessions } from '@/db/schema/study';
 import { getDayCounts } from '@/db/stats/day-activities';
 import { moveCardsToTrash } from '@/db/trash/move-to-trash';
@@ -12,6 +11,7 @@ import {
   selectScheduler,
   startReviewSession,
 } from '../../../test/support/review-support';
+import { moveCards } from '../../../test/support/stepped-writes';
 
 test('restores the state of each graded card in turn', async () => {
   const { database, session } = await startReviewSession(2);

@@ -1,5 +1,4 @@
 import { findCard } from '@/db/cards/cards';
-import { moveCards } from '@/db/library/card-order';
 import { answerLogs, studySessions } from '@/db/schema/study';
 import { getDayCounts } from '@/db/stats/day-activities';
 import { getCurrentStreak } from '@/db/stats/stats';
@@ -15,6 +14,7 @@ import {
   resumeAfter,
   startReviewSession,
 } from '../../../test/support/review-support';
+import { moveCards } from '../../../test/support/stepped-writes';
 
 describe('a session left open overnight', () => {
   /** Grades two cards on 1 March, and again on 2 March in 30 seconds. */
