@@ -12,6 +12,9 @@ import { cycleBackground } from '../../test/support/backup-runtime';
 import { dumpTables } from '../../test/support/backup-support';
 import { flushPromises, restartRuntime, startTestRuntime } from '../../test/support/test-runtime';
 
+/** Up to this fraction, a write only prepares its batches. */
+const FIRST_BATCH_START = 0.05;
+
 let runtime;
 
 beforeEach(async () => {
@@ -24,13 +27,13 @@ const deleteFolder = (transaction) => moveFolderToTrashInSteps(transaction, 'fol
 const restoreFolder = (transaction) => restoreFromTrashInSteps(transaction, getEntryId());
 const purgeFolder = (transaction) => purgeTrashEntriesInSteps(transaction, [getEntryId()]);
 
-/** Commits `write`, each step of which takes `stepMs`. */
+/** Commits `write`, each batch of which takes `stepMs`. */
 async function commitWrite(write, { stepMs = 50, onEnd } = {}) {
   commitInSteps(runtime, {
     jobTitle: 'Working',
     *write(transaction) {
       for (const fraction of write(transaction)) {
-        runtime.services.clock.advance(stepMs);
+        if (fraction > FIRST_BATCH_START) runtime.services.clock.advance(stepMs);
         yield fraction;
       }
     },
@@ -39,7 +42,7 @@ async function commitWrite(write, { stepMs = 50, onEnd } = {}) {
   await flushPromises();
 }
 
-/** Stops `write` after its first step, and returns a function that resumes it. */
+/** Stops `write` after its first batch, and returns a function that resumes it. */
 async function pauseWrite(write, options) {
   let resumeWrite;
   const pause = new Promise((resolve) => (resumeWrite = resolve));

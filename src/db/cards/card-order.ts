@@ -64,6 +64,7 @@ export function* reorderCardsInSteps(
   const locations = yield* scaleSteps(lookup, 0, LOOKUP_PROGRESS_FRACTION);
   const selectedRowIds = new Set(locations.map(({ rowId }) => rowId));
   const rowIds = listRowIds(database, cards, eq(cards.setId, setId), [cards.position]);
+  yield LOOKUP_PROGRESS_FRACTION;
   const positions = listPositions(database, setId);
   yield LOOKUP_PROGRESS_FRACTION;
 

@@ -56,7 +56,6 @@ export function* publishStagedSetsInSteps(
   const setIds: string[] = [];
   let fraction = 0;
   for (const { placeholderId, resolveSetId, cardCount } of stagedSets) {
-    yield fraction;
     const setId = resolveSetId(transaction);
     const endFraction = fraction + cardCount / cardTotal;
     yield* scaleSteps(copyStagedRows(transaction, placeholderId, setId), fraction, endFraction);

@@ -75,6 +75,8 @@ function moveCardRows(transaction: Transaction, entryId: string, rowIds: number[
 function* moveToTrash(transaction: Transaction, deletion: Deletion): Steps<TrashEntry> {
   const { database } = transaction;
   const { kind, folderFilter, setFilter, cardRowIds } = deletion;
+  // Listing `cardRowIds` was a step of its own.
+  yield 0;
   const entry = insertEntry(transaction, deletion);
   yield* visitBatches(cardRowIds, (batch) => moveCardRows(transaction, entry.id, batch));
   if (kind === 'folder') database.delete(folders).where(folderFilter).run();

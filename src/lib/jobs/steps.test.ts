@@ -13,8 +13,8 @@ test('passes the remainder as the last batch', () => {
   expect(batchSizes).toEqual([250, 250, 100]);
 });
 
-test('pauses only between batches', () => {
-  expect([...visitBatches(Array(1000).fill(0), () => {})]).toEqual([0.25, 0.5, 0.75]);
+test('pauses before each batch', () => {
+  expect([...visitBatches(Array(1000).fill(0), () => {})]).toEqual([0, 0.25, 0.5, 0.75]);
 });
 
 test('scales the progress of a phase', () => {

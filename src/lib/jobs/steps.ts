@@ -25,14 +25,14 @@ export function* scaleSteps<Result>(
   return step.value;
 }
 
-/** Passes `items` to `visitBatch` in order, one batch per step. */
+/** Passes `items` to `visitBatch` in order, and pauses before each batch. */
 export function* visitBatches<Item>(
   items: readonly Item[],
   visitBatch: (batch: Item[]) => void,
   batchSize: number = DEFAULT_BATCH_SIZE,
 ): Steps<void> {
   for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
-    if (startIndex > 0) yield startIndex / items.length;
+    yield startIndex / items.length;
     visitBatch(items.slice(startIndex, startIndex + batchSize));
   }
 }
