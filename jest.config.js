@@ -21,7 +21,15 @@ const PRECOMPILED_PATTERNS = [
 ];
 
 /** Reading a global is slow in Jest's `vm` context, so each module receives these as parameters. */
-const sandboxInjectedGlobals = ['Array', 'Math', 'Number', 'Object', 'String', 'Uint8Array'];
+const sandboxInjectedGlobals = [
+  'Array',
+  'Error',
+  'Math',
+  'Number',
+  'Object',
+  'String',
+  'Uint8Array',
+];
 
 /** Tests of code that branches on `Platform.OS` run under both presets, and all others once. */
 const CROSS_PLATFORM_TESTS = [
@@ -29,34 +37,31 @@ const CROSS_PLATFORM_TESTS = [
   '<rootDir>/src/services/**/*.test.ts',
 ];
 
-/** Compiles as Metro does for Hermes, which keeps classes, generators and async functions native. */
-function createTransform(platform) {
-  const babelOptions = {
-    configFile: require.resolve('./test/support/babel.config.js'),
-    caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+function createCommonOptions(platform) {
+  return {
+    transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/babel-transformer.js', { platform }] },
+    moduleNameMapper,
+    sandboxInjectedGlobals,
   };
-  return { '\\.[jt]sx?$': ['babel-jest', babelOptions] };
 }
 
 function createPlatformProject(platform, testMatch) {
   const { transformIgnorePatterns } = require(`jest-expo/${platform}/jest-preset`);
   return {
+    ...createCommonOptions(platform),
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver.js',
     testMatch,
-    sandboxInjectedGlobals,
     // The mocks of native components would otherwise retain the props of every rendered tree.
     clearMocks: true,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup-platform.ts'],
-    transform: createTransform(platform),
     transformIgnorePatterns: [
       ...transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${COMPILED_PACKAGES}|`),
       ),
       ...PRECOMPILED_PATTERNS,
     ],
-    moduleNameMapper,
   };
 }
 
@@ -66,13 +71,11 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     {
+      ...createCommonOptions('ios'),
       displayName: 'unit',
       testMatch: ['<rootDir>/{src,dev,scripts,test}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/src/services/'],
-      sandboxInjectedGlobals,
-      transform: createTransform('ios'),
       transformIgnorePatterns: [`/node_modules/(?!(${COMPILED_PACKAGES})/)`],
-      moduleNameMapper,
     },
     createPlatformProject('ios', [...CROSS_PLATFORM_TESTS, '<rootDir>/{src,test}/**/*.test.tsx']),
     createPlatformProject('android', CROSS_PLATFORM_TESTS),

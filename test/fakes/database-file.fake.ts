@@ -1,8 +1,7 @@
-import initSqlJs from 'sql.js/dist/sql-wasm.js';
-
 import { createMemoryFileStore } from '../../dev/memory-file-store';
 import { DATABASE_KEY } from '../../dev/preview/storage-keys';
 import { createSqlJsDatabaseFile } from '../../dev/sql-js-storage';
+import { loadSqlJs } from '../support/sql-js-connections';
 
 const WRITE_PATTERN = /^(insert|update|delete)/i;
 
@@ -32,7 +31,7 @@ export function createWriteFailures() {
 export function createFakeDatabaseFile(initialBytes, backupStorage) {
   const { throwOnFailingQuery, failWrites, allowWrites } = createWriteFailures();
   const databaseFile = createSqlJsDatabaseFile({
-    loadSqlJs: initSqlJs,
+    loadSqlJs,
     databaseStore: createMemoryFileStore(new Map([[DATABASE_KEY, initialBytes]])),
     backupStore: backupStorage.fileStore,
     onQuery: throwOnFailingQuery,

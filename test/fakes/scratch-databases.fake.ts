@@ -1,9 +1,8 @@
-import initSqlJs from 'sql.js/dist/sql-wasm.js';
-
 import { createSqlJsScratchDatabases } from '../../dev/sql-js-scratch-databases';
+import { loadSqlJs } from '../support/sql-js-connections';
 
 export function createFakeScratchDatabases() {
-  const { open } = createSqlJsScratchDatabases(initSqlJs);
+  const { open } = createSqlJsScratchDatabases(loadSqlJs);
   const openConnections = new Set();
 
   return {

@@ -7,5 +7,10 @@ module.exports = {
       exclude: /\.test\.tsx?$/,
       presets: [['babel-preset-expo', { lazyImports: () => true }]],
     },
+    {
+      // Under Jest these packages run on the JavaScript thread, so their worklets stay plain functions.
+      test: /node_modules[\\/]react-native-(reanimated|worklets)[\\/]/,
+      presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+    },
   ],
 };

@@ -1,9 +1,21 @@
+const reactNative = jest.requireActual('react-native');
+
 // Babel inlines this variable, but precompiled packages such as expo-router read it at run time.
 const { env } = process;
-env.EXPO_OS = jest.requireActual('react-native').Platform.OS;
+env.EXPO_OS = reactNative.Platform.OS;
 
 // React captures a stack for each element. This restores Node's default depth from Jest's 100.
+// jest-expo finds the mocks of native modules through the stack, which fails at a depth of 5.
 Error.stackTraceLimit = 10;
+
+// React reads this clock for each component, and the preset's `jest.fn` would record every call.
+performance.now = Date.now;
+
+// Each export is a getter that calls `require`, which Jest resolves again on every render.
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
 
 // expo-router's test utilities install Reanimated's mock, under which the bottom sheet cannot render.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
@@ -21,4 +33,4 @@ jest.mock(
 );
 
 // The test renderer has no native views, and the bottom sheet warns without a scroll view's handle.
-jest.spyOn(jest.requireActual('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
+jest.spyOn(reactNative, 'findNodeHandle', 'get').mockReturnValue(() => 1);

@@ -1,0 +1,3 @@
+import { describeBatch } from '../../test/support/describe-batch';
+
+describeBatch(__filename);
