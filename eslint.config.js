@@ -40,6 +40,12 @@ const nativePressableImport = {
   message: 'Use components/ui/buttons/Pressable, which guards against double taps.',
 };
 
+const routerFocusImport = {
+  name: 'expo-router',
+  importNames: ['useIsFocused'],
+  message: 'Use useIsScreenFocused, which also works outside the router.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     '**/dist',
@@ -111,7 +117,10 @@ module.exports = defineConfig([
         'process',
         'window',
       ],
-      'no-restricted-imports': ['error', { paths: [dateFnsRootImport, nativePressableImport] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [dateFnsRootImport, nativePressableImport, routerFocusImport] },
+      ],
       'no-restricted-properties': ['error', ...missingHermesApis],
       'no-restricted-syntax': [
         'error',
@@ -134,5 +143,8 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['src/components/ui/buttons/Pressable.tsx'], rules: { 'no-restricted-imports': 'off' } },
+  {
+    files: ['src/components/ui/buttons/Pressable.tsx', 'src/components/shell/screen-layout.tsx'],
+    rules: { 'no-restricted-imports': 'off' },
+  },
 ]);

@@ -1,4 +1,4 @@
-import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,13 +17,14 @@ import { useIsPro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 import { parsePaywallParameters } from '@/lib/pro/paywall-parameters';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 export default function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
   const { reason, nextHref } = parsePaywallParameters(useLocalSearchParams());
   const goBack = useGoBack();
   const { entitlementStore, toastStore } = useRuntime();
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const isPro = useIsPro();
   // An owner whose cache has expired is confirmed, not welcomed.
   const [wasOwner] = useState(entitlementStore.getState().entitlement?.isPro);

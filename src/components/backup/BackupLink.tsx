@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/buttons/IconButton';
-import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { icons, type IconSymbol } from '@/constants/icons';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { Row } from '@/components/ui/lists/Row';
 
 type Props = { label: string; symbol: IconSymbol; symbolColor: string; onDismiss?: () => void };
 
@@ -19,12 +19,7 @@ export function BackupLink({ label, symbol, symbolColor, onDismiss }: Props): Re
   return (
     <BlurSurface>
       <View style={styles.row}>
-        <Pressable
-          role="button"
-          aria-label={label}
-          onPress={() => router.push('/backup')}
-          style={({ pressed }) => [styles.link, pressed && styles.pressed]}
-        >
+        <Row aria-label={label} onPress={() => router.push('/backup')} style={styles.link}>
           <Icon symbol={symbol} size={18} color={symbolColor} />
           <Text variant="footnote" color={colors.text} style={styles.label}>
             {label}
@@ -34,7 +29,7 @@ export function BackupLink({ label, symbol, symbolColor, onDismiss }: Props): Re
               <Icon symbol={icons.chevronRight} size={13} color={colors.textSecondary} />
             </View>
           )}
-        </Pressable>
+        </Row>
         {onDismiss && (
           <IconButton
             variant="plain"
@@ -53,14 +48,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   link: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingLeft: spacing.lg,
+    paddingRight: 0,
     paddingVertical: spacing.sm,
   },
-  pressed: { backgroundColor: colors.fill },
   label: { flex: 1 },
   chevron: { width: sizes.touchTarget, alignItems: 'center' },
 });

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,13 +15,14 @@ import { BookFacts } from './books/BookFacts';
 import { BookHero } from './books/BookHero';
 import { PageDialog } from './PageDialog';
 import { SessionResult } from './SessionResult';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 type Props = { result: ReadingSession };
 
 export function PacerSummary({ result }: Props): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const book = useQuery(findBook, result.bookId);
   const saveActualPage = usePacerStore((state) => state.saveActualPage);
   const dismissResult = usePacerStore((state) => state.dismissResult);

@@ -7,20 +7,10 @@ import { Button } from '@/components/ui/buttons/Button';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
-import {
-  hasOptions,
-  isResponseEmpty,
-  type Question,
-  type QuestionResponse,
-} from '@/lib/questions/question';
-import type { ExamState } from '@/stores/practice-exam/exam-state';
+import { hasOptions, isResponseEmpty } from '@/lib/questions/question';
+import type { ExamItemProps } from './exam-item-props';
 
-type Props = {
-  exam: ExamState;
-  question: Question;
-  response: QuestionResponse;
-  onFinish: () => void;
-};
+type Props = ExamItemProps & { onFinish: () => void };
 
 /** Moves between questions. The field of a written one shares the row, above the keyboard. */
 export function ExamControls({ exam, question, response, onFinish }: Props): ReactNode {

@@ -12,24 +12,14 @@ import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { countUnansweredItems } from '@/lib/practice-exam/exam-items';
-import {
-  hasOptions,
-  isResponseEmpty,
-  type Question,
-  type QuestionResponse,
-} from '@/lib/questions/question';
-import type { ExamState } from '@/stores/practice-exam/exam-state';
+import { hasOptions, isResponseEmpty } from '@/lib/questions/question';
 
 import { ExamControls } from './ExamControls';
 import { ExamCountdown } from './ExamCountdown';
 import { ExamOverviewSheet } from './ExamOverviewSheet';
+import type { ExamItemProps } from './exam-item-props';
 
-type Props = {
-  exam: ExamState;
-  question: Question;
-  response: QuestionResponse;
-  onClose: () => void;
-};
+type Props = ExamItemProps & { onClose: () => void };
 
 export function ExamQuestionScreen({ exam, question, response, onClose }: Props): ReactNode {
   const { t } = useTranslation();

@@ -10,15 +10,9 @@ import { Text } from '@/components/ui/content/Text';
 import { Screen } from '@/components/ui/layout/Screen';
 import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { colors, radii, spacing } from '@/constants/theme';
-import type { Question, QuestionResponse } from '@/lib/questions/question';
-import type { ExamState } from '@/stores/practice-exam/exam-state';
+import type { ExamItemProps } from './exam-item-props';
 
-type Props = {
-  exam: ExamState;
-  question: Question;
-  response: QuestionResponse;
-  onClose: () => void;
-};
+type Props = ExamItemProps & { onClose: () => void };
 
 /** After submission, shows a written answer beside the card's own for the user to grade. */
 export function SelfGradingScreen({ exam, question, response, onClose }: Props): ReactNode {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CardThumbnail } from '@/components/cards/CardThumbnail';
-import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { icons, moduleIcons } from '@/constants/icons';
@@ -15,6 +14,7 @@ import { isImageFile } from '@/lib/media/media-file-name';
 import type { SearchQuery } from '@/lib/search/search-query';
 
 import { Excerpt } from './Excerpt';
+import { Row } from '@/components/ui/lists/Row';
 
 type Props = { match: SearchMatch; query: SearchQuery };
 
@@ -29,11 +29,9 @@ export const MatchRow = memo(function MatchRow({ match, query }: Props): ReactNo
   const title =
     match.title || t(frontMedia.some(isImageFile) ? 'cards.image.title' : 'cards.sound.title');
   return (
-    <Pressable
-      role="button"
+    <Row
       aria-label={getSpokenText([topic, title, body, parentName].filter(Boolean).join(', '))}
       onPress={() => openMatch(match)}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       <View style={styles.labels}>
         {topic !== '' && <Excerpt text={topic} query={query} variant="caption" />}
@@ -52,19 +50,11 @@ export const MatchRow = memo(function MatchRow({ match, query }: Props): ReactNo
       </View>
       <CardThumbnail card={match} />
       <Icon symbol={icons.chevronRight} size={13} color={colors.textSecondary} />
-    </Pressable>
+    </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  pressed: { backgroundColor: colors.fill },
   labels: { flex: 1, gap: spacing.xxs },
   parent: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
   parentName: { flexShrink: 1 },

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,11 +10,12 @@ import { getMonthKey } from '@/lib/time/month-grid';
 import { buildDayMetrics, describeDayMetrics, type DayMetric } from './day-metrics';
 import { DayPanel } from './DayPanel';
 import { ModuleDot } from './ModuleDot';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 type Props = { firstDayKey: string; todayKey: string };
 
 export function ActivityCalendar({ firstDayKey, todayKey }: Props): ReactNode {
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
   const [chosenDayKey, setChosenDayKey] = useState<string | null>(null);
   // The tab stays mounted while a restore on another screen replaces the history.
   if (!isFocused && chosenDayKey !== null) setChosenDayKey(null);

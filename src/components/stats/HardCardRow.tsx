@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardPreviewLines } from '@/components/study/card/CardPreviewLines';
 import { describeCard } from '@/components/study/card/describe-card';
-import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Badge } from '@/components/ui/content/Badge';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import type { HardCard } from '@/db/stats/hardest-cards';
 import { useViewport } from '@/hooks/ui/use-viewport';
+import { Row } from '@/components/ui/lists/Row';
 
 type Props = { card: HardCard };
 
@@ -20,31 +20,21 @@ export function HardCardRow({ card }: Props): ReactNode {
   const missLabel = t('stats.hardest.missCount', { count: card.missCount });
 
   return (
-    <Pressable
-      role="button"
+    <Row
       aria-label={describeCard(card, missLabel)}
       onPress={() => router.navigate({ pathname: '/cards/[cardId]', params: { cardId: card.id } })}
-      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      style={styles.row}
     >
       <View style={[styles.preview, isLargeText && styles.fullWidthPreview]}>
         <CardPreviewLines card={{ ...card, topic: card.topic || card.setName }} />
       </View>
       <Badge label={missLabel} color={colors.warning} />
-    </Pressable>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.rowHeight,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: { flexWrap: 'wrap' },
   preview: { flexDirection: 'row', flexGrow: 1, flexBasis: '50%' },
   fullWidthPreview: { flexBasis: '100%' },
-  pressed: { backgroundColor: colors.fill },
 });

@@ -8,9 +8,9 @@ import type { CardContent } from '@/lib/cards/card-content';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 import { buildCardFaces } from '@/lib/study/card-faces';
 
-import { CardActionButton } from './card/CardActionButton';
 import { CardFace } from './CardFace';
 import { FlipSurface } from './FlipSurface';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 
 type Props = {
   card: CardContent & { id: string; setId: string };
@@ -51,7 +51,12 @@ export function StudyCard({
     onActivate: isRevealed ? turnCard : onReveal,
   };
   const actions = options.isFlipMode && isRevealed && (
-    <CardActionButton symbol={icons.flip} label={t('study.card.turn')} onPress={turnCard} />
+    <IconButton
+      variant="muted"
+      symbol={icons.flip}
+      label={t('study.card.turn')}
+      onPress={turnCard}
+    />
   );
   const panelProps = { card, contextLabel, actions };
   const backProps = { ...panelProps, spokenSide: back.main, isAnswer: true };

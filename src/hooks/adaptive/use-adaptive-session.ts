@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -6,6 +5,7 @@ import type { CardSet } from '@/db/schema/library';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
 import { createAdaptiveStore } from '@/stores/adaptive/adaptive-store';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 /**
  * Runs one store for the lifetime of the caller. Edits and changed options apply once the screen
@@ -18,7 +18,7 @@ export function useAdaptiveSession(
 ): AdaptiveState {
   const runtime = useRuntime();
   const [store] = useState(() => createAdaptiveStore(runtime, set, chunkIndex));
-  const isVisible = useIsFocused() && !isCovered;
+  const isVisible = useIsScreenFocused() && !isCovered;
 
   useEffect(() => {
     if (isVisible) store.getState().refreshCards();

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { EMPTY_DRAFT } from '@/lib/import/draft/import-draft';
 import { hasUserInput } from '@/lib/import/draft/notes';
 
 import type { NotesInput } from './use-notes-input';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 export type ImportLink = DestinationLink & { shouldLoadExample: boolean };
 
@@ -15,7 +15,7 @@ export type ImportLink = DestinationLink & { shouldLoadExample: boolean };
 export function useImportLifecycle(link: ImportLink, input: NotesInput): void {
   const { t } = useTranslation();
   const { importDraftStore, importPreviewStore, services, showToast } = useRuntime();
-  const isFocused = useIsFocused();
+  const isFocused = useIsScreenFocused();
 
   const openDraft = useEffectEvent(() => {
     importDraftStore.getState().updateDraft((draft) => applyDestinationLink(draft, link));

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 
 import { useRuntime } from '@/hooks/runtime/use-runtime';
@@ -7,6 +6,7 @@ import { getCurrentCard } from '@/lib/study/study-session';
 import { SECOND_MS } from '@/lib/time/units';
 import { startAutoplayStep } from '@/stores/study/autoplay-step';
 import type { StudyState } from '@/stores/study/study-store';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 export type Autoplay = {
   /** `null` while autoplay is off. */
@@ -34,7 +34,7 @@ export function useAutoplay(
   const isForeground = useSyncExternalStore(device.subscribeToForeground, device.isForeground);
   const card = getCurrentCard(session);
   const { isRevealed } = session;
-  const isCardVisible = useIsFocused() && isForeground && !isSuspended && card !== undefined;
+  const isCardVisible = useIsScreenFocused() && isForeground && !isSuspended && card !== undefined;
   const isRunning = intervalSec !== null && !isPaused && isCardVisible;
   useKeepAwake(isRunning);
 

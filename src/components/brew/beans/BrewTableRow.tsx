@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Star } from '@/components/ui/content/Star';
 import { Text } from '@/components/ui/content/Text';
 import { ListRow } from '@/components/ui/lists/ListRow';
@@ -18,6 +17,7 @@ import { parseDayKey } from '@/lib/time/day-key';
 
 import { openBrewLog } from '../brew-navigation';
 import { tableStyles } from './table-styles';
+import { Row } from '@/components/ui/lists/Row';
 
 type Props = {
   log: BrewLog;
@@ -55,16 +55,10 @@ export function BrewTableRow({ log, isBest, grindText, hasGrindColumn }: Props):
     numberOfLines: 2,
   } as const;
   return (
-    <Pressable
-      role="button"
+    <Row
       aria-label={`${day}, ${summary}`}
       onPress={() => openBrewLog(log.id)}
-      style={({ pressed }) => [
-        tableStyles.row,
-        styles.row,
-        isBest && styles.best,
-        pressed && styles.pressed,
-      ]}
+      style={[tableStyles.row, styles.row, isBest && styles.best]}
     >
       {hasGrindColumn ? (
         <>
@@ -98,13 +92,12 @@ export function BrewTableRow({ log, isBest, grindText, hasGrindColumn }: Props):
         {log.rating !== null && <Star isFilled size={14} />}
         <Text {...cellProps}>{log.rating}</Text>
       </View>
-    </Pressable>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.buttonHeight },
   best: { backgroundColor: applyOpacity(moduleColors.brew, 0.12) },
-  pressed: { backgroundColor: colors.fill },
   grind: { fontFamily: fonts.bold },
 });

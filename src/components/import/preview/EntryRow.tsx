@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardText } from '@/components/cards/CardText';
 import { CardThumbnail } from '@/components/cards/CardThumbnail';
-import { Pressable } from '@/components/ui/buttons/Pressable';
 import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
 import { Text } from '@/components/ui/content/Text';
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
@@ -17,6 +16,7 @@ import type { Entry } from '@/lib/import/draft/preview';
 import { splitQuizFront } from '@/lib/questions/parse-quiz';
 
 import { describeFront } from './describe-front';
+import { Row } from '@/components/ui/lists/Row';
 
 const MAX_LINE_COUNT = 8;
 
@@ -38,12 +38,11 @@ export const EntryRow = memo(function EntryRow({
 
   return (
     <View>
-      <Pressable
-        role="button"
+      <Row
         aria-label={label}
         accessibilityHint={t('importNotes.entry.hint')}
         onPress={() => onOpenMenu(key)}
-        style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+        style={styles.content}
       >
         <View style={styles.texts}>
           {stem !== '' && (
@@ -79,7 +78,7 @@ export const EntryRow = memo(function EntryRow({
           )}
         </View>
         <CardThumbnail card={note} />
-      </Pressable>
+      </Row>
       <ScalePressable
         role="checkbox"
         aria-label={t('importNotes.entry.include', { front: frontText })}
@@ -94,16 +93,7 @@ export const EntryRow = memo(function EntryRow({
 });
 
 const styles = StyleSheet.create({
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.rowHeight,
-    paddingLeft: spacing.lg,
-    paddingRight: sizes.rowHeight,
-    paddingVertical: spacing.md,
-  },
-  pressed: { backgroundColor: colors.fill },
+  content: { paddingRight: sizes.rowHeight },
   texts: { flex: 1, gap: spacing.xxs },
   checkbox: {
     position: 'absolute',

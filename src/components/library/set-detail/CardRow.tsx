@@ -7,13 +7,13 @@ import { CardPreviewLines } from '@/components/study/card/CardPreviewLines';
 import { describeCard } from '@/components/study/card/describe-card';
 import { StarButton } from '@/components/study/card/StarButton';
 import { MasteryIcon } from '@/components/study/mastery/MasteryIcon';
-import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Icon } from '@/components/ui/content/Icon';
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
 import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { icons } from '@/constants/icons';
 import { colors, sizes, spacing } from '@/constants/theme';
 import type { ListedCard } from '@/db/set-detail/card-rows';
+import { Row } from '@/components/ui/lists/Row';
 
 type Props = {
   card: ListedCard;
@@ -51,17 +51,17 @@ export const CardRow = memo(function CardRow({
 
   return (
     <RowSurface isFirst={isFirst} isLast={isLast}>
-      <Pressable
+      <Row
         role={isSelecting ? 'checkbox' : 'button'}
         aria-label={describeCard(card, status)}
         aria-checked={isSelected}
         onPress={isSelecting ? toggleCard : openEditor}
         onLongPress={toggleCard}
-        style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+        style={styles.row}
       >
         {isSelecting ? <CheckIndicator isChecked={isSelected} /> : <StatusIcon card={card} />}
         <CardPreviewLines card={card} />
-      </Pressable>
+      </Row>
       <View style={styles.star}>
         <StarButton cardId={card.id} isStarred={card.isStarred} />
       </View>
@@ -70,15 +70,6 @@ export const CardRow = memo(function CardRow({
 }, arePropsEqual);
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.rowHeight,
-    paddingVertical: 10,
-    paddingLeft: spacing.lg,
-    paddingRight: sizes.touchTarget + spacing.xs,
-  },
-  pressed: { backgroundColor: colors.fill },
+  row: { paddingVertical: 10, paddingRight: sizes.touchTarget + spacing.xs },
   star: { position: 'absolute', top: 0, right: spacing.xs, bottom: 0, justifyContent: 'center' },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlainCardText } from '@/components/cards/PlainCardText';
 import { MasteryIcon } from '@/components/study/mastery/MasteryIcon';
-import { Pressable } from '@/components/ui/buttons/Pressable';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
@@ -17,6 +16,7 @@ import type { PlanStep } from '@/lib/memorization/plan';
 
 import { StageChips } from './StageChips';
 import { describeStep } from '../describe-step';
+import { Row } from '@/components/ui/lists/Row';
 
 const ICON_SIZE = 22;
 const SYMBOLS = { join: icons.link, whole: icons.flag };
@@ -43,16 +43,11 @@ export function StepRow({ page, step, isExpanded, onPress }: Props): ReactNode {
 
   return (
     <View style={isExpanded && styles.expanded}>
-      <Pressable
-        role="button"
+      <Row
         aria-label={getSpokenText(labels.filter(Boolean).join(', '))}
         aria-expanded={isExpanded}
-        onPress={() => onPress()}
-        style={({ pressed }) => [
-          styles.row,
-          isExpanded && styles.rowAboveChips,
-          pressed && styles.pressed,
-        ]}
+        onPress={onPress}
+        style={[styles.row, isExpanded && styles.rowAboveChips]}
       >
         {kind === 'part' ? (
           <MasteryIcon masteryLevel={masteryLevel} />
@@ -64,7 +59,7 @@ export function StepRow({ page, step, isExpanded, onPress }: Props): ReactNode {
           {subtitle ? <PlainCardText text={subtitle} variant="footnote" numberOfLines={1} /> : null}
         </View>
         {percent !== null && <Text variant="footnote">{t('common.percent', { percent })}</Text>}
-      </Pressable>
+      </Row>
       {isExpanded && (
         <View style={[styles.chips, !isCompact && styles.indentedChips]}>
           <StageChips page={page} step={step} />
@@ -76,16 +71,8 @@ export function StepRow({ page, step, isExpanded, onPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   expanded: { backgroundColor: colors.sheen },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: { minHeight: sizes.touchTarget },
   rowAboveChips: { paddingBottom: spacing.xs },
-  pressed: { backgroundColor: colors.fill },
   labels: { flex: 1, gap: spacing.xxs },
   chips: {
     flexDirection: 'row',

@@ -11,9 +11,9 @@ import type { Card } from '@/db/schema/library';
 import { useQuery } from '@/hooks/runtime/use-query';
 import type { CardSide } from '@/lib/cards/render-card';
 
-import { CardActionButton } from './CardActionButton';
 import { SpeakerButton } from './SpeakerButton';
 import { StarButton } from './StarButton';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 
 type Props = {
   card: Pick<Card, 'id' | 'setId' | 'topic'>;
@@ -43,7 +43,8 @@ export function CardToolbar({ card, contextLabel, spokenSide, actions }: Props):
       {spokenSide && spokenSide.text !== '' && (
         <SpeakerButton key={spokenSide.text} setId={card.setId} side={spokenSide} />
       )}
-      <CardActionButton
+      <IconButton
+        variant="muted"
         symbol={icons.edit}
         label={t('study.card.edit')}
         onPress={() =>

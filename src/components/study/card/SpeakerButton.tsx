@@ -5,7 +5,7 @@ import { icons } from '@/constants/icons';
 import { useSpeech } from '@/hooks/study/use-speech';
 import type { CardSide } from '@/lib/cards/render-card';
 
-import { CardActionButton } from './CardActionButton';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 
 type Props = { setId: string; side: CardSide };
 
@@ -13,7 +13,8 @@ export function SpeakerButton({ setId, side }: Props): ReactNode {
   const { t } = useTranslation();
   const { isSpeaking, startSpeaking, stopSpeaking } = useSpeech(setId);
   return (
-    <CardActionButton
+    <IconButton
+      variant="muted"
       symbol={isSpeaking ? icons.stop : icons.speaker}
       label={t(isSpeaking ? 'study.speech.stop' : 'study.speech.start')}
       onPress={isSpeaking ? stopSpeaking : () => void startSpeaking(side)}

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
 import { Star } from '@/components/ui/content/Star';
-import { sizes } from '@/constants/theme';
 import { setCardsStarred } from '@/db/study/card-flags';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 
 type Props = { cardId: string; isStarred: boolean };
 
@@ -20,21 +18,11 @@ export function StarButton({ cardId, isStarred }: Props): ReactNode {
   }
 
   return (
-    <ScalePressable
-      aria-label={t(isStarred ? 'study.card.unstar' : 'study.card.star')}
+    <IconButton
+      variant="muted"
+      symbol={<Star isFilled={isStarred} size={20} />}
+      label={t(isStarred ? 'study.card.unstar' : 'study.card.star')}
       onPress={toggleStar}
-      style={styles.button}
-    >
-      <Star isFilled={isStarred} size={20} />
-    </ScalePressable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});

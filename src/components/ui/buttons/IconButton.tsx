@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/content/Icon';
@@ -8,11 +8,20 @@ import { useTheme } from '@/hooks/ui/use-theme';
 
 import { ScalePressable } from './ScalePressable';
 
+const ICON_STYLES = {
+  primary: { color: colors.onAccent, size: 22 },
+  secondary: { color: colors.text, size: 22 },
+  plain: { color: colors.text, size: 22 },
+  muted: { color: colors.textSecondary, size: 20 },
+};
+
 type Props = {
-  symbol: IconSymbol;
+  /** A system symbol, or a drawing for an icon that the system lacks. */
+  symbol: IconSymbol | ReactElement;
   label: string;
   onPress: () => void;
-  variant?: 'primary' | 'secondary' | 'plain';
+  /** `muted` is smaller and dimmer than the text beside it. */
+  variant?: keyof typeof ICON_STYLES;
   iconSize?: number;
   isDisabled?: boolean;
   isRepeatable?: boolean;
@@ -34,7 +43,9 @@ export function IconButton({
     primary: { backgroundColor: accent },
     secondary: [styles.bordered, { backgroundColor: translucentFill }],
     plain: null,
+    muted: null,
   };
+  const { color, size } = ICON_STYLES[variant];
 
   return (
     <ScalePressable
@@ -45,11 +56,7 @@ export function IconButton({
       style={[styles.button, variantStyles[variant], style]}
     >
       <View style={isDisabled && styles.disabled}>
-        <Icon
-          symbol={symbol}
-          size={iconSize}
-          color={variant === 'primary' ? colors.onAccent : colors.text}
-        />
+        {'ios' in symbol ? <Icon symbol={symbol} size={iconSize ?? size} color={color} /> : symbol}
       </View>
     </ScalePressable>
   );

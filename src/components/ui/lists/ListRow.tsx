@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Pressable, type PressableProps } from '@/components/ui/buttons/Pressable';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { icons, type IconSymbol } from '@/constants/icons';
-import { colors, DISABLED_OPACITY, sizes, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
+import { Row } from './Row';
 
-export type ListRowProps = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
+export type ListRowProps = Omit<RowProps, 'style' | 'children'> & {
   title: string;
   subtitle?: string;
   value?: string;
@@ -19,7 +19,6 @@ export type ListRowProps = Omit<PressableProps, 'style' | 'children' | 'onPress'
   maxLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
-  onPress?: () => void;
   /** Defaults to `true` for a row with `onPress`. */
   hasChevron?: boolean;
 };
@@ -34,14 +33,15 @@ export function ListRow({
   maxLineCount,
   leading,
   trailing,
-  onPress,
-  hasChevron = onPress !== undefined,
-  ...pressableProps
+  hasChevron,
+  ...rowProps
 }: ListRowProps): ReactNode {
   const { isLargeText } = useViewport();
   const maxSubtitleLineCount = maxLineCount && isLargeText ? 2 * maxLineCount : maxLineCount;
-  const content = (
-    <>
+  const isChevronShown = hasChevron ?? rowProps.onPress !== undefined;
+
+  return (
+    <Row aria-label={[title, subtitle, value].filter(Boolean).join(', ')} {...rowProps}>
       {leading}
       {symbol && <Icon symbol={symbol} color={symbolColor ?? titleColor} />}
       <View style={styles.labels}>
@@ -61,39 +61,14 @@ export function ListRow({
         </Text>
       ) : null}
       {trailing}
-      {hasChevron && <Icon symbol={icons.chevronRight} size={13} color={colors.textSecondary} />}
-    </>
-  );
-
-  if (!onPress) return <View style={styles.row}>{content}</View>;
-  return (
-    <Pressable
-      role="button"
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.row,
-        pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
-      ]}
-      {...pressableProps}
-    >
-      {content}
-    </Pressable>
+      {isChevronShown && (
+        <Icon symbol={icons.chevronRight} size={13} color={colors.textSecondary} />
+      )}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.rowHeight,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  pressed: { backgroundColor: colors.fill },
-  disabled: { opacity: DISABLED_OPACITY },
   labels: { flex: 1, gap: spacing.xxs },
   value: { maxWidth: '52%' },
 });
