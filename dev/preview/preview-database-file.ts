@@ -1,6 +1,6 @@
 import { backupStore } from './preview-backup-storage';
 import { createIndexedDbFileStore, loadSqlJs } from './preview-sql-js';
-import { DATABASE_KEY } from './storage-keys';
+import { DATABASE_KEY, IN_MEMORY_DATABASE_KEY } from './storage-keys';
 import { createSqlJsDatabaseFile } from '../sql-js-storage';
 
 const databaseStore = createIndexedDbFileStore();
@@ -9,7 +9,7 @@ let isInTransaction = false;
 
 /** sql.js cannot export during a transaction. The end of that transaction saves instead. */
 function saveDatabase(): void {
-  if (isInTransaction) return;
+  if (isInTransaction || localStorage.getItem(IN_MEMORY_DATABASE_KEY)) return;
   void databaseStore.writeFile(DATABASE_KEY, previewDatabaseFile.exportBytes());
 }
 

@@ -6,3 +6,6 @@ export const NOTIFICATION_PERMISSION_KEY = 'notificationPermission';
 
 /** The `localStorage` key of the simulated system text scale. */
 export const FONT_SCALE_KEY = 'fontScale';
+
+/** While this `localStorage` key is set, commits are not saved to IndexedDB. */
+export const IN_MEMORY_DATABASE_KEY = 'inMemoryDatabase';

@@ -56,6 +56,7 @@ export function OptionButton({
 
   return (
     <ScalePressable
+      testID="option"
       role={role}
       aria-label={isMarked ? t(`adaptive.question.optionStates.${state}`, { text: label }) : label}
       aria-checked={role === 'button' ? undefined : isSelected}
