@@ -78,6 +78,7 @@ module.exports = ({ projectRoot }, { hasShareExtension = true } = {}) => {
     version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
+    experiments: { reactCompiler: true },
     userInterfaceStyle: 'dark',
     backgroundColor: BACKGROUND_COLOR,
     icon: resolveAsset('icons/icon.png'),

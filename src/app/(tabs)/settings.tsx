@@ -9,6 +9,7 @@ import { ThemeSection } from '@/components/settings/ThemeSection';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { TopTabBar } from '@/components/ui/layout/TopTabBar';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 
 export default function SettingsScreen(): ReactNode {
   return (
@@ -17,9 +18,11 @@ export default function SettingsScreen(): ReactNode {
         <ThemeSection />
         <ReminderSection />
         <ModuleSection />
-        <PreferenceSection />
+        <DeferredContent>
+<PreferenceSection />
         <PlanSection />
         <LinkSection />
+</DeferredContent>
       </ScrollContent>
     </Screen>
   );

@@ -38,7 +38,7 @@ export function AdaptiveQuestionBody({ question, adaptive }: Props): ReactNode {
 
   if (!hasOptions(question)) {
     return (
-      <CardContainer>
+      <CardContainer key={adaptive.questionNumber}>
         <RecallCard question={question} adaptive={adaptive} />
       </CardContainer>
     );

@@ -26,7 +26,7 @@ export function AdaptiveScreen({ set, firstChunkIndex }: Props): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const goBack = useGoBack(`/sets/${set.id}`);
   const adaptive = useAdaptiveSession(set, firstChunkIndex, isSheetOpen);
-  const { chunkIndex, session, question, questionNumber } = adaptive;
+  const { chunkIndex, session, question } = adaptive;
   const { knownCount, learningCount } = countProgress(session);
   const cardCount = session.cards.length;
   const progressKey = session.isRepeatRound ? 'adaptive.repeatProgress' : 'adaptive.progress';
@@ -41,6 +41,7 @@ export function AdaptiveScreen({ set, firstChunkIndex }: Props): ReactNode {
         secondaryValue: learningCount,
         total: cardCount,
         color: masteryColors.known,
+        isContinuous: true,
       }}
       onClose={goBack}
     >
@@ -66,7 +67,7 @@ export function AdaptiveScreen({ set, firstChunkIndex }: Props): ReactNode {
       header={header}
       footer={<AdaptiveQuestionFooter question={question} adaptive={adaptive} />}
     >
-      <AdaptiveQuestionBody key={questionNumber} question={question} adaptive={adaptive} />
+      <AdaptiveQuestionBody question={question} adaptive={adaptive} />
       {isSheetOpen && <AdaptiveOptionsSheet setId={set.id} onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );

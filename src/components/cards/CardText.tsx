@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/content/Text';
@@ -16,7 +16,7 @@ type Props = CardTextProps & { segments: TextSegment[] };
 /** Draws the text of a card, with its blanks, formulas and furigana, in every mode and list. */
 export function CardText({ segments, ...textProps }: Props): ReactNode {
   const { t } = useTranslation();
-  const runs = useMemo(() => buildStyledRuns(segments), [segments]);
+  const runs = buildStyledRuns(segments);
 
   if (runs.every(isPlainRun)) {
     return <Text {...textProps}>{runs.map(({ text }) => text).join('')}</Text>;

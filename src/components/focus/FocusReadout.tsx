@@ -20,6 +20,7 @@ function describePhase({ kind, plan, roundNumber }: FocusSession): string {
 type Props = { session: FocusSession; children: ReactNode };
 
 export function FocusReadout({ session, children }: Props): ReactNode {
+  'use no memo'; // Each render reads the clock.
   const { t } = useTranslation();
   const { formatDate } = useLocale();
   const { clock } = useRuntime().services;

@@ -74,14 +74,13 @@ export function ExamQuestionScreen({ exam, question, response, onClose }: Props)
     >
       {hasOptions(question) ? (
         <ChoiceQuestion
-          key={question.card.id}
           question={question}
           selectedIndexes={response.selectedIndexes}
           singleOptionRole="radio"
           onChange={(selectedIndexes) => setResponse({ selectedIndexes, typedText: '' })}
         />
       ) : (
-        <CardContainer key={question.card.id}>
+        <CardContainer>
           <PromptCard question={question} />
         </CardContainer>
       )}

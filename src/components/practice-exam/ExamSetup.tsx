@@ -41,6 +41,7 @@ export function ExamSetup({ scope, onStart, onClose }: Props): ReactNode {
 
   const hasKind = options.kinds.length > 0;
   const questionCounts = listQuestionCounts(cardCount);
+  const maxQuestionCount = Math.max(...questionCounts);
   const countOptions = questionCounts.map((value) => ({
     value,
     label:
@@ -85,7 +86,7 @@ export function ExamSetup({ scope, onStart, onClose }: Props): ReactNode {
           <SegmentedControl
             label={t('practiceExam.setup.questionCount')}
             options={countOptions}
-            value={Math.min(options.questionCount, Math.max(...questionCounts))}
+            value={Math.min(options.questionCount, maxQuestionCount)}
             onChange={(questionCount) => setOptions({ ...options, questionCount })}
           />
         </View>

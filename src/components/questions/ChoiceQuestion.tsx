@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
@@ -54,6 +54,10 @@ export function ChoiceQuestion({
   const hasLongOption = texts.some((text) => text.length > MAX_SHORT_OPTION_LENGTH);
   const textVariant =
     TEXT_VARIANTS[isTablet ? 'tablet' : 'phone'][hasLongOption ? 'long' : 'short'];
+
+  useEffect(() => {
+    if (!hasFeedback) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [question.card.id, hasFeedback]);
 
   function getOptionState(index: number): OptionState {
     if (!hasFeedback) return 'open';

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,16 +20,16 @@ type Props = {
   isAnswered?: boolean;
 };
 
-/** The card that asks `question`. It is memoized, because each keystroke renders its parent. */
-export const PromptCard = memo(function PromptCard({ question, isAnswered }: Props): ReactNode {
+/** The card that asks `question`. */
+export function PromptCard({ question, isAnswered }: Props): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isTablet } = useViewport();
   const { card, prompt, answer, isAnswerInline } = question;
   const side = isAnswered && isAnswerInline ? answer : prompt;
-  useAnnouncement(getSpokenText(prompt.text));
+  useAnnouncement(isAnswered ? undefined : getSpokenText(prompt.text), card.id);
 
   return (
-    <CardPanel card={card} spokenSide={isAnswered ? answer : prompt}>
+    <CardPanel card={card} contentKey={card.id} spokenSide={isAnswered ? answer : prompt}>
       <View style={[styles.face, isCompact && styles.compactFace, isTablet && styles.tabletFace]}>
         <FittedSide side={side} />
         {isAnswered && <AnswerMedia question={question} />}
@@ -47,7 +47,7 @@ export const PromptCard = memo(function PromptCard({ question, isAnswered }: Pro
       </View>
     </CardPanel>
   );
-});
+}
 
 const styles = StyleSheet.create({
   face: { minHeight: 96, justifyContent: 'center', gap: spacing.lg, paddingBottom: spacing.md },

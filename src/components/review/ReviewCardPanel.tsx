@@ -34,7 +34,6 @@ export function ReviewCardPanel({ card, isRevealed, onReveal, onRecite }: Props)
   return (
     <View style={styles.panel}>
       <StudyCard
-        key={cardId}
         card={card}
         contextLabel={contextLabel}
         previousExcerpt={previousExcerpt}

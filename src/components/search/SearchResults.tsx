@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,8 +16,7 @@ import { MatchRow } from './MatchRow';
 
 type Props = { queryText: string };
 
-/** Memoized, so that a keystroke renders only the search field. */
-export const SearchResults = memo(function SearchResults({ queryText }: Props): ReactNode {
+export function SearchResults({ queryText }: Props): ReactNode {
   const { t } = useTranslation();
   const { query, setMatches, cardMatches, isTruncated } = useQuery(searchLibrary, queryText);
   const matches = [...setMatches, ...cardMatches];
@@ -66,7 +65,7 @@ export const SearchResults = memo(function SearchResults({ queryText }: Props): 
       }
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   section: { paddingTop: spacing.sm },

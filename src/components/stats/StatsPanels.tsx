@@ -19,6 +19,7 @@ import { RecallPanel } from './RecallPanel';
 import { StatsSection } from './StatsSection';
 import { StreakPanel } from './StreakPanel';
 import { TotalTiles } from './TotalTiles';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 
 type Props = { firstDayKey: string; yieldMl: number };
 
@@ -39,7 +40,8 @@ export function StatsPanels({ firstDayKey, yieldMl }: Props): ReactNode {
         <RecallPanel />
         <HardestCardsPanel />
       </StatsSection>
-      <StatsSection title={t('stats.sections.timers')}>
+      <DeferredContent>
+<StatsSection title={t('stats.sections.timers')}>
         <ReadingTotalsPanel />
         <Grid columnCount={columnCount}>
           <ReadingChart dayActivities={dayActivities} todayKey={todayKey} />
@@ -53,6 +55,7 @@ export function StatsPanels({ firstDayKey, yieldMl }: Props): ReactNode {
       <StatsSection title={t('stats.sections.calendar')}>
         <ActivityCalendar firstDayKey={firstDayKey} todayKey={todayKey} />
       </StatsSection>
+</DeferredContent>
     </>
   );
 }

@@ -21,7 +21,7 @@ const MAX_ANSWER_OFFSET = 140;
 
 type FaceAction = { hint: string; isLongPress: boolean; onActivate: () => void };
 
-type Props = Omit<ComponentProps<typeof CardPanel>, 'children' | 'scrollViewRef'> & {
+type Props = Omit<ComponentProps<typeof CardPanel>, 'children' | 'contentKey' | 'scrollViewRef'> & {
   face: FaceContent;
   isAnswer: boolean;
   previousExcerpt?: string;
@@ -94,7 +94,7 @@ export function CardFace({
   }
 
   return (
-    <CardPanel scrollViewRef={scrollViewRef} {...panelProps}>
+    <CardPanel contentKey={panelProps.card.id} scrollViewRef={scrollViewRef} {...panelProps}>
       {renderBody()}
     </CardPanel>
   );

@@ -24,7 +24,7 @@ type Props = {
 
 /**
  * A card that fits its content and follows the toggles of its own set. The answer is not in the
- * tree until `isRevealed`. Give each card its own `key`.
+ * tree until `isRevealed`.
  */
 export function StudyCard({
   card,
@@ -42,7 +42,7 @@ export function StudyCard({
   const turnCard = (): void => setIsTurnedBack(!isTurnedBack);
 
   // Screen reader focus stays on the buttons below the card.
-  useAnnouncement(getSpokenText((isAnswerShown ? back.main : (front.context ?? front.main)).text));
+  useAnnouncement(getSpokenText((isAnswerShown ? back.main : (front.context ?? front.main)).text), card.id);
 
   const gesture = options.shouldHideAnswer ? 'longPress' : 'tap';
   const revealAction = {
@@ -78,6 +78,8 @@ export function StudyCard({
   const turnAction = { hint: t('study.card.hints.turn'), isLongPress: false, onActivate: turnCard };
   return (
     <FlipSurface
+      // The next card starts on its front, without turning back.
+      key={card.id}
       isFlipped={isAnswerShown}
       frontFace={frontFace}
       backFace={

@@ -76,7 +76,6 @@ export function StudyScreen({ title, set, selectionLabel, readFirstBatch }: Prop
         onPrevious={study.showPreviousCard}
       >
         <StudyCard
-          key={card.id}
           card={card}
           isRevealed={session.isRevealed}
           onReveal={study.revealCard}

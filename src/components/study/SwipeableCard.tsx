@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -21,29 +21,30 @@ const ENTRY_DISTANCE = 56;
 const MAX_ROTATION_DEG = 8;
 const EXIT_TIMING = { duration: 140 };
 
-type SurfaceProps = {
-  hasPrevious: boolean;
+type Props = {
+  cardIndex: number;
   /** The card returns to the center when `onNext` or `onPrevious` returns `false`. */
   onNext: () => boolean;
   onPrevious: () => boolean;
   children: ReactNode;
 };
 
-function SwipeSurface({
-  entryOffset,
-  hasPrevious,
-  onNext,
-  onPrevious,
-  children,
-}: SurfaceProps & { entryOffset: number }): ReactNode {
+/** Makes `children` follow a horizontal drag, and slide in when `cardIndex` changes. */
+export function SwipeableCard({ cardIndex, onNext, onPrevious, children }: Props): ReactNode {
   const { width } = useViewport();
-  const offset = useSharedValue(useReducedMotion() ? 0 : entryOffset);
+  const entryDistance = useReducedMotion() ? 0 : ENTRY_DISTANCE;
+  const offset = useSharedValue(0);
+  const shownIndexRef = useRef(cardIndex);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    offset.set(Math.sign(cardIndex - shownIndexRef.current) * entryDistance);
     offset.set(withSpring(0, SPRING_CONFIG));
-  }, [offset]);
+    shownIndexRef.current = cardIndex;
+  }, [cardIndex, entryDistance, offset]);
 
-  function finishSwipe(isForward: boolean): void {
+  function finishSwipe(isForward: boolean, isFinished?: boolean): void {
+    // A button or autoplay that changes the card cancels the exit.
+    if (!isFinished) return;
     const hasMoved = isForward ? onNext() : onPrevious();
     if (!hasMoved) offset.set(withSpring(0, SPRING_CONFIG));
   }
@@ -55,9 +56,9 @@ function SwipeSurface({
     .onEnd(({ translationX, velocityX }, isReleased) => {
       const distance = isReleased ? translationX + velocityX * PROJECTION_SEC : 0;
       if (distance < -MIN_SWIPE_DISTANCE) {
-        offset.set(withTiming(-width, EXIT_TIMING, () => scheduleOnRN(finishSwipe, true)));
-      } else if (distance > MIN_SWIPE_DISTANCE && hasPrevious) {
-        offset.set(withTiming(width, EXIT_TIMING, () => scheduleOnRN(finishSwipe, false)));
+        offset.set(withTiming(-width, EXIT_TIMING, (isFinished) => scheduleOnRN(finishSwipe, true, isFinished)));
+      } else if (distance > MIN_SWIPE_DISTANCE && cardIndex > 0) {
+        offset.set(withTiming(width, EXIT_TIMING, (isFinished) => scheduleOnRN(finishSwipe, false, isFinished)));
       } else {
         offset.set(withSpring(0, SPRING_CONFIG));
       }
@@ -75,24 +76,6 @@ function SwipeSurface({
     <GestureDetector gesture={panGesture} touchAction="pan-y">
       <Animated.View style={[styles.card, swipeStyle]}>{children}</Animated.View>
     </GestureDetector>
-  );
-}
-
-type Props = Omit<SurfaceProps, 'hasPrevious'> & { cardIndex: number };
-
-/** Makes `children` follow a horizontal drag. Each `cardIndex` mounts anew and slides in. */
-export function SwipeableCard({ cardIndex, ...surfaceProps }: Props): ReactNode {
-  const [entry, setEntry] = useState({ cardIndex, direction: 0 });
-  if (entry.cardIndex !== cardIndex)
-    setEntry({ cardIndex, direction: Math.sign(cardIndex - entry.cardIndex) });
-
-  return (
-    <SwipeSurface
-      key={cardIndex}
-      entryOffset={entry.direction * ENTRY_DISTANCE}
-      hasPrevious={cardIndex > 0}
-      {...surfaceProps}
-    />
   );
 }
 

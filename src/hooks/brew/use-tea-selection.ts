@@ -32,8 +32,8 @@ export function useTeaSelection(): TeaSelection {
     customTea,
     profile: { ...savedProfile, ...preferences.teaAdjustments },
     isAdjusted: preferences.teaAdjustments !== null,
-    selectType: (teaId, teaStyle = preferences.teaStyle) =>
-      updatePreferences({ teaId, teaStyle, customTeaId: null, teaAdjustments: null }),
+    selectType: (teaId, teaStyle) =>
+      updatePreferences({ teaId, teaStyle: teaStyle ?? preferences.teaStyle, customTeaId: null, teaAdjustments: null }),
     selectCustomTea: (customTeaId) => updatePreferences({ customTeaId, teaAdjustments: null }),
     adjustTea: (teaAdjustments) => updatePreferences({ teaAdjustments }),
   };

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { listSetCardIds, type CardFilter } from '@/db/study/card-filters';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
@@ -7,7 +7,7 @@ import { toggleItem } from '@/lib/collection/toggle-item';
 export type CardSelection = {
   /** `null` outside multi-select mode. */
   selectedIds: ReadonlySet<string> | null;
-  /** Starts multi-select mode if necessary. Its identity is stable. */
+  /** Starts multi-select mode if necessary. */
   toggleCard: (cardId: string) => void;
   selectAll: () => void;
   /** Starts multi-select mode if necessary. */
@@ -20,13 +20,10 @@ export function useCardSelection(setId: string, filter: CardFilter): CardSelecti
   const { database, services } = useRuntime();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
 
-  const toggleCard = useCallback(
-    (cardId: string) => {
+  function toggleCard(cardId: string): void {
       services.haptics.play('selection');
       setSelectedIds((previousIds) => toggleItem(previousIds ?? new Set(), cardId));
-    },
-    [services],
-  );
+    }
 
   return {
     selectedIds,

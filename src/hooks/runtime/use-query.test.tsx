@@ -12,13 +12,13 @@ jest.mock('@/hooks/navigation/use-is-screen-focused');
 function renderQuery({ isFocused }) {
   const revisionStore = createRevisionStore({ clock: createFakeClock() });
   const runtime = { database: {}, revisionStore };
-  const query = jest.fn();
+  const query = jest.fn(() => [{ id: 'card-1' }]);
   useIsScreenFocused.mockReturnValue(isFocused);
-  const { rerender } = renderHook(() => useQuery(query), {
+  const { result, rerender } = renderHook(() => useQuery(query), {
     wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
   });
   query.mockClear();
-  return { query, rerender, emitCommit: () => act(revisionStore.getState().incrementRevision) };
+  return { query, result, rerender, emitCommit: () => act(revisionStore.getState().incrementRevision) };
 }
 
 test('reruns after a commit while its screen is focused', () => {
@@ -46,4 +46,13 @@ test('reruns once when a screen that missed commits regains focus', () => {
   rerender();
 
   expect(query).toHaveBeenCalledTimes(1);
+});
+
+test('keeps the identity of a result that a commit did not change', () => {
+  const { result, emitCommit } = renderQuery({ isFocused: true });
+  const initialRows = result.current;
+
+  emitCommit();
+
+  expect(result.current).toBe(initialRows);
 });

@@ -6,6 +6,7 @@ import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { getDayKey } from '@/lib/time/day-key';
 
 import { useRuntime } from './use-runtime';
+import { createStructureSharer } from '@/lib/collection/share-structure';
 
 type QueryParameter = string | number | boolean | null | undefined;
 
@@ -23,7 +24,8 @@ function useFocusedSelection<Value extends string | number>(
 
 /**
  * Returns `query(database, ...parameters)`. The query reruns after each commit while the screen is
- * focused, and once when a screen that missed commits regains focus. `query` must be a module-level
+ * focused, and once when a screen that missed commits regains focus. Unchanged parts of the result
+ * keep their identity, so that their components do not render again. `query` must be a module-level
  * function.
  */
 export function useQuery<Parameters extends QueryParameter[], Result>(
@@ -32,8 +34,12 @@ export function useQuery<Parameters extends QueryParameter[], Result>(
 ): Result {
   const { database } = useRuntime();
   const revision = useFocusedSelection((state) => state.revision);
-  // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- `parameters` are compared by value, and `revision` invalidates the result.
-  return useMemo(() => query(database, ...parameters), [query, database, revision, ...parameters]);
+  const [shareStructure] = useState(createStructureSharer);
+  return useMemo(
+    () => shareStructure(query(database, ...parameters)),
+    // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- `parameters` are compared by value, and `revision` invalidates the result.
+    [shareStructure, query, database, revision, ...parameters],
+  );
 }
 
 /** Returns the current time, refreshed each minute, on resume and after each commit. */

@@ -1,24 +1,25 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { CardSide } from '@/lib/cards/render-card';
 import { speakSide } from '@/stores/study/speak-side';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 type SpeechControls = {
   isSpeaking: boolean;
-  startSpeaking: (side: CardSide) => Promise<void>;
+  startSpeaking: () => Promise<void>;
   stopSpeaking: () => void;
 };
 
-/** Speaks sides of the cards of `setId`. Speech stops when the caller unmounts or loses focus. */
-export function useSpeech(setId: string): SpeechControls {
+/** Speaks `side` of a card of `setId`, until its text changes or the caller unmounts or loses focus. */
+export function useSpeech(setId: string, side: CardSide): SpeechControls {
   const runtime = useRuntime();
   const { stopSpeaking } = runtime.services.speech;
   const [isSpeaking, setIsSpeaking] = useState(false);
-  useFocusEffect(useCallback(() => stopSpeaking, [stopSpeaking]));
+  const isFocused = useIsScreenFocused();
+  useEffect(() => (isFocused ? stopSpeaking : undefined), [isFocused, side.text, stopSpeaking]);
 
-  async function startSpeaking(side: CardSide): Promise<void> {
+  async function startSpeaking(): Promise<void> {
     setIsSpeaking(true);
     await speakSide(runtime, setId, side);
     setIsSpeaking(false);

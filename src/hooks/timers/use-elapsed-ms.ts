@@ -11,6 +11,7 @@ const TICK_INTERVAL_MS = 250;
  * focused screen. Call it in the readout component, so that the rest of the screen does not tick.
  */
 export function useElapsedMs(stopwatch: Stopwatch): number {
+  'use no memo'; // Each render reads the clock.
   const { clock } = useRuntime().services;
   const shouldTick = useIsScreenFocused() && isStopwatchRunning(stopwatch);
   const [, incrementTickCount] = useReducer((tickCount: number) => tickCount + 1, 0);

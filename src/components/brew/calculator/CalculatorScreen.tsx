@@ -27,6 +27,7 @@ import { SetupFields } from '../forms/SetupFields';
 import { RecipeActions } from '../recipes/RecipeActions';
 import { BrewStepList } from '../timer/BrewStepList';
 import { StartTimerButton } from '../timer/StartTimerButton';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 
 type Props = { methodId: BrewMethodId; initialSetup: Partial<SetupDraft> };
 
@@ -66,7 +67,8 @@ export function CalculatorScreen({ methodId, initialSetup }: Props): ReactNode {
         <RecipeMetrics methodId={methodId} recipe={recipe} />
         {recipe && <WaterBreakdown template={template} waterMl={recipe.waterMl} />}
         <RatioPanel calculator={calculator} />
-        <SetupFields form={setupForm} />
+        <DeferredContent>
+<SetupFields form={setupForm} />
         {template.preparation !== '' && (
           <Notice title={t('brew.calculator.preparation')} message={template.preparation} />
         )}
@@ -78,6 +80,7 @@ export function CalculatorScreen({ methodId, initialSetup }: Props): ReactNode {
           />
         )}
         <RecipeActions template={template} />
+</DeferredContent>
       </ScrollContent>
     </Screen>
   );

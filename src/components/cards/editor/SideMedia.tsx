@@ -19,12 +19,13 @@ type Props = { sideName: SideName; form: CardForm };
 export function AddImageChip({ sideName, form }: Props): ReactNode {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const media = form.draft[`${sideName}Media`];
+  const mediaKey = `${sideName}Media` as const;
+  const media = form.draft[mediaKey];
   if (media.some(isImageFile)) return null;
 
   function addImages(fileNames: string[]): void {
     setIsPickerOpen(false);
-    form.updateDraft({ [`${sideName}Media`]: [...media, ...fileNames] });
+    form.updateDraft({ [mediaKey]: [...media, ...fileNames] });
   }
 
   return (
@@ -50,7 +51,8 @@ function SideImage({ sideName, form, fileName }: Props & { fileName: string }): 
   const { t } = useTranslation();
   const { draft, initialDraft, updateDraft } = form;
   const [overlay, setOverlay] = useState<'picker' | 'occlusion' | null>(null);
-  const media = draft[`${sideName}Media`];
+  const mediaKey = `${sideName}Media` as const;
+  const media = draft[mediaKey];
   const isFirstFrontImage = sideName === 'front' && fileName === media.find(isImageFile);
   const boxes = isFirstFrontImage ? draft.occlusionBoxes : [];
   // A note makes its cards from either deletions or boxes.
@@ -59,7 +61,7 @@ function SideImage({ sideName, form, fileName }: Props & { fileName: string }): 
   function replaceImage([newFileName]: [string, ...string[]]): void {
     setOverlay(null);
     updateDraft({
-      [`${sideName}Media`]: media.map((name) => (name === fileName ? newFileName : name)),
+      [mediaKey]: media.map((name) => (name === fileName ? newFileName : name)),
     });
   }
 

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
@@ -25,7 +25,7 @@ type Props = {
 
 export function Branch({ birds, scale, isMirrored, newBirdId }: Props): ReactNode {
   const capacity = Math.max(birds.length, MIN_CAPACITY);
-  const drawing = useMemo(() => buildBranchDrawing(capacity), [capacity]);
+  const drawing = buildBranchDrawing(capacity);
   const width = getBranchWidth(capacity);
 
   return (

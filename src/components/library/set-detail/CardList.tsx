@@ -13,6 +13,8 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { CardRow } from './CardRow';
 
 const FIRST_PAGE_SIZE = 50;
+/** The rows that fit under the panels on a phone. */
+const INITIAL_ROW_COUNT = 4;
 
 export type CardListHandle = {
   /** Centers the card at `cardIndex`, or names its position if no row was rendered that far. */
@@ -60,6 +62,7 @@ export function CardList({ set, filter, selection, ref, heading, children }: Pro
     <VirtualList
       ref={listRef}
       data={cards}
+      initialNumToRender={INITIAL_ROW_COUNT}
       onEndReached={loadNextPage}
       onScrollToIndexFailed={({ index }) => showCardPosition(index)}
       ListHeaderComponent={
@@ -75,8 +78,8 @@ export function CardList({ set, filter, selection, ref, heading, children }: Pro
       }
       renderItem={({ item, index }) => (
         <CardRow
-          // A topic that repeats the title above the list tells no cards apart.
-          card={item.topic === set.name ? { ...item, topic: '' } : item}
+          card={item}
+ setName={set.name}
           isFirst={index === 0}
           isLast={index === cardCount - 1}
           isSelected={selection.selectedIds?.has(item.id)}

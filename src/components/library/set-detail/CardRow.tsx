@@ -17,11 +17,11 @@ import { Row } from '@/components/ui/lists/Row';
 
 type Props = {
   card: ListedCard;
+  setName: string;
   isFirst: boolean;
   isLast: boolean;
   /** `undefined` outside multi-select mode. */
   isSelected: boolean | undefined;
-  /** Must have a stable identity. */
   onToggle: (cardId: string) => void;
 };
 
@@ -30,19 +30,17 @@ function StatusIcon({ card }: Pick<Props, 'card'>): ReactNode {
   return <MasteryIcon masteryLevel={card.masteryLevel} />;
 }
 
-/** Each commit reads new `card` objects, so they are compared by value. */
-function arePropsEqual(previousProps: Props, nextProps: Props): boolean {
-  return JSON.stringify(previousProps) === JSON.stringify(nextProps);
-}
-
 export const CardRow = memo(function CardRow({
   card,
+  setName,
   isFirst,
   isLast,
   isSelected,
   onToggle,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  // A topic that repeats the title above the list tells no cards apart.
+  const content = card.topic === setName ? { ...card, topic: '' } : card;
   const isSelecting = isSelected !== undefined;
   const status = t(`setDetail.filters.${card.isSuspended ? 'suspended' : card.masteryLevel}`);
   const toggleCard = (): void => onToggle(card.id);
@@ -53,21 +51,21 @@ export const CardRow = memo(function CardRow({
     <RowSurface isFirst={isFirst} isLast={isLast}>
       <Row
         role={isSelecting ? 'checkbox' : 'button'}
-        aria-label={describeCard(card, status)}
+        aria-label={describeCard(content, status)}
         aria-checked={isSelected}
         onPress={isSelecting ? toggleCard : openEditor}
         onLongPress={toggleCard}
         style={styles.row}
       >
         {isSelecting ? <CheckIndicator isChecked={isSelected} /> : <StatusIcon card={card} />}
-        <CardPreviewLines card={card} />
+        <CardPreviewLines card={content} />
       </Row>
       <View style={styles.star}>
         <StarButton cardId={card.id} isStarred={card.isStarred} />
       </View>
     </RowSurface>
   );
-}, arePropsEqual);
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 10, paddingRight: sizes.touchTarget + spacing.xs },

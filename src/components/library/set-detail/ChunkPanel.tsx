@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,6 +21,8 @@ export function ChunkPanel({ set, choice }: Props): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useViewport();
   const { chunkSize } = choice;
+  // Each option queries its chunk, so the picker follows a drag in a render that yields to input.
+  const deferredChoice = useDeferredValue(choice);
   const chunkCount = getChunkCount(set.cardCount, chunkSize);
   // Both labels keep their widest size, so that the slider does not move during a drag.
   const widestHeading = t('setDetail.chunks.count', {
@@ -57,7 +59,7 @@ export function ChunkPanel({ set, choice }: Props): ReactNode {
         </Text>
       </View>
       {isLargeText && slider}
-      {chunkCount > 1 && <ChunkPicker set={set} choice={choice} />}
+      {chunkCount > 1 && <ChunkPicker set={set} choice={deferredChoice} />}
       {set.lastStudiedAt === null && (
         <Text variant="footnote" style={styles.explanation}>
           {t('setDetail.chunks.explanation')}

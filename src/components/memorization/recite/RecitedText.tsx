@@ -32,7 +32,7 @@ export function RecitedText({
   recitation,
   currentBlock,
   contextLabel,
-  partLabel = currentBlock.part.label,
+  partLabel,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -56,7 +56,7 @@ export function RecitedText({
     <View style={styles.container} onLayout={scrollToEnd}>
       <CardPanel
         card={part.card}
-        contextLabel={[contextLabel, partLabel].filter(Boolean).join(' · ')}
+        contextLabel={[contextLabel, partLabel ?? part.label].filter(Boolean).join(' · ')}
         spokenSide={cue?.spokenSide}
         scrollViewRef={scrollViewRef}
       >

@@ -1,4 +1,4 @@
-import { Fragment, useMemo, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ export function WordBlock({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const variant = useViewport().isCompact ? 'body' : 'lead';
-  const { isRightToLeft, runs } = useMemo(() => splitBidiRuns(block.cells), [block]);
+  const { isRightToLeft, runs } = splitBidiRuns(block.cells);
   const gapLabel = t('memorize.hiddenWord');
   const indent = block.part.lines.length > 1 ? HANGING_INDENT : 0;
 

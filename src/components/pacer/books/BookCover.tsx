@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { StoredImage } from '@/components/cards/media/StoredImage';
@@ -21,7 +21,7 @@ type Props = { book: Pick<Book, 'title' | 'coverFileName'>; width: number };
 
 /** The book's photo, or a cover drawn from its title. Decorative: the caller names the book. */
 export function BookCover({ book: { title, coverFileName }, width }: Props): ReactNode {
-  const design = useMemo(() => getCoverDesign(title), [title]);
+  const design = getCoverDesign(title);
   const frame = {
     width,
     height: (width * COVER_VIEW_BOX.height) / COVER_VIEW_BOX.width,

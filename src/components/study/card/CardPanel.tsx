@@ -9,6 +9,8 @@ import { CardToolbar } from './CardToolbar';
 const INDICATOR_INSETS = { bottom: radii.card };
 
 type Props = ComponentProps<typeof CardToolbar> & {
+  /** A new value mounts `children` again and scrolls to their top. The glass and the buttons stay. */
+  contentKey?: string;
   scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 };
@@ -17,11 +19,12 @@ type Props = ComponentProps<typeof CardToolbar> & {
  * The glass of a card in any session, with its topic and its speaker, edit and star buttons. It is
  * as tall as `children`, which scroll when the parent is shorter.
  */
-export function CardPanel({ scrollViewRef, children, ...toolbarProps }: Props): ReactNode {
+export function CardPanel({ contentKey, scrollViewRef, children, ...toolbarProps }: Props): ReactNode {
   return (
     <BlurSurface radius={radii.card} style={styles.panel}>
       <CardToolbar {...toolbarProps} />
       <ScrollView
+        key={contentKey}
         ref={scrollViewRef}
         tabIndex={0}
         alwaysBounceVertical={false}

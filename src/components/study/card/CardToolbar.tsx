@@ -41,7 +41,7 @@ export function CardToolbar({ card, contextLabel, spokenSide, actions }: Props):
       />
       {actions}
       {spokenSide && spokenSide.text !== '' && (
-        <SpeakerButton key={spokenSide.text} setId={card.setId} side={spokenSide} />
+        <SpeakerButton setId={card.setId} side={spokenSide} />
       )}
       <IconButton
         variant="muted"

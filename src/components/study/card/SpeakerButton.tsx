@@ -11,13 +11,13 @@ type Props = { setId: string; side: CardSide };
 
 export function SpeakerButton({ setId, side }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isSpeaking, startSpeaking, stopSpeaking } = useSpeech(setId);
+  const { isSpeaking, startSpeaking, stopSpeaking } = useSpeech(setId, side);
   return (
     <IconButton
       variant="muted"
       symbol={isSpeaking ? icons.stop : icons.speaker}
       label={t(isSpeaking ? 'study.speech.stop' : 'study.speech.start')}
-      onPress={isSpeaking ? stopSpeaking : () => void startSpeaking(side)}
+      onPress={isSpeaking ? stopSpeaking : startSpeaking}
     />
   );
 }

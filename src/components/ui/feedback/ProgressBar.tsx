@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { colors, masteryColors, radii } from '@/constants/theme';
@@ -11,7 +11,7 @@ type Props = {
   value: number;
   total: number;
   color?: string;
-  /** A second, amber share that follows `value`. It makes the bar continuous. */
+  /** A second, amber share that follows `value`. Only a continuous bar draws it. */
   secondaryValue?: number;
   /** Draws one bar even for a small `total`. */
   isContinuous?: boolean;
@@ -23,6 +23,10 @@ function getShareWidth(value: number, total: number): DimensionValue {
   return `${total > 0 ? Math.min(100, (100 * value) / total) : 0}%`;
 }
 
+const Segment = memo(function Segment({ color }: { color: string }): ReactNode {
+  return <View style={[styles.segment, { backgroundColor: color }]} />;
+});
+
 /** One segment per unit for a small `total`, and a continuous bar for a large one. */
 export function ProgressBar({
   label,
@@ -30,7 +34,7 @@ export function ProgressBar({
   total,
   color,
   secondaryValue,
-  isContinuous = secondaryValue !== undefined,
+  isContinuous,
   segmentColors,
 }: Props): ReactNode {
   const { accent } = useTheme();
@@ -65,7 +69,7 @@ export function ProgressBar({
         </View>
       ) : (
         Array.from({ length: total }, (_, index) => (
-          <View key={index} style={[styles.segment, { backgroundColor: getSegmentColor(index) }]} />
+          <Segment key={index} color={getSegmentColor(index)} />
         ))
       )}
     </View>

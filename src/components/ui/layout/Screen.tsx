@@ -1,5 +1,5 @@
 import { BlurTargetView } from 'expo-blur';
-import { use, useMemo, useRef, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,14 +37,7 @@ export function Screen({ header, footer, children, ...sceneProps }: Props): Reac
   const blurTargetRef = useRef<View>(null);
   const bottomPadding = Math.max(insets.bottom + spacing.xs, spacing.lg);
   const hasFooter = Boolean(footer);
-  const context = useMemo(
-    () => ({
-      blurTargetRef: hasScene ? blurTargetRef : null,
-      hasFooter,
-      bottomPadding,
-    }),
-    [hasScene, hasFooter, bottomPadding],
-  );
+  const context = { blurTargetRef: hasScene ? blurTargetRef : null, hasFooter, bottomPadding, };
   const columnStyle = [
     styles.column,
     {

@@ -14,7 +14,8 @@ export function VirtualList<Item>(listProps: Props<Item>): ReactNode {
     <FlatList
       keyboardShouldPersistTaps="handled"
       indicatorStyle="white"
-      initialNumToRender={12}
+      initialNumToRender={8}
+      maxToRenderPerBatch={6}
       windowSize={7}
       style={scrollStyles.viewport}
       contentContainerStyle={scrollStyles.content}

@@ -1,0 +1,12 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+type Props = { children: ReactNode };
+
+/**
+ * Mounts `children` after the rest of the screen, in a render that yields to input. Use it for
+ * content that starts below the viewport.
+ */
+export function DeferredContent({ children }: Props): ReactNode {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
