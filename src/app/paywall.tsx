@@ -13,11 +13,11 @@ import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useIsPro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 import { parsePaywallParameters } from '@/lib/pro/paywall-parameters';
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 export default function PaywallScreen(): ReactNode {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import { PlanSection } from '@/components/settings/PlanSection';
 import { PreferenceSection } from '@/components/settings/PreferenceSection';
 import { ReminderSection } from '@/components/settings/ReminderSection';
 import { ThemeSection } from '@/components/settings/ThemeSection';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { TopTabBar } from '@/components/ui/layout/TopTabBar';
-import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 
 export default function SettingsScreen(): ReactNode {
   return (
@@ -19,10 +19,10 @@ export default function SettingsScreen(): ReactNode {
         <ReminderSection />
         <ModuleSection />
         <DeferredContent>
-<PreferenceSection />
-        <PlanSection />
-        <LinkSection />
-</DeferredContent>
+          <PreferenceSection />
+          <PlanSection />
+          <LinkSection />
+        </DeferredContent>
       </ScrollContent>
     </Screen>
   );

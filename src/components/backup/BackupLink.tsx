@@ -7,9 +7,9 @@ import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
+import { Row } from '@/components/ui/lists/Row';
 import { icons, type IconSymbol } from '@/constants/icons';
 import { colors, sizes, spacing } from '@/constants/theme';
-import { Row } from '@/components/ui/lists/Row';
 
 type Props = { label: string; symbol: IconSymbol; symbolColor: string; onDismiss?: () => void };
 

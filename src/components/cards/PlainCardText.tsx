@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-
 import { CardText, type CardTextProps } from './CardText';
 
 type Props = CardTextProps & { text: string };

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { TimerRing } from '@/components/timers/TimerRing';
 import { colors, moduleColors } from '@/constants/theme';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useStepCountdown } from '@/hooks/timers/use-step-countdown';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useLocale } from '@/hooks/ui/use-locale';
@@ -20,14 +19,12 @@ function describePhase({ kind, plan, roundNumber }: FocusSession): string {
 type Props = { session: FocusSession; children: ReactNode };
 
 export function FocusReadout({ session, children }: Props): ReactNode {
-  'use no memo'; // Each render reads the clock.
   const { t } = useTranslation();
   const { formatDate } = useLocale();
-  const { clock } = useRuntime().services;
-  const { countdown, remainingMs, fraction } = useStepCountdown(session);
+  const { countdown, endsAt, fraction } = useStepCountdown(session);
   const isPaused = !isStopwatchRunning(session.stopwatch);
   const label = describePhase(session);
-  const time = formatDate(clock.now() + remainingMs, 'time');
+  const time = formatDate(endsAt, 'time');
   useAnnouncement(session.plan.cycle ? label : undefined);
 
   return (

@@ -7,6 +7,7 @@ import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import { findBook } from '@/db/pacer/books';
 import type { ReadingSession } from '@/db/pacer/reading-sessions';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { usePacerStore } from '@/hooks/timers/use-timer-stores';
 import { getEndPage, getEndPageRange } from '@/lib/pacer/reading-result';
@@ -15,7 +16,6 @@ import { BookFacts } from './books/BookFacts';
 import { BookHero } from './books/BookHero';
 import { PageDialog } from './PageDialog';
 import { SessionResult } from './SessionResult';
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 type Props = { result: ReadingSession };
 

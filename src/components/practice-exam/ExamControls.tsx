@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
 import { sizes, spacing } from '@/constants/theme';
 import { hasOptions, isResponseEmpty } from '@/lib/questions/question';
+
 import type { ExamItemProps } from './exam-item-props';
 
 type Props = ExamItemProps & { onFinish: () => void };

@@ -14,10 +14,10 @@ import { useTheme } from '@/hooks/ui/use-theme';
 import { countUnansweredItems } from '@/lib/practice-exam/exam-items';
 import { hasOptions, isResponseEmpty } from '@/lib/questions/question';
 
+import type { ExamItemProps } from './exam-item-props';
 import { ExamControls } from './ExamControls';
 import { ExamCountdown } from './ExamCountdown';
 import { ExamOverviewSheet } from './ExamOverviewSheet';
-import type { ExamItemProps } from './exam-item-props';
 
 type Props = ExamItemProps & { onClose: () => void };
 

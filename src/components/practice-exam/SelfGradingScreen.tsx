@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/content/Text';
 import { Screen } from '@/components/ui/layout/Screen';
 import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { colors, radii, spacing } from '@/constants/theme';
+
 import type { ExamItemProps } from './exam-item-props';
 
 type Props = ExamItemProps & { onClose: () => void };

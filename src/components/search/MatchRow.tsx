@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CardThumbnail } from '@/components/cards/CardThumbnail';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
 import { icons, moduleIcons } from '@/constants/icons';
 import { colors, spacing } from '@/constants/theme';
 import type { SearchMatch } from '@/db/search/search-library';
@@ -14,7 +15,6 @@ import { isImageFile } from '@/lib/media/media-file-name';
 import type { SearchQuery } from '@/lib/search/search-query';
 
 import { Excerpt } from './Excerpt';
-import { Row } from '@/components/ui/lists/Row';
 
 type Props = { match: SearchMatch; query: SearchQuery };
 

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { MonthCalendar } from '@/components/ui/inputs/MonthCalendar';
 import { spacing } from '@/constants/theme';
 import { countBrewsByDay, listDayActivities } from '@/db/stats/stats';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useQuery } from '@/hooks/runtime/use-query';
 import { getMonthKey } from '@/lib/time/month-grid';
 
 import { buildDayMetrics, describeDayMetrics, type DayMetric } from './day-metrics';
 import { DayPanel } from './DayPanel';
 import { ModuleDot } from './ModuleDot';
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 type Props = { firstDayKey: string; todayKey: string };
 

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { CardPreviewLines } from '@/components/study/card/CardPreviewLines';
 import { describeCard } from '@/components/study/card/describe-card';
 import { Badge } from '@/components/ui/content/Badge';
+import { Row } from '@/components/ui/lists/Row';
 import { colors } from '@/constants/theme';
 import type { HardCard } from '@/db/stats/hardest-cards';
 import { useViewport } from '@/hooks/ui/use-viewport';
-import { Row } from '@/components/ui/lists/Row';
 
 type Props = { card: HardCard };
 

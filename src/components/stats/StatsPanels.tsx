@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ReadingTotalsPanel } from '@/components/pacer/ReadingTotalsPanel';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { Grid } from '@/components/ui/layout/Grid';
 import { listDayActivities } from '@/db/stats/stats';
 import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';
@@ -19,7 +20,6 @@ import { RecallPanel } from './RecallPanel';
 import { StatsSection } from './StatsSection';
 import { StreakPanel } from './StreakPanel';
 import { TotalTiles } from './TotalTiles';
-import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 
 type Props = { firstDayKey: string; yieldMl: number };
 
@@ -41,21 +41,21 @@ export function StatsPanels({ firstDayKey, yieldMl }: Props): ReactNode {
         <HardestCardsPanel />
       </StatsSection>
       <DeferredContent>
-<StatsSection title={t('stats.sections.timers')}>
-        <ReadingTotalsPanel />
-        <Grid columnCount={columnCount}>
-          <ReadingChart dayActivities={dayActivities} todayKey={todayKey} />
-          <FocusChart />
-        </Grid>
-        <FocusLabelsPanel />
-      </StatsSection>
-      <StatsSection title={t('stats.sections.totals')}>
-        <TotalTiles yieldMl={yieldMl} />
-      </StatsSection>
-      <StatsSection title={t('stats.sections.calendar')}>
-        <ActivityCalendar firstDayKey={firstDayKey} todayKey={todayKey} />
-      </StatsSection>
-</DeferredContent>
+        <StatsSection title={t('stats.sections.timers')}>
+          <ReadingTotalsPanel />
+          <Grid columnCount={columnCount}>
+            <ReadingChart dayActivities={dayActivities} todayKey={todayKey} />
+            <FocusChart />
+          </Grid>
+          <FocusLabelsPanel />
+        </StatsSection>
+        <StatsSection title={t('stats.sections.totals')}>
+          <TotalTiles yieldMl={yieldMl} />
+        </StatsSection>
+        <StatsSection title={t('stats.sections.calendar')}>
+          <ActivityCalendar firstDayKey={firstDayKey} todayKey={todayKey} />
+        </StatsSection>
+      </DeferredContent>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
 import { useStudyOptions } from '@/hooks/study/use-study-options';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
@@ -10,7 +11,6 @@ import { buildCardFaces } from '@/lib/study/card-faces';
 
 import { CardFace } from './CardFace';
 import { FlipSurface } from './FlipSurface';
-import { IconButton } from '@/components/ui/buttons/IconButton';
 
 type Props = {
   card: CardContent & { id: string; setId: string };
@@ -42,7 +42,10 @@ export function StudyCard({
   const turnCard = (): void => setIsTurnedBack(!isTurnedBack);
 
   // Screen reader focus stays on the buttons below the card.
-  useAnnouncement(getSpokenText((isAnswerShown ? back.main : (front.context ?? front.main)).text), card.id);
+  useAnnouncement(
+    getSpokenText((isAnswerShown ? back.main : (front.context ?? front.main)).text),
+    card.id,
+  );
 
   const gesture = options.shouldHideAnswer ? 'longPress' : 'tap';
   const revealAction = {

@@ -75,11 +75,7 @@ export function StudyScreen({ title, set, selectionLabel, readFirstBatch }: Prop
         onNext={study.showNextCard}
         onPrevious={study.showPreviousCard}
       >
-        <StudyCard
-          card={card}
-          isRevealed={session.isRevealed}
-          onReveal={study.revealCard}
-        />
+        <StudyCard card={card} isRevealed={session.isRevealed} onReveal={study.revealCard} />
       </SwipeableCard>
       <AutoplayChip autoplay={autoplay} />
       {isSheetOpen && (

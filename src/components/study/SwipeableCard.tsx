@@ -56,9 +56,17 @@ export function SwipeableCard({ cardIndex, onNext, onPrevious, children }: Props
     .onEnd(({ translationX, velocityX }, isReleased) => {
       const distance = isReleased ? translationX + velocityX * PROJECTION_SEC : 0;
       if (distance < -MIN_SWIPE_DISTANCE) {
-        offset.set(withTiming(-width, EXIT_TIMING, (isFinished) => scheduleOnRN(finishSwipe, true, isFinished)));
+        offset.set(
+          withTiming(-width, EXIT_TIMING, (isFinished) =>
+            scheduleOnRN(finishSwipe, true, isFinished),
+          ),
+        );
       } else if (distance > MIN_SWIPE_DISTANCE && cardIndex > 0) {
-        offset.set(withTiming(width, EXIT_TIMING, (isFinished) => scheduleOnRN(finishSwipe, false, isFinished)));
+        offset.set(
+          withTiming(width, EXIT_TIMING, (isFinished) =>
+            scheduleOnRN(finishSwipe, false, isFinished),
+          ),
+        );
       } else {
         offset.set(withSpring(0, SPRING_CONFIG));
       }

@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { CardSet } from '@/db/schema/library';
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
 import { createAdaptiveStore } from '@/stores/adaptive/adaptive-store';
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 /**
  * Runs one store for the lifetime of the caller. Edits and changed options apply once the screen

@@ -33,7 +33,12 @@ export function useTeaSelection(): TeaSelection {
     profile: { ...savedProfile, ...preferences.teaAdjustments },
     isAdjusted: preferences.teaAdjustments !== null,
     selectType: (teaId, teaStyle) =>
-      updatePreferences({ teaId, teaStyle: teaStyle ?? preferences.teaStyle, customTeaId: null, teaAdjustments: null }),
+      updatePreferences({
+        teaId,
+        teaStyle: teaStyle ?? preferences.teaStyle,
+        customTeaId: null,
+        teaAdjustments: null,
+      }),
     selectCustomTea: (customTeaId) => updatePreferences({ customTeaId, teaAdjustments: null }),
     adjustTea: (teaAdjustments) => updatePreferences({ teaAdjustments }),
   };

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { applyDestinationLink, type DestinationLink } from '@/lib/import/draft/destination';
 import { EMPTY_DRAFT } from '@/lib/import/draft/import-draft';
 import { hasUserInput } from '@/lib/import/draft/notes';
 
 import type { NotesInput } from './use-notes-input';
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 export type ImportLink = DestinationLink & { shouldLoadExample: boolean };
 

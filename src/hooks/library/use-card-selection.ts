@@ -21,9 +21,9 @@ export function useCardSelection(setId: string, filter: CardFilter): CardSelecti
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
 
   function toggleCard(cardId: string): void {
-      services.haptics.play('selection');
-      setSelectedIds((previousIds) => toggleItem(previousIds ?? new Set(), cardId));
-    }
+    services.haptics.play('selection');
+    setSelectedIds((previousIds) => toggleItem(previousIds ?? new Set(), cardId));
+  }
 
   return {
     selectedIds,

@@ -18,7 +18,12 @@ function renderQuery({ isFocused }) {
     wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
   });
   query.mockClear();
-  return { query, result, rerender, emitCommit: () => act(revisionStore.getState().incrementRevision) };
+  return {
+    query,
+    result,
+    rerender,
+    emitCommit: () => act(revisionStore.getState().incrementRevision),
+  };
 }
 
 test('reruns after a commit while its screen is focused', () => {

@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 
 import type { Database } from '@/db/database';
 import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
+import { createStructureSharer } from '@/lib/collection/share-structure';
 import { getDayKey } from '@/lib/time/day-key';
 
 import { useRuntime } from './use-runtime';
-import { createStructureSharer } from '@/lib/collection/share-structure';
 
 type QueryParameter = string | number | boolean | null | undefined;
 

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useKeepAwake } from '@/hooks/timers/use-keep-awake';
 import { getCurrentCard } from '@/lib/study/study-session';
 import { SECOND_MS } from '@/lib/time/units';
 import { startAutoplayStep } from '@/stores/study/autoplay-step';
 import type { StudyState } from '@/stores/study/study-store';
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 export type Autoplay = {
   /** `null` while autoplay is off. */

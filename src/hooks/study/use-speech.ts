@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
+import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { CardSide } from '@/lib/cards/render-card';
 import { speakSide } from '@/stores/study/speak-side';
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 
 type SpeechControls = {
   isSpeaking: boolean;

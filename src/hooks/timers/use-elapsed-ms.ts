@@ -7,11 +7,11 @@ import { getElapsedMs, isStopwatchRunning, type Stopwatch } from '@/lib/timer/st
 const TICK_INTERVAL_MS = 250;
 
 /**
- * Returns the elapsed time of `stopwatch` and re-renders the caller on each tick while it runs on a
+ * Returns the current time and re-renders the caller on each tick while `stopwatch` runs on a
  * focused screen. Call it in the readout component, so that the rest of the screen does not tick.
  */
-export function useElapsedMs(stopwatch: Stopwatch): number {
-  'use no memo'; // Each render reads the clock.
+export function useTickingTime(stopwatch: Stopwatch): number {
+  'use no memo'; // React Compiler would cache the reading of the clock.
   const { clock } = useRuntime().services;
   const shouldTick = useIsScreenFocused() && isStopwatchRunning(stopwatch);
   const [, incrementTickCount] = useReducer((tickCount: number) => tickCount + 1, 0);
@@ -22,5 +22,9 @@ export function useElapsedMs(stopwatch: Stopwatch): number {
     return () => clearInterval(interval);
   }, [shouldTick]);
 
-  return getElapsedMs(stopwatch, clock.now());
+  return clock.now();
+}
+
+export function useElapsedMs(stopwatch: Stopwatch): number {
+  return getElapsedMs(stopwatch, useTickingTime(stopwatch));
 }

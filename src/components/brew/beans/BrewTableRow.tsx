@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Star } from '@/components/ui/content/Star';
 import { Text } from '@/components/ui/content/Text';
 import { ListRow } from '@/components/ui/lists/ListRow';
+import { Row } from '@/components/ui/lists/Row';
 import { applyOpacity, colors, moduleColors, sizes } from '@/constants/theme';
 import { fonts } from '@/constants/typography';
 import type { BrewLog } from '@/db/schema/brew';
@@ -17,7 +18,6 @@ import { parseDayKey } from '@/lib/time/day-key';
 
 import { openBrewLog } from '../brew-navigation';
 import { tableStyles } from './table-styles';
-import { Row } from '@/components/ui/lists/Row';
 
 type Props = {
   log: BrewLog;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/feedback/Notice';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
@@ -27,7 +28,6 @@ import { SetupFields } from '../forms/SetupFields';
 import { RecipeActions } from '../recipes/RecipeActions';
 import { BrewStepList } from '../timer/BrewStepList';
 import { StartTimerButton } from '../timer/StartTimerButton';
-import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 
 type Props = { methodId: BrewMethodId; initialSetup: Partial<SetupDraft> };
 
@@ -68,19 +68,19 @@ export function CalculatorScreen({ methodId, initialSetup }: Props): ReactNode {
         {recipe && <WaterBreakdown template={template} waterMl={recipe.waterMl} />}
         <RatioPanel calculator={calculator} />
         <DeferredContent>
-<SetupFields form={setupForm} />
-        {template.preparation !== '' && (
-          <Notice title={t('brew.calculator.preparation')} message={template.preparation} />
-        )}
-        {recipe && (
-          <BrewStepList
-            title={t('brew.calculator.steps')}
-            template={template}
-            waterMl={recipe.waterMl}
-          />
-        )}
-        <RecipeActions template={template} />
-</DeferredContent>
+          <SetupFields form={setupForm} />
+          {template.preparation !== '' && (
+            <Notice title={t('brew.calculator.preparation')} message={template.preparation} />
+          )}
+          {recipe && (
+            <BrewStepList
+              title={t('brew.calculator.steps')}
+              template={template}
+              waterMl={recipe.waterMl}
+            />
+          )}
+          <RecipeActions template={template} />
+        </DeferredContent>
       </ScrollContent>
     </Screen>
   );

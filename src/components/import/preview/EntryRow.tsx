@@ -7,6 +7,7 @@ import { CardThumbnail } from '@/components/cards/CardThumbnail';
 import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
 import { Text } from '@/components/ui/content/Text';
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
+import { Row } from '@/components/ui/lists/Row';
 import { colors, masteryColors, sizes, spacing } from '@/constants/theme';
 import { useUpdateDraft } from '@/hooks/import/use-import-stores';
 import { renderNoteText } from '@/lib/cards/render-card';
@@ -16,7 +17,6 @@ import type { Entry } from '@/lib/import/draft/preview';
 import { splitQuizFront } from '@/lib/questions/parse-quiz';
 
 import { describeFront } from './describe-front';
-import { Row } from '@/components/ui/lists/Row';
 
 const MAX_LINE_COUNT = 8;
 

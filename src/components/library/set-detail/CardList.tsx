@@ -79,7 +79,7 @@ export function CardList({ set, filter, selection, ref, heading, children }: Pro
       renderItem={({ item, index }) => (
         <CardRow
           card={item}
- setName={set.name}
+          setName={set.name}
           isFirst={index === 0}
           isLast={index === cardCount - 1}
           isSelected={selection.selectedIds?.has(item.id)}

@@ -9,11 +9,11 @@ import { StarButton } from '@/components/study/card/StarButton';
 import { MasteryIcon } from '@/components/study/mastery/MasteryIcon';
 import { Icon } from '@/components/ui/content/Icon';
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
+import { Row } from '@/components/ui/lists/Row';
 import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { icons } from '@/constants/icons';
 import { colors, sizes, spacing } from '@/constants/theme';
 import type { ListedCard } from '@/db/set-detail/card-rows';
-import { Row } from '@/components/ui/lists/Row';
 
 type Props = {
   card: ListedCard;

@@ -6,6 +6,7 @@ import { PlainCardText } from '@/components/cards/PlainCardText';
 import { MasteryIcon } from '@/components/study/mastery/MasteryIcon';
 import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
+import { Row } from '@/components/ui/lists/Row';
 import { icons } from '@/constants/icons';
 import { colors, masteryColors, sizes, spacing } from '@/constants/theme';
 import type { PlanPage } from '@/db/memorization/plan-page';
@@ -16,7 +17,6 @@ import type { PlanStep } from '@/lib/memorization/plan';
 
 import { StageChips } from './StageChips';
 import { describeStep } from '../describe-step';
-import { Row } from '@/components/ui/lists/Row';
 
 const ICON_SIZE = 22;
 const SYMBOLS = { join: icons.link, whole: icons.flag };

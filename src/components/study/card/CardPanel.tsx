@@ -19,7 +19,12 @@ type Props = ComponentProps<typeof CardToolbar> & {
  * The glass of a card in any session, with its topic and its speaker, edit and star buttons. It is
  * as tall as `children`, which scroll when the parent is shorter.
  */
-export function CardPanel({ contentKey, scrollViewRef, children, ...toolbarProps }: Props): ReactNode {
+export function CardPanel({
+  contentKey,
+  scrollViewRef,
+  children,
+  ...toolbarProps
+}: Props): ReactNode {
   return (
     <BlurSurface radius={radii.card} style={styles.panel}>
       <CardToolbar {...toolbarProps} />

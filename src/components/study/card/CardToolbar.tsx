@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlainCardText } from '@/components/cards/PlainCardText';
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 import { findCard } from '@/db/cards/cards';
@@ -13,7 +14,6 @@ import type { CardSide } from '@/lib/cards/render-card';
 
 import { SpeakerButton } from './SpeakerButton';
 import { StarButton } from './StarButton';
-import { IconButton } from '@/components/ui/buttons/IconButton';
 
 type Props = {
   card: Pick<Card, 'id' | 'setId' | 'topic'>;

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
 import { useSpeech } from '@/hooks/study/use-speech';
 import type { CardSide } from '@/lib/cards/render-card';
-
-import { IconButton } from '@/components/ui/buttons/IconButton';
 
 type Props = { setId: string; side: CardSide };
 

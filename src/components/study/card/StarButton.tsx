@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Star } from '@/components/ui/content/Star';
 import { setCardsStarred } from '@/db/study/card-flags';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { IconButton } from '@/components/ui/buttons/IconButton';
 
 type Props = { cardId: string; isStarred: boolean };
 

@@ -37,7 +37,7 @@ export function Screen({ header, footer, children, ...sceneProps }: Props): Reac
   const blurTargetRef = useRef<View>(null);
   const bottomPadding = Math.max(insets.bottom + spacing.xs, spacing.lg);
   const hasFooter = Boolean(footer);
-  const context = { blurTargetRef: hasScene ? blurTargetRef : null, hasFooter, bottomPadding, };
+  const context = { blurTargetRef: hasScene ? blurTargetRef : null, hasFooter, bottomPadding };
   const columnStyle = [
     styles.column,
     {

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/content/Text';
 import { icons, type IconSymbol } from '@/constants/icons';
 import { colors, spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
+
 import { Row } from './Row';
 
 export type ListRowProps = Omit<RowProps, 'style' | 'children'> & {
