@@ -7,7 +7,7 @@ import { icons, type IconSymbol } from '@/constants/icons';
 import { colors, spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 
-import { Row } from './Row';
+import { Row, type RowProps } from './Row';
 
 export type ListRowProps = Omit<RowProps, 'style' | 'children'> & {
   title: string;
