@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
 import { dataVersions } from '@/db/schema/data-version';
+import { prepareOnce } from '@/db/sql/prepare-once';
 import type { DataVersion } from '@/lib/backup/local-backup-metadata';
 
 const ROW_ID = 1;
@@ -13,7 +14,7 @@ export function readDataVersion(database: Database): DataVersion {
   return database.select().from(dataVersions).get() ?? INITIAL_VERSION;
 }
 
-export function incrementCommitCount({ database }: Transaction): void {
+const getIncrementStatement = prepareOnce((database) =>
   database
     .insert(dataVersions)
     .values({ id: ROW_ID, ...INITIAL_VERSION, commitCount: INITIAL_VERSION.commitCount + 1 })
@@ -21,7 +22,11 @@ export function incrementCommitCount({ database }: Transaction): void {
       target: dataVersions.id,
       set: { commitCount: sql`${dataVersions.commitCount} + 1` },
     })
-    .run();
+    .prepare(),
+);
+
+export function incrementCommitCount({ database }: Transaction): void {
+  getIncrementStatement(database).run();
 }
 
 /** Marks the data as replaced, and as unchanged since. */

@@ -6,6 +6,7 @@ import { trashedCards } from '@/db/schema/trash';
 import { countRows } from '@/db/sql/count-rows';
 import { listValues } from '@/db/sql/json-results';
 import { matchIds } from '@/db/sql/match-ids';
+import { prepareOnce } from '@/db/sql/prepare-once';
 import { visitBatches, type Steps } from '@/lib/jobs/steps';
 
 export type CardText = Pick<Card, 'front' | 'back'>;
@@ -19,9 +20,28 @@ export function countSetCards(database: Database, setId: string): number {
   return countRows(database, cards, eq(cards.setId, setId));
 }
 
+const getCardQuery = prepareOnce((database) =>
+  database
+    .select()
+    .from(cards)
+    .where(eq(cards.id, sql.placeholder('cardId')))
+    .prepare(),
+);
+
 export function findCard(database: Database, cardId: string): Card | undefined {
-  return database.select().from(cards).where(eq(cards.id, cardId)).get();
+  return getCardQuery(database).get({ cardId });
 }
+
+const getCardPageQuery = prepareOnce((database) =>
+  database
+    .select()
+    .from(cards)
+    .where(eq(cards.setId, sql.placeholder('setId')))
+    .orderBy(cards.position)
+    .limit(sql.placeholder('limit'))
+    .offset(sql.placeholder('offset'))
+    .prepare(),
+);
 
 /** Returns up to `limit` cards of `setId` in position order, after skipping `offset` cards. */
 export function listCards(
@@ -30,14 +50,7 @@ export function listCards(
   limit: number,
   offset: number = 0,
 ): Card[] {
-  return database
-    .select()
-    .from(cards)
-    .where(eq(cards.setId, setId))
-    .orderBy(cards.position)
-    .limit(limit)
-    .offset(offset)
-    .all();
+  return getCardPageQuery(database).all({ setId, limit, offset });
 }
 
 /** Returns the cards in the order of `cardIds`, without those that are deleted or suspended. */

@@ -1,16 +1,25 @@
-import { eq, max } from 'drizzle-orm';
+import { eq, max, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
 import { sets, type CardSet } from '@/db/schema/library';
 import { countRows } from '@/db/sql/count-rows';
+import { prepareOnce } from '@/db/sql/prepare-once';
 import { replaceNulCharacters } from '@/db/sql/replace-nul-characters';
 import { reorderIds, type ReorderDirection } from '@/lib/library/reorder-ids';
 import { DEFAULT_CHUNK_SIZE } from '@/lib/study/chunks';
 
 type SetChanges = Partial<Omit<CardSet, 'id' | 'createdAt' | 'updatedAt'>>;
 
+const getSetQuery = prepareOnce((database) =>
+  database
+    .select()
+    .from(sets)
+    .where(eq(sets.id, sql.placeholder('setId')))
+    .prepare(),
+);
+
 export function findSet(database: Database, setId: string): CardSet | undefined {
-  return database.select().from(sets).where(eq(sets.id, setId)).get();
+  return getSetQuery(database).get({ setId });
 }
 
 export function countSets(database: Database): number {

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
 import { dayActivities } from '@/db/schema/stats';
+import { prepareOnce } from '@/db/sql/prepare-once';
 import { isStreakDay } from '@/lib/stats/day-activity';
 
 import { updateStreakLengths } from './streak-lengths';
@@ -22,28 +23,38 @@ export function getDayCounts(database: Database, dayKey: string): DayCounts {
   );
 }
 
+const getIncrementStatement = prepareOnce((database) =>
+  database
+    .insert(dayActivities)
+    .values({
+      date: sql.placeholder('dayKey'),
+      cardsStudied: sql.placeholder('cardsStudied'),
+      readingSec: sql.placeholder('readingSec'),
+      focusSec: sql.placeholder('focusSec'),
+      newCardCount: sql.placeholder('newCardCount'),
+      knownCountChange: sql.placeholder('knownCountChange'),
+    })
+    .onConflictDoUpdate({
+      target: dayActivities.date,
+      set: {
+        cardsStudied: sql`${dayActivities.cardsStudied} + ${sql.placeholder('cardsStudied')}`,
+        readingSec: sql`${dayActivities.readingSec} + ${sql.placeholder('readingSec')}`,
+        focusSec: sql`${dayActivities.focusSec} + ${sql.placeholder('focusSec')}`,
+        newCardCount: sql`${dayActivities.newCardCount} + ${sql.placeholder('newCardCount')}`,
+        knownCountChange: sql`${dayActivities.knownCountChange} + ${sql.placeholder('knownCountChange')}`,
+      },
+    })
+    .returning()
+    .prepare(),
+);
+
 /** Adds `increments` to the counts of `dayKey`. A negative increment reverts an earlier one. */
 export function incrementDayCounts(
   { database }: Transaction,
   dayKey: string,
   increments: Partial<DayCounts>,
 ): void {
-  const counts = { ...ZERO_COUNTS, ...increments };
-  const day = database
-    .insert(dayActivities)
-    .values({ date: dayKey, ...counts })
-    .onConflictDoUpdate({
-      target: dayActivities.date,
-      set: {
-        cardsStudied: sql`${dayActivities.cardsStudied} + ${counts.cardsStudied}`,
-        readingSec: sql`${dayActivities.readingSec} + ${counts.readingSec}`,
-        focusSec: sql`${dayActivities.focusSec} + ${counts.focusSec}`,
-        newCardCount: sql`${dayActivities.newCardCount} + ${counts.newCardCount}`,
-        knownCountChange: sql`${dayActivities.knownCountChange} + ${counts.knownCountChange}`,
-      },
-    })
-    .returning()
-    .get();
+  const day = getIncrementStatement(database).get({ dayKey, ...ZERO_COUNTS, ...increments });
   const wasStreakDay = day.streakLength > 0;
   if (isStreakDay(day) !== wasStreakDay) updateStreakLengths(database, dayKey);
 }

@@ -1,13 +1,18 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import { listCardIds } from '@/db/cards/cards';
 import type { Database } from '@/db/database';
 import { cards, sets } from '@/db/schema/library';
 import { countRows } from '@/db/sql/count-rows';
 import { listValues } from '@/db/sql/json-results';
+import { prepareOnce } from '@/db/sql/prepare-once';
 import type { MasteryCounts, MasteryLevel } from '@/lib/study/mastery';
 
 export type CardFilter = MasteryLevel | 'all' | 'active' | 'weak' | 'starred' | 'suspended';
+
+function matchMasteryLevel(masteryLevel: MasteryLevel | Placeholder): SQL | undefined {
+  return and(eq(cards.isSuspended, false), eq(cards.masteryLevel, masteryLevel));
+}
 
 /** A suspended card matches only `all` and `suspended`. */
 function matchFilter(filter: CardFilter): SQL | undefined {
@@ -26,7 +31,7 @@ function matchFilter(filter: CardFilter): SQL | undefined {
     case 'suspended':
       return eq(cards.isSuspended, true);
     default:
-      return and(eq(cards.isSuspended, false), eq(cards.masteryLevel, filter));
+      return matchMasteryLevel(filter);
   }
 }
 
@@ -38,13 +43,24 @@ export function countFilteredCards(database: Database, setId: string, filter: Ca
   return countRows(database, cards, matchSetCards(setId, filter));
 }
 
+const getLevelCountQuery = prepareOnce((database) =>
+  database
+    .select({ cardCount: count() })
+    .from(cards)
+    .where(
+      and(
+        eq(cards.setId, sql.placeholder('setId')),
+        matchMasteryLevel(sql.placeholder('masteryLevel')),
+      ),
+    )
+    .prepare(),
+);
+
 /** Suspended cards are not counted. */
 export function getMasteryCounts(database: Database, setId: string): MasteryCounts {
-  return {
-    new: countFilteredCards(database, setId, 'new'),
-    learning: countFilteredCards(database, setId, 'learning'),
-    known: countFilteredCards(database, setId, 'known'),
-  };
+  const countLevel = (masteryLevel: MasteryLevel): number =>
+    getLevelCountQuery(database).get({ setId, masteryLevel })?.cardCount ?? 0;
+  return { new: countLevel('new'), learning: countLevel('learning'), known: countLevel('known') };
 }
 
 export function listSetCardIds(database: Database, setId: string, filter: CardFilter): string[] {
