@@ -75,11 +75,7 @@ export function LibraryList({ folders, banners }: Props): ReactNode {
               set={item.set}
               dueCount={getDueCount(item.set)}
               todayKey={todayKey}
-              onReorder={
-                item.isFirst && item.isLast
-                  ? undefined
-                  : () => setReorderTarget({ kind: 'set', id: item.set.id })
-              }
+              onReorder={item.isFirst && item.isLast ? undefined : setReorderTarget}
             />
           </RowSurface>
         );

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,6 +19,7 @@ import { i18n } from '@/i18n/i18n';
 import { getDaysUntilExam } from '@/lib/study/exam-plan';
 import { getKnownPercent } from '@/lib/study/mastery';
 
+import type { ReorderTarget } from './ReorderSheet';
 import { SetMenu } from './SetMenu';
 
 /** The padding and the ring beside the labels. */
@@ -39,10 +40,15 @@ type Props = {
   dueCount: number;
   todayKey: string;
   /** Omit it for the only set of a folder. */
-  onReorder?: () => void;
+  onReorder?: (target: ReorderTarget) => void;
 };
 
-export function SetRow({ set, dueCount, todayKey, onReorder }: Props): ReactNode {
+export const SetRow = memo(function SetRow({
+  set,
+  dueCount,
+  todayKey,
+  onReorder,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isLargeText } = useViewport();
   const counts = useQuery(getMasteryCounts, set.id);
@@ -68,7 +74,11 @@ export function SetRow({ set, dueCount, todayKey, onReorder }: Props): ReactNode
       set={set}
       leadingActions={
         onReorder && [
-          { label: t('library.set.reorder'), symbol: icons.reorder, onPress: onReorder },
+          {
+            label: t('library.set.reorder'),
+            symbol: icons.reorder,
+            onPress: () => onReorder({ kind: 'set', id: set.id }),
+          },
         ]
       }
       renderTrigger={(openMenu) => (
@@ -88,6 +98,6 @@ export function SetRow({ set, dueCount, todayKey, onReorder }: Props): ReactNode
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ readout: { fontSize: 11, letterSpacing: -0.3 } });

@@ -1,9 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { CardSet } from '@/db/schema/library';
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRefreshOnReturn } from '@/hooks/study/use-refresh-on-return';
 import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
 import { createAdaptiveStore } from '@/stores/adaptive/adaptive-store';
 
@@ -18,11 +18,7 @@ export function useAdaptiveSession(
 ): AdaptiveState {
   const runtime = useRuntime();
   const [store] = useState(() => createAdaptiveStore(runtime, set, chunkIndex));
-  const isVisible = useIsScreenFocused() && !isCovered;
-
-  useEffect(() => {
-    if (isVisible) store.getState().refreshCards();
-  }, [store, isVisible]);
-
-  return useStore(store);
+  const state = useStore(store);
+  useRefreshOnReturn(state.refreshCards, isCovered);
+  return state;
 }

@@ -1,9 +1,9 @@
-import { useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { CardSet } from '@/db/schema/library';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRefreshOnReturn } from '@/hooks/study/use-refresh-on-return';
 import type { Stage } from '@/lib/memorization/stages';
 import { createPassageStore, type PassageState } from '@/stores/memorization/passage-store';
 
@@ -12,6 +12,6 @@ export function usePassageSession(set: CardSet, cardIds: string[], stage?: Stage
   const runtime = useRuntime();
   const [store] = useState(() => createPassageStore(runtime, set, cardIds, stage));
   const state = useStore(store);
-  useFocusEffect(state.refreshPassage);
+  useRefreshOnReturn(state.refreshPassage);
   return state;
 }

@@ -1,9 +1,9 @@
-import { useFocusEffect } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { CardScope } from '@/db/library/card-scope';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRefreshOnReturn } from '@/hooks/study/use-refresh-on-return';
 import type { ExamOptions } from '@/lib/practice-exam/exam-options';
 import type { ExamState } from '@/stores/practice-exam/exam-state';
 import { createExamStore } from '@/stores/practice-exam/exam-store';
@@ -13,6 +13,6 @@ export function usePracticeExam(scope: CardScope, options: ExamOptions): ExamSta
   const runtime = useRuntime();
   const [store] = useState(() => createExamStore(runtime, scope, options));
   const state = useStore(store);
-  useFocusEffect(state.refreshCards);
+  useRefreshOnReturn(state.refreshCards);
   return state;
 }

@@ -1,4 +1,3 @@
-import { useFocusEffect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -6,6 +5,8 @@ import type { Database } from '@/db/database';
 import type { StudyBatch } from '@/db/study/study-batches';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { createStudyStore, type StudyState } from '@/stores/study/study-store';
+
+import { useRefreshOnReturn } from './use-refresh-on-return';
 
 /** Runs one store for the lifetime of the caller. Edits show when its screen regains focus. */
 export function useStudySession(
@@ -16,7 +17,7 @@ export function useStudySession(
   const [store] = useState(() => createStudyStore(runtime, readFirstBatch(runtime.database)));
   const state = useStore(store);
   const { refreshCards, setShuffled } = state;
-  useFocusEffect(refreshCards);
+  useRefreshOnReturn(refreshCards);
   useEffect(() => setShuffled(shouldShuffle), [setShuffled, shouldShuffle]);
   return state;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/feedback/Notice';
@@ -39,6 +39,8 @@ export function CalculatorScreen({ methodId, initialSetup }: Props): ReactNode {
   const calculator = useBrewCalculator(template);
   const setupForm = useSetupForm(template, initialSetup);
   const { recipe } = calculator;
+  // A keystroke updates the field and the metrics first, and the list of steps afterwards.
+  const deferredRecipe = useDeferredValue(recipe);
   const { setup } = setupForm;
   const lastLog = useQuery(findLastBrewLog, methodId, setup.beanId);
 
@@ -72,11 +74,11 @@ export function CalculatorScreen({ methodId, initialSetup }: Props): ReactNode {
           {template.preparation !== '' && (
             <Notice title={t('brew.calculator.preparation')} message={template.preparation} />
           )}
-          {recipe && (
+          {deferredRecipe && (
             <BrewStepList
               title={t('brew.calculator.steps')}
               template={template}
-              waterMl={recipe.waterMl}
+              waterMl={deferredRecipe.waterMl}
             />
           )}
           <RecipeActions template={template} />

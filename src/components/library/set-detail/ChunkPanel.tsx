@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,14 +20,24 @@ type Props = { set: SetSummary; choice: ChunkChoice };
 export function ChunkPanel({ set, choice }: Props): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useViewport();
-  const { chunkSize } = choice;
-  // Each option queries its chunk, so the picker follows a drag in a render that yields to input.
-  const deferredChoice = useDeferredValue(choice);
+  const [draggedSize, setDraggedSize] = useState<number | null>(null);
+  const chunkSize = draggedSize ?? choice.chunkSize;
   const chunkCount = getChunkCount(set.cardCount, chunkSize);
   // Both labels keep their widest size, so that the slider does not move during a drag.
   const widestHeading = t('setDetail.chunks.count', {
     count: getChunkCount(set.cardCount, MIN_CHUNK_SIZE),
   });
+
+  /** The labels update at once, and the rest of the screen in a render that yields to the drag. */
+  function previewChunkSize(size: number): void {
+    setDraggedSize(size);
+    startTransition(() => choice.previewChunkSize(size));
+  }
+
+  function saveChunkSize(size: number): void {
+    setDraggedSize(null);
+    choice.saveChunkSize(size);
+  }
 
   const slider = (
     <Slider
@@ -36,8 +46,8 @@ export function ChunkPanel({ set, choice }: Props): ReactNode {
       min={MIN_CHUNK_SIZE}
       max={MAX_CHUNK_SIZE}
       step={1}
-      onChange={choice.previewChunkSize}
-      onChangeEnd={choice.saveChunkSize}
+      onChange={previewChunkSize}
+      onChangeEnd={saveChunkSize}
     />
   );
 
@@ -59,7 +69,7 @@ export function ChunkPanel({ set, choice }: Props): ReactNode {
         </Text>
       </View>
       {isLargeText && slider}
-      {chunkCount > 1 && <ChunkPicker set={set} choice={deferredChoice} />}
+      {chunkCount > 1 && <ChunkPicker set={set} choice={choice} />}
       {set.lastStudiedAt === null && (
         <Text variant="footnote" style={styles.explanation}>
           {t('setDetail.chunks.explanation')}
