@@ -7,6 +7,7 @@ import { addDraftCards } from './cards/add-draft-cards';
 import { assignTopics } from './cards/assign-topics';
 import { buildDrafts } from './cards/build-drafts';
 import { isLongOutline } from './cards/long-outline';
+import { removeMatchingExercises } from './cards/matching-exercises';
 import { mergeRepeatedFronts } from './cards/merge-repeated-fronts';
 import { findOutlineTitle, findSkippedTitle } from './find-title';
 import { END_LINE } from './lines/line';
@@ -92,7 +93,8 @@ function* addNotesCards(
   const readsNotes = format === 'auto' || format === 'qa';
   const isLong = readsNotes && isNested && isLongOutline(nodes, text.length);
   const outline = { nodes, rootNodes, isLong };
-  const { drafts, ...listFlags } = yield* buildDrafts(outline, format, options);
+  const { drafts: allDrafts, ...listFlags } = yield* buildDrafts(outline, format, options);
+  const drafts = features.hasMatchingExercise ? removeMatchingExercises(allDrafts) : allDrafts;
   if (isNested) {
     mergeRepeatedFronts(drafts);
     yield* assignTopics(drafts, outline);

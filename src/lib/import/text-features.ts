@@ -6,6 +6,7 @@ export type TextFeatures = {
   hasCloze: boolean;
   hasDisplayFormula: boolean;
   hasImage: boolean;
+  hasMatchingExercise: boolean;
   hasPageBreak: boolean;
   hasPipe: boolean;
   hasVerseReference: boolean;
@@ -19,6 +20,7 @@ export function detectTextFeatures(chunks: string[]): TextFeatures {
     hasCloze: hasFragment('{{c'),
     hasDisplayFormula: hasFragment('$$'),
     hasImage: hasFragment('!['),
+    hasMatchingExercise: hasFragment('Match') || hasFragment('MATCH'),
     hasPageBreak: hasFragment(PAGE_BREAK),
     hasPipe: hasFragment('|'),
     hasVerseReference: chunks.some(hasDigitsAroundColon),

@@ -25,3 +25,12 @@ test('names both sides of compared statements', () => {
     getLastCard(`${NOTES}| Hawk | Kite |\n|-|-|\n| Hunts from a hidden perch | Soars |`),
   ).toEqual(['Hawk: Hunts from a hidden perch', 'Kite: Soars']);
 });
+
+test('makes one card per column where the columns are lists of different lengths', () => {
+  const text = '| Night | Day |\n|-|-|\n| Owl | Lark |\n| | Wren |\n| | Jay |';
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: 'Night', back: 'Owl' },
+    { front: 'Day', back: '• Lark\n• Wren\n• Jay' },
+  ]);
+});

@@ -123,3 +123,12 @@ test('reads numbered options', () => {
 test('reads "Key" as an answer where no keys follow it', () => {
   expect(listBacks('1. What opens a lock?\nKey\n2. What hoots?\nOwl')).toEqual(['Key', 'Owl']);
 });
+
+test.each(['Click to reveal answer', 'View answer', 'Show answer and explanation'])(
+  'finds the key behind the summary %j',
+  (summary) => {
+    const text = `1. Which one hoots?\nA) Crow\nB) Owl\n\n<details><summary>${summary}</summary>\n\n**Answer: B**\n\n</details>`;
+
+    expect(listBacks(text)).toEqual(['B) Owl']);
+  },
+);

@@ -14,17 +14,28 @@ const NEGATIVE_LABEL = /^(?:disadvantage|con|weakness|limitation|drawback|demeri
 /** "Mitosis vs meiosis", "Differences between…" */
 const CONTRAST_WORD = /\b(?:vs|versus|differences?|compar\w+)\b/i;
 
-function areContrasted(
-  { openNode }: ReaderContext,
-  firstLabel: string,
-  secondLabel: string,
-): boolean {
+function areContrasted({ openNode }: ReaderContext, labels: string[]): boolean {
+  if (labels.length !== 2) return false;
+  const [firstLabel = '', secondLabel = ''] = labels;
   if (POSITIVE_LABEL.test(firstLabel) && NEGATIVE_LABEL.test(secondLabel)) return true;
   const caption = openNode?.line.text.toLowerCase() ?? '';
   return (
     CONTRAST_WORD.test(caption) &&
     [firstLabel, secondLabel].every((label) => caption.includes(label.toLowerCase()))
   );
+}
+
+/** Returns whether the columns are lists without gaps, of which the first ends two rows early. */
+function areSeparateLists(labels: string[], rows: string[][]): boolean {
+  const hasCell = (rowIndex: number, columnIndex: number): boolean =>
+    Boolean(rows[rowIndex]?.[columnIndex]?.trim());
+  const isList = (label: string, columnIndex: number): boolean =>
+    label !== '' &&
+    hasCell(0, columnIndex) &&
+    rows.every(
+      (_, rowIndex) => hasCell(rowIndex, columnIndex) || !hasCell(rowIndex + 1, columnIndex),
+    );
+  return rows.length > 2 && !hasCell(rows.length - 2, 0) && labels.every(isList);
 }
 
 /**
@@ -36,13 +47,7 @@ export function readContrastTable(
   labels: string[],
   startIndex: number,
 ): Block | null {
-  const [firstLabel = '', secondLabel = ''] = labels;
-  if (
-    context.tableOptions ||
-    labels.length !== 2 ||
-    !areContrasted(context, firstLabel, secondLabel)
-  )
-    return null;
+  if (context.tableOptions) return null;
   let endIndex = startIndex;
   while (context.getLine(endIndex).kind === 'tableRow') {
     if (++endIndex > startIndex + MAX_ROW_COUNT) return null;
@@ -52,6 +57,7 @@ export function readContrastTable(
     .filter(({ text }) => !isAlignmentRow(text))
     .map(splitCells);
   if (rows.length === 0 || rows.some((cells) => cells.length > labels.length)) return null;
+  if (!areContrasted(context, labels) && !areSeparateLists(labels, rows)) return null;
   const cards = labels.map((front, columnIndex) => {
     const cells = rows.map((row) => convertCellMarkup(row[columnIndex] ?? ''));
     const points = cells.map(({ text }) => text).filter((text) => text !== '');

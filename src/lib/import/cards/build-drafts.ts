@@ -7,7 +7,6 @@ import { continuesPair, isQuestionInProse, reviseRole } from './long-outline';
 import { getNodeRole, isExampleDataRow, type NodeRole } from './node-role';
 import { createPointScope, createRootScope, createScope, type Scope } from './scope';
 import { isNonStudyLine } from './study-material';
-import { removeUnansweredDrafts } from './weak-backs';
 import { attachMedia } from '../blocks/block';
 import { getTextWithoutLabel, isListLine, type Line } from '../lines/line';
 import { removeFinalColon } from '../lines/text-patterns';
@@ -158,7 +157,7 @@ export function* buildDrafts(
     else addOutlineNode(node);
   });
   return {
-    drafts: isLong ? removeUnansweredDrafts(drafts) : drafts,
+    drafts,
     canSplitListItems,
     canJoinListItems,
   };

@@ -1,4 +1,5 @@
 import type { Draft } from './card-draft';
+import { groupEvenly, MAX_PART_LENGTH, MAX_POINT_COUNT } from './group-evenly';
 import {
   getTextWithMarker,
   getTextWithoutLabel,
@@ -9,10 +10,6 @@ import {
 import { hasDependentStart } from '../lines/sentence-patterns';
 import { splitSentences } from '../lines/split-sentences';
 
-const MAX_POINT_COUNT = 6;
-/** A back of up to `MAX_PART_LENGTH` stays whole. A longer one splits into parts of about this. */
-const TARGET_PART_LENGTH = 400;
-const MAX_PART_LENGTH = 450;
 /** A back that its writer gave to one front is split only when it is much too long. */
 export const MAX_WRITTEN_BACK_LENGTH = 650;
 
@@ -55,42 +52,6 @@ function convertPointToSegment(line: Line, draft: Draft, hasSeveralPoints: boole
   return { text, separator: line.isAfterBlank && !isPoint ? '\n\n' : '\n', isPoint, line };
 }
 
-/** Groups `items` into consecutive parts of similar length. */
-function groupEvenly<Item extends { text: string; isPoint?: boolean; isDependent?: boolean }>(
-  items: Item[],
-  maxPointCount: number,
-): Item[][] {
-  const totalLength = items.reduce((sum, { text }) => sum + text.length, 0);
-  const targetLength =
-    totalLength <= MAX_PART_LENGTH
-      ? Infinity
-      : totalLength / Math.ceil(totalLength / TARGET_PART_LENGTH);
-  const groups: Item[][] = [];
-  let length = 0;
-  let pointCount = 0;
-  for (const item of items) {
-    const group = groups.at(-1);
-    const isFull =
-      length + item.text.length / 2 > targetLength &&
-      length + item.text.length > TARGET_PART_LENGTH;
-    // A line that ends in a colon stays with what it introduces.
-    const shouldSplit =
-      (isFull && !group?.at(-1)?.text.endsWith(':')) ||
-      (item.isPoint && pointCount >= maxPointCount);
-    const staysWithPrevious =
-      item.isDependent && length + item.text.length <= MAX_WRITTEN_BACK_LENGTH;
-    if (!group || (shouldSplit && !staysWithPrevious)) {
-      groups.push([]);
-      length = 0;
-      pointCount = 0;
-    }
-    groups.at(-1)?.push(item);
-    length += item.text.length;
-    if (item.isPoint) pointCount++;
-  }
-  return groups;
-}
-
 /** Indents the points that nest in another point, and marks what depends on the text before it. */
 function markDependentSegments(segments: Segment[]): void {
   let outerPoint: Line | null = null;
@@ -109,8 +70,7 @@ function markDependentSegments(segments: Segment[]): void {
 }
 
 function splitLongSegment(segment: Segment, isLongOutline: boolean): Segment[] {
-  const maxLength = isLongOutline ? MAX_WRITTEN_BACK_LENGTH : MAX_PART_LENGTH;
-  if (segment.text.length <= maxLength || segment.line?.kind === 'code') return [segment];
+  if (segment.text.length <= MAX_PART_LENGTH || segment.line?.kind === 'code') return [segment];
   const sentences = splitSentences(segment.text).map((text) => ({
     text,
     isDependent: isLongOutline && hasDependentStart(text),

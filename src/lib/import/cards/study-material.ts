@@ -7,7 +7,7 @@ const HEADER_LINE_COUNT = 15;
 
 /** "Table of contents", "Further reading" */
 const NAVIGATION_HEADING =
-  /table of contents?|(?:today['’]s )?agenda|see also|(?:further|recommended|suggested|required|additional) (?:readings?|resources)|bibliography|works cited|(?:useful|external|related) (?:links|notes)|to[- ]?do/;
+  /table of contents?|(?:today['’]s )?agenda|see also|(?:further|recommended|suggested|required|additional) (?:readings?|resources)|bibliography|works cited|(?:useful|external|related) (?:links|notes)|related|end of (?:\w+ )?(?:test|exam|paper|quiz)|to[- ]?do/;
 /** "Announcements", "Grading criteria" */
 const ADMINISTRATION_HEADING =
   /announcements?|administrivia|office hours|syllabus|submission instructions|sample runs?|class activity|grading (?:criteria|policy|scheme)|(?:course|exam|midterm|assignment|tests?) (?:info(?:rmation)?|logistics|outline|schedule|syllabus|format)|next (?:class|lecture)/;
@@ -24,6 +24,11 @@ const CITATION = /[(,] ?(?:19|20)\d\d\b|\b(?:19|20)\d\d[,;] ?\d|\bpp?\. ?\d|http
 /** "Explain why owls hoot", "Understand flight". The steps of a method start with other verbs. */
 const TASK_START =
   /^(?:explain|describe|discuss|understand|prove|show that|be able to|know|learn|write (?:an?|and) )/i;
+/** "Answer all questions", "Choose the best answer": an exam's directions to the candidate. */
+const EXAM_DIRECTION =
+  /^(?:(?:instructions|directions): )?(?:answer (?:all|both|each|any|every|the following)\b|(?:choose|circle|select) the (?:best|correct) (?:answer|option))/i;
+/** "Instructions", which can also be a subject: the instructions of a processor. */
+const DIRECTIONS_HEADING = /^(?:instructions|directions)(?: to candidates)?$/i;
 
 /** "Figure 3: A wing" */
 const CAPTION = /(?:fig(?:ure|\.)?|image|diagram|screenshot) \d[\d.-]*(?:[:.] | [-–—] |$)/;
@@ -46,13 +51,16 @@ const DOCUMENT_FIELD = /^(?:authors?|date|name|title|class|subject|created|publi
 const RECENT_YEAR = /\b20[12]\d\b/;
 
 function isTask(node: OutlineNode | undefined): boolean {
-  return node !== undefined && isPlainPoint(node) && TASK_START.test(node.line.text);
+  if (!node || !isPlainPoint(node)) return false;
+  return node.line.marker === '[ ]' || TASK_START.test(node.line.text);
 }
 
 /** Returns whether `children` under `heading` point to other text, run the course or set tasks. */
 export function isNonStudySection(heading: string, children: OutlineNode[]): boolean {
   if (NON_STUDY_HEADING.test(heading)) return true;
   if (OBJECTIVES_HEADING.test(heading)) return children.every(isPlainPoint);
+  if (DIRECTIONS_HEADING.test(heading))
+    return children.some(({ line }) => EXAM_DIRECTION.test(line.text));
   return SOURCES_HEADING.test(heading) && children.some(({ line }) => CITATION.test(line.text));
 }
 
@@ -91,6 +99,7 @@ export function isNonStudyLine(node: OutlineNode): boolean {
   if (kind === 'code' || media.length > 0 || isAnswer) return false;
   if (pair && (PLACEHOLDER_BACK.test(pair.back) || isHeaderField(node, pair.front))) return true;
   if (kind !== 'text') return false;
-  if (PICTURE_TEXT.test(text) || DOT_LEADER.test(text.slice(-20))) return true;
+  if (PICTURE_TEXT.test(text) || EXAM_DIRECTION.test(text) || DOT_LEADER.test(text.slice(-20)))
+    return true;
   return isAfterBlank && node.parent?.children[0] !== node && LONE_NUMBER.test(text);
 }

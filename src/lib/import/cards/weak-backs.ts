@@ -46,16 +46,3 @@ function isListing({ kind, text }: Line): boolean {
 export function isNonStudyPart({ back, lines }: BackPart): boolean {
   return lines.some(isListing) || isAboutCourse(back);
 }
-
-/** Returns whether `draft` is a question or a table row to which the notes give no answer. */
-function isUnanswered({ node, role, card, points }: Draft): boolean {
-  if (points.length > 0 || card.back !== '' || card.backMedia || card.frontMedia) return false;
-  if (role === 'question') return node.children.length === 0;
-  return node.block?.kind === 'tableRow' || (node.block?.kind === 'question' && !node.line.label);
-}
-
-/** Returns `drafts` without the unanswered ones, unless the notes are mostly a list of prompts. */
-export function removeUnansweredDrafts(drafts: Draft[]): Draft[] {
-  const answeredDrafts = drafts.filter((draft) => !isUnanswered(draft));
-  return answeredDrafts.length > drafts.length / 2 ? answeredDrafts : drafts;
-}

@@ -33,6 +33,8 @@ const OPEN_END = / (?:is|are|of|on|to|by|as|in|into|for|from|with|if|when|becaus
 const NARRATION = /\b(?:we|us|our|you|this|above|below|here|for example)\b/;
 /** The "+" of "a + b", which is one side of a calculation, or the comma of "At first, x". */
 const CALCULATION_MARK = /[+*/^,=]| - |^(?:if|when|for) /i;
+/** The start of the range "10 - 12" or "5th - 6th". */
+const NUMBER_END = /\d(?:st|nd|rd|th|%)?$/;
 /** "Why?", "Can you guess why?", "What does this mean?", "What went wrong here?" */
 const RHETORICAL_QUESTION =
   /^(?:why|how|what)(?: not| so| else| now| next)?\?|^(?:can|did|do) you (?:guess|see|think|notice|spot|remember)|\b(?:this|these|those|here|above|below)\b|\bthat\?/i;
@@ -72,7 +74,7 @@ function isWeakPair({ front, back, separator }: Pair): boolean {
   if (separator === 'questionMark') return isRhetoricalQuestion(front);
   if (namesNoSubject(front)) return true;
   if (separator === 'equals' && CALCULATION_MARK.test(front)) return true;
-  if (separator === 'dash' && isDigit(front.slice(-1)) && isDigit(back.charAt(0))) return true;
+  if (separator === 'dash' && isDigit(back.charAt(0)) && NUMBER_END.test(front)) return true;
   const isInsideBrackets = front.lastIndexOf('(') > front.lastIndexOf(')');
   return isInsideBrackets || NARRATION.test(front) || isStatement(front);
 }

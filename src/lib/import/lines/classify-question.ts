@@ -16,11 +16,12 @@ const QUESTION_LABEL =
 const FRONT_LABEL = /^(?:front|term): +/i;
 /** "A2:", "A.", "Back:" */
 const SHORT_ANSWER_LABEL = /^(?:a ?\d* ?(?:[:：]|[.)](?= |$))|(?:back|definition):)\s*/i;
-/** "Ans.", "Correct answer:", "Answer - ", "The correct answer is ", or "Answer" alone. */
+/** "Ans.", "Correct answer:", "Answer - ", "The correct answer is ", or "Click to see answer" alone. */
 const ANSWER_WORD_LABEL =
-  /^(?:(?:the )?correct answer is:? |(?:(?:correct |show )?ans(?:wers?)?|correct(?: option)?(?=:)) ?\d* ?(?:[:：]-?|[-–—=.)](?= |$)|$))\s*/i;
+  /^(?:(?:the )?correct answer is:? |(?:(?:(?:click|tap) (?:here )?(?:to|for) )?(?:(?:show|reveal|see|view) )?(?:the )?(?:(?:correct|model|sample|suggested) )?ans(?:wers?)?(?: (?:and|&) explanation)?|correct(?: option)?(?=:)) ?\d* ?(?:[:：]-?|[-–—=.)](?= |$)|$))\s*/i;
 /** The first letters of the labels above. */
-const LABEL_HINT = /^(?:q|a(?:ns|\b|\d)|front|term|back|defin|correct|the correct|show)/i;
+const LABEL_HINT =
+  /^(?:q|a(?:ns|\b|\d)|front|term|back|defin|correct|the correct|show|click|tap |reveal|see |view|model a|sample a|suggested)/i;
 /** A question mark that ends the line or precedes an answer. "?q=1" and "a ? b : c" do not match. */
 const QUESTION_MARK = /[?؟](?=$|::|: | (?![^?]{1,40} : ))|？(?![」』”）])/g;
 /** The end of `Who said "Et tu?"`. */
