@@ -11,7 +11,7 @@ const TEMPLATE_QUESTION_FIELD = 1;
 const TEMPLATE_ANSWER_FIELD = 2;
 
 /** The note types and the deck names of a collection, by identifier. */
-export type AnkiCatalog = {
+type AnkiCatalog = {
   noteTypes: ReadonlyMap<string, AnkiNoteType>;
   /** From the top-level deck down. */
   deckPaths: ReadonlyMap<string, string[]>;
