@@ -67,6 +67,8 @@ function createPlatformProject(platform, testMatch) {
 
 module.exports = {
   filter: require.resolve('./test/support/filter-batched-tests.js'),
+  // Each worker loads and optimizes Babel again, and the largest batches bound the duration anyway.
+  maxWorkers: 2,
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

@@ -97,15 +97,17 @@ describe.each([
   ['local backup', () => restoreStoredBackup(storeVersion1Backup)],
   ['database as a local backup', () => restoreStoredBackup(storeDatabaseFixture)],
 ])('the version 1 %s', (_, loadFixture) => {
-  test.each(Object.entries(EXPECTED_CONTENTS))('keeps its %s', async (tableName, expected) => {
-    const { database } = await loadFixture();
+  let database;
 
+  beforeAll(async () => {
+    ({ database } = await loadFixture());
+  });
+
+  test.each(Object.entries(EXPECTED_CONTENTS))('keeps its %s', (tableName, expected) => {
     expect(dumpTables(database)[tableName]).toMatchObject(expected);
   });
 
-  test('keeps its streak', async () => {
-    const { database } = await loadFixture();
-
+  test('keeps its streak', () => {
     expect(getCurrentStreak(database, '2027-03-01')).toBe(1);
   });
 });

@@ -4,12 +4,12 @@ const reactNative = jest.requireActual('react-native');
 const { env } = process;
 env.EXPO_OS = reactNative.Platform.OS;
 
-// React captures a stack for each element. This restores Node's default depth from Jest's 100.
-// jest-expo finds the mocks of native modules through the stack, which fails at a depth of 5.
+// React, worklets and `expect` capture stacks. This restores Node's default depth from Jest's 100.
 Error.stackTraceLimit = 10;
 
 // React reads this clock for each component, and the preset's `jest.fn` would record every call.
-performance.now = Date.now;
+// React also captures up to 10,000 element stacks per second of this clock, so it stays constant.
+performance.now = () => 0;
 
 // Each export is a getter that calls `require`, which Jest resolves again on every render.
 for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
