@@ -17,6 +17,12 @@ const CONFIGURATION_PATHS = [
   require.resolve('../../package-lock.json'),
 ];
 
+/** React Compiler is slow, so it skips the layers that ESLint keeps free of React. */
+function isReactSource(filePath, rootDirectory) {
+  const relativePath = path.relative(rootDirectory, filePath).replaceAll(path.sep, '/');
+  return /^src\/(?!db\/|lib\/|stores\/)/.test(relativePath) && !relativePath.includes('.test.');
+}
+
 function hashValues(values) {
   return createHash('sha1').update(values.join('\0')).digest('hex');
 }
@@ -33,7 +39,8 @@ function createTransformer({ platform }) {
   const configurationHash = hashValues(
     CONFIGURATION_PATHS.map((filePath) => readFileSync(filePath)),
   );
-  const transformer = createBabelTransformer({ platform });
+  const defaultTransformer = createBabelTransformer({ platform });
+  const reactTransformer = createBabelTransformer({ platform, supportsReactCompiler: true });
 
   function getCacheKey(source, filePath, { instrument }) {
     // Outside production, the output for iOS and Android differs only in the inlined `EXPO_OS`.
@@ -42,6 +49,9 @@ function createTransformer({ platform }) {
   }
 
   function compileFile(source, filePath, options) {
+    const transformer = isReactSource(filePath, options.config.rootDir)
+      ? reactTransformer
+      : defaultTransformer;
     const cacheKey = getCacheKey(source, filePath, options);
     const entryDirectory = path.join(options.config.cacheDirectory, 'babel-output', cacheKey);
     return getCachedValue(entryDirectory, () => transformer.process(source, filePath, options));
