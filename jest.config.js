@@ -39,7 +39,9 @@ const CROSS_PLATFORM_TESTS = [
 
 function createCommonOptions(platform) {
   return {
-    transform: { '\\.[jt]sx?$': ['<rootDir>/test/support/babel-transformer.js', { platform }] },
+    transform: {
+      '\\.[jt]sx?$': [require.resolve('./test/support/babel-transformer.js'), { platform }],
+    },
     moduleNameMapper,
     sandboxInjectedGlobals,
   };
@@ -67,7 +69,7 @@ function createPlatformProject(platform, testMatch) {
 
 module.exports = {
   filter: require.resolve('./test/support/filter-batched-tests.js'),
-  // Each worker loads and optimizes Babel again, and the largest batches bound the duration anyway.
+  // Each worker loads and optimizes Babel again, and the iOS batch takes as long as all the rest.
   maxWorkers: 2,
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
@@ -79,7 +81,11 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/src/services/'],
       transformIgnorePatterns: [`/node_modules/(?!(${COMPILED_PACKAGES})/)`],
     },
-    createPlatformProject('ios', [...CROSS_PLATFORM_TESTS, '<rootDir>/{src,test}/**/*.test.tsx']),
+    createPlatformProject('ios', [
+      ...CROSS_PLATFORM_TESTS,
+      '<rootDir>/{src,test}/**/*.test.tsx',
+      '!**/android-batch.test.tsx',
+    ]),
     createPlatformProject('android', CROSS_PLATFORM_TESTS),
   ],
 };

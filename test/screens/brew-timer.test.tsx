@@ -49,6 +49,7 @@ describe('readout', () => {
 
     expect(initialRenderCount).toBeGreaterThan(0);
     expect(renderSpy).toHaveBeenCalledTimes(initialRenderCount);
+    renderSpy.mockRestore();
   });
 
   test('shows the current target after backgrounding', async () => {

@@ -75,6 +75,7 @@ test('re-renders no button while it runs', async () => {
   await runAndSettle(() => services.audio.advancePlayback(2 * MINUTE_MS));
 
   expect(renderSpy).not.toHaveBeenCalled();
+  renderSpy.mockRestore();
 });
 
 test('does not advance the elapsed time while paused', async () => {

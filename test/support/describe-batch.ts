@@ -1,7 +1,18 @@
 import path from 'node:path';
 
 import { closeConnections } from './sql-js-connections';
-import { listBatchedFiles } from './test-batches';
+import { listBatchedFiles, ROOT_DIRECTORY } from './test-batches';
+
+/** Reports a file that throws on load as one failed test, so that the other files still run. */
+function loadTestFile(testPath) {
+  try {
+    jest.requireActual(testPath);
+  } catch (error) {
+    test('loads', () => {
+      throw error;
+    });
+  }
+}
 
 /** Declares the tests of each file of the batch at `batchPath`, in a block named after the file. */
 export function describeBatch(batchPath) {
@@ -9,13 +20,13 @@ export function describeBatch(batchPath) {
   if (batchPath.endsWith('.tsx')) jest.requireActual('@testing-library/react-native');
 
   for (const testPath of listBatchedFiles(batchPath)) {
-    describe(path.relative(path.dirname(batchPath), testPath), () => {
+    describe(path.relative(ROOT_DIRECTORY, testPath), () => {
       beforeAll(() => {
         jest.useRealTimers();
       });
       afterAll(closeConnections);
 
-      jest.requireActual(testPath);
+      loadTestFile(testPath);
     });
   }
 }

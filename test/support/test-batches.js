@@ -1,25 +1,34 @@
-// Jest evaluates every module again for each test file, and V8 optimizes them again. A `batch-N`
-// test file therefore runs the test files below its directory in one module registry. A batched
-// file must not call `jest.mock`, and must restore each spy on a shared module.
+// Jest evaluates every module again for each test file, and V8 optimizes them again. Each project
+// therefore has a batch file, which runs many test files in one module registry. A batched file
+// must not call `jest.mock`, and must restore each spy on a shared module.
 
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
+const ROOT_DIRECTORY = path.dirname(require.resolve('../../package.json'));
+
+const DIRECTORIES_BY_BATCH_NAME = {
+  'unit-batch.test.ts': ['src/lib', 'src/db', 'src/stores', 'dev/sample-data', 'test'],
+  'ios-batch.test.tsx': ['test/acceptance', 'test/platform', 'test/screens'],
+  'android-batch.test.tsx': ['test/acceptance', 'test/platform'],
+};
+
 function isBatchFile(filePath) {
-  return /^batch-\d+\.test\.tsx?$/.test(path.basename(filePath));
+  return path.basename(filePath) in DIRECTORIES_BY_BATCH_NAME;
 }
 
-/** Returns the test files of `batchPath`. A directory's batches divide its files round-robin. */
+/** Returns the test files in the directories of `batchPath` that have the same extension. */
 function listBatchedFiles(batchPath) {
-  const directory = path.dirname(batchPath);
-  const testPaths = readdirSync(directory, { recursive: true })
-    .filter((relativePath) => relativePath.endsWith(`.test${path.extname(batchPath)}`))
+  const suffix = `.test${path.extname(batchPath)}`;
+  return DIRECTORIES_BY_BATCH_NAME[path.basename(batchPath)]
+    .flatMap((directory) => listFiles(path.join(ROOT_DIRECTORY, directory)))
+    .filter((filePath) => filePath.endsWith(suffix) && !isBatchFile(filePath));
+}
+
+function listFiles(directory) {
+  return readdirSync(directory, { recursive: true })
     .sort()
     .map((relativePath) => path.join(directory, relativePath));
-  const batchPaths = testPaths.filter(isBatchFile);
-  return testPaths
-    .filter((testPath) => !isBatchFile(testPath))
-    .filter((_, index) => batchPaths[index % batchPaths.length] === batchPath);
 }
 
-module.exports = { isBatchFile, listBatchedFiles };
+module.exports = { ROOT_DIRECTORY, isBatchFile, listBatchedFiles };

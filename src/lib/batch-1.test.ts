@@ -1,3 +1,0 @@
-import { describeBatch } from '../../test/support/describe-batch';
-
-describeBatch(__filename);

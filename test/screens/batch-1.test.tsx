@@ -1,3 +1,0 @@
-import { describeBatch } from '../support/describe-batch';
-
-describeBatch(__filename);
