@@ -22,9 +22,9 @@ export function ActualPacePanel({ plannedPace, actualMsPerPage, book }: Props): 
   const preferences = useSetting('pacer');
   const updateSettings = useUpdateSettings();
   const pace = suggestPace(actualMsPerPage, plannedPace.pagesPerCue);
-  const isAdopted = getMsPerPage(pace) === getMsPerPage(book ?? preferences);
+  const isSaved = getMsPerPage(pace) === getMsPerPage(book ?? preferences);
 
-  function adoptPace(): void {
+  function savePace(): void {
     if (book) commit((transaction) => updateBook(transaction, book.id, pace));
     else updateSettings({ pacer: { ...preferences, ...pace } });
   }
@@ -46,11 +46,11 @@ export function ActualPacePanel({ plannedPace, actualMsPerPage, book }: Props): 
         </Text>
       </View>
       <Button
-        label={t(isAdopted ? 'pacer.summary.paceAdopted' : 'pacer.summary.adoptPace')}
-        symbol={isAdopted ? icons.check : undefined}
+        label={t(isSaved ? 'pacer.summary.paceSaved' : 'pacer.summary.savePace')}
+        symbol={isSaved ? icons.check : undefined}
         variant="secondary"
-        isDisabled={isAdopted}
-        onPress={adoptPace}
+        isDisabled={isSaved}
+        onPress={savePace}
       />
     </BlurSurface>
   );

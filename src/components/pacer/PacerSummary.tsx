@@ -13,7 +13,7 @@ import { usePacerStore } from '@/hooks/timers/use-timer-stores';
 import { getEndPage, getEndPageRange } from '@/lib/pacer/reading-result';
 
 import { BookFacts } from './books/BookFacts';
-import { BookHero } from './books/BookHero';
+import { BookHeader } from './books/BookHeader';
 import { PageDialog } from './PageDialog';
 import { SessionResult } from './SessionResult';
 
@@ -46,7 +46,7 @@ export function PacerSummary({ result }: Props): ReactNode {
     >
       {book?.finishedAt ? (
         <>
-          <BookHero book={book} />
+          <BookHeader book={book} />
           <BookFacts book={book} />
         </>
       ) : (

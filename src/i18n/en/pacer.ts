@@ -75,8 +75,8 @@ export const pacer = {
     comparison: '{{actual}} a page. You planned {{planned}}.',
     pace_one: '{{count}} page every {{minutes}} min',
     pace_other: '{{count}} pages every {{minutes}} min',
-    adoptPace: 'Use this pace next time',
-    paceAdopted: 'Set for next time',
+    savePace: 'Use this pace next time',
+    paceSaved: 'Set for next time',
   },
   history: { untitled: 'Reading', pages: 'Pages {{startPage}}–{{endPage}}' },
   books: {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
 
-import { DeleteDialog, type DeleteProps } from './DeleteDialog';
+import { DeleteRecordDialog, type DeleteProps } from './DeleteRecordDialog';
 
 export function DeleteButton(dialogProps: DeleteProps): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +16,9 @@ export function DeleteButton(dialogProps: DeleteProps): ReactNode {
         label={t('common.delete')}
         onPress={() => setIsConfirming(true)}
       />
-      {isConfirming && <DeleteDialog {...dialogProps} onClose={() => setIsConfirming(false)} />}
+      {isConfirming && (
+        <DeleteRecordDialog {...dialogProps} onClose={() => setIsConfirming(false)} />
+      )}
     </>
   );
 }

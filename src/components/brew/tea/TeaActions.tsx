@@ -12,7 +12,7 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { MAX_NAME_LENGTH } from '@/lib/brew/ranges';
 
 import { TeaAdjustmentSheet } from './TeaAdjustmentSheet';
-import { DeleteDialog } from '../forms/DeleteDialog';
+import { DeleteRecordDialog } from '../forms/DeleteRecordDialog';
 
 type Props = { selection: TeaSelection; volumeMl: number | undefined };
 
@@ -82,7 +82,7 @@ export function TeaActions({ selection, volumeMl }: Props): ReactNode {
         />
       )}
       {overlay === 'delete' && customTea && (
-        <DeleteDialog
+        <DeleteRecordDialog
           section="tea"
           deleteRecord={(transaction) => deleteCustomTea(transaction, customTea.id)}
           onDeleted={() => selection.selectType(customTea.teaId, customTea.style)}

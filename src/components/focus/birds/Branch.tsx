@@ -12,7 +12,7 @@ import { BIRD_VIEW_BOX_SIZE } from './bird-parts';
 import { BRANCH_HEIGHT, buildBranchDrawing, getBirdOrigin, getBranchWidth } from './branch-drawing';
 
 const MIN_CAPACITY = 2;
-const ARRIVAL_ANIMATION = FadeInUp.duration(450);
+const ENTERING_ANIMATION = FadeInUp.duration(450);
 
 type Props = {
   birds: FocusBird[];
@@ -44,7 +44,7 @@ export function Branch({ birds, scale, isMirrored, newBirdId }: Props): ReactNod
         return (
           <Animated.View
             key={id}
-            entering={isNew ? ARRIVAL_ANIMATION : undefined}
+            entering={isNew ? ENTERING_ANIMATION : undefined}
             style={[styles.bird, isNew && styles.newBird, { left: x * scale, top: y * scale }]}
           >
             <Bird

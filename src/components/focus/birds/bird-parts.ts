@@ -1,8 +1,8 @@
 import { buildEllipse, type Drawing, type Shape } from '@/components/timers/artwork/shapes';
 
-/** Each bird faces right in a square of this size, with its feet at `PERCH_Y`. */
+/** Each bird faces right in a square of this size, with its feet at `FEET_Y`. */
 export const BIRD_VIEW_BOX_SIZE = 100;
-export const PERCH_Y = 82;
+export const FEET_Y = 82;
 
 export function buildEye(x: number, y: number, ringColor: string): Drawing {
   return {

@@ -1,6 +1,6 @@
 import type { Drawing } from '@/components/timers/artwork/shapes';
 
-import { PERCH_Y } from './bird-parts';
+import { FEET_Y } from './bird-parts';
 
 // All lengths are in the units of a bird's view box.
 export const BRANCH_HEIGHT = 122;
@@ -23,7 +23,7 @@ function getTopY(x: number): number {
 /** Returns the top left corner of the bird at `index`, whose feet then rest on the branch. */
 export function getBirdOrigin(index: number): { x: number; y: number } {
   const x = BASE_LENGTH + index * BIRD_SPACING;
-  return { x, y: getTopY(x + FEET_X) - PERCH_Y };
+  return { x, y: getTopY(x + FEET_X) - FEET_Y };
 }
 
 /** Returns the tapering wood from `topShare` of its thickness down to its underside. */

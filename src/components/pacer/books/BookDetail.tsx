@@ -16,7 +16,7 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { isOnLastPage } from '@/lib/pacer/book';
 
 import { BookFacts } from './BookFacts';
-import { BookHero } from './BookHero';
+import { BookHeader } from './BookHeader';
 import { BookProgress } from './BookProgress';
 import { FinishBookButton } from './FinishBookButton';
 
@@ -70,7 +70,7 @@ export function BookDetail({ book, onDelete }: Props): ReactNode {
     >
       {/* Remounting scrolls to the top, where a book that has just been finished is celebrated. */}
       <ScrollContent key={String(isFinished)}>
-        <BookHero book={book} />
+        <BookHeader book={book} />
         {!isFinished && (
           <BlurSurface isPadded>
             <BookProgress book={book} />

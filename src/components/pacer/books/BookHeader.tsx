@@ -54,7 +54,7 @@ const CONFETTI: Drawing = {
 type Props = { book: Book };
 
 /** A large cover with the title and the author. A finished book is celebrated. */
-export function BookHero({ book }: Props): ReactNode {
+export function BookHeader({ book }: Props): ReactNode {
   const { t } = useTranslation();
   const coverWidth = Math.round(useViewport().height * COVER_WIDTH_TO_SCREEN_HEIGHT_RATIO);
   const isFinished = book.finishedAt !== null;

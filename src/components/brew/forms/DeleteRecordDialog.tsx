@@ -14,7 +14,12 @@ export type DeleteProps = {
 
 type Props = DeleteProps & { onClose: () => void };
 
-export function DeleteDialog({ section, deleteRecord, onDeleted, onClose }: Props): ReactNode {
+export function DeleteRecordDialog({
+  section,
+  deleteRecord,
+  onDeleted,
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { commit, showToast } = useRuntime();
 
