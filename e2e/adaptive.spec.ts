@@ -23,3 +23,14 @@ test('feedback scrolls to the correct option of a long question', async ({ page 
 
   await expect(page.getByRole('checkbox', { name: /^A\).*right answer/ })).toBeInViewport();
 });
+
+test('the next question starts at the top of its text', async ({ page }) => {
+  const cards = [{ ...QUIZ_CARD, front: `${buildLongText(2400)}\n${QUIZ_CARD.front}` }];
+  await openApp(page, buildStudyDevice('/learn/set-1', { cards }));
+  await clickButtons('Don’t know')(page);
+  await page.getByRole('checkbox').last().scrollIntoViewIfNeeded();
+
+  await clickButtons('Continue')(page);
+
+  await expect(page.getByRole('button', { name: 'Read aloud' })).toBeInViewport();
+});

@@ -89,3 +89,16 @@ test('a 4,000-character answer scrolls to its end', async ({ page }) => {
     expect(y + height).toBeLessThan(page.viewportSize().height);
   }).toPass();
 });
+
+test('the next card starts at the top of its text', async ({ page }) => {
+  const cards = ['First', 'Second'].map((word) => ({
+    front: `${word} ${buildLongText(4000)}`,
+    back: '',
+  }));
+  await openStudy(page, { cards });
+  await page.getByText(/^First/).evaluate((text) => text.scrollIntoView({ block: 'end' }));
+
+  await page.getByRole('button', { name: 'Next' }).click();
+
+  expect((await page.getByText(/^Second/).boundingBox()).y).toBeGreaterThan(0);
+});

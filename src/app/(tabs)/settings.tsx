@@ -17,8 +17,8 @@ export default function SettingsScreen(): ReactNode {
       <ScrollContent>
         <ThemeSection />
         <ReminderSection />
-        <ModuleSection />
         <DeferredContent>
+          <ModuleSection />
           <PreferenceSection />
           <PlanSection />
           <LinkSection />

@@ -37,8 +37,10 @@ export function StatsPanels({ firstDayKey, yieldMl }: Props): ReactNode {
           <CardsChart dayActivities={dayActivities} todayKey={todayKey} />
           <KnownCardsPanel todayKey={todayKey} />
         </Grid>
-        <RecallPanel />
-        <HardestCardsPanel />
+        <DeferredContent>
+          <RecallPanel />
+          <HardestCardsPanel />
+        </DeferredContent>
       </StatsSection>
       <DeferredContent>
         <StatsSection title={t('stats.sections.timers')}>

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/runtime/use-runtime';
@@ -22,8 +21,5 @@ export function usePreview(): Preview {
 export function useInclusionPredicate(): (entry: Entry) => boolean {
   const inclusions = useDraft((draft) => draft.inclusions);
   const shouldExcludeExisting = useDraft((draft) => draft.shouldExcludeExisting);
-  return useMemo(
-    () => createInclusionPredicate({ inclusions, shouldExcludeExisting }),
-    [inclusions, shouldExcludeExisting],
-  );
+  return createInclusionPredicate({ inclusions, shouldExcludeExisting });
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { findFormulas } from '@/lib/cards/text-runs';
 type Props = { segments: TextSegment[] };
 
 /** Shows the text being typed as the card will draw it. */
-export const TextPreview = memo(function TextPreview({ segments }: Props): ReactNode {
+export function TextPreview({ segments }: Props): ReactNode {
   const { t } = useTranslation();
   const areFormulasValid = findFormulas(segments.map(({ text }) => text).join('')).every(
     typesetFormula,
@@ -25,7 +25,7 @@ export const TextPreview = memo(function TextPreview({ segments }: Props): React
       {!areFormulasValid && <Text variant="footnote">{t('cards.formula.invalid')}</Text>}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   preview: {

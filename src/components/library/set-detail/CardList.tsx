@@ -1,4 +1,11 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  useDeferredValue,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
 
@@ -13,8 +20,6 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { CardRow } from './CardRow';
 
 const FIRST_PAGE_SIZE = 50;
-/** The rows that fit under the panels on a phone. */
-const INITIAL_ROW_COUNT = 4;
 
 export type CardListHandle = {
   /** Centers the card at `cardIndex`, or names its position if no row was rendered that far. */
@@ -38,7 +43,9 @@ export function CardList({ set, filter, selection, ref, heading, children }: Pro
   const listRef = useRef<FlatList<ListedCard>>(null);
   const [panelsHeight, setPanelsHeight] = useState(0);
   const [limit, setLimit] = useState(FIRST_PAGE_SIZE);
-  const cards = useQuery(listCardRows, set.id, filter, limit);
+  // The panels open without rows. Each page follows in a render that yields to input.
+  const deferredLimit = useDeferredValue(limit, 0);
+  const cards = useQuery(listCardRows, set.id, filter, deferredLimit);
   const cardCount = set.counts[filter];
 
   function showCardPosition(index: number): void {
@@ -55,14 +62,13 @@ export function CardList({ set, filter, selection, ref, heading, children }: Pro
 
   /** Doubling `limit` keeps the total number of rows read linear in the scroll distance. */
   function loadNextPage(): void {
-    if (limit < cardCount) setLimit(2 * limit);
+    if (limit === deferredLimit && limit < cardCount) setLimit(2 * limit);
   }
 
   return (
     <VirtualList
       ref={listRef}
       data={cards}
-      initialNumToRender={INITIAL_ROW_COUNT}
       onEndReached={loadNextPage}
       onScrollToIndexFailed={({ index }) => showCardPosition(index)}
       ListHeaderComponent={
