@@ -34,3 +34,13 @@ test('makes one card per column where the columns are lists of different lengths
     { front: 'Day', back: '• Lark\n• Wren\n• Jay' },
   ]);
 });
+
+test('extends a front that is a category with a long next column', () => {
+  const rows =
+    '| Owls | The one that nests in old barns | Screech |\n| Owls | The one that nests in tree holes | Hoot |';
+
+  expect(getLastCard(`| Group | Bird | Call |\n|-|-|-|\n${rows}`)).toEqual([
+    'Group: Owls\nBird: The one that nests in tree holes',
+    'Call: Hoot',
+  ]);
+});

@@ -34,12 +34,14 @@ function readSampleRows({ getLine }: ReaderContext, startIndex: number): string[
 /** Returns the fewest back columns that tell `rows` apart together with the front column. */
 function findKeyIndexes(rows: string[][], { frontIndex, backIndexes }: TableColumns): number[] {
   if (!rows.every((cells) => cells[frontIndex])) return [];
+  // A front column of categories needs the next column, however long its cells are.
+  const hasCategories = new Set(rows.map((cells) => cells[frontIndex])).size <= rows.length / 2;
   for (let keyCount = 0; keyCount < backIndexes.length; keyCount++) {
     const keyIndexes = backIndexes.slice(0, keyCount);
     const keys = rows.map((cells) =>
       [frontIndex, ...keyIndexes].map((index) => cells[index]).join(),
     );
-    if (keys.some((key) => key.length > MAX_KEY_LENGTH)) break;
+    if (!hasCategories && keys.some((key) => key.length > MAX_KEY_LENGTH)) break;
     if (new Set(keys).size === rows.length) return keyIndexes;
   }
   return [];

@@ -111,6 +111,7 @@ describe('a line that is no study material', () => {
   test.each([
     ['a course field', 'Lecturer: Dr Lee'],
     ['a named link', '- Calls - https://example.org/calls'],
+    ['a link to another page', '← [Back to the index](../index.md)'],
     ['a placeholder', '- Wingspan: TODO'],
     ['a caption', 'Figure 2: A wing'],
     ['a remark about a picture', 'See the diagram below.'],

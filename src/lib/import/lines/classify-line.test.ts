@@ -11,6 +11,8 @@ test.each([
   ['`**kwargs` and $a_1 * b_1 * c$', '**kwargs and \\(a_1 * b_1 * c\\)'],
   ['Owls hunt.\\', 'Owls hunt.'],
   ['$$x^2$$', '\\[x^2\\]'],
+  ['four toes[cite: 1, 2].', 'four toes.'],
+  ['<ol><li>Listen</li> <li>Dive</li></ol>', 'Listen\nDive'],
   ['~~five~~ four toes[^1]', 'four toes'],
 ])('converts %s', (source, expectedText) => {
   expect(convertLineToCardText(source)).toBe(expectedText);

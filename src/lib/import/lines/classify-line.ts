@@ -17,6 +17,9 @@ const SIGNIFICANT_CHARACTER = /[-*_`$<&[\\=~^%#:?\t–—：？؟]/g;
 /** "https://example.org", "Source: <https://example.org>", "[Reference](https://…)", "[^1]: …" */
 const LINK_LINE =
   /^(?:\*{0,2}(?:sources?|references?|explanation|link|doi|see(?: also)?)[:*]{0,3} *)?(?:<?https?:\/\/\S+|\[[^[\]]*\]\((?:https?:\/\/|#)\S*\)\.?)$|^\[\^[\w-]+\]:/i;
+/** "← [Back to the index](../index.md)", "[Next: Owls](owls.md)" */
+const NAVIGATION_LINE =
+  /^[^\w[!]{0,4}\[\W{0,4}(?:back to |(?:back|previous|next)(?::|\W{0,3}\]))[^()]{0,80}\(/i;
 /** "=== Owls ===" or "OWLS ========", capturing the title. */
 const RULED_HEADING = /^(?:=+ )?([^=:–—]{1,80}) (?:={4,}|(?<=^=.*)===)$/;
 
@@ -35,7 +38,8 @@ function isSeparatorCharacter(character: string, nextCharacter: string | undefin
 }
 
 function isLinkLine(content: string): boolean {
-  return (content.includes('//') || content.includes(']')) && LINK_LINE.test(content);
+  if (!content.includes('//') && !content.includes(']')) return false;
+  return LINK_LINE.test(content) || NAVIGATION_LINE.test(content);
 }
 
 /** Finds the features of `text` in one scan. */

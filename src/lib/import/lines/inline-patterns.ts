@@ -27,8 +27,9 @@ export const LITERAL_SPAN = joinPatterns([
 
 /** "<!-- todo -->", "%% todo %%" */
 const COMMENT = /<!--[^<>]*-->|%%(?:[^%]|%(?!%)){1,2000}%%/;
-/** "[^1]", or the citation "[[source](https://example.org)]". */
-const FOOTNOTE_MARK = /\[\^[\w-]{1,20}\]|\[\[[^[\]]+\]\(https?:[^()]+\)\]/;
+/** "[^1]", a chatbot's "[cite: 1]", or the citation "[[source](https://example.org)]". */
+const FOOTNOTE_MARK =
+  /\[\^[\w-]{1,20}\]|\[cite(?:_start|: [\d, ]{1,40})\]|\[\[[^[\]]+\]\(https?:[^()]+\)\]/;
 /** " ^summary", " {#intro}" or " #flashcard" at the end of a line. */
 const BLOCK_IDENTIFIER = /(?:^| )(?:\^[\w-]{4,30}|\{#[\w-]{1,60}\}|#(?:flash)?card)$/;
 /** Markdown's line break after a sentence: "It ends.\". The path "C:\" stays. */
@@ -63,7 +64,7 @@ export const LINK =
 export const HTML_USAGE =
   /<\/[a-z]+\d?>|<[a-z]+ [a-z-]+=|\S ?<br ?\/?>(?! tag| elem)|^<br ?\/?>[^\s:,]/i;
 /** "<br/>" */
-export const LINE_BREAK_TAG = / ?(?:<br ?\/?>|<\/li>(?=<li>)) ?/gi;
+export const LINE_BREAK_TAG = / ?(?:<br ?\/?>|<\/li>(?= ?<li>)) ?/gi;
 /** "<b>term</b>" */
 export const EMPHASIS_ELEMENT = /<(?:b|strong|mark)\b[^<>]*>([^<>]+)<\/(?:b|strong|mark)>/gi;
 /** `<span style="color: red">`, "</details>" */
