@@ -177,6 +177,12 @@ describe('a long back', () => {
     ]);
   });
 
+  test('does not show a formula that starts a later part', () => {
+    const text = `# Calls\n${'- Hoot\n'.repeat(6)}- $f = 1/T$\n${'- Hiss\n'.repeat(5)}`;
+
+    expect(listFronts(text)).toEqual(['Calls (1/2)', 'Calls (2/2)']);
+  });
+
   test('is split before a point instead of among its nested points', () => {
     const text =
       '# Calls\n- Hoot\n- Hiss\n- Snap\n- Young owls can beg\n  - At dusk\n  - At dawn\n- Bark';

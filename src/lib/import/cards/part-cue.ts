@@ -27,7 +27,7 @@ export function getProseCue({ back, lines }: BackPart): string | null {
  */
 export function getSubjectCue({ back, lines }: BackPart): string | null {
   const firstLine = FIRST_LINE.exec(back)?.[1] ?? '';
-  if (lines[0]?.kind === 'code' || firstLine.startsWith('\\[')) return null;
+  if (lines[0]?.kind === 'code' || firstLine.startsWith('\\')) return null;
   const words = firstLine.match(WORD) ?? [];
   // The cue must leave most of the part to be recalled.
   const maxWordCount = Math.min(MAX_CUE_WORD_COUNT, Math.floor(countWords(back) / 2));
