@@ -178,7 +178,7 @@ describe('a long back', () => {
   });
 
   test('does not show a formula that starts a later part', () => {
-    const text = `# Calls\n${'- Hoot\n'.repeat(6)}- $f = 1/T$\n${'- Hiss\n'.repeat(5)}`;
+    const text = `# Calls\n${'- $f = 1/T$\n'.repeat(12)}`;
 
     expect(listFronts(text)).toEqual(['Calls (1/2)', 'Calls (2/2)']);
   });
