@@ -20,7 +20,7 @@ export const trashEntries = sqliteTable('trash_entries', {
   deletedAt: integer('deleted_at').notNull(),
   /** The day key on which the entry was first found expired. */
   expiryObservedDate: text('expiry_observed_date'),
-  /** Some of its cards are back in the library, and the rest must follow. */
+  /** Set only by version 2.0, which committed each batch of a restore. Start-up finishes it. */
   isRestoring: createFlagColumn('is_restoring'),
 });
 
