@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveCustomTea } from '@/db/brew/custom-teas';
+import { readSettings } from '@/db/settings/settings';
 
 import {
+  advanceTime,
   doublePressControl,
   dragSlider,
   enterText,
   pressButtons,
   pressControl,
+  suspendApp,
 } from '../actions/user-actions';
 import {
   buildTeaPlan,
@@ -91,6 +94,56 @@ describe('amounts', () => {
     await enterText('Coffee', '20');
 
     expect(screen.getByLabelText('Yield: 280 ml, 9.5 oz')).toBeOnTheScreen();
+  });
+});
+
+describe('a typed amount', () => {
+  async function renderWithDose(text) {
+    const runtime = await renderCalculator();
+    await enterText('Coffee', text);
+    return runtime;
+  }
+
+  function readSavedAmount({ database }) {
+    return readSettings(database).brew.lastInputs.v60?.amount;
+  }
+
+  test('is not saved during the keystroke', async () => {
+    const runtime = await renderWithDose('20');
+
+    expect(readSavedAmount(runtime)).toBeUndefined();
+  });
+
+  test.each([
+    ['after a second', ({ services }) => advanceTime(services, 1000)],
+    ['when the app enters the background', ({ services }) => suspendApp(services, 0)],
+    ['when the timer opens', () => pressControl('Start')],
+    ['when the screen closes', () => pressControl('Back')],
+  ])('is saved %s', async (_description, triggerSave) => {
+    const runtime = await renderWithDose('20');
+
+    await triggerSave(runtime);
+
+    expect(readSavedAmount(runtime)).toBe(20);
+  });
+
+  test('is saved although invalid text follows it', async () => {
+    const runtime = await renderWithDose('20');
+
+    await enterText('Coffee', '200');
+    await advanceTime(runtime.services, 1000);
+
+    expect(readSavedAmount(runtime)).toBe(20);
+  });
+
+  test('does not override a recipe that is selected before the save', async () => {
+    const runtime = await renderWithDose('20');
+
+    await pressControl(/^One cup,/);
+    await pressControl(/^Iced pour-over,/, 'radio');
+    await advanceTime(runtime.services, 1000);
+
+    expect(readSavedAmount(runtime)).toBeUndefined();
   });
 });
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useSetting } from '@/hooks/settings/use-settings';
+import { useDebouncedSave } from '@/hooks/ui/use-debounced-save';
 import type { CalculatorInput } from '@/lib/brew/brew-preferences';
 import {
   changeDraftBasis,
@@ -17,32 +18,43 @@ export type BrewCalculator = DraftEvaluation & {
   draft: CalculatorDraft;
   changeBasis: (basis: CalculatorInput['basis']) => void;
   changeText: (text: string) => void;
-  /** Changes the ratio during a drag, without saving it. */
-  previewRatio: (ratio: number) => void;
   changeRatio: (ratio: number) => void;
 };
 
-/** Starts from the last values of the method, and saves each valid change. */
+type CalculatorState = {
+  draft: CalculatorDraft;
+  /** The result of the last valid change. */
+  changedInput?: CalculatorInput;
+};
+
+/** Starts from the last values of the method, and saves the last valid change. */
 export function useBrewCalculator(template: RecipeTemplate): BrewCalculator {
   const unitSystem = useSetting('units');
   const [{ lastInputs }, updatePreferences] = useBrewPreferences();
   const savedDraft = createDraft(template, unitSystem, lastInputs[template.methodId]);
-  const [draft, setDraft] = useState(savedDraft);
-  // Selecting or editing a recipe resets the fields. Each query returns a new object for a custom one.
-  if (JSON.stringify(draft.template) !== JSON.stringify(template)) setDraft(savedDraft);
+  const [{ draft, changedInput }, setState] = useState<CalculatorState>({ draft: savedDraft });
+  // Selecting or editing a recipe resets the fields.
+  if (draft.template !== template) setState({ draft: savedDraft });
 
-  function saveDraft(nextDraft: CalculatorDraft): void {
-    setDraft(nextDraft);
-    const { input } = evaluateDraft(nextDraft);
-    if (input) updatePreferences({ lastInputs: { ...lastInputs, [template.methodId]: input } });
+  useDebouncedSave(changedInput, (input) =>
+    updatePreferences({ lastInputs: { ...lastInputs, [template.methodId]: input } }),
+  );
+
+  function updateDraft(getNextDraft: (draft: CalculatorDraft) => CalculatorDraft): void {
+    setState((state) => {
+      const nextDraft = getNextDraft(state.draft);
+      return {
+        draft: nextDraft,
+        changedInput: evaluateDraft(nextDraft).input ?? state.changedInput,
+      };
+    });
   }
 
   return {
     ...evaluateDraft(draft),
     draft,
-    changeBasis: (basis) => saveDraft(changeDraftBasis(draft, basis)),
-    changeText: (text) => saveDraft({ ...draft, text }),
-    previewRatio: (ratio) => setDraft({ ...draft, ratio }),
-    changeRatio: (ratio) => saveDraft({ ...draft, ratio }),
+    changeBasis: (basis) => updateDraft((currentDraft) => changeDraftBasis(currentDraft, basis)),
+    changeText: (text) => updateDraft((currentDraft) => ({ ...currentDraft, text })),
+    changeRatio: (ratio) => updateDraft((currentDraft) => ({ ...currentDraft, ratio })),
   };
 }

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { useSetting } from '@/hooks/settings/use-settings';
+import { useDebouncedSave } from '@/hooks/ui/use-debounced-save';
+import type { BrewPreferences } from '@/lib/brew/brew-preferences';
 import type { TeaStyle } from '@/lib/brew/catalog';
 import { formatAmountInput, parseAmount } from '@/lib/brew/parse-amount';
 import { WATER_RANGE_ML } from '@/lib/brew/ranges';
@@ -23,6 +25,9 @@ export function useTeaVolume(style: TeaStyle): TeaVolume {
   const unit = getVolumeUnit(useSetting('units'));
   const [preferences, updatePreferences] = useBrewPreferences();
   const [typedTexts, setTypedTexts] = useState<Partial<Record<TeaStyle, string>>>({});
+  const [changedVolumes, setChangedVolumes] = useState<Partial<BrewPreferences>>();
+  useDebouncedSave(changedVolumes, updatePreferences);
+
   const preferenceKey = PREFERENCE_KEYS[style];
   const text =
     typedTexts[style] ?? formatAmountInput(preferences[preferenceKey], unit, WATER_RANGE_ML);
@@ -30,7 +35,7 @@ export function useTeaVolume(style: TeaStyle): TeaVolume {
   function changeText(nextText: string): void {
     setTypedTexts({ ...typedTexts, [style]: nextText });
     const volumeMl = parseAmount(nextText, unit, WATER_RANGE_ML);
-    if (volumeMl !== undefined) updatePreferences({ [preferenceKey]: volumeMl });
+    if (volumeMl !== undefined) setChangedVolumes({ ...changedVolumes, [preferenceKey]: volumeMl });
   }
 
   return { unit, text, volumeMl: parseAmount(text, unit, WATER_RANGE_ML), changeText };

@@ -39,7 +39,7 @@ export function CalculatorScreen({ methodId, initialSetup }: Props): ReactNode {
   const calculator = useBrewCalculator(template);
   const setupForm = useSetupForm(template, initialSetup);
   const { recipe } = calculator;
-  // A keystroke updates the field and the metrics first, and the list of steps afterwards.
+  // A keystroke updates the field and Start first, and the calculated amounts afterwards.
   const deferredRecipe = useDeferredValue(recipe);
   const { setup } = setupForm;
   const lastLog = useQuery(findLastBrewLog, methodId, setup.beanId);
@@ -66,10 +66,10 @@ export function CalculatorScreen({ methodId, initialSetup }: Props): ReactNode {
           />
         )}
         <AmountFields calculator={calculator} />
-        <RecipeMetrics methodId={methodId} recipe={recipe} />
-        {recipe && <WaterBreakdown template={template} waterMl={recipe.waterMl} />}
-        <RatioPanel calculator={calculator} />
+        <RecipeMetrics methodId={methodId} recipe={deferredRecipe} />
+        {deferredRecipe && <WaterBreakdown template={template} waterMl={deferredRecipe.waterMl} />}
         <DeferredContent>
+          <RatioPanel calculator={calculator} />
           <SetupFields form={setupForm} />
           {template.preparation !== '' && (
             <Notice title={t('brew.calculator.preparation')} message={template.preparation} />

@@ -15,7 +15,7 @@ const RATIO_STEP = 0.1;
 
 type Props = { calculator: BrewCalculator };
 
-export function RatioPanel({ calculator: { draft, previewRatio, changeRatio } }: Props): ReactNode {
+export function RatioPanel({ calculator: { draft, changeRatio } }: Props): ReactNode {
   const { t } = useTranslation();
   const { template, ratio } = draft;
   const { ratioMin, ratioMax } = getBrewMethod(template.methodId);
@@ -27,7 +27,7 @@ export function RatioPanel({ calculator: { draft, previewRatio, changeRatio } }:
       value={ratio}
       valueText={formatRatio(ratio)}
       range={{ min: ratioMin, max: ratioMax, step: RATIO_STEP }}
-      onPreview={previewRatio}
+      onPreview={changeRatio}
       onChange={changeRatio}
       footnotes={[t('brew.calculator.stronger'), t('brew.calculator.lighter')]}
       accessory={
