@@ -1,10 +1,7 @@
 import { createSoundMix } from '@/db/ambience/sound-mixes';
-import { writeRunningTimer } from '@/db/timers/running-timers';
 import { DEFAULT_SETTINGS } from '@/lib/settings/settings';
-import { MINUTE_MS } from '@/lib/time/units';
-import { pauseStopwatch, startStopwatch } from '@/lib/timer/stopwatch';
 
-import { seedFocusTimer } from '../../test/builders/timer-builders';
+import { seedFocusTimer, seedPausedPacer } from '../../test/builders/timer-builders';
 import {
   failPlayback,
   interruptPlayback,
@@ -12,19 +9,6 @@ import {
   waitForPlayback,
 } from '../support/audio-elements';
 import { defineScreen } from '../support/define-screen';
-
-function seedPacer(transaction) {
-  const stopwatch = pauseStopwatch(
-    startStopwatch(transaction.now - 15.25 * MINUTE_MS),
-    transaction.now,
-  );
-  writeRunningTimer(transaction, 'pacer', {
-    startPage: 84,
-    pagesPerCue: 1,
-    minutesPerCue: 2,
-    stopwatch,
-  });
-}
 
 function seedMixes(transaction) {
   createSoundMix(transaction, 'Cabin', { fireplace: 0.7, rain: 0.34 });
@@ -58,7 +42,7 @@ async function playMix(page) {
 }
 
 const settings = { pacer: { ...DEFAULT_SETTINGS.pacer, ambienceId: 'fireplace' } };
-const pacerOptions = { path: '/pacer', seed: seedPacer, settings };
+const pacerOptions = { path: '/pacer', seed: seedPausedPacer, settings };
 const ambienceOptions = { path: '/ambience', seed: seedMixes };
 
 defineScreen('pacer-setup', { path: '/pacer' });
@@ -131,7 +115,7 @@ defineScreen(
   {
     settings,
     seed(transaction) {
-      seedPacer(transaction);
+      seedPausedPacer(transaction);
       seedFocusTimer(transaction);
     },
   },

@@ -68,3 +68,16 @@ export function seedFocusTimer(transaction, { elapsedMin = 9, ...overrides } = {
     savedAt: stopwatch.startedAt,
   });
 }
+
+export function seedPausedPacer(transaction) {
+  const stopwatch = pauseStopwatch(
+    startStopwatch(transaction.now - 15.25 * MINUTE_MS),
+    transaction.now,
+  );
+  writeRunningTimer(transaction, 'pacer', {
+    startPage: 84,
+    pagesPerCue: 1,
+    minutesPerCue: 2,
+    stopwatch,
+  });
+}

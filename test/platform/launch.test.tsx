@@ -67,6 +67,14 @@ describe('before the router mounts', () => {
     expect(screen.getByText(/^25:00/)).toBeOnTheScreen();
   });
 
+  test('shows a playing sound on Home', async () => {
+    const { runtime } = await launchWithoutRouter();
+
+    await act(async () => runtime.mixerStore.getState().enableSound('rain'));
+
+    expect(screen.getByRole('button', { name: 'Pause Ambiance' })).toBeOnTheScreen();
+  });
+
   test('keeps the splash screen when a link launched the app', async () => {
     await launchWithoutRouter({ configure: addLaunchLink });
 

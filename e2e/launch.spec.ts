@@ -1,0 +1,45 @@
+import { expect } from '@playwright/test';
+
+import { openApp } from './support/open-app';
+import { test } from './support/test';
+import { insertSampleData } from '../dev/sample-data/insert-sample-data';
+import { seedCoffeeTimer, seedTeaTimer } from '../test/builders/brew-builders';
+import { seedFocusTimer, seedPausedPacer } from '../test/builders/timer-builders';
+
+const ROUTER_BUNDLE_PATTERN = /deferred-roots/;
+
+function seedAllTimers(transaction) {
+  insertSampleData(transaction);
+  seedPausedPacer(transaction);
+  seedFocusTimer(transaction);
+  seedCoffeeTimer(transaction, 0);
+  seedTeaTimer(transaction, 0);
+}
+
+/** Opens Home and holds the request for the router's bundle. Returns the function that sends it. */
+async function openHomeWithoutRouter(page) {
+  let holdRoute;
+  const heldRoute = new Promise((resolve) => (holdRoute = resolve));
+  await page.route(ROUTER_BUNDLE_PATTERN, holdRoute);
+  await openApp(page, { isPro: true, seed: seedAllTimers });
+  return async () => (await heldRoute).continue();
+}
+
+function isReanimatedEvaluated(page) {
+  return page.evaluate(() => '__reanimatedLoggerConfig' in globalThis);
+}
+
+test('lists each kind of timer on Home before the router loads', async ({ page }) => {
+  await openHomeWithoutRouter(page);
+
+  await expect(page.getByRole('button', { name: /^(Pause|Resume) / })).toHaveCount(4);
+});
+
+test('evaluates Reanimated only with the router', async ({ page }) => {
+  const loadRouter = await openHomeWithoutRouter(page);
+  expect(await isReanimatedEvaluated(page)).toBe(false);
+
+  await loadRouter();
+
+  await expect.poll(() => isReanimatedEvaluated(page)).toBe(true);
+});
