@@ -1,9 +1,14 @@
 export const brew = {
-  amount: { g: '{{amount, number}} g', ml: '{{amount, number}} ml', oz: '{{amount, number}} oz' },
-  celsius: '{{degrees}} °C',
-  fahrenheit: '{{degrees}} °F',
+  // A no-break space keeps each unit on the line of its number.
+  amount: {
+    g: '{{amount, number}}\u00A0g',
+    ml: '{{amount, number}}\u00A0ml',
+    oz: '{{amount, number}}\u00A0oz',
+  },
+  celsius: '{{degrees}}\u00A0°C',
+  fahrenheit: '{{degrees}}\u00A0°F',
   ratio: '1:{{ratio, number}}',
-  dose: '{{coffeeG, number}} g at 1:{{ratio, number}}',
+  dose: '{{coffeeG, number}}\u00A0g at 1:{{ratio, number}}',
   rangeError: 'Enter {{min, number}} to {{max}}.',
   optional: 'Optional',
   brewAgain: 'Brew again',

@@ -168,11 +168,11 @@ describe('alerts', () => {
     const { services } = await startBrewRuntime({ settings: { units } });
 
     expect(services.notifier.scheduled.map(({ message }) => message.title)).toEqual([
-      'Bloom · Pour to 64 g',
-      'First pour · Pour to 128 g',
-      'Second pour · Pour to 192 g',
-      'Third pour · Pour to 256 g',
-      'Last pour · Pour to 320 g',
+      'Bloom · Pour to 64\u00A0g',
+      'First pour · Pour to 128\u00A0g',
+      'Second pour · Pour to 192\u00A0g',
+      'Third pour · Pour to 256\u00A0g',
+      'Last pour · Pour to 320\u00A0g',
       'Swirl and drain',
       'Your V60 is ready',
     ]);

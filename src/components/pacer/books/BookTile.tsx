@@ -28,15 +28,6 @@ export function BookTile({ book, width }: Props): ReactNode {
       style={[styles.tile, { width }]}
     >
       <BookCover book={book} width={width} />
-      {finishedAt === null && pageCount !== null && (
-        <ProgressBar
-          label={caption}
-          value={currentPage}
-          total={pageCount}
-          color={moduleColors.pacer}
-          isContinuous
-        />
-      )}
       <View>
         <Text
           variant="caption"
@@ -50,6 +41,15 @@ export function BookTile({ book, width }: Props): ReactNode {
           {caption}
         </Text>
       </View>
+      {finishedAt === null && pageCount !== null && (
+        <ProgressBar
+          label={caption}
+          value={currentPage}
+          total={pageCount}
+          color={moduleColors.pacer}
+          isContinuous
+        />
+      )}
     </ScalePressable>
   );
 }

@@ -23,7 +23,7 @@ test.each(['2000', '240.1', '0', ''])(
   (yieldText) => {
     expect(evaluateChanges({ yieldText })).toMatchObject({
       isValid: false,
-      yieldError: 'Enter 1 to 240 ml.',
+      yieldError: 'Enter 1 to 240\u00A0ml.',
     });
   },
 );
@@ -50,7 +50,7 @@ test('converts a typed temperature from °F', () => {
 
 test('names the temperature range in °F', () => {
   expect(evaluateChanges({ temperatureText: '213' }, LOG, 'oz').temperatureError).toBe(
-    'Enter 32 to 212 °F.',
+    'Enter 32 to 212\u00A0°F.',
   );
 });
 

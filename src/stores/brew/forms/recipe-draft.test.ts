@@ -58,9 +58,9 @@ test('requires a pour', () => {
 test.each([
   ['name', ' ', 'Enter a name.'],
   ['ratio', '9.9', 'Enter 10 to 20.'],
-  ['coffeeG', '101', 'Enter 1 to 100 g.'],
-  ['temperature', '101', 'Enter 0 to 100 °C.'],
-  ['iceG', '-5', 'Enter 0 to 2,000 g.'],
+  ['coffeeG', '101', 'Enter 1 to 100\u00A0g.'],
+  ['temperature', '101', 'Enter 0 to 100\u00A0°C.'],
+  ['iceG', '-5', 'Enter 0 to 2,000\u00A0g.'],
 ])('rejects the %s "%s"', (fieldName, text, expectedError) => {
   expect(evaluateChanges({ [fieldName]: text }).fields[fieldName].error).toBe(expectedError);
 });
