@@ -309,3 +309,12 @@ describe('tea', () => {
     expect(readBrewLogs(runtime)).toEqual([]);
   });
 });
+
+test.each([
+  ['/brew/log', 1],
+  ['/brew', 0],
+])('at %s, shows %i countdown chips for a running coffee', async (path, expectedCount) => {
+  await renderApp({ isPro: true, path, seed: (transaction) => seedCoffeeTimer(transaction, 0) });
+
+  expect(screen.queryAllByRole('button', { name: 'Coffee · 0:45' })).toHaveLength(expectedCount);
+});

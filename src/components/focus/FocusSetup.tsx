@@ -7,6 +7,7 @@ import { TimerSoundSection } from '@/components/timers/TimerSoundSection';
 import { Button } from '@/components/ui/buttons/Button';
 import { NotificationsDeniedNotice } from '@/components/ui/feedback/NotificationsDeniedNotice';
 import { NumberStepper } from '@/components/ui/inputs/NumberStepper';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
 import { icons } from '@/constants/icons';
@@ -69,23 +70,25 @@ export function FocusSetup(): ReactNode {
       </NumberStepper>
       <BranchPanel />
       {dailyGoalMin !== null && <TodayPanel />}
-      <ListSection>
-        <LabelRow />
-        <ListRow
-          title={t('focus.options.rounds')}
-          symbol={icons.repeat}
-          value={isCycleEnabled ? t('focus.options.summary', cycle) : t('timers.off')}
-          onPress={() => router.navigate('/focus-options')}
-        />
-        <ListRow
-          title={t('timers.history.title')}
-          symbol={icons.history}
-          value={t('common.number', { value: sessionCount })}
-          onPress={() => router.navigate('/sessions/focus')}
-        />
-      </ListSection>
-      <TimerSoundSection timerKind="focus" hasCuePreview />
-      <NotificationsDeniedNotice message={t('focus.permissionDenied')} />
+      <DeferredContent>
+        <ListSection>
+          <LabelRow />
+          <ListRow
+            title={t('focus.options.rounds')}
+            symbol={icons.repeat}
+            value={isCycleEnabled ? t('focus.options.summary', cycle) : t('timers.off')}
+            onPress={() => router.navigate('/focus-options')}
+          />
+          <ListRow
+            title={t('timers.history.title')}
+            symbol={icons.history}
+            value={t('common.number', { value: sessionCount })}
+            onPress={() => router.navigate('/sessions/focus')}
+          />
+        </ListSection>
+        <TimerSoundSection timerKind="focus" hasCuePreview />
+        <NotificationsDeniedNotice message={t('focus.permissionDenied')} />
+      </DeferredContent>
     </TimerScreen>
   );
 }

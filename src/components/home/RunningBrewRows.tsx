@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { describeCoffeeStep, describeTeaStep } from '@/components/brew/timer/describe-step';
 import { RunningStepRow } from '@/components/brew/timer/RunningStepRow';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting } from '@/hooks/settings/use-settings';
+import { useDeferredTimers } from '@/hooks/timers/use-deferred-timers';
 import { getMethodName, getTeaName } from '@/i18n/brew-text';
 
 export function RunningBrewRows(): ReactNode {
+  const { coffeeTimer, teaTimer } = useDeferredTimers();
   const { coffeeTimerStore, teaTimerStore } = useRuntime();
-  const coffeeTimer = useStore(coffeeTimerStore, (state) => state.timer);
-  const teaTimer = useStore(teaTimerStore, (state) => state.timer);
   const unitSystem = useSetting('units');
 
   return (

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { RunningAmbienceRow } from '@/components/ambience/RunningAmbienceRow';
 import { RunningFocusRow } from '@/components/focus/RunningFocusRow';
 import { RunningPacerRow } from '@/components/pacer/RunningPacerRow';
-import { useFocusStore, useMixerStore, usePacerStore } from '@/hooks/timers/use-timer-stores';
+import { useDeferredTimers } from '@/hooks/timers/use-deferred-timers';
+import { useMixerStore } from '@/hooks/timers/use-timer-stores';
 
 export function RunningTimerRows(): ReactNode {
-  const pacerSession = usePacerStore((state) => state.session);
-  const focusSession = useFocusStore((state) => state.session);
+  const { pacerSession, focusSession } = useDeferredTimers();
   const hasOwnMix = useMixerStore((state) => state.channels.user.status !== 'stopped');
 
   return (

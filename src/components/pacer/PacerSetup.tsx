@@ -5,6 +5,7 @@ import { TimerScreen } from '@/components/timers/TimerScreen';
 import { TimerSoundSection } from '@/components/timers/TimerSoundSection';
 import { Button } from '@/components/ui/buttons/Button';
 import { IconButton } from '@/components/ui/buttons/IconButton';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { icons } from '@/constants/icons';
 import { usePacerForm } from '@/hooks/pacer/use-pacer-form';
 import { useSelectedBook } from '@/hooks/pacer/use-selected-book';
@@ -48,8 +49,10 @@ export function PacerSetup(): ReactNode {
       {book ? <SelectedBookPanel book={{ ...book, ...pace }} /> : <PacerIntro pace={pace} />}
       <BookPicker selectedBookId={book?.id ?? null} />
       <PaceFields form={form} />
-      <PacerOptions form={form} />
-      <TimerSoundSection timerKind="pacer" hasCuePreview />
+      <DeferredContent>
+        <PacerOptions form={form} />
+        <TimerSoundSection timerKind="pacer" hasCuePreview />
+      </DeferredContent>
     </TimerScreen>
   );
 }

@@ -35,7 +35,9 @@ export function StatsPanels({ firstDayKey, yieldMl }: Props): ReactNode {
       <StatsSection title={t('stats.sections.study')}>
         <Grid columnCount={columnCount}>
           <CardsChart dayActivities={dayActivities} todayKey={todayKey} />
-          <KnownCardsPanel todayKey={todayKey} />
+          <DeferredContent>
+            <KnownCardsPanel todayKey={todayKey} />
+          </DeferredContent>
         </Grid>
         <DeferredContent>
           <RecallPanel />

@@ -7,13 +7,17 @@ import type { DayActivity } from '@/lib/stats/day-activity';
 /** One module's activity on one day. */
 export type DayMetric = { moduleId: ModuleId; hasActivity: boolean; label: string; value: string };
 
-function buildMetric(moduleId: ModuleId, amount: number, formattedAmount: string): DayMetric {
+function buildMetric(
+  moduleId: ModuleId,
+  amount: number,
+  formatAmount: (amount: number) => string,
+): DayMetric {
   const hasActivity = amount > 0;
   return {
     moduleId,
     hasActivity,
     label: i18n.t(`common.modules.${moduleId}`),
-    value: hasActivity ? formattedAmount : i18n.t('stats.calendar.none'),
+    value: hasActivity ? formatAmount(amount) : i18n.t('stats.calendar.none'),
   };
 }
 
@@ -30,10 +34,10 @@ export function buildDayMetrics(
 ): DayMetric[] {
   const { cardsStudied = 0, readingSec = 0, focusSec = 0 } = activity ?? {};
   return [
-    buildMetric('study', cardsStudied, i18n.t('common.cardCount', { count: cardsStudied })),
-    buildMetric('pacer', readingSec, formatMinutes(readingSec)),
-    buildMetric('focus', focusSec, formatMinutes(focusSec)),
-    buildMetric('brew', brewCount, i18n.t('stats.calendar.brewCount', { count: brewCount })),
+    buildMetric('study', cardsStudied, (count) => i18n.t('common.cardCount', { count })),
+    buildMetric('pacer', readingSec, formatMinutes),
+    buildMetric('focus', focusSec, formatMinutes),
+    buildMetric('brew', brewCount, (count) => i18n.t('stats.calendar.brewCount', { count })),
   ];
 }
 

@@ -9,6 +9,7 @@ import { VolumeField } from '@/components/brew/tea/VolumeField';
 import { StartTimerButton } from '@/components/brew/timer/StartTimerButton';
 import { ProGuard } from '@/components/pro/ProGuard';
 import { SegmentedControl } from '@/components/ui/inputs/SegmentedControl';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
@@ -56,8 +57,10 @@ export default function TeaRoute(): ReactNode {
           )}
           <VolumeField volume={volume} teaStyle={profile.style} />
           <TeaMetrics profile={profile} volumeMl={volumeMl} />
-          <TeaActions selection={selection} volumeMl={volumeMl} />
-          <TeaList selection={selection} />
+          <DeferredContent>
+            <TeaActions selection={selection} volumeMl={volumeMl} />
+            <TeaList selection={selection} />
+          </DeferredContent>
         </ScrollContent>
       </Screen>
     </ProGuard>

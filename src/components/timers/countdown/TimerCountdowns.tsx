@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { sizes, spacing } from '@/constants/theme';
 import { useNow } from '@/hooks/runtime/use-query';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
-import { useFocusStore, usePacerStore } from '@/hooks/timers/use-timer-stores';
+import { useDeferredTimers } from '@/hooks/timers/use-deferred-timers';
+import { usePacerStore } from '@/hooks/timers/use-timer-stores';
 import { describePhaseEnd } from '@/i18n/timer-text';
 import { MINUTE_MS } from '@/lib/time/units';
 import { getOvertimeMs, type StepTimer } from '@/lib/timer/step-timer';
@@ -22,28 +21,23 @@ export const HOME_ROUTE_NAME = 'index';
 
 type Props = { routeName: string };
 
-/** One chip per running timer, on every screen but Home and the timer's own. */
+/** One chip per running timer, on every screen that does not show that timer itself. */
 export function TimerCountdowns({ routeName }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { coffeeTimerStore, teaTimerStore } = useRuntime();
-  const pacerSession = usePacerStore(({ session, status }) =>
-    status === 'playing' ? session : null,
-  );
-  const focusSession = useFocusStore((state) => state.session);
-  const coffeeTimer = useStore(coffeeTimerStore, (state) => state.timer);
-  const teaTimer = useStore(teaTimerStore, (state) => state.timer);
+  const { pacerSession, focusSession, coffeeTimer, teaTimer } = useDeferredTimers();
+  const isPacerPlaying = usePacerStore((state) => state.status === 'playing');
 
-  function isVisible(timer: StepTimer, ownRouteName: string): boolean {
+  function isVisible(timer: StepTimer, ownRouteNames: string[]): boolean {
     return (
-      routeName !== ownRouteName &&
+      !ownRouteNames.includes(routeName) &&
       isStopwatchRunning(timer.stopwatch) &&
       getOvertimeMs(timer, now) < ENDED_TIMEOUT_MS
     );
   }
 
   const chips = [
-    focusSession && isVisible(focusSession, 'focus') && (
+    focusSession && isVisible(focusSession, ['focus']) && (
       <StepCountdown
         key="focus"
         timer={focusSession}
@@ -53,8 +47,10 @@ export function TimerCountdowns({ routeName }: Props): ReactNode {
         href="/focus"
       />
     ),
-    pacerSession && routeName !== 'pacer' && <PacerCountdown key="pacer" session={pacerSession} />,
-    coffeeTimer && isVisible(coffeeTimer, 'brew/timer') && (
+    pacerSession && isPacerPlaying && routeName !== 'pacer' && (
+      <PacerCountdown key="pacer" session={pacerSession} />
+    ),
+    coffeeTimer && isVisible(coffeeTimer, ['brew/index', 'brew/timer']) && (
       <StepCountdown
         key="coffee"
         timer={coffeeTimer}
@@ -64,7 +60,7 @@ export function TimerCountdowns({ routeName }: Props): ReactNode {
         href="/brew/timer"
       />
     ),
-    teaTimer && isVisible(teaTimer, 'brew/tea/timer') && (
+    teaTimer && isVisible(teaTimer, ['brew/index', 'brew/tea/timer']) && (
       <StepCountdown
         key="tea"
         timer={teaTimer}

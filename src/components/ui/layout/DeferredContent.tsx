@@ -4,7 +4,7 @@ type Props = { children: ReactNode };
 
 /**
  * Mounts `children` after the rest of the screen, in a render that yields to input. Use it for
- * content that starts below the viewport.
+ * the end of a top-aligned screen, where content that appears later moves nothing.
  */
 export function DeferredContent({ children }: Props): ReactNode {
   const isMounted = useDeferredValue(true, false);
