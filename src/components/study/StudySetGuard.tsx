@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Button } from '@/components/ui/buttons/Button';
-import { listCards } from '@/db/cards/cards';
-import { findSet } from '@/db/library/sets';
 import type { CardSet } from '@/db/schema/library';
+import { findStudySet } from '@/db/study/study-set';
 import { useQuery } from '@/hooks/runtime/use-query';
 
 import { EmptySessionScreen } from './EmptySessionScreen';
@@ -16,11 +15,11 @@ type Props = { setId: string; children: (set: CardSet) => ReactNode };
 /** Renders `children` only for a set that exists and has cards. */
 export function StudySetGuard({ setId, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const set = useQuery(findSet, setId);
-  const [firstCard] = useQuery(listCards, setId, 1);
+  const studySet = useQuery(findStudySet, setId);
+  if (!studySet) return <NotFoundScreen />;
 
-  if (!set) return <NotFoundScreen />;
-  if (firstCard) return children(set);
+  const { set, hasCards } = studySet;
+  if (hasCards) return children(set);
   return (
     <EmptySessionScreen set={set} title={t('study.empty.title')} message={t('study.empty.message')}>
       <Button

@@ -1,8 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
 import { passageProgress } from '@/db/schema/memorization';
+import { createPlaceholders } from '@/db/sql/create-placeholders';
 import { matchIds } from '@/db/sql/match-ids';
+import { prepareOnce } from '@/db/sql/prepare-once';
 import type { Part } from '@/lib/memorization/parts';
 import {
   createProgress,
@@ -11,19 +13,30 @@ import {
   type PassageProgress,
 } from '@/lib/memorization/progress';
 
+type ProgressRow = typeof passageProgress.$inferSelect;
+
 const { firstCardId, lastCardId } = passageProgress;
 
 function listPartCardIds(parts: readonly Part[]): string[] {
   return parts.map(({ card }) => card.id);
 }
 
-/** Returns empty progress when none is stored for `key`, or when the text has changed. */
-export function readProgress(database: Database, key: PassageKey): PassageProgress {
-  const progress = database
+const getProgressQuery = prepareOnce((database) =>
+  database
     .select()
     .from(passageProgress)
-    .where(and(eq(firstCardId, key.firstCardId), eq(lastCardId, key.lastCardId)))
-    .get();
+    .where(
+      and(
+        eq(firstCardId, sql.placeholder('firstCardId')),
+        eq(lastCardId, sql.placeholder('lastCardId')),
+      ),
+    )
+    .prepare(),
+);
+
+/** Returns empty progress when none is stored for `key`, or when the text has changed. */
+export function readProgress(database: Database, key: PassageKey): PassageProgress {
+  const progress = getProgressQuery(database).get(key);
   return progress?.checksum === key.checksum ? progress : createProgress(key);
 }
 
@@ -52,13 +65,18 @@ export function readMissCounts(database: Database, parts: readonly Part[]): numb
   });
 }
 
-export function saveProgress({ database, now }: Transaction, progress: PassageProgress): void {
-  const row = { ...progress, updatedAt: now };
-  database
+const getUpsertStatement = prepareOnce((database) => {
+  const keys = Object.keys(getTableColumns(passageProgress)) as (keyof ProgressRow)[];
+  const row = createPlaceholders(passageProgress, keys);
+  return database
     .insert(passageProgress)
     .values(row)
     .onConflictDoUpdate({ target: [firstCardId, lastCardId], set: row })
-    .run();
+    .prepare();
+});
+
+export function saveProgress({ database, now }: Transaction, progress: PassageProgress): void {
+  getUpsertStatement(database).run({ ...progress, updatedAt: now });
 }
 
 export function markPartsFailed({ database }: Transaction, parts: readonly Part[]): void {

@@ -17,12 +17,29 @@ test.each([
     [...buildCards(501), { front: 'el efecto', back: 'Effect' }],
     'incorrect',
   ],
-])('grades a near match that spells %s', async (_, otherCards, expectedVerdict) => {
+])('grades a near match that spells %s', async (_, otherCards, expectedStatus) => {
   const transaction = await createTestTransaction();
   const { database } = transaction;
   seedSet(transaction, { cards: [{ front: 'afectar', back: 'affect' }, ...otherCards] });
   const card = findCard(database, 'set-1-card-1');
   const question = readQuestion(database, card, { kinds: ['typed'], seed: 0 });
 
-  expect(checkResponse(database, question, buildTypedResponse('effect'))).toBe(expectedVerdict);
+  expect(checkResponse(database, question, buildTypedResponse('effect'))).toBe(expectedStatus);
+});
+
+test.each([
+  ['a short prompt anywhere in the set', 'big', 501],
+  ['a long prompt on a nearby card', 'Which word describes something of great size?', 100],
+])('accepts the answer to a repeat of %s', async (_, front, distance) => {
+  const transaction = await createTestTransaction();
+  const { database } = transaction;
+  const repeatedCard = { front, back: 'gran' };
+  seedSet(transaction, {
+    cards: [{ front, back: 'grande' }, ...buildCards(distance), repeatedCard],
+  });
+  const card = findCard(database, 'set-1-card-1');
+
+  const question = readQuestion(database, card, { kinds: ['typed'], seed: 0 });
+
+  expect(question.equivalentAnswers).toEqual(['gran']);
 });

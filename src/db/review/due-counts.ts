@@ -1,14 +1,15 @@
-import { and, count, countDistinct, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, countDistinct, eq, lte, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import { sets, srsStates } from '@/db/schema/library';
 import { countRows } from '@/db/sql/count-rows';
+import { prepareOnce } from '@/db/sql/prepare-once';
 
 /** The largest result of `countDueCardsUpToLimit` that is exact. */
 export const DUE_COUNT_LIMIT = 10_000;
 
 /** Matches the unsuspended review states of `setId`, or of all sets when it is `undefined`. */
-export function matchReviewScope(setId?: string): SQL | undefined {
+export function matchReviewScope(setId?: string | Placeholder): SQL | undefined {
   return and(
     eq(srsStates.isSuspended, false),
     setId === undefined ? undefined : eq(srsStates.setId, setId),
@@ -16,23 +17,42 @@ export function matchReviewScope(setId?: string): SQL | undefined {
 }
 
 /** The one definition of a due card, over all sets unless `setId` is given. */
-export function matchDueCards(now: number, setId?: string): SQL | undefined {
+export function matchDueCards(
+  now: number | Placeholder,
+  setId?: string | Placeholder,
+): SQL | undefined {
   return and(lte(srsStates.dueAt, now), matchReviewScope(setId));
+}
+
+/** Like `prepareOnce`, with one statement for all sets and another that takes `setId`. */
+export function preparePerReviewScope<Statement>(
+  prepareStatement: (database: Database, setId?: Placeholder) => Statement,
+): (database: Database, setId?: string) => Statement {
+  const getLibraryStatement = prepareOnce(prepareStatement);
+  const getSetStatement = prepareOnce((database) =>
+    prepareStatement(database, sql.placeholder('setId')),
+  );
+  return (database, setId) =>
+    setId === undefined ? getLibraryStatement(database) : getSetStatement(database);
 }
 
 export function countDueCards(database: Database, now: number, setId?: string): number {
   return countRows(database, srsStates, matchDueCards(now, setId));
 }
 
-/** Stops counting at `DUE_COUNT_LIMIT + 1`, so that its cost does not grow with the library. */
-export function countDueCardsUpToLimit(database: Database, now: number, setId?: string): number {
+const getLimitedCountQuery = preparePerReviewScope((database, setId) => {
   const dueCards = database
     .select({ dueAt: srsStates.dueAt })
     .from(srsStates)
-    .where(matchDueCards(now, setId))
+    .where(matchDueCards(sql.placeholder('now'), setId))
     .limit(DUE_COUNT_LIMIT + 1)
     .as('due_cards');
-  return database.select({ dueCount: count() }).from(dueCards).get()?.dueCount ?? 0;
+  return database.select({ dueCount: count() }).from(dueCards).prepare();
+});
+
+/** Stops counting at `DUE_COUNT_LIMIT + 1`, so that its cost does not grow with the library. */
+export function countDueCardsUpToLimit(database: Database, now: number, setId?: string): number {
+  return getLimitedCountQuery(database, setId).get({ now, setId })?.dueCount ?? 0;
 }
 
 export function countDueSets(database: Database, now: number): number {

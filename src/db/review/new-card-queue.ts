@@ -1,4 +1,4 @@
-import { and, count, desc, eq, notBetween, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, notBetween, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import type { Database, Transaction } from '@/db/database';
 import { cards, sets, srsStates } from '@/db/schema/library';
@@ -6,11 +6,12 @@ import { readSetting } from '@/db/settings/settings';
 import { countRows } from '@/db/sql/count-rows';
 import { insertRows } from '@/db/sql/insert-rows';
 import { matchIds } from '@/db/sql/match-ids';
+import { prepareOnce } from '@/db/sql/prepare-once';
 import { getDayCounts, incrementDayCounts } from '@/db/stats/day-activities';
 import { createSrsState } from '@/lib/srs/schedule-review';
 import { getDayKey, getDayStart } from '@/lib/time/day-key';
 
-import { matchReviewScope } from './due-counts';
+import { matchReviewScope, preparePerReviewScope } from './due-counts';
 
 type PendingCard = { cardId: string; setId: string };
 
@@ -21,7 +22,7 @@ type PendingCard = { cardId: string; setId: string };
 type WaitReason = 'dailyLimit' | 'ungradedCards' | 'otherSets';
 
 /** A pending card has been studied, is not suspended and has not entered review. */
-function matchPendingCards(setId?: string): SQL | undefined {
+function matchPendingCards(setId?: string | Placeholder): SQL | undefined {
   return and(
     eq(cards.stage, 'studied'),
     eq(cards.isSuspended, false),
@@ -34,15 +35,17 @@ function getSetEntryOrder(): SQL[] {
   return [desc(sets.lastStudiedAt), desc(sql`${sets}.rowid`)];
 }
 
+const getAnyPendingCardQuery = preparePerReviewScope((database, setId) =>
+  database
+    .select({ setId: cards.setId })
+    .from(cards)
+    .where(matchPendingCards(setId))
+    .limit(1)
+    .prepare(),
+);
+
 function hasPendingCards(database: Database, setId?: string): boolean {
-  return (
-    database
-      .select({ setId: cards.setId })
-      .from(cards)
-      .where(matchPendingCards(setId))
-      .limit(1)
-      .get() !== undefined
-  );
+  return getAnyPendingCardQuery(database, setId).get({ setId }) !== undefined;
 }
 
 export function countPendingCards(database: Database, setId?: string): number {
@@ -79,9 +82,27 @@ export function listPendingCards(
     .all();
 }
 
-function countUngradedCards(database: Database, condition?: SQL): number {
-  const isUngraded = and(eq(srsStates.state, 'new'), matchReviewScope());
-  return countRows(database, srsStates, and(isUngraded, condition));
+function matchUngradedCards(): SQL | undefined {
+  return and(eq(srsStates.state, 'new'), matchReviewScope());
+}
+
+const getCarriedOverCountQuery = prepareOnce((database) =>
+  database
+    .select({ cardCount: count() })
+    .from(srsStates)
+    .where(
+      and(
+        matchUngradedCards(),
+        notBetween(srsStates.dueAt, sql.placeholder('dayStart'), sql.placeholder('dayEnd')),
+      ),
+    )
+    .prepare(),
+);
+
+/** Counts the ungraded cards that entered review on another day than `todayKey`. */
+function countCarriedOverCards(database: Database, todayKey: string): number {
+  const day = { dayStart: getDayStart(todayKey), dayEnd: getDayStart(todayKey, 1) - 1 };
+  return getCarriedOverCountQuery(database).get(day)?.cardCount ?? 0;
 }
 
 /** Returns the pending cards that may enter review on `todayKey`, in the order of entry. */
@@ -90,10 +111,7 @@ export function listEligibleCards(database: Database, todayKey: string): Pending
 
   const { newCardLimit } = readSetting(database, 'review');
   const { newCardCount } = getDayCounts(database, todayKey);
-  const carriedOverCount = countUngradedCards(
-    database,
-    notBetween(srsStates.dueAt, getDayStart(todayKey), getDayStart(todayKey, 1) - 1),
-  );
+  const carriedOverCount = countCarriedOverCards(database, todayKey);
   return listPendingCards(database, newCardLimit - newCardCount - carriedOverCount);
 }
 
@@ -102,7 +120,7 @@ export function findWaitReason(database: Database, setId?: string): WaitReason |
   if (!hasPendingCards(database, setId)) return undefined;
 
   const { newCardLimit } = readSetting(database, 'review');
-  const ungradedCount = countUngradedCards(database);
+  const ungradedCount = countRows(database, srsStates, matchUngradedCards());
   const isEnteringTomorrow = listPendingCards(database, newCardLimit - ungradedCount).some(
     (card) => setId === undefined || card.setId === setId,
   );

@@ -1,8 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Transaction } from '@/db/database';
 import { srsStates } from '@/db/schema/library';
 import { readSetting } from '@/db/settings/settings';
+import { createPlaceholders } from '@/db/sql/create-placeholders';
+import { prepareOnce } from '@/db/sql/prepare-once';
 import { incrementDayCounts } from '@/db/stats/day-activities';
 import { recordAnswer, revertAnswer, type AnswerRecord } from '@/db/study/record-answer';
 import { applyGrade } from '@/lib/srs/apply-grade';
@@ -17,26 +19,30 @@ export type GradeRecord = GradeEntry & {
   newCardCount: number;
 };
 
-/** Omits `setId` and `isSuspended`, which may have changed since `reviewState` was read. */
-function updateReviewState({ database }: Transaction, reviewState: ReviewState): void {
-  const { cardId, ease, intervalDays, reps, lapses, dueAt, lastGrade, state } = reviewState;
-  const { lastReviewedAt, stability, difficulty } = reviewState;
+/** Omits `setId` and `isSuspended`, which may have changed since a `ReviewState` was read. */
+const SCHEDULE_KEYS = [
+  'ease',
+  'intervalDays',
+  'reps',
+  'lapses',
+  'dueAt',
+  'lastGrade',
+  'state',
+  'lastReviewedAt',
+  'stability',
+  'difficulty',
+] as const;
+
+const getUpdateStatement = prepareOnce((database) =>
   database
     .update(srsStates)
-    .set({
-      ease,
-      intervalDays,
-      reps,
-      lapses,
-      dueAt,
-      lastGrade,
-      state,
-      lastReviewedAt,
-      stability,
-      difficulty,
-    })
-    .where(eq(srsStates.cardId, cardId))
-    .run();
+    .set(createPlaceholders(srsStates, SCHEDULE_KEYS))
+    .where(eq(srsStates.cardId, sql.placeholder('cardId')))
+    .prepare(),
+);
+
+function updateReviewState({ database }: Transaction, reviewState: ReviewState): void {
+  getUpdateStatement(database).run(reviewState);
 }
 
 /**

@@ -4,15 +4,14 @@ import type { Database } from '@/db/database';
 import { cards, folders, sets, srsStates, type Card } from '@/db/schema/library';
 import type { ReviewState } from '@/lib/srs/types';
 
-import { matchDueCards, matchReviewScope } from './due-counts';
+import { matchDueCards, matchReviewScope, preparePerReviewScope } from './due-counts';
 
 export type ReviewCard = Card & { setName: string; folderName: string; srsState: ReviewState };
 
+type ReviewCardQuery = { get: (values: Record<string, unknown>) => ReviewCard | undefined };
+
 /** Cards with the same `dueAt` keep the order in which they entered review. */
-function findFirstReviewCard(
-  database: Database,
-  condition: SQL | undefined,
-): ReviewCard | undefined {
+function prepareFirstCardQuery(database: Database, condition: SQL | undefined): ReviewCardQuery {
   return database
     .select({
       ...getTableColumns(cards),
@@ -27,8 +26,20 @@ function findFirstReviewCard(
     .where(condition)
     .orderBy(srsStates.dueAt, sql`${srsStates}.rowid`)
     .limit(1)
-    .get();
+    .prepare();
 }
+
+const getDueCardQuery = preparePerReviewScope((database, setId) => {
+  const noteId = sql.placeholder('excludedNoteId');
+  const isOtherNote = sql`(${noteId} is null or ${cards.noteId} is not ${noteId})`;
+  const isDue = matchDueCards(sql.placeholder('now'), setId);
+  return prepareFirstCardQuery(database, and(isDue, isOtherNote));
+});
+
+const getCardQuery = preparePerReviewScope((database, setId) => {
+  const hasCardId = eq(srsStates.cardId, sql.placeholder('cardId'));
+  return prepareFirstCardQuery(database, and(hasCardId, matchReviewScope(setId)));
+});
 
 /** Returns the due card with the earliest `dueAt`, avoiding `lastNoteId` while another is due. */
 export function findNextDueCard(
@@ -37,13 +48,12 @@ export function findNextDueCard(
   setId?: string,
   lastNoteId?: string | null,
 ): ReviewCard | undefined {
-  const isDue = matchDueCards(now, setId);
+  const query = getDueCardQuery(database, setId);
   if (lastNoteId) {
-    const isOtherNote = sql`${cards.noteId} is not ${lastNoteId}`;
-    const card = findFirstReviewCard(database, and(isDue, isOtherNote));
+    const card = query.get({ now, setId, excludedNoteId: lastNoteId });
     if (card) return card;
   }
-  return findFirstReviewCard(database, isDue);
+  return query.get({ now, setId, excludedNoteId: null });
 }
 
 /** Returns `undefined` when the card is deleted, suspended or moved out of `setId`. */
@@ -52,5 +62,5 @@ export function findReviewCard(
   cardId: string,
   setId?: string,
 ): ReviewCard | undefined {
-  return findFirstReviewCard(database, and(eq(srsStates.cardId, cardId), matchReviewScope(setId)));
+  return getCardQuery(database, setId).get({ cardId, setId });
 }

@@ -1,8 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import * as v from 'valibot';
 
 import type { Database, Transaction } from '@/db/database';
 import { settingEntries } from '@/db/schema/preferences';
+import { prepareOnce } from '@/db/sql/prepare-once';
 import { parseJson } from '@/lib/json/parse-json';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/lib/settings/settings';
 
@@ -23,12 +24,19 @@ export function readSettings(database: Database): Settings {
   return parseSettings(database.select().from(settingEntries).all());
 }
 
+const getEntryQuery = prepareOnce((database) =>
+  database
+    .select()
+    .from(settingEntries)
+    .where(eq(settingEntries.key, sql.placeholder('key')))
+    .prepare(),
+);
+
 export function readSetting<Key extends keyof Settings>(
   database: Database,
   key: Key,
 ): Settings[Key] {
-  const entries = database.select().from(settingEntries).where(eq(settingEntries.key, key)).all();
-  return parseSettings(entries)[key];
+  return parseSettings(getEntryQuery(database).all({ key }))[key];
 }
 
 export function writeSettings({ database }: Transaction, changes: Partial<Settings>): void {

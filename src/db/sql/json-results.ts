@@ -18,19 +18,35 @@ export function listValues<Value>(database: Database, query: SQLWrapper): Value[
   );
 }
 
+function aggregateRows(columns: Record<string, SQLiteColumn>): SQL<string> {
+  const fields = Object.entries(columns).map(([key, { name, dataType }]) =>
+    dataType === 'json'
+      ? sql`${key}, json(${sql.identifier(name)})`
+      : sql`${key}, ${sql.identifier(name)}`,
+  );
+  return sql`json_group_array(json_object(${sql.join(fields, sql`, `)}))`;
+}
+
 /** Returns the rows of a `query` that selects `columns`, which hold text, numbers or JSON. */
 export function listRows<Row>(
   database: Database,
   query: SQLWrapper,
   columns: Record<keyof NoInfer<Row>, SQLiteColumn>,
 ): Row[] {
-  const fields = Object.entries<SQLiteColumn>(columns).map(([key, { name, dataType }]) =>
-    dataType === 'json'
-      ? sql`${key}, json(${sql.identifier(name)})`
-      : sql`${key}, ${sql.identifier(name)}`,
-  );
-  return readJsonArray(
-    database,
-    sql`select json_group_array(json_object(${sql.join(fields, sql`, `)})) from ${query}`,
-  );
+  return readJsonArray(database, sql`select ${aggregateRows(columns)} from ${query}`);
+}
+
+type RowQuery<Row> = (placeholderValues: Record<string, unknown>) => Row[];
+
+/** Like `listRows`, for a `query` with placeholders that runs many times. */
+export function prepareRowQuery<Row>(
+  database: Database,
+  query: SQLWrapper,
+  columns: Record<keyof NoInfer<Row>, SQLiteColumn>,
+): RowQuery<Row> {
+  const statement = database
+    .select({ json: aggregateRows(columns) })
+    .from(sql`${query}`)
+    .prepare();
+  return (placeholderValues) => JSON.parse(statement.get(placeholderValues)?.json ?? '[]');
 }

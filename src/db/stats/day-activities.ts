@@ -17,10 +17,16 @@ const ZERO_COUNTS: DayCounts = {
   knownCountChange: 0,
 };
 
+const getDayQuery = prepareOnce((database) =>
+  database
+    .select()
+    .from(dayActivities)
+    .where(eq(dayActivities.date, sql.placeholder('dayKey')))
+    .prepare(),
+);
+
 export function getDayCounts(database: Database, dayKey: string): DayCounts {
-  return (
-    database.select().from(dayActivities).where(eq(dayActivities.date, dayKey)).get() ?? ZERO_COUNTS
-  );
+  return getDayQuery(database).get({ dayKey }) ?? ZERO_COUNTS;
 }
 
 const getIncrementStatement = prepareOnce((database) =>

@@ -1,10 +1,23 @@
-import { and, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Database, Transaction } from '@/db/database';
 import { cards, srsStates } from '@/db/schema/library';
 import { countRows } from '@/db/sql/count-rows';
 import { matchIds } from '@/db/sql/match-ids';
+import { prepareOnce } from '@/db/sql/prepare-once';
+
+const getStarQuery = prepareOnce((database) =>
+  database
+    .select({ isStarred: cards.isStarred })
+    .from(cards)
+    .where(eq(cards.id, sql.placeholder('cardId')))
+    .prepare(),
+);
+
+export function isCardStarred(database: Database, cardId: string): boolean {
+  return getStarQuery(database).get({ cardId })?.isStarred ?? false;
+}
 
 export function setCardsStarred(
   { database }: Transaction,

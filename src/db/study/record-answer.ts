@@ -1,9 +1,11 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { findCard } from '@/db/cards/cards';
 import type { Transaction } from '@/db/database';
 import { cards, sets, type Card } from '@/db/schema/library';
 import { answerLogs } from '@/db/schema/study';
+import { createPlaceholders } from '@/db/sql/create-placeholders';
+import { prepareOnce } from '@/db/sql/prepare-once';
 import { incrementDayCounts } from '@/db/stats/day-activities';
 import { clampNumber } from '@/lib/number/clamp-number';
 import type { Grade } from '@/lib/srs/types';
@@ -44,6 +46,55 @@ export type AnswerRecord = StudyRecord & {
   knownCountChange: number;
 };
 
+const getCardUpdateStatement = prepareOnce((database) =>
+  database
+    .update(cards)
+    .set(
+      createPlaceholders(cards, [
+        'stage',
+        'studiedAt',
+        'masteryLevel',
+        'lastSessionId',
+        'lastStudiedDate',
+      ]),
+    )
+    .where(eq(cards.id, sql.placeholder('cardId')))
+    .prepare(),
+);
+
+const getSetUpdateStatement = prepareOnce((database) =>
+  database
+    .update(sets)
+    .set(createPlaceholders(sets, ['lastStudiedAt']))
+    .where(eq(sets.id, sql.placeholder('setId')))
+    .prepare(),
+);
+
+const getMasteryUpdateStatement = prepareOnce((database) =>
+  database
+    .update(cards)
+    .set(createPlaceholders(cards, ['masteryLevel', 'missBitmask', 'isWeak']))
+    .where(eq(cards.id, sql.placeholder('cardId')))
+    .prepare(),
+);
+
+const getLogInsertStatement = prepareOnce((database) =>
+  database
+    .insert(answerLogs)
+    .values(
+      createPlaceholders(answerLogs, [
+        'cardId',
+        'answeredAt',
+        'mode',
+        'result',
+        'grade',
+        'durationMs',
+      ]),
+    )
+    .returning({ logId: answerLogs.id })
+    .prepare(),
+);
+
 /**
  * Counts `cardId` as studied, once per session and day: its answer was revealed or passed.
  * Returns `null` when the card has been deleted.
@@ -63,19 +114,16 @@ export function recordCardStudied(
   const cardsSeen = Number(isNewInSession);
   const cardsStudied = Number(isNewInSession || card.lastStudiedDate !== dayKey);
 
-  database
-    .update(cards)
-    .set({
-      stage: card.stage === 'unstudied' ? 'studied' : card.stage,
-      studiedAt: card.studiedAt ?? now,
-      masteryLevel: card.masteryLevel === 'new' ? 'learning' : card.masteryLevel,
-      lastSessionId: sessionId,
-      lastStudiedDate: dayKey,
-    })
-    .where(eq(cards.id, cardId))
-    .run();
+  getCardUpdateStatement(database).run({
+    cardId,
+    stage: card.stage === 'unstudied' ? 'studied' : card.stage,
+    studiedAt: card.studiedAt ?? now,
+    masteryLevel: card.masteryLevel === 'new' ? 'learning' : card.masteryLevel,
+    lastSessionId: sessionId,
+    lastStudiedDate: dayKey,
+  });
   if (scope.kind === 'study') {
-    database.update(sets).set({ lastStudiedAt: now }).where(eq(sets.id, card.setId)).run();
+    getSetUpdateStatement(database).run({ setId: card.setId, lastStudiedAt: now });
   }
   incrementSessionCounts(transaction, sessionId, { cardsSeen });
   incrementDayCounts(transaction, dayKey, { cardsStudied });
@@ -106,14 +154,11 @@ export function recordAnswer(
   const correct = Number(answer.result !== 'missed');
   const durationMs = clampNumber(Math.round(answer.durationMs), 0, MAX_ANSWER_DURATION_MS);
 
-  database.update(cards).set(mastery).where(eq(cards.id, cardId)).run();
+  getMasteryUpdateStatement(database).run({ ...mastery, cardId });
   incrementSessionCounts(transaction, sessionId, { answerCount: 1, correct });
   incrementDayCounts(transaction, dayKey, { knownCountChange });
-  const { logId } = database
-    .insert(answerLogs)
-    .values({ ...answer, cardId, answeredAt: now, durationMs })
-    .returning({ logId: answerLogs.id })
-    .get();
+  const log = { ...answer, cardId, answeredAt: now, grade: answer.grade ?? null, durationMs };
+  const { logId } = getLogInsertStatement(database).get(log);
   return { ...studyRecord, logId, correct, knownCountChange };
 }
 

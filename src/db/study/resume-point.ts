@@ -1,10 +1,13 @@
-import { and, eq, gt, lt, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 
 import { findCard } from '@/db/cards/cards';
 import type { Database, Transaction } from '@/db/database';
+import { findSet } from '@/db/library/sets';
 import { cards, sets, type Card, type CardSet } from '@/db/schema/library';
 import { selectionResumePoints } from '@/db/schema/study';
 import { countRows } from '@/db/sql/count-rows';
+import { createPlaceholders } from '@/db/sql/create-placeholders';
+import { prepareOnce } from '@/db/sql/prepare-once';
 
 import { matchSetCards } from './card-filters';
 
@@ -21,6 +24,18 @@ function findFirstCard(database: Database, condition: SQL | undefined): CardPosi
     .get();
 }
 
+const getSelectionDeleteStatement = prepareOnce((database) =>
+  database.delete(selectionResumePoints).prepare(),
+);
+
+const getSetUpdateStatement = prepareOnce((database) =>
+  database
+    .update(sets)
+    .set(createPlaceholders(sets, ['resumeMode', 'resumeCardId', 'lastStudiedAt']))
+    .where(eq(sets.id, sql.placeholder('setId')))
+    .prepare(),
+);
+
 /** Stores what Continue opens. With a `null` card it opens the first new card, if there is one. */
 export function saveResumePoint(
   { database, now }: Transaction,
@@ -28,12 +43,8 @@ export function saveResumePoint(
   resumeMode: ResumeMode,
   resumeCardId: string | null,
 ): void {
-  database.delete(selectionResumePoints).run();
-  database
-    .update(sets)
-    .set({ resumeMode, resumeCardId, lastStudiedAt: now })
-    .where(eq(sets.id, setId))
-    .run();
+  getSelectionDeleteStatement(database).run();
+  getSetUpdateStatement(database).run({ setId, resumeMode, resumeCardId, lastStudiedAt: now });
 }
 
 /** Returns the stored card, or the first new card when that one is suspended or has left `set`. */
@@ -41,6 +52,11 @@ export function findResumeCard(database: Database, set: CardSet): CardPosition |
   const storedCard = set.resumeCardId === null ? undefined : findCard(database, set.resumeCardId);
   if (storedCard?.setId === set.id && !storedCard.isSuspended) return storedCard;
   return findFirstCard(database, matchSetCards(set.id, 'new'));
+}
+
+export function hasResumeCard(database: Database, setId?: string): boolean {
+  const set = setId === undefined ? undefined : findSet(database, setId);
+  return set !== undefined && findResumeCard(database, set) !== undefined;
 }
 
 /** Returns the index in `set` of its resume card, or else of its first card that is not suspended. */

@@ -1,7 +1,7 @@
-import { findSet } from '@/db/library/sets';
+import { readStudyOptions } from '@/db/study/study-set';
 import { useQuery } from '@/hooks/runtime/use-query';
-import { DEFAULT_STUDY_OPTIONS, type StudyOptions } from '@/lib/study/study-options';
+import type { StudyOptions } from '@/lib/study/study-options';
 
 export function useStudyOptions(setId: string): StudyOptions {
-  return useQuery(findSet, setId) ?? DEFAULT_STUDY_OPTIONS;
+  return useQuery(readStudyOptions, setId);
 }

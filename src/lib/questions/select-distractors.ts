@@ -66,9 +66,12 @@ export function selectDistractors(
   );
 
   const usedKeys = new Set(correctCards.flatMap(listAnswerKeys));
+  const checkedTexts = new Set([card.expectedText]);
   const distractors: ChoiceOption[] = [];
   for (const candidate of rankBySimilarity(card, usableCards, seed)) {
     if (distractors.length === DISTRACTOR_COUNT) break;
+    if (checkedTexts.has(candidate.expectedText)) continue;
+    checkedTexts.add(candidate.expectedText);
     if (!areShapesCompatible(card, candidate)) continue;
     const keys = listAnswerKeys(candidate);
     if (keys.some((key) => usedKeys.has(key))) continue;
