@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { CardSet } from '@/db/schema/library';
+import { useQuestionPrefetch } from '@/hooks/questions/use-question-prefetch';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useRefreshOnReturn } from '@/hooks/study/use-refresh-on-return';
 import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
@@ -20,5 +21,6 @@ export function useAdaptiveSession(
   const [store] = useState(() => createAdaptiveStore(runtime, set, chunkIndex));
   const state = useStore(store);
   useRefreshOnReturn(state.refreshCards, isCovered);
+  useQuestionPrefetch(state.prefetchQuestion, state.answerStatus);
   return state;
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { CardScope } from '@/db/library/card-scope';
+import { useQuestionPrefetch } from '@/hooks/questions/use-question-prefetch';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useRefreshOnReturn } from '@/hooks/study/use-refresh-on-return';
 import type { ExamOptions } from '@/lib/practice-exam/exam-options';
@@ -14,5 +15,6 @@ export function usePracticeExam(scope: CardScope, options: ExamOptions): ExamSta
   const [store] = useState(() => createExamStore(runtime, scope, options));
   const state = useStore(store);
   useRefreshOnReturn(state.refreshCards);
+  useQuestionPrefetch(state.prefetchQuestion, state.itemIndex);
   return state;
 }

@@ -18,6 +18,8 @@ export type AdaptiveState = AdaptiveChunk & {
   submitResponse: () => void;
   /** Replaces the submitted answer with the opposite result, and advances. */
   overrideAnswerStatus: () => void;
+  /** Builds the question that `showNextQuestion` will show, without changing the state. */
+  prefetchQuestion: () => void;
   showNextQuestion: () => void;
   revealCard: () => void;
   /** Grades a revealed card, and advances. */

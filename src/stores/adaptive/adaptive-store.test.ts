@@ -211,6 +211,18 @@ describe('changes during a session', () => {
   const editFirstCard = (transaction) =>
     updateNote(transaction, 'set-1-card-1', { front: 'Edited', back: 'other' });
 
+  test('applies Swap to a question that was already prefetched', async () => {
+    const { runtime, getState } = await startSession(ANIMAL_CARDS);
+    submitAnswer(getState);
+    getState().prefetchQuestion();
+    runtime.commit((transaction) => updateSet(transaction, 'set-1', { shouldSwapSides: true }));
+    getState().refreshCards();
+
+    getState().showNextQuestion();
+
+    expect(getState().question.prompt.text).toBe('la ardilla');
+  });
+
   test.each([
     ['an edit', editFirstCard, 'Edited'],
     [

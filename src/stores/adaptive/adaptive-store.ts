@@ -4,7 +4,7 @@ import { readAdaptiveChunk } from '@/db/adaptive/adaptive-chunks';
 import { findNextUnknownCardId } from '@/db/adaptive/adaptive-progress';
 import { saveAdaptiveAnswer, saveAdaptiveReveal } from '@/db/adaptive/save-adaptive-answer';
 import { listActiveCardsByIds } from '@/db/cards/cards';
-import { checkResponse, readQuestion } from '@/db/questions/questions';
+import { checkResponse } from '@/db/questions/questions';
 import type { Card, CardSet } from '@/db/schema/library';
 import type { AnswerRecord } from '@/db/study/record-answer';
 import {
@@ -19,6 +19,7 @@ import { EMPTY_RESPONSE, type GeneratedKind, type Question } from '@/lib/questio
 
 import type { AdaptiveState } from './adaptive-state';
 import type { CoreRuntime } from '../core-runtime';
+import { createQuestionReader } from '../questions/question-reader';
 
 const UNANSWERED_STATE = { response: EMPTY_RESPONSE, answerStatus: null, isRevealed: false };
 
@@ -32,6 +33,7 @@ export function createAdaptiveStore(
   chunkIndex: number,
 ): StoreApi<AdaptiveState> {
   const { clock, haptics } = services;
+  const questionReader = createQuestionReader(database);
   const seed = clock.now();
   let questionShownAt = clock.now();
   /** The answer to the current question, which an override replaces. */
@@ -45,7 +47,7 @@ export function createAdaptiveStore(
     if (!entry) return null;
     const kinds: GeneratedKind[] = entry.stage === 'recognition' ? ['choice'] : [];
     if (settingsStore.getState().settings.shouldTypeAnswers) kinds.push('typed');
-    return readQuestion(database, entry.card, { kinds, seed: seed + answerCount });
+    return questionReader.readQuestion(entry.card, { kinds, seed: seed + answerCount });
   }
 
   return createStore<AdaptiveState>((set, get) => {
@@ -113,6 +115,9 @@ export function createAdaptiveStore(
         const { question, answerStatus } = get();
         if (question && answerStatus) commitAndAdvance(question, answerStatus === 'incorrect');
       },
+      prefetchQuestion() {
+        if (get().answerStatus) readCurrentQuestion(get().session);
+      },
       showNextQuestion() {
         if (get().answerStatus) showQuestion(get().session);
       },
@@ -127,6 +132,7 @@ export function createAdaptiveStore(
         if (question && isRevealed) commitAndAdvance(question, isCorrect);
       },
       refreshCards() {
+        questionReader.clearCache();
         const { question } = get();
         if (!question) return;
         const cardIds = get().session.cards.map(({ id }) => id);

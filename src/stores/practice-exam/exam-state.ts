@@ -16,6 +16,8 @@ export type ExamState = {
   /** Nothing is written before the phase is `finished`. */
   saveStatus: 'unsaved' | 'saving' | 'saved' | 'failed';
   setResponse: (response: QuestionResponse) => void;
+  /** Builds the question of the next item, without changing the state. */
+  prefetchQuestion: () => void;
   showItem: (itemIndex: number) => void;
   submitExam: () => void;
   /** Grades the current item during `selfGrading`. */

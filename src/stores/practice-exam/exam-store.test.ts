@@ -115,6 +115,19 @@ describe('questions', () => {
     expect(getExam().items[0].isCorrect).toBe(true);
   });
 
+  test('shows an edit to a card whose question was already prefetched', async () => {
+    const { runtime, getExam } = await startExam(buildCards(2));
+    getExam().prefetchQuestion();
+    runtime.commit((transaction) =>
+      updateNote(transaction, getExam().items[1].card.id, { front: 'Edited', back: 'Answer' }),
+    );
+    getExam().refreshCards();
+
+    getExam().showItem(1);
+
+    expect(getExam().items[1].question.prompt.text).toBe('Edited');
+  });
+
   test('grades against a card that is edited during the exam', async () => {
     const { runtime, getExam } = await startExam(buildCards(1));
     getExam().setResponse(buildTypedResponse('Edited'));

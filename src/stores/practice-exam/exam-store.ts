@@ -5,7 +5,7 @@ import { type CardScope } from '@/db/library/card-scope';
 import { listSwappedSetIds } from '@/db/library/sets';
 import { sampleExamCards } from '@/db/practice-exam/exam-cards';
 import type { SavedScore } from '@/db/practice-exam/exam-scores';
-import { checkResponse, readQuestion } from '@/db/questions/questions';
+import { checkResponse } from '@/db/questions/questions';
 import type { Card } from '@/db/schema/library';
 import { clampNumber } from '@/lib/number/clamp-number';
 import {
@@ -19,12 +19,13 @@ import {
 } from '@/lib/practice-exam/exam-items';
 import type { ExamOptions } from '@/lib/practice-exam/exam-options';
 import { buildQuestion } from '@/lib/questions/build-question';
-import { isResponseEmpty } from '@/lib/questions/question';
+import { isResponseEmpty, type Question } from '@/lib/questions/question';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time/units';
 
 import { createExamRecorder } from './exam-recorder';
 import type { ExamState } from './exam-state';
 import type { CoreRuntime } from '../core-runtime';
+import { createQuestionReader } from '../questions/question-reader';
 
 type Item = ExamItem<Card>;
 
@@ -36,18 +37,23 @@ export function createExamStore(
 ): StoreApi<ExamState> {
   const { database, services } = runtime;
   const recorder = createExamRecorder(runtime, scope);
+  const questionReader = createQuestionReader(database);
   const examId = services.generateId();
   const startedAt = services.clock.now();
   const endsAt = startedAt + (timeLimitMin ?? Infinity) * MINUTE_MS;
   const getExamTime = (): number => clampNumber(services.clock.now(), startedAt, endsAt);
   let itemShownAt = startedAt;
 
+  function readItemQuestion({ card }: Item, index: number, itemCount: number): Question {
+    const request = { kinds: orderKinds(kinds, index, itemCount), seed: startedAt + index };
+    return questionReader.readQuestion(card, request);
+  }
+
   /** Builds the missing question of each item that is visited or graded. */
   function buildQuestions(items: Item[]): Item[] {
     return items.map((item, index) => {
       if (item.question || (!item.isVisited && item.isCorrect === null)) return item;
-      const request = { kinds: orderKinds(kinds, index, items.length), seed: startedAt + index };
-      return { ...item, question: readQuestion(database, item.card, request) };
+      return { ...item, question: readItemQuestion(item, index, items.length) };
     });
   }
 
@@ -120,6 +126,11 @@ export function createExamStore(
         if (getExamTime() >= endsAt) submitExam();
         else if (phase === 'answering') set({ items: updateItem(items, itemIndex, { response }) });
       },
+      prefetchQuestion() {
+        const { items, itemIndex } = get();
+        const nextItem = items[itemIndex + 1];
+        if (nextItem && !nextItem.question) readItemQuestion(nextItem, itemIndex + 1, items.length);
+      },
       showItem(itemIndex) {
         if (get().phase !== 'answering' || !get().items[itemIndex]) return;
         set({ items: visitItem(closeCurrentItem(), itemIndex), itemIndex });
@@ -144,6 +155,7 @@ export function createExamStore(
         if (get().saveStatus === 'failed') void saveResults();
       },
       refreshCards() {
+        questionReader.clearCache();
         const { phase, items: previousItems } = get();
         if (phase === 'finished') return;
         const cardIds = previousItems.map(({ card }) => card.id);
