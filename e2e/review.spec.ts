@@ -4,11 +4,12 @@ import { openApp, runDeveloperAction } from './support/open-app';
 import { test } from './support/test';
 import { buildCards, seedSet } from '../test/builders/library-builders';
 
-async function openRevealedCard(page, dueCount) {
+async function openRevealedCard(page, dueCount, setOptions = {}) {
   await openApp(page, {
     path: '/review',
     isPro: true,
-    seed: (transaction) => seedSet(transaction, { cards: buildCards(dueCount, { srs: {} }) }),
+    seed: (transaction) =>
+      seedSet(transaction, { cards: buildCards(dueCount, { srs: {} }), ...setOptions }),
   });
   await page.getByRole('button', { name: 'Reveal', exact: true }).click();
 }
@@ -30,4 +31,15 @@ test('a card graded Good returns when the developer menu advances the clock', as
   await runDeveloperAction(page, 'Advance clock 1 day');
 
   await expect(page.getByText('Question 1')).toBeVisible();
+});
+
+test('undo shows the previous answer after the current card was turned back', async ({ page }) => {
+  await openRevealedCard(page, 2, { isFlipMode: true });
+  await page.getByRole('button', { name: /^Good/ }).click();
+  await page.getByRole('button', { name: 'Reveal', exact: true }).click();
+  await page.getByRole('button', { name: 'Turn card over' }).click();
+
+  await page.getByRole('button', { name: /^Undo/ }).click();
+
+  await expect(page.getByText('Answer 1')).toBeVisible();
 });

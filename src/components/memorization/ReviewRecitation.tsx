@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { Screen } from '@/components/ui/layout/Screen';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
@@ -73,9 +73,6 @@ type Props = Omit<AttemptProps, 'passage'> & { card: PartCard };
 /** The screen on which `card` is recited. It saves nothing; a rewording restarts it. */
 export function ReviewRecitation({ card, ...attemptProps }: Props): ReactNode {
   const { shouldSwapSides } = useStudyOptions(card.setId);
-  const passage = useMemo(
-    () => buildPassage(buildParts([card], shouldSwapSides)),
-    [card, shouldSwapSides],
-  );
+  const passage = buildPassage(buildParts([card], shouldSwapSides));
   return <Attempt key={passage.parts[0]?.initials} passage={passage} {...attemptProps} />;
 }

@@ -35,11 +35,13 @@ export function StudyCard({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const options = useStudyOptions(card.setId);
-  const [isTurnedBack, setIsTurnedBack] = useState(false);
-  if (isTurnedBack && !isRevealed) setIsTurnedBack(false);
+  // Undo replaces a revealed card with another revealed card, which must show its answer.
+  const [turnedBackCardId, setTurnedBackCardId] = useState<string | null>(null);
+  const isTurnedBack = isRevealed && turnedBackCardId === card.id;
+  if (turnedBackCardId !== null && !isTurnedBack) setTurnedBackCardId(null);
   const { front, back, prompt } = buildCardFaces(card, options);
   const isAnswerShown = isRevealed && !(options.isFlipMode && isTurnedBack);
-  const turnCard = (): void => setIsTurnedBack(!isTurnedBack);
+  const turnCard = (): void => setTurnedBackCardId(isTurnedBack ? null : card.id);
 
   // Screen reader focus stays on the buttons below the card.
   useAnnouncement(

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import type { CardSet } from '@/db/schema/library';
-import { findResumeCard } from '@/db/study/resume-point';
+import { hasResumeCard } from '@/db/study/resume-point';
 import { readChunkBatch, readSelectionBatch } from '@/db/study/study-batches';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { hasManyMisses, listMissedCards } from '@/lib/study/study-session';
 import type { StudyState } from '@/stores/study/study-store';
@@ -17,6 +18,7 @@ function AdvanceButtons({ set, study, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const { database } = useRuntime();
   const { batch, session, startBatch } = study;
+  const hasNextChunk = useQuery(hasResumeCard, set?.id);
   const variant = hasManyMisses(session) ? 'secondary' : 'primary';
   const doneButton = <Button label={t('common.done')} variant={variant} onPress={onDone} />;
 
@@ -36,7 +38,7 @@ function AdvanceButtons({ set, study, onDone }: Props): ReactNode {
   if (!set || session.cards.length === 0) return doneButton;
 
   const startResumeChunk = (): void => startBatch(readChunkBatch(database, set));
-  if (findResumeCard(database, set)) {
+  if (hasNextChunk) {
     return (
       <Button label={t('study.summary.nextChunk')} variant={variant} onPress={startResumeChunk} />
     );

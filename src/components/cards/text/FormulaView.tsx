@@ -1,5 +1,11 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, Text as NativeText, View, type ViewProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/content/Icon';
@@ -41,10 +47,11 @@ type WidthFit = {
 
 /** Shrinks a formula to the width that its frame receives, as far as it stays readable. */
 function useWidthFit({ widthEm }: TypesetFormula, naturalEmSize: number): WidthFit {
+  const { fontScale } = useWindowDimensions();
   const [frameWidth, setFrameWidth] = useState(0);
   const width = Math.ceil(widthEm * naturalEmSize);
   const fittedEmSize = naturalEmSize * (frameWidth > 0 ? Math.min(1, frameWidth / width) : 1);
-  const bodyFontSize = textVariants.secondary.fontSize * PixelRatio.getFontScale();
+  const bodyFontSize = textVariants.secondary.fontSize * fontScale;
   const minEmSize = Math.min(naturalEmSize * MIN_FIT_SCALE, bodyFontSize);
   return {
     emSize: Math.max(fittedEmSize, minEmSize),

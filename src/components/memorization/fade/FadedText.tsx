@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type ViewToken } from 'react-native';
 
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
@@ -34,10 +34,7 @@ export function FadedText({
 }: Props): ReactNode {
   const listRef = useRef<FlatList<PassageBlock>>(null);
   const [peekedWord, setPeekedWord] = useState<PassageCell | null>(null);
-  const hiddenIndexes = useMemo(
-    () => selectHiddenIndexes(missCounts, hiddenPercent),
-    [missCounts, hiddenPercent],
-  );
+  const hiddenIndexes = selectHiddenIndexes(missCounts, hiddenPercent);
   useAnnouncement(peekedWord?.text);
 
   useEffect(() => {
@@ -50,6 +47,7 @@ export function FadedText({
     return () => clearTimeout(timeout);
   }, [peekedWord]);
 
+  // `FlatList` requires the same function for its lifetime.
   const reportLastPart = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<PassageBlock>[] }) =>
       onShowPart(viewableItems.at(-1)?.item.part.partIndex ?? 0),

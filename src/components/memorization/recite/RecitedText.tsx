@@ -1,4 +1,4 @@
-import { useMemo, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 
@@ -43,9 +43,8 @@ export function RecitedText({
   const hasSpaceForMessage = !(isCompact && isLargeText);
   const hasMistake = isCurrentWordMissed(recitation);
   const firstBlockIndex = passage.wordBlocks[wordIndex - HISTORY_WORD_COUNT]?.blockIndex ?? 0;
-  const recentMissedIndexes = useMemo(
-    () => new Set(missedIndexes.slice(-(HISTORY_WORD_COUNT + MAX_BLOCK_LENGTH))),
-    [missedIndexes],
+  const recentMissedIndexes = new Set(
+    missedIndexes.slice(-(HISTORY_WORD_COUNT + MAX_BLOCK_LENGTH)),
   );
 
   function scrollToEnd(): void {

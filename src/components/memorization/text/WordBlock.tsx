@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
@@ -28,6 +28,7 @@ export function WordBlock({
   onPressGap,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const variant = useViewport().isCompact ? 'body' : 'lead';
   const { isRightToLeft, runs } = splitBidiRuns(block.cells);
   const gapLabel = t('memorize.hiddenWord');
@@ -42,6 +43,7 @@ export function WordBlock({
           cell={cell}
           status={cell.kind === 'word' ? getStatus(cell.index) : 'untested'}
           variant={variant}
+          fontScale={fontScale}
           isRightToLeft={areCellsRightToLeft}
           gapLabel={gapLabel}
           onPressGap={onPressGap}

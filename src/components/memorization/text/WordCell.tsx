@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlainCardText } from '@/components/cards/PlainCardText';
 import { Pressable } from '@/components/ui/buttons/Pressable';
@@ -30,6 +30,8 @@ type Props = {
   cell: PassageCell;
   status: WordStatus;
   variant: TextVariant;
+  /** The system's text scale. */
+  fontScale: number;
   isRightToLeft: boolean;
   /** The accessible name of a hidden word. */
   gapLabel: string;
@@ -74,10 +76,10 @@ function Word({ cell, status, variant, gapLabel, onPressGap }: Props): ReactNode
 }
 
 export const WordCell = memo(function WordCell(props: Props): ReactNode {
-  const { cell, variant, isRightToLeft, onPressGap } = props;
+  const { cell, variant, fontScale, isRightToLeft, onPressGap } = props;
   const { kind, text, prefix, suffix, hasSpaceAfter } = cell;
   const maxFontScale = getMaxFontScale(textVariants[variant].fontSize);
-  const spaceWidth = SPACE_WIDTH * Math.min(PixelRatio.getFontScale(), maxFontScale);
+  const spaceWidth = SPACE_WIDTH * Math.min(fontScale, maxFontScale);
 
   function renderPunctuation(punctuation: string): ReactNode {
     if (punctuation === '') return null;

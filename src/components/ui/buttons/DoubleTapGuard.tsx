@@ -1,4 +1,4 @@
-import { createContext, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_TIMEOUT_MS = 350;
@@ -30,12 +30,12 @@ export function DoubleTapGuard({ children }: Props): ReactNode {
   const [lastPress, setLastPress] = useState<Press | null>(null);
   const [origin, setOrigin] = useState({ pageX: 0, pageY: 0 });
 
-  const acceptPress = useCallback((press: Press): boolean => {
+  function acceptPress(press: Press): boolean {
     if (lastPressRef.current && isSecondTap(lastPressRef.current, press)) return false;
     lastPressRef.current = press;
     setLastPress(press);
     return true;
-  }, []);
+  }
 
   // The timeout starts after the render, so that a slow action does not consume it.
   useEffect(() => {
