@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/buttons/Button';
 import { sizes, spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 import { isResponseEmpty, type Question } from '@/lib/questions/question';
 import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
@@ -36,9 +37,12 @@ type Props = { question: Question; adaptive: AdaptiveState };
 
 export function ChoiceFooter({ question, adaptive }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useViewport();
   const { response, answerStatus, submitResponse, showNextQuestion } = adaptive;
   const isEmpty = isResponseEmpty(response);
   const message = describeFeedback(question, adaptive, t);
+  // A small phone needs the height for the options until there is a message.
+  const hasMessageArea = message !== '' || !isCompact;
   const answer = getSpokenText(question.expectedText);
   useAnnouncement(
     answerStatus === 'incorrect'
@@ -48,9 +52,11 @@ export function ChoiceFooter({ question, adaptive }: Props): ReactNode {
 
   return (
     <>
-      <View style={styles.message}>
-        <PlainCardText text={message} variant="footnote" numberOfLines={3} isCentered />
-      </View>
+      {hasMessageArea && (
+        <View style={styles.message}>
+          <PlainCardText text={message} variant="footnote" numberOfLines={3} isCentered />
+        </View>
+      )}
       {answerStatus ? (
         <Button label={t('adaptive.continue')} onPress={showNextQuestion} />
       ) : (

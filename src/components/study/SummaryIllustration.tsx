@@ -26,7 +26,7 @@ function Bird({ columnOffset }: { columnOffset: number }): ReactNode {
   const { width: flightDistance, isCompact } = useViewport();
   const progress = useSharedValue(useReducedMotion() ? 1 : 0);
   const rowIndex = Math.abs(columnOffset);
-  const width = (isCompact ? 42 : 52) * (1 - rowIndex * 0.11);
+  const width = (isCompact ? 36 : 52) * (1 - rowIndex * 0.11);
 
   useEffect(() => {
     progress.set(withDelay(rowIndex * ROW_DELAY_MS, withTiming(1, FLIGHT_TIMING)));
@@ -68,7 +68,7 @@ function Bird({ columnOffset }: { columnOffset: number }): ReactNode {
 export function SummaryIllustration(): ReactNode {
   const { isCompact } = useViewport();
   return (
-    <View aria-hidden style={[styles.illustration, { height: isCompact ? 92 : 128 }]}>
+    <View aria-hidden style={[styles.illustration, { height: isCompact ? 60 : 128 }]}>
       {COLUMN_OFFSETS.map((columnOffset) => (
         <Bird key={columnOffset} columnOffset={columnOffset} />
       ))}

@@ -7,8 +7,8 @@ import { PlainCardText } from '@/components/cards/PlainCardText';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import { findCard } from '@/db/cards/cards';
 import type { Card } from '@/db/schema/library';
+import { isCardStarred } from '@/db/study/card-flags';
 import { useQuery } from '@/hooks/runtime/use-query';
 import type { CardSide } from '@/lib/cards/render-card';
 
@@ -28,7 +28,7 @@ type Props = {
 /** The top row of a card: its topic and its speaker, edit and star buttons. */
 export function CardToolbar({ card, contextLabel, spokenSide, actions }: Props): ReactNode {
   const { t } = useTranslation();
-  const isStarred = useQuery(findCard, card.id)?.isStarred ?? false;
+  const isStarred = useQuery(isCardStarred, card.id);
 
   return (
     <View style={styles.header}>
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xl,
     paddingRight: spacing.sm,
   },
-  topic: { flex: 1 },
+  topic: { flex: 1, paddingVertical: spacing.sm },
 });
