@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CardContainer } from '@/components/questions/CardContainer';
 import { ChoiceQuestion } from '@/components/questions/ChoiceQuestion';
-import { PromptCard } from '@/components/questions/PromptCard';
+import { QuestionCard } from '@/components/questions/QuestionCard';
 import { SelfGradeButtons } from '@/components/questions/SelfGradeButtons';
 import { RevealButton } from '@/components/study/RevealButton';
 import { StudyCard } from '@/components/study/StudyCard';
@@ -10,23 +10,33 @@ import { hasOptions, isMultipleSelection, type Question } from '@/lib/questions/
 import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
 
 import { ChoiceFooter } from './ChoiceFooter';
-import { TypedFeedbackCard } from './TypedFeedbackCard';
+import { TypedFeedback } from './TypedFeedback';
 import { TypedFooter } from './TypedFooter';
 
 type Props = { question: Question; adaptive: AdaptiveState };
 
 function RecallCard({ question, adaptive }: Props): ReactNode {
-  const { response, answerStatus, isRevealed, revealCard } = adaptive;
+  const { questionNumber, response, answerStatus, isRevealed, revealCard } = adaptive;
   if (question.kind === 'selfGraded') {
-    return <StudyCard card={question.card} isRevealed={isRevealed} onReveal={revealCard} />;
+    return (
+      <StudyCard
+        key={questionNumber}
+        card={question.card}
+        isRevealed={isRevealed}
+        onReveal={revealCard}
+      />
+    );
   }
-  if (!answerStatus) return <PromptCard question={question} />;
   return (
-    <TypedFeedbackCard
-      question={question}
-      typedText={response.typedText}
-      answerStatus={answerStatus}
-    />
+    <QuestionCard question={question} isAnswered={answerStatus !== null}>
+      {answerStatus && (
+        <TypedFeedback
+          question={question}
+          typedText={response.typedText}
+          answerStatus={answerStatus}
+        />
+      )}
+    </QuestionCard>
   );
 }
 
@@ -38,7 +48,7 @@ export function AdaptiveQuestionBody({ question, adaptive }: Props): ReactNode {
 
   if (!hasOptions(question)) {
     return (
-      <CardContainer key={adaptive.questionNumber}>
+      <CardContainer>
         <RecallCard question={question} adaptive={adaptive} />
       </CardContainer>
     );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CardContainer } from '@/components/questions/CardContainer';
 import { ChoiceQuestion } from '@/components/questions/ChoiceQuestion';
-import { PromptCard } from '@/components/questions/PromptCard';
+import { QuestionCard } from '@/components/questions/QuestionCard';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Screen } from '@/components/ui/layout/Screen';
 import { SessionHeader } from '@/components/ui/layout/SessionHeader';
@@ -81,7 +81,7 @@ export function ExamQuestionScreen({ exam, question, response, onClose }: Props)
         />
       ) : (
         <CardContainer>
-          <PromptCard question={question} />
+          <QuestionCard question={question} />
         </CardContainer>
       )}
       {overlay === 'overview' && (

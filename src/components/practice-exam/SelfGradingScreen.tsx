@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AnswerCard } from '@/components/questions/AnswerCard';
 import { CardContainer } from '@/components/questions/CardContainer';
+import { QuestionCard } from '@/components/questions/QuestionCard';
 import { SelfGradeButtons } from '@/components/questions/SelfGradeButtons';
 import { FittedSide } from '@/components/study/card/FittedSide';
 import { Text } from '@/components/ui/content/Text';
@@ -29,14 +29,14 @@ export function SelfGradingScreen({ exam, question, response, onClose }: Props):
 
   return (
     <Screen header={header} footer={<SelfGradeButtons onMark={exam.markItem} />}>
-      <CardContainer key={question.card.id}>
-        <AnswerCard question={question}>
+      <CardContainer>
+        <QuestionCard question={question} isAnswered>
           {!question.isAnswerInline && <FittedSide side={question.answer} />}
           <View style={styles.response}>
             <Text variant="label">{t('adaptive.question.answerField')}</Text>
             <Text>{response.typedText}</Text>
           </View>
-        </AnswerCard>
+        </QuestionCard>
       </CardContainer>
     </Screen>
   );

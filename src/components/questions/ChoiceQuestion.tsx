@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { Fragment, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
@@ -14,7 +14,7 @@ import { getOptionLetter } from '@/lib/questions/parse-quiz';
 import { isMultipleSelection, listCorrectIndexes, type Question } from '@/lib/questions/question';
 
 import { OptionButton, type OptionState } from './OptionButton';
-import { PromptCard } from './PromptCard';
+import { QuestionCard } from './QuestionCard';
 
 const MAX_SHORT_OPTION_LENGTH = 60;
 const TEXT_VARIANTS = {
@@ -83,7 +83,7 @@ export function ChoiceQuestion({
       contentContainerStyle={[scrollStyles.content, styles.content]}
     >
       <View style={styles.prompt}>
-        <PromptCard question={question} isAnswered={hasFeedback} />
+        <QuestionCard question={question} isAnswered={hasFeedback} />
       </View>
       {/* The count tells the user that further options may be outside the viewport. */}
       {(question.kind === 'quiz' || hasLongOption) && (
@@ -94,28 +94,24 @@ export function ChoiceQuestion({
           })}
         />
       )}
-      {texts.map((text, index) => {
-        // The new key mounts the scroll target again, so that it reports its layout.
-        const isScrollTarget = hasFeedback && index === correctIndexes[0];
-        return (
-          <View
-            key={isScrollTarget ? 'target' : index}
-            onLayout={isScrollTarget ? scrollToOption : undefined}
-          >
-            <OptionButton
-              text={text}
-              letter={question.kind === 'quiz' ? getOptionLetter(index) : undefined}
-              role={isMultiple ? 'checkbox' : singleOptionRole}
-              state={getOptionState(index)}
-              isSelected={selectedIndexes.includes(index)}
-              textVariant={textVariant}
-              onPress={() =>
-                onChange(isMultiple ? [...toggleItem(new Set(selectedIndexes), index)] : [index])
-              }
-            />
-          </View>
-        );
-      })}
+      {texts.map((text, index) => (
+        <Fragment key={index}>
+          {hasFeedback && index === correctIndexes[0] && (
+            <View onLayout={scrollToOption} style={styles.scrollAnchor} />
+          )}
+          <OptionButton
+            text={text}
+            letter={question.kind === 'quiz' ? getOptionLetter(index) : undefined}
+            role={isMultiple ? 'checkbox' : singleOptionRole}
+            state={getOptionState(index)}
+            isSelected={selectedIndexes.includes(index)}
+            textVariant={textVariant}
+            onPress={() =>
+              onChange(isMultiple ? [...toggleItem(new Set(selectedIndexes), index)] : [index])
+            }
+          />
+        </Fragment>
+      ))}
       {hasFeedback && question.explanation !== '' && (
         <BlurSurface isPadded radius={radii.control} style={styles.explanation}>
           <Text variant="label">{t('adaptive.question.explanation')}</Text>
@@ -130,5 +126,7 @@ const styles = StyleSheet.create({
   viewport: { marginTop: spacing.sm },
   content: { gap: spacing.sm, paddingBottom: 0 },
   prompt: { flexGrow: 1, justifyContent: 'center', marginBottom: spacing.xs },
+  // The margin cancels the gap that the anchor adds.
+  scrollAnchor: { marginBottom: -spacing.sm },
   explanation: { gap: spacing.xs },
 });

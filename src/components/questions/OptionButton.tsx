@@ -10,6 +10,7 @@ import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
 import { icons } from '@/constants/icons';
 import { colors, masteryColors, radii, sizes, spacing } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
+import { useStableHandler } from '@/hooks/ui/use-stable-handler';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { getSpokenText } from '@/lib/cards/spoken-text';
@@ -48,6 +49,7 @@ export function OptionButton({
   const { t } = useTranslation();
   const { accent, translucentFill } = useTheme();
   const { isCompact } = useViewport();
+  const handlePress = useStableHandler(onPress);
   const color = TEXT_COLORS[state];
   const isMarked = state === 'correct' || state === 'incorrect';
   const openBorderColor = isSelected ? accent : colors.border;
@@ -61,7 +63,7 @@ export function OptionButton({
       aria-label={isMarked ? t(`adaptive.question.optionStates.${state}`, { text: label }) : label}
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={state !== 'open'}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[
         styles.option,
         isCompact && styles.compactOption,

@@ -19,7 +19,13 @@ type Props = {
 };
 
 /** Shows the position in the round, with each passed card in the color of its mark. */
-export function StudyProgressHeader({ selectionLabel, study, ...headerProps }: Props): ReactNode {
+export function StudyProgressHeader({
+  title,
+  selectionLabel,
+  study,
+  onClose,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { batch, session } = study;
   const { queue, cardIndex, marks, isRepeatRound } = session;
@@ -43,9 +49,12 @@ export function StudyProgressHeader({ selectionLabel, study, ...headerProps }: P
 
   return (
     <SessionHeader
+      title={title}
       subtitle={labels.join(' · ')}
       progress={queue.length > 0 ? progress : undefined}
-      {...headerProps}
-    />
+      onClose={onClose}
+    >
+      {children}
+    </SessionHeader>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/content/Icon';
 import type { IconSymbol } from '@/constants/icons';
 import { colors, DISABLED_OPACITY, radii, sizes } from '@/constants/theme';
+import { useStableHandler } from '@/hooks/ui/use-stable-handler';
 import { useTheme } from '@/hooks/ui/use-theme';
 
 import { ScalePressable } from './ScalePressable';
@@ -39,6 +40,7 @@ export function IconButton({
   style,
 }: Props): ReactNode {
   const { accent, translucentFill } = useTheme();
+  const handlePress = useStableHandler(onPress);
   const variantStyles = {
     primary: { backgroundColor: accent },
     secondary: [styles.bordered, { backgroundColor: translucentFill }],
@@ -52,7 +54,7 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       isRepeatable={isRepeatable}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[styles.button, variantStyles[variant], style]}
     >
       <View style={isDisabled && styles.disabled}>

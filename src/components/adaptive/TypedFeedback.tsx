@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlainCardText } from '@/components/cards/PlainCardText';
-import { AnswerCard } from '@/components/questions/AnswerCard';
 import { AnswerMedia } from '@/components/questions/AnswerMedia';
 import { FittedSide } from '@/components/study/card/FittedSide';
 import { Badge } from '@/components/ui/content/Badge';
@@ -55,7 +54,7 @@ function MarkedAnswer({
 type Props = { question: Question; typedText: string; answerStatus: AnswerStatus };
 
 /** Shows the answer above what the user typed, with the differing letters marked. */
-export function TypedFeedbackCard({ question, typedText, answerStatus }: Props): ReactNode {
+export function TypedFeedback({ question, typedText, answerStatus }: Props): ReactNode {
   const { t } = useTranslation();
   const { expectedText } = question;
   const isMiss = answerStatus === 'incorrect';
@@ -69,7 +68,7 @@ export function TypedFeedbackCard({ question, typedText, answerStatus }: Props):
   );
 
   return (
-    <AnswerCard question={question}>
+    <>
       {diff ? (
         <MarkedAnswer diff={diff} expectedText={expectedText} />
       ) : (
@@ -98,7 +97,7 @@ export function TypedFeedbackCard({ question, typedText, answerStatus }: Props):
         <PlainCardText text={question.explanation} variant="secondary" />
       )}
       <AnswerMedia question={question} />
-    </AnswerCard>
+    </>
   );
 }
 

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CardPanel } from '@/components/study/card/CardPanel';
 import { FittedSide } from '@/components/study/card/FittedSide';
 import { Text } from '@/components/ui/content/Text';
 import { Divider } from '@/components/ui/lists/Divider';
@@ -20,8 +19,8 @@ type Props = {
   isAnswered?: boolean;
 };
 
-/** The card that asks `question`. */
-export function PromptCard({ question, isAnswered }: Props): ReactNode {
+/** The content of a card that asks `question`. */
+export function PromptFace({ question, isAnswered }: Props): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isTablet } = useViewport();
   const { card, prompt, answer, isAnswerInline } = question;
@@ -29,23 +28,21 @@ export function PromptCard({ question, isAnswered }: Props): ReactNode {
   useAnnouncement(isAnswered ? undefined : getSpokenText(prompt.text), card.id);
 
   return (
-    <CardPanel card={card} contentKey={card.id} spokenSide={isAnswered ? answer : prompt}>
-      <View style={[styles.face, isCompact && styles.compactFace, isTablet && styles.tabletFace]}>
-        <FittedSide side={side} />
-        {isAnswered && <AnswerMedia question={question} />}
-        {question.kind === 'trueFalse' && (
-          <>
-            <Divider />
-            <View style={styles.proposal}>
-              <Text variant="label" isCentered>
-                {t('adaptive.question.proposal')}
-              </Text>
-              <FittedSide side={buildTextSide(question.proposal.text)} emphasis="secondary" />
-            </View>
-          </>
-        )}
-      </View>
-    </CardPanel>
+    <View style={[styles.face, isCompact && styles.compactFace, isTablet && styles.tabletFace]}>
+      <FittedSide side={side} />
+      {isAnswered && <AnswerMedia question={question} />}
+      {question.kind === 'trueFalse' && (
+        <>
+          <Divider />
+          <View style={styles.proposal}>
+            <Text variant="label" isCentered>
+              {t('adaptive.question.proposal')}
+            </Text>
+            <FittedSide side={buildTextSide(question.proposal.text)} emphasis="secondary" />
+          </View>
+        </>
+      )}
+    </View>
   );
 }
 
