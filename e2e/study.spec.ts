@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { openApp } from './support/open-app';
 import { test } from './support/test';
+import { FONT_SCALE_KEY } from '../dev/preview/storage-keys';
 import { buildCards } from '../test/builders/library-builders';
 import { buildLongText, buildStudyDevice } from '../test/builders/study-builders';
 
@@ -101,4 +102,12 @@ test('the next card starts at the top of its text', async ({ page }) => {
   await page.getByRole('button', { name: 'Next' }).click();
 
   expect((await page.getByText(/^Second/).boundingBox()).y).toBeGreaterThan(0);
+});
+
+test('a long term stays on one line at 200% text', async ({ page }) => {
+  await page.addInitScript((key) => localStorage.setItem(key, '2'), FONT_SCALE_KEY);
+
+  await openStudy(page, { cards: [{ front: 'Photosynthesis', back: '' }] });
+
+  expect((await page.getByText('Photosynthesis').boundingBox()).height).toBeLessThan(70);
 });

@@ -54,7 +54,13 @@ export function ChoiceFooter({ question, adaptive }: Props): ReactNode {
     <>
       {hasMessageArea && (
         <View style={styles.message}>
-          <PlainCardText text={message} variant="footnote" numberOfLines={3} isCentered />
+          <PlainCardText
+            text={message}
+            variant="footnote"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.5}
+            isCentered
+          />
         </View>
       )}
       {answerStatus ? (

@@ -4,7 +4,7 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/content/Text';
 import type { DiffRun } from '@/lib/study/typed-answer/diff-answer';
 
-type Props = Pick<ComponentProps<typeof Text>, 'variant' | 'style'> & {
+type Props = Pick<ComponentProps<typeof Text>, 'variant' | 'style' | 'maxFontSizeMultiplier'> & {
   runs: DiffRun[];
   markColor: string;
 };

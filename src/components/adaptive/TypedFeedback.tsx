@@ -9,7 +9,7 @@ import { Badge } from '@/components/ui/content/Badge';
 import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
 import { masteryColors, spacing } from '@/constants/theme';
-import { fonts, textVariants } from '@/constants/typography';
+import { fonts, getMaxFontScale, textVariants } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import { getSpokenText } from '@/lib/cards/spoken-text';
@@ -31,8 +31,10 @@ function MarkedAnswer({
   expectedText: string;
 }): ReactNode {
   const { contentWidth, isTablet } = useViewport();
+  const maxFontSize = getMaxFontSize(diff.expectedForm, contentWidth - 2 * spacing.xl);
+  const maxFontScale = getMaxFontScale(textVariants.title.fontSize);
   const fontSize = clampNumber(
-    getMaxFontSize(diff.expectedForm, contentWidth - 2 * spacing.xl),
+    maxFontSize,
     textVariants.body.fontSize,
     isTablet ? ANSWER_FONT_SIZES.tablet : ANSWER_FONT_SIZES.phone,
   );
@@ -42,6 +44,7 @@ function MarkedAnswer({
         runs={diff.expectedRuns}
         markColor={masteryColors.known}
         variant="title"
+        maxFontSizeMultiplier={clampNumber(maxFontSize / fontSize, 1, maxFontScale)}
         style={{ fontFamily: fonts.bold, fontSize, lineHeight: 1.3 * fontSize }}
       />
       {diff.expectedForm !== expectedText.normalize('NFC') && (

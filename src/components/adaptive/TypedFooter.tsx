@@ -61,6 +61,6 @@ export function TypedFooter({ adaptive }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  submit: { minWidth: 108, maxWidth: '40%', paddingHorizontal: spacing.sm },
+  submit: { minWidth: 108, maxWidth: '44%', paddingHorizontal: spacing.sm },
   override: { paddingHorizontal: spacing.xxs },
 });

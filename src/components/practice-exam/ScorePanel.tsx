@@ -42,11 +42,13 @@ export function ScorePanel({ scopeId, exam }: Props): ReactNode {
         </Text>
       </ProgressRing>
       <View style={styles.labels}>
-        <Text role="heading" variant={isCompact ? 'heading' : 'title'}>
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'} isCentered={isLargeText}>
           {t(`practiceExam.results.titles.${classifyScore(score)}`)}
         </Text>
-        <Text variant="secondary">{scoreText}</Text>
-        <View style={styles.badges}>
+        <Text variant="secondary" isCentered={isLargeText}>
+          {scoreText}
+        </Text>
+        <View style={[styles.badges, isLargeText && styles.centered]}>
           {percentChange > 0 && (
             <Badge
               label={t('practiceExam.results.higher', { count: percentChange })}
@@ -72,4 +74,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   labels: { flexShrink: 1, gap: spacing.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  centered: { justifyContent: 'center' },
 });

@@ -25,6 +25,7 @@ export function AnswerField({ placeholder, ...inputProps }: Props): ReactNode {
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}
+        maxFontSizeMultiplier={1.5}
         maxLength={MAX_TYPED_LENGTH}
         submitBehavior={inputProps.multiline ? 'newline' : 'submit'}
         style={inputProps.multiline && styles.multiline}

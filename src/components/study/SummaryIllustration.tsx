@@ -66,7 +66,9 @@ function Bird({ columnOffset }: { columnOffset: number }): ReactNode {
 
 /** Birds that fly in across the screen and hold a formation. They are static under reduced motion. */
 export function SummaryIllustration(): ReactNode {
-  const { isCompact } = useViewport();
+  const { isCompact, isLargeText } = useViewport();
+  // Large text needs the height for the results.
+  if (isLargeText) return null;
   return (
     <View aria-hidden style={[styles.illustration, { height: isCompact ? 60 : 128 }]}>
       {COLUMN_OFFSETS.map((columnOffset) => (

@@ -25,10 +25,10 @@ export function PlanSummary({ title, plan }: Props): ReactNode {
         </Text>
       </MasteryRing>
       <View style={styles.labels}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={2} isCentered={isLargeText}>
           {title}
         </Text>
-        <Text variant="footnote">
+        <Text variant="footnote" isCentered={isLargeText}>
           {t('memorize.plan.knownWords', {
             knownCount: counts.known,
             count: sumMasteryCounts(counts),

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { CardSideView } from '@/components/cards/CardSideView';
 import { colors, spacing } from '@/constants/theme';
-import { fonts, textVariants, type TextVariant } from '@/constants/typography';
+import { fonts, getMaxFontScale, textVariants, type TextVariant } from '@/constants/typography';
 import { useViewport } from '@/hooks/ui/use-viewport';
 import type { CardSide } from '@/lib/cards/render-card';
+import { clampNumber } from '@/lib/number/clamp-number';
 import { getMaxFontSize } from '@/lib/text/max-font-size';
 
 /** `secondary` is for a prompt above its answer. */
@@ -55,10 +56,14 @@ export function FittedSide({ side, emphasis = 'primary', answerSide = side }: Pr
   const length = isShort(ownLength) && !isShort(answerLength) ? answerLength : ownLength;
   const variant = TEXT_VARIANTS[emphasis][length];
   const { fontSize, lineHeight } = textVariants[variant];
+  const maxFontSize = getMaxFontSize(side.text, contentWidth - PANEL_PADDING);
   const scale = Math.min(
     deviceScale * (length === 'term' && emphasis === 'primary' ? TERM_SCALE : 1),
-    Math.max(getMaxFontSize(side.text, contentWidth - PANEL_PADDING), MIN_FONT_SIZE) / fontSize,
+    Math.max(maxFontSize, MIN_FONT_SIZE) / fontSize,
   );
+  // Enlarged text stops growing before a word breaks. Long text follows the system's text scale.
+  const maxFontScale = getMaxFontScale(fontSize);
+  const fittingFontScale = clampNumber(maxFontSize / (fontSize * scale), 1, maxFontScale);
 
   return (
     <View>
@@ -66,6 +71,7 @@ export function FittedSide({ side, emphasis = 'primary', answerSide = side }: Pr
         side={side}
         variant={variant}
         color={emphasis === 'secondary' ? colors.textSecondary : colors.text}
+        maxFontSizeMultiplier={length === 'long' ? maxFontScale : fittingFontScale}
         isCentered={isShort(length)}
         style={[
           { fontSize: fontSize * scale, lineHeight: lineHeight * scale },

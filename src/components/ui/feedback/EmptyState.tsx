@@ -18,7 +18,8 @@ type Props = {
 
 /** A centered message for an empty, finished or failed screen. */
 export function EmptyState({ title, message, illustration, children }: Props): ReactNode {
-  const diameter = useViewport().isCompact ? 96 : 124;
+  const { isCompact, isLargeText } = useViewport();
+  const diameter = isCompact || isLargeText ? 96 : 124;
   return (
     <View style={styles.container}>
       <BlurSurface
