@@ -7,21 +7,23 @@ import { SelfGradeButtons } from '@/components/questions/SelfGradeButtons';
 import { RevealButton } from '@/components/study/RevealButton';
 import { StudyCard } from '@/components/study/StudyCard';
 import { hasOptions, isMultipleSelection, type Question } from '@/lib/questions/question';
+import type { StudyOptions } from '@/lib/study/study-options';
 import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
 
 import { ChoiceFooter } from './ChoiceFooter';
 import { TypedFeedback } from './TypedFeedback';
 import { TypedFooter } from './TypedFooter';
 
-type Props = { question: Question; adaptive: AdaptiveState };
+type Props = { question: Question; adaptive: AdaptiveState; studyOptions: StudyOptions };
 
-function RecallCard({ question, adaptive }: Props): ReactNode {
+function RecallCard({ question, adaptive, studyOptions }: Props): ReactNode {
   const { questionNumber, response, answerStatus, isRevealed, revealCard } = adaptive;
   if (question.kind === 'selfGraded') {
     return (
       <StudyCard
         key={questionNumber}
         card={question.card}
+        options={studyOptions}
         isRevealed={isRevealed}
         onReveal={revealCard}
       />
@@ -40,7 +42,7 @@ function RecallCard({ question, adaptive }: Props): ReactNode {
   );
 }
 
-export function AdaptiveQuestionBody({ question, adaptive }: Props): ReactNode {
+export function AdaptiveQuestionBody({ question, adaptive, studyOptions }: Props): ReactNode {
   function selectOptions(selectedIndexes: number[]): void {
     adaptive.setResponse({ selectedIndexes, typedText: '' });
     if (!isMultipleSelection(question)) adaptive.submitResponse();
@@ -49,7 +51,7 @@ export function AdaptiveQuestionBody({ question, adaptive }: Props): ReactNode {
   if (!hasOptions(question)) {
     return (
       <CardContainer>
-        <RecallCard question={question} adaptive={adaptive} />
+        <RecallCard question={question} adaptive={adaptive} studyOptions={studyOptions} />
       </CardContainer>
     );
   }
@@ -64,9 +66,11 @@ export function AdaptiveQuestionBody({ question, adaptive }: Props): ReactNode {
   );
 }
 
-export function AdaptiveQuestionFooter({ question, adaptive }: Props): ReactNode {
+export function AdaptiveQuestionFooter({ question, adaptive, studyOptions }: Props): ReactNode {
   if (hasOptions(question)) return <ChoiceFooter question={question} adaptive={adaptive} />;
   if (question.kind === 'typed') return <TypedFooter adaptive={adaptive} />;
   if (adaptive.isRevealed) return <SelfGradeButtons onMark={adaptive.markCard} />;
-  return <RevealButton setId={question.card.setId} onReveal={adaptive.revealCard} />;
+  return (
+    <RevealButton isLongPress={studyOptions.shouldHideAnswer} onReveal={adaptive.revealCard} />
+  );
 }

@@ -65,9 +65,9 @@ export function AdaptiveScreen({ set, firstChunkIndex }: Props): ReactNode {
   return (
     <Screen
       header={header}
-      footer={<AdaptiveQuestionFooter question={question} adaptive={adaptive} />}
+      footer={<AdaptiveQuestionFooter question={question} adaptive={adaptive} studyOptions={set} />}
     >
-      <AdaptiveQuestionBody question={question} adaptive={adaptive} />
+      <AdaptiveQuestionBody question={question} adaptive={adaptive} studyOptions={set} />
       {isSheetOpen && <AdaptiveOptionsSheet setId={set.id} onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );

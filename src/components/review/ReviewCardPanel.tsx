@@ -10,11 +10,13 @@ import { sizes, spacing } from '@/constants/theme';
 import { findPreviousExcerpt } from '@/db/memorization/previous-excerpt';
 import type { ReviewCard } from '@/db/review/review-queue';
 import { useQuery } from '@/hooks/runtime/use-query';
+import type { StudyOptions } from '@/lib/study/study-options';
 
 import { ReviewSettingsRow } from './settings/ReviewSettingsRow';
 
 type Props = {
   card: ReviewCard;
+  options: StudyOptions;
   isRevealed: boolean;
   onReveal: () => void;
   /** Omit it while the card cannot be recited. */
@@ -22,7 +24,13 @@ type Props = {
 };
 
 /** The card under review, above the buttons for reciting and the study options. */
-export function ReviewCardPanel({ card, isRevealed, onReveal, onRecite }: Props): ReactNode {
+export function ReviewCardPanel({
+  card,
+  options,
+  isRevealed,
+  onReveal,
+  onRecite,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [isOptionsSheetOpen, setIsOptionsSheetOpen] = useState(false);
   const { id: cardId, setId, folderName, setName, topic } = card;
@@ -35,6 +43,7 @@ export function ReviewCardPanel({ card, isRevealed, onReveal, onRecite }: Props)
     <View style={styles.panel}>
       <StudyCard
         card={card}
+        options={options}
         contextLabel={contextLabel}
         previousExcerpt={previousExcerpt}
         isRevealed={isRevealed}

@@ -18,8 +18,8 @@ export function ReviewCardScreen({ header, card, session }: Props): ReactNode {
   const [shouldRecite, setShouldRecite] = useState(false);
   const { isRevealed, recitedPercent, revealCard, finishRecitation, gradeCard } = session;
   const { setId, setName, srsState } = card;
-  const { shouldSwapSides } = useStudyOptions(setId);
-  const isRecitable = !isRevealed && canReciteCard(card, shouldSwapSides);
+  const options = useStudyOptions(setId);
+  const isRecitable = !isRevealed && canReciteCard(card, options.shouldSwapSides);
 
   if (shouldRecite && isRecitable) {
     return (
@@ -37,12 +37,13 @@ export function ReviewCardScreen({ header, card, session }: Props): ReactNode {
   const footer = isRevealed ? (
     <GradeButtons reviewState={srsState} recitedPercent={recitedPercent} onGrade={gradeCard} />
   ) : (
-    <RevealButton setId={setId} onReveal={revealCard} />
+    <RevealButton isLongPress={options.shouldHideAnswer} onReveal={revealCard} />
   );
   return (
     <Screen header={header} footer={footer}>
       <ReviewCardPanel
         card={card}
+        options={options}
         isRevealed={isRevealed}
         onReveal={revealCard}
         onRecite={isRecitable ? () => setShouldRecite(true) : undefined}

@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { icons } from '@/constants/icons';
-import { useStudyOptions } from '@/hooks/study/use-study-options';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import type { CardContent } from '@/lib/cards/card-content';
 import { getSpokenText } from '@/lib/cards/spoken-text';
 import { buildCardFaces } from '@/lib/study/card-faces';
+import type { StudyOptions } from '@/lib/study/study-options';
 
 import { CardFace } from './CardFace';
 import { FlipSurface } from './FlipSurface';
 
 type Props = {
   card: CardContent & { id: string; setId: string };
+  /** The toggles of the card's own set. */
+  options: StudyOptions;
   isRevealed: boolean;
   onReveal: () => void;
   /** Shown before the topic, such as the names of the folder and the set. */
@@ -22,19 +24,16 @@ type Props = {
   previousExcerpt?: string;
 };
 
-/**
- * A card that fits its content and follows the toggles of its own set. The answer is not in the
- * tree until `isRevealed`.
- */
+/** A card that fits its content. The answer is not in the tree until `isRevealed`. */
 export function StudyCard({
   card,
+  options,
   isRevealed,
   onReveal,
   contextLabel,
   previousExcerpt,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const options = useStudyOptions(card.setId);
   // Undo replaces a revealed card with another revealed card, which must show its answer.
   const [turnedBackCardId, setTurnedBackCardId] = useState<string | null>(null);
   const isTurnedBack = isRevealed && turnedBackCardId === card.id;

@@ -11,9 +11,9 @@ import type { StudyState } from '@/stores/study/study-store';
 
 import { RevealButton } from './RevealButton';
 
-type Props = { setId: string; study: StudyState };
+type Props = { shouldHideAnswer: boolean; study: StudyState };
 
-export function StudyControls({ setId, study }: Props): ReactNode {
+export function StudyControls({ shouldHideAnswer, study }: Props): ReactNode {
   const { t } = useTranslation();
   const { isCompact, isLargeText } = useViewport();
   const { session, revealCard, markCard, showNextCard, showPreviousCard } = study;
@@ -42,7 +42,7 @@ export function StudyControls({ setId, study }: Props): ReactNode {
             <Button label={t('study.correct')} onPress={() => markCard(true)} style={markStyle} />
           </View>
         ) : (
-          <RevealButton setId={setId} onReveal={revealCard} />
+          <RevealButton isLongPress={shouldHideAnswer} onReveal={revealCard} />
         )}
       </View>
       <IconButton

@@ -9,6 +9,7 @@ import type { CardSet } from '@/db/schema/library';
 import type { StudyBatch } from '@/db/study/study-batches';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
 import { useAutoplay } from '@/hooks/study/use-autoplay';
+import { useStudyOptions } from '@/hooks/study/use-study-options';
 import { useStudySession } from '@/hooks/study/use-study-session';
 import { getCurrentCard } from '@/lib/study/study-session';
 
@@ -41,6 +42,7 @@ export function StudyScreen({ title, set, selectionLabel, readFirstBatch }: Prop
   const autoplay = useAutoplay(study, isSheetOpen);
   const { batch, session } = study;
   const card = getCurrentCard(session);
+  const options = useStudyOptions(card?.setId);
   const chunkIndex = batch.kind === 'chunk' ? batch.chunkIndex : undefined;
   const closeSheet = (): void => setIsSheetOpen(false);
 
@@ -69,13 +71,21 @@ export function StudyScreen({ title, set, selectionLabel, readFirstBatch }: Prop
     );
   }
   return (
-    <Screen header={header} footer={<StudyControls setId={card.setId} study={study} />}>
+    <Screen
+      header={header}
+      footer={<StudyControls shouldHideAnswer={options.shouldHideAnswer} study={study} />}
+    >
       <SwipeableCard
         cardIndex={session.cardIndex}
         onNext={study.showNextCard}
         onPrevious={study.showPreviousCard}
       >
-        <StudyCard card={card} isRevealed={session.isRevealed} onReveal={study.revealCard} />
+        <StudyCard
+          card={card}
+          options={options}
+          isRevealed={session.isRevealed}
+          onReveal={study.revealCard}
+        />
       </SwipeableCard>
       <AutoplayChip autoplay={autoplay} />
       {isSheetOpen && (

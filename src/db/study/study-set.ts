@@ -31,7 +31,8 @@ const getOptionsQuery = prepareOnce((database) => {
     .prepare();
 });
 
-/** Returns the default options for a deleted set. */
-export function readStudyOptions(database: Database, setId: string): StudyOptions {
+/** Returns the default options without a `setId`, and for a deleted set. */
+export function readStudyOptions(database: Database, setId: string | undefined): StudyOptions {
+  if (setId === undefined) return DEFAULT_STUDY_OPTIONS;
   return getOptionsQuery(database).get({ setId }) ?? DEFAULT_STUDY_OPTIONS;
 }
