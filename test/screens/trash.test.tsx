@@ -123,3 +123,12 @@ test('keeps the entry when a restore fails midway', async () => {
 
   expect(countTrashEntries(database)).toBe(2);
 });
+
+test('stops offering Undo for an entry that was deleted forever', async () => {
+  await renderApp({ path: '/library', seed: (transaction) => seedSet(transaction, {}) });
+  await pressButtons(['Options for Biology', 'Delete folder', 'Delete folder']);
+
+  await pressButtons(['Recently deleted, 1', 'Delete Biology forever', 'Delete forever']);
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});

@@ -9,9 +9,12 @@ export function usePurgeTrash(): (entryIds: string[]) => void {
   const { t } = useTranslation();
   const runtime = useRuntime();
 
-  return (entryIds) =>
+  return (entryIds) => {
+    // The toast of a recent deletion must not offer Undo for a purged entry.
+    runtime.toastStore.getState().dismissToast();
     commitInSteps(runtime, {
       jobTitle: t('trash.jobs.delete'),
       write: (transaction) => purgeTrashEntriesInSteps(transaction, entryIds),
     });
+  };
 }
