@@ -61,3 +61,12 @@ test('previews a formula that was entered with the keys', async ({ page }) => {
 
   await expect(page.getByLabel('1 over 20').locator('svg')).toBeVisible();
 });
+
+test('shows the length error of the front on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openNewCard(page);
+
+  await page.getByRole('textbox', { name: 'Front' }).fill('feather '.repeat(300));
+
+  await expect(page.getByText(/over the limit/)).toBeInViewport({ ratio: 1 });
+});

@@ -26,12 +26,12 @@ export function ExistingCardEditor({ card }: Props): ReactNode {
   const requirePro = useRequirePro();
   const set = useQuery(findSet, card.setId);
   const form = useCardForm(card, { pathname: '/sets/[setId]', params: { setId: card.setId } });
-  const [isOverLimit, setIsOverLimit] = useState(false);
+  const [blockedCardCount, setBlockedCardCount] = useState<number | null>(null);
 
   function saveNote(note: NoteContent): boolean {
     const result = commit((transaction) => updateNote(transaction, card.id, note));
     if (!result.isCommitted) {
-      setIsOverLimit(result.cause === 'cardLimit');
+      if (result.cause === 'cardLimit') setBlockedCardCount(countAddedCards(database, card, note));
       return false;
     }
     const { trashedCount } = result.value;
@@ -57,11 +57,11 @@ export function ExistingCardEditor({ card }: Props): ReactNode {
         }
         onSave={() => form.saveAndClose(saveNote)}
       />
-      {isOverLimit && (
+      {blockedCardCount !== null && (
         <CardLimitDialog
-          addedCount={countAddedCards(database, card, form.note)}
+          addedCount={blockedCardCount}
           onOpenPaywall={() => requirePro('cardLimit', () => form.saveAndClose(saveNote))}
-          onClose={() => setIsOverLimit(false)}
+          onClose={() => setBlockedCardCount(null)}
         />
       )}
     </>

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { CardImage } from '@/components/cards/media/CardImage';
 import { ImagePickerSheet } from '@/components/cards/media/ImagePickerSheet';
 import { SoundButton } from '@/components/cards/media/SoundButton';
-import { Chip } from '@/components/ui/buttons/Chip';
 import { icons } from '@/constants/icons';
 import type { CardForm } from '@/hooks/cards/use-card-form';
 import { removeMedia, type SideName } from '@/lib/cards/editor/editor-draft';
@@ -12,6 +11,7 @@ import { isImageFile } from '@/lib/media/media-file-name';
 
 import { ChipRow } from './ChipRow';
 import { OcclusionEditor } from './occlusion/OcclusionEditor';
+import { ToolChip } from './ToolChip';
 
 type Props = { sideName: SideName; form: CardForm };
 
@@ -30,7 +30,7 @@ export function AddImageChip({ sideName, form }: Props): ReactNode {
 
   return (
     <>
-      <Chip
+      <ToolChip
         label={t('cards.image.title')}
         aria-label={t(`cards.editor.${sideName}.addImage`)}
         symbol={icons.image}
@@ -70,18 +70,18 @@ function SideImage({ sideName, form, fileName }: Props & { fileName: string }): 
       <CardImage fileName={fileName} masks={boxes.map((box) => ({ ...box, state: 'covered' }))} />
       <ChipRow>
         {canEditBoxes && (
-          <Chip
+          <ToolChip
             label={t('cards.occlusion.title')}
             symbol={icons.occlusion}
             onPress={() => setOverlay('occlusion')}
           />
         )}
-        <Chip
+        <ToolChip
           label={t('cards.editor.replace')}
           aria-label={t(`cards.editor.${sideName}.replaceImage`)}
           onPress={() => setOverlay('picker')}
         />
-        <Chip
+        <ToolChip
           label={t('cards.editor.remove')}
           aria-label={t(`cards.editor.${sideName}.removeImage`)}
           onPress={() => updateDraft(removeMedia(draft, sideName, fileName))}
@@ -118,9 +118,9 @@ export function SideMedia({ sideName, form }: Props): ReactNode {
     ) : (
       <ChipRow key={fileName}>
         <SoundButton fileName={fileName} />
-        <Chip
-          label={t('cards.sound.remove')}
-          symbol={icons.close}
+        <ToolChip
+          label={t('cards.editor.remove')}
+          aria-label={t('cards.sound.remove')}
           onPress={() => updateDraft(removeMedia(draft, sideName, fileName))}
         />
       </ChipRow>

@@ -1,13 +1,13 @@
-import { useDeferredValue, useMemo, useRef, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { CardText } from '@/components/cards/CardText';
-import { Chip } from '@/components/ui/buttons/Chip';
 import { Pressable } from '@/components/ui/buttons/Pressable';
 import { icons } from '@/constants/icons';
 import { DISABLED_OPACITY, sizes } from '@/constants/theme';
 import { useFieldSelection } from '@/hooks/cards/use-field-selection';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import type { TextRange } from '@/lib/cards/editor/cloze-words';
 import { renderSideText, type SideName } from '@/lib/cards/editor/editor-draft';
 import {
@@ -22,6 +22,7 @@ import { ChipRow } from './ChipRow';
 import { FormulaKeys } from './FormulaKeys';
 import { PanelInput } from './PanelInput';
 import { TextPreview } from './TextPreview';
+import { ToolChip } from './ToolChip';
 
 type Props = {
   sideName: SideName;
@@ -53,9 +54,10 @@ export function SideText({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useViewport();
   const inputRef = useRef<TextInput>(null);
   const { selection, moveSelection, selectionProps } = useFieldSelection(text.length);
-  const segments = useMemo(() => renderSideText(sideName, storedText), [sideName, storedText]);
+  const segments = renderSideText(sideName, storedText);
   const previewSegments = useDeferredValue(segments);
   const isPlain = buildStyledRuns(segments).every(isPlainRun);
   const field = { text, selection };
@@ -88,7 +90,7 @@ export function SideText({
           autoFocus={isActive}
           autoCorrect={!isInFormula}
           multiline
-          style={[styles.text, styles.input]}
+          style={[styles.text, styles.input, isCompact && styles.compactInput]}
           {...selectionProps}
         />
       ) : (
@@ -106,7 +108,7 @@ export function SideText({
       {(isActive || !hasImage) && (
         <ChipRow>
           {onOpenClozePicker && (
-            <Chip
+            <ToolChip
               label={t('cards.cloze.open')}
               symbol={icons.highlighter}
               onPress={() => onOpenClozePicker(selection)}
@@ -114,7 +116,7 @@ export function SideText({
           )}
           {children}
           {!isInFormula && (
-            <Chip
+            <ToolChip
               label={t('cards.formula.start')}
               aria-label={t(`cards.editor.${sideName}.addFormula`)}
               symbol={icons.formula}
@@ -131,6 +133,7 @@ const styles = StyleSheet.create({
   text: { fontSize: 18, lineHeight: 26 },
   // Past `maxHeight` the field scrolls, which keeps its tools and its error in view.
   input: { maxHeight: 220, textAlignVertical: 'top' },
+  compactInput: { maxHeight: 130 },
   renderedText: { minHeight: sizes.touchTarget },
   pressed: { opacity: DISABLED_OPACITY },
 });
