@@ -103,6 +103,11 @@ const libraryOptions = {
   },
 };
 
-defineScreen('card-search-results', { ...libraryOptions, path: '/search' }, (page) =>
-  page.getByRole('textbox').fill('cell'),
-);
+defineScreen('card-search-results', { ...libraryOptions, path: '/search' }, async (page) => {
+  await page.getByRole('textbox').fill('cell');
+  await page
+    .getByRole('button', { name: /^Cell respiration/ })
+    .locator('svg')
+    .first()
+    .waitFor();
+});

@@ -34,6 +34,8 @@ function buildOptions(set, options = {}) {
 }
 
 async function selectTwoCards(page) {
+  // Select can scroll the panels away only once enough rows are mounted.
+  await page.getByRole('button', { name: 'Star card' }).nth(12).waitFor();
   await clickButtons('Select')(page);
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(2).click();

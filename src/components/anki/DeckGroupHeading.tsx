@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FolderName } from '@/components/library/FolderName';
 import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
 import { Icon } from '@/components/ui/content/Icon';
-import { Text } from '@/components/ui/content/Text';
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
 import { icons } from '@/constants/icons';
 import { moduleColors, sizes, spacing } from '@/constants/theme';
@@ -22,9 +22,9 @@ export function DeckGroupHeading({ folderName, selection }: Props): ReactNode {
   return (
     <View style={styles.heading}>
       <Icon symbol={icons.folder} size={20} color={moduleColors.study} />
-      <Text role="heading" variant="bodyStrong" numberOfLines={2} style={styles.name}>
-        {folderName}
-      </Text>
+      <View style={styles.name}>
+        <FolderName name={folderName} />
+      </View>
       {hasCheckbox && (
         <ScalePressable
           role="checkbox"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
-import { ListRow } from '@/components/ui/lists/ListRow';
+import { NameRow } from '@/components/ui/lists/NameRow';
 import { icons } from '@/constants/icons';
 import { colors, moduleColors, spacing } from '@/constants/theme';
 import type { DeckSelectionState } from '@/hooks/anki/use-deck-selection';
@@ -24,19 +24,18 @@ export function DeckRow({ deck, selection, isExpanded, onToggleSamples }: Props)
 
   if (newCount === 0) {
     return (
-      <ListRow
+      <NameRow
         title={name}
         subtitle={t('anki.decks.imported')}
         titleColor={colors.textSecondary}
         symbol={icons.check}
         symbolColor={moduleColors.study}
-        maxLineCount={3}
       />
     );
   }
   return (
     <View style={styles.row}>
-      <ListRow
+      <NameRow
         role="checkbox"
         aria-checked={isSelected}
         title={name}
@@ -45,7 +44,6 @@ export function DeckRow({ deck, selection, isExpanded, onToggleSamples }: Props)
             ? t('anki.decks.partlyImported', { newCount, importedCount: cardCount - newCount })
             : t('common.cardCount', { count: cardCount })
         }
-        maxLineCount={3}
         leading={<View style={styles.disclosureSpacer} />}
         trailing={<CheckIndicator isChecked={isSelected} />}
         hasChevron={false}

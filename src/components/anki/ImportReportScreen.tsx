@@ -9,8 +9,8 @@ import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
-import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
+import { NameRow } from '@/components/ui/lists/NameRow';
 import { icons, moduleIcons } from '@/constants/icons';
 import { colors, moduleColors, spacing } from '@/constants/theme';
 import { listSetChoices } from '@/db/library/set-choices';
@@ -74,13 +74,12 @@ export function ImportReportScreen({ report }: Props): ReactNode {
             }
           >
             {sets.slice(0, MAX_LISTED_SET_COUNT).map(({ id: setId, name, folderName }) => (
-              <ListRow
+              <NameRow
                 key={setId}
                 title={name}
                 subtitle={folderName === name ? undefined : folderName}
                 symbol={moduleIcons.study}
                 symbolColor={moduleColors.study}
-                maxLineCount={2}
                 onPress={() => router.push({ pathname: '/sets/[setId]', params: { setId } })}
               />
             ))}

@@ -6,8 +6,8 @@ import { Chip } from '@/components/ui/buttons/Chip';
 import { IconBadge } from '@/components/ui/content/IconBadge';
 import { Notice } from '@/components/ui/feedback/Notice';
 import { ListHeading } from '@/components/ui/lists/ListHeading';
-import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
+import { NameRow } from '@/components/ui/lists/NameRow';
 import { SwitchRow } from '@/components/ui/lists/SwitchRow';
 import { moduleIcons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
@@ -32,11 +32,10 @@ export function PackageSummary({
   return (
     <View style={styles.summary}>
       <ListSection>
-        <ListRow
+        <NameRow
           leading={<IconBadge symbol={moduleIcons.study} color={moduleColors.study} />}
           title={file.name}
           subtitle={counts.join(' · ')}
-          maxLineCount={2}
         />
         {hasSchedule && (
           <SwitchRow

@@ -40,6 +40,7 @@ export function ImportToolbar({ view, onChangeView }: Props): ReactNode {
       ? t('importNotes.tabs.cards', { count: cardCount })
       : t('importNotes.tabs.includedCards', { includedCount, count: cardCount });
   const isFiltered = view === 'flagged';
+  const isNarrow = isCompact || isLargeText;
 
   return (
     <View style={styles.toolbar}>
@@ -68,9 +69,9 @@ export function ImportToolbar({ view, onChangeView }: Props): ReactNode {
         </View>
         {flaggedCount > 0 && (
           <Chip
-            label={isCompact ? String(flaggedCount) : flaggedLabel}
+            label={isNarrow ? String(flaggedCount) : flaggedLabel}
             aria-label={flaggedLabel}
-            symbol={isCompact && !isFiltered ? icons.warning : undefined}
+            symbol={isNarrow && !isFiltered ? icons.warning : undefined}
             aria-expanded={isFiltered}
             color={colors.warning}
             trailingSymbol={isFiltered ? icons.close : undefined}

@@ -8,6 +8,8 @@ import { icons } from '@/constants/icons';
 import { moduleColors, spacing } from '@/constants/theme';
 import type { FolderSummary } from '@/db/library/library-summary';
 
+import { FolderName } from './FolderName';
+
 type Props = {
   folder: FolderSummary;
   dueCount: number;
@@ -25,9 +27,7 @@ export function FolderHeading({ folder, dueCount, isFirst, children }: Props): R
     <View style={[styles.heading, !isFirst && styles.separated]}>
       <Icon symbol={icons.folder} size={20} color={moduleColors.study} />
       <View style={styles.labels}>
-        <Text role="heading" variant="bodyStrong" numberOfLines={2} style={styles.name}>
-          {folder.name}
-        </Text>
+        <FolderName name={folder.name} />
         <Text variant="caption">{counts.join(' · ')}</Text>
       </View>
       {children}
@@ -53,5 +53,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  name: { flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ export function SearchField({ text, onChangeText }: Props): ReactNode {
         ref={inputRef}
         label={t('search.fieldLabel')}
         isLabelHidden
-        placeholder={t('search.fieldLabel')}
+        placeholder={t('search.placeholder')}
         value={text}
         onChangeText={onChangeText}
         autoFocus

@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/buttons/Chip';
 import { IconButton } from '@/components/ui/buttons/IconButton';
 import { Badge } from '@/components/ui/content/Badge';
 import { IconBadge } from '@/components/ui/content/IconBadge';
-import { ListRow } from '@/components/ui/lists/ListRow';
+import { NameRow } from '@/components/ui/lists/NameRow';
 import { icons, moduleIcons } from '@/constants/icons';
 import { colors, moduleColors, spacing } from '@/constants/theme';
 import type { TrashEntry } from '@/db/trash/trash-entries';
@@ -33,13 +33,12 @@ export function TrashRow({ entry, onRestore, onDelete }: Props): ReactNode {
 
   return (
     <>
-      <ListRow
+      <NameRow
         title={hasSeveralCards ? t('trash.moreCards', { title, count: cardCount - 1 }) : title}
         subtitle={t(`trash.summary.${kind}`, {
           parentName: parentName ?? '',
           cards: t('common.cardCount', { count: cardCount }),
         })}
-        maxLineCount={2}
         leading={<IconBadge {...(entry.title ? KIND_BADGES[kind] : MEDIA_CARD_BADGE)} size={40} />}
       />
       <View style={styles.footer}>

@@ -39,7 +39,7 @@ export const importNotes = {
   ].join('\n'),
   guide: {
     chooseFile: 'Choose a file',
-    fileTypes: 'Word, PowerPoint, Excel, Anki, CSV or text',
+    fileTypes: 'Word, PowerPoint, Excel, Anki, CSV, text',
     questions: { title: 'Questions', sample: 'Largest bird?\nThe ostrich' },
     terms: { title: 'Terms', sample: 'nido – nest\nala: wing' },
     verses: { title: 'Lists and verses', sample: '1. First step\n3:16 A verse' },

@@ -18,7 +18,7 @@ export const library = {
   folder: {
     new: 'New folder',
     name: 'Folder name',
-    placeholder: 'A subject or a class',
+    placeholder: 'Subject or class',
     options: 'Options for {{name}}',
     studyWeak_one: 'Study {{count, number}} weak card',
     studyWeak_other: 'Study {{count, number}} weak cards',
@@ -40,7 +40,7 @@ export const library = {
   set: {
     new: 'New set',
     name: 'Set name',
-    placeholder: 'A chapter or a topic',
+    placeholder: 'Chapter or topic',
     options: 'Set options',
     chooseFolder: 'Choose a folder',
     rename: 'Rename set',
@@ -85,8 +85,8 @@ export const library = {
   },
   tile: {
     empty: 'Paste notes to begin',
-    cards_one: '{{count, number}} card today in\n{{name}}',
-    cards_other: '{{count, number}} cards today in\n{{name}}',
+    cards_one: '{{count, number}} card today\nin {{name}}',
+    cards_other: '{{count, number}} cards today\nin {{name}}',
     practiceExam: 'Take a Test on\n{{name}}',
     setCount_one: '{{count, number}} set to study',
     setCount_other: '{{count, number}} sets to study',

@@ -1,6 +1,7 @@
 export const search = {
   title: 'Search',
   fieldLabel: 'Search cards and sets',
+  placeholder: 'Cards and sets',
   clear: 'Clear search',
   setCount_one: '{{count, number}} set',
   setCount_other: '{{count, number}} sets',

@@ -49,12 +49,12 @@ export function ListRow({
         <Text variant="bodyStrong" color={titleColor} numberOfLines={maxLineCount}>
           {title}
         </Text>
+        {value && isLargeText ? <Text variant="secondary">{value}</Text> : null}
         {subtitle ? (
           <Text variant="footnote" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}
-        {value && isLargeText ? <Text variant="secondary">{value}</Text> : null}
       </View>
       {value && !isLargeText ? (
         <Text variant="secondary" numberOfLines={1} style={styles.value}>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
 import { CheckIndicator } from '@/components/ui/inputs/CheckIndicator';
-import { ListRow } from '@/components/ui/lists/ListRow';
 import { ListSection } from '@/components/ui/lists/ListSection';
+import { NameRow } from '@/components/ui/lists/NameRow';
 import { RowSurface } from '@/components/ui/lists/RowSurface';
 
 import { Sheet } from './Sheet';
@@ -36,13 +36,12 @@ export function ChoiceSheet({
   function renderChoice(choice: Choice): ReactNode {
     const isSelected = choice.id === selectedId;
     return (
-      <ListRow
+      <NameRow
         key={choice.id}
         role="radio"
         aria-checked={isSelected}
         title={choice.title}
         subtitle={choice.subtitle}
-        maxLineCount={2}
         trailing={<CheckIndicator isChecked={isSelected} />}
         hasChevron={false}
         onPress={() => onSelect(choice.id)}

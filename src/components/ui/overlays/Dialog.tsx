@@ -6,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui/content/Text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 type Props = { title: string; message?: string; onClose: () => void; children: ReactNode };
 
@@ -15,6 +17,7 @@ type Props = { title: string; message?: string; onClose: () => void; children: R
 export function Dialog({ title, message, onClose, children }: Props): ReactNode {
   const { overlay } = useTheme();
   const insets = useSafeAreaInsets();
+  const width = Math.min(useViewport().contentWidth, sizes.maxDialogWidth);
 
   return (
     <Overlay label={title} onClose={onClose}>
@@ -35,9 +38,9 @@ export function Dialog({ title, message, onClose, children }: Props): ReactNode 
             contentContainerStyle={styles.content}
           >
             <View style={styles.labels}>
-              <Text role="heading" variant="heading" isCentered>
+              <OverlayTitle lineWidth={width - 2 * spacing.xl} isCentered>
                 {title}
-              </Text>
+              </OverlayTitle>
               {message && (
                 <Text variant="secondary" isCentered>
                   {message}

@@ -3,12 +3,13 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from '@/components/ui/content/Text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useTheme } from '@/hooks/ui/use-theme';
+import { useViewport } from '@/hooks/ui/use-viewport';
 
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { SheetHandle } from './SheetHandle';
 
 const LIST_SNAP_POINTS = ['80%'];
@@ -25,6 +26,8 @@ type Props = {
 export function Sheet({ title, onClose, hasVirtualList = false, children }: Props): ReactNode {
   const { overlay } = useTheme();
   const insets = useSafeAreaInsets();
+  const width = Math.min(useViewport().width, sizes.maxSheetWidth);
+  const titleWidth = width - 2 * (sizes.screenMargin + spacing.xs);
   const isScreenFocused = useIsScreenFocused();
   const closeSheet = useEffectEvent(onClose);
 
@@ -35,9 +38,9 @@ export function Sheet({ title, onClose, hasVirtualList = false, children }: Prop
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
   const content = (
     <>
-      <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+      <OverlayTitle lineWidth={titleWidth} numberOfLines={2} style={styles.title}>
         {title}
-      </Text>
+      </OverlayTitle>
       {children}
     </>
   );
