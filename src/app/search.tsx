@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '@/components/search/SearchField';
@@ -10,7 +10,8 @@ import { useDebouncedValue } from '@/hooks/ui/use-debounced-value';
 export default function SearchScreen(): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const queryText = useDebouncedValue(text);
+  // A deferred render pauses between the search and its rows, and gives way to keystrokes.
+  const queryText = useDeferredValue(useDebouncedValue(text));
 
   return (
     <Screen header={<Header title={t('search.title')} fallbackHref="/library" />}>

@@ -80,6 +80,18 @@ test('stars the selected card', async () => {
   expect(listSetCardIds(database, 'set-1', 'starred')).toEqual(['set-1-card-2']);
 });
 
+test('offers Unstar once the selected card is starred from its row', async () => {
+  await renderApp({
+    path: '/sets/set-1',
+    seed: (transaction) => seedSet(transaction, { cards: buildCards(1) }),
+  });
+  await fireButtonEvent('Question 1, Answer 1, New', 'longPress');
+
+  await pressControl('Star card');
+
+  expect(screen.getByRole('button', { name: 'Unstar 1' })).toBeEnabled();
+});
+
 test('offers to resume a suspended card', async () => {
   await renderSelection();
   await pressControl('Suspend 1');

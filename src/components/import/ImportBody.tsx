@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { spacing } from '@/constants/theme';
 import type { NotesInput } from '@/hooks/import/use-notes-input';
@@ -33,9 +34,11 @@ export function ImportBody({ input, layout, hasText, view, onChangeView }: Props
         {hasText ? (
           <PreviewList isFiltered={view === 'flagged'} />
         ) : (
-          <ScrollContent>
-            <FormatGuide onLoadExample={input.loadExample} onPickFile={input.pickFile} />
-          </ScrollContent>
+          <DeferredContent>
+            <ScrollContent>
+              <FormatGuide onLoadExample={input.loadExample} onPickFile={input.pickFile} />
+            </ScrollContent>
+          </DeferredContent>
         )}
       </View>
     </View>

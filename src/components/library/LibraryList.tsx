@@ -7,7 +7,11 @@ import { ListRow } from '@/components/ui/lists/ListRow';
 import { RowSurface } from '@/components/ui/lists/RowSurface';
 import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { colors, spacing } from '@/constants/theme';
-import type { FolderSummary, SetSummary } from '@/db/library/library-summary';
+import {
+  listFolderSummaries,
+  type FolderSummary,
+  type SetSummary,
+} from '@/db/library/library-summary';
 import { countDueCardsBySet } from '@/db/review/due-counts';
 import { useIsPro } from '@/hooks/pro/use-pro';
 import { useNow, useQuery, useTodayKey } from '@/hooks/runtime/use-query';
@@ -38,12 +42,13 @@ function buildFolderItems(folder: FolderSummary): LibraryItem[] {
   return [heading, ...setItems];
 }
 
-type Props = { folders: FolderSummary[]; banners: ReactElement };
+type Props = { banners: ReactElement };
 
-export function LibraryList({ folders, banners }: Props): ReactNode {
+export function LibraryList({ banners }: Props): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const todayKey = useTodayKey();
+  const folders = useQuery(listFolderSummaries);
   const dueCounts = useQuery(countDueCardsBySet, useNow());
   // Reordering can unmount the row that started it, so the list owns that sheet.
   const [reorderTarget, setReorderTarget] = useState<ReorderTarget | null>(null);
@@ -100,6 +105,8 @@ export function LibraryList({ folders, banners }: Props): ReactNode {
       <VirtualList
         data={folders.flatMap(buildFolderItems)}
         renderItem={({ item, index }) => renderItem(item, index)}
+        // Each row queries its own progress.
+        maxToRenderPerBatch={4}
         ListHeaderComponent={banners}
         ListFooterComponent={<LibraryLinks isLibraryEmpty={false} />}
         ListFooterComponentStyle={styles.links}

@@ -1,27 +1,36 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { Fragment } from 'react';
 
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
+import { DeferredRefresh } from '@/components/library/DeferredRefresh';
+import { ScreenFocusContext } from '@/hooks/navigation/use-is-screen-focused';
 import { createRevisionStore } from '@/stores/revision-store';
 
 import { useQuery } from './use-query';
 import { RuntimeContext } from './use-runtime';
 import { createFakeClock } from '../../../test/fakes/clock.fake';
 
-jest.mock('@/hooks/navigation/use-is-screen-focused');
-
-function renderQuery({ isFocused }) {
+function renderQuery({ isFocused, Boundary = Fragment }) {
   const revisionStore = createRevisionStore({ clock: createFakeClock() });
   const runtime = { database: {}, revisionStore };
   const query = jest.fn(() => [{ id: 'card-1' }]);
-  useIsScreenFocused.mockReturnValue(isFocused);
+  const screenState = { isFocused };
   const { result, rerender } = renderHook(() => useQuery(query), {
-    wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
+    wrapper: ({ children }) => (
+      <RuntimeContext value={runtime}>
+        <ScreenFocusContext value={screenState.isFocused}>
+          <Boundary>{children}</Boundary>
+        </ScreenFocusContext>
+      </RuntimeContext>
+    ),
   });
   query.mockClear();
   return {
     query,
     result,
-    rerender,
+    focusScreen() {
+      screenState.isFocused = true;
+      rerender();
+    },
     emitCommit: () => act(revisionStore.getState().incrementRevision),
   };
 }
@@ -43,12 +52,11 @@ test('does not rerun while its screen is unfocused', () => {
 });
 
 test('reruns once when a screen that missed commits regains focus', () => {
-  const { query, rerender, emitCommit } = renderQuery({ isFocused: false });
+  const { query, focusScreen, emitCommit } = renderQuery({ isFocused: false });
   emitCommit();
   emitCommit();
 
-  useIsScreenFocused.mockReturnValue(true);
-  rerender();
+  focusScreen();
 
   expect(query).toHaveBeenCalledTimes(1);
 });
@@ -60,4 +68,26 @@ test('keeps the identity of a result that a commit did not change', () => {
   emitCommit();
 
   expect(result.current).toBe(initialRows);
+});
+
+describe('inside DeferredRefresh', () => {
+  test('does not rerun while its screen is unfocused', () => {
+    const { query, emitCommit } = renderQuery({ isFocused: false, Boundary: DeferredRefresh });
+
+    emitCommit();
+
+    expect(query).not.toHaveBeenCalled();
+  });
+
+  test('reruns once when its screen regains focus', () => {
+    const { query, focusScreen, emitCommit } = renderQuery({
+      isFocused: false,
+      Boundary: DeferredRefresh,
+    });
+    emitCommit();
+
+    focusScreen();
+
+    expect(query).toHaveBeenCalledTimes(1);
+  });
 });

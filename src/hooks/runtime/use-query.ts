@@ -1,21 +1,25 @@
-import { useMemo, useState } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Database } from '@/db/database';
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
+import { ScreenFocusContext } from '@/hooks/navigation/use-is-screen-focused';
 import { createStructureSharer } from '@/lib/collection/share-structure';
 import { getDayKey } from '@/lib/time/day-key';
 
 import { useRuntime } from './use-runtime';
 
-type QueryParameter = string | number | boolean | null | undefined;
+/** An array is compared by identity. */
+type QueryParameter = string | number | boolean | null | undefined | readonly string[];
+
+/** The focus that queries follow inside `DeferredRefresh`, and `null` outside it. */
+export const DeferredFocusContext = createContext<boolean | null>(null);
 
 /** Follows the revision store while the screen is focused, and keeps the last value otherwise. */
 function useFocusedSelection<Value extends string | number>(
   selectValue: (state: { revision: number; now: number }) => Value,
 ): Value {
   const { revisionStore } = useRuntime();
-  const isFocused = useIsScreenFocused();
+  const isFocused = use(DeferredFocusContext) ?? use(ScreenFocusContext);
   const [lastValue, setLastValue] = useState(() => selectValue(revisionStore.getState()));
   const value = useStore(revisionStore, (state) => (isFocused ? selectValue(state) : lastValue));
   if (value !== lastValue) setLastValue(value);
@@ -37,7 +41,7 @@ export function useQuery<Parameters extends QueryParameter[], Result>(
   const [shareStructure] = useState(createStructureSharer);
   return useMemo(
     () => shareStructure(query(database, ...parameters)),
-    // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- `parameters` are compared by value, and `revision` invalidates the result.
+    // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- Each of `parameters` is a dependency, and `revision` invalidates the result.
     [shareStructure, query, database, revision, ...parameters],
   );
 }

@@ -1,12 +1,4 @@
-import {
-  memo,
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type FlatList } from 'react-native';
 
@@ -29,7 +21,7 @@ type Item = Entry | SkippedSource;
 type Props = { isFiltered: boolean };
 
 /** The cards grouped by topic, then the skipped lines. `isFiltered` hides cards without a flag. */
-export const PreviewList = memo(function PreviewList({ isFiltered }: Props): ReactNode {
+export function PreviewList({ isFiltered }: Props): ReactNode {
   const { t } = useTranslation();
   // A deferred render of the rows gives way to keystrokes.
   const { entries, skippedSources } = useDeferredValue(usePreview());
@@ -37,15 +29,10 @@ export const PreviewList = memo(function PreviewList({ isFiltered }: Props): Rea
   const listRef = useRef<FlatList<Item>>(null);
   const [menuEntryKey, setMenuEntryKey] = useState<string | null>(null);
 
-  const visibleEntries = useMemo(() => {
-    if (!isFiltered) return entries;
-    const flaggedEntries = entries.filter(({ flag }) => flag !== null);
-    return flaggedEntries.length + skippedSources.length > 0 ? flaggedEntries : entries;
-  }, [isFiltered, entries, skippedSources]);
-  const items = useMemo(
-    () => [...visibleEntries, ...skippedSources],
-    [visibleEntries, skippedSources],
-  );
+  const flaggedEntries = entries.filter(({ flag }) => flag !== null);
+  const hasFlaggedItems = flaggedEntries.length + skippedSources.length > 0;
+  const visibleEntries = isFiltered && hasFlaggedItems ? flaggedEntries : entries;
+  const items = [...visibleEntries, ...skippedSources];
   useScrollToEdit(listRef, visibleEntries);
 
   const skippedCaption = t('importNotes.skipped.count', { count: skippedSources.length });
@@ -95,7 +82,7 @@ export const PreviewList = memo(function PreviewList({ isFiltered }: Props): Rea
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   group: { marginTop: spacing.md },

@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type FlatList } from 'react-native';
 
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { VirtualList } from '@/components/ui/lists/VirtualList';
 import { spacing } from '@/constants/theme';
 import { listCardRows, type ListedCard } from '@/db/set-detail/card-rows';
@@ -47,6 +48,8 @@ export function CardList({ set, filter, selection, ref, heading, children }: Pro
   const deferredLimit = useDeferredValue(limit, 0);
   const cards = useQuery(listCardRows, set.id, filter, deferredLimit);
   const cardCount = set.counts[filter];
+  // Starting or ending a selection changes every mounted row.
+  const selectedIds = useDeferredValue(selection.selectedIds);
 
   function showCardPosition(index: number): void {
     showToast({ message: t('setDetail.selection.reordered', { cardNumber: index + 1 }) });
@@ -79,7 +82,7 @@ export function CardList({ set, filter, selection, ref, heading, children }: Pro
           >
             {children}
           </View>
-          {heading}
+          <DeferredContent>{heading}</DeferredContent>
         </View>
       }
       renderItem={({ item, index }) => (
@@ -88,7 +91,7 @@ export function CardList({ set, filter, selection, ref, heading, children }: Pro
           setName={set.name}
           isFirst={index === 0}
           isLast={index === cardCount - 1}
-          isSelected={selection.selectedIds?.has(item.id)}
+          isSelected={selectedIds?.has(item.id)}
           onToggle={selection.toggleCard}
         />
       )}

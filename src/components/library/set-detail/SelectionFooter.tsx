@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
@@ -10,6 +10,7 @@ import { reorderCardsInSteps } from '@/db/cards/card-order';
 import type { CardSet } from '@/db/schema/library';
 import { getCommonFlags, setCardsStarred, setCardsSuspended } from '@/db/study/card-flags';
 import { useAndroidBack } from '@/hooks/navigation/use-android-back';
+import { useQuery } from '@/hooks/runtime/use-query';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useTrashActions } from '@/hooks/trash/use-trash-actions';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
@@ -39,14 +40,10 @@ export function SelectionFooter({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const runtime = useRuntime();
-  const { database, showToast } = runtime;
   const { trashCards } = useTrashActions();
   const [isMoving, setIsMoving] = useState(false);
-  const cardIds = useMemo(() => [...selectedIds], [selectedIds]);
-  const { isStarred, isSuspended } = useMemo(
-    () => getCommonFlags(database, cardIds),
-    [database, cardIds],
-  );
+  const cardIds = [...selectedIds];
+  const { isStarred, isSuspended } = useQuery(getCommonFlags, cardIds);
   const count = cardIds.length;
   const starKey = isStarred ? 'unstar' : 'star';
   const suspendKey = isSuspended ? 'unsuspend' : 'suspend';
@@ -71,7 +68,7 @@ export function SelectionFooter({
       jobTitle: t('setDetail.selection.jobs.update'),
       write: (transaction) => visitBatches(cardIds, (batch) => writeFlag(transaction, batch, isOn)),
       onEnd({ isCommitted }) {
-        if (isCommitted) showToast({ message, tone: 'success' });
+        if (isCommitted) runtime.showToast({ message, tone: 'success' });
       },
     });
     if (isAccepted) onEndSelection();

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
 
 import { PhotoCardsSheet } from '@/components/cards/editor/PhotoCardsSheet';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { Screen } from '@/components/ui/layout/Screen';
 import type { ListFilter, SetDetails } from '@/db/set-detail/set-details';
 import { findExamPlan } from '@/db/study/exam-plans';
@@ -85,7 +86,9 @@ export function SetDetail({ set }: Props): ReactNode {
           <ExamPanel set={set} plan={plan} onEditDate={() => setSheet('examDate')} />
           <MasteryPanel counts={set.counts} />
           <ModeTiles set={set} choice={choice} />
-          <ChunkPanel set={set} choice={choice} />
+          <DeferredContent>
+            <ChunkPanel set={set} choice={choice} />
+          </DeferredContent>
         </CardList>
       ) : (
         <EmptySet setId={set.id} onAddPhotos={() => setSheet('photos')} />
