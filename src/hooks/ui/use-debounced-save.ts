@@ -1,20 +1,18 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 const SAVE_DELAY_MS = 1000;
 
 /**
- * Calls `saveValue` once `value` has stayed unchanged for `SAVE_DELAY_MS`, or sooner if the user
- * leaves the screen or the app. A `value` of `undefined` is not saved.
+ * Calls `saveValue` once `value` has stayed unchanged for `SAVE_DELAY_MS`, or sooner if the caller
+ * unmounts or the app enters the background. A `value` of `undefined` is not saved.
  */
 export function useDebouncedSave<Value>(
   value: Value | undefined,
   saveValue: (value: Value) => void,
 ): void {
   const { device } = useRuntime().services;
-  const isFocused = useIsScreenFocused();
   const savedValueRef = useRef(value);
 
   const flushValue = useEffectEvent(() => {
@@ -30,11 +28,10 @@ export function useDebouncedSave<Value>(
   }, [value]);
 
   useEffect(() => {
-    if (!isFocused) return;
     const unsubscribe = device.subscribeToForeground(() => flushValue());
     return () => {
       unsubscribe();
       flushValue();
     };
-  }, [device, isFocused]);
+  }, [device]);
 }
