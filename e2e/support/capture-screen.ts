@@ -19,8 +19,8 @@ const cdpSessions = new WeakMap();
 /** Gives the page a device's size and safe area. */
 export async function emulateDevice(page, { width, height, insets } = DEVICES[0]) {
   if (!cdpSessions.has(page)) cdpSessions.set(page, await page.context().newCDPSession(page));
-  await cdpSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
+  await cdpSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
 /** Sets the system text size to `FONT_SCALE`. Call it before the app loads in `page`. */

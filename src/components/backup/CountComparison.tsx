@@ -23,7 +23,9 @@ function CountRow({ label, backupCount, currentCount }: RowProps): ReactNode {
   if (isLargeText) {
     return (
       <Text variant="secondary" color={backupColor} aria-label={description}>
-        {description}
+        {currentCount === undefined
+          ? t('backup.confirmation.shortRow', { label, backupCount })
+          : t('backup.confirmation.shortComparedRow', { label, backupCount, currentCount })}
       </Text>
     );
   }

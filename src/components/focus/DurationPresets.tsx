@@ -11,14 +11,16 @@ type Props = { selectedMin: number | null; onSelect: (minutes: number) => void }
 
 export function DurationPresets({ selectedMin, onSelect }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useViewport();
+  const { isCompact, isLargeText } = useViewport();
 
   return (
     <ChipGroup label={t('focus.setup.presets')}>
       {PRESET_MINUTES.map((minutes) => (
         <Chip
           key={minutes}
-          label={isCompact ? String(minutes) : t('timers.duration.minutes', { minutes })}
+          label={
+            isCompact || isLargeText ? String(minutes) : t('timers.duration.minutes', { minutes })
+          }
           isSelected={minutes === selectedMin}
           onPress={() => onSelect(minutes)}
         />

@@ -63,6 +63,8 @@ export const backup = {
     backupColumn: 'Backup',
     comparedRow: '{{label}}: {{currentCount, number}} now, {{backupCount, number}} in the backup',
     row: '{{label}}: {{backupCount, number}} in the backup',
+    shortComparedRow: '{{label}}: {{currentCount, number}} → {{backupCount, number}}',
+    shortRow: '{{label}}: {{backupCount, number}}',
     missingMedia_one: '1 picture or sound is missing or damaged, and won’t be restored.',
     missingMedia_other:
       '{{count, number}} pictures or sounds are missing or damaged, and won’t be restored.',

@@ -103,7 +103,7 @@ export const brew = {
     add: 'Add beans',
     edit: 'Edit beans',
     name: 'Name',
-    namePlaceholder: 'Such as Guji, washed',
+    namePlaceholder: 'Such as Kenya AA',
     addName: 'Add',
     best: 'Your best',
     roaster: 'Roaster',

@@ -18,7 +18,7 @@ export const focus = {
     title: 'Label',
     none: 'None',
     dialogTitle: 'What are you working on?',
-    placeholder: 'Chemistry, thesis, piano…',
+    placeholder: 'Thesis, piano…',
     recent: 'Recent labels',
     clear: 'No label',
   },

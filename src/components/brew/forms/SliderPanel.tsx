@@ -44,7 +44,7 @@ export function SliderPanel({
           <Text variant="bodyStrong">{label}</Text>
           {accessory}
         </View>
-        <View style={styles.row}>
+        <View style={[styles.row, styles.stepper]}>
           <IconButton
             variant="plain"
             symbol={icons.subtract}
@@ -97,6 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   header: { marginRight: -spacing.md },
+  stepper: { marginLeft: 'auto' },
   value: { minWidth: 52, fontVariant: ['tabular-nums'] },
   footnotes: { marginTop: -spacing.xs },
 });

@@ -35,12 +35,14 @@ export function StepRow({ label, value, index, currentIndex }: Props): ReactNode
       style={[styles.row, isCurrent && styles.currentRow]}
     >
       <Icon {...STATUS_ICONS[status]} />
-      <Text variant={variant} color={color} style={styles.label}>
-        {label}
-      </Text>
-      <Text variant={variant} color={color} style={styles.value}>
-        {value}
-      </Text>
+      <View style={styles.labels}>
+        <Text variant={variant} color={color} style={styles.label}>
+          {label}
+        </Text>
+        <Text variant={variant} color={color} style={styles.value}>
+          {value}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -48,15 +50,14 @@ export function StepRow({ label, value, index, currentIndex }: Props): ReactNode
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     columnGap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
   currentRow: { backgroundColor: applyOpacity(moduleColors.brew, 0.1) },
+  labels: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   label: { flexGrow: 1, flexShrink: 1 },
   value: { fontVariant: ['tabular-nums'] },
 });

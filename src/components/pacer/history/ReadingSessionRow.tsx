@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/lists/ListRow';
 import type { ReadingHistoryEntry } from '@/db/pacer/reading-history';
 import { usePacerStore } from '@/hooks/timers/use-timer-stores';
 import { useLocale } from '@/hooks/ui/use-locale';
+import { useViewport } from '@/hooks/ui/use-viewport';
 import { describeDuration } from '@/i18n/timer-text';
 import { getEndPage } from '@/lib/pacer/reading-result';
 
@@ -13,6 +14,7 @@ type Props = { session: ReadingHistoryEntry; onPress: () => void };
 export function ReadingSessionRow({ session, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useLocale();
+  const separator = useViewport().isLargeText ? '\n' : ' · ';
   const { id, bookTitle, durationSec, pageCount, startedAt, startPage } = session;
   const isInProgress = usePacerStore((state) => state.session?.id === id);
   const endPage = getEndPage(session, pageCount);
@@ -27,7 +29,7 @@ export function ReadingSessionRow({ session, onPress }: Props): ReactNode {
       subtitle={
         isInProgress
           ? t('timers.history.inProgress')
-          : `${formatDate(startedAt, 'time')} · ${pages}`
+          : `${formatDate(startedAt, 'time')}${separator}${pages}`
       }
       value={describeDuration(durationSec)}
       maxLineCount={2}

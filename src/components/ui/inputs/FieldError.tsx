@@ -22,6 +22,6 @@ export function FieldError({ message }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: 6, marginHorizontal: spacing.xs },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6, marginHorizontal: spacing.xs },
   message: { flexShrink: 1 },
 });

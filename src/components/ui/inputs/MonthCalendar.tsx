@@ -78,7 +78,13 @@ export function MonthCalendar({
       </View>
       <View aria-hidden style={styles.row}>
         {weeks[0]?.map((dayKey) => (
-          <Text key={dayKey} variant="label" isCentered style={[styles.cell, styles.weekday]}>
+          <Text
+            key={dayKey}
+            variant="label"
+            maxFontSizeMultiplier={1.4}
+            isCentered
+            style={[styles.cell, styles.weekday]}
+          >
             {formatDate(parseDayKey(dayKey), 'weekdayInitial')}
           </Text>
         ))}
