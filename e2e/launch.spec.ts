@@ -26,7 +26,7 @@ async function openHomeWithoutRouter(page) {
 }
 
 function isReanimatedEvaluated(page) {
-  return page.evaluate(() => '__reanimatedLoggerConfig' in globalThis);
+  return page.evaluate(() => '_WORKLET' in globalThis);
 }
 
 test('lists each kind of timer on Home before the router loads', async ({ page }) => {
