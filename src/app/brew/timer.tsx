@@ -30,6 +30,7 @@ export default function CoffeeTimerRoute(): ReactNode {
       controls={<CoffeeTimerControls timer={timer} guard={guard} />}
       guard={guard}
       onDiscard={coffeeTimerStore.getState().discardTimer}
+      stepCount={template.steps.length}
     >
       <BrewStepList template={template} waterMl={waterMl} currentIndex={timer.stepIndex} />
     </StepTimerScreen>

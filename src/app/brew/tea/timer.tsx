@@ -13,7 +13,7 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useSetting } from '@/hooks/settings/use-settings';
 import { useKeepAwake } from '@/hooks/timers/use-keep-awake';
 import { getTeaName } from '@/i18n/brew-text';
-import { countInfusions } from '@/lib/brew/tea';
+import { countInfusions, listInfusions } from '@/lib/brew/tea';
 import { getCurrentInfusion, isTeaExpired } from '@/lib/brew/tea-plan';
 import { isCountingDown } from '@/lib/timer/step-timer';
 
@@ -48,6 +48,7 @@ export default function TeaTimerRoute(): ReactNode {
       controls={<TeaTimerControls timer={timer} guard={guard} />}
       guard={guard}
       onDiscard={teaTimerStore.getState().discardTimer}
+      stepCount={listInfusions(plan).length}
     >
       <InfusionList timer={timer} />
     </StepTimerScreen>

@@ -4,16 +4,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/content/Text';
 import { NotificationsDeniedNotice } from '@/components/ui/feedback/NotificationsDeniedNotice';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { SessionHeader } from '@/components/ui/layout/SessionHeader';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { textVariants } from '@/constants/typography';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
 import type { LeaveGuard } from '@/hooks/navigation/use-leave-guard';
 
 import { CueToggle } from './CueToggle';
 import { TimerChoiceDialog } from './TimerChoiceDialog';
+
+/** A `StepRow` and its divider. */
+const STEP_ROW_HEIGHT = sizes.touchTarget + 1;
 
 type Props = {
   title: string;
@@ -24,6 +28,7 @@ type Props = {
   guard: LeaveGuard;
   /** Returns whether the timer was removed. */
   onDiscard: () => boolean;
+  stepCount: number;
   /** The list of steps. */
   children: ReactNode;
 };
@@ -37,6 +42,7 @@ export function StepTimerScreen({
   controls,
   guard,
   onDiscard,
+  stepCount,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -62,7 +68,10 @@ export function StepTimerScreen({
           <Text isCentered>{instruction}</Text>
         </View>
         <NotificationsDeniedNotice message={t('brew.timer.notificationsOff')} />
-        {children}
+        {/* The reserved height keeps the centered ring still when the list mounts. */}
+        <View style={{ minHeight: stepCount * STEP_ROW_HEIGHT }}>
+          <DeferredContent>{children}</DeferredContent>
+        </View>
       </ScrollContent>
       {guard.isPrompting && (
         <TimerChoiceDialog
