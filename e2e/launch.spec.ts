@@ -43,3 +43,12 @@ test('evaluates Reanimated only with the router', async ({ page }) => {
 
   await expect.poll(() => isReanimatedEvaluated(page)).toBe(true);
 });
+
+test('opens a tile that was tapped before the router loaded', async ({ page }) => {
+  const loadRouter = await openHomeWithoutRouter(page);
+  await page.getByRole('button', { name: /^Study,/ }).click();
+
+  await loadRouter();
+
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+});
