@@ -65,8 +65,8 @@ const listPrecedingCards = createSetQuery(lt(cards.position, cardPosition), desc
 const listFollowingCards = createSetQuery(gt(cards.position, cardPosition), asc(cards.position));
 const listCardsByShortFront = createSetQuery(matchEqualShortSide(cards.front), sameTopicFirst);
 const listCardsByShortBack = createSetQuery(matchEqualShortSide(cards.back), sameTopicFirst);
-const listNearbyCardsBySide = createSetQuery(
-  and(isNearby, or(matchEqualSide(cards.front), matchEqualSide(cards.back))),
+const scanCardsBySide = createSetQuery(
+  or(matchEqualSide(cards.front), matchEqualSide(cards.back)),
   sameTopicFirst,
 );
 const listNearbyCardsByPattern = createSetQuery(
@@ -74,7 +74,7 @@ const listNearbyCardsByPattern = createSetQuery(
   sql`length(${cards.searchText})`,
 );
 
-/** Searches the whole set for a short `promptText`, and the nearby cards for a long one. */
+/** Looks up a short `promptText` in the indexes, and scans the set for a long one. */
 function listCardsWithPrompt(
   database: Database,
   card: QuestionCard,
@@ -85,7 +85,7 @@ function listCardsWithPrompt(
     ...listCardsByShortFront(database, card, promptText),
     ...listCardsByShortBack(database, card, promptText),
   ];
-  return indexedCards.length > 0 ? indexedCards : listNearbyCardsBySide(database, card, promptText);
+  return indexedCards.length > 0 ? indexedCards : scanCardsBySide(database, card, promptText);
 }
 
 /** Returns the cards on either side of `card`, and those of its set that repeat `promptText`. */
