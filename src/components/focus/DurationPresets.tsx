@@ -21,6 +21,7 @@ export function DurationPresets({ selectedMin, onSelect }: Props): ReactNode {
           label={
             isCompact || isLargeText ? String(minutes) : t('timers.duration.minutes', { minutes })
           }
+          aria-label={t('timers.duration.minutes', { minutes })}
           isSelected={minutes === selectedMin}
           onPress={() => onSelect(minutes)}
         />
