@@ -6,6 +6,7 @@ import { lazy } from 'react';
 import { AppRoot } from '@/AppRoot';
 import { DeferredRouter, RouterMountReporter } from '@/components/shell/DeferredRouter';
 import { createLaunchStore } from '@/stores/launch-store';
+import { startRuntime } from '@/stores/runtime';
 
 import { pressControl } from '../actions/user-actions';
 import { flushPromises, prepareDevice } from '../support/test-runtime';
@@ -42,6 +43,12 @@ async function launchWithoutRouter(deviceOptions) {
   return { runtime: launchStore.getState().runtime, mountRouter };
 }
 
+async function startFocusInEarlierRun(services) {
+  const { focusStore, lifecycle } = await startRuntime(services);
+  focusStore.getState().startFocus(25);
+  lifecycle.dispose();
+}
+
 function addLaunchLink(services) {
   services.device.hasLaunchLink = () => true;
 }
@@ -60,9 +67,7 @@ describe('before the router mounts', () => {
   });
 
   test('shows a running timer on Home', async () => {
-    const { runtime } = await launchWithoutRouter();
-
-    act(() => runtime.focusStore.getState().startFocus(25));
+    await launchWithoutRouter({ configure: startFocusInEarlierRun });
 
     expect(screen.getByText(/^25:00/)).toBeOnTheScreen();
   });

@@ -3,7 +3,6 @@ import {
   createContext,
   use,
   useCallback,
-  useDeferredValue,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -12,6 +11,7 @@ import {
   type ReactNode,
 } from 'react';
 
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 import { LaunchHome } from './LaunchHome';
@@ -23,11 +23,6 @@ export function RouterMountReporter({ children }: PropsWithChildren): ReactNode 
   const setIsRouterMounted = use(SetRouterMountedContext);
   useLayoutEffect(() => setIsRouterMounted(true), [setIsRouterMounted]);
   return children;
-}
-
-/** Mounts `children` after the first commit, in a render that input can interrupt. */
-function DeferredMount({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(true, false) && children;
 }
 
 /**
@@ -57,7 +52,7 @@ export function DeferredRouter({ children }: PropsWithChildren): ReactNode {
 
   return (
     <SetRouterMountedContext value={setIsRouterMounted}>
-      <DeferredMount>{children}</DeferredMount>
+      <DeferredContent>{children}</DeferredContent>
       {!isRouterMounted && !hasLaunchLink && <LaunchHome onAction={deferAction} />}
     </SetRouterMountedContext>
   );
