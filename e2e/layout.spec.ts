@@ -29,3 +29,18 @@ test('a calendar day is at least 44 points wide on a narrow phone', async ({ pag
 
   expect(width).toBeGreaterThanOrEqual(44);
 });
+
+test('a press shrinks a button without a spring under reduced motion', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page, { path: '/focus' });
+  const button = page.getByRole('button', { name: 'Start', exact: true });
+  await button.hover();
+
+  await page.mouse.down();
+
+  const firstTransform = await page.waitForFunction(
+    ({ style }) => style.transform !== 'scale(1)' && style.transform,
+    await button.elementHandle(),
+  );
+  expect(await firstTransform.jsonValue()).toBe('scale(0.97)');
+});

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Animated, type StyleProp, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Animated, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPRING_CONFIG } from '@/constants/theme';
 
@@ -17,15 +17,16 @@ type Props = Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> & {
 export function ScalePressable({ style, ...pressableProps }: Props): ReactNode {
   const [scale] = useState(() => new Animated.Value(1));
 
-  function animateScale(toValue: number): void {
-    Animated.spring(scale, { ...SPRING_CONFIG, toValue, useNativeDriver: true }).start();
+  async function animateScale(toValue: number): Promise<void> {
+    if (await AccessibilityInfo.isReduceMotionEnabled()) scale.setValue(toValue);
+    else Animated.spring(scale, { ...SPRING_CONFIG, toValue, useNativeDriver: true }).start();
   }
 
   return (
     <AnimatedPressable
       role="button"
-      onPressIn={() => animateScale(PRESSED_SCALE)}
-      onPressOut={() => animateScale(1)}
+      onPressIn={() => void animateScale(PRESSED_SCALE)}
+      onPressOut={() => void animateScale(1)}
       style={[style, { transform: [{ scale }] }]}
       {...pressableProps}
     />
