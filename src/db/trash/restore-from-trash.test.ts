@@ -5,10 +5,12 @@ import { listSetChoices } from '@/db/library/set-choices';
 import { findSet, updateSet } from '@/db/library/sets';
 import { CardLimitError } from '@/db/pro/card-limit-error';
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
+import { countRows } from '@/db/sql/count-rows';
 
 import { moveCardsToTrash } from './move-to-trash';
+import { restoreFromTrashInSteps } from './restore-from-trash';
 import { countTrashEntries } from './trash-entries';
-import { buildCards, seedSet } from '../../../test/builders/library-builders';
+import { buildCards, buildDueCards, seedSet } from '../../../test/builders/library-builders';
 import {
   moveFolderToTrash,
   moveSetToTrash,
@@ -86,6 +88,29 @@ test('ignores a second restore of one entry', () => {
   restoreEntries(entry, entry);
 
   expect(readCardOrder()).toBe('ABCDE');
+});
+
+describe('more than one batch', () => {
+  let entry;
+
+  beforeEach(() => {
+    seedSet(transaction, { id: 'set-2', cards: buildDueCards(2495) });
+    entry = moveFolderToTrash(transaction, 'folder-1');
+  });
+
+  test('restores every card with its review state', () => {
+    restoreEntries(entry);
+
+    expect([cards, srsStates].map((table) => countRows(database, table))).toEqual([2500, 2500]);
+  });
+
+  test('advances the progress within each batch', () => {
+    const fractions = [...restoreFromTrashInSteps(transaction, entry.id)];
+
+    expect(fractions.map((fraction) => Math.round(fraction * 100))).toEqual([
+      5, 24, 43, 62, 81, 86, 91, 95,
+    ]);
+  });
 });
 
 describe('order', () => {

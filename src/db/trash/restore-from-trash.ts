@@ -15,7 +15,7 @@ import { copyRows } from '@/db/sql/copy-rows';
 import { countRows } from '@/db/sql/count-rows';
 import { listRowIds } from '@/db/sql/row-ids';
 import { countKnownCards, recordKnownCountChange } from '@/db/stats/known-counts';
-import { scaleSteps, visitBatches, type Steps } from '@/lib/jobs/steps';
+import { scaleSteps, type Steps } from '@/lib/jobs/steps';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 
 import { shiftCollidingCardsInSteps } from './shift-colliding-cards';
@@ -23,8 +23,11 @@ import { findTrashEntry, updateTrashCardCounts, type TrashEntry } from './trash-
 import { deleteTrashedRows, matchTrashedRows } from './trashed-rows';
 
 const SHIFT_PROGRESS_FRACTION = 0.05;
-/** Restoring a card takes half as long as deleting it, and each batch has a fixed cost. */
-const RESTORE_BATCH_SIZE = 500;
+/**
+ * Each insert statement journals the index pages that it changes, and random identifiers spread a
+ * batch over most of them. So batches are large, and `restoreBatch` pauses between its statements.
+ */
+const RESTORE_BATCH_SIZE = 2000;
 
 function restoreFolder(database: Database, { kind }: TrashEntry, folder: Folder): void {
   const currentFolders = listFolders(database);
@@ -87,18 +90,26 @@ function hasSetInLibrary(database: Database, entryId: string): boolean {
   return countRows(database, sets, inArray(sets.id, setIds)) > 0;
 }
 
-function restoreCardRows(transaction: Transaction, trashedRowIds: number[]): Steps<void> {
+function* restoreBatch(transaction: Transaction, trashedRowIds: number[]): Steps<void> {
   const { database } = transaction;
+  yield 0;
+  const { cardFilter, srsStateFilter } = matchTrashedRows(database, trashedRowIds);
+  recordKnownCountChange(transaction, countKnownCards(database, trashedCards, cardFilter));
+  yield 1 / 4;
+  copyRows(database, { source: trashedCards, target: cards, condition: cardFilter });
+  yield 2 / 4;
+  copyRows(database, { source: trashedSrsStates, target: srsStates, condition: srsStateFilter });
+  yield 3 / 4;
+  deleteTrashedRows(database, { cardFilter, srsStateFilter });
+}
 
-  function restoreBatch(batch: number[]): void {
-    const { cardFilter, srsStateFilter } = matchTrashedRows(database, batch);
-    recordKnownCountChange(transaction, countKnownCards(database, trashedCards, cardFilter));
-    copyRows(database, { source: trashedCards, target: cards, condition: cardFilter });
-    copyRows(database, { source: trashedSrsStates, target: srsStates, condition: srsStateFilter });
-    deleteTrashedRows(database, { cardFilter, srsStateFilter });
+function* restoreCardRows(transaction: Transaction, trashedRowIds: number[]): Steps<void> {
+  const rowCount = trashedRowIds.length;
+  for (let startIndex = 0; startIndex < rowCount; startIndex += RESTORE_BATCH_SIZE) {
+    const endIndex = Math.min(rowCount, startIndex + RESTORE_BATCH_SIZE);
+    const steps = restoreBatch(transaction, trashedRowIds.slice(startIndex, endIndex));
+    yield* scaleSteps(steps, startIndex / rowCount, endIndex / rowCount);
   }
-
-  return visitBatches(trashedRowIds, restoreBatch, RESTORE_BATCH_SIZE);
 }
 
 /** Moves cards of any entries back into their sets, which must be in the library. */

@@ -2,7 +2,7 @@
 export type Steps<Result> = Generator<number, Result, void>;
 
 /** Keeps the slowest write, a move to the trash, below one time slice of the scheduler. */
-const DEFAULT_BATCH_SIZE = 250;
+const BATCH_SIZE = 250;
 
 /** Runs `steps` to their end without a pause. */
 export function runSteps<Result>(steps: Steps<Result>): Result {
@@ -29,10 +29,9 @@ export function* scaleSteps<Result>(
 export function* visitBatches<Item>(
   items: readonly Item[],
   visitBatch: (batch: Item[]) => void,
-  batchSize: number = DEFAULT_BATCH_SIZE,
 ): Steps<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
     yield startIndex / items.length;
-    visitBatch(items.slice(startIndex, startIndex + batchSize));
+    visitBatch(items.slice(startIndex, startIndex + BATCH_SIZE));
   }
 }
