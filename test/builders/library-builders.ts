@@ -1,7 +1,5 @@
-import { sql } from 'drizzle-orm';
-
 import { cards, folders, sets, srsStates } from '@/db/schema/library';
-import { prepareInsert } from '@/db/sql/prepare-insert';
+import { insertRows } from '@/db/sql/insert-rows';
 import { buildCardSearchText } from '@/lib/search/normalize-search-text';
 
 export const LEARNING_CARD = { stage: 'studied', masteryLevel: 'learning' };
@@ -68,10 +66,8 @@ export function seedSet({ database, now }, options = {}) {
     })
     .run();
 
-  const insertCard = prepareInsert(database, cards);
-  const insertSrsState = prepareInsert(database, srsStates);
-  // One commit for all rows. Unlike `transaction`, a savepoint can nest in the caller's transaction.
-  database.run(sql`savepoint seed_set`);
+  const cardRows = [];
+  const srsStateRows = [];
   cardOptions.forEach(({ srs, stage = 'unstudied', ...card }, position) => {
     const row = {
       id: `${id}-card-${position + 1}`,
@@ -82,10 +78,11 @@ export function seedSet({ database, now }, options = {}) {
       ...timestamps,
       ...card,
     };
-    insertCard(row);
-    if (srs) insertSrsState(buildSrsState({ cardId: row.id, setId: id, dueAt: now, ...srs }));
+    cardRows.push(row);
+    if (srs) srsStateRows.push(buildSrsState({ cardId: row.id, setId: id, dueAt: now, ...srs }));
   });
-  database.run(sql`release seed_set`);
+  insertRows(database, cards, cardRows);
+  insertRows(database, srsStates, srsStateRows);
 }
 
 /** Inserts "Cell structure" (`set-1`) in the folder "Biology", and "Verbs" (`set-2`) in "French". */

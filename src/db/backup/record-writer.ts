@@ -2,7 +2,7 @@ import { getTableColumns } from 'drizzle-orm';
 
 import type { Database } from '@/db/database';
 import type { Card } from '@/db/schema/library';
-import { prepareInsert } from '@/db/sql/prepare-insert';
+import { insertRows } from '@/db/sql/insert-rows';
 import { BackupError } from '@/lib/backup/backup-error';
 import { parseBackupValue } from '@/lib/backup/parse-backup-value';
 import { buildCardSearchText } from '@/lib/search/normalize-search-text';
@@ -18,8 +18,8 @@ import {
 /** Captures the last column of SQLite's message. */
 const UNIQUE_VIOLATION = /UNIQUE constraint failed: (?:\w+\.\w+, )*\w+\.(\w+)/;
 
-/** @throws BackupError when `input` is invalid or repeats a key. */
-type RecordWriter = (tableName: TableName, input: unknown) => void;
+/** @throws BackupError for the first of `inputs` that is invalid or repeats a key. */
+type RecordWriter = (tableName: TableName, inputs: unknown[]) => void;
 
 /** Returns `undefined` unless `error` reports a repeated key. */
 function findDuplicateField({ table }: BackupTable, error: unknown): string | undefined {
@@ -33,7 +33,6 @@ function findDuplicateField({ table }: BackupTable, error: unknown): string | un
  * `updateTrashCardCounts` derives the last column.
  */
 export function createRecordWriter(database: Database): RecordWriter {
-  const rowInserters = mapBackupTables(({ table }) => prepareInsert(database, table));
   const recordCounts = mapBackupTables(() => 0);
   const srsColumnsByCardId = new Map<unknown, Pick<Card, 'setId' | 'isSuspended'>>();
 
@@ -53,17 +52,35 @@ export function createRecordWriter(database: Database): RecordWriter {
     }
   }
 
-  return (tableName, input) => {
+  /** Inserts all of `inputs` or none. A repeated key is reported at `startIndex`. */
+  function insertRecords(tableName: TableName, startIndex: number, inputs: unknown[]): void {
     const backupTable: BackupTable = BACKUP_TABLES[tableName];
-    const index = recordCounts[tableName]++;
-    const record = parseBackupValue(backupTable.recordSchema, input, [tableName, index]);
-    addDerivedColumns(tableName, index, record);
+    const records = inputs.map((input, offset) => {
+      const index = startIndex + offset;
+      const record = parseBackupValue(backupTable.recordSchema, input, [tableName, index]);
+      addDerivedColumns(tableName, index, record);
+      return record;
+    });
     try {
-      rowInserters[tableName](record);
+      insertRows(database, backupTable.table, records);
     } catch (error) {
       const field = findDuplicateField(backupTable, error);
       if (!field) throw error;
-      throw new BackupError({ cause: 'duplicateId', path: [tableName, index, field] });
+      throw new BackupError({ cause: 'duplicateId', path: [tableName, startIndex, field] });
+    }
+  }
+
+  return (tableName, inputs) => {
+    const startIndex = recordCounts[tableName];
+    recordCounts[tableName] += inputs.length;
+    try {
+      insertRecords(tableName, startIndex, inputs);
+    } catch (error) {
+      if (error instanceof BackupError) {
+        // SQLite does not name the row that repeats a key. One record at a time finds the first fault.
+        inputs.forEach((input, offset) => insertRecords(tableName, startIndex + offset, [input]));
+      }
+      throw error;
     }
   };
 }

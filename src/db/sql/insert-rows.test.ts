@@ -1,6 +1,7 @@
-import { stagedCards } from '@/db/schema/staging';
+import { stagedCards, stagedSrsStates } from '@/db/schema/staging';
 
 import { insertRows } from './insert-rows';
+import { buildSrsState } from '../../../test/builders/library-builders';
 import { createTestTransaction } from '../../../test/support/test-transaction';
 
 const REQUIRED_VALUES = {
@@ -29,6 +30,16 @@ test.each([
   ['a JSON column', { occlusionBoxes: [{ variant: 1, x: 0.1, y: 0, width: 0.5, height: 1 }] }],
 ])('stores %s unchanged', async (_, values) => {
   expect(await storeCard(values)).toMatchObject(values);
+});
+
+test('stores every digit of a fraction', async () => {
+  const { database } = await createTestTransaction();
+
+  insertRows(database, stagedSrsStates, [
+    buildSrsState({ setId: 'set-1', ease: 2.3499999999999996 }),
+  ]);
+
+  expect(database.select().from(stagedSrsStates).get().ease).toBe(2.3499999999999996);
 });
 
 test('gives an omitted column its default', async () => {

@@ -124,6 +124,37 @@ test.each([
   });
 });
 
+describe('among 600 folders', () => {
+  function buildTextWithFolders(changesByIndex) {
+    const backup = readBackupFixture();
+    const addedFolders = Array.from({ length: 600 }, (_, index) => ({
+      ...backup.folders[0],
+      id: `added-${index}`,
+      ...changesByIndex[index],
+    }));
+    return JSON.stringify({ ...backup, folders: [...addedFolders, ...backup.folders] });
+  }
+
+  test.each([
+    ['an earlier batch', 'added-3'],
+    ['its own batch', 'added-310'],
+  ])('names the record that repeats a key of %s', async (_, id) => {
+    expect(await getValidationFailure(buildTextWithFolders({ 320: { id } }))).toEqual({
+      cause: 'duplicateId',
+      path: ['folders', 320, 'id'],
+    });
+  });
+
+  test('reports a repeated key before a later invalid value', async () => {
+    const text = buildTextWithFolders({ 320: { id: 'added-3' }, 321: { name: 7 } });
+
+    expect(await getValidationFailure(text)).toEqual({
+      cause: 'duplicateId',
+      path: ['folders', 320, 'id'],
+    });
+  });
+});
+
 test.each([
   ['trashedCards', 'id', 'duplicateId', { stage: 'unstudied' }],
   ['trashedSrsStates', 'cardId', 'danglingReference', {}],

@@ -18,7 +18,7 @@ import type { Services } from '@/services/services';
 import { openBackupReader, type BackupReader } from './backup-reader';
 import { assertFreeSpace } from './temporary-files';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 250;
 /** Search text and indexes can make the database twice as large as its JSON. */
 const DATABASE_BYTES_PER_JSON_BYTE = 2;
 
@@ -38,7 +38,7 @@ async function insertParts(
   database: Database,
   reportProgress: ReportProgress,
 ): Promise<number> {
-  const insertRecord = createRecordWriter(database);
+  const insertRecords = createRecordWriter(database);
   let createdAt = 0;
   for (let partIndex = 0; partIndex < reader.partCount; partIndex++) {
     const part = parseBackupPart(await reader.readPart(partIndex));
@@ -50,12 +50,11 @@ async function insertParts(
     const recordCount = TABLE_NAMES.reduce((sum, name) => sum + part[name].length, 0);
     let insertedCount = 0;
     for (const tableName of TABLE_NAMES) {
-      for (const record of part[tableName]) {
-        if (insertedCount % BATCH_SIZE === 0) {
-          await reportProgress((partIndex + insertedCount / recordCount) / reader.partCount);
-        }
-        insertRecord(tableName, record);
-        insertedCount++;
+      for (let startIndex = 0; startIndex < part[tableName].length; startIndex += BATCH_SIZE) {
+        await reportProgress((partIndex + insertedCount / recordCount) / reader.partCount);
+        const batch = part[tableName].slice(startIndex, startIndex + BATCH_SIZE);
+        insertRecords(tableName, batch);
+        insertedCount += batch.length;
       }
     }
   }
