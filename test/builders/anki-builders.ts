@@ -1,6 +1,9 @@
 import { CLOZE_NOTE_TYPE, REVERSE_NOTE_TYPE } from '../../dev/anki-package/build-collection';
 
-const REVIEW_CARD = { type: 2, queue: 2, due: 10, ivl: 3, factor: 2450, reps: 6, lapses: 1 };
+export const HEART_NOTE = { guid: 'heart', fields: ['Heart', 'Pumps blood'] };
+export const LUNG_NOTE = { guid: 'lung', fields: ['Lung', 'Exchanges gas'] };
+export const REVIEW_CARD = { type: 2, queue: 2, due: 10, ivl: 3, factor: 2450, reps: 6, lapses: 1 };
+
 const RHYTHM_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="120" height="120">
   <path d="M5 70h25q6-14 12 0h8l5 10 7-55 7 65 4-20h10q9-20 18 0h14" fill="none" stroke="#b91c1c" stroke-width="4"/></svg>`;
 

@@ -1,4 +1,5 @@
-import { cards } from '@/db/schema/library';
+import { listSetChoices } from '@/db/library/set-choices';
+import { cards, srsStates } from '@/db/schema/library';
 
 import { startTestRuntime } from './test-runtime';
 import { buildAnkiPackage } from '../../dev/anki-package/build-anki-package';
@@ -19,8 +20,20 @@ export async function importPackageBytes(runtime, bytes, { shouldKeepSchedule = 
   return runtime.ankiImportStore.getState().step;
 }
 
+export async function importNotes(runtime, notes) {
+  return importPackageBytes(runtime, await buildAnkiPackage({ notes }));
+}
+
 export function listAllCards({ database }) {
   return database.select().from(cards).all();
+}
+
+export function listSetPaths({ database }) {
+  return listSetChoices(database).map(({ folderName, name }) => [folderName, name]);
+}
+
+export function listSrsStates({ database }) {
+  return database.select().from(srsStates).all();
 }
 
 /** Builds a package from `packageOptions` and imports it on a fresh device. */
