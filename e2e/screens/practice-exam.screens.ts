@@ -32,6 +32,7 @@ function chooseFirstOption(role) {
 /** Answers every card of `ANIMAL_CARDS`, with the wrong article for the last one. */
 async function answerAnimalCards(page) {
   for (let index = 0; index < ANIMAL_CARDS.length; index++) {
+    await page.getByRole('heading', { name: `Question ${index + 1} of` }).waitFor();
     const prompt = await page.getByText(/^the \w+$/).innerText();
     const { back } = ANIMAL_CARDS.find(({ front }) => front === prompt);
     await page.getByLabel('Your answer').fill(back.replace('la tortuga', 'el tortuga'));

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services/services';
 
-type RevisionState = {
+export type RevisionState = {
   /** Increases with each committed transaction. */
   revision: number;
   /** The time of the last commit, minute boundary or return to the foreground. */

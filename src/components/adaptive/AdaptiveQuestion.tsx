@@ -6,6 +6,7 @@ import { QuestionCard } from '@/components/questions/QuestionCard';
 import { SelfGradeButtons } from '@/components/questions/SelfGradeButtons';
 import { RevealButton } from '@/components/study/RevealButton';
 import { StudyCard } from '@/components/study/StudyCard';
+import { deferRender } from '@/hooks/runtime/defer-render';
 import { hasOptions, isMultipleSelection, type Question } from '@/lib/questions/question';
 import type { StudyOptions } from '@/lib/study/study-options';
 import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
@@ -61,7 +62,7 @@ export function AdaptiveQuestionBody({ question, adaptive, studyOptions }: Props
       selectedIndexes={adaptive.response.selectedIndexes}
       singleOptionRole="button"
       hasFeedback={adaptive.answerStatus !== null}
-      onChange={selectOptions}
+      onChange={deferRender(selectOptions)}
     />
   );
 }

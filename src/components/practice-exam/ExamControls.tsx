@@ -46,7 +46,7 @@ export function ExamControls({ exam, question, response, onFinish }: Props): Rea
             multiline={isSelfGraded}
             placeholder={isSelfGraded ? t('practiceExam.writtenPlaceholder') : undefined}
             returnKeyType={isSelfGraded ? 'default' : 'next'}
-            onChangeText={(typedText) => setResponse({ selectedIndexes: [], typedText })}
+            onChangeText={(typedText) => setResponse(itemIndex, { selectedIndexes: [], typedText })}
             onSubmitEditing={isSelfGraded ? undefined : nextProps.onPress}
           />
           <IconButton

@@ -10,6 +10,7 @@ import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { ConfirmationDialog } from '@/components/ui/overlays/ConfirmationDialog';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
+import { deferRender } from '@/hooks/runtime/defer-render';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { countUnansweredItems } from '@/lib/practice-exam/exam-items';
 import { hasOptions, isResponseEmpty } from '@/lib/questions/question';
@@ -31,6 +32,10 @@ export function ExamQuestionScreen({ exam, question, response, onClose }: Props)
   const answeredCount = questionCount - unansweredCount;
   const confirmFinish = (): void => setOverlay('confirmation');
   const closeOverlay = (): void => setOverlay(null);
+
+  function selectOptions(selectedIndexes: number[]): void {
+    setResponse(itemIndex, { selectedIndexes, typedText: '' });
+  }
 
   const header = (
     <SessionHeader
@@ -77,7 +82,7 @@ export function ExamQuestionScreen({ exam, question, response, onClose }: Props)
           question={question}
           selectedIndexes={response.selectedIndexes}
           singleOptionRole="radio"
-          onChange={(selectedIndexes) => setResponse({ selectedIndexes, typedText: '' })}
+          onChange={deferRender(selectOptions)}
         />
       ) : (
         <CardContainer>

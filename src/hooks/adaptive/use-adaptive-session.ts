@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import type { CardSet } from '@/db/schema/library';
 import { useQuestionPrefetch } from '@/hooks/questions/use-question-prefetch';
+import { deferRender } from '@/hooks/runtime/defer-render';
+import { useConcurrentStore } from '@/hooks/runtime/use-concurrent-store';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useRefreshOnReturn } from '@/hooks/study/use-refresh-on-return';
 import type { AdaptiveState } from '@/stores/adaptive/adaptive-state';
@@ -19,8 +20,15 @@ export function useAdaptiveSession(
 ): AdaptiveState {
   const runtime = useRuntime();
   const [store] = useState(() => createAdaptiveStore(runtime, set, chunkIndex));
-  const state = useStore(store);
+  const state = useConcurrentStore(store);
   useRefreshOnReturn(state.refreshCards, isCovered);
   useQuestionPrefetch(state.prefetchQuestion, state.answerStatus);
-  return state;
+  return {
+    ...state,
+    submitResponse: deferRender(state.submitResponse),
+    overrideAnswerStatus: deferRender(state.overrideAnswerStatus),
+    showNextQuestion: deferRender(state.showNextQuestion),
+    revealCard: deferRender(state.revealCard),
+    markCard: deferRender(state.markCard),
+  };
 }

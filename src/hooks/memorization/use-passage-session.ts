@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import type { CardSet } from '@/db/schema/library';
+import { deferRender } from '@/hooks/runtime/defer-render';
+import { useConcurrentStore } from '@/hooks/runtime/use-concurrent-store';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useRefreshOnReturn } from '@/hooks/study/use-refresh-on-return';
 import type { Stage } from '@/lib/memorization/stages';
@@ -11,7 +12,11 @@ import { createPassageStore, type PassageState } from '@/stores/memorization/pas
 export function usePassageSession(set: CardSet, cardIds: string[], stage?: Stage): PassageState {
   const runtime = useRuntime();
   const [store] = useState(() => createPassageStore(runtime, set, cardIds, stage));
-  const state = useStore(store);
+  const state = useConcurrentStore(store);
   useRefreshOnReturn(state.refreshPassage);
-  return state;
+  return {
+    ...state,
+    enterLetters: deferRender(state.enterLetters),
+    revealWord: deferRender(state.revealWord),
+  };
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import type { CardScope } from '@/db/library/card-scope';
 import { useQuestionPrefetch } from '@/hooks/questions/use-question-prefetch';
+import { deferRender } from '@/hooks/runtime/defer-render';
+import { useConcurrentStore } from '@/hooks/runtime/use-concurrent-store';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useRefreshOnReturn } from '@/hooks/study/use-refresh-on-return';
 import type { ExamOptions } from '@/lib/practice-exam/exam-options';
@@ -13,8 +14,11 @@ import { createExamStore } from '@/stores/practice-exam/exam-store';
 export function usePracticeExam(scope: CardScope, options: ExamOptions): ExamState {
   const runtime = useRuntime();
   const [store] = useState(() => createExamStore(runtime, scope, options));
-  const state = useStore(store);
+  const state = useConcurrentStore(store);
   useRefreshOnReturn(state.refreshCards);
   useQuestionPrefetch(state.prefetchQuestion, state.itemIndex);
-  return state;
+  return {
+    ...state,
+    showItem: deferRender(state.showItem),
+  };
 }

@@ -1,11 +1,12 @@
 import { createContext, use, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 
 import type { Database } from '@/db/database';
 import { ScreenFocusContext } from '@/hooks/navigation/use-is-screen-focused';
 import { createStructureSharer } from '@/lib/collection/share-structure';
 import { getDayKey } from '@/lib/time/day-key';
+import type { RevisionState } from '@/stores/revision-store';
 
+import { useConcurrentSelection } from './use-concurrent-store';
 import { useRuntime } from './use-runtime';
 
 /** An array is compared by identity. */
@@ -14,16 +15,17 @@ type QueryParameter = string | number | boolean | null | undefined | readonly st
 /** The focus that queries follow inside `DeferredRefresh`, and `null` outside it. */
 export const DeferredFocusContext = createContext<boolean | null>(null);
 
+const selectRevision = (state: RevisionState): number => state.revision;
+const selectNow = (state: RevisionState): number => state.now;
+const selectTodayKey = (state: RevisionState): string => getDayKey(state.now);
+
 /** Follows the revision store while the screen is focused, and keeps the last value otherwise. */
 function useFocusedSelection<Value extends string | number>(
-  selectValue: (state: { revision: number; now: number }) => Value,
+  selectValue: (state: RevisionState) => Value,
 ): Value {
   const { revisionStore } = useRuntime();
   const isFocused = use(DeferredFocusContext) ?? use(ScreenFocusContext);
-  const [lastValue, setLastValue] = useState(() => selectValue(revisionStore.getState()));
-  const value = useStore(revisionStore, (state) => (isFocused ? selectValue(state) : lastValue));
-  if (value !== lastValue) setLastValue(value);
-  return value;
+  return useConcurrentSelection(revisionStore, selectValue, isFocused);
 }
 
 /**
@@ -37,7 +39,7 @@ export function useQuery<Parameters extends QueryParameter[], Result>(
   ...parameters: Parameters
 ): Result {
   const { database } = useRuntime();
-  const revision = useFocusedSelection((state) => state.revision);
+  const revision = useFocusedSelection(selectRevision);
   const [shareStructure] = useState(createStructureSharer);
   return useMemo(
     () => shareStructure(query(database, ...parameters)),
@@ -48,10 +50,10 @@ export function useQuery<Parameters extends QueryParameter[], Result>(
 
 /** Returns the current time, refreshed each minute, on resume and after each commit. */
 export function useNow(): number {
-  return useFocusedSelection((state) => state.now);
+  return useFocusedSelection(selectNow);
 }
 
 /** Returns today's day key, refreshed at midnight and on resume. */
 export function useTodayKey(): string {
-  return useFocusedSelection((state) => getDayKey(state.now));
+  return useFocusedSelection(selectTodayKey);
 }

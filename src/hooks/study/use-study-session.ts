@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import type { Database } from '@/db/database';
 import type { StudyBatch } from '@/db/study/study-batches';
+import { deferRender } from '@/hooks/runtime/defer-render';
+import { useConcurrentStore } from '@/hooks/runtime/use-concurrent-store';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { createStudyStore, type StudyState } from '@/stores/study/study-store';
 
@@ -15,9 +16,15 @@ export function useStudySession(
 ): StudyState {
   const runtime = useRuntime();
   const [store] = useState(() => createStudyStore(runtime, readFirstBatch(runtime.database)));
-  const state = useStore(store);
+  const state = useConcurrentStore(store);
   const { refreshCards, setShuffled } = state;
   useRefreshOnReturn(refreshCards);
   useEffect(() => setShuffled(shouldShuffle), [setShuffled, shouldShuffle]);
-  return state;
+  return {
+    ...state,
+    revealCard: deferRender(state.revealCard),
+    markCard: deferRender(state.markCard),
+    showNextCard: deferRender(state.showNextCard),
+    showPreviousCard: deferRender(state.showPreviousCard),
+  };
 }

@@ -15,7 +15,8 @@ export type ExamState = {
   durationMs: number;
   /** Nothing is written before the phase is `finished`. */
   saveStatus: 'unsaved' | 'saving' | 'saved' | 'failed';
-  setResponse: (response: QuestionResponse) => void;
+  /** Does nothing unless `itemIndex` is current, so that late input cannot answer another item. */
+  setResponse: (itemIndex: number, response: QuestionResponse) => void;
   /** Builds the question of the next item, without changing the state. */
   prefetchQuestion: () => void;
   showItem: (itemIndex: number) => void;

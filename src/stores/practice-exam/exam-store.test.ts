@@ -32,7 +32,7 @@ async function startExam(cards, { scopeId = 'set-1', ...options } = {}) {
 function answerItems(getExam, itemCount = getExam().items.length) {
   for (let index = 0; index < itemCount; index++) {
     getExam().showItem(index);
-    getExam().setResponse(buildCorrectResponse(getExam().items[index].question));
+    getExam().setResponse(index, buildCorrectResponse(getExam().items[index].question));
   }
 }
 
@@ -104,11 +104,20 @@ describe('questions', () => {
     expect(getExam()).toMatchObject({ itemIndex: 0, items: [{ card: { id: 'set-1-card-2' } }] });
   });
 
+  test('ignores a response to an item that is no longer current', async () => {
+    const { getExam } = await startExam(buildCards(2));
+    getExam().showItem(1);
+
+    getExam().setResponse(0, buildTypedResponse('Late'));
+
+    expect(getExam().items.map(({ response }) => response.typedText)).toEqual(['', '']);
+  });
+
   test('grades an answer that is changed on a second visit', async () => {
     const { getExam } = await startExam(buildCards(1));
-    getExam().setResponse(buildTypedResponse('Wrong'));
+    getExam().setResponse(0, buildTypedResponse('Wrong'));
     getExam().showItem(0);
-    getExam().setResponse(buildTypedResponse('Answer 1'));
+    getExam().setResponse(0, buildTypedResponse('Answer 1'));
 
     await submitExam(getExam);
 
@@ -130,7 +139,7 @@ describe('questions', () => {
 
   test('grades against a card that is edited during the exam', async () => {
     const { runtime, getExam } = await startExam(buildCards(1));
-    getExam().setResponse(buildTypedResponse('Edited'));
+    getExam().setResponse(0, buildTypedResponse('Edited'));
     runtime.commit((transaction) =>
       updateNote(transaction, 'set-1-card-1', { front: 'Question', back: 'Edited' }),
     );
@@ -186,7 +195,7 @@ describe('results', () => {
 
   test('scores a long answer by the mark of the user', async () => {
     const { runtime, getExam } = await startExam([LONG_ANSWER_CARD]);
-    getExam().setResponse(buildTypedResponse('water follows salt'));
+    getExam().setResponse(0, buildTypedResponse('water follows salt'));
     await submitExam(getExam);
 
     getExam().markItem(true);
@@ -199,7 +208,7 @@ describe('results', () => {
     ['the score', practiceExams, { correctCount: 1 }],
   ])('corrects %s when an answer is accepted', async (_, table, expectedRow) => {
     const { runtime, getExam } = await startExam(buildCards(1));
-    getExam().setResponse(buildTypedResponse('other'));
+    getExam().setResponse(0, buildTypedResponse('other'));
     await submitExam(getExam);
 
     getExam().acceptAnswer('set-1-card-1');

@@ -121,10 +121,11 @@ export function createExamStore(
       endsAt,
       durationMs: 0,
       saveStatus: 'unsaved',
-      setResponse(response) {
-        const { phase, items, itemIndex, submitExam } = get();
+      setResponse(itemIndex, response) {
+        const { phase, items, submitExam } = get();
+        const isCurrent = phase === 'answering' && itemIndex === get().itemIndex;
         if (getExamTime() >= endsAt) submitExam();
-        else if (phase === 'answering') set({ items: updateItem(items, itemIndex, { response }) });
+        else if (isCurrent) set({ items: updateItem(items, itemIndex, { response }) });
       },
       prefetchQuestion() {
         const { items, itemIndex } = get();
