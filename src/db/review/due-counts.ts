@@ -50,7 +50,7 @@ const getLimitedCountQuery = preparePerReviewScope((database, setId) => {
   return database.select({ dueCount: count() }).from(dueCards).prepare();
 });
 
-/** Stops counting at `DUE_COUNT_LIMIT + 1`, so that its cost does not grow with the library. */
+/** Reads one index entry per due card, and stops at `DUE_COUNT_LIMIT + 1` to bound that cost. */
 export function countDueCardsUpToLimit(database: Database, now: number, setId?: string): number {
   return getLimitedCountQuery(database, setId).get({ now, setId })?.dueCount ?? 0;
 }
