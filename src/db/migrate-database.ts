@@ -23,6 +23,16 @@ export function hasNewerSchema(database: Database): boolean {
   return readSchemaVersion(database) > migrations.journal.entries.length;
 }
 
+/** Derives the values that SQL migrations cannot, and verifies the references of every row. */
+function completeMigratedRows(database: Database): void {
+  backfillSearchText(database);
+  updateStreakLengths(database);
+  const violationCount = database.all(sql`PRAGMA foreign_key_check`).length;
+  if (violationCount > 0) {
+    throw new Error(`foreign_key_check reported ${violationCount} violations after migration`);
+  }
+}
+
 /**
  * Applies pending migrations and enables foreign keys. Keys stay off during a migration, because
  * rebuilding a parent table would otherwise cascade to its children.
@@ -31,19 +41,14 @@ export async function migrateDatabase(database: Database): Promise<void> {
   const migrationCount = migrations.journal.entries.length;
   database.run(sql.raw(`PRAGMA cache_size = -${MAX_PAGE_CACHE_KILOBYTES}`));
 
-  // `foreign_key_check` reads every row, so an up-to-date database skips it at start-up.
   if (readSchemaVersion(database) !== migrationCount) {
+    const isNewDatabase = !hasTables(database);
     database.run(sql`PRAGMA foreign_keys = OFF`);
     await migrate(database as Parameters<typeof migrate>[0], migrations);
     database.transaction(() => {
-      backfillSearchText(database);
-      updateStreakLengths(database);
+      if (!isNewDatabase) completeMigratedRows(database);
+      database.run(sql.raw(`PRAGMA user_version = ${migrationCount}`));
     });
-    const violationCount = database.all(sql`PRAGMA foreign_key_check`).length;
-    if (violationCount > 0) {
-      throw new Error(`foreign_key_check reported ${violationCount} violations after migration`);
-    }
-    database.run(sql.raw(`PRAGMA user_version = ${migrationCount}`));
   }
   database.run(sql`PRAGMA foreign_keys = ON`);
 }
