@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { RouteProviders } from '@/components/shell/RouteProviders';
 import { renderScreenLayout } from '@/components/shell/screen-layout';
 import { useNotificationRouting } from '@/hooks/navigation/use-notification-routing';
+import { useMaintenance } from '@/hooks/runtime/use-maintenance';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
 
@@ -12,6 +13,7 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 // No route uses a modal presentation: on iOS it would cover the overlay and toast layers.
 export default function RootLayout(): ReactNode {
+  useMaintenance();
   useNotificationRouting();
   return (
     <RouteProviders>

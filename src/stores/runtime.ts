@@ -2,9 +2,8 @@ import { hasTables, migrateDatabase } from '@/db/migrate-database';
 import type { Services } from '@/services/services';
 
 import { createAnkiImportStore, type AnkiImportStore } from './anki/anki-import-store';
+import { assertFirstLaunch } from './backup/assert-first-launch';
 import { createBackupStore, type BackupStore } from './backup/backup-store';
-import { assertFirstLaunch } from './backup/recover-database';
-import { startCleaning } from './backup/start-up-cleaning';
 import { createBrewStores, type BrewStores } from './brew/brew-stores';
 import { createCoreRuntime, type CoreRuntime } from './core-runtime';
 import { createImportStores, type ImportStores } from './import/import-stores';
@@ -12,7 +11,6 @@ import { readCachedEntitlement } from './pro/entitlement-store';
 import { startDailyReminder } from './reminders/daily-reminder';
 import { startNewCardQueue } from './review/new-card-queue';
 import { createTimerStores, type TimerStores } from './timers/timer-stores';
-import { startTrashExpiry } from './trash/trash-expiry';
 
 /** One running instance of the app, outside React. */
 export type Runtime = CoreRuntime &
@@ -50,9 +48,6 @@ export async function startRuntime(
     };
     startNewCardQueue(core);
     startDailyReminder(core);
-    startCleaning(core);
-    // This can leave a commit open, which the cleaning's direct write must not join.
-    startTrashExpiry(core);
     refreshExternalState(core);
     core.lifecycle.onForeground(() => refreshExternalState(core));
     return runtime;

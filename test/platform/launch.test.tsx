@@ -53,6 +53,10 @@ function addLaunchLink(services) {
   services.device.hasLaunchLink = () => true;
 }
 
+function storeUnreferencedFile(services) {
+  return services.mediaStorage.writeFile('a.jpg', Uint8Array.of(1));
+}
+
 describe('before the router mounts', () => {
   test('shows Home', async () => {
     await launchWithoutRouter();
@@ -78,6 +82,14 @@ describe('before the router mounts', () => {
     await act(async () => runtime.mixerStore.getState().enableSound('rain'));
 
     expect(screen.getByRole('button', { name: 'Pause Ambiance' })).toBeOnTheScreen();
+  });
+
+  test('does not start the cleaning', async () => {
+    const { runtime } = await launchWithoutRouter({ configure: storeUnreferencedFile });
+
+    await act(flushPromises);
+
+    expect(await runtime.services.mediaStorage.listFileNames()).toEqual(['a.jpg']);
   });
 
   test('keeps the splash screen when a link launched the app', async () => {
@@ -113,6 +125,16 @@ describe('when the router mounts', () => {
     await pressControl(/^Buy/);
 
     expect(screen.getByRole('heading', { name: 'Brewed' })).toBeOnTheScreen();
+  });
+
+  test('starts the cleaning', async () => {
+    const { runtime, mountRouter } = await launchWithoutRouter({
+      configure: storeUnreferencedFile,
+    });
+
+    await mountRouter();
+
+    expect(await runtime.services.mediaStorage.listFileNames()).toEqual([]);
   });
 
   test('hides the splash screen that a link kept', async () => {

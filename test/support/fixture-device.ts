@@ -1,8 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
-import { startRuntime } from '@/stores/runtime';
-
-import { flushPromises } from './test-runtime';
+import { launchRuntime } from './test-runtime';
 import { createTestServices } from './test-services';
 
 export function readFixtureBytes(path) {
@@ -33,7 +31,5 @@ export async function startFixtureDevice(directory, { now, configure }) {
   configure?.(services);
 
   jest.useFakeTimers();
-  const runtime = await startRuntime(services);
-  await flushPromises();
-  return runtime;
+  return launchRuntime(services);
 }

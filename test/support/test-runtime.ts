@@ -1,6 +1,7 @@
 import { writeSettings } from '@/db/settings/settings';
 import { ENTITLEMENT_CACHE_KEY } from '@/lib/pro/entitlement';
 import { SECOND_MS } from '@/lib/time/units';
+import { startMaintenance } from '@/stores/maintenance';
 import { startRuntime } from '@/stores/runtime';
 
 import { createMigratedServices, createTestTransaction } from './test-transaction';
@@ -38,20 +39,24 @@ export function advanceClockAndTimers(clock, durationMs) {
   }
 }
 
+/** Starts the runtime and then its maintenance, as a launch and the root layout do. */
+export async function launchRuntime(services) {
+  const runtime = await startRuntime(services);
+  startMaintenance(runtime);
+  await flushPromises();
+  return runtime;
+}
+
 /** Starts the app without React. Takes the options of `prepareDevice`. */
 export async function startTestRuntime(options = {}) {
   const { services } = await prepareDevice(options);
   jest.useFakeTimers();
-  const runtime = await startRuntime(services);
-  await flushPromises();
-  return runtime;
+  return launchRuntime(services);
 }
 
 /** Simulates a killed process: starts a new runtime on the same device after `downtimeMs`. */
 export async function restartRuntime({ lifecycle, services }, downtimeMs = 0) {
   lifecycle.dispose();
   services.clock.advance(downtimeMs);
-  const runtime = await startRuntime(services);
-  await flushPromises();
-  return runtime;
+  return launchRuntime(services);
 }

@@ -2,8 +2,6 @@ import { startGeneration } from '@/db/backup/data-version';
 import { migrateDatabase } from '@/db/migrate-database';
 import type { Services } from '@/services/services';
 
-import { readBackupStatus } from './backup-store';
-import { listLocalBackups } from './local-backups';
 import { writeMediaList } from './media-lists';
 import {
   assertStagedDatabaseExists,
@@ -11,24 +9,6 @@ import {
   type StagedBackup,
 } from './stage-backup';
 import { assertFreeSpace, deleteTemporaryFiles } from './temporary-files';
-
-async function hasLaunchedBefore(services: Services): Promise<boolean> {
-  return (
-    (await readBackupStatus(services)) !== undefined ||
-    (await listLocalBackups(services.backupStorage, 'automatic')).length > 0 ||
-    (await listLocalBackups(services.backupStorage, 'beforeRestore')).length > 0
-  );
-}
-
-/**
- * Rejects when the app has run on this device. A database without tables is then lost instead of
- * new: SQLite also opens one after a killed recovery, and for a file of 0 bytes.
- */
-export async function assertFirstLaunch(services: Services): Promise<void> {
-  if (await hasLaunchedBefore(services)) {
-    throw new Error('The database has no tables, although the app has run on this device');
-  }
-}
 
 /** The archived file cannot be queried, so every media file but `releasedNames` is kept for it. */
 async function archiveDatabase(services: Services, releasedNames: Set<string>): Promise<void> {
