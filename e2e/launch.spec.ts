@@ -54,3 +54,17 @@ test('opens a tile that was tapped before the router loaded', async ({ page }) =
 
   await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
 });
+
+test('opens a tile that was held down while the router loaded', async ({ page }) => {
+  const loadRouter = await openHomeWithoutRouter(page);
+  await page.getByRole('button', { name: /^Study,/ }).hover();
+  await page.mouse.down();
+  await loadRouter();
+  await expect.poll(() => isReanimatedEvaluated(page)).toBe(true);
+  // React has mounted the router once the thread is idle.
+  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+
+  await page.mouse.up();
+
+  await expect(page.getByRole('heading', { name: 'Library' })).toBeVisible();
+});

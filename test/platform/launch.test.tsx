@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { lazy } from 'react';
@@ -8,7 +8,7 @@ import { DeferredRouter, RouterMountReporter } from '@/components/shell/Deferred
 import { createLaunchStore } from '@/stores/launch-store';
 import { startRuntime } from '@/stores/runtime';
 
-import { pressControl } from '../actions/user-actions';
+import { fireButtonEvent, getButton, pressControl } from '../actions/user-actions';
 import { flushPromises, prepareDevice } from '../support/test-runtime';
 
 // The router must load after its testing library, which mocks expo-linking.
@@ -159,5 +159,33 @@ describe('when the router mounts', () => {
     consoleErrorSpy.mockRestore();
 
     expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+});
+
+describe('when the router mounts during a touch', () => {
+  let touchedTile;
+
+  beforeEach(async () => {
+    const { mountRouter } = await launchWithoutRouter();
+    touchedTile = getButton(/^Study,/);
+    await fireButtonEvent(/^Study,/, 'touchStart');
+    await mountRouter();
+  });
+
+  test('opens the touched tile at its release', async () => {
+    await act(async () => {
+      fireEvent.press(touchedTile);
+      fireEvent(touchedTile, 'touchEnd');
+    });
+
+    expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
+  });
+
+  test('replaces Home once the touch is cancelled', async () => {
+    await fireButtonEvent(/^Study,/, 'touchCancel');
+
+    await pressControl(/^Study,/);
+
+    expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
   });
 });

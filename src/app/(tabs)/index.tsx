@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/components/home/HomeScreen';
+export { RoutedHome as default } from '@/components/shell/DeferredRouter';

@@ -3,6 +3,7 @@ import {
   createContext,
   use,
   useCallback,
+  useDeferredValue,
   useEffect,
   useLayoutEffect,
   useRef,
@@ -11,18 +12,25 @@ import {
   type ReactNode,
 } from 'react';
 
+import { HomeScreen } from '@/components/home/HomeScreen';
 import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 import { LaunchHome } from './LaunchHome';
 
 const SetRouterMountedContext = createContext<(isMounted: true) => void>(() => {});
+const IsLaunchHomeShownContext = createContext(false);
 
 /** The `wrapper` of `ExpoRoot`, which mounts it together with the first route. */
 export function RouterMountReporter({ children }: PropsWithChildren): ReactNode {
   const setIsRouterMounted = use(SetRouterMountedContext);
   useLayoutEffect(() => setIsRouterMounted(true), [setIsRouterMounted]);
   return children;
+}
+
+/** The Home route. It stays empty under `LaunchHome`, and replaces it in one commit. */
+export function RoutedHome(): ReactNode {
+  return use(IsLaunchHomeShownContext) ? null : <HomeScreen />;
 }
 
 /**
@@ -32,6 +40,11 @@ export function RouterMountReporter({ children }: PropsWithChildren): ReactNode 
 export function DeferredRouter({ children }: PropsWithChildren): ReactNode {
   const [hasLaunchLink] = useState(useRuntime().services.device.hasLaunchLink);
   const [isRouterMounted, setIsRouterMounted] = useState(false);
+  const [isTouched, setIsTouched] = useState(false);
+  // An unmounted view loses its touch. The deferred render first lets in the touch events that were
+  // queued while the router mounted, and the press that follows a release.
+  const isHandedOver = useDeferredValue(isRouterMounted && !isTouched);
+  const isLaunchHomeShown = !hasLaunchLink && !isHandedOver;
   const pendingActionRef = useRef<(() => void) | null>(null);
 
   const deferAction = useCallback((action: () => void): void => {
@@ -39,10 +52,10 @@ export function DeferredRouter({ children }: PropsWithChildren): ReactNode {
   }, []);
 
   useEffect(() => {
-    if (!isRouterMounted) return;
+    if (!isHandedOver) return;
     pendingActionRef.current?.();
     pendingActionRef.current = null;
-  }, [isRouterMounted]);
+  }, [isHandedOver]);
 
   // A launch for another screen keeps the splash screen instead of showing Home first.
   const hasContent = isRouterMounted || !hasLaunchLink;
@@ -52,8 +65,10 @@ export function DeferredRouter({ children }: PropsWithChildren): ReactNode {
 
   return (
     <SetRouterMountedContext value={setIsRouterMounted}>
-      <DeferredContent>{children}</DeferredContent>
-      {!isRouterMounted && !hasLaunchLink && <LaunchHome onAction={deferAction} />}
+      <IsLaunchHomeShownContext value={isLaunchHomeShown}>
+        <DeferredContent>{children}</DeferredContent>
+      </IsLaunchHomeShownContext>
+      {isLaunchHomeShown && <LaunchHome onAction={deferAction} onTouchChange={setIsTouched} />}
     </SetRouterMountedContext>
   );
 }

@@ -14,6 +14,8 @@ const SCREEN_SLOTS = {
 type Props = {
   /** Receives the action of each pressed control, which may need the router. */
   onAction: RunAction;
+  /** Reports the start and the end of each touch or mouse press. */
+  onTouchChange: (isTouched: boolean) => void;
 };
 type State = { hasFailed: boolean };
 
@@ -30,9 +32,19 @@ export class LaunchHome extends Component<Props, State> {
 
   override render(): ReactNode {
     if (this.state.hasFailed) return null;
+    const { onAction, onTouchChange } = this.props;
+    const startTouch = (): void => onTouchChange(true);
+    const endTouch = (): void => onTouchChange(false);
     return (
-      <View style={StyleSheet.absoluteFill}>
-        <RunActionContext value={this.props.onAction}>
+      <View
+        style={StyleSheet.absoluteFill}
+        onTouchStart={startTouch}
+        onTouchEnd={endTouch}
+        onTouchCancel={endTouch}
+        onPointerDown={startTouch}
+        onPointerUp={endTouch}
+      >
+        <RunActionContext value={onAction}>
           <ScreenSlotsContext value={SCREEN_SLOTS}>
             <HomeScreen />
           </ScreenSlotsContext>
