@@ -8,6 +8,7 @@ import { createDevServices } from './dev-services';
 import { FontLoader } from './FontLoader';
 import { DevFrame } from './menu/DevFrame';
 import { emulatePhoneText } from './preview/emulate-phone-text';
+import { loadPreviewFonts } from './preview/load-preview-fonts';
 
 const services = createDevServices();
 
@@ -15,10 +16,13 @@ registerApp(
   () => services,
   (app, launchStore) => (
     <DevFrame services={services} launchStore={launchStore}>
-      <FontLoader>{app}</FontLoader>
+      {Platform.OS === 'web' ? app : <FontLoader>{app}</FontLoader>}
     </DevFrame>
   ),
 );
 
 // React renders in a later task, so this runs before any text and while the database opens.
-if (Platform.OS === 'web') emulatePhoneText();
+if (Platform.OS === 'web') {
+  loadPreviewFonts();
+  emulatePhoneText();
+}
