@@ -32,5 +32,6 @@ export function findSkippedTitle(
   if (sourceLines.findIndex((source) => source.trim() !== '') !== skippedLine.lineNumber - 1)
     return null;
   const { kind, text } = classifyLine(skippedLine.text.replace(TRAILING_DELIMITERS, ''));
-  return (kind === 'text' || kind === 'heading') && isTitleText(text) ? text : null;
+  const isField = text.includes('::');
+  return (kind === 'text' || kind === 'heading') && !isField && isTitleText(text) ? text : null;
 }

@@ -5,6 +5,7 @@ import { createBlockReader } from './blocks/create-block-reader';
 import { findAnswerKeyIndex } from './blocks/read-answer-key';
 import { addDraftCards } from './cards/add-draft-cards';
 import { assignTopics } from './cards/assign-topics';
+import { attachDependentRoots } from './cards/attach-dependent-roots';
 import { buildDrafts } from './cards/build-drafts';
 import { isLongOutline } from './cards/long-outline';
 import { removeMatchingExercises } from './cards/matching-exercises';
@@ -92,7 +93,7 @@ function* addNotesCards(
   const isNested = rootNodes.length < nodes.length;
   const readsNotes = format === 'auto' || format === 'qa';
   const isLong = readsNotes && isNested && isLongOutline(nodes, text.length);
-  const outline = { nodes, rootNodes, isLong };
+  const outline = { nodes, rootNodes: isLong ? attachDependentRoots(nodes) : rootNodes, isLong };
   const { drafts: allDrafts, ...listFlags } = yield* buildDrafts(outline, format, options);
   const drafts = features.hasMatchingExercise ? removeMatchingExercises(allDrafts) : allDrafts;
   if (isNested) {

@@ -44,3 +44,16 @@ test('extends a front that is a category with a long next column', () => {
     'Call: Hoot',
   ]);
 });
+
+test('names both columns of numbers inside notes', () => {
+  expect(getLastCard(`${NOTES}| Age | Mass |\n|-|-|\n| 3 | 250 |`)).toEqual([
+    'Age: 3',
+    'Mass: 250',
+  ]);
+});
+
+test('makes one card per column where the heading contrasts their first words', () => {
+  const text = '# Barn vs tawny\n| Barn owls | Tawny owls |\n|-|-|\n| Pale | Brown |';
+
+  expect(getLastCard(text)).toEqual(['Tawny owls', 'Brown']);
+});

@@ -74,9 +74,13 @@ export function describeMarkdownTable(context: ReaderContext, startIndex: number
 
   const isInsideNotes = context.nodes.length >= MIN_PRECEDING_NODE_COUNT;
   const keyIndexes = context.tableOptions?.columns ? [] : findKeyIndexes(bodyRows, columns);
+  const startsWithDigit = (index: number): boolean =>
+    isDigit(bodyRows[0]?.[index]?.charAt(0) ?? '');
+  const isNumeric = backIndexes.every(startsWithDigit);
   const shouldLabelFront =
-    keyIndexes.length > 0 || (isInsideNotes && hasStatementFronts(bodyRows, columns));
-  const isNumeric = backIndexes.every((index) => isDigit(bodyRows[0]?.[index]?.charAt(0) ?? ''));
+    keyIndexes.length > 0 ||
+    (isInsideNotes &&
+      (hasStatementFronts(bodyRows, columns) || (isNumeric && startsWithDigit(frontIndex))));
   const shouldLabelCells =
     shouldLabelFront ||
     isComparison ||

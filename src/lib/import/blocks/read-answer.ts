@@ -107,7 +107,8 @@ function continuesAnswer(
   last: Line,
 ): boolean {
   const line = getLine(index);
-  if (line.kind === 'code' || line.text === '' || isIndentedBelow(line, question)) return true;
+  if (question.kind === 'heading' || isIndentedBelow(line, question)) return true;
+  if (line.kind === 'code' || line.text === '') return true;
   if (line.label || hasExplanationLabel(line) || endsInColon(last.text)) return true;
   if (last.label && getTextWithoutLabel(last) === '') return true;
   if (line.kind === 'bullet') return last.kind === 'bullet' && (last.isAfterBlank || !line.pair);

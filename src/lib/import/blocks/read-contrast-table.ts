@@ -19,10 +19,8 @@ function areContrasted({ openNode }: ReaderContext, labels: string[]): boolean {
   const [firstLabel = '', secondLabel = ''] = labels;
   if (POSITIVE_LABEL.test(firstLabel) && NEGATIVE_LABEL.test(secondLabel)) return true;
   const caption = openNode?.line.text.toLowerCase() ?? '';
-  return (
-    CONTRAST_WORD.test(caption) &&
-    [firstLabel, secondLabel].every((label) => caption.includes(label.toLowerCase()))
-  );
+  const firstWords = labels.map((label) => label.toLowerCase().split(' ', 1).join());
+  return CONTRAST_WORD.test(caption) && firstWords.every((word) => word && caption.includes(word));
 }
 
 /** Returns whether the columns are lists without gaps, of which the first ends two rows early. */

@@ -73,3 +73,47 @@ test('splits a card at a lone question mark', () => {
     { front: 'Diet of owls', back: 'Voles' },
   ]);
 });
+
+function listSides(text) {
+  return parseNotes(text, 'auto').cards.map(({ front, back }) => [front, back]);
+}
+
+describe('an answer label under a heading', () => {
+  test.each([
+    ['both are headings', '## Question 1\nWhat do owls eat?\n\n## Answer 1\nVoles'],
+    ['the question is the heading', '## What do owls eat?\n### Solution\nVoles'],
+    ['the label is bold', '## Question 1\nWhat do owls eat?\n\n**Answer:**\nVoles'],
+  ])('starts the back if %s', (_name, text) => {
+    expect(listSides(text)).toEqual([['What do owls eat?', 'Voles']]);
+  });
+
+  test('answers an instruction', () => {
+    expect(listSides('## Question 1\nDescribe a wing.\n\n**Answer:** Broad')).toEqual([
+      ['Describe a wing.', 'Broad'],
+    ]);
+  });
+
+  test('does not move the points above it to the front', () => {
+    expect(listFronts('## What is an owl?\n- A bird\n\nDefinition:\nA night hunter')[0]).toBe(
+      'What is an owl?',
+    );
+  });
+});
+
+describe('a bulleted question alone in its block', () => {
+  test.each([
+    ['a paragraph', 'They eat voles.'],
+    ['a numbered list', '1. Voles\n2. Mice'],
+  ])('is answered by %s', (_name, back) => {
+    expect(listSides(`- What do owls eat?\n\n${back}\n\n- Do they hoot?\n\nYes`)).toEqual([
+      ['What do owls eat?', back],
+      ['Do they hoot?', 'Yes'],
+    ]);
+  });
+});
+
+test('shows the code that a question asks about on its front', () => {
+  expect(listSides('What does this code print?\n\n```\nprint(1 + 1)\n```\n\n2')).toEqual([
+    ['What does this code print?\nprint(1 + 1)', '2'],
+  ]);
+});

@@ -9,6 +9,7 @@ import {
   isIndentedBelow,
   type Line,
 } from '../lines/line';
+import { MAX_QUESTION_LINE_COUNT } from '../lines/line-stream';
 import {
   countWords,
   endsInColon,
@@ -23,6 +24,9 @@ const MAX_TERM_WORD_COUNT = 3;
 
 /** The " A: " of "Q: Largest ocean A: Pacific". */
 const INLINE_ANSWER_LABEL = / (?:A|Ans|Answer): /;
+/** "the following code", "this program": the code below belongs to the question. */
+const CODE_REFERENCE =
+  /\b(?:(?:this|following|below) (?:\S+ )?(?:code|program|snippet|function|query|loop)|(?:code|program|snippet) below)\b/i;
 /** The "W" of "W: work". "A" and "R" label answers. */
 const SYMBOL = /^[^AQR]\S?$/;
 
@@ -56,12 +60,35 @@ function isPairWithQuestionBack(
   return isAmongPairs || (!isInterrogative && (isBlockBoundary(next) || next.isQuestion));
 }
 
+/**
+ * Returns the index of the answer label under the heading of a question, or -1. An outline would
+ * take "Question 1", or an "Answer" that stands alone on its line, for a front.
+ */
+function findHeadingAnswerLabel(context: ReaderContext, heading: Line, index: number): number {
+  const firstIndex = context.skipBlank(index + 1);
+  const hasStem = getTextWithoutLabel(heading) !== '';
+  if (isBlockBoundary(context.getLine(firstIndex))) return -1;
+  const maxIndex = hasStem ? firstIndex : index + MAX_QUESTION_LINE_COUNT;
+  for (let other = hasStem ? firstIndex : firstIndex + 1; other <= maxIndex; other++) {
+    const line = context.getLine(other);
+    if (line.kind !== 'blank' && isBlockBoundary(line)) break;
+    if (line.label?.kind !== 'answer') continue;
+    if (getTextWithoutLabel(line) === '' || (!hasStem && hasAnswerWordLabel(line))) return other;
+  }
+  return -1;
+}
+
 /** In an outline, a question's answer is its children and never the lines beside it. */
-function isInOutline(context: ReaderContext, line: Line, next: Line): boolean {
-  if (line.kind === 'heading') return true;
+function isInOutline(context: ReaderContext, line: Line, index: number): boolean {
+  const next = context.nextLine;
+  if (line.kind === 'heading') return findHeadingAnswerLabel(context, line, index) === -1;
   if (next.label?.kind === 'answer') return false;
-  if (line.kind === 'bullet' || line.kind === 'checkbox')
-    return next.kind !== 'text' || next.isAfterBlank || isIndentedBelow(next, line);
+  if (line.kind === 'bullet' || line.kind === 'checkbox') {
+    if (isIndentedBelow(next, line)) return true;
+    const isAloneInBlock = line.isAfterBlank && line.indent === 0 && line.isQuestion;
+    if (next.kind === 'text') return next.isAfterBlank && !isAloneInBlock;
+    return !(isAloneInBlock && next.number === 1 && !next.isQuestion);
+  }
   if (line.indent === 0) return false;
   const parentLine = findParent(context.openNode, line)?.line;
   return parentLine?.headingLevel === null && isIndentedBelow(line, parentLine);
@@ -95,11 +122,14 @@ function findFrontEnd(context: ReaderContext, line: Line, index: number, next: L
       ? !isSymbolDefinition(context, line, index)
       : line.isQuestion && !isPairWithQuestionBack(context, line, index);
   if (isAsked) {
-    const labelIndex = findAnswerLabel(context, line, index);
+    const findLabel = line.kind === 'heading' ? findHeadingAnswerLabel : findAnswerLabel;
+    const labelIndex = findLabel(context, line, index);
     if (labelIndex !== -1) return labelIndex;
     // "Question 1" alone on its line.
     if (getTextWithoutLabel(line) === '')
       return isBlockBoundary(next) ? -1 : context.skipBlank(index + 1) + 1;
+    if (next.kind === 'code' && CODE_REFERENCE.test(line.text))
+      return context.skipBlank(index + 1) + 1;
     return line.isQuestion
       ? index + 1
       : Math.max(index + 1, findWrappedQuestionEnd(context, index));
@@ -143,7 +173,7 @@ function splitInlineAnswer(line: Line, next: Line): { front: string; back: strin
 export function readQuestion(context: ReaderContext, line: Line, index: number): Block | null {
   const next = context.nextLine;
   const frontEndIndex = findFrontEnd(context, line, index, next);
-  if (frontEndIndex === -1 || isInOutline(context, line, next)) return null;
+  if (frontEndIndex === -1 || isInOutline(context, line, index)) return null;
 
   const endIndex = findAnswerEnd(context, line, frontEndIndex);
   const inlineCard = frontEndIndex === index + 1 ? splitInlineAnswer(line, next) : null;

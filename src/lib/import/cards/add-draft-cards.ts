@@ -3,9 +3,13 @@ import type { Steps } from '@/lib/jobs/steps';
 import type { Draft } from './card-draft';
 import { getProseCue, getSubjectCue } from './part-cue';
 import { hasFinalBack, splitBack, type BackPart } from './split-back';
-import { hasOnlyFragments, isNonStudyPart } from './weak-backs';
+import { hasOnlyFiller, hasTooManyGaps, isNonStudyPart } from './weak-backs';
 import { attachMedia } from '../blocks/block';
-import { isSubjectlessHeading } from '../lines/heading-patterns';
+import {
+  isStatementLabel,
+  isSubjectlessHeading,
+  isSummaryHeading,
+} from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
 import { endsInColon, MAX_TITLE_LENGTH } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
@@ -27,6 +31,15 @@ function removeFinalLeadIns({ points }: Draft): void {
   for (let last = points.at(-1); last && isLeadIn(last); last = points.at(-1)) points.pop();
 }
 
+/** Empties a back that teaches nothing, so that its lines are reported as skipped. */
+function removeWeakBack(draft: Draft): void {
+  const { node, role, card } = draft;
+  if (role !== 'parent' && role !== 'pair') return;
+  if (!hasTooManyGaps(draft) && !(node.line.headingLevel !== null && hasOnlyFiller(draft))) return;
+  draft.points = [];
+  card.back = '';
+}
+
 /** Returns the words that the front of `part`, one of `partCount` parts, shows of it. */
 function getCue(part: BackPart, partCount: number, isLongOutline: boolean): string | null {
   if (isLongOutline) return getSubjectCue(part);
@@ -41,13 +54,22 @@ function hasNoSubject({ card, topicLines }: Draft): boolean {
   );
 }
 
+/** Returns whether a front, such as "Theorem" or "Item 3" of a "Summary", fits any other back too. */
+function hasLabelFront({ role, card, points, node }: Draft, isLongOutline: boolean): boolean {
+  if (!isLongOutline || role === 'block' || (card.back === '' && points.length === 0)) return false;
+  if (role === 'item') return node.parent !== null && isSummaryHeading(node.parent.line.text);
+  return isStatementLabel(card.front);
+}
+
 function addSplitCards(draft: Draft, isLongOutline: boolean, result: ResultBuilder): void {
   const ownRange = draft.card.lineRange ?? draft.node.line;
   const isSection =
     isLongOutline && draft.role === 'parent' && draft.node.line.headingLevel !== null;
   const allParts = splitBack(draft, isLongOutline);
-  const parts = isSection ? allParts.filter((part) => !isNonStudyPart(part)) : allParts;
-  const needsSubject = isSection && hasNoSubject(draft);
+  const parts = isSection
+    ? allParts.filter((part, index) => !isNonStudyPart(part, index))
+    : allParts;
+  const needsSubject = (isSection && hasNoSubject(draft)) || hasLabelFront(draft, isLongOutline);
   parts.forEach((part, index) => {
     const { back, lines } = part;
     const card = parts.length > 1 ? { ...draft.card } : draft.card;
@@ -88,9 +110,9 @@ export function addDraftCards(
     const { node, card } = draft;
     const previousCardCount = result.cards.length;
     if (draft.role === 'parent') removeFinalLeadIns(draft);
-    if (isLongOutline && node.line.headingLevel !== null && hasOnlyFragments(draft))
-      draft.points = [];
-    if (!hasFinalBack(draft)) addSplitCards(draft, isLongOutline, result);
+    if (isLongOutline) removeWeakBack(draft);
+    if (!hasFinalBack(draft) || hasLabelFront(draft, isLongOutline))
+      addSplitCards(draft, isLongOutline, result);
     else if (isCard(draft)) result.addCard(card, [card.lineRange ?? node.line]);
     else if (isHeading(node)) result.markUsed(node.line);
     if (result.cards.length > previousCardCount) draft.topicLines?.forEach(result.markUsed);

@@ -5,6 +5,7 @@ import type { Draft } from './card-draft';
 import { isInPageHeader } from './study-material';
 import { isDateHeading, isGenericHeading, isSubjectlessHeading } from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
+import { hasDependentStart } from '../lines/sentence-patterns';
 import { isSameName, isTitleText } from '../lines/text-patterns';
 import type { Outline, OutlineNode } from '../outline/outline-node';
 import { visitInSteps } from '../steps';
@@ -17,9 +18,9 @@ const MIN_SUBJECT_LENGTH = 20;
 /** "Card 1", "Slide 12": a heading that only counts. */
 const COUNTER_HEADING = /^(?:(?:flash)?card|question|slide|page) #?\d+$/i;
 
-/** "They include", "Consists of": a clause whose subject stands above it. */
-const DEPENDENT_START =
-  /^(?:it|they|this|these|there|we|is|are|has|have|can|includes?|consists? of|co(?:mprised|mposed) of|used (?:for|to|in))\b/i;
+/** "Consists of", "There are": a clause whose subject stands above it. */
+const PREDICATE_START =
+  /^(?:there|is|are|has|have|can|includes?|consists? of|co(?:mprised|mposed) of|used (?:for|to|in))\b/i;
 
 /** A node that can be a topic. */
 type Ancestor = {
@@ -75,7 +76,8 @@ function createAncestor(
       (parent.isOnlyTopic ||
         (isLongOutline && needsSection(name, node.line, parent)) ||
         isGenericHeading(name) ||
-        DEPENDENT_START.test(name)),
+        hasDependentStart(name) ||
+        PREDICATE_START.test(name)),
     isOnlyTopic:
       node.line.headingLevel === null &&
       card.back === '' &&

@@ -1,5 +1,6 @@
 import { isFullyEmphasized, type Line } from '../lines/line';
-import { countWords, endsSentence } from '../lines/text-patterns';
+import { isAsideLabel } from '../lines/split-pair';
+import { countWords, endsSentence, removeFinalColon } from '../lines/text-patterns';
 import type { ParsedCard } from '../types';
 
 const MIN_CLOZE_WORD_COUNT = 4;
@@ -15,6 +16,7 @@ export function buildClozeCard(line: Line): ParsedCard | null {
   const { text, emphasisRanges } = line;
   if (emphasisRanges.length === 0 || isFullyEmphasized(line)) return null;
   if (line.isQuestion || !isSentence(line)) return null;
+  if (isAsideLabel(removeFinalColon(text.slice(0, emphasisRanges[0]?.end)))) return null;
   let front = '';
   let offset = 0;
   emphasisRanges.forEach(({ start, end }, index) => {

@@ -2,9 +2,10 @@ import type { Steps } from '@/lib/jobs/steps';
 
 import { buildClozeCard } from './build-cloze-card';
 import type { Draft, OutlineDraft } from './card-draft';
+import { isDataRow } from './data-rows';
 import { getIncidentalItemRole, getListStyle, isInPlainList } from './incidental-lists';
 import { continuesPair, isQuestionInProse, reviseRole } from './long-outline';
-import { getNodeRole, isExampleDataRow, type NodeRole } from './node-role';
+import { getNodeRole, type NodeRole } from './node-role';
 import { createPointScope, createRootScope, createScope, type Scope } from './scope';
 import { isNonStudyLine } from './study-material';
 import { attachMedia } from '../blocks/block';
@@ -106,8 +107,8 @@ export function* buildDrafts(
   }
 
   function addBlockNode(node: OutlineNode, card: ParsedCard): void {
-    if (node.parent && isExampleDataRow(node.line, node.parent)) return;
     const scope = scopesByDepth[node.depth] ?? rootScope;
+    if (isDataRow(node, scope)) return;
     if (isLong && scope.hasPoint && isQuestionInProse(node, card)) {
       scope.draft?.points.push({
         ...node.line,
@@ -115,7 +116,7 @@ export function* buildDrafts(
         text: `${card.front}\n${card.back}`.trim(),
         media: [...(card.frontMedia ?? []), ...(card.backMedia ?? [])],
       });
-    } else if (node.line.kind !== 'tableRow' || !(scope.isSkipped && isLong)) {
+    } else {
       drafts.push({ node, role: 'block', card, points: [], topicLines: null });
     }
   }

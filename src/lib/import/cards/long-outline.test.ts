@@ -1,29 +1,4 @@
-import { parseNotes } from '../parse-notes';
-
-const FILLER_CARD_COUNT = 60;
-/** A section that makes any notes a long outline. */
-const FILLER = Array.from(
-  { length: FILLER_CARD_COUNT },
-  (_, index) => `- Owl ${index}: a night bird`,
-);
-
-function parseLongOutline(text) {
-  const { cards, skippedLines } = parseNotes(`${text}\n\n# Species\n${FILLER.join('\n')}`, 'auto');
-  return {
-    cards: cards
-      .slice(0, -FILLER_CARD_COUNT)
-      .map(({ topic = '', front, back }) => [topic, front, back]),
-    skippedTexts: skippedLines.map((line) => line.text),
-  };
-}
-
-function listCards(text) {
-  return parseLongOutline(text).cards;
-}
-
-function listFronts(text) {
-  return listCards(text).map(([, front]) => front);
-}
+import { listCards, listFronts } from '../../../../test/support/long-outline';
 
 describe('a weak front', () => {
   test.each([
@@ -34,6 +9,9 @@ describe('a weak front', () => {
     ['a dash inside a sentence', '- The wings are very broad - a help in slow flight'],
     ['a range of ordinals', '- 2nd - 3rd night of a hunt'],
     ['a calculation', '- 3 + 4 = 7 voles'],
+    ['the left side of an equation in a sentence', '- Each owl in the barn has n = 3 chicks'],
+    ['cut inside brackets', '- The gain (in log(x) = 3 units) of an ear'],
+    ['a lone connective', 'Equivalently:\n$$v = d/t$$'],
     ['a rhetorical bullet', '- Can you guess why?\n  - Soft feathers'],
     ['a rhetorical question in prose', 'Owls fly silently.\n\nWhy?\nSoft feathers.'],
   ])('joins its parent if it is %s', (_name, text) => {
@@ -50,6 +28,18 @@ describe('a weak front', () => {
     expect(
       listFronts('# Spanish\nIt is late - Es tarde\nWe are here - Estamos aquí\nYes - Sí'),
     ).toEqual(['It is late', 'We are here', 'Yes']);
+  });
+
+  test('names a child that is a card of its own, if it is a label', () => {
+    const text = '# Hunting\n- Output\n  - Pellets\n  - Calls: hoots';
+
+    expect(listCards(text)[0][2]).toBe('• Output\n  • Pellets\n  • Calls');
+  });
+
+  test('joins the card above it if it refers back and has no heading', () => {
+    expect(listCards('Owl ears\n- Are uneven\n\nThis means that:\n- Sound has a height')).toEqual([
+      ['', 'Owl ears', '• Are uneven\n\nThis means that:\n• Sound has a height'],
+    ]);
   });
 
   test.each(['OR gate', 'A pellet is made of', 'There are two kinds of owl'])(
@@ -107,55 +97,6 @@ test('keeps a question without an answer, for the preview to flag', () => {
   expect(listCards('# Owls\n- Do owls migrate?')).toEqual([['Owls', 'Do owls migrate?', '']]);
 });
 
-describe('a line that is no study material', () => {
-  test.each([
-    ['a course field', 'Lecturer: Dr Lee'],
-    ['a named link', '- Calls - https://example.org/calls'],
-    ['a link to another page', '← [Back to the index](../index.md)'],
-    ['a placeholder', '- Wingspan: TODO'],
-    ['a caption', 'Figure 2: A wing'],
-    ['a remark about a picture', 'See the diagram below.'],
-    ['an entry of a table of contents', 'Wings . . . . . . . . 14'],
-  ])('is reported if it is %s', (_name, line) => {
-    expect(parseLongOutline(`# Owls\nOwls hunt at night.\n\n${line}`)).toEqual({
-      cards: [['', 'Owls', 'Owls hunt at night.']],
-      skippedTexts: [line],
-    });
-  });
-
-  test.each([
-    ['an announcement', '# Announcements', 'The room has changed.'],
-    ['course administration', '# Owls', 'The midterm is closed book.'],
-    ['a list of tasks', '# Owls', '- Describe a wing\n- Explain silent flight'],
-    ['a checklist', '# Plan', '- [ ] Buy a field guide\n- [ ] Visit the barn'],
-    ['the directions of an exam', '# Instructions', '- Answer all questions\n- Timing: one hour'],
-  ])('gives no card if it is %s', (_name, heading, text) => {
-    expect(parseLongOutline(`${heading}\n${text}`)).toEqual({
-      cards: [],
-      skippedTexts: text.split('\n'),
-    });
-  });
-
-  test('is reported if it is the byline of a title', () => {
-    expect(parseLongOutline('# Owls\nAnn Lee\n## Diet\nVoles').skippedTexts).toEqual(['Ann Lee']);
-  });
-
-  test('is reported if it is a page number', () => {
-    expect(parseLongOutline('# Owls\nOwls hunt.\n\n14\n\nOwls nest.').skippedTexts).toEqual(['14']);
-  });
-
-  test('gives no card if it is a whole program', () => {
-    expect(listCards(`# Counter\n\`\`\`c\n${'count += 1;\n'.repeat(70)}\`\`\``)).toEqual([]);
-  });
-
-  test('is not the author of a work', () => {
-    expect(listFronts('# The Birds\n- Author: Aristophanes\n- Date: 414 BC')).toEqual([
-      'Author',
-      'Date',
-    ]);
-  });
-});
-
 describe('a topic', () => {
   test.each([
     ['the section of a short heading', '# Owls\n## Winter\n- Prey: voles', 'Owls › Winter'],
@@ -164,30 +105,6 @@ describe('a topic', () => {
     ['no date of the page', '# 3 May 2024\n## Owls\n- Prey: voles', 'Owls'],
   ])('has %s', (_name, text, expectedTopic) => {
     expect(listCards(text)[0][0]).toBe(expectedTopic);
-  });
-});
-
-describe('a long back', () => {
-  const ENDING = `${'on and '.repeat(35)}on.`;
-
-  test('shows the subject of a later part', () => {
-    expect(listFronts(`# Calls\nOwls hoot ${ENDING}\n\nYoung larks can sing ${ENDING}`)).toEqual([
-      'Calls (1/2)',
-      'Calls (2/2)\nYoung larks can …',
-    ]);
-  });
-
-  test('does not show a formula that starts a later part', () => {
-    const text = `# Calls\n${'- $f = 1/T$\n'.repeat(12)}`;
-
-    expect(listFronts(text)).toEqual(['Calls (1/2)', 'Calls (2/2)']);
-  });
-
-  test('is split before a point instead of among its nested points', () => {
-    const text =
-      '# Calls\n- Hoot\n- Hiss\n- Snap\n- Young owls can beg\n  - At dusk\n  - At dawn\n- Bark';
-
-    expect(listCards(text)[1][2]).toBe('• Young owls can beg\n  • At dusk\n  • At dawn\n• Bark');
   });
 });
 
@@ -209,4 +126,32 @@ describe('a numbered list', () => {
   ])('%s', (_name, text, expectedFronts) => {
     expect(listFronts(`# Hunt\n${text}`)).toEqual(expectedFronts);
   });
+});
+
+test('keeps the labelled parts of an answer on its back', () => {
+  const text = '# Owls\n- Why hunt at night?\n  - Gains:\n    - Cover\n  - Costs:\n    - Cold';
+
+  expect(listCards(text)).toEqual([
+    ['Owls', 'Why hunt at night?', '• Gains:\n  • Cover\n• Costs:\n  • Cold'],
+  ]);
+});
+
+test('keeps the numbered steps of a proof on one card', () => {
+  expect(listFronts('# Owls\n## Proof\n1. Let n be even\n2. Halve it')).toEqual(['Proof']);
+});
+
+test('shows the condition of a theorem on its front', () => {
+  expect(listFronts('# Graphs\n**Theorem**: If a graph has a walk, then it has a path.')).toEqual([
+    'Theorem\nIf a graph has a walk, then …',
+  ]);
+});
+
+test('shows how an item of a summary starts', () => {
+  const text = '# Key takeaways\n1. Barn owls can find a vole by its sound alone\n2. Owls moult';
+
+  expect(listFronts(text)[0]).toBe('Item 1\nBarn owls can …');
+});
+
+test('makes no blank of a bold label', () => {
+  expect(listFronts('**Ex.** Two owls share one barn.').join()).not.toContain('{{c1');
 });

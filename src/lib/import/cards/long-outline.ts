@@ -1,7 +1,13 @@
 import type { Draft } from './card-draft';
 import { getOutlineRole, type NodeRole } from './node-role';
 import type { Scope } from './scope';
-import { hasWeakFront, isInGlossary, isRhetoricalQuestion, namesNoSubject } from './weak-fronts';
+import {
+  hasWeakFront,
+  isAnswerLabel,
+  isInGlossary,
+  isRhetoricalQuestion,
+  namesNoSubject,
+} from './weak-fronts';
 import { hasDependentStart } from '../lines/sentence-patterns';
 import { isTitleText } from '../lines/text-patterns';
 import { splitDefinition } from '../outline/classify-by-neighbours';
@@ -61,6 +67,7 @@ function isExerciseStep(node: OutlineNode, role: NodeRole, scope: Scope): boolea
 
 /** Returns the role in a long outline of a node that has `role` in a short paste. */
 export function reviseRole(node: OutlineNode, role: NodeRole, scope: Scope): NodeRole {
+  if (role === 'item' && scope.isWorkedExample) return 'point';
   if (role === 'item') return isNumberedTitle(node) ? getOutlineRole(node, scope) : role;
   if (node.line.headingLevel !== null) return role;
   if (scope.isInExercise && isExerciseStep(node, role, scope)) return 'point';
@@ -68,6 +75,7 @@ export function reviseRole(node: OutlineNode, role: NodeRole, scope: Scope): Nod
     const isUnderHeading = node.parent?.line.headingLevel !== null && scope.parentRole === 'parent';
     return isUnderHeading && promoteDefinedTerm(node) ? 'pair' : role;
   }
+  if (role === 'parent' && isAnswerLabel(node, scope)) return 'point';
   if (!hasWeakFront(node, role, scope)) return role;
   if (role === 'parent' && promoteDefinedTerm(node)) return 'pair';
   return scope.draft ? 'point' : role;

@@ -1,4 +1,3 @@
-import { isWorkedExampleHeading } from '../lines/heading-patterns';
 import { isListLine, type Line } from '../lines/line';
 import { isAsideLabel } from '../lines/split-pair';
 import {
@@ -12,11 +11,6 @@ import {
 import { MAX_PARENT_LENGTH } from '../outline/find-parent';
 import type { OutlineNode } from '../outline/outline-node';
 import type { NoteFormat } from '../types';
-
-/** "| mean | 152.4 | 17-4=13 |", capturing the first cell. */
-const NUMERIC_ROW = /^\|?([^|]{0,40})\|[\d\s|.,%=+*/-]+$/;
-/** "P1" or "J2", as exercises name processes and jobs. */
-const PLACEHOLDER_NAME = /^\s*[PJX]\d\s*$/;
 
 /**
  * - `parent`: its text is a front, and its plain children are the back.
@@ -125,16 +119,6 @@ function definesParent({ line, parent }: OutlineNode): boolean {
 function isSection({ line, children }: OutlineNode): boolean {
   return (
     line.headingLevel !== null || (children.length > 0 && !line.pair && isTitleText(line.text))
-  );
-}
-
-/** Returns whether `line` is a table row that holds only the numbers of an exercise. */
-export function isExampleDataRow(line: Line, parent: OutlineNode): boolean {
-  if (line.kind !== 'tableRow') return false;
-  const firstCell = NUMERIC_ROW.exec(line.text)?.[1];
-  return (
-    firstCell !== undefined &&
-    (PLACEHOLDER_NAME.test(firstCell) || isWorkedExampleHeading(parent.line.text))
   );
 }
 

@@ -14,6 +14,12 @@ const WORD = /(?:\\\(.*?\\\)|\\\[.*?\\\]|\S)+/g;
 /** The end of "In winter," or "Barn owls:". */
 const CLAUSE_END = /[,:;.]$/;
 
+/** The "If n is even, then" of a theorem. */
+const CONDITION = /^if .{5,140}? then(?=,? .{5})/i;
+
+/** The "\(a" of a formula that is cut before its end. */
+const OPEN_FORMULA = /\\[([](?!.*\\[)\]])/;
+
 /** Returns the opening words of a part that is prose or one long point, or null. */
 export function getProseCue({ back, lines }: BackPart): string | null {
   const kind = lines[0]?.kind ?? 'text';
@@ -22,12 +28,14 @@ export function getProseCue({ back, lines }: BackPart): string | null {
 }
 
 /**
- * Returns the words that tell a student which part is asked for: the subject and verb of its first
- * sentence, a short first line, or else its opening words. Code and formulas have none.
+ * Returns the words that tell a student which part is asked for: the condition or the subject and
+ * verb of its first sentence, a short first line, or else its opening words. Code and formulas have none.
  */
 export function getSubjectCue({ back, lines }: BackPart): string | null {
   const firstLine = FIRST_LINE.exec(back)?.[1] ?? '';
   if (lines[0]?.kind === 'code' || firstLine.startsWith('\\')) return null;
+  const condition = CONDITION.exec(firstLine)?.[0];
+  if (condition && !OPEN_FORMULA.test(condition)) return condition;
   const words = firstLine.match(WORD) ?? [];
   // The cue must leave most of the part to be recalled.
   const maxWordCount = Math.min(MAX_CUE_WORD_COUNT, Math.floor(countWords(back) / 2));

@@ -92,20 +92,20 @@ export function createScope(draft: OutlineDraft, outerScope: Scope): Scope {
     isSkipped:
       isParent &&
       (isSection || !outerScope.isGlossary) &&
-      (isNonStudySection(card.front, children) || (isInLongOutline && isTaskList(children))),
+      (isNonStudySection(card.front, node) || (isInLongOutline && isTaskList(children))),
     mustListEveryChild: isParent && hasPoint && isEnumeration(draft, isInLongOutline),
     listStyle: null,
     isGlossary: null,
   };
 }
 
-/** Returns the scope of the children of `point`, which join the same back as `point` itself. */
-export function createPointScope(point: OutlineNode, outerScope: Scope): Scope {
+/** Returns the scope of the children of a point, which join the same back as the point itself. */
+export function createPointScope({ line }: OutlineNode, outerScope: Scope): Scope {
   return {
     ...outerScope,
     isNumberedOutline: true,
     hasPoint: true,
-    mustListEveryChild: outerScope.isInLongOutline && endsInColon(point.line.text),
+    mustListEveryChild: outerScope.isInLongOutline && (endsInColon(line.text) || isName(line.text)),
     listStyle: null,
     isGlossary: null,
   };

@@ -58,6 +58,7 @@ function markDependentSegments(segments: Segment[]): void {
   let isAfterLeadIn = false;
   for (const segment of segments) {
     const { line, isPoint, text } = segment;
+    segment.isDependent = text === '';
     if (!line || text === '') continue;
     const isNested: boolean = isPoint && outerPoint !== null && isIndentedBelow(line, outerPoint);
     if (isNested) segment.text = `  ${text}`;
@@ -75,13 +76,14 @@ function splitLongSegment(segment: Segment, isLongOutline: boolean): Segment[] {
     text,
     isDependent: isLongOutline && hasDependentStart(text),
   }));
-  return groupEvenly(sentences, Infinity).map((group, index) => ({
+  return groupEvenly(sentences).map((group, index) => ({
     ...segment,
     text: group
       .map(({ text }) => text)
       .join('')
       .trim(),
     separator: index === 0 ? segment.separator : ' ',
+    isDependent: index === 0 ? segment.isDependent : group[0]?.isDependent,
   }));
 }
 
@@ -119,7 +121,6 @@ export function splitBack(draft: Draft, isLongOutline: boolean): BackPart[] {
   const pointCount = segments.filter(({ isPoint, text }) => isPoint && text !== '').length;
   const isShort = whole.back.length <= MAX_PART_LENGTH && pointCount <= MAX_POINT_COUNT;
   if (isShort || (textCount === 0 && hasFinalBack({ ...draft, points: [] }))) return [whole];
-  const maxPointCount = Math.ceil(pointCount / Math.ceil(pointCount / MAX_POINT_COUNT));
   const shortSegments = segments.flatMap((segment) => splitLongSegment(segment, isLongOutline));
-  return groupEvenly(shortSegments, maxPointCount).map(joinSegments);
+  return groupEvenly(shortSegments).map(joinSegments);
 }

@@ -1,5 +1,6 @@
 import { isPlainPoint } from './node-role';
-import type { Line } from '../lines/line';
+import { isPictureRemark } from './picture-remarks';
+import { isListLine, type Line } from '../lines/line';
 import type { OutlineNode } from '../outline/outline-node';
 
 /** The lines at the top of a page in which it names its course and its writer. */
@@ -7,61 +8,79 @@ const HEADER_LINE_COUNT = 15;
 
 /** "Table of contents", "Further reading" */
 const NAVIGATION_HEADING =
-  /table of contents?|(?:today['’]s )?agenda|see also|(?:further|recommended|suggested|required|additional) (?:readings?|resources)|bibliography|works cited|(?:useful|external|related) (?:links|notes)|related|end of (?:\w+ )?(?:test|exam|paper|quiz)|to[- ]?do/;
+  /table of contents?|contents? overview|(?:lecture|chapter|today['’]s) outline|list of headings.*|file details|(?:today['’]s )?agenda|see also|(?:further|recommended|suggested|required|additional) (?:readings?|resources|texts|(?:text)?books)|nav(?:igation)? links|bibliography|works cited|(?:useful|external|related) (?:links|notes)|related|end of (?:\w+ )?(?:test|exam|paper|quiz)|to[- ]?do/;
 /** "Announcements", "Grading criteria" */
 const ADMINISTRATION_HEADING =
-  /announcements?|administrivia|office hours|syllabus|submission instructions|sample runs?|class activity|grading (?:criteria|policy|scheme)|(?:course|exam|midterm|assignment|tests?) (?:info(?:rmation)?|logistics|outline|schedule|syllabus|format)|next (?:class|lecture)/;
+  /announcements?|administrivia|office hours|syllabus|submission instructions|sample runs?|class activity|grading (?:criteria|policy|scheme)|(?:course|exam|midterm|assignment|tests?) (?:info(?:rmation)?|logistics|outline|schedule|syllabus|format|structure|resources|description)|(?:preparation for |for )?next (?:class|lecture|week)|topic checklist/;
 const NON_STUDY_HEADING = new RegExp(
   `^[^a-z]{0,8}(?:${NAVIGATION_HEADING.source}|${ADMINISTRATION_HEADING.source})$`,
   'i',
 );
 /** "Learning objectives", which some students go on to answer. */
 const OBJECTIVES_HEADING = /^(?:learning|lesson|course|unit) (?:objectives|outcomes|goals)$/i;
+/** "Contents" or "Outline", which can also be a subject: the contents of a cell. */
+const CONTENTS_HEADING = /^(?:contents|outline|topics(?: covered)?|today)$/i;
 /** "References" or "Sources", which can also be a subject: the sources of vitamin C. */
 const SOURCES_HEADING = /^(?:references?|sources?|resources|readings?|links)$/i;
 /** "(2019)", "Smith, 2019", "Nature 2019, 12:3", "pp. 12", "https://" */
-const CITATION = /[(,] ?(?:19|20)\d\d\b|\b(?:19|20)\d\d[,;] ?\d|\bpp?\. ?\d|https?:/;
+const CITATION =
+  /[(,] ?(?:19|20)\d\d\b|\b(?:19|20)\d\d[,;] ?\d|\bpp?\. ?\d|https?:|\b(?:[Ss]lides|[Tt]extbook|[Cc]hapter \d)|^(?:Author|Accessed):/;
 /** "Explain why owls hoot", "Understand flight". The steps of a method start with other verbs. */
 const TASK_START =
-  /^(?:explain|describe|discuss|understand|prove|show that|be able to|know|learn|write (?:an?|and) )/i;
+  /^(?:explain|describe|discuss|understand|prove|show that|be able to|know|learn|write (?:an?|and) |state (?:that|the|what)|recogni[sz]e|recall and|distinguish between|critically |design an? |propose )/i;
 /** "Answer all questions", "Choose the best answer": an exam's directions to the candidate. */
 const EXAM_DIRECTION =
   /^(?:(?:instructions|directions): )?(?:answer (?:all|both|each|any|every|the following)\b|(?:choose|circle|select) the (?:best|correct) (?:answer|option))/i;
 /** "Instructions", which can also be a subject: the instructions of a processor. */
 const DIRECTIONS_HEADING = /^(?:instructions|directions)(?: to candidates)?$/i;
 
-/** "Figure 3: A wing" */
-const CAPTION = /(?:fig(?:ure|\.)?|image|diagram|screenshot) \d[\d.-]*(?:[:.] | [-–—] |$)/;
-/** "See the diagram below.", "(see slide 4)" */
-const PICTURE_REMARK =
-  /\(?(?:see|refer to) (?:the )?(?:above |below )?(?:diagram|figure|image|picture|graph|slide)s?\b.{0,30}$/;
-const PICTURE_TEXT = new RegExp(`^(?:${CAPTION.source}|${PICTURE_REMARK.source})`, 'i');
 /** The end of "2.1 Wings . . . . . . 14" or "Wings.......14" in a table of contents. */
 const DOT_LEADER = /(?:(?: \.){6} *\d*|\.{5} *\d+)$/;
 /** A page or section number that a PDF has put on a line of its own: "12", "4.1". */
 const LONE_NUMBER = /^\d{1,3}(?:\.\d{1,2}){0,2}$/;
+/** "[4]" alone on a line. */
+const CITATION_MARK = /^\[\d{1,3}\]$/;
 /** "https://example.org", "N/A", "TODO" */
 const PLACEHOLDER_BACK = /^(?:https?:\/\/\S+|N\/A|TODO|TB[ACD]|\?{2,})$/;
 /** "Lecturer", "Due date" */
 const COURSE_FIELD =
   /^(?:professor|instructor|lecturer|teacher|semester|course(?: code| name)?|credits|ects.*|e-?mail|office(?: hours)?|due(?: date)?|student(?: name| id| number)?|journal|doi|pmid|tags)$/i;
 /** "Author" or "Date", which is a fact to learn unless the page is recent: see `RECENT_YEAR`. */
-const DOCUMENT_FIELD = /^(?:authors?|date|name|title|class|subject|created|published|updated)$/i;
+const DOCUMENT_FIELD =
+  /^(?:authors?|date|name|title|class(?: ?room)?|subject|created|published|updated|type|topic|module|lecture|notes|section|room|tim(?:e|ings?)|location|status|source)$/i;
+/** The "status:: " of a Dataview field. A flashcard has a space on both sides of "::" or none. */
+const DATAVIEW_KEY = /^[a-z][\w-]*:: /;
+/** "lee@example.org" */
+const EMAIL_ADDRESS = /^[\w.-]+@[\w-]+\.[\w.]+$/;
 /** "2024" */
 const RECENT_YEAR = /\b20[12]\d\b/;
 
 function isTask(node: OutlineNode | undefined): boolean {
   if (!node || !isPlainPoint(node)) return false;
-  return node.line.marker === '[ ]' || TASK_START.test(node.line.text);
+  return node.line.kind === 'checkbox' || TASK_START.test(node.line.text);
 }
 
-/** Returns whether `children` under `heading` point to other text, run the course or set tasks. */
-export function isNonStudySection(heading: string, children: OutlineNode[]): boolean {
+function isCitation({ line }: OutlineNode): boolean {
+  return CITATION.test(line.text);
+}
+
+function hasCitation(node: OutlineNode): boolean {
+  return isCitation(node) || node.children.some(isCitation);
+}
+
+function isPageContents(children: OutlineNode[]): boolean {
+  return children.every(({ line }) => isListLine(line) && !line.pair);
+}
+
+/** Returns whether the lines under `heading` point to other text, run the course or set tasks. */
+export function isNonStudySection(heading: string, { line, children }: OutlineNode): boolean {
   if (NON_STUDY_HEADING.test(heading)) return true;
+  if (CONTENTS_HEADING.test(heading))
+    return line.headingLevel !== null && isInPageHeader(line) && isPageContents(children);
   if (OBJECTIVES_HEADING.test(heading)) return children.every(isPlainPoint);
   if (DIRECTIONS_HEADING.test(heading))
-    return children.some(({ line }) => EXAM_DIRECTION.test(line.text));
-  return SOURCES_HEADING.test(heading) && children.some(({ line }) => CITATION.test(line.text));
+    return children.some((child) => EXAM_DIRECTION.test(child.line.text));
+  return SOURCES_HEADING.test(heading) && children.some(hasCitation);
 }
 
 /** Returns whether most of `children` are exercises or objectives without an answer. */
@@ -78,12 +97,14 @@ function isCourseField({ line: { pair } }: OutlineNode): boolean {
   if (pair?.separator !== 'colon' && pair?.separator !== 'bold') return false;
   return (
     COURSE_FIELD.test(pair.front) ||
+    EMAIL_ADDRESS.test(pair.back) ||
     (DOCUMENT_FIELD.test(pair.front) && RECENT_YEAR.test(pair.back))
   );
 }
 
 function isHeaderField(node: OutlineNode, front: string): boolean {
   if (!isInPageHeader(node.line)) return false;
+  if (!node.parent && DATAVIEW_KEY.test(node.line.text)) return true;
   if (!COURSE_FIELD.test(front) && !DOCUMENT_FIELD.test(front)) return false;
   const pairs = (node.parent?.children.slice(0, HEADER_LINE_COUNT) ?? [node]).filter(
     ({ line }) => line.pair && line.headingLevel === null,
@@ -98,8 +119,10 @@ export function isNonStudyLine(node: OutlineNode): boolean {
   const isAnswer = pair?.separator === 'questionMark' || node.parent?.line.isQuestion;
   if (kind === 'code' || media.length > 0 || isAnswer) return false;
   if (pair && (PLACEHOLDER_BACK.test(pair.back) || isHeaderField(node, pair.front))) return true;
+  if (pair && SOURCES_HEADING.test(pair.front) && CITATION.test(pair.back)) return true;
+  if (node.line.headingLevel === null && isPictureRemark(node.line)) return true;
   if (kind !== 'text') return false;
-  if (PICTURE_TEXT.test(text) || EXAM_DIRECTION.test(text) || DOT_LEADER.test(text.slice(-20)))
+  if (CITATION_MARK.test(text) || EXAM_DIRECTION.test(text) || DOT_LEADER.test(text.slice(-20)))
     return true;
   return isAfterBlank && node.parent?.children[0] !== node && LONE_NUMBER.test(text);
 }

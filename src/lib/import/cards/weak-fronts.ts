@@ -1,7 +1,7 @@
 import { isPlainPoint, type NodeRole } from './node-role';
 import type { Scope } from './scope';
 import type { Pair } from '../lines/line';
-import { findVerbEnd, hasDependentStart } from '../lines/sentence-patterns';
+import { findVerbEnd, hasDependentStart, hasOpenEnd } from '../lines/sentence-patterns';
 import {
   countWords,
   endsInColon,
@@ -27,12 +27,12 @@ const LIST_ANNOUNCEMENT =
   /\b(?:(?:two|three|four|five|six|seven|eight|[2-9]|several) (?:[a-z]+ )?[a-z]+s|types|kinds|ways|steps|reasons|following [a-z]+s)\b/i;
 /** The " holds the " of "The nest holds the eggs". */
 const VERB_BEFORE_ARTICLE = / (?!across|towards|versus|plus)[a-z]{3,}(?:s|ed) (?:the|an?) /;
-/** The end of "Bone consists of", which the lines below complete. */
-const OPEN_END = / (?:is|are|of|on|to|by|as|in|into|for|from|with|if|when|because|includ\w+)$/;
 /** The "we" of "Dividing by x, we get", or the "below" of "as in the code below". */
 const NARRATION = /\b(?:we|us|our|you|this|above|below|here|for example)\b/;
 /** The "+" of "a + b", which is one side of a calculation, or the comma of "At first, x". */
 const CALCULATION_MARK = /[+*/^,=]| - |^(?:if|when|for) /i;
+/** "Each worker has p", whose last word is the left side of an equation. */
+const SYMBOL_AFTER_WORDS = /^(?:\S+ ){3,}(?:[a-z]|\w+\(\S*\))$/;
 /** The start of the range "10 - 12" or "5th - 6th". */
 const NUMBER_END = /\d(?:st|nd|rd|th|%)?$/;
 /** "Why?", "Can you guess why?", "What does this mean?", "What went wrong here?" */
@@ -49,9 +49,7 @@ function isStatement(text: string): boolean {
     findVerbEnd(text) !== -1 ||
     VERB_BEFORE_ARTICLE.test(text);
   if (!isSentence || isInstruction(text) || startsWithInterrogative(text)) return false;
-  return (
-    wordCount > MAX_LEAD_IN_WORD_COUNT || !(OPEN_END.test(text) || LIST_ANNOUNCEMENT.test(text))
-  );
+  return wordCount > MAX_LEAD_IN_WORD_COUNT || !(hasOpenEnd(text) || LIST_ANNOUNCEMENT.test(text));
 }
 
 export function namesNoSubject(text: string): boolean {
@@ -69,14 +67,20 @@ function isWeakParent({ line: { text }, children }: OutlineNode): boolean {
   );
 }
 
+function hasOpenBracket(text: string): boolean {
+  const isUnclosed = (opening: string, closing: string): boolean =>
+    text.includes(opening) && text.split(opening).length > text.split(closing).length;
+  return isUnclosed('(', ')') || isUnclosed('{', '}');
+}
+
 /** Returns whether the separator of `pair` is punctuation inside a sentence, a range or a calculation. */
 function isWeakPair({ front, back, separator }: Pair): boolean {
   if (separator === 'questionMark') return isRhetoricalQuestion(front);
   if (namesNoSubject(front)) return true;
-  if (separator === 'equals' && CALCULATION_MARK.test(front)) return true;
+  if (separator === 'equals' && (CALCULATION_MARK.test(front) || SYMBOL_AFTER_WORDS.test(front)))
+    return true;
   if (separator === 'dash' && isDigit(back.charAt(0)) && NUMBER_END.test(front)) return true;
-  const isInsideBrackets = front.lastIndexOf('(') > front.lastIndexOf(')');
-  return isInsideBrackets || NARRATION.test(front) || isStatement(front);
+  return hasOpenBracket(front) || NARRATION.test(front) || isStatement(front);
 }
 
 function isEntry({ line, children }: OutlineNode): boolean {
@@ -93,6 +97,11 @@ export function isInGlossary({ parent }: OutlineNode, scope: Scope): boolean {
   return scope.isGlossary;
 }
 
+/** "Benefits:" under a question labels a part of its answer, which the label alone does not give. */
+export function isAnswerLabel({ line, children }: OutlineNode, { parentRole }: Scope): boolean {
+  return parentRole === 'question' && endsInColon(line.text) && children.every(isPlainPoint);
+}
+
 export function isRhetoricalQuestion(text: string): boolean {
   if (RHETORICAL_QUESTION.test(text)) return true;
   return hasDependentStart(text) && !startsWithInterrogative(text);
@@ -104,7 +113,8 @@ export function isRhetoricalQuestion(text: string): boolean {
  */
 export function hasWeakFront(node: OutlineNode, role: NodeRole, scope: Scope): boolean {
   const { line, children } = node;
-  if (isInGlossary(node, scope) || line.label?.kind === 'question') return false;
+  const isLeadIn = role === 'parent' && endsInColon(line.text);
+  if ((!isLeadIn && isInGlossary(node, scope)) || line.label?.kind === 'question') return false;
   switch (role) {
     // A parent without a plain child is only a topic.
     case 'parent':

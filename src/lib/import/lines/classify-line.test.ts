@@ -10,6 +10,7 @@ test.each([
   ['1\\. no item', '1. no item'],
   ['`**kwargs` and $a_1 * b_1 * c$', '**kwargs and \\(a_1 * b_1 * c\\)'],
   ['Owls hunt.\\', 'Owls hunt.'],
+  ['2^n+1^ of H~2~O', '2ⁿ⁺¹ of H₂O'],
   ['$$x^2$$', '\\[x^2\\]'],
   ['four toes[cite: 1, 2].', 'four toes.'],
   ['<ol><li>Listen</li> <li>Dive</li></ol>', 'Listen\nDive'],
@@ -20,6 +21,8 @@ test.each([
 
 test.each([
   '2*3*4',
+  'x^2+y^2',
+  '5~10~15',
   'a == b == c',
   'snake_case_name',
   '$5-$10',

@@ -48,6 +48,8 @@ function convertLiteralSpan(span: string): string {
   if (span.startsWith('$')) return convertDollarFormula(span);
   if (ESCAPED_REMARK.test(span)) return span.replaceAll('\\', '');
   if (span.startsWith('\\')) return span.length === 2 ? span.charAt(1) : span;
+  if (span.startsWith('^')) return formatScriptText(span.slice(1, -1), 'superscript');
+  if (span.startsWith('~')) return formatScriptText(span.slice(1, -1), 'subscript');
   const content = convertInlineMarkup(span.slice('<sup>'.length, -'</sup>'.length)).text;
   return formatScriptText(content, span.startsWith('<sup') ? 'superscript' : 'subscript');
 }

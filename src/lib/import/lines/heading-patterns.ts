@@ -13,6 +13,12 @@ const EXERCISE_HEADING =
 /** "Example 2: Flight", "Worked examples", "Proof". The plural "Examples" lists facts instead. */
 const WORKED_EXAMPLE_HEADING =
   /^(?:worked examples?|example|exercise(?= \d)|solution|answer|proof)(?: #?[\d.]{1,6})?[.:]?$|^(?:worked )?example[ \d.]{0,6}: /i;
+/** "Theorem", "Lemma 2.1", "Thm.": the label of a statement, which does not name its subject. */
+const STATEMENT_LABEL =
+  /^(?:theorem|thm|lemma|corollary|proposition|claim|fact|remark|property|special case)\.?(?: [\d.]{1,8})?$/i;
+/** "Key takeaways", "Summary": a heading above statements that have no order. */
+const SUMMARY_HEADING =
+  /\b(?:takeaways|summary|recap|notes|points|facts|ideas|tips|conclusions?):?$/i;
 /** The end of "Enzymes (cont.)" or "Enzymes, continued". */
 const CONTINUATION_MARK = /(?:,| [-–—])? \(?cont(?:inued|['’]?d)?[.…]{0,3}\)?$/i;
 
@@ -30,6 +36,14 @@ export function isDateHeading(text: string): boolean {
 
 export function isExerciseHeading(text: string): boolean {
   return EXERCISE_HEADING.test(text);
+}
+
+export function isStatementLabel(text: string): boolean {
+  return STATEMENT_LABEL.test(text);
+}
+
+export function isSummaryHeading(text: string): boolean {
+  return SUMMARY_HEADING.test(text);
 }
 
 export function isSubjectlessHeading(text: string): boolean {

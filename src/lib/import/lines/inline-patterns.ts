@@ -15,6 +15,9 @@ const BACKSLASH_ESCAPE = /\\[-\\*_`[\]<>$|~&=#+!%]|\\(?<=\d\\)[.)]/;
 /** "<sup>2</sup>" */
 const SCRIPT_ELEMENT = /<su[bp]>[^<>]*<\/su[bp]>/;
 
+/** Pandoc's "^n+1^" in "2^n+1^" and "~2~" in "H~2~O", but not the "^2+y^" of "x^2+y^2". */
+const PANDOC_SCRIPT = /\^(?<=[\w)]\^)[\w+-]{1,6}\^(?![\w({-])|~(?<=[A-Za-z)]~)[\w+-]{1,6}~(?!~)/;
+
 /** A span whose content no other pattern may change. */
 export const LITERAL_SPAN = joinPatterns([
   CODE_SPAN,
@@ -23,6 +26,7 @@ export const LITERAL_SPAN = joinPatterns([
   BACKSLASH_ESCAPE,
   DOLLAR_FORMULA,
   SCRIPT_ELEMENT,
+  PANDOC_SCRIPT,
 ]);
 
 /** "<!-- todo -->", "%% todo %%" */

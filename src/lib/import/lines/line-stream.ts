@@ -1,7 +1,7 @@
 import { classifyLine } from './classify-line';
 import { detectWrapWidth } from './detect-wrap-width';
 import { readFencedBlock, readFrontMatter, type FencedBlock } from './fenced-blocks';
-import { BLANK_LINE, createLine, END_LINE, type Line } from './line';
+import { BLANK_LINE, createLine, END_LINE, isBlockBoundary, type Line } from './line';
 import { getLinePrefix } from './markers';
 import { findPageMarginIndexes, isMetadata } from './metadata-lines';
 import { splitInlineOptions } from './split-inline-options';
@@ -11,22 +11,27 @@ import type { TextFeatures } from '../text-features';
 
 /** Longer than any paragraph or chapter. It bounds the time that one line takes. */
 export const MAX_LINE_LENGTH = 20_000;
+/** The lines of a question from its heading to its answer, blank ones included. */
+export const MAX_QUESTION_LINE_COUNT = 16;
 /** The number of lines that are classified beyond the one that is requested. */
 const LOOKAHEAD_LINE_COUNT = 100;
 
 /** The start of a fence, a rule, a table row, a tag or a quote: "```", "---", "|", "<", ">". */
-const BLOCK_SYNTAX_START = /^(?:[`~|<>%\\]|#\S|[-*_=—] ?[-*_=—`])/;
+const BLOCK_SYNTAX_START = /^(?:[`~|<>%\\]|#\S|\{%|:::|[-*_=—] ?[-*_=—`])/;
 /** The first characters of `BLOCK_SYNTAX_START`. */
-const BLOCK_SYNTAX_INITIALS = new Set('`~|<>%\\#-*_=—');
+const BLOCK_SYNTAX_INITIALS = new Set('`~|<>%\\#{:-*_=—');
 /** "---", "* * *" */
 const HORIZONTAL_RULE = /^(?:[-*_=—][-*_=— ]{2,}|<hr ?\/?>)$/;
 /** The row under a Markdown table's header: "|:--|--:|". */
 const ALIGNMENT_ROW = /^[|:\-\s>]+$/;
-/** "<details>", "</div>" or "<br>" alone on a line. */
+/** "<details>", "</div>", "<br>", GitBook's "{% endhint %}" or a closing ":::" alone on a line. */
 const WRAPPER_LINE =
-  /^(?:<\/?(?:aside|br|center|details|div|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$/i;
+  /^(?:<\/?(?:aside|br|center|details|div|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$|^\{% (?:end)?(?:hint|tabs?|code)\b.*%\}$|^:{3,4}$/i;
 /** The second option of "A) x B) y", or the last of "C) x D) y". */
 const INLINE_OPTION_HINT = /\S\s+\(?[bdBD][.)] /;
+
+/** "Answer 3:" or "Solution", but not the "Answers" above an answer section. */
+const ANSWER_HEADING = /^(?:(?:model |sample )?answer|solution)(?: \d{1,4})?[.:]?$/i;
 
 /** Classifies lines on demand, so that the parser can stop before the end of a long text. */
 export type LineStream = {
@@ -88,6 +93,12 @@ export function createLineStream(
     const isEmpty = line.text === '' && line.media.length === 0;
     if (!isEmpty || (line.marker !== '' && line.kind !== 'bullet')) addLine(line);
     else if (line.missingMediaCount === 0) result.markUsed(line);
+    else markLineAboveMissingMedia();
+  }
+
+  function markLineAboveMissingMedia(): void {
+    const lineAbove = lastLine.kind === 'blank' ? lines.at(-2) : lastLine;
+    if (lineAbove) lineAbove.isAboveMissingMedia = true;
   }
 
   function addFencedBlock({ endIndex, line, isStructure }: FencedBlock, startIndex: number): void {
@@ -169,6 +180,22 @@ export function createLineStream(
     });
   }
 
+  /** A definition list has ": definition" directly below its term, which is read as a bullet. */
+  function isDefinition(source: string): boolean {
+    return source[0] === ':' && source[1] === ' ' && !isBlockBoundary(lastLine) && !lastLine.pair;
+  }
+
+  /** The heading "Answer" shortly below the heading of a question labels its answer. */
+  function convertToAnswerLabel(line: Line): void {
+    const heading = lines
+      .slice(-MAX_QUESTION_LINE_COUNT)
+      .findLast(({ kind }) => kind === 'heading');
+    if (!heading?.isQuestion && heading?.label?.kind !== 'question') return;
+    line.kind = 'text';
+    line.headingLevel = null;
+    line.label = { kind: 'answer', text: line.text, number: null };
+  }
+
   function classifyNextLine(): void {
     const index = sourceIndex++;
     const source = sourceLines[index] ?? '';
@@ -183,7 +210,12 @@ export function createLineStream(
     if (content === '?' && isSideSeparator(index)) return addSideSeparator(index);
     if (isMetadata(source, index) && !isWholeAnswer(index)) return markStructure(index);
 
-    const line = classifyLine(source, index, sourceLines);
+    const line = classifyLine(
+      isDefinition(source) ? `-${source.slice(1)}` : source,
+      index,
+      sourceLines,
+    );
+    if (line.kind === 'heading' && ANSWER_HEADING.test(line.text)) convertToAnswerLabel(line);
     const parts = mayHaveInlineOptions(line) && splitInlineOptions(source);
     if (parts) addInlineOptions(parts, index);
     else addClassifiedLine(line);
@@ -192,8 +224,8 @@ export function createLineStream(
   function classifyAhead(index: number): void {
     const lineCount = index + LOOKAHEAD_LINE_COUNT;
     while (lines.length < lineCount && sourceIndex < sourceLines.length) classifyNextLine();
-    // An underline or a side separator changes the line above it.
-    finalLineCount = lines.length - 1;
+    // An underline, a side separator or a picture changes the line above it, or above a blank line.
+    finalLineCount = lines.length - 2;
   }
 
   function getLine(index: number): Line {

@@ -68,6 +68,8 @@ export type Line = LineRange &
     isQuestion: boolean;
     isAfterBlank: boolean;
     isQuoted: boolean;
+    /** Whether the next non-blank input line is only a picture that is not available. */
+    isAboveMissingMedia: boolean;
   };
 
 /** Markdown headings have the levels 1 to 6. */
@@ -98,6 +100,7 @@ export function createLine(kind: LineKind, text: string, startIndex: number): Li
     isQuestion: false,
     isAfterBlank: false,
     isQuoted: false,
+    isAboveMissingMedia: false,
   };
 }
 

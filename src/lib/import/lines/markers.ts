@@ -5,11 +5,20 @@ const FIRST_SYMBOL_FONT_CHARACTER = '\uF000';
 const LETTER_SEARCH_LINE_COUNT = 30;
 
 /** Indentation and quote marks: "  > ". The sign in "> 100 bpm" and ">=" is text. */
-const LINE_PREFIX = /^(?:[ \t\u3000]*>(?![=>]| ?\d+(?![.)] |\d)| [-–—=] [a-z]+ than) ?){0,8}\s*/;
-/** "[!note]- ", with any emoji shortcode after it. */
-const CALLOUT_MARK = /^\[![\w-]+\][+-]? *(?::\w+: *)?/;
+const LINE_PREFIX =
+  /^(?:[ \t\u3000]*>(?!=|>(?!\[!)| ?\d+(?![.)] |\d)| [-–—=] [a-z]+ than) ?){0,8}\s*/;
+/** "[!note]- " with any emoji shortcode after it, or the "!!! note " and ":::tip " of site generators. */
+const CALLOUT_MARK =
+  /^(?:\[![\w-]+\][+-]? *(?::\w+: *)?|(?:!!!|\?\?\?\+?|:{3,4}) ?(?:note|info|tip|hint|warning|caution|danger|important|example|question|abstract|success)\b *)/i;
+const CALLOUT_INITIALS = new Set('[!?:');
+/** The title of `!!! note "Owls"`, capturing its text. */
+const QUOTED_TITLE = /^"([^"]*)"$/;
 /** "## ", or the marks of "##Title". */
 const HEADING_MARK = /^(#{1,6})(?:[ \t]+|(?<=##)(?=[A-Z]))/;
+/** The " ##" of "## Owls ##", but not the end of "C#" or "Room #". */
+const CLOSING_HEADING_MARK = / #{2,6}$/;
+/** The "# of" of "- # of cases", whose number sign is text. */
+const NUMBER_SIGN = /^# (?![A-Z[*])/;
 /** "- ", "•", Word's "o" before a tab, or the hyphen of "-Makes ATP" but not of "-ing". */
 const BULLET =
   /^(?:(?:[-*+.–—·]|\\-|-{2,6})[ \t]|[•◦▪‣●○■➢➤❖⁃▸►◆❑\uF000-\uF8FF]|[o§Ø](?:\t| {2})|-(?=[A-Z][a-z]|[a-z]+ [a-z]+ ))\s*/y;
@@ -61,9 +70,9 @@ export function readBlockMarkers(line: Line, source: string): string {
     line.isQuoted = prefix.includes('>');
     line.indent = measureIndent(prefix) + (line.isQuoted && prefix.endsWith('>') ? 1 : 0);
   }
-  if (content[0] === '[' && CALLOUT_MARK.test(content)) {
+  if (CALLOUT_INITIALS.has(content.charAt(0)) && CALLOUT_MARK.test(content)) {
     line.indent = Math.max(0, line.indent - MIN_NESTING_INDENT);
-    return content.replace(CALLOUT_MARK, '');
+    return content.replace(CALLOUT_MARK, '').replace(QUOTED_TITLE, '$1');
   }
 
   const bullet = matchPrefix(BULLET, content);
@@ -77,12 +86,12 @@ export function readBlockMarkers(line: Line, source: string): string {
     content = content.slice(bullet.length);
   }
   const heading = content[0] === '#' ? HEADING_MARK.exec(content) : null;
-  // In "- # of cases", the number sign is text.
-  if (heading?.[1] && !(bullet && heading[1] === '#')) {
+  if (heading?.[1] && !(bullet && NUMBER_SIGN.test(content))) {
     line.kind = 'heading';
     line.marker = '';
     line.headingLevel = heading[1].length;
-    return content.slice(heading[0].length);
+    const title = content.slice(heading[0].length);
+    return title.endsWith('#') ? title.replace(CLOSING_HEADING_MARK, '') : title;
   }
   const checkbox = CHECKBOX_INITIALS.has(content.charAt(0)) && CHECKBOX.exec(content)?.[0];
   if (!checkbox) return content;

@@ -5,7 +5,7 @@ export const PAGE_BREAK = '\f';
 
 /** "tags: #icu", "- related: [[Shock]]", "Created: 3 May 2021", "#biology #exam" */
 const METADATA_LINE =
-  /^(?:- )?\*{0,2}(?:(?:tags?|links?|related|up|parent)\*{0,2}::?\*{0,2} *(?:#|\[\[|$)|(?:created|modified|last edited|updated)(?: time)?::? .{0,20}\d[-/:]\d\d)|^(?:#[a-z][\w/-]+(?: +|$))+$/i;
+  /^ ?(?:- )?\*{0,2}(?:(?:tags?|(?:back)?links?|related|up|parent)\*{0,2}::?\*{0,2} *(?:#|\[\[|$)|(?:created|modified|last edited|updated)(?: time)?::? .{0,20}\d[-/:]\d\d)|^(?:#[a-z][\w/-]+(?: +|$))+$/i;
 /** "Name: ________" at the top of an exam. */
 const FORM_FIELD =
   /^(?:(?:student )?name|date|class|period|score): *_{3,}(?:[a-z\s]{0,30}: *_{3,}){0,4} *$/i;

@@ -3,11 +3,12 @@ const PRONOUN_START =
   /its?|they|their|this|that|these|those|he|she|his|we|our|your?|i(?= (?:am|can|have|think|will)\b)/;
 /** "However, the", "So the", "For example, a" */
 const CONNECTIVE_START =
-  /so|then|now|thus|hence|therefore|however|otherwise|instead|and|but|or|also|because|since|which|where|here|again|(?:next|first|second)(?=,)|finally|similarly|additionally|furthermore|moreover|for (?:example|instance)|e\.?g|i\.?e|ex(?=[.:])|in (?:this|that|both|other words)|as (?:a result|such|seen|shown)|the (?:above|latter|former)/;
+  /so|then|now|thus|hence|therefore|however|otherwise|instead|and|but|or|also|because|since|which|where|here|again|(?:next|first|second|third)(?:ly|(?=,))|finally(?! block| clause)|lastly|equivalently|alternatively|conversely|basically|obviously|clearly|similarly|additionally|furthermore|moreover|for (?:example|instance)|e\.?g|i\.?e|ex(?=[.:])|in (?:this|that|both|other words)|as (?:a result|such|seen|shown)|the (?:above|latter|former)/;
 /** "Let x be", "Suppose that" */
-const ASSUMPTION_START = /let|suppose|assume|consider|imagine|(?:note|notice|recall|remember) that/;
+const ASSUMPTION_START =
+  /let(?:['’]?s)?|say (?:we|you|that)|if (?:we|you) recall|suppose|assume|consider|imagine|want to|(?:note|notice|recall|remember) that/;
 const DEPENDENT_START = new RegExp(
-  `^(?:${PRONOUN_START.source}|${CONNECTIVE_START.source}|${ASSUMPTION_START.source})[ ,.:'’]`,
+  `^(?:${PRONOUN_START.source}|${CONNECTIVE_START.source}|${ASSUMPTION_START.source})(?:[ ,.:'’]|$)`,
   'i',
 );
 /** "IT security", "OR gate" */
@@ -15,6 +16,13 @@ const ACRONYM_START = /^[A-Z]{2}/;
 /** The " can " of "Owls can hear mice". */
 const FINITE_VERB =
   / (?:is|are|was|were|has|have|had|can(?:not)?|could|will|would|may|might|must|should|does|did)(?:n?['’]t)? /;
+
+/** The end of "Bone consists of", which the lines below complete. */
+const OPEN_END = / (?:is|are|of|on|to|by|as|in|into|for|from|with|if|when|because|includ\w+)$/;
+
+export function hasOpenEnd(text: string): boolean {
+  return OPEN_END.test(text);
+}
 
 /** Returns whether `text` starts with a word that refers to the text before it. */
 export function hasDependentStart(text: string): boolean {

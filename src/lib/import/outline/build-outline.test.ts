@@ -33,6 +33,23 @@ describe('tree', () => {
       [['', 'Owls', 'They hunt at night.']],
     ],
     [
+      'reads the title of an admonition as a heading',
+      '!!! note "Owls"\n    They hunt at night.',
+      [['', 'Owls', 'They hunt at night.']],
+    ],
+    [
+      'leaves out the wrapper of a hint',
+      '# Owls\n{% hint style="info" %}\nThey hunt at night.\n{% endhint %}',
+      [['', 'Owls', 'They hunt at night.']],
+    ],
+    [
+      'reads a bullet with a heading mark as a heading',
+      '- # Owls\n  - Hoot',
+      [['', 'Owls', 'Hoot']],
+    ],
+    ['removes the closing marks of a heading', '## Owls ##\nHoot', [['', 'Owls', 'Hoot']]],
+    ['reads a definition list', 'Talon\n: a hooked claw', [['', 'Talon', 'a hooked claw']]],
+    [
       'puts loose text under the front matter title',
       '---\ntitle: Owls\n---\nThey hunt at night.',
       [['', 'Owls', 'They hunt at night.']],
