@@ -15,8 +15,8 @@ const MAX_TOPIC_DEPTH = 4;
 /** In a long outline, a shorter heading such as "Economic" rarely names the subject by itself. */
 const MIN_SUBJECT_LENGTH = 20;
 
-/** "Card 1", "Slide 12": a heading that only counts. */
-const COUNTER_HEADING = /^(?:(?:flash)?card|question|slide|page) #?\d+$/i;
+/** "Card 1", "Slide 12", "Table of contents": a heading about the page, not its subject. */
+const PAGE_HEADING = /^(?:(?:(?:flash)?card|question|slide|page) #?\d+|table of contents)$/i;
 
 /** "Consists of", "There are": a clause whose subject stands above it. */
 const PREDICATE_START =
@@ -49,6 +49,9 @@ function findTitleAncestor({ rootNodes: [first], isLong }: Outline): Ancestor | 
   const { line } = first;
   const isTitle = line.headingLevel !== null || (line.kind === 'text' && !line.pair);
   if (!isTitle || !isTitleText(line.text) || isSubjectlessHeading(line.text)) return null;
+  // A remark in brackets and the caption of a picture name no subject.
+  if (line.text.startsWith('(') || (line.isAboveMissingMedia && line.headingLevel !== 1))
+    return null;
   return {
     name: line.text,
     line,
@@ -65,7 +68,7 @@ function createAncestor(
   isLongOutline: boolean,
 ): Ancestor | null {
   const name = (role === 'item' ? node.line.text : card.front).replaceAll('\n', ' ');
-  if (name === '' || COUNTER_HEADING.test(name)) return parent;
+  if (name === '' || PAGE_HEADING.test(name)) return parent;
   if (isLongOutline && isInPageHeader(node.line) && isDateHeading(name)) return parent;
   return {
     name,

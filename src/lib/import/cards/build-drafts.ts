@@ -10,7 +10,7 @@ import { createPointScope, createRootScope, createScope, type Scope } from './sc
 import { isNonStudyLine } from './study-material';
 import { attachMedia } from '../blocks/block';
 import { getTextWithoutLabel, isListLine, type Line } from '../lines/line';
-import { removeFinalColon } from '../lines/text-patterns';
+import { removeFinalSeparator } from '../lines/split-pair';
 import type { Outline, OutlineNode } from '../outline/outline-node';
 import { visitInSteps } from '../steps';
 import type { NoteFormat, ParsedCard, ParseOptions, ParseResult } from '../types';
@@ -29,7 +29,7 @@ function buildCard(line: Line, role: NodeRole): ParsedCard {
   if (role === 'pair' && line.pair)
     return { front: line.pair.front, back: line.pair.back, lineRange };
   const text = role === 'question' ? getTextWithoutLabel(line) : line.text;
-  return { front: removeFinalColon(text), back: '', lineRange };
+  return { front: removeFinalSeparator(text), back: '', lineRange };
 }
 
 function createDraft(node: OutlineNode, role: NodeRole): OutlineDraft {

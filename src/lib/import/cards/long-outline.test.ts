@@ -102,6 +102,8 @@ describe('a topic', () => {
     ['the section of a short heading', '# Owls\n## Winter\n- Prey: voles', 'Owls › Winter'],
     ['the section of a point', '# Owls\n- Senses\n  - Sight: keen', 'Owls › Senses'],
     ['a title that contains no section', '# Owls\n# Diet\nVoles', 'Owls'],
+    ['no remark above the sections', '(I missed the start)\n## Owls\n- Prey: voles', 'Owls'],
+    ['no table of contents', '# Table of contents\n## Owls\n- Prey: voles', 'Owls'],
     ['no date of the page', '# 3 May 2024\n## Owls\n- Prey: voles', 'Owls'],
   ])('has %s', (_name, text, expectedTopic) => {
     expect(listCards(text)[0][0]).toBe(expectedTopic);

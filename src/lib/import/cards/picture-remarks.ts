@@ -9,7 +9,7 @@ const MAX_REMARK_WORD_COUNT = 8;
 const CAPTION = /(?:fig(?:ure|\.)?|image|diagram|screenshot) \d[\d.-]*(?:[:.] | [-–—] |$)/;
 /** "See the diagram below.", "(see slide 4)" */
 const INSTRUCTION_TO_LOOK =
-  /\(?(?:see|refer to) (?:the )?(?:above |below )?(?:diagram|figure|image|picture|graph|slide)s?\b.{0,30}$/;
+  /\(?(?:see|refer to|look at|insert) (?:the )?(?:above |below |lecture )?(?:diagram|figure|image|picture|graph|screenshot|slide)s?\b.{0,30}$/;
 /** "The table below summarizes", "This diagram shows" */
 const DESCRIPTION =
   /(?:the|this) (?:following |above |below )?(?:diagram|figure|image|picture|graph|table|chart) (?:above |below )?(?:shows|summari[sz]es|illustrates|lists|depicts)\b[^.]{0,100}[.:]?$/;
@@ -30,7 +30,7 @@ export function hasGap({ text, missingMediaCount }: Line): boolean {
 /** Returns whether `line` only introduces or describes a picture or a table that its card lacks. */
 export function isPictureRemark(line: Line): boolean {
   const { kind, text, pair, missingMediaCount, isAboveMissingMedia } = line;
-  if (kind === 'text' && PICTURE_TEXT.test(text)) return true;
+  if ((kind === 'text' || kind === 'bullet') && PICTURE_TEXT.test(text)) return true;
   if ((missingMediaCount === 0 && !isAboveMissingMedia) || kind === 'numbered') return false;
   if (countWords(text) > MAX_REMARK_WORD_COUNT || pair?.isAmbiguous === false) return false;
   return endsInColon(text) || hasOpenEnd(text) || POINTER.test(text);

@@ -9,6 +9,7 @@ describe('a line that is no study material', () => {
     ['a caption', 'Figure 2: A wing'],
     ['a remark about a picture', 'See the diagram below.'],
     ['a description of a table', 'The table below summarizes their prey.'],
+    ['a reminder to add a picture', '- insert screenshot'],
     ['a citation mark', '[4]'],
     ['a reading', 'Reading: Lee, Chapter 8'],
     ['an entry of a table of contents', 'Wings . . . . . . . . 14'],

@@ -4,10 +4,16 @@ const DISPLAY_FORMULA = /\$\$[^$]+\$\$/;
 const INLINE_FORMULA =
   /\$(?! )(?:[^$\\]|\\.)+(?<! )(?:\$(?!\w)|(?<![-+*/=,.(:])\$(?!\d))|\$ [^$\\^]*[\\^][^$]*\$(?!\d)/;
 
+/** "$\pi r $", whose command shows that the space before its end is a typing error. */
+const PADDED_FORMULA = /\$[^$\\]*\\[a-zA-Z][^$]* \$(?![\w({])/;
+
 /** GitLab's "$`x^2`$", capturing the formula. */
 const BACKTICK_FORMULA = /^\$`(.+)`\$$/;
 
-export const DOLLAR_FORMULA = new RegExp(`${DISPLAY_FORMULA.source}|${INLINE_FORMULA.source}`, 'g');
+export const DOLLAR_FORMULA = new RegExp(
+  [DISPLAY_FORMULA, INLINE_FORMULA, PADDED_FORMULA].map(({ source }) => source).join('|'),
+  'g',
+);
 
 /** Replaces the dollar signs of a `DOLLAR_FORMULA` match with the delimiters that cards use. */
 export function convertDollarFormula(source: string): string {

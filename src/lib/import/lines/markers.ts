@@ -4,9 +4,9 @@ const TAB_WIDTH = 4;
 const FIRST_SYMBOL_FONT_CHARACTER = '\uF000';
 const LETTER_SEARCH_LINE_COUNT = 30;
 
-/** Indentation and quote marks: "  > ". The sign in "> 100 bpm" and ">=" is text. */
+/** Indentation and quote marks: "  > ". The signs in "> 100 bpm", ">=" and ">> 2" are text. */
 const LINE_PREFIX =
-  /^(?:[ \t\u3000]*>(?!=|>(?!\[!)| ?\d+(?![.)] |\d)| [-–—=] [a-z]+ than) ?){0,8}\s*/;
+  /^(?:[ \t\u3000]*>(?!=|>(?![-_[$A-Z\t]| [A-Z$]|$)| ?\d+(?![.)] |\d)| [-–—=] [a-z]+ than) ?){0,8}\s*/;
 /** "[!note]- " with any emoji shortcode after it, or the "!!! note " and ":::tip " of site generators. */
 const CALLOUT_MARK =
   /^(?:\[![\w-]+\][+-]? *(?::\w+: *)?|(?:!!!|\?\?\?\+?|:{3,4}) ?(?:note|info|tip|hint|warning|caution|danger|important|example|question|abstract|success)\b *)/i;

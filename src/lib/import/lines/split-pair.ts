@@ -59,6 +59,12 @@ function findSeparator(mask: string): Separator | null {
   return colon ?? rangeDash;
 }
 
+/** Returns `term` without a final colon or spaced dash. */
+export function removeFinalSeparator(term: string): string {
+  const text = removeFinalColon(term);
+  return text[text.length - 2] === ' ' ? text.replace(TRAILING_SEPARATOR, '') : text;
+}
+
 export function isAsideLabel(text: string): boolean {
   return ASIDE_LABEL.test(text);
 }
@@ -91,7 +97,7 @@ function splitAfterBoldTerm({ text, emphasisRanges }: InlineText): Pair | null {
   if (range?.start !== 0 || range.end >= text.length - 1) return null;
   const term = text.slice(0, range.end);
   const remainder = text.slice(range.end);
-  const front = removeFinalColon(term).replace(TRAILING_SEPARATOR, '');
+  const front = removeFinalSeparator(term);
   const definition = front === term ? matchLeadingSeparator(remainder) : remainder.trim();
   if (definition)
     return { front, back: definition, separator: 'bold', isAmbiguous: isAsideLabel(front) };
@@ -109,7 +115,7 @@ function splitBoldDefinition({ text, emphasisRanges }: InlineText): Pair | null 
   const termEnd = range.end + (LEADING_REMARK.exec(text.slice(range.end))?.[0].length ?? 0);
   const verb = DEFINING_VERB.exec(text.slice(termEnd))?.[0];
   if (!verb) return null;
-  const front = removeFinalColon(text.slice(range.start, termEnd)).replace(TRAILING_SEPARATOR, '');
+  const front = removeFinalSeparator(text.slice(range.start, termEnd));
   return { front, back: text.slice(termEnd + verb.length), separator: 'verb', isAmbiguous: false };
 }
 

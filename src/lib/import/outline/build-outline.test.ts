@@ -47,6 +47,7 @@ describe('tree', () => {
       '- # Owls\n  - Hoot',
       [['', 'Owls', 'Hoot']],
     ],
+    ['removes the dash after a front', 'Owls -\n- Hoot', [['', 'Owls', 'Hoot']]],
     ['removes the closing marks of a heading', '## Owls ##\nHoot', [['', 'Owls', 'Hoot']]],
     ['reads a definition list', 'Talon\n: a hooked claw', [['', 'Talon', 'a hooked claw']]],
     [
