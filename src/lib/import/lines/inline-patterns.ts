@@ -63,12 +63,12 @@ export const MEDIA_EMBED = joinPatterns([MARKDOWN_IMAGE, OTHER_EMBED]);
 export const WIKI_LINK = /\[\[(?!\d+,)([^[\]]+)\]\]/g;
 /** "[text](https://example.org)" or "<https://example.org>", but not the call "list[0](x)". */
 export const LINK =
-  /\[([^[\]]*)\]\((?=<|[^()]*[./#])(?:[^()]|\([^()]*\))*\)|<(https?:\/\/[^<> ]+)>/g;
+  /\[([^[\]]*)\]\((?=<|[^()]*(?:[./#]|%20))(?:[^()]|\([^()]*\))*\)|<(https?:\/\/[^<> ]+)>/g;
 /** "</span>", `<div class="a">`, "one<br>two": HTML in use, as opposed to a tag as the subject. */
 export const HTML_USAGE =
-  /<\/[a-z]+\d?>|<[a-z]+ [a-z-]+=|\S ?<br ?\/?>(?! tag| elem)|^<br ?\/?>[^\s:,]/i;
+  /<\/[a-z]+\d?>|<[a-z]+ [a-z-]+=|\S {0,2}<br ?\/?>(?! tag| elem)|^<br ?\/?>[^\s:,]/i;
 /** "<br/>" */
-export const LINE_BREAK_TAG = / ?(?:<br ?\/?>|<\/li>(?= ?<li>)) ?/gi;
+export const LINE_BREAK_TAG = / {0,2}(?:<br ?\/?>|<\/li>(?= ?<li>)) ?/gi;
 /** "<b>term</b>" */
 export const EMPHASIS_ELEMENT = /<(?:b|strong|mark)\b[^<>]*>([^<>]+)<\/(?:b|strong|mark)>/gi;
 /** `<span style="color: red">`, "</details>" */
@@ -76,10 +76,15 @@ export const WRAPPER_TAG =
   /<\/?(?:a|aside|b|big|blockquote|center|code|details|div|em|font|h[1-6]|i|iframe|ins|kbd|li|mark|ol|p|pre|small|span|strong|summary|table|tbody|td|th|thead|tr|u|ul)(?: [^<>]*)?>/gi;
 /** "**term**", but not "2**3**2" or "a ** b ** c". */
 const ASTERISK_BOLD = /\*\*(?!\*\*|(?<=\w\*\*)\d|(?<= \*\*) )(.{1,2000}?)\*\*(?!\*)/;
-/** "__Term__", but not "__init__". */
-const UNDERSCORE_BOLD = /__(?<!\w__)(?![a-z]+__| )([^_]+)__(?!\w)/;
+/** The "init__" of "__init__", or any such name before a bracket. */
+const DUNDER_NAME =
+  /(?:init|new|del\w*|main|name|doc|file|all|dict|class|slots|str|repr|len|bool|int|float|call|hash|iter|next|enter|exit|contains|[gs]et\w*|eq|ne|[gl][et]|[ir]?(?:add|sub|mul|\w*div|mod|pow)|version|future|pycache|proto|global|device|host|shared)__|[a-z]+__\(/;
+/** "__term__", but not "__init__" or "x.__mro__". */
+const UNDERSCORE_BOLD = new RegExp(
+  String.raw`__(?<![\w.]__)(?!${DUNDER_NAME.source}| )([^_]+)__(?!\w)`,
+);
 /** "==term==", but not "a == b == c". */
-const HIGHLIGHT = /==(?<![\w=]==)(?! )([^=]+)==/;
+const HIGHLIGHT = /==(?<![\w=]==)(?! )((?:[^=]|(?<= )= )+)==/;
 
 export const EMPHASIS = joinPatterns([ASTERISK_BOLD, UNDERSCORE_BOLD, HIGHLIGHT]);
 

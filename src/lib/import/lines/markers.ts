@@ -13,12 +13,12 @@ const CALLOUT_MARK =
 const CALLOUT_INITIALS = new Set('[!?:');
 /** The title of `!!! note "Owls"`, capturing its text. */
 const QUOTED_TITLE = /^"([^"]*)"$/;
-/** "## ", or the marks of "##Title". */
-const HEADING_MARK = /^(#{1,6})(?:[ \t]+|(?<=##)(?=[A-Z]))/;
+/** "## ", or the marks of "##Owls" and "#Barn owls", but not of the tags "#Owls #exam". */
+const HEADING_MARK = /^(#{1,6})(?:[ \t]+|(?<=##)(?=[A-Z])|(?=[A-Z][a-z]\w* \w[^#:]*$))/;
 /** The " ##" of "## Owls ##", but not the end of "C#" or "Room #". */
 const CLOSING_HEADING_MARK = / #{2,6}$/;
 /** The "# of" of "- # of cases", whose number sign is text. */
-const NUMBER_SIGN = /^# (?![A-Z[*])/;
+const NUMBER_SIGN = /^#(?!#| [A-Z[*])/;
 /** "- ", "•", Word's "o" before a tab, or the hyphen of "-Makes ATP" but not of "-ing". */
 const BULLET =
   /^(?:(?:[-*+.–—·]|\\-|-{2,6})[ \t]|[•◦▪‣●○■➢➤❖⁃▸►◆❑\uF000-\uF8FF]|[o§Ø](?:\t| {2})|-(?=[A-Z][a-z]|[a-z]+ [a-z]+ ))\s*/y;
