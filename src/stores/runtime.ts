@@ -1,22 +1,17 @@
 import { hasTables, migrateDatabase } from '@/db/migrate-database';
 import type { Services } from '@/services/services';
 
-import { createAnkiImportStore, type AnkiImportStore } from './anki/anki-import-store';
 import { assertFirstLaunch } from './backup/assert-first-launch';
 import { createBackupStore, type BackupStore } from './backup/backup-store';
 import { createBrewStores, type BrewStores } from './brew/brew-stores';
 import { createCoreRuntime, type CoreRuntime } from './core-runtime';
-import { createImportStores, type ImportStores } from './import/import-stores';
 import { readCachedEntitlement } from './pro/entitlement-store';
 import { startDailyReminder } from './reminders/daily-reminder';
 import { startNewCardQueue } from './review/new-card-queue';
 import { createTimerStores, type TimerStores } from './timers/timer-stores';
 
-/** One running instance of the app, outside React. */
-export type Runtime = CoreRuntime &
-  TimerStores &
-  BrewStores &
-  ImportStores & { ankiImportStore: AnkiImportStore; backupStore: BackupStore };
+/** One running instance of the app, outside React, with the stores that Home needs. */
+export type Runtime = CoreRuntime & TimerStores & BrewStores & { backupStore: BackupStore };
 
 /** Refreshes the state that other processes own. Start-up does not wait for it. */
 function refreshExternalState({ entitlementStore, notificationStore }: CoreRuntime): void {
@@ -42,8 +37,6 @@ export async function startRuntime(
       ...core,
       ...createTimerStores(core),
       ...createBrewStores(core),
-      ...createImportStores(core),
-      ankiImportStore: createAnkiImportStore(core),
       backupStore: createBackupStore(core),
     };
     startNewCardQueue(core);

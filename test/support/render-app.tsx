@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppRoot } from '@/AppRoot';
 import { RecoveryRoot } from '@/components/shell/RecoveryRoot';
 import { createLaunchStore } from '@/stores/launch-store';
+import { getRouteRuntime } from '@/stores/route-runtime';
 
 import { flushPromises, prepareDevice } from './test-runtime';
 
@@ -25,7 +26,8 @@ export async function renderOnDevice(services, path = '/') {
   // `renderRouter` installs new fake timers, so the runtime starts its own timers after it.
   await act(launchApp);
   await act(flushPromises);
-  return launchStore.getState().runtime;
+  const { runtime } = launchStore.getState();
+  return runtime && getRouteRuntime(runtime);
 }
 
 /** Renders a fresh app and returns its runtime. Takes `path` and the options of `prepareDevice`. */

@@ -2,6 +2,7 @@ import { writeSettings } from '@/db/settings/settings';
 import { ENTITLEMENT_CACHE_KEY } from '@/lib/pro/entitlement';
 import { SECOND_MS } from '@/lib/time/units';
 import { startMaintenance } from '@/stores/maintenance';
+import { getRouteRuntime } from '@/stores/route-runtime';
 import { startRuntime } from '@/stores/runtime';
 
 import { createMigratedServices, createTestTransaction } from './test-transaction';
@@ -39,9 +40,9 @@ export function advanceClockAndTimers(clock, durationMs) {
   }
 }
 
-/** Starts the runtime and then its maintenance, as a launch and the root layout do. */
+/** Starts the runtime with its import stores and maintenance, as a launch and the root layout do. */
 export async function launchRuntime(services) {
-  const runtime = await startRuntime(services);
+  const runtime = getRouteRuntime(await startRuntime(services));
   startMaintenance(runtime);
   await flushPromises();
   return runtime;

@@ -10,8 +10,9 @@ import { JobDialog } from '@/components/ui/overlays/JobDialog';
 import { OverlayProvider } from '@/components/ui/overlays/OverlayProvider';
 import { OverlayToast } from '@/components/ui/toasts/OverlayToast';
 import { ScreenToast } from '@/components/ui/toasts/ScreenToast';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { RuntimeContext, useRuntime } from '@/hooks/runtime/use-runtime';
 import { useToastTimeout } from '@/hooks/ui/use-toast-timeout';
+import { getRouteRuntime } from '@/stores/route-runtime';
 
 function RouteCountdowns(): ReactNode {
   return <TimerCountdowns routeName={useRoute().name} />;
@@ -26,19 +27,21 @@ const SCREEN_SLOTS: ScreenSlots = {
 
 type Props = { children: ReactNode };
 
-/** Provides gestures, keyboard avoidance, overlays and toasts to every route. */
+/** Provides the import stores, gestures, keyboard avoidance, overlays and toasts to every route. */
 export function RouteProviders({ children }: Props): ReactNode {
-  const { jobStore } = useRuntime();
+  const runtime = getRouteRuntime(useRuntime());
   useToastTimeout();
 
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider preload={false}>
-        <OverlayProvider banner={<OverlayToast />}>
-          <ScreenSlotsContext value={SCREEN_SLOTS}>{children}</ScreenSlotsContext>
-          <JobDialog jobStore={jobStore} />
-        </OverlayProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <RuntimeContext value={runtime}>
+      <GestureHandlerRootView>
+        <KeyboardProvider preload={false}>
+          <OverlayProvider banner={<OverlayToast />}>
+            <ScreenSlotsContext value={SCREEN_SLOTS}>{children}</ScreenSlotsContext>
+            <JobDialog jobStore={runtime.jobStore} />
+          </OverlayProvider>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </RuntimeContext>
   );
 }
