@@ -1,4 +1,7 @@
 import { registerApp } from '@/register-app';
 import { createPhoneServices } from '@/services/create-phone-services';
 
-registerApp(createPhoneServices);
+registerApp({
+  createServices: createPhoneServices,
+  importDeferredRoots: () => import('@/deferred-roots'),
+});

@@ -12,14 +12,15 @@ import { loadPreviewFonts } from './preview/load-preview-fonts';
 
 const services = createDevServices();
 
-registerApp(
-  () => services,
-  (app, launchStore) => (
+registerApp({
+  createServices: () => services,
+  importDeferredRoots: () => import('./deferred-roots'),
+  wrapApp: (app, launchStore) => (
     <DevFrame services={services} launchStore={launchStore}>
       {Platform.OS === 'web' ? app : <FontLoader>{app}</FontLoader>}
     </DevFrame>
   ),
-);
+});
 
 // React renders in a later task, so this runs before any text and while the database opens.
 if (Platform.OS === 'web') {

@@ -8,15 +8,26 @@ import { createLaunchStore, type LaunchStore } from '@/stores/launch-store';
 
 import { AppRoot } from './AppRoot';
 
-const AppRoutes = lazy(async () => ({ default: (await import('./deferred-roots')).AppRoutes }));
-const RecoveryRoot = lazy(async () => ({
-  default: (await import('./deferred-roots')).RecoveryRoot,
-}));
+type Options = {
+  createServices: () => Services;
+  /**
+   * Imports `deferred-roots`, or a module that extends it. An entry point must have only one such
+   * module: Metro loads whatever two lazy modules share before the first frame of a web bundle.
+   */
+  importDeferredRoots: () => Promise<typeof import('./deferred-roots')>;
+  /** Adds views around the app. */
+  wrapApp?: (app: ReactNode, launchStore: LaunchStore) => ReactNode;
+};
 
-type WrapApp = (app: ReactNode, launchStore: LaunchStore) => ReactNode;
+/** Starts the app on the services of an entry point. */
+export function registerApp({
+  createServices,
+  importDeferredRoots,
+  wrapApp = (app) => app,
+}: Options): void {
+  const AppRoutes = lazy(async () => ({ default: (await importDeferredRoots()).AppRoutes }));
+  const RecoveryRoot = lazy(async () => ({ default: (await importDeferredRoots()).RecoveryRoot }));
 
-/** Starts the app on the services of an entry point. `wrapApp` adds views around it. */
-export function registerApp(createServices: () => Services, wrapApp: WrapApp = (app) => app): void {
   const services = createServices();
   preventAutoHideAsync().catch(services.logError);
   const launchStore = createLaunchStore(services);

@@ -1,12 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import { lazy, useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { colors, spacing } from '@/constants/theme';
 
-import { DevMenu, type DevMenuProps } from './DevMenu';
+import type { DevMenuProps } from './DevMenu';
 import { SampleDataHint } from './SampleDataHint';
+
+const DevMenu = lazy(async () => ({ default: (await import('../deferred-roots')).DevMenu }));
 
 const MIN_DESKTOP_WIDTH = 900;
 
@@ -33,7 +36,11 @@ export function DevFrame({ children, ...menuProps }: Props): ReactNode {
             Developer menu{runtime && !isMenuOpen && <SampleDataHint runtime={runtime} />}
           </Text>
         </Pressable>
-        {isMenuOpen && <DevMenu {...menuProps} />}
+        {isMenuOpen && (
+          <DeferredContent>
+            <DevMenu {...menuProps} />
+          </DeferredContent>
+        )}
       </View>
     </View>
   );
