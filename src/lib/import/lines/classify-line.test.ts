@@ -17,6 +17,7 @@ test.each([
   ['==v = d/t==', 'v = d/t'],
   ['[wings](Barn%20owls)', 'wings'],
   ['#Barn owls', 'Barn owls'],
+  ['___barn owls___ hoot', 'barn owls hoot'],
   ['$$x^2$$', '\\[x^2\\]'],
   ['four toes[cite: 1, 2].', 'four toes.'],
   ['<ol><li>Listen</li> <li>Dive</li></ol>', 'Listen\nDive'],

@@ -78,9 +78,10 @@ function markEmphasisSpan(
   _span: string,
   bold?: string,
   underscored?: string,
+  boldItalic?: string,
   highlighted?: string,
 ): string {
-  return markEmphasis(bold ?? underscored ?? highlighted ?? '');
+  return markEmphasis(bold ?? underscored ?? boldItalic ?? highlighted ?? '');
 }
 
 function convertEmphasis(text: string): string {

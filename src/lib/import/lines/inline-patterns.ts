@@ -83,10 +83,17 @@ const DUNDER_NAME =
 const UNDERSCORE_BOLD = new RegExp(
   String.raw`__(?<![\w.]__)(?!${DUNDER_NAME.source}| )([^_]+)__(?!\w)`,
 );
+/** "___term___", but not the blanks of "a ___ b ___". */
+const UNDERSCORE_BOLD_ITALIC = /___(?<!\w___)(?=[A-Za-z])([^_]+)___(?<! ___)(?!\w)/;
 /** "==term==", but not "a == b == c". */
 const HIGHLIGHT = /==(?<![\w=]==)(?! )((?:[^=]|(?<= )= )+)==/;
 
-export const EMPHASIS = joinPatterns([ASTERISK_BOLD, UNDERSCORE_BOLD, HIGHLIGHT]);
+export const EMPHASIS = joinPatterns([
+  ASTERISK_BOLD,
+  UNDERSCORE_BOLD,
+  UNDERSCORE_BOLD_ITALIC,
+  HIGHLIGHT,
+]);
 
 /** Half of a bold span: "**Term" or "the end.**", but not "**kwargs" or "char**". */
 export const UNPAIRED_BOLD_MARK = /\*\*(?:(?<!\S\*\*)(?=[A-Z][a-z])|(?<=[a-z][.,:]\*\*)(?!\S))/g;
