@@ -16,8 +16,8 @@ export default function SettingsScreen(): ReactNode {
     <Screen header={<TopTabBar activeTab="settings" />}>
       <ScrollContent>
         <ThemeSection />
-        <ReminderSection />
         <DeferredContent>
+          <ReminderSection />
           <ModuleSection />
           <PreferenceSection />
           <PlanSection />

@@ -6,6 +6,7 @@ import { MethodGrid } from '@/components/brew/home/MethodGrid';
 import { SectionLinks } from '@/components/brew/home/SectionLinks';
 import { RunningBrewRows } from '@/components/home/RunningBrewRows';
 import { ProGuard } from '@/components/pro/ProGuard';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { Header } from '@/components/ui/layout/Header';
 import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
@@ -19,7 +20,9 @@ export default function BrewHomeRoute(): ReactNode {
           <RunningBrewRows />
           <LastBrewRow />
           <SectionLinks />
-          <MethodGrid />
+          <DeferredContent>
+            <MethodGrid />
+          </DeferredContent>
         </ScrollContent>
       </Screen>
     </ProGuard>

@@ -8,6 +8,7 @@ import { ReciteControls } from '@/components/memorization/recite/ReciteControls'
 import { RecitedText } from '@/components/memorization/recite/RecitedText';
 import { ReciteSummaryScreen } from '@/components/memorization/recite/ReciteSummaryScreen';
 import { RestartButton } from '@/components/memorization/recite/RestartButton';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { Screen } from '@/components/ui/layout/Screen';
 
 function ReciteScreen({ set, params, session }: PassageScreenProps): ReactNode {
@@ -37,13 +38,15 @@ function ReciteScreen({ set, params, session }: PassageScreenProps): ReactNode {
       }
       footer={<ReciteControls onEnterLetters={session.enterLetters} onHint={session.revealWord} />}
     >
-      <RecitedText
-        passage={passage}
-        recitation={recitation}
-        currentBlock={currentBlock}
-        partLabel={describePart(passage, currentBlock.part, params, t)}
-        contextLabel={params.isWarmUp && t('memorize.recite.warmUp')}
-      />
+      <DeferredContent>
+        <RecitedText
+          passage={passage}
+          recitation={recitation}
+          currentBlock={currentBlock}
+          partLabel={describePart(passage, currentBlock.part, params, t)}
+          contextLabel={params.isWarmUp && t('memorize.recite.warmUp')}
+        />
+      </DeferredContent>
     </Screen>
   );
 }

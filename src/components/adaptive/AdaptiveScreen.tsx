@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/buttons/IconButton';
+import { DeferredContent } from '@/components/ui/layout/DeferredContent';
 import { Screen } from '@/components/ui/layout/Screen';
 import { SessionHeader } from '@/components/ui/layout/SessionHeader';
 import { icons } from '@/constants/icons';
@@ -67,7 +68,9 @@ export function AdaptiveScreen({ set, firstChunkIndex }: Props): ReactNode {
       header={header}
       footer={<AdaptiveQuestionFooter question={question} adaptive={adaptive} studyOptions={set} />}
     >
-      <AdaptiveQuestionBody question={question} adaptive={adaptive} studyOptions={set} />
+      <DeferredContent>
+        <AdaptiveQuestionBody question={question} adaptive={adaptive} studyOptions={set} />
+      </DeferredContent>
       {isSheetOpen && <AdaptiveOptionsSheet setId={set.id} onClose={() => setIsSheetOpen(false)} />}
     </Screen>
   );

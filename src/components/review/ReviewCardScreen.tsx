@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { ReviewRecitation } from '@/components/memorization/ReviewRecitation';
 import { RevealButton } from '@/components/study/RevealButton';
@@ -16,6 +16,8 @@ type Props = { header: ReactNode; card: ReviewCard; session: ReviewSession };
 /** Shows `card` for grading. Reciting, once chosen, stays on for each card that can be recited. */
 export function ReviewCardScreen({ header, card, session }: Props): ReactNode {
   const [shouldRecite, setShouldRecite] = useState(false);
+  // `DeferredContent` would defer the panel again after each recitation, which unmounts it.
+  const isPanelMounted = useDeferredValue(true, false);
   const { isRevealed, recitedPercent, revealCard, finishRecitation, gradeCard } = session;
   const { setId, setName, srsState } = card;
   const options = useStudyOptions(setId);
@@ -41,13 +43,15 @@ export function ReviewCardScreen({ header, card, session }: Props): ReactNode {
   );
   return (
     <Screen header={header} footer={footer}>
-      <ReviewCardPanel
-        card={card}
-        options={options}
-        isRevealed={isRevealed}
-        onReveal={revealCard}
-        onRecite={isRecitable ? () => setShouldRecite(true) : undefined}
-      />
+      {isPanelMounted && (
+        <ReviewCardPanel
+          card={card}
+          options={options}
+          isRevealed={isRevealed}
+          onReveal={revealCard}
+          onRecite={isRecitable ? () => setShouldRecite(true) : undefined}
+        />
+      )}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/buttons/Button';
 import { icons } from '@/constants/icons';
+import { deferRender } from '@/hooks/runtime/defer-render';
 import { isInOvertime } from '@/lib/timer/step-timer';
 import type { StepTimerStore } from '@/stores/timing/step-timer-state';
 
@@ -41,7 +42,8 @@ export function StartTimerButton<Plan>({
   }
 
   function startNewTimer(): void {
-    if (plan && replaceTimer(plan)) openTimer();
+    // The commit reruns the queries of this screen, which the timer is about to cover.
+    if (plan && deferRender(replaceTimer)(plan)) openTimer();
   }
 
   function requestStart(): void {
