@@ -8,9 +8,9 @@ import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 
-import { Overlay } from './Overlay';
 import { OverlayTitle } from './OverlayTitle';
 import { SheetHandle } from './SheetHandle';
+import { SheetOverlay } from './SheetOverlay';
 
 const LIST_SNAP_POINTS = ['80%'];
 
@@ -46,43 +46,34 @@ export function Sheet({ title, onClose, hasVirtualList = false, children }: Prop
   );
 
   return (
-    <Overlay label={title} onClose={onClose}>
-      <View style={styles.column}>
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableContentPanningGesture={false}
-          enableDynamicSizing={!hasVirtualList}
-          snapPoints={hasVirtualList ? LIST_SNAP_POINTS : undefined}
-          topInset={insets.top + spacing.xl}
-          onClose={onClose}
-          handleComponent={SheetHandle}
-          backgroundComponent={null}
-          style={[styles.sheet, { backgroundColor: overlay }]}
-        >
-          {hasVirtualList ? (
-            <View style={[styles.listContent, contentStyle]}>{content}</View>
-          ) : (
-            <BottomSheetScrollView contentContainerStyle={contentStyle}>
-              {content}
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </View>
-    </Overlay>
+    <SheetOverlay label={title} onClose={onClose}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        enableDynamicSizing={!hasVirtualList}
+        snapPoints={hasVirtualList ? LIST_SNAP_POINTS : undefined}
+        topInset={insets.top + spacing.xl}
+        onClose={onClose}
+        handleComponent={SheetHandle}
+        backgroundComponent={null}
+        style={[styles.sheet, { backgroundColor: overlay }]}
+      >
+        {hasVirtualList ? (
+          <View style={[styles.listContent, contentStyle]}>{content}</View>
+        ) : (
+          <BottomSheetScrollView contentContainerStyle={contentStyle}>
+            {content}
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </SheetOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: sizes.maxSheetWidth,
-    alignSelf: 'center',
-    pointerEvents: 'box-none',
-  },
   sheet: {
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,

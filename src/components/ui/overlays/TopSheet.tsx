@@ -10,8 +10,8 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/use-theme';
 import { useViewport } from '@/hooks/ui/use-viewport';
 
-import { Overlay } from './Overlay';
 import { SheetHandle } from './SheetHandle';
+import { SheetOverlay } from './SheetOverlay';
 
 const SNAP_POINTS = ['100%'];
 const CLOSE_DRAG_DISTANCE = 24;
@@ -34,60 +34,51 @@ export function TopSheet({ title, closeLabel, onClose, children }: Props): React
     .onStart(() => onClose());
 
   return (
-    <Overlay label={title} onClose={onClose}>
-      <View style={styles.column}>
-        <BottomSheet
-          detached
-          bottomInset={Math.max(freeHeight, insets.bottom + spacing.md)}
-          snapPoints={SNAP_POINTS}
-          animateOnMount={false}
-          enableDynamicSizing={false}
-          enableContentPanningGesture={false}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          handleComponent={null}
-          backgroundComponent={null}
-        >
-          <View style={[styles.sheet, { backgroundColor: overlay, paddingTop: insets.top }]}>
-            <ScrollView
-              indicatorStyle="white"
-              alwaysBounceVertical={false}
-              onContentSizeChange={(_, height) => setContentHeight(Math.ceil(height))}
-              contentContainerStyle={styles.content}
+    <SheetOverlay label={title} onClose={onClose}>
+      <BottomSheet
+        detached
+        bottomInset={Math.max(freeHeight, insets.bottom + spacing.md)}
+        snapPoints={SNAP_POINTS}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        enableContentPanningGesture={false}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={null}
+        backgroundComponent={null}
+      >
+        <View style={[styles.sheet, { backgroundColor: overlay, paddingTop: insets.top }]}>
+          <ScrollView
+            indicatorStyle="white"
+            alwaysBounceVertical={false}
+            onContentSizeChange={(_, height) => setContentHeight(Math.ceil(height))}
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+          <GestureDetector gesture={closeGesture}>
+            <Pressable
+              role="button"
+              aria-label={closeLabel}
+              onPress={() => onClose()}
+              style={styles.handle}
             >
-              <Text role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Text>
-              {children}
-            </ScrollView>
-            <GestureDetector gesture={closeGesture}>
-              <Pressable
-                role="button"
-                aria-label={closeLabel}
-                onPress={() => onClose()}
-                style={styles.handle}
-              >
-                <SheetHandle />
-              </Pressable>
-            </GestureDetector>
-          </View>
-        </BottomSheet>
-      </View>
-    </Overlay>
+              <SheetHandle />
+            </Pressable>
+          </GestureDetector>
+        </View>
+      </BottomSheet>
+    </SheetOverlay>
   );
 }
 
 const bottomCorners = { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card };
 
 const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: sizes.maxSheetWidth,
-    alignSelf: 'center',
-    pointerEvents: 'box-none',
-  },
   sheet: { flex: 1, ...bottomCorners },
   content: { paddingHorizontal: spacing.sm },
   title: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
