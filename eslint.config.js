@@ -132,6 +132,17 @@ module.exports = defineConfig([
     },
   },
   {
+    // React Compiler silently skips a function with one of these, which then loses its memoization.
+    files: ['src/{app,components,hooks}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'react-hooks/hooks': 'error',
+      'react-hooks/invariant': 'error',
+      'react-hooks/syntax': 'error',
+      'react-hooks/todo': 'error',
+    },
+  },
+  {
     files: ['src/{lib,db,stores}/**/*.ts'],
     rules: {
       'no-restricted-imports': [

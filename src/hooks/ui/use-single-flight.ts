@@ -12,11 +12,11 @@ export function useSingleFlight<Parameters extends unknown[]>(
   return async (...parameters) => {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
-    let isFinal = false;
     try {
-      isFinal = (await action(...parameters)) === true;
-    } finally {
-      isLockedRef.current = isFinal;
+      isLockedRef.current = (await action(...parameters)) === true;
+    } catch (error) {
+      isLockedRef.current = false;
+      throw error;
     }
   };
 }
