@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,13 +17,13 @@ import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
 import { useIsPro } from '@/hooks/pro/use-pro';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
-import { parsePaywallParameters } from '@/lib/pro/paywall-parameters';
+import { parsePaywallReason } from '@/lib/pro/paywall-reasons';
 
 export default function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
-  const { reason, nextHref } = parsePaywallParameters(useLocalSearchParams());
+  const reason = parsePaywallReason(useLocalSearchParams().reason);
   const goBack = useGoBack();
-  const { entitlementStore, toastStore } = useRuntime();
+  const { entitlementStore, pendingActionStore, toastStore } = useRuntime();
   const isFocused = useIsScreenFocused();
   const isPro = useIsPro();
   // An owner whose cache has expired is confirmed, not welcomed.
@@ -32,13 +32,18 @@ export default function PaywallScreen(): ReactNode {
 
   const finishPurchase = useEffectEvent(() => {
     // With no feature to continue to, the success state replaces the success toast.
-    if (reason === 'general') toastStore.getState().dismissToast();
-    else if (nextHref) router.replace(nextHref);
-    else goBack();
+    if (reason === 'general') {
+      toastStore.getState().dismissToast();
+      return;
+    }
+    goBack();
+    pendingActionStore.getState().runAction();
   });
   useEffect(() => {
     if (isPro && isFocused) finishPurchase();
   }, [isPro, isFocused]);
+  // Closing without a purchase drops the action.
+  useEffect(() => pendingActionStore.getState().clearAction, [pendingActionStore]);
 
   return (
     <Screen

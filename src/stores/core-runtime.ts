@@ -7,6 +7,7 @@ import { createJobStore, type JobStore } from './job-store';
 import { createLifecycle, type Lifecycle } from './lifecycle';
 import { createNotificationStore, type NotificationStore } from './notification-store';
 import { createEntitlementStore, type EntitlementStore } from './pro/entitlement-store';
+import { createPendingActionStore, type PendingActionStore } from './pro/pending-action-store';
 import { createRevisionStore, type RevisionStore } from './revision-store';
 import { createSettingsStore, type SettingsStore } from './settings-store';
 import { createToastStore, type Toast, type ToastStore } from './toast-store';
@@ -22,6 +23,7 @@ export type CoreRuntime = Committer & {
   entitlementStore: EntitlementStore;
   jobStore: JobStore;
   notificationStore: NotificationStore;
+  pendingActionStore: PendingActionStore;
   revisionStore: RevisionStore;
   settingsStore: SettingsStore;
   toastStore: ToastStore;
@@ -69,6 +71,7 @@ export function createCoreRuntime(
     entitlementStore,
     jobStore: createJobStore(services),
     notificationStore,
+    pendingActionStore: createPendingActionStore(),
     revisionStore,
     settingsStore,
     toastStore,

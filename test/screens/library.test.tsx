@@ -80,7 +80,7 @@ test('opens the Paywall for the calendar without Pro', async () => {
 
   await pressControl('Review calendar');
 
-  expect(screen).toHavePathnameWithParams('/paywall?reason=review&nextHref=%2Freview%2Fcalendar');
+  expect(screen).toHavePathnameWithParams('/paywall?reason=review');
 });
 
 test('links an empty folder to Import', async () => {

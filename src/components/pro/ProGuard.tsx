@@ -3,16 +3,19 @@ import { useCallback, type ReactNode } from 'react';
 
 import { UnsavedWorkContext } from '@/hooks/navigation/use-unsaved-work';
 import { useIsPro } from '@/hooks/pro/use-pro';
+import { useRuntime } from '@/hooks/runtime/use-runtime';
 import { useRegistrationCount } from '@/hooks/ui/use-registration-count';
 import type { PaywallReason } from '@/lib/pro/paywall-reasons';
 
 type Props = { reason: PaywallReason; children: ReactNode };
 
 function PaywallRedirect({ reason }: Pick<Props, 'reason'>): ReactNode {
-  const nextHref = useUnstableGlobalHref();
+  const { pendingActionStore } = useRuntime();
+  const guardedHref = useUnstableGlobalHref();
   useFocusEffect(
     useCallback(() => {
-      const paywallHref = { pathname: '/paywall', params: { reason, nextHref } };
+      pendingActionStore.getState().setAction(() => router.navigate(guardedHref));
+      const paywallHref = { pathname: '/paywall', params: { reason } };
       if (router.canDismiss()) {
         // Each guarded screen below this one would open the Paywall again when it closes.
         router.dismissTo('/');
@@ -20,7 +23,7 @@ function PaywallRedirect({ reason }: Pick<Props, 'reason'>): ReactNode {
       } else {
         router.replace(paywallHref);
       }
-    }, [reason, nextHref]),
+    }, [reason, guardedHref, pendingActionStore]),
   );
   return null;
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +8,7 @@ import { Text } from '@/components/ui/content/Text';
 import { icons } from '@/constants/icons';
 import { countDueCards } from '@/db/review/due-counts';
 import type { ListFilter, SetDetails } from '@/db/set-detail/set-details';
-import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
+import { useIsPro, useOpenProRoute } from '@/hooks/pro/use-pro';
 import { useNow, useQuery } from '@/hooks/runtime/use-query';
 import type { ChunkChoice } from '@/hooks/study/use-chunk-choice';
 import { useViewport } from '@/hooks/ui/use-viewport';
@@ -18,7 +17,7 @@ function ReviewButton({ setId }: { setId: string }): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useViewport();
   const isPro = useIsPro();
-  const requirePro = useRequirePro();
+  const openProRoute = useOpenProRoute();
   const dueCount = useQuery(countDueCards, useNow(), setId);
   const hasDueCount = isPro && dueCount > 0;
   const label = hasDueCount ? t('setDetail.reviewDue', { count: dueCount }) : t('setDetail.review');
@@ -30,9 +29,7 @@ function ReviewButton({ setId }: { setId: string }): ReactNode {
       aria-label={isPro ? label : t('setDetail.reviewLocked')}
       symbol={isCompact && hasDueCount ? undefined : symbol}
       variant="secondary"
-      onPress={() =>
-        requirePro('review', () => router.navigate({ pathname: '/review', params: { setId } }))
-      }
+      onPress={() => openProRoute('review', { pathname: '/review', params: { setId } })}
     />
   );
 }
