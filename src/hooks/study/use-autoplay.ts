@@ -23,7 +23,7 @@ export type Autoplay = {
  * interval, and a step that cannot be saved pauses autoplay.
  */
 export function useAutoplay(
-  { session, revealCard, showNextCard }: StudyState,
+  { session, advanceSession }: StudyState,
   isSuspended: boolean,
 ): Autoplay {
   const runtime = useRuntime();
@@ -38,8 +38,9 @@ export function useAutoplay(
   const isRunning = intervalSec !== null && !isPaused && isCardVisible;
   useKeepAwake(isRunning);
 
-  const advanceSession = useEffectEvent(() => {
-    const isSaved = isRevealed ? showNextCard() : revealCard();
+  const finishStep = useEffectEvent(() => {
+    // The interval can end after a manual step that has not rendered yet.
+    const isSaved = advanceSession(session);
     if (!isSaved) setIsPaused(true);
   });
 
@@ -50,7 +51,7 @@ export function useAutoplay(
       isRevealed,
       shouldSpeak,
       intervalMs: intervalSec * SECOND_MS,
-      onTimeout: () => advanceSession(),
+      onTimeout: () => finishStep(),
       onSpeechFailure: () => setShouldSpeak(false),
     });
   }, [runtime, isRunning, intervalSec, card, isRevealed, shouldSpeak]);

@@ -25,6 +25,7 @@ export function useStudySession(
     revealCard: deferRender(state.revealCard),
     markCard: deferRender(state.markCard),
     showNextCard: deferRender(state.showNextCard),
+    advanceSession: deferRender(state.advanceSession),
     showPreviousCard: deferRender(state.showPreviousCard),
   };
 }

@@ -66,6 +66,17 @@ describe('answers', () => {
     expect(findCard(runtime.database, 'set-1-card-1').masteryLevel).toBe('learning');
   });
 
+  test('does not advance from a session that a mark has replaced', async () => {
+    const getStudy = openChunk(await startApp());
+    getStudy().revealCard();
+    const shownSession = getStudy().session;
+    getStudy().markCard(true);
+
+    getStudy().advanceSession(shownSession);
+
+    expect(getStudy().session).toMatchObject({ cardIndex: 1, isRevealed: false });
+  });
+
   test('counts a card once when it is shown again', async () => {
     const runtime = await startApp();
     const study = openChunk(runtime)();

@@ -35,6 +35,8 @@ export type StudyState = {
   markCard: (isCorrect: boolean) => void;
   showNextCard: () => boolean;
   showPreviousCard: () => boolean;
+  /** Reveals the card of `shownSession`, or passes a revealed one. Ignores an outdated session. */
+  advanceSession: (shownSession: StudySession) => boolean;
   repeatMissedCards: () => void;
   setShuffled: (isShuffled: boolean) => void;
   /** Rereads the cards, and removes those that were deleted or suspended. */
@@ -91,6 +93,11 @@ export function createStudyStore(
         commitStep({ ...get().session, isRevealed: true }, saveCardStudied) !== null,
       showNextCard: () => commitStep(showNextCard(get().session), saveCardStudied) !== null,
       showPreviousCard: () => commitStep(showPreviousCard(get().session), () => {}) !== null,
+      advanceSession(shownSession) {
+        const { session, revealCard, showNextCard } = get();
+        if (session !== shownSession) return true;
+        return session.isRevealed ? showNextCard() : revealCard();
+      },
       markCard(isCorrect) {
         if (!get().session.isRevealed) return;
         const record = commitStep(markCard(get().session, isCorrect), (transaction, cardId) => {
