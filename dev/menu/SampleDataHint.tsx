@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { useStore } from 'zustand';
 
 import { colors } from '@/constants/theme';
 import { countSets } from '@/db/library/sets';
@@ -17,9 +16,15 @@ function isLibraryEmpty({ database }: Runtime): boolean {
   }
 }
 
-/** Continues the menu's label while the library is empty. */
+/** Continues the menu's label until the library has a set, and runs no query after that. */
 export function SampleDataHint({ runtime }: Props): ReactNode {
-  const isVisible = useStore(runtime.revisionStore, () => isLibraryEmpty(runtime));
+  const [isVisible, setIsVisible] = useState(() => isLibraryEmpty(runtime));
+
+  useEffect(() => {
+    if (!isVisible) return;
+    return runtime.revisionStore.subscribe(() => setIsVisible(isLibraryEmpty(runtime)));
+  }, [isVisible, runtime]);
+
   return isVisible && <Text style={styles.hint}> · Open for sample data</Text>;
 }
 
