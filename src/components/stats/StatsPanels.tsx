@@ -32,19 +32,15 @@ export function StatsPanels({ firstDayKey, yieldMl }: Props): ReactNode {
   return (
     <>
       <StreakPanel dayActivities={dayActivities} todayKey={todayKey} />
-      <StatsSection title={t('stats.sections.study')}>
-        <Grid columnCount={columnCount}>
-          <CardsChart dayActivities={dayActivities} todayKey={todayKey} />
-          <DeferredContent>
+      <DeferredContent>
+        <StatsSection title={t('stats.sections.study')}>
+          <Grid columnCount={columnCount}>
+            <CardsChart dayActivities={dayActivities} todayKey={todayKey} />
             <KnownCardsPanel todayKey={todayKey} />
-          </DeferredContent>
-        </Grid>
-        <DeferredContent>
+          </Grid>
           <RecallPanel />
           <HardestCardsPanel />
-        </DeferredContent>
-      </StatsSection>
-      <DeferredContent>
+        </StatsSection>
         <StatsSection title={t('stats.sections.timers')}>
           <ReadingTotalsPanel />
           <Grid columnCount={columnCount}>
