@@ -6,9 +6,25 @@ import { migrateDatabase } from './migrate-database';
 import migrations from './migrations/migrations';
 import { readSettings, writeSettings } from './settings/settings';
 import { moveCardsToTrash } from './trash/move-to-trash';
+import { createNodeDatabase } from '../../dev/node-database';
 import { buildCards, seedSet } from '../../test/builders/library-builders';
 import { restoreFromTrash } from '../../test/support/stepped-writes';
+import { createTestServices } from '../../test/support/test-services';
 import { createTestTransaction } from '../../test/support/test-transaction';
+
+function listDefinitions(database) {
+  return database
+    .all(sql`select sql from sqlite_master where name not like '%drizzle%' order by name`)
+    .map((row) => row.sql?.replace(/\s+/g, ''));
+}
+
+test('gives a new database the schema that all migrations give', async () => {
+  const { database: migratedDatabase } = await createNodeDatabase();
+
+  const { database } = await createTestTransaction();
+
+  expect(listDefinitions(database)).toEqual(listDefinitions(migratedDatabase));
+});
 
 test('enables foreign keys', async () => {
   const transaction = await createTestTransaction();
@@ -56,6 +72,14 @@ describe('a later migration that rebuilds a parent table and adds a card column'
   });
 
   afterEach(() => jest.restoreAllMocks());
+
+  test('also runs on a new database', async () => {
+    const database = await createTestServices().databaseFile.open();
+
+    await migrateDatabase(database);
+
+    expect(database.all(sql`select color from cards`)).toEqual([]);
+  });
 
   test('keeps the child rows', () => {
     expect(countAllCards(transaction.database)).toBe(2);

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 
+import baselineSchema from './baseline-schema.sql';
 import type { Database } from './database';
 import migrations from './migrations/migrations';
 import { backfillSearchText } from './search/backfill-search-text';
@@ -8,6 +9,21 @@ import { updateStreakLengths } from './stats/streak-lengths';
 
 /** Holds the indexes of a large library, which random identifiers touch in no order. */
 const MAX_PAGE_CACHE_KILOBYTES = 32 * 1024;
+
+/** The number of migrations whose result `baselineSchema` is. */
+const BASELINE_MIGRATION_COUNT = 2;
+
+type MigrationConfig = Parameters<typeof migrate>[1];
+
+/**
+ * Returns `migrations` with the first ones squashed into `baselineSchema`. It takes the place of the
+ * last of them, so that drizzle records it as applied. Each of their `ALTER TABLE` statements would
+ * reload the whole schema.
+ */
+function squashMigrations(): MigrationConfig {
+  const entries = migrations.journal.entries.slice(BASELINE_MIGRATION_COUNT - 1);
+  return { journal: { entries }, migrations: { ...migrations.migrations, m0001: baselineSchema } };
+}
 
 /** Returns the number of migrations that `database` has completed. */
 function readSchemaVersion(database: Database): number {
@@ -44,7 +60,10 @@ export async function migrateDatabase(database: Database): Promise<void> {
   if (readSchemaVersion(database) !== migrationCount) {
     const isNewDatabase = !hasTables(database);
     database.run(sql`PRAGMA foreign_keys = OFF`);
-    await migrate(database as Parameters<typeof migrate>[0], migrations);
+    await migrate(
+      database as Parameters<typeof migrate>[0],
+      isNewDatabase ? squashMigrations() : migrations,
+    );
     database.transaction(() => {
       if (!isNewDatabase) completeMigratedRows(database);
       database.run(sql.raw(`PRAGMA user_version = ${migrationCount}`));
