@@ -4,10 +4,10 @@ import { useStore } from 'zustand';
 import { ChooseFileScreen } from '@/components/anki/ChooseFileScreen';
 import { DeckSelectionScreen } from '@/components/anki/DeckSelectionScreen';
 import { ImportReportScreen } from '@/components/anki/ImportReportScreen';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 
 export default function ImportAnkiScreen(): ReactNode {
-  const { step, resetImport } = useStore(useRuntime().ankiImportStore);
+  const { step, resetImport } = useStore(useRouteRuntime().ankiImportStore);
   // Leaving the screen closes the package.
   useEffect(() => resetImport, [resetImport]);
 

@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/layout/Screen';
 import { ScrollContent } from '@/components/ui/layout/ScrollContent';
 import { icons } from '@/constants/icons';
 import { colors } from '@/constants/theme';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import { describeAnkiFailure } from '@/i18n/describe-anki-import';
 import type { AnkiFailure } from '@/lib/import/anki/anki-error';
@@ -19,7 +19,7 @@ type Props = { failure?: AnkiFailure };
 /** Explains why no package is open, and offers the file picker. */
 export function ChooseFileScreen({ failure }: Props): ReactNode {
   const { t } = useTranslation();
-  const { ankiImportStore, services, showToast } = useRuntime();
+  const { ankiImportStore, services, showToast } = useRouteRuntime();
   const { title, message } = failure
     ? describeAnkiFailure(failure)
     : { title: t('anki.idle.title'), message: t('anki.idle.message') };

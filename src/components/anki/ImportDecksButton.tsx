@@ -9,7 +9,7 @@ import { countAllCards } from '@/db/cards/cards';
 import type { DeckSelectionState } from '@/hooks/anki/use-deck-selection';
 import { useIsPro, useRequirePro } from '@/hooks/pro/use-pro';
 import { useQuery } from '@/hooks/runtime/use-query';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import { FREE_CARD_LIMIT } from '@/lib/limits';
 
@@ -18,7 +18,7 @@ type Props = { selection: DeckSelectionState };
 /** Warns while the selection exceeds the free limit. Such an import continues after a purchase. */
 export function ImportDecksButton({ selection }: Props): ReactNode {
   const { t } = useTranslation();
-  const { ankiImportStore, services } = useRuntime();
+  const { ankiImportStore, services } = useRouteRuntime();
   const requirePro = useRequirePro();
   const isPro = useIsPro();
   const [isLimitDialogOpen, setIsLimitDialogOpen] = useState(false);

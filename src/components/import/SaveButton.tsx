@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/buttons/Button';
 import { useDestination } from '@/hooks/import/use-destination';
 import { useInclusionPredicate, usePreview } from '@/hooks/import/use-import-stores';
 import { useRequirePro } from '@/hooks/pro/use-pro';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import { countCards } from '@/lib/import/draft/inclusion';
 import { saveDraft } from '@/stores/import/save-draft';
@@ -16,7 +16,7 @@ type Props = { onSaved: (setId: string) => void };
 /** Saves the draft. A save over the free limit continues after a purchase. */
 export function SaveButton({ onSaved }: Props): ReactNode {
   const { t } = useTranslation();
-  const runtime = useRuntime();
+  const runtime = useRouteRuntime();
   const requirePro = useRequirePro();
   const destination = useDestination();
   const isIncluded = useInclusionPredicate();

@@ -10,9 +10,8 @@ import { JobDialog } from '@/components/ui/overlays/JobDialog';
 import { OverlayProvider } from '@/components/ui/overlays/OverlayProvider';
 import { OverlayToast } from '@/components/ui/toasts/OverlayToast';
 import { ScreenToast } from '@/components/ui/toasts/ScreenToast';
-import { RuntimeContext, useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 import { useToastTimeout } from '@/hooks/ui/use-toast-timeout';
-import { getRouteRuntime } from '@/stores/route-runtime';
 
 function RouteCountdowns(): ReactNode {
   return <TimerCountdowns routeName={useRoute().name} />;
@@ -27,21 +26,19 @@ const SCREEN_SLOTS: ScreenSlots = {
 
 type Props = { children: ReactNode };
 
-/** Provides the import stores, gestures, keyboard avoidance, overlays and toasts to every route. */
+/** Starts the import stores, and provides gestures, keyboard avoidance, overlays and toasts to every route. */
 export function RouteProviders({ children }: Props): ReactNode {
-  const runtime = getRouteRuntime(useRuntime());
+  const { jobStore } = useRouteRuntime();
   useToastTimeout();
 
   return (
-    <RuntimeContext value={runtime}>
-      <GestureHandlerRootView>
-        <KeyboardProvider preload={false}>
-          <OverlayProvider banner={<OverlayToast />}>
-            <ScreenSlotsContext value={SCREEN_SLOTS}>{children}</ScreenSlotsContext>
-            <JobDialog jobStore={runtime.jobStore} />
-          </OverlayProvider>
-        </KeyboardProvider>
-      </GestureHandlerRootView>
-    </RuntimeContext>
+    <GestureHandlerRootView>
+      <KeyboardProvider preload={false}>
+        <OverlayProvider banner={<OverlayToast />}>
+          <ScreenSlotsContext value={SCREEN_SLOTS}>{children}</ScreenSlotsContext>
+          <JobDialog jobStore={jobStore} />
+        </OverlayProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
   );
 }

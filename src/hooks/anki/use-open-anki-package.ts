@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 import type { ReadableFile } from '@/lib/files/readable-file';
 
 /** Returns a function that opens a package under the progress dialog, then shows the outcome. */
 export function useOpenAnkiPackage(): (file: ReadableFile) => Promise<void> {
-  const { ankiImportStore } = useRuntime();
+  const { ankiImportStore } = useRouteRuntime();
   return async (file) => {
     const hasOutcome = await ankiImportStore.getState().openPackage(file);
     if (hasOutcome) router.navigate('/import-anki');

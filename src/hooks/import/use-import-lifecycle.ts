@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsScreenFocused } from '@/hooks/navigation/use-is-screen-focused';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 import { applyDestinationLink, type DestinationLink } from '@/lib/import/draft/destination';
 import { EMPTY_DRAFT } from '@/lib/import/draft/import-draft';
 import { hasUserInput } from '@/lib/import/draft/notes';
@@ -14,7 +14,7 @@ export type ImportLink = DestinationLink & { shouldLoadExample: boolean };
 /** Opens the draft with the screen, receives shares while it is focused, and keeps it on leaving. */
 export function useImportLifecycle(link: ImportLink, input: NotesInput): void {
   const { t } = useTranslation();
-  const { importDraftStore, importPreviewStore, services, showToast } = useRuntime();
+  const { importDraftStore, importPreviewStore, services, showToast } = useRouteRuntime();
   const isFocused = useIsScreenFocused();
 
   const openDraft = useEffectEvent(() => {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenAnkiPackage } from '@/hooks/anki/use-open-anki-package';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 import { useSingleFlight } from '@/hooks/ui/use-single-flight';
 import type { ReadableFile } from '@/lib/files/readable-file';
 import { isAnkiPackageName } from '@/lib/import/anki/anki-file-name';
@@ -38,7 +38,7 @@ export type NotesInput = {
 /** Every way in which notes enter the draft. `onReplaced` follows each change of the whole text. */
 export function useNotesInput(onReplaced: (hasText: boolean) => void): NotesInput {
   const { t } = useTranslation();
-  const runtime = useRuntime();
+  const runtime = useRouteRuntime();
   const { importDraftStore, services } = runtime;
   const { updateDraft } = importDraftStore.getState();
   const openAnkiPackage = useOpenAnkiPackage();

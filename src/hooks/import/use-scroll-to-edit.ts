@@ -1,7 +1,7 @@
 import { useEffect, useRef, type RefObject } from 'react';
 import type { FlatList } from 'react-native';
 
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 import { findChangedLineIndex } from '@/lib/import/draft/notes';
 import type { Entry } from '@/lib/import/draft/preview';
 
@@ -10,7 +10,7 @@ export function useScrollToEdit<Item>(
   listRef: RefObject<FlatList<Item> | null>,
   entries: Entry[],
 ): void {
-  const { importDraftStore } = useRuntime();
+  const { importDraftStore } = useRouteRuntime();
   const previousTextRef = useRef('');
 
   useEffect(() => {

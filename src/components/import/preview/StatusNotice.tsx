@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/feedback/Notice';
 import { icons } from '@/constants/icons';
 import { colors, spacing } from '@/constants/theme';
 import { useUpdateDraft } from '@/hooks/import/use-import-stores';
-import { useRuntime } from '@/hooks/runtime/use-runtime';
+import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 import type { ParsedDraft } from '@/lib/import/draft/parse-draft';
 import type { NoteFormat } from '@/lib/import/types';
 import { MAX_IMPORT_CARD_COUNT } from '@/lib/limits';
@@ -21,7 +21,7 @@ export function StatusNotice({
   hasCards,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { importPreviewStore } = useRuntime();
+  const { importPreviewStore } = useRouteRuntime();
   const updateDraft = useUpdateDraft();
 
   function selectFormat(nextFormat: NoteFormat): void {
