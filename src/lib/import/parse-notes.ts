@@ -1,12 +1,13 @@
 import { runSteps, type Steps } from '@/lib/jobs/steps';
 
+import { findAnswerKeyIndexes } from './blocks/answer-key-heading';
 import type { ReaderContext } from './blocks/block';
 import { createBlockReader } from './blocks/create-block-reader';
-import { findAnswerKeyIndex } from './blocks/read-answer-key';
 import { addDraftCards } from './cards/add-draft-cards';
 import { assignTopics } from './cards/assign-topics';
 import { attachDependentRoots } from './cards/attach-dependent-roots';
 import { buildDrafts } from './cards/build-drafts';
+import { removeExamDirections } from './cards/exam-directions';
 import { isLongOutline } from './cards/long-outline';
 import { removeMatchingExercises } from './cards/matching-exercises';
 import { mergeRepeatedFronts } from './cards/merge-repeated-fronts';
@@ -54,6 +55,7 @@ function* addNotesCards(
   const hasOneTable = options.table !== undefined && lines.filter(isAlignmentRow).length <= 1;
   const features = detectTextFeatures(chunks);
   const { getLine, skipBlank, wrapWidth } = createLineStream(lines, features, result);
+  const answerKeyIndexes = findAnswerKeyIndexes(text, lines);
   const context: ReaderContext = {
     getLine,
     skipBlank,
@@ -69,8 +71,10 @@ function* addNotesCards(
     minCardCount: 0,
     previousBlock: null,
     markdownTables: [],
-    answerKeyIndex: findAnswerKeyIndex(text, lines),
+    answerKeyIndexes: new Set(answerKeyIndexes),
+    lastAnswerKeyIndex: answerKeyIndexes.at(-1) ?? -1,
     keyedNodeCount: 0,
+    keyedChoices: [],
     optionSearchIndex: 0,
   };
   yield* buildOutline(context, createBlockReader(context), lines.length);
@@ -95,7 +99,9 @@ function* addNotesCards(
   const isLong = readsNotes && isNested && isLongOutline(nodes, text.length);
   const outline = { nodes, rootNodes: isLong ? attachDependentRoots(nodes) : rootNodes, isLong };
   const { drafts: allDrafts, ...listFlags } = yield* buildDrafts(outline, format, options);
-  const drafts = features.hasMatchingExercise ? removeMatchingExercises(allDrafts) : allDrafts;
+  const drafts = removeExamDirections(
+    features.hasMatchingExercise ? removeMatchingExercises(allDrafts) : allDrafts,
+  );
   if (isNested) {
     mergeRepeatedFronts(drafts);
     yield* assignTopics(drafts, outline);

@@ -3,10 +3,13 @@ import { hasDigitsAroundColon } from './lines/text-patterns';
 
 /** Syntax that most texts lack. Without it, the rules that need it run for no line. */
 export type TextFeatures = {
+  hasBold: boolean;
   hasCloze: boolean;
   hasDisplayFormula: boolean;
   hasImage: boolean;
   hasMatchingExercise: boolean;
+  /** Whether a line ends in "{", and any has a semicolon. */
+  hasBraceCode: boolean;
   hasPageBreak: boolean;
   hasPipe: boolean;
   hasVerseReference: boolean;
@@ -17,10 +20,12 @@ export function detectTextFeatures(chunks: string[]): TextFeatures {
   const hasFragment = (fragment: string): boolean =>
     chunks.some((chunk) => chunk.includes(fragment));
   return {
+    hasBold: hasFragment('**'),
     hasCloze: hasFragment('{{c'),
     hasDisplayFormula: hasFragment('$$'),
     hasImage: hasFragment('!['),
     hasMatchingExercise: hasFragment('Match') || hasFragment('MATCH'),
+    hasBraceCode: (hasFragment('{\n') || hasFragment('{ \n')) && hasFragment(';'),
     hasPageBreak: hasFragment(PAGE_BREAK),
     hasPipe: hasFragment('|'),
     hasVerseReference: chunks.some(hasDigitsAroundColon),

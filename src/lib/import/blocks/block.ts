@@ -35,10 +35,14 @@ export type ReaderContext = LineStream & {
   /** Null if an outline line followed it. */
   previousBlock: Block | null;
   markdownTables: MarkdownTable[];
-  /** The input index of the last "Answers" heading, or -1. */
-  answerKeyIndex: number;
+  /** The input indexes of the headings of answer sections. */
+  answerKeyIndexes: Set<number>;
+  /** The last of `answerKeyIndexes`, or -1. */
+  lastAnswerKeyIndex: number;
   /** The number of `nodes` that an earlier answer section has served. */
   keyedNodeCount: number;
+  /** The numbered multiple-choice questions of the last answer section. */
+  keyedChoices: OutlineNode[];
   /** No line between the current one and this index starts a list of options. */
   optionSearchIndex: number;
 };

@@ -1,20 +1,33 @@
+import type { LineRange } from '../types';
+
 const CODE_OF_A = 'A'.charCodeAt(0);
 const LETTER_COUNT = 26;
 
 /** "B", "(b)", "Option B", "B, C", "B and C" or "DE", but not the article of "A cell wall". */
 const KEY_LETTERS =
-  /^(?:(?:[Oo]ptions?|[Mm]ultiple answers:) )?\(?([A-H]{2,5}$|[A-Ha-h](?:\)?(?:, ?|,? and | ?[&/] ?)\(?[A-Ha-h]\b)*)(?:\)\.?|[.:,](?= |$)|$| [-–—]|(?= \()|(?<=[B-H]) (?=[A-Z]))/;
+  /^(?:(?:[Oo]ptions?|[Mm]ultiple answers:) )?\(?([A-H]{2,5}$|[A-Ha-h](?:\)?(?:, ?|,? and | ?[&/] ?)\(?[A-Ha-h]\b)*)(?:\)\.?|[.:,](?= |$)|$| [-–—|]|(?= \()|(?<=[B-H]) (?=[A-Z]))/;
 /** The "B" and the "C" of "B and C". */
 const KEY_LETTER = /[A-H]|\b[a-h]\b/g;
 /** The " - " before an explanation. */
 const LEADING_PUNCTUATION = /^[\s.,:;–—-]+/;
+/** The " - " between the letter and the text of "(B) - Owl". */
+const LEADING_DASH = /^ [-–—] /;
 /** The " makes" of the key "B. Pancreas makes insulin", whose option is "Pancreas". */
 const CONTINUED_SENTENCE = /^ ?\w/;
 /** A test bank's "PTS: 1 DIF: Easy REF: p. 12" after a key. */
 const TEST_BANK_FIELDS = /(?:^|\s{1,20})(?:PTS|DIF|REF|OBJ|TOP|MSC|NAT|STA|BLM): .*/gm;
 
+/** What an answer section says about question `number`. */
+export type Key = { number: number; text: string; explanation: string; lineRange: LineRange };
+
+export type KeyList = { keys: Key[]; endIndex: number };
+
 export function removeTestBankFields(text: string): string {
   return text.includes(': ') ? text.replace(TEST_BANK_FIELDS, '') : text;
+}
+
+export function startsWithKeyLetters(text: string): boolean {
+  return KEY_LETTERS.test(text);
 }
 
 function formatOption(text: string, index: number): string {
@@ -38,22 +51,25 @@ function simplifyText(text: string): string {
   return (text.endsWith('.') ? text.slice(0, -1) : text).toLowerCase();
 }
 
+export function isSameOption(first: string, second: string): boolean {
+  return simplifyText(first) === simplifyText(second);
+}
+
 /** Returns the options that `key` names, in full, and then whatever else `key` says. */
 export function formatKeyedAnswer(options: string[], key: string): string {
   // A single letter is a key even if an option, such as the vitamin "C", has the same text.
   const letterIndex = key.length === 1 ? getLetterIndex(key) : -1;
   if (letterIndex >= 0 && letterIndex < options.length)
     return formatOption(options[letterIndex] ?? '', letterIndex);
-  const simpleKey = simplifyText(key);
   const textIndex =
-    simpleKey.length > 1 ? options.findIndex((option) => simplifyText(option) === simpleKey) : -1;
+    simplifyText(key).length > 1 ? options.findIndex((option) => isSameOption(option, key)) : -1;
   if (textIndex !== -1) return formatOptions(options, [textIndex]);
 
   const match = KEY_LETTERS.exec(key);
   const indexes = match?.[1]?.match(KEY_LETTER)?.map(getLetterIndex) ?? [];
   if (!match || indexes.some((index) => index >= options.length)) return key;
   const firstOption = simplifyText(options[indexes[0] ?? 0] ?? '');
-  const remainder = key.slice(match[0].length).trim();
+  const remainder = key.slice(match[0].length).replace(LEADING_DASH, '').trim();
   const afterOption = remainder.slice(firstOption.length);
   const repeatsOption =
     remainder.toLowerCase().startsWith(firstOption) && !CONTINUED_SENTENCE.test(afterOption);

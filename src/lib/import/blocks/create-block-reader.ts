@@ -14,7 +14,7 @@ import {
 
 /** Returns the readers that can match a text line, or else a line with a marker, in order of precedence. */
 function listReaders(
-  { features, format, answerKeyIndex }: ReaderContext,
+  { features, format, answerKeyIndexes }: ReaderContext,
   isTextLine: boolean,
 ): BlockReader[] {
   const readsNotes = format === 'auto' || format === 'qa';
@@ -22,7 +22,7 @@ function listReaders(
   const readsReferences = readsVerses && features.hasVerseReference;
   return [
     readsNotes && features.hasCloze && readCloze,
-    readsNotes && answerKeyIndex !== -1 && readAnswerKey,
+    readsNotes && answerKeyIndexes.size > 0 && readAnswerKey,
     readsNotes && readChoiceQuestion,
     readsVerses && readFootnoteSection,
     readsVerses && readNumberedVerses,

@@ -1,7 +1,6 @@
 import type { MarkdownTable, ReaderContext } from './block';
-import { convertCellMarkup } from '../lines/classify-line';
 import { isAlignmentRow } from '../lines/line-stream';
-import { splitCells } from '../lines/split-cells';
+import { readCellTexts } from '../lines/split-cells';
 import { countWords, isDigit } from '../lines/text-patterns';
 import { describeTable, isHeaderRow } from '../table/columns';
 import { hasText } from '../table/read-row';
@@ -25,8 +24,7 @@ function readSampleRows({ getLine }: ReaderContext, startIndex: number): string[
   for (let index = startIndex; index < startIndex + SAMPLE_ROW_COUNT; index++) {
     const line = getLine(index);
     if (line.kind !== 'tableRow') break;
-    if (!isAlignmentRow(line.text))
-      rows.push(splitCells(line).map((cell) => convertCellMarkup(cell).text));
+    if (!isAlignmentRow(line.text)) rows.push(readCellTexts(line));
   }
   return rows;
 }

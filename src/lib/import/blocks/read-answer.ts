@@ -1,5 +1,5 @@
+import { isAnswerKeyHeading } from './answer-key-heading';
 import { MAX_BLOCK_LINE_COUNT, type ReaderContext } from './block';
-import { isAnswerKeyHeading } from './read-answer-key';
 import { isClozeLine } from './read-cloze';
 import {
   getTextWithMarker,

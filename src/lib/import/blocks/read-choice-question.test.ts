@@ -19,12 +19,25 @@ test.each([
   ['Answer: B\n\nExplanation: it sees well', 'B) Owl\nExplanation: it sees well'],
   ['Answer: B\n\nExplanation: <https://example.org>', 'B) Owl'],
   ['Answer: A barn owl', 'A barn owl'],
+  ['**Answer** B', 'B) Owl'],
+  ['The answer is (b)', 'B) Owl'],
+  ['✅ Answer: B', 'B) Owl'],
+  ['-> Answer: B', 'B) Owl'],
+  ['#### Answer: B', 'B) Owl'],
+  ['Respuesta: b) Owl', 'B) Owl'],
+  ['答案：B', 'B) Owl'],
+  ['b', 'B) Owl'],
+  ['---\nB', 'B) Owl'],
+  ['B. Owl', 'B) Owl'],
+  ['✅ B) Owl', 'B) Owl'],
+  ['<details><summary>Answer</summary>B</details>', 'B) Owl'],
+  ['Answer: ___', ''],
   ['', ''],
 ])('reads the key %j', (key, back) => {
   expect(parseNotes(`${QUESTION}\n\n${key}`, 'auto').cards).toMatchObject([{ front: FRONT, back }]);
 });
 
-test.each(['B. Owl ✓', '*B. Owl', '**B. Owl**', 'B. Owl (correct)'])(
+test.each(['B. Owl ✓', '*B. Owl', '**B. Owl**', 'B. Owl (correct)', '✅ B. Owl', '> B. Owl'])(
   'reads the tick of %s',
   (option) => {
     const { cards } = parseNotes(QUESTION.replace('B. Owl', option), 'auto');
@@ -38,6 +51,20 @@ test.each([
   ["on the question's line", '1. Which bird hunts at night? A) Lark B) Owl C) Nightjar'],
   ['without spaces', '1.Which bird hunts at night?\nA.Lark\nB.Owl\nC.Nightjar'],
   ['after a blank for the answer', '____ 1. Which bird hunts at night?\na)Lark\nb)Owl\nc)Nightjar'],
+  ['with line breaks of Markdown', 'Which bird hunts at night?\nA. Lark\\\nB. Owl\\\nC. Nightjar'],
+  ['in checkboxes', 'Which bird hunts at night?\n- [ ] A) Lark\n- [ ] B) Owl\n- [ ] C) Nightjar'],
+  [
+    'below labels',
+    '## Question 1\n**Question:**\nWhich bird hunts at night?\n\n**Options:**\nA. Lark\nB. Owl\nC. Nightjar',
+  ],
+  [
+    'below a number with a tag',
+    'Q1 (easy). Which bird hunts at night?\nA. Lark\nB. Owl\nC. Nightjar',
+  ],
+  [
+    'below a wrapped bold stem',
+    '**Q1. Which bird hunts\nat night?**\nA. Lark\nB. Owl\nC. Nightjar',
+  ],
   ['with colons', 'Which bird hunts at night?\nA: Lark\nB: Owl\nC: Nightjar'],
   [
     'between blank lines',
@@ -49,41 +76,8 @@ test.each([
   ]);
 });
 
-describe('answer section', () => {
-  const QUIZ = `${QUESTION}\n\n2. The smallest is the\nA. Wren\nB. Rook\n\n`;
-
-  test.each([
-    'Answers\n1. B\n2. A',
-    'Answers: 1. B 2. A',
-    'Key\n1. B\n2. A',
-    'Answer Section\n1. ANS: B PTS: 1\n2. ANS: A PTS: 1',
-    '## Answer key\n\n1-b, 2-a',
-    'ANSWER KEY\n| No. | Key |\n|-|-|\n| 1 | B |\n| 2 | A |',
-  ])('gives each question its key: %j', (section) => {
-    expect(listBacks(QUIZ + section)).toEqual(['B) Owl', 'A) Wren']);
-  });
-
-  test('answers statements among the questions', () => {
-    expect(listBacks(`${QUIZ}3. Emus fly.\n\nAnswers\n1. B\n2. A\n3. False`)).toEqual([
-      'B) Owl',
-      'A) Wren',
-      'False',
-    ]);
-  });
-
-  test('answers an exam of only statements', () => {
-    expect(listBacks('1. Owls fly.\n2. Emus fly.\n\nAnswers\n1. True\n2. False')).toEqual([
-      'True',
-      'False',
-    ]);
-  });
-
-  test('gives no key to a number that two sections share', () => {
-    expect(listBacks(`# Day\n${QUESTION}\n# Night\n${QUESTION}\n\nAnswers\n1. B`)).toEqual([
-      '',
-      '',
-    ]);
-  });
+test('takes no key from the answer that a student gave', () => {
+  expect(listBacks(`${QUESTION}\nYour answer: A`)[0]).toBe('');
 });
 
 test('keeps lettered statements above checkboxes in the stem', () => {
@@ -120,15 +114,92 @@ test('reads numbered options', () => {
   ]);
 });
 
-test('reads "Key" as an answer where no keys follow it', () => {
-  expect(listBacks('1. What opens a lock?\nKey\n2. What hoots?\nOwl')).toEqual(['Key', 'Owl']);
+test.each([
+  'Click to reveal answer',
+  'View answer',
+  'Show answer and explanation',
+  '▶ Answer',
+  'Answer (hidden)',
+  'Click for the solution',
+])('finds the key behind the summary %j', (summary) => {
+  const text = `1. Which one hoots?\nA) Crow\nB) Owl\n\n<details><summary>${summary}</summary>\n\n**Answer: B**\n\n</details>`;
+
+  expect(listBacks(text)).toEqual(['B) Owl']);
 });
 
-test.each(['Click to reveal answer', 'View answer', 'Show answer and explanation'])(
-  'finds the key behind the summary %j',
-  (summary) => {
-    const text = `1. Which one hoots?\nA) Crow\nB) Owl\n\n<details><summary>${summary}</summary>\n\n**Answer: B**\n\n</details>`;
+test('keeps a question whose explanation is longer than a back can be', () => {
+  const explanation = 'Owls hear well. '.repeat(100).trim().concat('\n').repeat(3);
 
-    expect(listBacks(text)).toEqual(['B) Owl']);
-  },
-);
+  expect(listBacks(`${QUESTION}\nAnswer: B\n${explanation}`)[0]).toMatch(/^B\) Owl\nOwls hear/);
+});
+
+test('ends a question at an empty answer line', () => {
+  const text = `${QUESTION}\nAnswer:\n2. Which is black?\nA. Rook\nB. Swan\nAnswer: A`;
+
+  expect(listBacks(text)).toEqual(['', 'A) Rook']);
+});
+
+test.each(['Rationales:\n', ''])('takes no key from a review of every option below %j', (label) => {
+  const text = `${QUESTION.replace('Owl', 'Owl ✅')}\n\n${label}A: sings by day\nB: hears well`;
+
+  expect(listBacks(text)[0]).toMatch(/^B\) Owl\n/);
+});
+
+test('gives a heading its key and explanation from the headings below it', () => {
+  const text = `## Question 1\n${QUESTION.slice(3)}\n### Answer\nB\n### Why the others are wrong\nLarks sleep.`;
+
+  expect(listBacks(text)).toEqual(['B) Owl\nWhy the others are wrong\nLarks sleep.']);
+});
+
+test('keeps the steps of an explanation with the question of a heading', () => {
+  const text = `### ${QUESTION}\n\nAnswer: B\n\n**Steps:**\n\n1. Listen.\n2. Dive.`;
+
+  expect(listBacks(text)).toEqual(['B) Owl\nSteps:\n1. Listen.\n2. Dive.']);
+});
+
+test('starts the next question at a number such as "A2."', () => {
+  const text = `${QUESTION}\nAnswer: B\n\nA2. Which is black?\nA. Rook\nB. Swan\nAnswer: A`;
+
+  expect(listBacks(text)).toEqual(['B) Owl', 'A) Rook']);
+});
+
+test('keeps a program without a fence on the front, with its indentation', () => {
+  const code = 'int main() {\n  int n = *a * *b;\n\n  return n;\n}';
+  const text = `1. What is returned?\n\n${code}\n\nA. 0\nB. 1\nAnswer: B`;
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: `What is returned?\n${code}\nA) 0\nB) 1`, back: 'B) 1' },
+  ]);
+});
+
+test('keeps the table of a question on its front', () => {
+  const table = '| Bird | Eggs |\n|-|-|\n| Owl | 5 |';
+  const text = `## Question 1\n${table}\n\nHow many eggs are there?\nA. 4\nB. 5\nAnswer: B`;
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: 'Bird | Eggs\nOwl | 5\nHow many eggs are there?\nA) 4\nB) 5', back: 'B) 5' },
+  ]);
+});
+
+test('reads no script into a quiz whose questions address the reader', () => {
+  const question =
+    'You hear a hoot. What do you see?\n\nA. A lark.\n\nB. An owl.\n\nFeedback\n\nYou see an owl.\n\n';
+
+  expect(parseNotes(question.repeat(4), 'auto').script).toBeUndefined();
+});
+
+describe("an exam's directions", () => {
+  const DIRECTIONS = 'Answer all 5 questions in 10 minutes.';
+  const { cards, skippedLines } = parseNotes(
+    `# Birds\n${DIRECTIONS}\n\n${`${QUESTION}\nAnswer: B\n\n`.repeat(5)}`,
+    'auto',
+  );
+
+  test('give no card', () => {
+    expect(cards).toMatchObject(Array(5).fill({ topic: 'Birds', front: FRONT }));
+  });
+
+  test('are listed as skipped', () => {
+    expect(skippedLines).toMatchObject([{ text: DIRECTIONS }]);
+  });
+});

@@ -10,14 +10,17 @@ const TICK =
   /^[✓✔✅]\uFE0F? *|(?:[✓✔✅]\uFE0F?|[([]correct(?: answer)?[)\]]| [-–—] correct|(?<=[a-z]{3}) \*)$/i;
 /** The " c. " of "Iron c. Neon", capturing the letter. */
 const SECOND_COLUMN_MARKER = / \(?([c-f])[.)] /i;
+/** The "B) " of "B) Owl", capturing the letter. */
+const OPTION_LETTER = /^\(?([a-h])[.):] /i;
 /** Every `TICK` has one of these: "✓", "*", or the end of "correct". */
 const TICK_FRAGMENT = /[✓✔✅*]|rrect|RRECT/;
 /** A text with a `TICK` starts or ends with one of these. */
 const TICK_INITIALS = new Set('✓✔✅');
 const TICK_ENDS = new Set('✓✔✅\uFE0F)]*tT');
-const TICKED_CHECKBOXES = ['[x]', '[X]', '☑', '☒'];
+/** "[x]", "*B.", "✓ B)" */
+const TICKED_MARKER = /^(?:[*✓✔✅☑☒]|\[[xX])/;
 
-type OptionList = { options: string[]; tickedIndexes: number[]; endIndex: number };
+export type OptionList = { options: string[]; tickedIndexes: number[]; endIndex: number };
 
 /** Returns 0 for the first lettered option, "A. Liver" or "A: Liver", 1 for the second, else -1. */
 export function getOptionIndex({ kind, marker, pair }: Line): number {
@@ -32,6 +35,11 @@ function isOptionContinuation(line: Line, option: Line): boolean {
   if (line.kind !== 'text' || line.isAfterBlank || line.label) return false;
   if (isIndentedBelow(line, option)) return line.pair?.separator !== 'colon';
   return !line.pair && startsInLowerCase(line.text) && line.text.length > 1;
+}
+
+export function hasTickedMarker({ kind, marker }: Line): boolean {
+  const mayBeTicked = kind === 'checkbox' || (kind === 'lettered' && marker.length > 'B.'.length);
+  return mayBeTicked && TICKED_MARKER.test(marker);
 }
 
 function hasTick(text: string): boolean {
@@ -60,12 +68,20 @@ function splitColumns(texts: string[]): string[] {
   ];
 }
 
+/** Removes the letters of "[ ] A) Lark" and "[x] B) Owl", since the front letters every option. */
+function removeLetters(texts: string[]): string[] {
+  const isLettered = texts.every(
+    (text, index) => getLetterIndex(OPTION_LETTER.exec(text)?.[1] ?? '') === index,
+  );
+  return isLettered ? texts.map((text) => text.replace(OPTION_LETTER, '')) : texts;
+}
+
 /** Reads the lettered or checkbox options that start at `startIndex`. */
 export function readOptions({ getLine, skipBlank }: LineStream, startIndex: number): OptionList {
   const isCheckboxList = getLine(startIndex).kind === 'checkbox';
   const texts: string[] = [];
   const tickedIndexes: number[] = [];
-  const boldIndexes: number[] = [];
+  const emphasizedIndexes: number[] = [];
   let endIndex = startIndex;
   let nextIndex = startIndex;
   let next = getLine(nextIndex);
@@ -83,22 +99,33 @@ export function readOptions({ getLine, skipBlank }: LineStream, startIndex: numb
       next = getLine(nextIndex);
     } while (isOptionContinuation(next, option));
 
-    const isTicked = isCheckboxList
-      ? TICKED_CHECKBOXES.includes(option.marker)
-      : option.marker[0] === '*' || hasTick(text);
+    const isTicked = hasTickedMarker(option) || (!isCheckboxList && hasTick(text));
     if (isTicked) tickedIndexes.push(texts.length);
-    if (option.emphasisRanges.length > 0 && isFullyEmphasized(option))
-      boldIndexes.push(texts.length);
+    if (option.isQuoted || (option.emphasisRanges.length > 0 && isFullyEmphasized(option)))
+      emphasizedIndexes.push(texts.length);
     texts.push(text);
   }
 
-  if (isCheckboxList) return { options: texts, tickedIndexes, endIndex };
+  if (isCheckboxList) return { options: removeLetters(texts), tickedIndexes, endIndex };
   if (isDistinguishing(tickedIndexes, texts.length)) {
     return { options: texts.map((text) => text.replace(TICK, '').trim()), tickedIndexes, endIndex };
   }
   return {
     options: splitColumns(texts),
-    tickedIndexes: isDistinguishing(boldIndexes, texts.length) ? boldIndexes : [],
+    tickedIndexes: isDistinguishing(emphasizedIndexes, texts.length) ? emphasizedIndexes : [],
     endIndex,
   };
+}
+
+export function startsOptionList({ getLine }: LineStream, index: number): boolean {
+  const line = getLine(index);
+  if (line.kind === 'checkbox') return getLine(index - 1).kind !== 'checkbox';
+  if (line.kind === 'lettered') return getOptionIndex(line) === 0;
+  if (line.pair?.front.length !== 1) return false;
+  const next = getLine(index + 1);
+  return next.kind !== 'blank' && getOptionIndex(line) === 0 && getOptionIndex(next) === 1;
+}
+
+export function isAboveOptions(stream: LineStream, index: number): boolean {
+  return startsOptionList(stream, stream.skipBlank(index + 1));
 }

@@ -117,3 +117,25 @@ test('shows the code that a question asks about on its front', () => {
     ['What does this code print?\nprint(1 + 1)', '2'],
   ]);
 });
+
+test('finds the answer to a blank behind a summary', () => {
+  const text = 'An owl has ___ toes.\n\n<details>\n<summary>Answer</summary>\n\nEight\n</details>';
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: 'An owl has ___ toes.', back: 'Eight' },
+  ]);
+});
+
+test('splits a summary from the answer that it hides on the same line', () => {
+  const text = '<details><summary>What do owls eat?</summary>Voles</details>';
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: 'What do owls eat?', back: 'Voles' },
+  ]);
+});
+
+test('keeps a final backslash that is the answer', () => {
+  expect(parseNotes('What is the root of drive C?\nC:\\', 'auto').cards).toMatchObject([
+    { back: 'C:\\' },
+  ]);
+});

@@ -1,3 +1,4 @@
+import { isAnswerKeyHeading } from './answer-key-heading';
 import { attachMedia, findBlockEnd, getSourceRange, listLines, type ReaderContext } from './block';
 import { findAnswerEnd, findWrappedQuestionEnd, formatAnswerLines } from './read-answer';
 import { splitNumberedOptions } from './split-numbered-options';
@@ -114,6 +115,14 @@ function findAnswerLabel(context: ReaderContext, line: Line, index: number): num
   return isAnswer && !isBulletAmongOthers ? labelIndex : -1;
 }
 
+/** A bare "Answer" serves only an instruction or a numbered line, since it can also be a heading. */
+function isAnsweredBelow(context: ReaderContext, line: Line, next: Line): boolean {
+  if (line.label || !hasAnswerWordLabel(next)) return false;
+  if (getTextWithoutLabel(next) !== '') return true;
+  const isTask = isInstruction(line.text) || line.kind === 'numbered';
+  return isTask && !isAnswerKeyHeading(context, next);
+}
+
 /** Returns the index after the front that starts with `line`, or -1 if `line` asks nothing. */
 function findFrontEnd(context: ReaderContext, line: Line, index: number, next: Line): number {
   if (line.label?.kind === 'front') return next.label?.kind === 'answer' ? index + 1 : -1;
@@ -134,8 +143,7 @@ function findFrontEnd(context: ReaderContext, line: Line, index: number, next: L
       ? index + 1
       : Math.max(index + 1, findWrappedQuestionEnd(context, index));
   }
-  if (next.label && !line.label && hasAnswerWordLabel(next) && getTextWithoutLabel(next) !== '')
-    return index + 1;
+  if (next.label && isAnsweredBelow(context, line, next)) return index + 1;
   if (next.kind !== 'text' || next.isAfterBlank) return -1;
   const isAmongPairs = line.pair !== null && next.pair !== null;
   if (isAmongPairs) return -1;

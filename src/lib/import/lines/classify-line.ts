@@ -8,7 +8,7 @@ import { isTitleText, removeFinalColon } from './text-patterns';
 /** No indentation, bullet or heading mark starts with one of these. Word has the bullet "o". */
 const PLAIN_INITIALS = new Set('0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnpqrstuvwxyz');
 /** The first characters of sequence markers that are longer than "a)": "12.", "(b)", "iv.". */
-const LONG_MARKER_INITIALS = new Set('0123456789(_*ivxIVX');
+const LONG_MARKER_INITIALS = new Set('0123456789(_*ivxIVX✓✔✅');
 /** Inline markup needs one of these, "==" or "%%": the "*" of "*term*". */
 const MARKUP_CHARACTERS = '*_`$<&[\\~^#';
 const QUESTION_MARKS = '?？؟';
@@ -22,6 +22,9 @@ const NAVIGATION_LINE =
   /^[^\w[!]{0,4}\[\W{0,4}(?:back to |(?:back|previous|next)(?::|\W{0,3}\]))[^()]{0,80}\(/i;
 /** "=== Owls ===" or "OWLS ========", capturing the title. */
 const RULED_HEADING = /^(?:=+ )?([^=:–—]{1,80}) (?:={4,}|(?<=^=.*)===)$/;
+
+/** Markdown's line break: the only backslash of "Barn owl\", but not that of "C:\" or "slash - \". */
+const HARD_LINE_BREAK = /^[^\\]*[^\s:\\]\\$/;
 
 /** The rules that may apply to a line. A false value rules them out. */
 type LineFeatures = { hasMarkup: boolean; hasSeparator: boolean; hasQuestionMark: boolean };
@@ -78,6 +81,10 @@ function readRuledHeading(line: Line, content: string): string {
   return title;
 }
 
+function removeHardLineBreak(content: string): string {
+  return content.endsWith('\\') && HARD_LINE_BREAK.test(content) ? content.slice(0, -1) : content;
+}
+
 function mayHaveSequenceMarker({ mask }: Line): boolean {
   const secondCharacter = mask[1];
   return (
@@ -100,7 +107,7 @@ export function classifyLine(source: string, index = 0, sourceLines: string[] = 
   const content = PLAIN_INITIALS.has(source.charAt(0))
     ? source.trimEnd()
     : readBlockMarkers(line, source);
-  const features = readInlineMarkup(line, readRuledHeading(line, content));
+  const features = readInlineMarkup(line, readRuledHeading(line, removeHardLineBreak(content)));
   const hasEmphasis = line.emphasisRanges.length > 0;
   if (hasEmphasis && isBoldHeading(line)) line.headingLevel = HEADING_LEVELS.bold;
   if (line.kind !== 'checkbox' && line.kind !== 'link' && mayHaveSequenceMarker(line))

@@ -9,19 +9,28 @@ import {
 
 const MAX_INLINE_QUESTION_LENGTH = 160;
 
+/** What follows the number of "Q2)", "Q2 (easy).", "Q2 Which" and "Q2 Answer", or nothing. */
+const QUESTION_NUMBER_END = String.raw`(?: [([][^()[\]]{1,30}[)\]][:.]?| ?(?:[:：.)]|[-–—] |$)|(?= (?:wh[aeioy]|how |answer)))`;
 /** "Q:", "Question 2)", "Q. 4." or "Question 3" alone, capturing the number. */
-const QUESTION_LABEL =
-  /^q(?:uestion|ues)?(?:\.? ?#?(\d{1,4}) ?(?:[:：.)]|[-–—] |$)| ?(?:[:：](?!:)|[.)](?![a-z]\.)))\s*/i;
+const QUESTION_LABEL = new RegExp(
+  String.raw`^q(?:uestion|ues)?(?:\.? ?#?(\d{1,4})${QUESTION_NUMBER_END}| ?(?:[:：](?!:)|[.)](?![a-z]\.)))\s*`,
+  'i',
+);
 /** "Front: " */
 const FRONT_LABEL = /^(?:front|term): +/i;
 /** "A2:", "A.", "Back:" */
 const SHORT_ANSWER_LABEL = /^(?:a ?\d* ?(?:[:：]|[.)](?= |$))|(?:back|definition):)\s*/i;
-/** "Ans.", "Correct answer:", "Answer - ", "The correct answer is ", or "Click to see answer" alone. */
+/** "Ans.", "Correct answer:", "Answer - ", "The correct answer is ", or "Show answer (hidden)" alone. */
 const ANSWER_WORD_LABEL =
-  /^(?:(?:the )?correct answer is:? |(?:(?:(?:click|tap) (?:here )?(?:to|for) )?(?:(?:show|reveal|see|view) )?(?:the )?(?:(?:correct|model|sample|suggested) )?ans(?:wers?)?(?: (?:and|&) explanation)?|correct(?: option)?(?=:)) ?\d* ?(?:[:：]-?|[-–—=.)](?= |$)|$))\s*/i;
-/** The first letters of the labels above. */
+  /^(?:(?:the )?correct answer is:? |(?:(?:(?:click|tap) (?:here )?(?:to|for) )?(?:(?:show|reveal|see|view) )?(?:the )?(?:(?:correct|model|sample|suggested) )?ans(?:wers?)?(?: (?:and|with|&|\+) (?:explanation|rationale))?(?: \([a-z -]{1,40}\)(?=:|$)(?<!\([a-h]\))|\(s\))?|correct(?: option| choice)?(?=:)) ?\d* ?(?:[:：]-?|[-–—=.)](?= |$)|$))\s*/i;
+/** The label of "Answer B", "The answer is (B)" or "Option: B", which needs the letter after it. */
+const LETTER_ANSWER_LABEL =
+  /^(?:(?:The a|A)nswer is:?|(?:Correct )?(?:Answer|Ans|Option(?: *:|(?<=^Correct.*)))) (?=(?:\(?[A-H]|\([a-h])(?:$|[.),]| [-–—(]))/;
+/** The emoji or arrow of "✅ Answer: B" and "-> Answer: B". */
+const LEADING_ICON = /^(?:[\u2190-\u2BFF\u{1F300}-\u{1FAFF}]\uFE0F?|[-=]{1,2}>) */u;
+/** The first letters of the labels above, or the first code unit of an icon. */
 const LABEL_HINT =
-  /^(?:q|a(?:ns|\b|\d)|front|term|back|defin|correct|the correct|show|click|tap |reveal|see |view|model a|sample a|suggested)/i;
+  /^(?:q|a(?:ns|\b|\d)|front|term|back|defin|correct|the [ca]|option|[-=\u2190-\u2BFF\uD83C-\uD83E]|show|click|tap |reveal|see |view|model a|sample a|suggested)/i;
 /** A question mark that ends the line or precedes an answer. "?q=1" and "a ? b : c" do not match. */
 const QUESTION_MARK = /[?؟](?=$|::|: | (?![^?]{1,40} : ))|？(?![」』”）])/g;
 /** The end of `Who said "Et tu?"`. */
@@ -31,22 +40,33 @@ const QUESTION_SUFFIX =
   /^(?:[([]\d+ ?(?:marks?|points?|pts?)[)\]]|[([]?(?:choose|select|pick) (?:all|one|two|three|\d)\b.*|explain\.?)$/i;
 
 export function hasAnswerWordLabel({ label }: Line): boolean {
-  return label?.kind === 'answer' && ANSWER_WORD_LABEL.test(label.text);
+  return label?.kind === 'answer' && !label.isShort;
+}
+
+function matchWordLabel(text: string): Label | null {
+  const question = QUESTION_LABEL.exec(text);
+  if (question) {
+    const number = question[1] ? Number(question[1]) : null;
+    return { kind: 'question', text: question[0], number, isShort: false };
+  }
+  const answer = ANSWER_WORD_LABEL.exec(text) ?? LETTER_ANSWER_LABEL.exec(text);
+  return answer && { kind: 'answer', text: answer[0], number: null, isShort: false };
 }
 
 export function matchLabel(text: string): Label | null {
   if (!LABEL_HINT.test(text)) return null;
-  const question = QUESTION_LABEL.exec(text);
-  if (question)
-    return {
-      kind: 'question',
-      text: question[0],
-      number: question[1] ? Number(question[1]) : null,
-    };
-  const answer = SHORT_ANSWER_LABEL.exec(text) ?? ANSWER_WORD_LABEL.exec(text);
-  if (answer) return { kind: 'answer', text: answer[0], number: null };
+  const icon = LEADING_ICON.exec(text)?.[0] ?? '';
+  const label = matchWordLabel(text.slice(icon.length));
+  if (label) return icon ? { ...label, text: icon + label.text } : label;
+  const answer = SHORT_ANSWER_LABEL.exec(text);
+  if (answer) return { kind: 'answer', text: answer[0], number: null, isShort: true };
   const front = FRONT_LABEL.exec(text);
-  return front && { kind: 'front', text: front[0], number: null };
+  return front && { kind: 'front', text: front[0], number: null, isShort: false };
+}
+
+export function removeAnswerLabel(text: string): string {
+  const label = matchLabel(text);
+  return label?.kind === 'answer' && !label.isShort ? text.slice(label.text.length) : text;
 }
 
 /** Returns the offset after the first question mark before a separator, else the last, else 0. */

@@ -9,6 +9,7 @@ import {
   EMPHASIS,
   EMPHASIS_ELEMENT,
   HTML_USAGE,
+  INNER_SUMMARY_END,
   ITALIC,
   LINE_BREAK_TAG,
   LINK,
@@ -70,6 +71,7 @@ function convertHtml(text: string): string {
   if (!text.includes('<') || !HTML_USAGE.test(text)) return text;
   return text
     .replace(LINE_BREAK_TAG, '\n')
+    .replace(INNER_SUMMARY_END, (_tag, mark?: string) => `${mark ?? ':'} `)
     .replace(EMPHASIS_ELEMENT, (_element, content: string) => markEmphasis(content))
     .replace(WRAPPER_TAG, '');
 }

@@ -101,3 +101,6 @@ export const UNPAIRED_BOLD_MARK = /\*\*(?:(?<!\S\*\*)(?=[A-Z][a-z])|(?<=[a-z][.,
 /** "*term*" or "_term_", but not "2*3*4" or "snake_case_name". */
 export const ITALIC =
   /\*(?<![\w*]\*)(?! )([^*]+)(?<! )\*(?![\d*])|_(?<!\w_)(?! )([^_]+)(?<! )_(?!\w)/g;
+/** The end of a summary before its hidden text on the same line, capturing any mark of "Why?</summary>". */
+export const INNER_SUMMARY_END =
+  /([?:])?(?:<\/\w{1,6}>)?<\/summary> *(?=(?:<\w[^<>]{0,40}>)*[^\s<])/gi;

@@ -6,6 +6,8 @@ import { getLinePrefix } from './markers';
 import { findPageMarginIndexes, isMetadata } from './metadata-lines';
 import { splitInlineOptions } from './split-inline-options';
 import { isTitleText } from './text-patterns';
+import { readUnfencedCode } from './unfenced-code';
+import { readWrappedEmphasis } from './wrapped-emphasis';
 import type { ResultBuilder } from '../result-builder';
 import type { TextFeatures } from '../text-features';
 
@@ -26,7 +28,7 @@ const HORIZONTAL_RULE = /^(?:[-*_=—][-*_=— ]{2,}|<hr ?\/?>)$/;
 const ALIGNMENT_ROW = /^[|:\-\s>]+$/;
 /** "<details>", "</div>", "<br>", GitBook's "{% endhint %}" or a closing ":::" alone on a line. */
 const WRAPPER_LINE =
-  /^(?:<\/?(?:aside|br|center|details|div|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$|^\{% (?:end)?(?:hint|tabs?|code)\b.*%\}$|^:{3,4}$/i;
+  /^(?:<\/?(?:aside|br|center|details|div|li|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$|^\{% (?:end)?(?:hint|tabs?|code)\b.*%\}$|^:{3,4}$/i;
 /** The second option of "A) x B) y", or the last of "C) x D) y". */
 const INLINE_OPTION_HINT = /\S\s+\(?[bdBD][.)] /;
 
@@ -193,7 +195,7 @@ export function createLineStream(
     if (!heading?.isQuestion && heading?.label?.kind !== 'question') return;
     line.kind = 'text';
     line.headingLevel = null;
-    line.label = { kind: 'answer', text: line.text, number: null };
+    line.label = { kind: 'answer', text: line.text, number: null, isShort: false };
   }
 
   function classifyNextLine(): void {
@@ -206,7 +208,11 @@ export function createLineStream(
       result.skipLines({ startIndex: index, endIndex: index + 1 }, 'backTooLong');
       return addLine(createLine('rule', '', index));
     }
+    const code = features.hasBraceCode && readUnfencedCode(sourceLines, index);
+    if (code) return addFencedBlock(code, index);
     if (mayBeBlockSyntax(content, features) && addBlockSyntax(source, index)) return;
+    const emphasis = features.hasBold && readWrappedEmphasis(sourceLines, index);
+    if (emphasis) return addFencedBlock(emphasis, index);
     if (content === '?' && isSideSeparator(index)) return addSideSeparator(index);
     if (isMetadata(source, index) && !isWholeAnswer(index)) return markStructure(index);
 

@@ -23,7 +23,13 @@ export type Pair = {
 };
 
 /** "Q1.", "Front:" or "Answer:" at the start of a line. */
-export type Label = { kind: 'question' | 'front' | 'answer'; text: string; number: number | null };
+export type Label = {
+  kind: 'question' | 'front' | 'answer';
+  text: string;
+  number: number | null;
+  /** True for "A:", "A." and "Back:", which can also be an option or a term. */
+  isShort: boolean;
+};
 
 export type Reference = {
   /** The reference as typed, without a translation: "1 John 4:8". */
@@ -121,6 +127,10 @@ export function isBlockBoundary({ kind }: Line): boolean {
     kind === 'rule' ||
     kind === 'tableRow'
   );
+}
+
+export function isNumberedOrLabelled({ number, label }: Line): boolean {
+  return number !== null || label?.kind === 'question';
 }
 
 export function isIndentedBelow(line: Line, upperLine: Line): boolean {

@@ -25,17 +25,17 @@ const BULLET =
 /** "[x] " */
 const CHECKBOX = /^(?:\[[ xX]\]|[☐☑☒])(?:\s+|$)/;
 const CHECKBOX_INITIALS = new Set('[☐☑☒');
-/** "1. ", "(2) ", "3.Mix", "４、" or an exam's "___ 5. ", but not "3.14". */
+/** "1. ", "(2) ", "3.Mix", "４、" an exam's "___ 5. " or the "6 " of the key "6 (B) - ", but not "3.14". */
 const NUMBER_MARKER =
-  /^(?:_{2,20} {0,4})?\(?(\d{1,6})(?:[.)](?:\)?\s+|$|(?=\p{Lu}|\p{L}{2}|¿))|[．、）](?!\d)\s*)/u;
+  /^(?:_{2,20} {0,4})?\(?(\d{1,6})(?:[.)](?:\)?\s+|$|(?=\p{Lu}|\p{L}{2}|¿))|[．、）](?!\d)\s*| (?=\([A-H]\) [-–—] ))/u;
 const NUMBER_MARKER_INITIALS = new Set('0123456789(_');
-/** "a) ", "(B) ", "iv. ", "D.Neon", or "*C. " with the asterisk of a correct option. */
+/** "a) ", "(B) ", "iv. ", "D.Neon", or "*C. " and "✓ C. " with the mark of a correct option. */
 const LETTER_MARKER =
-  /^\*?\(?(?:[a-pA-P]|[ivx]{1,5}|[IVX]{1,5})[.)](?:\s+|$|(?=[A-Z\d](?!\.))|(?<=^\w\))(?=\w))/y;
+  /^(?:\*|[✓✔✅]\uFE0F? ?)?\(?(?:[a-pA-P]|[ivx]{1,5}|[IVX]{1,5})[.)](?:\s+|$|(?=[A-Z\d](?!\.))|(?<=^\w\))(?=\w))/y;
 /** The "E" of "E. " or the "iv" of "(iv.". */
 const LETTERS_BEFORE_PERIOD = /[a-z]+(?=\.)/i;
 /** "B. " at the start of an input line, after any bullet or emphasis. */
-const SOURCE_LETTER_MARKER = /^[-*>#\s]{0,20}([A-Za-z]{1,4})\.(?:[\s*]|[A-Z\d](?!\.))/;
+const SOURCE_LETTER_MARKER = /^[-*>#\s✓✔✅]{0,20}([A-Za-z]{1,4})\.(?:[\s*]|[A-Z\d](?!\.))/;
 
 /** Word's default bullets, which are the only sign of a line's level when it is pasted. */
 const BULLET_LEVELS = new Map(

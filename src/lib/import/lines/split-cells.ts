@@ -1,3 +1,4 @@
+import { convertCellMarkup } from './classify-line';
 import type { Line } from './line';
 
 /** A pipe between cells, as opposed to "\|" or the one in "[[Note|alias]]". */
@@ -10,4 +11,8 @@ export function splitCells({ text }: Line): string[] {
   if (cells[0] === '') cells.shift();
   if (cells[cells.length - 1] === '') cells.pop();
   return cells;
+}
+
+export function readCellTexts(line: Line): string[] {
+  return splitCells(line).map((cell) => convertCellMarkup(cell).text);
 }

@@ -1,5 +1,5 @@
+import { isAnswerKeyHeading } from '../blocks/answer-key-heading';
 import { MAX_BLOCK_LINE_COUNT, type ReaderContext } from '../blocks/block';
-import { isAnswerKeyHeading } from '../blocks/read-answer-key';
 import { isClozeLine } from '../blocks/read-cloze';
 import {
   getTextWithMarker,

@@ -1,0 +1,144 @@
+import { getSourceRange, listLines, MAX_BLOCK_LINE_COUNT, type ReaderContext } from './block';
+import { startsWithKeyLetters, type Key, type KeyList } from './choice-key';
+import { formatAnswerLines } from './read-answer';
+import { readKeyTable } from './read-key-table';
+import { isAboveOptions } from './read-options';
+import { hasAnswerWordLabel, removeAnswerLabel } from '../lines/classify-question';
+import {
+  getTextWithMarker,
+  getTextWithoutLabel,
+  isBlockBoundary,
+  isIndentedBelow,
+  type Line,
+} from '../lines/line';
+import { isAlignmentRow } from '../lines/line-stream';
+import { startsWithSectionLabel } from '../lines/text-patterns';
+
+/** The subheadings, rules and remarks that can stand above a key. */
+const MAX_GAP_LINE_COUNT = 6;
+
+/** "1. B", "2-c" or "Q3: D" among others on a line, capturing the number and the letter. */
+const COMPACT_KEY = /Q?(\d{1,4})[\s.):*–-]{1,8}([A-H])(?![\w'’])\)?/gi;
+/** What is left of a line of `COMPACT_KEY`s: ", " or " | ". */
+const KEY_DELIMITERS = /^[\s,;.|·*]*$/;
+
+/** Reads a `text` that has nothing but numbers and letters: "1-b, 2-a". */
+export function readCompactKeys(text: string, line: Line): Key[] {
+  if (!KEY_DELIMITERS.test(text.replace(COMPACT_KEY, ''))) return [];
+  return [...text.matchAll(COMPACT_KEY)].map(([, number, letter = '']) => ({
+    number: Number(number),
+    text: letter,
+    explanation: '',
+    lineRange: line,
+  }));
+}
+
+/** Returns whether line `index` is the title of the keys below it: "Part B", "## 2. Owls". */
+function isSubheading(context: ReaderContext, index: number): boolean {
+  const line = context.getLine(index);
+  const next = context.getLine(context.skipBlank(index + 1));
+  const isTitle =
+    line.number === null
+      ? line.headingLevel !== null || startsWithSectionLabel(line.text)
+      : line.kind === 'heading' && !line.label && next.kind !== 'heading';
+  return isTitle && next.number !== null;
+}
+
+function isNextEntry(line: Line, first: Line): boolean {
+  return line.number !== null && line.kind === first.kind && !isIndentedBelow(line, first);
+}
+
+/** Returns the index after the key at `startIndex` and its explanation. */
+function findEntryEnd(context: ReaderContext, startIndex: number, hasParagraphs: boolean): number {
+  const first = context.getLine(startIndex);
+  let blockEndIndex: number | null = null;
+  let endIndex = startIndex + 1;
+  while (endIndex < startIndex + MAX_BLOCK_LINE_COUNT) {
+    const index = context.skipBlank(endIndex);
+    const line = context.getLine(index);
+    if (isNextEntry(line, first) || isSubheading(context, index)) return endIndex;
+    if (isBlockBoundary(line)) break;
+    if (line.isAfterBlank) blockEndIndex ??= endIndex;
+    endIndex = index + 1;
+  }
+  // Below the last key of a plain list, the next paragraph can be any other text.
+  const isPlainList = first.kind === 'numbered' && first.emphasisRanges.length === 0;
+  return isPlainList && !hasParagraphs ? (blockEndIndex ?? endIndex) : endIndex;
+}
+
+function getKeyText(line: Line): string {
+  if (line.kind === 'lettered') return getTextWithMarker(line);
+  return removeAnswerLabel(line.label?.kind === 'question' ? getTextWithoutLabel(line) : line.text);
+}
+
+/** Returns the key of `lines`, which can repeat the question above a line that is labelled "Answer". */
+function buildKey(lines: Line[], isQuestion: boolean): Pick<Key, 'text' | 'explanation'> | null {
+  const labelIndex = lines.findIndex(hasAnswerWordLabel);
+  if (labelIndex === -1 && isQuestion) return null;
+  const answerLines = lines.slice(Math.max(0, labelIndex));
+  const [keyLine, ...explanationLines] = answerLines.slice(
+    answerLines.findIndex((line) => getKeyText(line) !== ''),
+  );
+  if (!keyLine) return null;
+  return { text: getKeyText(keyLine), explanation: formatAnswerLines(explanationLines) };
+}
+
+/** Distinguishes "5. The largest bird is" above its options from "5. B" above a review of them. */
+function isStemOfOptions(context: ReaderContext, line: Line, index: number): boolean {
+  const text = getKeyText(line);
+  return text !== '' && !startsWithKeyLetters(text) && isAboveOptions(context, index);
+}
+
+/** Reads the table, the line of keys or the one key at `index`. */
+function readEntry(context: ReaderContext, index: number, previousKey: Key | undefined): KeyList {
+  const line = context.getLine(index);
+  if (line.kind === 'tableRow') return readKeyTable(context, index);
+  const { number } = line;
+  const compactKeys = readCompactKeys(getTextWithMarker(line), line);
+  if (number === null || compactKeys.length > 1 || isSubheading(context, index))
+    return { keys: compactKeys, endIndex: index + 1 };
+
+  const endIndex = findEntryEnd(context, index, Boolean(previousKey?.explanation));
+  const isQuestion = line.isQuestion || isStemOfOptions(context, line, index);
+  const key = buildKey(listLines(context, index, endIndex), isQuestion);
+  const lineRange = getSourceRange(context, index, endIndex);
+  return { keys: key ? [{ ...key, number, lineRange }] : [], endIndex };
+}
+
+function markStructure(context: ReaderContext, startIndex: number, endIndex: number): void {
+  listLines(context, startIndex, endIndex).forEach((line, index, lines) => {
+    const isTableHeader = isAlignmentRow(line.text) || isAlignmentRow(lines[index + 1]?.text ?? '');
+    if (isTableHeader || (line.number === null && line.headingLevel !== null))
+      context.result.markUsed(line);
+  });
+}
+
+/** Reads the keys from `startIndex` on, until there are `maxKeyCount` or other text follows. */
+export function readKeys(context: ReaderContext, startIndex: number, maxKeyCount: number): KeyList {
+  const keys: Key[] = [];
+  let endIndex = startIndex;
+  let nextIndex = startIndex;
+  let gapLineCount = 0;
+  let isAfterRemark = false;
+  while (keys.length < maxKeyCount && gapLineCount <= MAX_GAP_LINE_COUNT) {
+    const index = context.skipBlank(nextIndex);
+    const line = context.getLine(index);
+    const previousKey = keys.at(-1);
+    const entry = readEntry(context, index, previousKey);
+    const [key] = entry.keys;
+    nextIndex = entry.endIndex;
+    if (key) {
+      if (isAfterRemark && previousKey && key.number !== previousKey.number + 1) break;
+      keys.push(...entry.keys);
+      endIndex = nextIndex;
+      gapLineCount = 0;
+      isAfterRemark = false;
+    } else {
+      if (line.kind === 'end' || line.isQuestion) break;
+      isAfterRemark ||= !isBlockBoundary(line) && !isSubheading(context, index);
+      gapLineCount++;
+    }
+  }
+  markStructure(context, startIndex, endIndex);
+  return { keys, endIndex };
+}
