@@ -57,3 +57,9 @@ test('makes one card per column where the heading contrasts their first words', 
 
   expect(getLastCard(text)).toEqual(['Tawny owls', 'Brown']);
 });
+
+test('gives a cell that is typed as a point one bullet', () => {
+  const text = '| Pros | Cons |\n|-|-|\n| - Silent | - Slow |\n| - Light | - Shy |';
+
+  expect(parseNotes(text, 'auto').cards[0].back).toBe('• Silent\n• Light');
+});

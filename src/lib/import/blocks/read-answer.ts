@@ -55,6 +55,10 @@ function isNextNumberedQuestion(line: Line, question: Line, innerNumber: number)
   return question.kind === 'numbered' && line.number !== innerNumber + 1 && line.text !== '';
 }
 
+function isAnswerMarker({ marker }: Line): boolean {
+  return marker === 'A.';
+}
+
 function startsOtherBlock(context: ReaderContext, line: Line, question: Line): boolean {
   return (
     isBlockBoundary(line) ||
@@ -74,7 +78,9 @@ function startsNextQuestion(
     return (
       line.label.kind !== 'answer' && (line.label.kind === 'question' || question.label !== null)
     );
-  if (line.kind === 'bullet') return question.kind === 'bullet' && !isIndentedBelow(line, question);
+  // The "c)" below the question "b)" is the next part of an exercise.
+  if (line.kind === 'bullet' || line.kind === 'lettered')
+    return question.kind === line.kind && !isIndentedBelow(line, question) && !isAnswerMarker(line);
   if (line.kind !== 'text' || isIndentedBelow(line, question)) return false;
   if (line.isQuestion) return true;
   if (line.pair?.separator === 'questionMark') {

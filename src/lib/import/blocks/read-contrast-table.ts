@@ -7,6 +7,8 @@ import type { ParsedCard } from '../types';
 
 const MAX_ROW_COUNT = 20;
 
+/** The "- " of a cell that is typed as a point. */
+const CELL_BULLET = /^[-•] (?!\d)/;
 /** "Advantages", "Pros of coal" */
 const POSITIVE_LABEL = /^(?:advantage|pro|strength|benefit|merit)s?\b/i;
 /** "Disadvantages", "Cons of coal" */
@@ -58,7 +60,9 @@ export function readContrastTable(
   if (!areContrasted(context, labels) && !areSeparateLists(labels, rows)) return null;
   const cards = labels.map((front, columnIndex) => {
     const cells = rows.map((row) => convertCellMarkup(row[columnIndex] ?? ''));
-    const points = cells.map(({ text }) => text).filter((text) => text !== '');
+    const points = cells
+      .map(({ text }) => text.replace(CELL_BULLET, ''))
+      .filter((text) => text !== '');
     const back = points.map((text) => (points.length > 1 ? `• ${text}` : text)).join('\n');
     const card: ParsedCard = {
       front,

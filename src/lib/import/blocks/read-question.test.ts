@@ -139,3 +139,9 @@ test('keeps a final backslash that is the answer', () => {
     { back: 'C:\\' },
   ]);
 });
+
+test('takes no later part of an exercise for the answer to an earlier one', () => {
+  const { cards } = parseNotes('a) Why do owls hoot?\n\nb) Describe a talon.', 'auto');
+
+  expect(cards.map(({ back }) => back)).not.toContain('b) Describe a talon.');
+});

@@ -6,6 +6,7 @@ describe('a line that is no study material', () => {
     ['a named link', '- Calls - https://example.org/calls'],
     ['a link to another page', '← [Back to the index](../index.md)'],
     ['a placeholder', '- Wingspan: TODO'],
+    ['a definition that is left open', '- Wingspan: ...'],
     ['a caption', 'Figure 2: A wing'],
     ['a remark about a picture', 'See the diagram below.'],
     ['a description of a table', 'The table below summarizes their prey.'],

@@ -41,7 +41,7 @@ const LONE_NUMBER = /^\d{1,3}(?:\.\d{1,2}){0,2}$/;
 /** "[4]" alone on a line. */
 const CITATION_MARK = /^\[\d{1,3}\]$/;
 /** "https://example.org", "N/A", "TODO" */
-const PLACEHOLDER_BACK = /^(?:https?:\/\/\S+|N\/A|TODO|TB[ACD]|\?{2,})$/;
+const PLACEHOLDER_BACK = /^(?:https?:\/\/\S+|N\/A|TODO|TB[ACD]|\?{2,}|\.{2,}|…)$/;
 /** "Lecturer", "Due date" */
 const COURSE_FIELD =
   /^(?:professor|instructor|lecturer|teacher|semester|course(?: code| name)?|credits|ects.*|e-?mail|office(?: hours)?|due(?: date)?|student(?: name| id| number)?|journal|doi|pmid|tags)$/i;

@@ -53,13 +53,18 @@ function matchWordLabel(text: string): Label | null {
   return answer && { kind: 'answer', text: answer[0], number: null, isShort: false };
 }
 
+function matchIconLabel(text: string): Label | null {
+  const icon = LEADING_ICON.exec(text)?.[0];
+  const label = icon ? matchWordLabel(text.slice(icon.length)) : null;
+  return label && { ...label, text: icon + label.text };
+}
+
 export function matchLabel(text: string): Label | null {
   if (!LABEL_HINT.test(text)) return null;
-  const icon = LEADING_ICON.exec(text)?.[0] ?? '';
-  const label = matchWordLabel(text.slice(icon.length));
-  if (label) return icon ? { ...label, text: icon + label.text } : label;
   const answer = SHORT_ANSWER_LABEL.exec(text);
   if (answer) return { kind: 'answer', text: answer[0], number: null, isShort: true };
+  const label = matchWordLabel(text) ?? matchIconLabel(text);
+  if (label) return label;
   const front = FRONT_LABEL.exec(text);
   return front && { kind: 'front', text: front[0], number: null, isShort: false };
 }

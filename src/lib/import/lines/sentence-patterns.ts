@@ -3,7 +3,7 @@ const PRONOUN_START =
   /its?|they|their|this|that|these|those|he|she|his|we|our|your?|i(?= (?:am|can|have|think|will)\b)/;
 /** "However, the", "So the", "For example, a" */
 const CONNECTIVE_START =
-  /so|then|now|thus|hence|therefore|however|otherwise|instead|and|but|or|also|because|since|which|where|here|again|(?:next|first|second|third)(?:ly|(?=,))|finally(?! block| clause)|lastly|equivalently|alternatively|conversely|basically|obviously|clearly|similarly|additionally|furthermore|moreover|for (?:example|instance)|e\.?g|i\.?e|ex(?=[.:])|in (?:this|that|both|other words)|as (?:a result|such|seen|shown)|the (?:above|latter|former)/;
+  /so|then|now|thus|hence|therefore|however|otherwise|instead|and|but|or|also|because|since|which|where|here|again|(?:next|first|second|third)(?:ly|(?=,))|finally(?! block| clause)|lastly|equivalently|alternatively|conversely|basically|obviously|clearly|similarly|additionally|furthermore|moreover|for (?:example|instance)|e\.?g|i\.?e|ex(?=[.:])|in (?:this|that|both|other words)|(?:with|from|using) (?:this|these|that)(?=,| we)|as (?:a result|such|seen|shown)|the (?:above|latter|former)/;
 /** "Let x be", "Suppose that" */
 const ASSUMPTION_START =
   /let(?:['’]?s)?|say (?:we|you|that)|if (?:we|you) recall|suppose|assume|consider|imagine|want to|(?:note|notice|recall|remember) that/;
