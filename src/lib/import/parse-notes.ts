@@ -14,6 +14,7 @@ import { mergeRepeatedFronts } from './cards/merge-repeated-fronts';
 import { findOutlineTitle, findSkippedTitle } from './find-title';
 import { END_LINE } from './lines/line';
 import { createLineStream, isAlignmentRow } from './lines/line-stream';
+import { convertSideLabel, hasSideLabels } from './lines/side-labels';
 import { normalizeLineEndings, normalizeText, splitLines } from './normalize-text';
 import { buildOutline } from './outline/build-outline';
 import type { OutlineNode } from './outline/outline-node';
@@ -54,7 +55,11 @@ function* addNotesCards(
 ): Steps<Description> {
   const hasOneTable = options.table !== undefined && lines.filter(isAlignmentRow).length <= 1;
   const features = detectTextFeatures(chunks);
-  const { getLine, skipBlank, wrapWidth } = createLineStream(lines, features, result);
+  const { getLine, skipBlank, wrapWidth } = createLineStream(
+    features.hasFrontWord && hasSideLabels(lines) ? lines.map(convertSideLabel) : lines,
+    features,
+    result,
+  );
   const answerKeyIndexes = findAnswerKeyIndexes(text, lines);
   const context: ReaderContext = {
     getLine,

@@ -6,6 +6,7 @@ export type TextFeatures = {
   hasBold: boolean;
   hasCloze: boolean;
   hasDisplayFormula: boolean;
+  hasFrontWord: boolean;
   hasImage: boolean;
   hasMatchingExercise: boolean;
   /** Whether a line ends in "{", and any has a semicolon. */
@@ -23,6 +24,7 @@ export function detectTextFeatures(chunks: string[]): TextFeatures {
     hasBold: hasFragment('**'),
     hasCloze: hasFragment('{{c'),
     hasDisplayFormula: hasFragment('$$'),
+    hasFrontWord: hasFragment('Front') || hasFragment('FRONT'),
     hasImage: hasFragment('!['),
     hasMatchingExercise: hasFragment('Match') || hasFragment('MATCH'),
     hasBraceCode: (hasFragment('{\n') || hasFragment('{ \n')) && hasFragment(';'),

@@ -145,3 +145,29 @@ test('takes no later part of an exercise for the answer to an earlier one', () =
 
   expect(cards.map(({ back }) => back)).not.toContain('b) Describe a talon.');
 });
+
+test.each([
+  ['## Front', '## Back'],
+  ['**FRONT**', '**BACK**'],
+])('reads the sides of cards below %s and %s', (frontLabel, backLabel) => {
+  const card = `${frontLabel}\nThe prey of owls\n\n${backLabel}\nVoles\n\n`;
+
+  expect(parseNotes(card.repeat(3), 'auto').cards).toMatchObject(
+    Array(3).fill({ front: 'The prey of owls', back: 'Voles' }),
+  );
+});
+
+test('reads one "Front" and "Back" as sections', () => {
+  expect(parseNotes('## Front\n- Beak\n## Back\n- Tail', 'auto').cards).toMatchObject([
+    { front: 'Front', back: 'Beak' },
+    { front: 'Back', back: 'Tail' },
+  ]);
+});
+
+test('reads labelled questions inside a fence', () => {
+  const text = '## Owls\n```\nQ: What do they eat?\nA: Voles\n```';
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: 'What do they eat?', back: 'Voles' },
+  ]);
+});

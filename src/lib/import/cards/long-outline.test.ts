@@ -157,3 +157,9 @@ test('shows how an item of a summary starts', () => {
 test('makes no blank of a bold label', () => {
   expect(listFronts('**Ex.** Two owls share one barn.').join()).not.toContain('{{c1');
 });
+
+test('reads a term that ends in an abbreviation in brackets as a front', () => {
+  expect(listFronts('# Verbs\n- volō, volāre, volāvī (1st conj.) - to fly')).toEqual([
+    'volō, volāre, volāvī (1st conj.)',
+  ]);
+});

@@ -45,7 +45,7 @@ function isStatement(text: string): boolean {
   if (wordCount < MIN_STATEMENT_WORD_COUNT) return false;
   const isSentence =
     wordCount > MAX_PHRASE_WORD_COUNT ||
-    endsSentence(text) ||
+    (endsSentence(text) && !text.endsWith('.)')) ||
     findVerbEnd(text) !== -1 ||
     VERB_BEFORE_ARTICLE.test(text);
   if (!isSentence || isInstruction(text) || startsWithInterrogative(text)) return false;

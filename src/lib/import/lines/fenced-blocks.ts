@@ -10,6 +10,8 @@ const MAX_SKIPPED_LINE_COUNT = 400;
 const CODE_FENCE = /^[\s>]*(?:[-*] )?(`{3,}|~{3}(?!~)) *([\w+#-]*)(?: [^`]*)?$/;
 /** A fence around notes, not code: "markdown", or Obsidian's "ad-note". */
 const NOTES_LANGUAGE = /^(?:markdown|md|ad-\w+)$/i;
+/** "Q: Why", "Question 1: Why" */
+const QUESTION_START = /^(?:Q|Question|Front) ?\d*: \S+ \S/;
 /** The source of a diagram or a query: "mermaid". */
 const DIAGRAM_LANGUAGE =
   /^(?:mermaid|dataview(?:js)?|plantuml|tikz|desmos-graph|compressed-json|toc|table-of-contents)$/i;
@@ -62,6 +64,12 @@ export function readFrontMatter(sourceLines: string[]): FencedBlock | null {
   return { endIndex: closingIndex + 1, line, isStructure: true };
 }
 
+/** Chat assistants put cards into a fence without a language. */
+function hasNotes(language: string, firstSource: string): boolean {
+  const isPlain = language === '' || language === 'text' || language === 'txt';
+  return NOTES_LANGUAGE.test(language) || (isPlain && QUESTION_START.test(firstSource));
+}
+
 function readCodeBlock(sourceLines: string[], startIndex: number): FencedBlock | null {
   const source = sourceLines[startIndex] ?? '';
   const [, fence, language = ''] = CODE_FENCE.exec(source.trimEnd()) ?? [];
@@ -70,7 +78,7 @@ function readCodeBlock(sourceLines: string[], startIndex: number): FencedBlock |
   if (
     endIndex === -1 ||
     (startIndex === 0 && !DIAGRAM_LANGUAGE.test(language)) ||
-    NOTES_LANGUAGE.test(language)
+    hasNotes(language, sourceLines[startIndex + 1] ?? '')
   ) {
     // Clearing the closing fence keeps it from opening another block.
     if (endIndex !== -1)

@@ -17,7 +17,7 @@ const LEADING_SEPARATOR = /^\s*(?:(?:--?|=|:-|[-=]>)\s|[–—→：]|:{1,3})\s*
 const TRAILING_SEPARATOR = / [-–—=]$/;
 /** "Note", "e.g.", "For example": a front that says nothing about its back. */
 const ASIDE_LABEL =
-  /^(?:(?:for |an? |worked )?(?:examples?(?: \d+)?|instance)|e\.?g\.?|i\.?e\.?|ex\.?|n\.?b\.?|(?:side ?)?note|tip|hint|important|remember|recall|warning|where|so|then|thus|therefore|hence|but|and|or|also)$/i;
+  /^(?:(?:for |an? |worked )?(?:examples?(?: \d+)?|instance)|ejemplo|exempl[eo]|esempio|beispiel|пример|例[文句]?|예문|e\.?g\.?|i\.?e\.?|ex\.?|n\.?b\.?|(?:side ?)?note|tip|hint|important|remember|recall|warning|where|so|then|thus|therefore|hence|but|and|or|also)$/i;
 /** "It rained. Then" */
 const SENTENCE_BOUNDARY = /[a-z]{3}[.!] [A-Z]/;
 /** The "is " of "is a gland", or "means ". */

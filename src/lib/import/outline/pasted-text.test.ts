@@ -187,3 +187,9 @@ test('splits an export that has several hyphens as its separator', () => {
     ['', 'Roost', 'a resting site'],
   ]);
 });
+
+test('joins an example with a label in another language to its word', () => {
+  expect(listCards('owl — búho\n  Ejemplo: The owl hunts at night.')).toEqual([
+    ['', 'owl', 'búho\n• Ejemplo: The owl hunts at night.'],
+  ]);
+});

@@ -11,8 +11,8 @@ const MAX_ACRONYM_LENGTH = 4;
 /** Labels that recur in notes, phrase lists and lyrics. */
 const FIELD_NAME =
   /^(?:question|answer|ans|front|back|term|word|definition|meaning|example|explanation|note|hint|source|translation|english|verse|bridge|refrain|claim|theorem|lemma|proof|solution|conclusion|summary)\b| (?:step|case)$/i;
-/** A bullet, a numbered item, a lettered option or a table row. */
-const OUTLINE_LINE = /^\s*(?:[-*+•|]|(?:\d+|[a-eA-E])[.)])\s/;
+/** A bullet, a numbered item, a lettered option, a table row or a hidden answer. */
+const OUTLINE_LINE = /^\s*(?:(?:[-*+•|]|(?:\d+|[a-eA-E])[.)])\s|<\/?(?:details|summary)>)/;
 const SENTENCE_END = /[.!?…—。！？؟-]["'”’」]?$/;
 const PERSONAL_PRONOUN = /\b(?:I|[Mm][ey]|[Ww]e|[Oo]ur|[Yy]our?|[Tt]h(?:ou|ee|y))\b/;
 const QUESTION_OR_EXCLAMATION = /[?!？！؟]/;

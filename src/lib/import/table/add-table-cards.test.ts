@@ -67,3 +67,13 @@ test('ignores a remark after a column name', () => {
 test('makes no card of a table of contents', () => {
   expect(parseNotes('| No. | Page |\n|-|-|\n| 1 | [Owls](#owls) |', 'auto').cards).toEqual([]);
 });
+
+test.each([';', ','])('keeps a %s before a space in its cell', (delimiter) => {
+  const text = 'owl|a bird\nvole|a rodent| owls eat it\nbarn|a shed'.replaceAll('|', delimiter);
+
+  expect(parseNotes(text, 'auto').cards.map(({ back }) => back)).toEqual([
+    'a bird',
+    `a rodent${delimiter} owls eat it`,
+    'a shed',
+  ]);
+});

@@ -69,8 +69,17 @@ function detectSingleLineTable(source: TableSource): DelimitedTable | null {
   return { ...source, delimiter, rowDelimiter: ';', isDeclared: false };
 }
 
+/** Returns how many different column counts the first rows have, apart from titles. */
+function countRowWidths(source: TableSource): number {
+  const widths = readSampleRows(source).map(({ cells }) => cells.length);
+  return new Set(widths.filter((width) => width > 1)).size;
+}
+
 function detectCsvTable(source: TableSource, delimiter: string): DelimitedTable | null {
-  const candidate = { ...source, delimiter };
+  const plain = { ...source, delimiter };
+  const punctuated = { ...plain, hasPunctuation: true };
+  const hasPunctuation = countRowWidths(plain) > 1 && countRowWidths(punctuated) === 1;
+  const candidate = hasPunctuation ? punctuated : plain;
   return startAtRow(candidate, findFirstCsvRow(candidate), false);
 }
 

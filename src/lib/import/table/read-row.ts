@@ -4,7 +4,12 @@ import type { LineRange } from '../types';
 export type Row = LineRange & { cells: string[] };
 
 /** A delimiter, and the lines that it applies to. */
-export type TableSource = LineRange & { sourceLines: string[]; delimiter: string };
+export type TableSource = LineRange & {
+  sourceLines: string[];
+  delimiter: string;
+  /** Whether a delimiter before a space is punctuation, as the second of "owl;a bird; it hoots". */
+  hasPunctuation?: boolean;
+};
 
 const MAX_CELL_LINE_COUNT = 4001;
 const SAMPLE_ROW_COUNT = 100;
@@ -58,11 +63,21 @@ function readCell(table: TableSource, lineIndex: number, start: number): Cell {
   return { text: line.slice(start, end), lineIndex, end };
 }
 
+/** Returns `cells` unchanged if all of their delimiters stand before a space. */
+function joinPunctuatedCells(cells: string[], delimiter: string): string[] {
+  const joinedCells: string[] = [];
+  for (const cell of cells) {
+    const isContinuation = cell.startsWith(' ') && joinedCells.length > 0;
+    joinedCells.push(isContinuation ? `${joinedCells.pop()}${delimiter}${cell}` : cell);
+  }
+  return joinedCells.length > 1 ? joinedCells : cells;
+}
+
 /**
  * Reads one RFC 4180 row. Papa Parse does not fit here: it reports no line numbers, and it extends
  * a cell with a stray quotation mark over all following rows.
  */
-export function readRow(table: TableSource, startIndex: number): Row {
+function readDelimitedRow(table: TableSource, startIndex: number): Row {
   const line = table.sourceLines[startIndex] ?? '';
   if (!line.includes('"')) {
     return { cells: line.split(table.delimiter), startIndex, endIndex: startIndex + 1 };
@@ -74,6 +89,12 @@ export function readRow(table: TableSource, startIndex: number): Row {
     cells.push(cell.text);
   }
   return { cells, startIndex, endIndex: cell.lineIndex + 1 };
+}
+
+export function readRow(table: TableSource, startIndex: number): Row {
+  const row = readDelimitedRow(table, startIndex);
+  if (table.hasPunctuation) row.cells = joinPunctuatedCells(row.cells, table.delimiter);
+  return row;
 }
 
 /** Reads the first non-empty rows, from which the table's layout is detected. */
