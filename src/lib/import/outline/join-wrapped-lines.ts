@@ -69,6 +69,16 @@ function isCopiedFromPage({ wrapWidth, rootNodes }: ReaderContext): boolean {
   return wrapWidth !== Infinity && rootNodes.at(-1)?.line.kind !== 'heading';
 }
 
+/** A paragraph that starts with "Term: A sentence." is all about that term. */
+function continuesDefinition(first: Line, previous: Line, line: Line): boolean {
+  const { kind, pair, isAfterBlank } = first;
+  const isDefinition =
+    kind === 'text' && isAfterBlank && pair?.isAmbiguous === false && pair.separator !== 'verb';
+  if (!isDefinition || line.kind !== 'text' || line.pair || line.label || line.isQuestion)
+    return false;
+  return line.indent === first.indent && endsSentence(previous.text) && endsSentence(line.text);
+}
+
 function continuesSentence(
   context: ReaderContext,
   first: Line,
@@ -143,7 +153,8 @@ export function joinWrappedLines(
     const line = context.getLine(endIndex);
     const isContinuation = isItem
       ? continuesItem(context, first, line, endIndex)
-      : continuesSentence(context, first, previous, line);
+      : continuesSentence(context, first, previous, line) ||
+        continuesDefinition(first, previous, line);
     if (!isContinuation || isClozeLine(line) || joined.text.length > MAX_LINE_LENGTH) break;
     if (isItem && joined === first && isItemTitle(first, line)) {
       const front = removeFinalColon(first.text);

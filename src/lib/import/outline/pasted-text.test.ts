@@ -193,3 +193,9 @@ test('joins an example with a label in another language to its word', () => {
     ['', 'owl', 'búho\n• Ejemplo: The owl hunts at night.'],
   ]);
 });
+
+test('joins the further sentences of a paragraph to the definition that starts it', () => {
+  expect(listCards(`Barn owl: A pale owl of open country.\n${DIET}`)).toEqual([
+    ['', 'Barn owl', `A pale owl of open country. ${DIET}`],
+  ]);
+});
