@@ -181,6 +181,12 @@ test('keeps the table of a question on its front', () => {
   ]);
 });
 
+test('keeps a question above more lower-case lines than an option can have', () => {
+  const { cards } = parseNotes(`${QUESTION}\n${'at dusk\n'.repeat(1000)}`, 'auto');
+
+  expect(cards[0].front).toMatch(FRONT);
+});
+
 test('reads no script into a quiz whose questions address the reader', () => {
   const question =
     'You hear a hoot. What do you see?\n\nA. A lark.\n\nB. An owl.\n\nFeedback\n\nYou see an owl.\n\n';

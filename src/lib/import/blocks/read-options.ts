@@ -4,6 +4,7 @@ import type { LineStream } from '../lines/line-stream';
 import { startsInLowerCase } from '../lines/text-patterns';
 
 const MAX_OPTION_COUNT = 8;
+const MAX_OPTION_LINE_COUNT = 30;
 
 /** "✓ Whale", "Whale ✅", "Whale (correct)", "Whale *" */
 const TICK =
@@ -91,13 +92,14 @@ export function readOptions({ getLine, skipBlank }: LineStream, startIndex: numb
       break;
     let text =
       isCheckboxList || option.kind === 'lettered' ? option.text : (option.pair?.back ?? '');
+    const maxNextIndex = nextIndex + MAX_OPTION_LINE_COUNT;
     do {
       if (next !== option)
         text = `${text}${next.kind === 'code' ? '\n' : ' '}${next.text}`.trimStart();
       endIndex = nextIndex + 1;
       nextIndex = skipBlank(endIndex);
       next = getLine(nextIndex);
-    } while (isOptionContinuation(next, option));
+    } while (nextIndex < maxNextIndex && isOptionContinuation(next, option));
 
     const isTicked = hasTickedMarker(option) || (!isCheckboxList && hasTick(text));
     if (isTicked) tickedIndexes.push(texts.length);

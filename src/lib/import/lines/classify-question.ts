@@ -25,7 +25,7 @@ const ANSWER_WORD_LABEL =
   /^(?:(?:the )?correct answer is:? |(?:(?:(?:click|tap) (?:here )?(?:to|for) )?(?:(?:show|reveal|see|view) )?(?:the )?(?:(?:correct|model|sample|suggested) )?ans(?:wers?)?(?: (?:and|with|&|\+) (?:explanation|rationale))?(?: \([a-z -]{1,40}\)(?=:|$)(?<!\([a-h]\))|\(s\))?|correct(?: option| choice)?(?=:)) ?\d* ?(?:[:：]-?|[-–—=.)](?= |$)|$))\s*/i;
 /** The label of "Answer B", "The answer is (B)" or "Option: B", which needs the letter after it. */
 const LETTER_ANSWER_LABEL =
-  /^(?:(?:The a|A)nswer is:?|(?:Correct )?(?:Answer|Ans|Option(?: *:|(?<=^Correct.*)))) (?=(?:\(?[A-H]|\([a-h])(?:$|[.),]| [-–—(]))/;
+  /^(?:(?:The a|A)nswer is:?|(?:Correct )?Ans(?:wer)?|Correct Option|Option:) (?=(?:\(?[A-H]|\([a-h])(?:$|[.),]| [-–—(]))/;
 /** The emoji or arrow of "✅ Answer: B" and "-> Answer: B". */
 const LEADING_ICON = /^(?:[\u2190-\u2BFF\u{1F300}-\u{1FAFF}]\uFE0F?|[-=]{1,2}>) */u;
 /** The first letters of the labels above, or the first code unit of an icon. */

@@ -26,6 +26,8 @@ function countCharacter(text: string, character: string): number {
  * code does that is copied from a page. It needs a block of several lines, and a semicolon.
  */
 export function readUnfencedCode(sourceLines: string[], startIndex: number): FencedBlock | null {
+  // The search from the statement above has already failed.
+  if (isStatement(sourceLines[startIndex - 1]?.trim() ?? '')) return null;
   let depth = 0;
   let endIndex = -1;
   for (let index = startIndex; index < sourceLines.length; index++) {

@@ -2,26 +2,35 @@ import { classifyLine } from './classify-line';
 import type { FencedBlock } from './fenced-blocks';
 
 const MAX_LINE_COUNT = 4;
+const MAX_WRAPPED_LINE_LENGTH = 200;
 
-/** The last bold mark of a line, where it opens a phrase: the end of "a **barn". */
-const OPENING_MARK = /(?:^|[\s(])\*\*[^\s*](?!.*\*\*)/;
-/** The first bold mark of a line, where it closes a phrase: the start of "owl** hunts". */
-const CLOSING_MARK = /^(?:(?!\*\*).)*[^\s*]\*{2,3}(?!\w)/;
+/** The " **b" of "a **barn", or its "**b" at the start of a line. */
+const OPENING_MARK = /^[\s(]?\*\*[^\s*]/;
+/** The "l** " of "owl** hunts". */
+const CLOSING_MARK = /^[^\s*]\*{2,3}(?!\w)/;
 /** "", "- ", "2. ", "## " or "|": a line that cannot continue a paragraph. */
 const BLOCK_START = /^(?:$|[-+*] |\d+[.)] |#|\|)/;
+
+function endsInsideBold(text: string): boolean {
+  return OPENING_MARK.test(text.slice(Math.max(0, text.lastIndexOf('**') - 1)));
+}
+
+function startsInsideBold(text: string): boolean {
+  return CLOSING_MARK.test(text.slice(Math.max(0, text.indexOf('**') - 1)));
+}
 
 /** Joins the lines of a bold phrase that a hard line break divides, and reads them as one line. */
 export function readWrappedEmphasis(sourceLines: string[], startIndex: number): FencedBlock | null {
   let source = sourceLines[startIndex] ?? '';
   const hasUnpairedMark = source.split('**').length % 2 === 0;
-  if (!hasUnpairedMark || !OPENING_MARK.test(source)) return null;
+  if (!hasUnpairedMark || !endsInsideBold(source)) return null;
   for (let index = startIndex + 1; index < startIndex + MAX_LINE_COUNT; index++) {
     const content = sourceLines[index]?.trim() ?? '';
-    if (BLOCK_START.test(content)) return null;
+    if (BLOCK_START.test(content) || content.length > MAX_WRAPPED_LINE_LENGTH) return null;
     source = `${source.trimEnd()} ${content}`;
     if (!content.includes('**')) continue;
-    if (!CLOSING_MARK.test(content)) return null;
-    if (OPENING_MARK.test(content)) continue;
+    if (!startsInsideBold(content)) return null;
+    if (endsInsideBold(content)) continue;
     const endIndex = index + 1;
     const line = { ...classifyLine(source, startIndex, sourceLines), endIndex };
     return { endIndex, line, isStructure: false };
