@@ -62,6 +62,7 @@ export function getKey(line: Line): string {
     const text = getTextWithMarker(line);
     return hasTickedMarker(line) ? text.slice(line.marker.length - 'B.'.length) : text;
   }
-  const key = matchLetterKey(line) ?? removeAnswerLabel(getTextWithoutLabel(line));
-  return key.length > 1 && EMPTY_FIELD.test(key) ? '' : removeTestBankFields(key);
+  const key = matchLetterKey(line) ?? getTextWithoutLabel(line);
+  if (key.length === 1) return key;
+  return EMPTY_FIELD.test(key) ? '' : removeTestBankFields(removeAnswerLabel(key));
 }
