@@ -6,7 +6,7 @@ const SECTION_PREFIX = String.raw`(?:(?:section|part|unit|chapter|module|quiz|te
 /** "Quiz answers", "Answers and explanations", "Answers (click to reveal)" */
 const ANSWERS = String.raw`(?:(?:correct|quiz|mcq|exam|test|model) )?answers(?: (?:and|&|with|\+) (?:\w+ )?\w+)?(?: \([^()]{1,60}\))?`;
 /** "Answer key" in a title: "Round 2 answer key – cover this page". */
-const ANSWER_KEY = String.raw`(?:[\w-]{1,20} ){0,4}answer (?:key|sheet|section)s?(?:,? [^\d.?][^.?]{2,80})?`;
+const ANSWER_KEY = String.raw`(?!the |an |your )(?:[\w-]{1,20} ){0,4}answer (?:key|sheet|section)s?(?:,? [^\d.?][^.?]{2,80})?`;
 /** "Answers", "## 4. Answer key", "**Solutions:**", or the start of "Answers: 1. B 2. A". */
 const ANSWER_KEY_HEADING = new RegExp(
   String.raw`^(?:#+ \d+\\?\.)?[^\p{L}\d]{0,12}${SECTION_PREFIX}(?:${ANSWERS}|${ANSWER_KEY}|solutions|answer|key)` +

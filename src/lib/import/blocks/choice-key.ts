@@ -1,5 +1,7 @@
 import type { LineRange } from '../types';
 
+/** Leaves room for the keyed options below `MAX_BACK_LENGTH`, beyond which the card is skipped. */
+export const MAX_EXPLANATION_LENGTH = 3000;
 const CODE_OF_A = 'A'.charCodeAt(0);
 const LETTER_COUNT = 26;
 

@@ -88,3 +88,19 @@ test('gives the keys to the quiz, not to numbered tasks above it', () => {
 
   expect(listBacks(text).at(-1)).toBe('B) Owl');
 });
+
+test('keeps a key whose explanation has a label of its own', () => {
+  expect(listBacks(`${QUESTION}\n\nAnswers\n1. B\nCorrect: it hears well.`)).toEqual([
+    'B) Owl\nit hears well.',
+  ]);
+});
+
+test('keeps a question whose explanation is longer than a back can be', () => {
+  const explanation = `${'Owls hear well. '.repeat(100)}\n`.repeat(3);
+
+  expect(listBacks(`${QUESTION}\n\nAnswers\n1. B\n${explanation}`)[0]).toMatch(/^B\) Owl\nOwls/);
+});
+
+test('reads "The answer sheet" as an answer', () => {
+  expect(listBacks('1. What do you fill in?\nThe answer sheet')).toEqual(['The answer sheet']);
+});

@@ -1,14 +1,16 @@
 import { isAnswerKeyHeading } from './answer-key-heading';
 import { MAX_BLOCK_LINE_COUNT, type ReaderContext } from './block';
-import { formatKeyedAnswer, formatOptions, removeTestBankFields } from './choice-key';
+import {
+  formatKeyedAnswer,
+  formatOptions,
+  MAX_EXPLANATION_LENGTH,
+  removeTestBankFields,
+} from './choice-key';
 import { findKeyLine, getKey, isBareLabel, startsKey } from './find-key-line';
 import { formatAnswerLines, hasExplanationLabel } from './read-answer';
 import { isAboveOptions, type OptionList } from './read-options';
 import { hasAnswerWordLabel } from '../lines/classify-question';
 import { isBlockBoundary, isIndentedBelow, isNumberedOrLabelled, type Line } from '../lines/line';
-
-/** Leaves room for the keyed options below `MAX_BACK_LENGTH`, beyond which the card is skipped. */
-const MAX_EXPLANATION_LENGTH = 3000;
 
 /** "Why the others are wrong", "Why not A" */
 const OPTION_REVIEW = /^\W{0,3}why\b[^?]{0,30}\b(?:others?|wrong|incorrect|correct|not)\b[^?]*$/i;

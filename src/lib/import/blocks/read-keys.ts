@@ -1,5 +1,5 @@
 import { getSourceRange, listLines, MAX_BLOCK_LINE_COUNT, type ReaderContext } from './block';
-import { startsWithKeyLetters, type Key, type KeyList } from './choice-key';
+import { MAX_EXPLANATION_LENGTH, startsWithKeyLetters, type Key, type KeyList } from './choice-key';
 import { formatAnswerLines } from './read-answer';
 import { readKeyTable } from './read-key-table';
 import { isAboveOptions } from './read-options';
@@ -53,11 +53,13 @@ function findEntryEnd(context: ReaderContext, startIndex: number, hasParagraphs:
   const first = context.getLine(startIndex);
   let blockEndIndex: number | null = null;
   let endIndex = startIndex + 1;
+  let length = first.text.length;
   while (endIndex < startIndex + MAX_BLOCK_LINE_COUNT) {
     const index = context.skipBlank(endIndex);
     const line = context.getLine(index);
     if (isNextEntry(line, first) || isSubheading(context, index)) return endIndex;
-    if (isBlockBoundary(line)) break;
+    length += line.text.length;
+    if (isBlockBoundary(line) || length > MAX_EXPLANATION_LENGTH) break;
     if (line.isAfterBlank) blockEndIndex ??= endIndex;
     endIndex = index + 1;
   }
@@ -73,7 +75,8 @@ function getKeyText(line: Line): string {
 
 /** Returns the key of `lines`, which can repeat the question above a line that is labelled "Answer". */
 function buildKey(lines: Line[], isQuestion: boolean): Pick<Key, 'text' | 'explanation'> | null {
-  const labelIndex = lines.findIndex(hasAnswerWordLabel);
+  const hasKeyFirst = lines[0] !== undefined && startsWithKeyLetters(getKeyText(lines[0]));
+  const labelIndex = hasKeyFirst ? 0 : lines.findIndex(hasAnswerWordLabel);
   if (labelIndex === -1 && isQuestion) return null;
   const answerLines = lines.slice(Math.max(0, labelIndex));
   const [keyLine, ...explanationLines] = answerLines.slice(

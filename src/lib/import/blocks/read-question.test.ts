@@ -171,3 +171,9 @@ test('reads labelled questions inside a fence', () => {
     { front: 'What do they eat?', back: 'Voles' },
   ]);
 });
+
+test('reads a quartile with a remark as a term', () => {
+  expect(parseNotes('Q2 (median): the middle value', 'auto').cards).toMatchObject([
+    { front: 'Q2 (median)', back: 'the middle value' },
+  ]);
+});

@@ -9,8 +9,8 @@ import {
 
 const MAX_INLINE_QUESTION_LENGTH = 160;
 
-/** What follows the number of "Q2)", "Q2 (easy).", "Q2 Which" and "Q2 Answer", or nothing. */
-const QUESTION_NUMBER_END = String.raw`(?: [([][^()[\]]{1,30}[)\]][:.]?| ?(?:[:：.)]|[-–—] |$)|(?= (?:wh[aeioy]|how |answer)))`;
+/** What follows the number of "Q2)", "Q2 (easy).", "Q2 Which" and "Q2 Answer", but not of "Q2 (median): 5". */
+const QUESTION_NUMBER_END = String.raw`(?: [([][^()[\]]{1,30}[)\]](?:\.|:(?=$|.*\?)|(?! ?[-–—=:]| is ))| ?(?:[:：.)]|[-–—] |$)|(?= (?:wh[aeioy]|how |answer)))`;
 /** "Q:", "Question 2)", "Q. 4." or "Question 3" alone, capturing the number. */
 const QUESTION_LABEL = new RegExp(
   String.raw`^q(?:uestion|ues)?(?:\.? ?#?(\d{1,4})${QUESTION_NUMBER_END}| ?(?:[:：](?!:)|[.)](?![a-z]\.)))\s*`,
