@@ -50,7 +50,7 @@ export function findAnswerKeyIndexes(text: string, sourceLines: string[]): numbe
 }
 
 export function isAnswerKeyHeading({ answerKeyIndexes }: ReaderContext, line: Line): boolean {
-  return answerKeyIndexes.size > 0 && answerKeyIndexes.has(line.startIndex);
+  return answerKeyIndexes.has(line.startIndex);
 }
 
 /** Returns the "1. B 2. A" of "Answers: 1. B 2. A". */

@@ -1,5 +1,5 @@
 import { END_LINE, getTextWithMarker, isBlockBoundary, type Line } from '../lines/line';
-import type { LineStream } from '../lines/line-stream';
+import { isAlignmentRow, type LineStream } from '../lines/line-stream';
 import type { Block, OutlineNode } from '../outline/outline-node';
 import type { ResultBuilder } from '../result-builder';
 import type { TextFeatures } from '../text-features';
@@ -77,6 +77,19 @@ export function listLines({ getLine }: LineStream, startIndex: number, endIndex:
     if (line.kind !== 'blank') lines.push(line);
   }
   return lines;
+}
+
+/** Returns the table rows from `startIndex` on without alignment rows, of at most `maxLineCount` lines. */
+export function readTableRows(
+  stream: LineStream,
+  startIndex: number,
+  maxLineCount: number,
+): { rows: Line[]; endIndex: number } {
+  let endIndex = startIndex;
+  while (endIndex < startIndex + maxLineCount && stream.getLine(endIndex).kind === 'tableRow')
+    endIndex++;
+  const rows = listLines(stream, startIndex, endIndex).filter(({ text }) => !isAlignmentRow(text));
+  return { rows, endIndex };
 }
 
 export function joinLines(

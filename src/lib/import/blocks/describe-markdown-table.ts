@@ -1,4 +1,4 @@
-import type { MarkdownTable, ReaderContext } from './block';
+import { readTableRows, type MarkdownTable, type ReaderContext } from './block';
 import { isAlignmentRow } from '../lines/line-stream';
 import { readCellTexts } from '../lines/split-cells';
 import { countWords, isDigit } from '../lines/text-patterns';
@@ -18,16 +18,6 @@ const MAX_TERM_WORD_COUNT = 4;
 /** The first header cell of a table that compares its other columns: "Feature", or nothing. */
 const COMPARISON_CORNER =
   /^(?:(?:feature|aspect|characteristic|parameter|factor|attribute)s?|criteri(?:a|on)|property|basis)?$/i;
-
-function readSampleRows({ getLine }: ReaderContext, startIndex: number): string[][] {
-  const rows: string[][] = [];
-  for (let index = startIndex; index < startIndex + SAMPLE_ROW_COUNT; index++) {
-    const line = getLine(index);
-    if (line.kind !== 'tableRow') break;
-    if (!isAlignmentRow(line.text)) rows.push(readCellTexts(line));
-  }
-  return rows;
-}
 
 /** Returns the fewest back columns that tell `rows` apart together with the front column. */
 function findKeyIndexes(rows: string[][], { frontIndex, backIndexes }: TableColumns): number[] {
@@ -55,7 +45,7 @@ function hasStatementFronts(rows: string[][], { frontIndex }: TableColumns): boo
 
 /** Decides the layout of the Markdown table that starts at `startIndex` from its first rows. */
 export function describeMarkdownTable(context: ReaderContext, startIndex: number): MarkdownTable {
-  const rows = readSampleRows(context, startIndex);
+  const rows = readTableRows(context, startIndex, SAMPLE_ROW_COUNT).rows.map(readCellTexts);
   const filledRows = rows.filter((cells) => cells.some(hasText));
   // A table without a header is written with an empty one.
   const hasWrittenHeader =

@@ -1,7 +1,7 @@
 import { isSameOption, removeTestBankFields } from './choice-key';
 import { getOptionIndex, hasTickedMarker, type OptionList } from './read-options';
 import { hasAnswerWordLabel, removeAnswerLabel } from '../lines/classify-question';
-import { getTextWithMarker, getTextWithoutLabel, type Line } from '../lines/line';
+import { getTextWithMarker, getTextWithoutLabel, isBareLabel, type Line } from '../lines/line';
 
 /** A letter alone, "c", or after a label in any language, "Respuesta: c) Búho", capturing the key. */
 const LETTER_KEY =
@@ -31,10 +31,6 @@ export function startsKey(line: Line, optionList: OptionList): boolean {
     repeatsOption(line, optionList) ||
     matchLetterKey(line) !== undefined
   );
-}
-
-export function isBareLabel(line: Line): boolean {
-  return line.label !== null && getTextWithoutLabel(line) === '';
 }
 
 /** Returns the line of `textLines` that names the correct option. `lines` include bare labels. */

@@ -4,6 +4,8 @@ import { isClozeLine } from './read-cloze';
 import {
   getTextWithMarker,
   getTextWithoutLabel,
+  hasAnswerMarker,
+  isBareLabel,
   isBlockBoundary,
   isIndentedBelow,
   isListLine,
@@ -55,10 +57,6 @@ function isNextNumberedQuestion(line: Line, question: Line, innerNumber: number)
   return question.kind === 'numbered' && line.number !== innerNumber + 1 && line.text !== '';
 }
 
-function isAnswerMarker({ marker }: Line): boolean {
-  return marker === 'A.';
-}
-
 function startsOtherBlock(context: ReaderContext, line: Line, question: Line): boolean {
   return (
     isBlockBoundary(line) ||
@@ -80,7 +78,9 @@ function startsNextQuestion(
     );
   // The "c)" below the question "b)" is the next part of an exercise.
   if (line.kind === 'bullet' || line.kind === 'lettered')
-    return question.kind === line.kind && !isIndentedBelow(line, question) && !isAnswerMarker(line);
+    return (
+      question.kind === line.kind && !isIndentedBelow(line, question) && !hasAnswerMarker(line)
+    );
   if (line.kind !== 'text' || isIndentedBelow(line, question)) return false;
   if (line.isQuestion) return true;
   if (line.pair?.separator === 'questionMark') {
@@ -116,7 +116,7 @@ function continuesAnswer(
   if (question.kind === 'heading' || isIndentedBelow(line, question)) return true;
   if (line.kind === 'code' || line.text === '') return true;
   if (line.label || hasExplanationLabel(line) || endsInColon(last.text)) return true;
-  if (last.label && getTextWithoutLabel(last) === '') return true;
+  if (isBareLabel(last)) return true;
   if (line.kind === 'bullet') return last.kind === 'bullet' && (last.isAfterBlank || !line.pair);
   if (line.kind === 'numbered') return last.number !== null && line.number === last.number + 1;
   if (line.kind !== 'text' || (line.pair && !line.pair.isAmbiguous) || isInstruction(line.text))
@@ -158,7 +158,7 @@ export function findAnswerEnd(context: ReaderContext, question: Line, startIndex
 /** Returns the text of `line` without an answer label, which "A." is if no "B." follows it. */
 function formatFirstLine(line: Line, nextLine: Line | undefined): string {
   if (line.label?.kind === 'answer') return getTextWithoutLabel(line);
-  return line.marker === 'A.' && nextLine?.kind !== 'lettered'
+  return hasAnswerMarker(line) && nextLine?.kind !== 'lettered'
     ? line.text
     : getTextWithMarker(line);
 }

@@ -6,11 +6,17 @@ import {
   MAX_EXPLANATION_LENGTH,
   removeTestBankFields,
 } from './choice-key';
-import { findKeyLine, getKey, isBareLabel, startsKey } from './find-key-line';
+import { findKeyLine, getKey, startsKey } from './find-key-line';
 import { formatAnswerLines, hasExplanationLabel } from './read-answer';
 import { isAboveOptions, type OptionList } from './read-options';
 import { hasAnswerWordLabel } from '../lines/classify-question';
-import { isBlockBoundary, isIndentedBelow, isNumberedOrLabelled, type Line } from '../lines/line';
+import {
+  isBareLabel,
+  isBlockBoundary,
+  isIndentedBelow,
+  isNumberedOrLabelled,
+  type Line,
+} from '../lines/line';
 
 /** "Why the others are wrong", "Why not A" */
 const OPTION_REVIEW = /^\W{0,3}why\b[^?]{0,30}\b(?:others?|wrong|incorrect|correct|not)\b[^?]*$/i;

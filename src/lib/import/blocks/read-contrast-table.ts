@@ -1,6 +1,5 @@
-import { attachMedia, getSourceRange, listLines, type ReaderContext } from './block';
+import { attachMedia, getSourceRange, readTableRows, type ReaderContext } from './block';
 import { convertCellMarkup } from '../lines/classify-line';
-import { isAlignmentRow } from '../lines/line-stream';
 import { splitCells } from '../lines/split-cells';
 import type { Block } from '../outline/outline-node';
 import type { ParsedCard } from '../types';
@@ -48,14 +47,10 @@ export function readContrastTable(
   startIndex: number,
 ): Block | null {
   if (context.tableOptions) return null;
-  let endIndex = startIndex;
-  while (context.getLine(endIndex).kind === 'tableRow') {
-    if (++endIndex > startIndex + MAX_ROW_COUNT) return null;
-  }
+  const { rows: rowLines, endIndex } = readTableRows(context, startIndex, MAX_ROW_COUNT);
+  if (context.getLine(endIndex).kind === 'tableRow') return null;
 
-  const rows = listLines(context, startIndex, endIndex)
-    .filter(({ text }) => !isAlignmentRow(text))
-    .map(splitCells);
+  const rows = rowLines.map(splitCells);
   if (rows.length === 0 || rows.some((cells) => cells.length > labels.length)) return null;
   if (!areContrasted(context, labels) && !areSeparateLists(labels, rows)) return null;
   const cards = labels.map((front, columnIndex) => {

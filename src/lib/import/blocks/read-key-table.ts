@@ -1,7 +1,7 @@
-import { listLines, MAX_BLOCK_LINE_COUNT } from './block';
+import { MAX_BLOCK_LINE_COUNT, readTableRows } from './block';
 import type { Key, KeyList } from './choice-key';
 import type { Line } from '../lines/line';
-import { isAlignmentRow, type LineStream } from '../lines/line-stream';
+import type { LineStream } from '../lines/line-stream';
 import { readCellTexts } from '../lines/split-cells';
 
 /** "3", "Q3" or "Question 3.", capturing the number. */
@@ -42,10 +42,7 @@ function readSingleKey(cells: string[], header: string[], line: Line): Key[] {
 
 /** Reads the keys of the Markdown table that starts at `startIndex`. */
 export function readKeyTable(stream: LineStream, startIndex: number): KeyList {
-  const maxEndIndex = startIndex + MAX_BLOCK_LINE_COUNT;
-  let endIndex = startIndex;
-  while (endIndex < maxEndIndex && stream.getLine(endIndex).kind === 'tableRow') endIndex++;
-  const rows = listLines(stream, startIndex, endIndex).filter(({ text }) => !isAlignmentRow(text));
+  const { rows, endIndex } = readTableRows(stream, startIndex, MAX_BLOCK_LINE_COUNT);
   const header = rows[0] ? readCellTexts(rows[0]) : [];
   const keys = rows.flatMap((row) => {
     const cells = readCellTexts(row);

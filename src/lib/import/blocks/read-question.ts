@@ -6,6 +6,8 @@ import { hasAnswerWordLabel } from '../lines/classify-question';
 import {
   getTextWithMarker,
   getTextWithoutLabel,
+  hasAnswerMarker,
+  isBareLabel,
   isBlockBoundary,
   isIndentedBelow,
   type Line,
@@ -74,7 +76,7 @@ function findHeadingAnswerLabel(context: ReaderContext, heading: Line, index: nu
     const line = context.getLine(other);
     if (line.kind !== 'blank' && isBlockBoundary(line)) break;
     if (line.label?.kind !== 'answer') continue;
-    if (getTextWithoutLabel(line) === '' || (!hasStem && hasAnswerWordLabel(line))) return other;
+    if (isBareLabel(line) || (!hasStem && hasAnswerWordLabel(line))) return other;
   }
   return -1;
 }
@@ -102,13 +104,13 @@ function findAnswerLabel(context: ReaderContext, line: Line, index: number): num
     index + 1,
     (next, nextIndex) =>
       next.label !== null ||
-      (next.marker === 'A.' && line.label !== null) ||
+      (hasAnswerMarker(next) && line.label !== null) ||
       (next.kind === line.kind && next.kind !== 'text') ||
       (next.isQuestion && line.isQuestion) ||
       nextIndex > index + MAX_FRONT_LINE_COUNT,
   );
   const labelLine = context.getLine(labelIndex);
-  if (labelLine.marker === 'A.') return labelIndex;
+  if (hasAnswerMarker(labelLine)) return labelIndex;
   const isBulletAmongOthers = labelLine.kind === 'bullet' && labelIndex > index + 1;
   const isAnswer =
     labelLine.label?.kind === 'answer' && (line.label !== null || hasAnswerWordLabel(labelLine));
@@ -118,7 +120,7 @@ function findAnswerLabel(context: ReaderContext, line: Line, index: number): num
 /** A bare "Answer" serves only an instruction or a numbered line, since it can also be a heading. */
 function isAnsweredBelow(context: ReaderContext, line: Line, next: Line): boolean {
   if (line.label || !hasAnswerWordLabel(next)) return false;
-  if (getTextWithoutLabel(next) !== '') return true;
+  if (!isBareLabel(next)) return true;
   const isTask = isInstruction(line.text) || line.kind === 'numbered';
   return isTask && !isAnswerKeyHeading(context, next);
 }
@@ -143,7 +145,7 @@ function findFrontEnd(context: ReaderContext, line: Line, index: number, next: L
       ? index + 1
       : Math.max(index + 1, findWrappedQuestionEnd(context, index));
   }
-  if (next.label && isAnsweredBelow(context, line, next)) return index + 1;
+  if (isAnsweredBelow(context, line, next)) return index + 1;
   if (next.kind !== 'text' || next.isAfterBlank) return -1;
   const isAmongPairs = line.pair !== null && next.pair !== null;
   if (isAmongPairs) return -1;

@@ -18,7 +18,7 @@ const MAX_LATER_CODE_LENGTH = 150;
 /** "midterm", "due date": words about running a course. */
 const COURSE_TERM =
   /\b(?:midterm|(?:the|final|this) exam|quiz|homework|coursework|(?:the|this|your) assignment|syllabus|due (?:date|on|by)|(?:closed|open)[ -]book|office hours|lab report|(?:lecture|course) (?:notes|slides)|(?:next|last|every) week|full marks|plagiarism|submit your|will be (?:graded|marked|tested))/gi;
-/** "In this section", "Last time", "see the slides", "I forgot": words about the notes themselves. */
+/** "In this section", "Last time", "see the slides": words about the notes themselves. */
 const SELF_REFERENCE =
   /\b(?:(?:this|next|last|previous|following) (?:section|chapter|lecture|lesson|course|video)|last time|(?:the|lecture) slides|these notes|we(?:['’]ll| will| are going to)? (?:now |already |also |first )?(?:look|discuss|cover|learn|talk|explore|went|saw|know about)\w*|quiz|the exam|homework)\b/i;
 /** "There are several ways to fly.", "Here are some rules" */

@@ -3,6 +3,7 @@ import type { Scope } from './scope';
 import type { Pair } from '../lines/line';
 import { findVerbEnd, hasDependentStart, hasOpenEnd } from '../lines/sentence-patterns';
 import {
+  countOccurrences,
   countWords,
   endsInColon,
   endsSentence,
@@ -69,7 +70,7 @@ function isWeakParent({ line: { text }, children }: OutlineNode): boolean {
 
 function hasOpenBracket(text: string): boolean {
   const isUnclosed = (opening: string, closing: string): boolean =>
-    text.includes(opening) && text.split(opening).length > text.split(closing).length;
+    countOccurrences(text, opening) > countOccurrences(text, closing);
   return isUnclosed('(', ')') || isUnclosed('{', '}');
 }
 

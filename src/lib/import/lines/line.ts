@@ -148,3 +148,13 @@ export function getTextWithMarker({ marker, text }: Line): string {
 export function getTextWithoutLabel({ label, text }: Line): string {
   return label ? text.slice(label.text.length) : text;
 }
+
+/** Returns whether `line` is only a label, such as "Answer:". */
+export function isBareLabel(line: Line): boolean {
+  return line.label !== null && getTextWithoutLabel(line) === '';
+}
+
+/** "A." can be the label of an answer as well as the letter of an option. */
+export function hasAnswerMarker({ marker }: Line): boolean {
+  return marker === 'A.';
+}

@@ -92,6 +92,10 @@ export function countWords(text: string): number {
   return wordCount;
 }
 
+export function countOccurrences(text: string, fragment: string): number {
+  return text.includes(fragment) ? text.split(fragment).length - 1 : 0;
+}
+
 export function isSameName(first: string, second: string): boolean {
   return first.length === second.length && first.toLowerCase() === second.toLowerCase();
 }

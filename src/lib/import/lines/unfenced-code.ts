@@ -1,5 +1,6 @@
 import type { FencedBlock } from './fenced-blocks';
 import { createLine } from './line';
+import { countOccurrences } from './text-patterns';
 
 const MAX_LINE_COUNT = 100;
 /** The declarations that can stand above the first brace. */
@@ -17,10 +18,6 @@ function isStatement(content: string, nextSource = ''): boolean {
   return DIRECTIVE.test(content) || STATEMENT_END.test(content) || nextSource.trim() === '{';
 }
 
-function countCharacter(text: string, character: string): number {
-  return text.includes(character) ? text.split(character).length - 1 : 0;
-}
-
 /**
  * Reads a program in a language with braces that starts on line `startIndex` without a fence, as
  * code does that is copied from a page. It needs a block of several lines, and a semicolon.
@@ -36,7 +33,7 @@ export function readUnfencedCode(sourceLines: string[], startIndex: number): Fen
     if (index - startIndex >= (isPreamble ? MAX_PREAMBLE_LINE_COUNT : MAX_LINE_COUNT)) break;
     if (content === '') continue;
     if (depth === 0 && !isStatement(content, sourceLines[index + 1])) break;
-    depth += countCharacter(content, '{') - countCharacter(content, '}');
+    depth += countOccurrences(content, '{') - countOccurrences(content, '}');
     if (depth < 0) break;
     if (depth === 0 && !isPreamble) endIndex = index + 1;
   }

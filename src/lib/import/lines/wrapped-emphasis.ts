@@ -1,5 +1,6 @@
 import { classifyLine } from './classify-line';
 import type { FencedBlock } from './fenced-blocks';
+import { countOccurrences } from './text-patterns';
 
 const MAX_LINE_COUNT = 4;
 const MAX_WRAPPED_LINE_LENGTH = 200;
@@ -22,7 +23,7 @@ function startsInsideBold(text: string): boolean {
 /** Joins the lines of a bold phrase that a hard line break divides, and reads them as one line. */
 export function readWrappedEmphasis(sourceLines: string[], startIndex: number): FencedBlock | null {
   let source = sourceLines[startIndex] ?? '';
-  const hasUnpairedMark = source.split('**').length % 2 === 0;
+  const hasUnpairedMark = countOccurrences(source, '**') % 2 === 1;
   if (!hasUnpairedMark || !endsInsideBold(source)) return null;
   for (let index = startIndex + 1; index < startIndex + MAX_LINE_COUNT; index++) {
     const content = sourceLines[index]?.trim() ?? '';

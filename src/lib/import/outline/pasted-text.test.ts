@@ -1,9 +1,4 @@
-import { parseNotes } from '../parse-notes';
-
-function listCards(text) {
-  const { cards } = parseNotes(text, 'auto');
-  return cards.map(({ topic = '', front, back }) => [topic, front, back]);
-}
+import { listCards } from '../../../../test/support/short-outline';
 
 const DIET = 'Barn owls eat voles, shrews and mice, which they swallow whole.';
 const NESTS = 'They nest in hollow trees and in the lofts of old farm buildings.';
