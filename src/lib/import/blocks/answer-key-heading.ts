@@ -36,9 +36,13 @@ function mayHaveAnswerKey(text: string): boolean {
 function isHeadingSource(source: string, index: number, sourceLines: string[]): boolean {
   const text = source.includes('<') ? source.replace(TAG, '') : source;
   if (!ANSWER_KEY_HEADING.test(text)) return false;
-  const nextSource = sourceLines.slice(index + 1, index + 3).find((next) => next.trim()) ?? '';
+  const nextSources = sourceLines.slice(index + 1, index + 5);
+  const nextSource = nextSources.slice(0, 2).find((next) => next.trim()) ?? '';
   if (SINGULAR_HEADING.test(text)) return FIRST_LETTER_KEY.test(nextSource);
-  return !OPTION_START.test(nextSource.trim());
+  // "A. Birds" above "1. B" is the title of a part, not an option.
+  return (
+    !OPTION_START.test(nextSource.trim()) || nextSources.some((next) => FIRST_LETTER_KEY.test(next))
+  );
 }
 
 /** Returns the indexes of the headings of answer sections in `sourceLines`, in ascending order. */

@@ -1,5 +1,6 @@
 import { MAX_BLOCK_LINE_COUNT, readTableRows } from './block';
 import type { Key, KeyList } from './choice-key';
+import { readCompactKeys } from './read-compact-keys';
 import type { Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
 import { readCellTexts } from '../lines/split-cells';
@@ -46,6 +47,8 @@ export function readKeyTable(stream: LineStream, startIndex: number): KeyList {
   const header = rows[0] ? readCellTexts(rows[0]) : [];
   const keys = rows.flatMap((row) => {
     const cells = readCellTexts(row);
+    const compactKeys = readCompactKeys(row.text, row);
+    if (compactKeys.length > 0) return compactKeys;
     return readPairedKeys(cells, row) ?? readSingleKey(cells, header, row);
   });
   return { keys, endIndex };

@@ -1,6 +1,7 @@
 import { getSourceRange, listLines, MAX_BLOCK_LINE_COUNT, type ReaderContext } from './block';
 import { MAX_EXPLANATION_LENGTH, startsWithKeyLetters, type Key, type KeyList } from './choice-key';
 import { formatAnswerLines } from './read-answer';
+import { readCompactKeys } from './read-compact-keys';
 import { readKeyTable } from './read-key-table';
 import { isAboveOptions } from './read-options';
 import { hasAnswerWordLabel, removeAnswerLabel } from '../lines/classify-question';
@@ -16,22 +17,6 @@ import { startsWithSectionLabel } from '../lines/text-patterns';
 
 /** The subheadings, rules and remarks that can stand above a key. */
 const MAX_GAP_LINE_COUNT = 6;
-
-/** "1. B", "2-c" or "Q3: D" among others on a line, capturing the number and the letter. */
-const COMPACT_KEY = /Q?(\d{1,4})[\s.):*–-]{1,8}([A-H])(?![\w'’])\)?/gi;
-/** What is left of a line of `COMPACT_KEY`s: ", " or " | ". */
-const KEY_DELIMITERS = /^[\s,;.|·*]*$/;
-
-/** Reads a `text` that has nothing but numbers and letters: "1-b, 2-a". */
-export function readCompactKeys(text: string, line: Line): Key[] {
-  if (!KEY_DELIMITERS.test(text.replace(COMPACT_KEY, ''))) return [];
-  return [...text.matchAll(COMPACT_KEY)].map(([, number, letter = '']) => ({
-    number: Number(number),
-    text: letter,
-    explanation: '',
-    lineRange: line,
-  }));
-}
 
 /** Returns whether line `index` is the title of the keys below it: "Part B", "## 2. Owls". */
 function isSubheading(context: ReaderContext, index: number): boolean {
