@@ -1,7 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { RouterMountReporter } from '@/components/shell/DeferredRouter';
+import { RouterMountReporter } from '@/components/shell/RouterMountReporter';
 
 const routeContext = require.context('./app');
 

@@ -4,7 +4,8 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { lazy } from 'react';
 
 import { AppRoot } from '@/AppRoot';
-import { DeferredRouter, RouterMountReporter } from '@/components/shell/DeferredRouter';
+import { DeferredRouter } from '@/components/shell/DeferredRouter';
+import { RouterMountReporter } from '@/components/shell/RouterMountReporter';
 import { createLaunchStore } from '@/stores/launch-store';
 import { startRuntime } from '@/stores/runtime';
 
@@ -76,6 +77,14 @@ describe('before the router mounts', () => {
     expect(screen.getByText(/^25:00/)).toBeOnTheScreen();
   });
 
+  test('pauses a running timer at once', async () => {
+    const { runtime } = await launchWithoutRouter({ configure: startFocusInEarlierRun });
+
+    await pressControl(/^Pause/);
+
+    expect(runtime.focusStore.getState().session.stopwatch.resumedAt).toBeNull();
+  });
+
   test('shows a playing sound on Home', async () => {
     const { runtime } = await launchWithoutRouter();
 
@@ -115,6 +124,28 @@ describe('when the router mounts', () => {
     await mountRouter();
 
     expect(screen.getByRole('heading', { name: 'Library' })).toBeOnTheScreen();
+  });
+
+  test('opens only the last of two tiles that were pressed earlier', async () => {
+    const { mountRouter } = await launchWithoutRouter();
+    await pressControl(/^Focus,/);
+    await pressControl(/^Study,/);
+    await mountRouter();
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Good morning')).toBeOnTheScreen();
+  });
+
+  test('keeps a pause that was pressed before a tile', async () => {
+    const { mountRouter } = await launchWithoutRouter({ configure: startFocusInEarlierRun });
+    await pressControl(/^Pause/);
+    await pressControl(/^Study,/);
+    await mountRouter();
+
+    await pressControl('Back');
+
+    expect(getButton(/^Resume/)).toBeOnTheScreen();
   });
 
   test('continues after a purchase to the locked tile that was pressed earlier', async () => {

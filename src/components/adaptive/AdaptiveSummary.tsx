@@ -1,9 +1,10 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MissedCardList } from '@/components/study/MissedCardList';
 import { SessionSummary } from '@/components/study/SessionSummary';
-import { openPracticeExam } from '@/components/study/study-navigation';
+import { getPracticeExamHref } from '@/components/study/study-hrefs';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';
@@ -87,7 +88,7 @@ export function AdaptiveSummaryActions({
       {!hasUnknownCards && hasCards && (
         <Button
           label={t('adaptive.summary.practiceExam')}
-          onPress={() => openPracticeExam({ setId })}
+          onPress={() => router.navigate(getPracticeExamHref({ setId }))}
         />
       )}
     </>

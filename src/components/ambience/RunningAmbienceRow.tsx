@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +22,7 @@ export function RunningAmbienceRow(): ReactNode {
       title={t('common.modules.ambience')}
       status={status === 'failed' ? t('sounds.failure.title') : description}
       isPaused={isPaused}
-      onOpen={() => router.navigate('/ambience')}
+      href="/ambience"
       onTogglePause={() => (isPaused ? resumeMixer(['user']) : pauseMixer('paused', ['user']))}
     />
   );

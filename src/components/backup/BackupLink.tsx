@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,16 +9,18 @@ import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { Row } from '@/components/ui/lists/Row';
 import { icons, type IconSymbol } from '@/constants/icons';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { useNavigate } from '@/hooks/navigation/use-navigate';
 
 type Props = { label: string; symbol: IconSymbol; symbolColor: string; onDismiss?: () => void };
 
 /** A line of text that opens the Backup screen. */
 export function BackupLink({ label, symbol, symbolColor, onDismiss }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   return (
     <BlurSurface>
       <View style={styles.row}>
-        <Row aria-label={label} onPress={() => router.push('/backup')} style={styles.link}>
+        <Row aria-label={label} onPress={() => navigate('/backup')} style={styles.link}>
           <Icon symbol={symbol} size={18} color={symbolColor} />
           <Text variant="footnote" color={colors.text} style={styles.label}>
             {label}

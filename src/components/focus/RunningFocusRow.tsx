@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,10 +11,6 @@ import { isStopwatchRunning } from '@/lib/timer/stopwatch';
 
 type Props = { session: FocusSession };
 
-function openFocus(): void {
-  router.navigate('/focus');
-}
-
 function CountdownRow({ session }: Props): ReactNode {
   const { t } = useTranslation();
   const isPaused = !isStopwatchRunning(session.stopwatch);
@@ -28,7 +23,7 @@ function CountdownRow({ session }: Props): ReactNode {
       title={t(`focus.phases.${session.kind}`)}
       status={t(isPaused ? 'focus.row.paused' : 'focus.row.running', { countdown })}
       isPaused={isPaused}
-      onOpen={openFocus}
+      href="/focus"
       onTogglePause={togglePause}
     />
   );
@@ -43,7 +38,7 @@ export function RunningFocusRow({ session }: Props): ReactNode {
       title={describePhaseEnd(session.plan, session)}
       status={t(session.kind === 'round' ? 'focus.row.roundEnded' : 'focus.row.breakEnded')}
       isPaused={false}
-      onOpen={openFocus}
+      href="/focus"
     />
   );
 }

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findLastPage } from '@/db/pacer/reading-sessions';
+import { useNavigate } from '@/hooks/navigation/use-navigate';
 import { useSelectedBook } from '@/hooks/pacer/use-selected-book';
 import { useQuery } from '@/hooks/runtime/use-query';
 
@@ -10,6 +10,7 @@ import { ModuleTile, type TileLayoutProps } from './ModuleTile';
 
 export function PacerTile({ isWide }: TileLayoutProps): ReactNode {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   const lastPage = useQuery(findLastPage);
   const book = useSelectedBook();
 
@@ -24,7 +25,7 @@ export function PacerTile({ isWide }: TileLayoutProps): ReactNode {
       moduleId="pacer"
       caption={getCaption()}
       isWide={isWide}
-      onPress={() => router.navigate('/pacer')}
+      onPress={() => navigate('/pacer')}
     />
   );
 }

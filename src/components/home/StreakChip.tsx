@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,15 +5,14 @@ import { STREAK_COLOR } from '@/components/stats/streak-color';
 import { Chip } from '@/components/ui/buttons/Chip';
 import { icons } from '@/constants/icons';
 import { getCurrentStreak } from '@/db/stats/stats';
+import { useNavigate } from '@/hooks/navigation/use-navigate';
 import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';
-
-function openStats(): void {
-  router.navigate('/stats');
-}
 
 export function StreakChip(): ReactNode {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   const dayCount = useQuery(getCurrentStreak, useTodayKey());
+  const openStats = (): void => navigate('/stats');
 
   if (dayCount === 0)
     return <Chip symbol={icons.flame} label={t('stats.streak.start')} onPress={openStats} />;

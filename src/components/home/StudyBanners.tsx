@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +7,7 @@ import { ContinueBanner } from '@/components/study/ContinueBanner';
 import { icons } from '@/constants/icons';
 import { getReviewStatus } from '@/db/review/review-status';
 import { findContinuation } from '@/db/study/continuation';
+import { useNavigate } from '@/hooks/navigation/use-navigate';
 import { useIsPro, useOpenProRoute } from '@/hooks/pro/use-pro';
 import { useNow, useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 import { useLocale } from '@/hooks/ui/use-locale';
@@ -15,6 +15,7 @@ import { useLocale } from '@/hooks/ui/use-locale';
 /** Continues a set, or invites an import when there is no card to study. */
 function NextStudyBanner({ isPrimary }: { isPrimary: boolean }): ReactNode {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   const continuation = useQuery(findContinuation, useTodayKey());
   if (continuation) return <ContinueBanner continuation={continuation} isPrimary={isPrimary} />;
   return (
@@ -23,7 +24,7 @@ function NextStudyBanner({ isPrimary }: { isPrimary: boolean }): ReactNode {
       title={t('home.importBanner.title')}
       caption={t('home.importBanner.caption')}
       isPrimary={isPrimary}
-      onPress={() => router.navigate('/import')}
+      onPress={() => navigate('/import')}
     />
   );
 }

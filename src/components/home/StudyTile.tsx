@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getStudyStatus, type StudyStatus } from '@/db/study/study-status';
+import { useNavigate } from '@/hooks/navigation/use-navigate';
 import { useQuery, useTodayKey } from '@/hooks/runtime/use-query';
 import { formatDailyWork, formatExamCountdown } from '@/i18n/exam-labels';
 import { getNextExamTask, type ExamPlan } from '@/lib/study/exam-plan';
@@ -35,13 +35,14 @@ function describeStatus(status: StudyStatus, t: TFunction): string {
 
 export function StudyTile({ isWide }: TileLayoutProps): ReactNode {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   const status = useQuery(getStudyStatus, useTodayKey());
   return (
     <ModuleTile
       moduleId="study"
       caption={describeStatus(status, t)}
       isWide={isWide}
-      onPress={() => router.navigate('/library')}
+      onPress={() => navigate('/library')}
     />
   );
 }

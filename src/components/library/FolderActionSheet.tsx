@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openFilteredStudy, openPracticeExam } from '@/components/study/study-navigation';
+import { getFilteredStudyHref, getPracticeExamHref } from '@/components/study/study-hrefs';
 import { ActionSheet, type MenuAction } from '@/components/ui/overlays/ActionSheet';
 import { icons } from '@/constants/icons';
 import type { FolderSummary } from '@/db/library/library-summary';
@@ -21,17 +22,17 @@ export function FolderActionSheet({ folder, editActions, onClose }: Props): Reac
     weakCount > 0 && {
       label: t('library.folder.studyWeak', { count: weakCount }),
       symbol: icons.target,
-      onPress: () => openFilteredStudy(scope, 'weak'),
+      onPress: () => router.navigate(getFilteredStudyHref(scope, 'weak')),
     },
     starredCount > 0 && {
       label: t('library.folder.studyStarred', { count: starredCount }),
       symbol: icons.star,
-      onPress: () => openFilteredStudy(scope, 'starred'),
+      onPress: () => router.navigate(getFilteredStudyHref(scope, 'starred')),
     },
     folder.cardCount > 0 && {
       label: t('library.folder.practiceExam'),
       symbol: icons.quiz,
-      onPress: () => openPracticeExam(scope),
+      onPress: () => router.navigate(getPracticeExamHref(scope)),
     },
   ].filter((action) => action !== false);
 

@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionBanner } from '@/components/study/ActionBanner';
 import { ContinueBanner } from '@/components/study/ContinueBanner';
-import { openExamTask } from '@/components/study/study-navigation';
+import { getExamTaskHref } from '@/components/study/study-hrefs';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 import type { Continuation } from '@/db/study/continuation';
@@ -38,7 +39,7 @@ export function LibraryBanners({ continuation }: Props): ReactNode {
           title={t('library.progress.examTitle', { name: plan.setName })}
           caption={`${formatExamCountdown(plan.daysUntilExam)} · ${formatDailyWork(plan)}`}
           isPrimary={false}
-          onPress={() => openExamTask(plan)}
+          onPress={() => router.navigate(getExamTaskHref(plan))}
         />
       )}
     </View>

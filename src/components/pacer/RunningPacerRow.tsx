@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -30,7 +29,7 @@ export function RunningPacerRow({ session }: Props): ReactNode {
       title={t('common.modules.pacer')}
       status={status === 'failed' ? t('sounds.failure.title') : progress}
       isPaused={isPaused}
-      onOpen={() => router.navigate('/pacer')}
+      href="/pacer"
       onTogglePause={isPaused ? resumePacer : pausePacer}
     />
   );

@@ -1,12 +1,10 @@
+import type { Href, ImperativeRouter } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import {
   createContext,
   use,
-  useCallback,
   useDeferredValue,
   useEffect,
-  useLayoutEffect,
-  useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -18,15 +16,8 @@ import { useRuntime } from '@/hooks/runtime/use-runtime';
 
 import { LaunchHome } from './LaunchHome';
 
-const SetRouterMountedContext = createContext<(isMounted: true) => void>(() => {});
+export const SetRouterContext = createContext<(router: ImperativeRouter) => void>(() => {});
 const IsLaunchHomeShownContext = createContext(false);
-
-/** The `wrapper` of `ExpoRoot`, which mounts it together with the first route. */
-export function RouterMountReporter({ children }: PropsWithChildren): ReactNode {
-  const setIsRouterMounted = use(SetRouterMountedContext);
-  useLayoutEffect(() => setIsRouterMounted(true), [setIsRouterMounted]);
-  return children;
-}
 
 /** The Home route. It stays empty under `LaunchHome`, and replaces it in one commit. */
 export function RoutedHome(): ReactNode {
@@ -35,27 +26,23 @@ export function RoutedHome(): ReactNode {
 
 /**
  * Shows Home before the router, Reanimated and the keyboard library are evaluated. `children` mount
- * the router, whose first route then replaces this Home. A press until then runs at that moment.
+ * the router, whose first route then replaces this Home. The last navigation until then follows.
  */
 export function DeferredRouter({ children }: PropsWithChildren): ReactNode {
   const [hasLaunchLink] = useState(useRuntime().services.device.hasLaunchLink);
-  const [isRouterMounted, setIsRouterMounted] = useState(false);
+  const [router, setRouter] = useState<ImperativeRouter | null>(null);
+  const isRouterMounted = router !== null;
   const [isTouched, setIsTouched] = useState(false);
   // An unmounted view loses its touch. The deferred render first lets in the touch events that were
   // queued while the router mounted, and the press that follows a release.
   const isHandedOver = useDeferredValue(isRouterMounted && !isTouched);
   const isLaunchHomeShown = !hasLaunchLink && !isHandedOver;
-  const pendingActionRef = useRef<(() => void) | null>(null);
-
-  const deferAction = useCallback((action: () => void): void => {
-    pendingActionRef.current = action;
-  }, []);
+  // A purchase continues to its locked tile through this state, after `LaunchHome` has unmounted.
+  const [requestedHref, setRequestedHref] = useState<Href | null>(null);
 
   useEffect(() => {
-    if (!isHandedOver) return;
-    pendingActionRef.current?.();
-    pendingActionRef.current = null;
-  }, [isHandedOver]);
+    if (isHandedOver && requestedHref) router?.navigate(requestedHref);
+  }, [isHandedOver, requestedHref, router]);
 
   // A launch for another screen keeps the splash screen instead of showing Home first.
   const hasContent = isRouterMounted || !hasLaunchLink;
@@ -64,11 +51,13 @@ export function DeferredRouter({ children }: PropsWithChildren): ReactNode {
   }, [hasContent]);
 
   return (
-    <SetRouterMountedContext value={setIsRouterMounted}>
+    <SetRouterContext value={setRouter}>
       <IsLaunchHomeShownContext value={isLaunchHomeShown}>
         <DeferredContent>{children}</DeferredContent>
       </IsLaunchHomeShownContext>
-      {isLaunchHomeShown && <LaunchHome onAction={deferAction} onTouchChange={setIsTouched} />}
-    </SetRouterMountedContext>
+      {isLaunchHomeShown && (
+        <LaunchHome onNavigate={setRequestedHref} onTouchChange={setIsTouched} />
+      )}
+    </SetRouterContext>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { HomeScreen } from '@/components/home/HomeScreen';
 import { HOME_ROUTE_NAME, TimerCountdowns } from '@/components/timers/countdown/TimerCountdowns';
-import { RunActionContext, type RunAction } from '@/components/ui/buttons/Pressable';
 import { DEFAULT_SCREEN_SLOTS, ScreenSlotsContext } from '@/components/ui/layout/screen-slots';
+import { NavigateContext, type Navigate } from '@/hooks/navigation/use-navigate';
 
 const SCREEN_SLOTS = {
   ...DEFAULT_SCREEN_SLOTS,
@@ -12,8 +12,7 @@ const SCREEN_SLOTS = {
 };
 
 type Props = {
-  /** Receives the action of each pressed control, which may need the router. */
-  onAction: RunAction;
+  onNavigate: Navigate;
   /** Reports the start and the end of each touch or mouse press. */
   onTouchChange: (isTouched: boolean) => void;
 };
@@ -32,7 +31,7 @@ export class LaunchHome extends Component<Props, State> {
 
   override render(): ReactNode {
     if (this.state.hasFailed) return null;
-    const { onAction, onTouchChange } = this.props;
+    const { onNavigate, onTouchChange } = this.props;
     const startTouch = (): void => onTouchChange(true);
     const endTouch = (): void => onTouchChange(false);
     return (
@@ -44,11 +43,11 @@ export class LaunchHome extends Component<Props, State> {
         onPointerDown={startTouch}
         onPointerUp={endTouch}
       >
-        <RunActionContext value={onAction}>
+        <NavigateContext value={onNavigate}>
           <ScreenSlotsContext value={SCREEN_SLOTS}>
             <HomeScreen />
           </ScreenSlotsContext>
-        </RunActionContext>
+        </NavigateContext>
       </View>
     );
   }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useRoute } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,6 +11,7 @@ import { JobDialog } from '@/components/ui/overlays/JobDialog';
 import { OverlayProvider } from '@/components/ui/overlays/OverlayProvider';
 import { OverlayToast } from '@/components/ui/toasts/OverlayToast';
 import { ScreenToast } from '@/components/ui/toasts/ScreenToast';
+import { NavigateContext } from '@/hooks/navigation/use-navigate';
 import { useRouteRuntime } from '@/hooks/runtime/use-route-runtime';
 import { useToastTimeout } from '@/hooks/ui/use-toast-timeout';
 
@@ -26,7 +28,7 @@ const SCREEN_SLOTS: ScreenSlots = {
 
 type Props = { children: ReactNode };
 
-/** Starts the import stores, and provides gestures, keyboard avoidance, overlays and toasts to every route. */
+/** Starts the import stores, and provides gestures, keyboard avoidance, navigation and overlays. */
 export function RouteProviders({ children }: Props): ReactNode {
   const { jobStore } = useRouteRuntime();
   useToastTimeout();
@@ -34,10 +36,12 @@ export function RouteProviders({ children }: Props): ReactNode {
   return (
     <GestureHandlerRootView>
       <KeyboardProvider preload={false}>
-        <OverlayProvider banner={<OverlayToast />}>
-          <ScreenSlotsContext value={SCREEN_SLOTS}>{children}</ScreenSlotsContext>
-          <JobDialog jobStore={jobStore} />
-        </OverlayProvider>
+        <NavigateContext value={router.navigate}>
+          <OverlayProvider banner={<OverlayToast />}>
+            <ScreenSlotsContext value={SCREEN_SLOTS}>{children}</ScreenSlotsContext>
+            <JobDialog jobStore={jobStore} />
+          </OverlayProvider>
+        </NavigateContext>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { icons } from '@/constants/icons';
 import type { Continuation } from '@/db/study/continuation';
+import { useNavigate } from '@/hooks/navigation/use-navigate';
 import { formatDailyWork, formatExamCountdown } from '@/i18n/exam-labels';
 
 import { ActionBanner } from './ActionBanner';
-import { openContinuation } from './study-navigation';
+import { getContinuationHref } from './study-hrefs';
 
 function describePosition(continuation: Continuation, t: TFunction): string {
   if (continuation.mode === 'examPlan') {
@@ -31,13 +32,14 @@ type Props = { continuation: Continuation; isPrimary: boolean };
 
 export function ContinueBanner({ continuation, isPrimary }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   return (
     <ActionBanner
       symbol={icons.play}
       title={t(`library.continuation.${continuation.kind}`, { name: continuation.name })}
       caption={describePosition(continuation, t)}
       isPrimary={isPrimary}
-      onPress={() => openContinuation(continuation)}
+      onPress={() => navigate(getContinuationHref(continuation))}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +9,7 @@ import { BlurSurface } from '@/components/ui/layout/BlurSurface';
 import { ListRow } from '@/components/ui/lists/ListRow';
 import { icons, moduleIcons } from '@/constants/icons';
 import { applyOpacity, moduleColors, spacing } from '@/constants/theme';
+import { useNavigate } from '@/hooks/navigation/use-navigate';
 import type { ModuleId } from '@/lib/settings/settings';
 
 type Props = {
@@ -15,7 +17,7 @@ type Props = {
   title: string;
   status: string;
   isPaused: boolean;
-  onOpen: () => void;
+  href: Href;
   /** Omit it when there is nothing left to pause. */
   onTogglePause?: () => void;
 };
@@ -26,10 +28,11 @@ export function RunningRow({
   title,
   status,
   isPaused,
-  onOpen,
+  href,
   onTogglePause,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   const color = moduleColors[moduleId];
 
   return (
@@ -41,7 +44,7 @@ export function RunningRow({
           maxLineCount={1}
           leading={<IconBadge symbol={moduleIcons[moduleId]} color={color} />}
           hasChevron={!onTogglePause}
-          onPress={onOpen}
+          onPress={() => navigate(href)}
         />
       </View>
       {onTogglePause && (

@@ -1,6 +1,7 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import { useStore } from 'zustand';
 
+import { useNavigate } from '@/hooks/navigation/use-navigate';
 import { useRuntime } from '@/hooks/runtime/use-runtime';
 import type { PaywallReason } from '@/lib/pro/paywall-reasons';
 
@@ -14,18 +15,20 @@ export function useIsPro(): boolean {
  */
 export function useRequirePro(): (reason: PaywallReason, action: () => void) => void {
   const { entitlementStore, pendingActionStore } = useRuntime();
+  const navigate = useNavigate();
   return (reason, action) => {
     if (entitlementStore.getState().isPro) {
       action();
       return;
     }
     pendingActionStore.getState().setAction(action);
-    router.navigate({ pathname: '/paywall', params: { reason } });
+    navigate({ pathname: '/paywall', params: { reason } });
   };
 }
 
 /** Returns `requirePro` for the action of opening `href`. */
 export function useOpenProRoute(): (reason: PaywallReason, href: Href) => void {
   const requirePro = useRequirePro();
-  return (reason, href) => requirePro(reason, () => router.navigate(href));
+  const navigate = useNavigate();
+  return (reason, href) => requirePro(reason, () => navigate(href));
 }

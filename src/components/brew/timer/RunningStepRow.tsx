@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,7 +36,7 @@ export function RunningStepRow<Plan>({
       title={title}
       status={joinDetails(isPaused ? t('brew.timer.paused') : stepLabel, readout)}
       isPaused={isPaused}
-      onOpen={() => router.navigate(timerHref)}
+      href={timerHref}
       onTogglePause={isInOvertime(timer) ? undefined : togglePause}
     />
   );

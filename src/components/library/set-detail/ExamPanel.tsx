@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { openExamTask } from '@/components/study/study-navigation';
+import { getExamTaskHref } from '@/components/study/study-hrefs';
 import { Button } from '@/components/ui/buttons/Button';
 import { IconBadge } from '@/components/ui/content/IconBadge';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';
@@ -63,7 +64,7 @@ export function ExamPanel({ set, plan, onEditDate }: Props): ReactNode {
         {task && (
           <Button
             label={t(`setDetail.exam.start.${task}`)}
-            onPress={() => openExamTask(plan)}
+            onPress={() => router.navigate(getExamTaskHref(plan))}
             style={styles.button}
           />
         )}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openFilteredStudy, openPracticeExam } from '@/components/study/study-navigation';
+import { getFilteredStudyHref, getPracticeExamHref } from '@/components/study/study-hrefs';
 import { IconBadge } from '@/components/ui/content/IconBadge';
 import { icons } from '@/constants/icons';
 import { masteryColors, moduleColors } from '@/constants/theme';
@@ -22,7 +22,7 @@ export function ModeTiles({ set, choice }: Props): ReactNode {
   const params = { setId: set.id };
 
   function studyWeakCards(): void {
-    if (set.counts.weak > 0) openFilteredStudy(params, 'weak');
+    if (set.counts.weak > 0) router.navigate(getFilteredStudyHref(params, 'weak'));
     else showToast({ message: t('setDetail.modes.noWeakCards') });
   }
 
@@ -35,7 +35,7 @@ export function ModeTiles({ set, choice }: Props): ReactNode {
     {
       label: t('setDetail.modes.practiceExam'),
       icon: <IconBadge symbol={icons.quiz} color={moduleColors.pacer} size={BADGE_SIZE} />,
-      onPress: () => openPracticeExam(params),
+      onPress: () => router.navigate(getPracticeExamHref(params)),
     },
     {
       label: t('setDetail.modes.memorization'),

@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openFilteredStudy } from '@/components/study/study-navigation';
+import { getFilteredStudyHref } from '@/components/study/study-hrefs';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import { Text } from '@/components/ui/content/Text';
@@ -52,7 +53,7 @@ function StudyButton({ set, choice, filter, hasExamWork }: Props): ReactNode {
       <Button
         label={t('setDetail.studyFiltered', { count: set.counts[filter] })}
         variant={variant}
-        onPress={() => openFilteredStudy({ setId: set.id }, filter)}
+        onPress={() => router.navigate(getFilteredStudyHref({ setId: set.id }, filter))}
       />
     );
   }

@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/content/Icon';
 import { Text } from '@/components/ui/content/Text';
 import { icons, moduleIcons } from '@/constants/icons';
 import { applyOpacity, colors, moduleColors, radii, sizes, spacing } from '@/constants/theme';
+import { useNavigate } from '@/hooks/navigation/use-navigate';
 import { useTheme } from '@/hooks/ui/use-theme';
 import type { ModuleId } from '@/lib/settings/settings';
 
@@ -15,10 +16,11 @@ type Props = { moduleId: ModuleId; label: string; hasEnded: boolean; href: Href 
 /** Fills with the module's color once the timer has ended. */
 export function CountdownChip({ moduleId, label, hasEnded, href }: Props): ReactNode {
   const { translucentFill } = useTheme();
+  const navigate = useNavigate();
   const color = moduleColors[moduleId];
 
   return (
-    <ScalePressable aria-label={label} onPress={() => router.navigate(href)} style={styles.target}>
+    <ScalePressable aria-label={label} onPress={() => navigate(href)} style={styles.target}>
       <View
         style={[
           styles.capsule,

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode, type Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import {
   Pressable as NativePressable,
   type GestureResponderEvent,
@@ -7,11 +7,6 @@ import {
 } from 'react-native';
 
 import { AcceptPressContext } from './DoubleTapGuard';
-
-export type RunAction = (action: () => void) => void;
-
-/** Runs the action of an accepted press. `LaunchHome` replaces it to defer the action. */
-export const RunActionContext = createContext<RunAction>((action) => action());
 
 export type PressableProps = NativePressableProps & {
   /** Accepts every tap of a quick series, as a stepper must. */
@@ -25,12 +20,11 @@ export function Pressable({
   ...nativeProps
 }: PressableProps & { ref?: Ref<View> }): ReactNode {
   const acceptPress = use(AcceptPressContext);
-  const runAction = use(RunActionContext);
 
   function forwardPress(event: GestureResponderEvent): void {
     // TalkBack and keyboards send a click without a position. VoiceOver synthesizes a touch.
     const { pageX, pageY } = event?.nativeEvent ?? {};
-    if (!pageX || acceptPress({ pageX, pageY, isRepeatable })) runAction(() => onPress?.(event));
+    if (!pageX || acceptPress({ pageX, pageY, isRepeatable })) onPress?.(event);
   }
 
   return <NativePressable onPress={onPress && forwardPress} {...nativeProps} />;

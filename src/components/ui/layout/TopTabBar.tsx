@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { ScalePressable } from '@/components/ui/buttons/ScalePressable';
 import { Text } from '@/components/ui/content/Text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { fonts } from '@/constants/typography';
+import { useNavigate } from '@/hooks/navigation/use-navigate';
 import { useTheme } from '@/hooks/ui/use-theme';
 
 import { BlurSurface } from './BlurSurface';
@@ -22,6 +22,7 @@ type Props = { activeTab: (typeof TABS)[number]['name'] };
 /** Each tab renders the pill as its header, because Android blurs only that screen's own scene. */
 export function TopTabBar({ activeTab }: Props): ReactNode {
   const { t } = useTranslation();
+  const navigate = useNavigate();
   const { accent } = useTheme();
 
   return (
@@ -36,7 +37,7 @@ export function TopTabBar({ activeTab }: Props): ReactNode {
               role="tab"
               aria-label={label}
               aria-selected={isActive}
-              onPress={() => router.navigate(href)}
+              onPress={() => navigate(href)}
               style={styles.tab}
             >
               <Text
