@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { createExpoAudioService } from './audio/expo-audio-service';
-import { expoDevice } from './device/expo-device';
+import { createExpoDevice } from './device/expo-device';
 import { expoHaptics } from './haptics/expo-haptics';
 import { createScheduler } from './scheduler/scheduler';
 import type { Services } from './services';
@@ -24,7 +24,7 @@ export function createCommonServices(): CommonServices {
   return {
     audio: createExpoAudioService(),
     clock: { now: () => Date.now() },
-    device: expoDevice,
+    device: createExpoDevice(),
     // A direct reference would evaluate expo-crypto at start-up.
     generateId: () => randomUUID(),
     haptics: expoHaptics,

@@ -1,10 +1,11 @@
 import { getLinkingURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 
-import { expoDevice } from './expo-device';
+import { createExpoDevice } from './expo-device';
 
 jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'de-DE' }],
+  getLocales: jest.fn(() => [{ languageTag: 'de-DE' }]),
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
 }));
 
@@ -15,14 +16,34 @@ jest.mock('expo-linking', () => ({
 
 function recordForegroundChanges(appStates) {
   const listener = jest.fn();
-  expoDevice.subscribeToForeground(listener);
+  createExpoDevice().subscribeToForeground(listener);
   const [, emitAppState] = AppState.addEventListener.mock.lastCall;
   appStates.forEach((appState) => emitAppState(appState));
   return listener.mock.calls.flat();
 }
 
 test('converts a week that starts on Monday to the numbering of Date', () => {
-  expect(expoDevice.getLocale().weekStartsOn).toBe(1);
+  expect(createExpoDevice().getLocale().weekStartsOn).toBe(1);
+});
+
+test('reads the native locale once while the app stays active', () => {
+  const device = createExpoDevice();
+
+  device.getLocale();
+  device.getLocale();
+
+  expect(getLocales).toHaveBeenCalledTimes(1);
+});
+
+test('reads the locale again after a return to the foreground', () => {
+  const device = createExpoDevice();
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+  device.getLocale();
+  getLocales.mockReturnValueOnce([{ languageTag: 'en-GB' }]);
+
+  emitAppState('active');
+
+  expect(device.getLocale().languageTag).toBe('en-GB');
 });
 
 test('reports each move between background and foreground once', () => {
@@ -46,5 +67,5 @@ test.each([
 ])('for the launch URL %s, hasLaunchLink returns %s', (launchUrl, expectedResult) => {
   getLinkingURL.mockReturnValue(launchUrl);
 
-  expect(expoDevice.hasLaunchLink()).toBe(expectedResult);
+  expect(createExpoDevice().hasLaunchLink()).toBe(expectedResult);
 });

@@ -17,7 +17,7 @@ function isForeground(): boolean {
   return AppState.currentState !== 'background';
 }
 
-function getLocale(): DeviceLocale {
+function readLocale(): DeviceLocale {
   const [calendar] = getCalendars();
   return {
     languageTag: getLocales()[0].languageTag,
@@ -44,14 +44,23 @@ function subscribeToForeground(listener: (isForeground: boolean) => void): () =>
   return () => subscription.remove();
 }
 
-export const expoDevice: Device = {
-  appVersion: Constants.expoConfig?.version ?? '',
-  getLocale,
-  hasLaunchLink,
-  isForeground,
-  subscribeToForeground,
-  setKeepAwake: (tag, isEnabled) =>
-    isEnabled ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag),
-  readClipboardText: () => getStringAsync(),
-  openSystemSettings: openSettings,
-};
+export function createExpoDevice(): Device {
+  // Every row with a date needs the locale, which takes two native calls to read. The user must
+  // leave the app to change it. This listener precedes those of `subscribeToForeground`.
+  let cachedLocale: DeviceLocale | null = null;
+  AppState.addEventListener('change', () => {
+    cachedLocale = null;
+  });
+
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    getLocale: () => (cachedLocale ??= readLocale()),
+    hasLaunchLink,
+    isForeground,
+    subscribeToForeground,
+    setKeepAwake: (tag, isEnabled) =>
+      isEnabled ? activateKeepAwakeAsync(tag) : deactivateKeepAwake(tag),
+    readClipboardText: () => getStringAsync(),
+    openSystemSettings: openSettings,
+  };
+}
