@@ -5,9 +5,9 @@ export const MAX_EXPLANATION_LENGTH = 3000;
 const CODE_OF_A = 'A'.charCodeAt(0);
 const LETTER_COUNT = 26;
 
-/** "B", "(b)", "Option B", "B, C", "B and C" or "DE", but not the article of "A cell wall". */
+/** "B", "✓ (b)", "Option B", "B and C", "DE" or "A is correct", but not the article of "A cell wall". */
 const KEY_LETTERS =
-  /^(?:(?:[Oo]ptions?|[Mm]ultiple answers:) )?\(?([A-H]{2,5}$|[A-Ha-h](?:\)?(?:, ?|,? and | ?[&/] ?)\(?[A-Ha-h]\b)*)(?:\)\.?|[.:,](?= |$)|$| [-–—|]|(?= \()|(?<=[B-H]) (?=[A-Z]))/;
+  /^(?:(?:[Oo]ptions?|[Mm]ultiple answers:|[✓✔✅]\uFE0F?) )?\(?([A-H]{2,5}$|[A-Ha-h](?:\)?(?:, ?|,? and | ?[&/] ?)\(?[A-Ha-h]\b)*)(?:\)\.?|[.:,](?= |$)|$| [-–—|]| (?:is|are) correct\b|(?= \()|(?<=[B-H]) (?=[A-Z]))/;
 /** The "B" and the "C" of "B and C". */
 const KEY_LETTER = /[A-H]|\b[a-h]\b/g;
 /** The " - " before an explanation. */

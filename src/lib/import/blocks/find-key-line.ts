@@ -9,6 +9,8 @@ const LETTER_KEY =
 /** "Your answer: c", "Level: A": a letter that is no key. */
 const OTHER_FIELD =
   /^(?:your?|my|selected|chosen|level|grade|section|part|type|category|group|unit)\b/i;
+/** "B — owl" */
+const LETTER_BEFORE_DASH = /^[A-H] [-–—] ./;
 /** The "___" of "Answer: ___". */
 const EMPTY_FIELD = /^[_.\s…]+$/;
 
@@ -24,11 +26,17 @@ function repeatsOption(line: Line, { options }: OptionList): boolean {
   return hasTickedMarker(line) || (option !== undefined && isSameOption(option, line.text));
 }
 
+/** Returns whether `line` starts with a letter and its text in bold: "**B — owl.** It sees well". */
+function hasBoldKey({ text, emphasisRanges: [range] }: Line): boolean {
+  return range?.start === 0 && LETTER_BEFORE_DASH.test(text.slice(0, range.end));
+}
+
 /** Returns whether `line`, the first below the options of a question, starts its key. */
 export function startsKey(line: Line, optionList: OptionList): boolean {
   return (
     hasAnswerWordLabel(line) ||
     repeatsOption(line, optionList) ||
+    hasBoldKey(line) ||
     matchLetterKey(line) !== undefined
   );
 }

@@ -25,8 +25,18 @@ test.each([
   '## Answer key\n| Q | Topic | Answer |\n|-|-|-|\n| Q1 | Night | **B** |\n| Q2 | Size | **A** |',
   '## Answer key\n| Q | Answer | Q | Answer |\n|-|-|-|-|\n| [Q1](#q1) | b | [Q2](#q2) | a |',
   'ANSWER KEY\n| No. | Key |\n|-|-|\n| 1 | B |\n| 2 | A |',
+  '## Answer key\n| Q# | Answer(s) | Explanation |\n|-|-|-|\n| 1 | B | N/A |\n| 2 | A | – |',
+  '## Answer key\n| No. | Letter | Topic |\n|-|-|-|\n| 1 | B | Night |\n| 2 | A | Size |',
+  '## Answer key\n| 1 | 2 |\n|-|-|\n| B | A |',
+  '## Answer key\n| Question | 1 | 2 |\n|-|-|-|\n| Answer | B | A |',
+  'Answers\n1–2: B, A',
+  'Answers\n1-2 BA',
 ])('gives each question its key: %j', (section) => {
   expect(listBacks(QUIZ + section)).toEqual(['B) Owl', 'A) Wren']);
+});
+
+test('gives no key from a range that has too few letters', () => {
+  expect(listBacks(`${QUIZ}Answers\n1–3: B, A`).slice(0, 2)).toEqual(['', '']);
 });
 
 test('answers statements among the questions', () => {

@@ -59,7 +59,9 @@ function startsOtherText(context: ReaderContext, stem: Line, line: Line, index: 
     line.kind === 'numbered'
       ? !isInSection && !isIndentedBelow(line, stem)
       : !isNumberedOrLabelled(stem) && (line.isAfterBlank || line.isQuestion);
-  return isNextStem || isAboveOptions(context, index);
+  // The question after "Q1." has a label too, so other lettered lines review the options.
+  const mayBeStem = stem.label?.kind !== 'question' || line.isQuestion || line.number !== null;
+  return isNextStem || (mayBeStem && isAboveOptions(context, index));
 }
 
 /** Returns whether `line`, directly below a bare "Answer:", is the key and not the next question. */

@@ -31,6 +31,11 @@ test.each([
   ['B. Owl', 'B) Owl'],
   ['✅ B) Owl', 'B) Owl'],
   ['<details><summary>Answer</summary>B</details>', 'B) Owl'],
+  ['Answer: ✅ (B) Owl', 'B) Owl'],
+  ['Answer:\nB is correct.', 'B) Owl'],
+  ['Answer: B and C are correct', 'B) Owl\nC) Nightjar'],
+  ['<details><summary>Answer · Birds</summary>\n\n**B — owl.**\n\n</details>', 'B) Owl'],
+  ['Answer -B', 'B) Owl'],
   ['Answer: ___', ''],
   ['', ''],
 ])('reads the key %j', (key, back) => {
@@ -65,6 +70,15 @@ test.each([
     'below a wrapped bold stem',
     '**Q1. Which bird hunts\nat night?**\nA. Lark\nB. Owl\nC. Nightjar',
   ],
+  [
+    'below the fields of a question bank',
+    '## Question 1\n**Difficulty**: Easy\n**Topic**: Owls\n\n**Question**:\nWhich bird hunts at night?\nA. Lark\nB. Owl\nC. Nightjar',
+  ],
+  [
+    'below a number and a kind of question',
+    '### Q001 · Single choice\n\nWhich bird hunts at night?\nA. Lark\nB. Owl\nC. Nightjar',
+  ],
+  ['below their letters', '1)\nWhich bird hunts at night?\n(A)\nLark\n(B)\nOwl\n(C)\nNightjar'],
   ['with colons', 'Which bird hunts at night?\nA: Lark\nB: Owl\nC: Nightjar'],
   [
     'between blank lines',
@@ -74,6 +88,37 @@ test.each([
   expect(parseNotes(`${text}\nAnswer: B`, 'auto').cards).toMatchObject([
     { front: FRONT, back: 'B) Owl' },
   ]);
+});
+
+test.each(['a.lark\nb.barn owl', '(A)lark\n(B)barn owl'])(
+  'reads the unspaced options %j',
+  (options) => {
+    expect(listBacks(`1. Which hoots?\n${options}\nAnswer: b`)).toEqual(['B) barn owl']);
+  },
+);
+
+test('reports the fields above a question as skipped', () => {
+  const text = `## Question 1\nDifficulty: Easy\nQuestion:\n${QUESTION.slice(3)}`;
+
+  expect(parseNotes(text, 'auto').skippedLines).toMatchObject([{ text: 'Difficulty: Easy' }]);
+});
+
+test('keeps a condition that looks like a field in the stem', () => {
+  const [card] = parseNotes('Q1. Solve x² = 4.\nDomain: x > 0\nA. 2\nB. −2', 'auto').cards;
+
+  expect(card.front).toBe('Solve x² = 4.\nDomain: x > 0\nA) 2\nB) −2');
+});
+
+test('keeps sentences about the options in the explanation', () => {
+  const text = `${QUESTION}\nAnswer: B\nIt sees well.\n- **A** is a day bird\n- **B** is a hunter`;
+
+  expect(listBacks(text)).toEqual(['B) Owl\nIt sees well.\n- A is a day bird\n- B is a hunter']);
+});
+
+test('keeps a review of the options below a labelled question in its explanation', () => {
+  const text = `Q${QUESTION}\nAnswer: B\nThe others:\n(A) sings by day\n(B) hears well`;
+
+  expect(listBacks(text)).toEqual(['B) Owl\nThe others:\n(A) sings by day\n(B) hears well']);
 });
 
 test('takes no key from the answer that a student gave', () => {
@@ -86,6 +131,39 @@ test('keeps lettered statements above checkboxes in the stem', () => {
   expect(parseNotes(text, 'auto').cards).toMatchObject([
     { front: 'Which fly?\nA. Owl\nB. Emu\nA) Only A\nB) Both', back: 'A) Only A' },
   ]);
+});
+
+describe('numbered statements', () => {
+  const STATEMENTS = '1. Owls fly\n2. Emus fly';
+  const OPTIONS = '(a) 1 only\n(b) Both 1 and 2\nAnswer: a';
+
+  test.each([
+    ['5. Consider these:', 'Which is true?', 'Consider these:'],
+    ['1. Consider these:\n', '\nWhich is true?\n', 'Consider these:'],
+    ['Q5. Which is true?', '\nSelect the answer:', 'Which is true?'],
+    ['Which is true?', 'Choose from the codes below', 'Which is true?'],
+  ])('stay in the stem between %j and %j', (opening, closing, expectedOpening) => {
+    const { cards } = parseNotes([opening, STATEMENTS, closing, OPTIONS].join('\n'), 'auto');
+
+    expect(cards).toMatchObject([
+      {
+        front: `${expectedOpening}\n${STATEMENTS}\n${closing.trim()}\nA) 1 only\nB) Both 1 and 2`,
+        back: 'A) 1 only',
+      },
+    ]);
+  });
+
+  test('are not the questions below a title', () => {
+    const text = 'Maths quiz\n1. Define a root.\n2. The roots are\nA. 1 and 2\nB. 3\nAnswer: A';
+
+    expect(parseNotes(text, 'auto').cards.at(-1).front).toBe('The roots are\nA) 1 and 2\nB) 3');
+  });
+
+  test('are not the questions above one whose options are numbers', () => {
+    const text = 'Fill in:\n1. Owls hunt at ___\n2. The number of wings is\nA. 1\nB. 2\nAnswer: B';
+
+    expect(parseNotes(text, 'auto').cards.at(-1).front).toBe('The number of wings is\nA) 1\nB) 2');
+  });
 });
 
 test('reads on after an option of several lines', () => {
@@ -196,10 +274,8 @@ test('reads no script into a quiz whose questions address the reader', () => {
 
 describe("an exam's directions", () => {
   const DIRECTIONS = 'Answer all 5 questions in 10 minutes.';
-  const { cards, skippedLines } = parseNotes(
-    `# Birds\n${DIRECTIONS}\n\n${`${QUESTION}\nAnswer: B\n\n`.repeat(5)}`,
-    'auto',
-  );
+  const EXAM = `${QUESTION}\nAnswer: B\n\n`.repeat(5);
+  const { cards, skippedLines } = parseNotes(`# Birds\n${DIRECTIONS}\n\n${EXAM}`, 'auto');
 
   test('give no card', () => {
     expect(cards).toMatchObject(Array(5).fill({ topic: 'Birds', front: FRONT }));
@@ -208,4 +284,15 @@ describe("an exam's directions", () => {
   test('are listed as skipped', () => {
     expect(skippedLines).toMatchObject([{ text: DIRECTIONS }]);
   });
+
+  test('include every field of a list that is mostly about the exam', () => {
+    expect(listBacks(`Paper: 2B\nTime: 10 minutes\nMarks: 5\n\n${EXAM}`)).toHaveLength(5);
+  });
+
+  test.each(['Apgar score: a check of a newborn', 'A dive: lasts up to 5 minutes'])(
+    'do not include the fact %j',
+    (fact) => {
+      expect(listBacks(`${fact}\n\n${EXAM}`)).toHaveLength(6);
+    },
+  );
 });

@@ -6,47 +6,28 @@ import {
   type ReaderContext,
 } from './block';
 import { formatOptions } from './choice-key';
+import { formatStem, isStemText, listFieldLines, listLinesAboveStatements } from './choice-stem';
 import { findExplanationEnd, formatChoiceBack, skipKeyDivider } from './read-choice-answer';
 import { readOptions, startsOptionList } from './read-options';
-import {
-  getTextWithMarker,
-  getTextWithoutLabel,
-  isBlockBoundary,
-  isIndentedBelow,
-  isNumberedOrLabelled,
-  type Line,
-} from '../lines/line';
-import { isAlignmentRow } from '../lines/line-stream';
-import { readCellTexts } from '../lines/split-cells';
-import {
-  endsInPunctuation,
-  isTitleText,
-  removeFinalColon,
-  startsInLowerCase,
-} from '../lines/text-patterns';
+import { isBlockBoundary, isIndentedBelow, isNumberedOrLabelled, type Line } from '../lines/line';
+import { isTitleText, removeFinalColon, startsInLowerCase } from '../lines/text-patterns';
 import type { Block } from '../outline/outline-node';
 
 const MAX_STEM_LINE_COUNT = 12;
-/** Below a label such as "Question 3", a stem can have a passage or a table. */
+/** Below a label such as "Question 3" or "3)", a stem can have a passage or a table. */
 const MAX_LABELLED_STEM_LINE_COUNT = 30;
 
-/** "Question:" or "Options:" alone on a line. */
-const PART_LABEL = /^(?:question|options|(?:answer )?choices):?$/i;
 /** "Which of the following…", "All are bones except", "Water boils at ___" */
 const QUIZ_WORDING = /[?？؟]|___|\b(?:which|all|none|one) of the(?:se| following)\b|\bexcept\b/i;
 
 /** Returns the index of the first option shortly below line `index`, or -1. */
 function findFirstOption(context: ReaderContext, line: Line, index: number): number {
   let optionIndex = Math.max(context.optionSearchIndex, index + 1);
-  const limit =
-    index + (line.label?.kind === 'question' ? MAX_LABELLED_STEM_LINE_COUNT : MAX_STEM_LINE_COUNT);
+  const isLabelled = line.label?.kind === 'question' || line.text === '';
+  const limit = index + (isLabelled ? MAX_LABELLED_STEM_LINE_COUNT : MAX_STEM_LINE_COUNT);
   while (optionIndex < limit && !startsOptionList(context, optionIndex)) optionIndex++;
   context.optionSearchIndex = optionIndex;
   return optionIndex < limit ? optionIndex : -1;
-}
-
-function isStemText({ kind, text }: Line): boolean {
-  return kind === 'tableRow' ? !isAlignmentRow(text) : !PART_LABEL.test(text);
 }
 
 /** Lettered statements above checkboxes belong to the stem. Returns the index of the options. */
@@ -97,15 +78,6 @@ function isOneStem(first: Line, otherLines: Line[]): boolean {
   });
 }
 
-function appendStemLine(stem: string, line: Line): string {
-  if (line.kind === 'tableRow') return `${stem}\n${readCellTexts(line).join(' | ')}`;
-  const isWrapped =
-    line.kind === 'text' &&
-    !line.isAfterBlank &&
-    (startsInLowerCase(line.text) || !endsInPunctuation(stem));
-  return `${stem}${isWrapped ? ' ' : '\n'}${getTextWithMarker(line)}`;
-}
-
 /** Reads a question with lettered or checkbox options, its key and its explanation. */
 export function readChoiceQuestion(
   context: ReaderContext,
@@ -115,13 +87,15 @@ export function readChoiceQuestion(
   const listIndex = findFirstOption(context, line, index);
   if (listIndex === -1) return null;
   const optionIndex = skipStatements(context, listIndex);
-  const otherStemLines = listLines(context, index + 1, optionIndex).filter(isStemText);
-  if (!isOneStem(line, otherStemLines)) return null;
+  const linesAboveOptions = listLines(context, index + 1, optionIndex);
+  const fieldLines = listFieldLines(linesAboveOptions);
+  const otherStemLines = linesAboveOptions.slice(fieldLines.length).filter(isStemText);
   const optionList = readOptions(context, optionIndex);
   const { options, tickedIndexes, endIndex: optionEndIndex } = optionList;
   if (options.length < 2) return null;
+  if (!isOneStem(line, listLinesAboveStatements(line, otherStemLines, options))) return null;
 
-  const stem = otherStemLines.reduce(appendStemLine, getTextWithoutLabel(line)).trim();
+  const stem = formatStem(line, otherStemLines);
   const isTicked = tickedIndexes.length > 0;
   const keyIndex = skipKeyDivider(context, optionList);
   const endIndex = findExplanationEnd(context, line, optionList, keyIndex);
@@ -147,6 +121,7 @@ export function readChoiceQuestion(
     attachMedia(card, 'frontMedia', listLines(context, index, optionEndIndex));
     attachMedia(card, 'backMedia', answerLines);
   }
+  fieldLines.forEach((fieldLine) => context.result.skipLines(fieldLine, 'unrecognized'));
   answerLines.forEach((answerLine) => {
     if (answerLine.kind === 'link') context.result.skipLines(answerLine, 'unrecognized');
   });

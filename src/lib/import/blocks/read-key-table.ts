@@ -8,11 +8,13 @@ import { readCellTexts } from '../lines/split-cells';
 /** "3", "Q3" or "Question 3.", capturing the number. */
 const QUESTION_NUMBER = /^(?:q(?:uestion)?\.? ?)?(\d{1,4})[.)]?$/i;
 /** "Answer", "Correct option", "Key" */
-const ANSWER_HEADER = /^(?:correct(?: answers?| options?)?|ans(?:wers?|\.)?|key|option)$/i;
+const ANSWER_HEADER = /^(?:correct(?: answers?| options?)?|ans(?:wers?|wer\(s\)|\.)?|key|option)$/i;
 /** "Why", "Brief explanation" */
 const EXPLANATION_HEADER = /\b(?:why|reason|explanation|rationale|justification|solution)/i;
 /** "B", "(c)", "A, C" */
 const LETTERS = /^\(?[A-H](?:[, &]{1,3}[A-H])*\)?$/i;
+/** "N/A", "–" */
+const EMPTY_CELL = /^(?:n\/a|[-–—])?$/i;
 
 function matchNumber(cell: string): number | null {
   const digits = QUESTION_NUMBER.exec(cell)?.[1];
@@ -32,24 +34,54 @@ function readPairedKeys(cells: string[], line: Line): Key[] | null {
   return keys;
 }
 
+/** Reads "| Answer | B | A |" below "| Question | 1 | 2 |". The first cell of each is optional. */
+function readHorizontalKeys(numberRow: Line, letterRow: Line): Key[] {
+  const letters = readCellTexts(letterRow);
+  const lineRange = { startIndex: numberRow.startIndex, endIndex: letterRow.endIndex };
+  const keys = readCellTexts(numberRow).flatMap((cell, index) => {
+    const number = matchNumber(cell);
+    const text = letters[index] ?? '';
+    return number !== null && LETTERS.test(text)
+      ? { number, text, explanation: '', lineRange }
+      : [];
+  });
+  return keys.length > 1 ? keys : [];
+}
+
+/** Returns the column that `header` names as the answers, or else the only one that is all letters. */
+function findAnswerIndex([header = [], ...rows]: string[][]): number {
+  const namedIndex = header.findIndex((label) => ANSWER_HEADER.test(label));
+  if (namedIndex !== -1) return namedIndex;
+  const letterIndexes = [...header.keys()].filter((index) =>
+    rows.every((cells) => LETTERS.test(cells[index] ?? '')),
+  );
+  return letterIndexes.length === 1 ? (letterIndexes[0] ?? -1) : -1;
+}
+
 /** Reads a row with one number. Columns such as "Topic" or "Marks" are left out. */
-function readSingleKey(cells: string[], header: string[], line: Line): Key[] {
+function readSingleKey(cells: string[], header: string[], answerIndex: number, line: Line): Key[] {
   const number = matchNumber(cells[0] ?? '');
-  const text = cells[header.findIndex((label) => ANSWER_HEADER.test(label))];
+  const text = cells[answerIndex];
   if (number === null || !text) return [];
-  const explanation = cells.filter((_, index) => EXPLANATION_HEADER.test(header[index] ?? ''));
+  const explanation = cells.filter(
+    (cell, index) => EXPLANATION_HEADER.test(header[index] ?? '') && !EMPTY_CELL.test(cell),
+  );
   return [{ number, text, explanation: explanation.join('\n'), lineRange: line }];
 }
 
 /** Reads the keys of the Markdown table that starts at `startIndex`. */
 export function readKeyTable(stream: LineStream, startIndex: number): KeyList {
   const { rows, endIndex } = readTableRows(stream, startIndex, MAX_BLOCK_LINE_COUNT);
-  const header = rows[0] ? readCellTexts(rows[0]) : [];
-  const keys = rows.flatMap((row) => {
-    const cells = readCellTexts(row);
+  const table = rows.map(readCellTexts);
+  const answerIndex = findAnswerIndex(table);
+  const keys = rows.flatMap((row, index) => {
+    const cells = table[index] ?? [];
+    const nextRow = rows[index + 1];
+    const horizontalKeys = nextRow ? readHorizontalKeys(row, nextRow) : [];
+    if (horizontalKeys.length > 0) return horizontalKeys;
     const compactKeys = readCompactKeys(row.text, row);
     if (compactKeys.length > 0) return compactKeys;
-    return readPairedKeys(cells, row) ?? readSingleKey(cells, header, row);
+    return readPairedKeys(cells, row) ?? readSingleKey(cells, table[0] ?? [], answerIndex, row);
   });
   return { keys, endIndex };
 }

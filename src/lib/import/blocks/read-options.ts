@@ -27,13 +27,15 @@ export type OptionList = { options: string[]; tickedIndexes: number[]; endIndex:
 export function getOptionIndex({ kind, marker, pair }: Line): number {
   // The letter of "b)", "(B)" and "*B." is their last character but one.
   if (kind === 'lettered') return getLetterIndex(marker.charAt(marker.length - 2));
-  const isLetterPair = pair?.front.length === 1 && pair.separator !== 'equals';
+  const isLetterPair =
+    pair?.front.length === 1 && pair.separator !== 'equals' && pair.separator !== 'verb';
   return isLetterPair ? getLetterIndex(pair.front) : -1;
 }
 
 function isOptionContinuation(line: Line, option: Line): boolean {
   if (line.kind === 'code') return true;
   if (line.kind !== 'text' || line.isAfterBlank || line.label) return false;
+  if (option.text === '') return true;
   if (isIndentedBelow(line, option)) return line.pair?.separator !== 'colon';
   return !line.pair && startsInLowerCase(line.text) && line.text.length > 1;
 }

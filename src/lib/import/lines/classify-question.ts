@@ -10,7 +10,7 @@ import {
 const MAX_INLINE_QUESTION_LENGTH = 160;
 
 /** What follows the number of "Q2)", "Q2 (easy).", "Q2 Which" and "Q2 Answer", but not of "Q2 (median): 5". */
-const QUESTION_NUMBER_END = String.raw`(?: [([][^()[\]]{1,30}[)\]](?:\.|:(?=$|.*\?)|(?! ?[-–—=:]| is ))| ?(?:[:：.)]|[-–—] |$)|(?= (?:wh[aeioy]|how |answer)))`;
+const QUESTION_NUMBER_END = String.raw`(?: [([][^()[\]]{1,30}[)\]](?:\.|:(?=$|.*\?)|(?! ?[-–—=:]| is ))| ?(?:[:：.)]|[-–—·] |$)|(?= (?:wh[aeioy]|how |answer)))`;
 /** "Q:", "Question 2)", "Q. 4." or "Question 3" alone, capturing the number. */
 const QUESTION_LABEL = new RegExp(
   String.raw`^q(?:uestion|ues)?(?:\.? ?#?(\d{1,4})${QUESTION_NUMBER_END}| ?(?:[:：](?!:)|[.)](?![a-z]\.)))\s*`,
@@ -22,7 +22,7 @@ const FRONT_LABEL = /^(?:front|term): +/i;
 const SHORT_ANSWER_LABEL = /^(?:a ?\d* ?(?:[:：]|[.)](?= |$))|(?:back|definition):)\s*/i;
 /** "Ans.", "Correct answer:", "Answer - ", "The correct answer is ", or "Show answer (hidden)" alone. */
 const ANSWER_WORD_LABEL =
-  /^(?:(?:the )?correct answer is:? |(?:(?:(?:click|tap) (?:here )?(?:to|for) )?(?:(?:show|reveal|see|view) )?(?:the )?(?:(?:correct|model|sample|suggested) )?ans(?:wers?)?(?: (?:and|with|&|\+) (?:explanation|rationale))?(?: \([a-z -]{1,40}\)(?=:|$)(?<!\([a-h]\))|\(s\))?|correct(?: option| choice)?(?=:)) ?\d* ?(?:[:：]-?|[-–—=.)](?= |$)|$))\s*/i;
+  /^(?:(?:the )?correct answer is:? |(?:(?:(?:click|tap) (?:here )?(?:to|for) )?(?:(?:show|reveal|see|view) )?(?:the )?(?:(?:correct|model|sample|suggested) )?ans(?:wers?)?(?: (?:and|with|&|\+) (?:explanation|rationale))?(?: \([a-z -]{1,40}\)(?=:|$)(?<!\([a-h]\))|\(s\))?|correct(?: option| choice)?(?=:)) ?\d* ?(?:[:：]-?|[-–—=.)](?= |$|[a-h]$)|$))\s*/i;
 /** The label of "Answer B", "The answer is (B)" or "Option: B", which needs the letter after it. */
 const LETTER_ANSWER_LABEL =
   /^(?:(?:The a|A)nswer is:?|(?:Correct )?Ans(?:wer)?|Correct Option|Option:) (?=(?:\(?[A-H]|\([a-h])(?:$|[.),]| [-–—(]))/;

@@ -29,13 +29,14 @@ const CHECKBOX_INITIALS = new Set('[☐☑☒');
 const NUMBER_MARKER =
   /^(?:_{2,20} {0,4})?\(?(\d{1,6})(?:[.)](?:\)?\s+|$|(?=\p{Lu}|\p{L}{2}|¿))|[．、）](?!\d)\s*| (?=\([A-H]\) [-–—] ))/u;
 const NUMBER_MARKER_INITIALS = new Set('0123456789(_');
-/** "a) ", "(B) ", "iv. ", "D.Neon", or "*C. " and "✓ C. " with the mark of a correct option. */
+/** "a) ", "(B) ", "iv. ", "D.Neon", "d.neon", or "*C. " and "✓ C. " with the mark of a correct option. */
 const LETTER_MARKER =
-  /^(?:\*|[✓✔✅]\uFE0F? ?)?\(?(?:[a-pA-P]|[ivx]{1,5}|[IVX]{1,5})[.)](?:\s+|$|(?=[A-Z\d](?!\.))|(?<=^\w\))(?=\w))/y;
+  /^(?:\*|[✓✔✅]\uFE0F? ?)?\(?(?:[a-pA-P]|[ivx]{1,5}|[IVX]{1,5})[.)](?:\s+|$|(?=[A-Z\d](?!\.)|[a-z]{3,}(?: |$))|(?<=^\w\)|^\([A-H]\))(?=\w))/y;
 /** The "E" of "E. " or the "iv" of "(iv.". */
 const LETTERS_BEFORE_PERIOD = /[a-z]+(?=\.)/i;
 /** "B. " at the start of an input line, after any bullet or emphasis. */
-const SOURCE_LETTER_MARKER = /^[-*>#\s✓✔✅]{0,20}([A-Za-z]{1,4})\.(?:[\s*]|[A-Z\d](?!\.))/;
+const SOURCE_LETTER_MARKER =
+  /^[-*>#\s✓✔✅]{0,20}([A-Za-z]{1,4})\.(?:[\s*]|[A-Z\d](?!\.)|[a-z]{3,}(?: |$))/;
 
 /** Word's default bullets, which are the only sign of a line's level when it is pasted. */
 const BULLET_LEVELS = new Map(
