@@ -63,3 +63,16 @@ test('gives a cell that is typed as a point one bullet', () => {
 
   expect(parseNotes(text, 'auto').cards[0].back).toBe('• Silent\n• Light');
 });
+
+test.each([
+  ['Raises survival', 'Lowers survival'],
+  ['Push factors', 'Pull factors'],
+  ['For', 'Against'],
+])('gives the opposed columns %j and %j one card each', (firstLabel, secondLabel) => {
+  const text = `| ${firstLabel} | ${secondLabel} |\n|-|-|\n| Voles | Frost |\n| Barns | Roads |`;
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: firstLabel, back: '• Voles\n• Barns' },
+    { front: secondLabel, back: '• Frost\n• Roads' },
+  ]);
+});

@@ -8,10 +8,12 @@ const MAX_ROW_COUNT = 20;
 
 /** The "- " of a cell that is typed as a point. */
 const CELL_BULLET = /^[-•] (?!\d)/;
-/** "Advantages", "Pros of coal" */
-const POSITIVE_LABEL = /^(?:advantage|pro|strength|benefit|merit)s?\b/i;
-/** "Disadvantages", "Cons of coal" */
-const NEGATIVE_LABEL = /^(?:disadvantage|con|weakness|limitation|drawback|demerit)(?:e?s)?\b/i;
+/** "Advantages", "Pros of coal", "Push factors" */
+const POSITIVE_LABEL =
+  /^(?:advantage|pro|strength|benefit|merit|positive (?:effect|impact)|push factor|raises|increases|(?:arguments )?for)s?\b/i;
+/** "Disadvantages", "Cons of coal", "Pull factors" */
+const NEGATIVE_LABEL =
+  /^(?:disadvantage|con|weakness|limitation|drawback|demerit|negative (?:effect|impact)|pull factor|lowers|decreases|(?:arguments )?against)(?:e?s)?\b/i;
 /** "Mitosis vs meiosis", "Differences between…" */
 const CONTRAST_WORD = /\b(?:vs|versus|differences?|compar\w+)\b/i;
 

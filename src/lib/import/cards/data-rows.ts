@@ -37,6 +37,9 @@ export function isDataRow(node: OutlineNode, scope: Scope): boolean {
     firstCell !== undefined &&
     (PLACEHOLDER_NAME.test(firstCell) || isWorkedExampleHeading(parent.line.text));
   if (isExampleRow || !scope.isInLongOutline) return isExampleRow;
+  // A row with one filled cell is a caption, or the label of the rows below it.
+  if (card?.back === '' && !card.backMedia && !card.frontMedia && !card.front.endsWith('?'))
+    return true;
   if (scope.isSkipped || CHECKBOX_CELL.test(line.text)) return true;
   if (!scope.isInExercise && !isUnderDataHeading(node)) return false;
   const cells = splitCells(line);

@@ -5,6 +5,7 @@ describe('a weak front', () => {
     ['a statement', '- Owls can hear very well\n  - Even under snow'],
     ['a line that refers back', '- These features\n  - Soft edges'],
     ['a narrated lead-in', '- Dividing by time, we get:\n  - 9 m/s'],
+    ['the condition of a step', '- If it rains: stay in the barn'],
     ['a bare label', '- Output: one pellet'],
     ['a dash inside a sentence', '- The wings are very broad - a help in slow flight'],
     ['a range of ordinals', '- 2nd - 3rd night of a hunt'],
@@ -68,6 +69,12 @@ test('gives a pair the point below it that refers back', () => {
   expect(listCards('# Owls\n- Pellet: a ball of bones\n- It forms in hours')).toEqual([
     ['Owls', 'Pellet', 'a ball of bones\n• It forms in hours'],
   ]);
+});
+
+test('names the cards beside the only plain point of a list', () => {
+  const text = '# Two stages\n- Egg: a month\n- Chick: two months\n- Both parents feed the young';
+
+  expect(listCards(text)[0][2]).toBe('• Egg\n• Chick\n• Both parents feed the young');
 });
 
 test('names the explained members of a list on its back', () => {

@@ -108,12 +108,9 @@ function getBranchRole({ line }: OutlineNode, { parentRole }: Siblings): NodeRol
 }
 
 /** "Mass is the…" under the heading "Mass" would give a second card with that front. */
-function definesParent({ line, parent }: OutlineNode): boolean {
-  return (
-    line.pair?.separator === 'verb' &&
-    parent !== null &&
-    isSameName(line.pair.front, parent.line.text)
-  );
+function definesParent({ line: { pair }, parent }: OutlineNode, { hasPoint }: Siblings): boolean {
+  if (!pair || !parent || (pair.separator !== 'verb' && !hasPoint)) return false;
+  return isSameName(pair.front, parent.line.text);
 }
 
 function isSection({ line, children }: OutlineNode): boolean {
@@ -125,7 +122,10 @@ function isSection({ line, children }: OutlineNode): boolean {
 /** Returns the role of a node that is not an item of a list to memorize. */
 export function getOutlineRole(node: OutlineNode, siblings: Siblings): NodeRole {
   const { line, children } = node;
-  if ((siblings.isWorkedExample && !isSection(node) && !line.isQuestion) || definesParent(node))
+  if (
+    (siblings.isWorkedExample && !isSection(node) && !line.isQuestion) ||
+    definesParent(node, siblings)
+  )
     return 'point';
   return children.length === 0 ? getLeafRole(line, siblings) : getBranchRole(node, siblings);
 }

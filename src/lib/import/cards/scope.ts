@@ -1,4 +1,5 @@
 import type { OutlineDraft } from './card-draft';
+import { MAX_POINT_COUNT } from './group-evenly';
 import { isNumberedOutline, isPlainPoint, type Siblings } from './node-role';
 import { isNonStudySection, isTaskList } from './study-material';
 import { isExerciseHeading, isWorkedExampleHeading } from '../lines/heading-patterns';
@@ -47,10 +48,18 @@ function isListOfNames(children: OutlineNode[]): boolean {
   );
 }
 
+/** The one plain point below "Three stages", beside three pairs, would be a wrong answer alone. */
+function hasOnePointAmongCards(children: OutlineNode[]): boolean {
+  if (children.length > MAX_POINT_COUNT) return false;
+  const cardNodes = children.filter((child) => isListLine(child.line) && !isPlainPoint(child));
+  return cardNodes.length > 1 && cardNodes.length === children.length - 1;
+}
+
 function isEnumeration({ node }: OutlineDraft, isLongOutline: boolean): boolean {
   const { line, children } = node;
   if (children.length < 2) return false;
-  if (isLongOutline) return endsInColon(line.text) || isListOfNames(children);
+  if (isLongOutline)
+    return endsInColon(line.text) || isListOfNames(children) || hasOnePointAmongCards(children);
   return endsInColon(line.text) && COUNT.test(line.text);
 }
 

@@ -28,6 +28,8 @@ describe('a line that is no study material', () => {
     ['a checklist', '# Plan', '- [ ] Buy a field guide\n- [ ] Visit the barn'],
     ['a ticked checklist', '# Plan', '- [x] Buy a field guide\n- [x] Visit the barn'],
     ['the contents of the page', '# Contents', '1. Wings\n2. Talons'],
+    ['contents with a subtitle', '# Contents', '- Wings\n- Case study: Owls'],
+    ['the score bands of a quiz', '# Score yourself', '- 18–20: ready\n- Below 18: read again'],
     ['a list of sources', '# Sources', '1. Owls\n- Author: Ann Lee'],
     ['the directions of an exam', '# Instructions', '- Answer all questions\n- Timing: one hour'],
   ])('gives no card if it is %s', (_name, heading, text) => {
@@ -39,6 +41,16 @@ describe('a line that is no study material', () => {
 
   test('is reported if it is the byline of a title', () => {
     expect(parseLongOutline('# Owls\nAnn Lee\n## Diet\nVoles').skippedTexts).toEqual(['Ann Lee']);
+  });
+
+  test('is reported if it is the code of a course and a date', () => {
+    expect(parseLongOutline('**BIO 241 |** Feb 28, 2019').cards).toEqual([]);
+  });
+
+  test('is reported if it is a row that labels the rows below it', () => {
+    const table = '| Owl | Call |\n|-|-|\n| Europe | |\n| Tawny | Hoot |';
+
+    expect(parseLongOutline(`# Calls\n${table}`).skippedTexts).toEqual(['| Europe | |']);
   });
 
   test('is reported if it is a page number', () => {

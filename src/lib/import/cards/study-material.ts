@@ -5,13 +5,15 @@ import type { OutlineNode } from '../outline/outline-node';
 
 /** The lines at the top of a page in which it names its course and its writer. */
 const HEADER_LINE_COUNT = 15;
+/** Some titles in a table of contents look like pairs: "Case study: Owls". */
+const MAX_SUBTITLE_SHARE = 0.7;
 
 /** "Table of contents", "Further reading" */
 const NAVIGATION_HEADING =
   /table of contents?|contents? overview|(?:lecture|chapter|today['’]s) outline|list of headings.*|file details|(?:today['’]s )?agenda|see also|(?:further|recommended|suggested|required|additional) (?:readings?|resources|texts|(?:text)?books)|nav(?:igation)? links|bibliography|works cited|(?:useful|external|related) (?:links|notes)|related|end of (?:\w+ )?(?:test|exam|paper|quiz)|to[- ]?do/;
 /** "Announcements", "Grading criteria" */
 const ADMINISTRATION_HEADING =
-  /announcements?|administrivia|office hours|syllabus|submission instructions|sample runs?|class activity|grading (?:criteria|policy|scheme)|(?:course|exam|midterm|assignment|tests?) (?:info(?:rmation)?|logistics|outline|schedule|syllabus|format|structure|resources|description)|(?:preparation for |for )?next (?:class|lecture|week)|topic checklist/;
+  /announcements?|administrivia|office hours|syllabus|submission instructions|sample runs?|class activity|grading (?:criteria|policy|scheme)|(?:course|exam|midterm|assignment|tests?) (?:info(?:rmation)?|logistics|outline|schedule|syllabus|format|structure|resources|description)|(?:preparation for |for )?next (?:class|lecture|week)|topic checklist|score yourself|(?:scoring|marking) guide|mark summary/;
 const NON_STUDY_HEADING = new RegExp(
   `^[^a-z]{0,8}(?:${NAVIGATION_HEADING.source}|${ADMINISTRATION_HEADING.source})$`,
   'i',
@@ -50,6 +52,8 @@ const DOCUMENT_FIELD =
   /^(?:authors?|date|name|title|class(?: ?room)?|subject|created|published|updated|type|topic|module|lecture|notes|section|room|tim(?:e|ings?)|location|status|source)$/i;
 /** The "status:: " of a Dataview field. A flashcard has a space on both sides of "::" or none. */
 const DATAVIEW_KEY = /^[a-z][\w-]*:: /;
+/** "BIO 241" or "BIO241 |" before the date of a lecture. */
+const COURSE_CODE = /^[A-Z]{2,5} ?\d{3}(?: \|)?$/;
 /** "lee@example.org" */
 const EMAIL_ADDRESS = /^[\w.-]+@[\w-]+\.[\w.]+$/;
 /** "2024" */
@@ -69,7 +73,11 @@ function hasCitation(node: OutlineNode): boolean {
 }
 
 function isPageContents(children: OutlineNode[]): boolean {
-  return children.every(({ line }) => isListLine(line) && !line.pair);
+  const pairCount = children.filter(({ line }) => line.pair).length;
+  return (
+    children.every(({ line }) => isListLine(line)) &&
+    pairCount < children.length * MAX_SUBTITLE_SHARE
+  );
 }
 
 /** Returns whether the lines under `heading` point to other text, run the course or set tasks. */
@@ -105,6 +113,7 @@ function isCourseField({ line: { pair } }: OutlineNode): boolean {
 function isHeaderField(node: OutlineNode, front: string): boolean {
   if (!isInPageHeader(node.line)) return false;
   if (!node.parent && DATAVIEW_KEY.test(node.line.text)) return true;
+  if (COURSE_CODE.test(front) && RECENT_YEAR.test(node.line.text.slice(front.length))) return true;
   if (!COURSE_FIELD.test(front) && !DOCUMENT_FIELD.test(front)) return false;
   const pairs = (node.parent?.children.slice(0, HEADER_LINE_COUNT) ?? [node]).filter(
     ({ line }) => line.pair && line.headingLevel === null,

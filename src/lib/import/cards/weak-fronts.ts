@@ -31,7 +31,9 @@ const VERB_BEFORE_ARTICLE = / (?!across|towards|versus|plus)[a-z]{3,}(?:s|ed) (?
 /** The "we" of "Dividing by x, we get", or the "below" of "as in the code below". */
 const NARRATION = /\b(?:we|us|our|you|this|above|below|here|for example)\b/;
 /** The "+" of "a + b", which is one side of a calculation, or the comma of "At first, x". */
-const CALCULATION_MARK = /[+*/^,=]| - |^(?:if|when|for) /i;
+const CALCULATION_MARK = /[+*/^,=]| - |^(?:when|for) /i;
+/** "If it rains": the condition of one step or case. */
+const CONDITION_START = /^(?:if|else|unless) /i;
 /** "Each worker has p", whose last word is the left side of an equation. */
 const SYMBOL_AFTER_WORDS = /^(?:\S+ ){3,}(?:[a-z]|\w+\(\S*\))$/;
 /** The start of the range "10 - 12" or "5th - 6th". */
@@ -77,7 +79,7 @@ function hasOpenBracket(text: string): boolean {
 /** Returns whether the separator of `pair` is punctuation inside a sentence, a range or a calculation. */
 function isWeakPair({ front, back, separator }: Pair): boolean {
   if (separator === 'questionMark') return isRhetoricalQuestion(front);
-  if (namesNoSubject(front)) return true;
+  if (namesNoSubject(front) || CONDITION_START.test(front)) return true;
   if (separator === 'equals' && (CALCULATION_MARK.test(front) || SYMBOL_AFTER_WORDS.test(front)))
     return true;
   if (separator === 'dash' && isDigit(back.charAt(0)) && NUMBER_END.test(front)) return true;

@@ -1,6 +1,7 @@
 import type { Label, Line } from './line';
 import { matchLeadingSeparator } from './split-pair';
 import {
+  countOccurrences,
   countWords,
   isInstruction,
   startsInLowerCase,
@@ -88,6 +89,10 @@ function findQuestionEnd({ mask, pair }: Line): number {
   return quotedMark ? quotedMark.index + quotedMark[0].length : 0;
 }
 
+function hasOpenQuotation(text: string): boolean {
+  return countOccurrences(text, '"') % 2 === 1 || text.lastIndexOf('“') > text.lastIndexOf('”');
+}
+
 /** Sets `line.isQuestion`, or `line.pair` if an answer follows the question on the same line. */
 export function classifyQuestion(line: Line): void {
   const end = findQuestionEnd(line);
@@ -99,6 +104,8 @@ export function classifyQuestion(line: Line): void {
   }
 
   const front = line.text.slice(0, end);
+  const isInsideQuotation = hasOpenQuotation(front) && !hasOpenQuotation(line.text);
+  if (isInsideQuotation) return;
   const separatedAnswer = matchLeadingSeparator(remainder);
   const isExplicit = separatedAnswer !== null || startsWithInterrogative(front);
   const isInsideDefinition = line.pair !== null && line.pair.front.length < end;

@@ -168,3 +168,34 @@ test.each(['![](owl.png)', '![[owl.png]]', '![](media:../owl.png)'])(
 test('does not split a point that only starts in bold', () => {
   expect(listCards('# Prey\n- **Voles** and **mice**')).toEqual([['', 'Prey', 'Voles and mice']]);
 });
+
+test('keeps a bullet beside the checkbox above it', () => {
+  expect(listCards('- [ ] Owls:\n  - Hoot\n- Larks\n  - Sing')).toEqual([
+    ['', 'Owls', 'Hoot'],
+    ['', 'Larks', 'Sing'],
+  ]);
+});
+
+test('ends the list of a bold title at a paragraph with a bold term', () => {
+  expect(listCards('# Owls\n**Prey**\n- Voles\n\n**Wingspan:** 90 cm').at(-1)).toEqual([
+    'Owls',
+    'Wingspan',
+    '90 cm',
+  ]);
+});
+
+test('keeps a bold aspect below the list of its title', () => {
+  expect(listCards('**Nest box**\n- Wooden\n\n**Advantages:** dry').at(-1)[0]).toBe('Nest box');
+});
+
+test('does not split a quotation at its question mark', () => {
+  expect(listCards('# Lines\n- "Who goes there? Speak!"')).toEqual([
+    ['', 'Lines', '"Who goes there? Speak!"'],
+  ]);
+});
+
+test('joins a pair that repeats its heading to the back of that heading', () => {
+  expect(listCards('# Clutch\n- Laid in May\n- Clutch: a set of eggs')).toEqual([
+    ['', 'Clutch', '• Laid in May\n• Clutch: a set of eggs'],
+  ]);
+});

@@ -1,6 +1,6 @@
 import type { OutlineNode } from './outline-node';
 import { isGenericHeading, isWorkedExampleHeading } from '../lines/heading-patterns';
-import { isIndentedBelow, isListLine, type Line } from '../lines/line';
+import { HEADING_LEVELS, isIndentedBelow, isListLine, type Line } from '../lines/line';
 import { endsInColon, isTitleText, removeFinalColon } from '../lines/text-patterns';
 
 /** A longer line is a paragraph, which is no front for the lines below it. */
@@ -27,6 +27,7 @@ function hasLowerCaseMarker({ marker }: Line): boolean {
 
 /** Returns whether two list lines count in the same way: "A." and "B.", but not "A." and "a.". */
 function hasSameMarkerStyle(first: Line, second: Line): boolean {
+  if (first.kind === 'checkbox' && second.kind === 'bullet') return true;
   if (first.kind !== second.kind) return false;
   if (first.kind !== 'lettered') return true;
   return (
@@ -115,10 +116,19 @@ function canNestByLayout(node: OutlineNode, line: Line): boolean {
   return (level === 'deeper' && isAttached) || canTextContain(node, line);
 }
 
+/** A paragraph that starts with a bold term ends the list of a bold title above it. */
+function endsBoldSection({ line: title, children }: OutlineNode, line: Line): boolean {
+  if (title.headingLevel !== HEADING_LEVELS.bold || line.pair?.separator !== 'bold') return false;
+  const isParagraph = line.kind === 'text' && line.indent === 0 && line.isAfterBlank;
+  const isAspect = line.pair.isAmbiguous || isGenericHeading(line.pair.front);
+  return isParagraph && !isAspect && children[0] !== undefined && isListLine(children[0].line);
+}
+
 function canContain(node: OutlineNode, line: Line): boolean {
   const upper = node.line;
   if (node.card) return false;
   if (upper.headingLevel !== null) {
+    if (endsBoldSection(node, line)) return false;
     if (line.headingLevel === null || line.headingLevel > upper.headingLevel) return true;
     // "## Example" belongs to the "## Ohm's law" above it.
     return (
