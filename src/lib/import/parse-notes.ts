@@ -14,6 +14,7 @@ import { mergeRepeatedFronts } from './cards/merge-repeated-fronts';
 import { findOutlineTitle, findSkippedTitle } from './find-title';
 import { END_LINE } from './lines/line';
 import { createLineStream, isAlignmentRow } from './lines/line-stream';
+import { convertQuizReview } from './lines/quiz-review';
 import { convertSideLabel, hasSideLabels } from './lines/side-labels';
 import { normalizeLineEndings, normalizeText, splitLines } from './normalize-text';
 import { buildOutline } from './outline/build-outline';
@@ -23,7 +24,7 @@ import { detectScript } from './passages/detect-script';
 import { createResultBuilder, type ResultBuilder } from './result-builder';
 import { addTableCards } from './table/add-table-cards';
 import { detectTable } from './table/detect-table';
-import { detectTextFeatures } from './text-features';
+import { detectTextFeatures, type TextFeatures } from './text-features';
 import type { NoteFormat, ParseOptions, ParseResult } from './types';
 import { addPartCards } from './verses/add-part-cards';
 
@@ -49,6 +50,12 @@ function isMostlyUnnumbered(nodes: OutlineNode[]): boolean {
   return verseLength < otherLength / 2;
 }
 
+/** Rewrites the layouts that only the whole text reveals as ones that the stages know. */
+function convertPageLayout(lines: string[], features: TextFeatures): string[] {
+  if (features.hasFrontWord && hasSideLabels(lines)) return lines.map(convertSideLabel);
+  return features.hasQuizScore ? convertQuizReview(lines) : lines;
+}
+
 function* addNotesCards(
   { text, chunks, lines, format, options }: Source,
   result: ResultBuilder,
@@ -56,7 +63,7 @@ function* addNotesCards(
   const hasOneTable = options.table !== undefined && lines.filter(isAlignmentRow).length <= 1;
   const features = detectTextFeatures(chunks);
   const { getLine, skipBlank, wrapWidth } = createLineStream(
-    features.hasFrontWord && hasSideLabels(lines) ? lines.map(convertSideLabel) : lines,
+    convertPageLayout(lines, features),
     features,
     result,
   );

@@ -13,6 +13,7 @@ export type TextFeatures = {
   hasBraceCode: boolean;
   hasPageBreak: boolean;
   hasPipe: boolean;
+  hasQuizScore: boolean;
   hasVerseReference: boolean;
 };
 
@@ -30,6 +31,7 @@ export function detectTextFeatures(chunks: string[]): TextFeatures {
     hasBraceCode: (hasFragment('{\n') || hasFragment('{ \n')) && hasFragment(';'),
     hasPageBreak: hasFragment(PAGE_BREAK),
     hasPipe: hasFragment('|'),
+    hasQuizScore: hasFragment('Question ') && (hasFragment(' out of ') || hasFragment(' pts')),
     hasVerseReference: chunks.some(hasDigitsAroundColon),
   };
 }

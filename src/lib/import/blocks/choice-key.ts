@@ -16,8 +16,9 @@ const LEADING_PUNCTUATION = /^[\s.,:;–—-]+/;
 const LEADING_DASH = /^ [-–—] /;
 /** The " makes" of the key "B. Pancreas makes insulin", whose option is "Pancreas". */
 const CONTINUED_SENTENCE = /^ ?\w/;
-/** A test bank's "PTS: 1 DIF: Easy REF: p. 12" after a key. */
-const TEST_BANK_FIELDS = /(?:^|\s{1,20})(?:PTS|DIF|REF|OBJ|TOP|MSC|NAT|STA|BLM): .*/gm;
+/** A test bank's "PTS: 1 DIF: Easy REF: p. 12" or "Skill: Recall" after a key. */
+const TEST_BANK_FIELDS =
+  /(?:^|\s{1,20})(?:PTS|DIF|REF|OBJ|TOP|MSC|NAT|STA|BLM): .*|(?:^|\n)(?:Diff|Page Ref|Skill|LO|AACSB|Bloom['’]?s(?: Taxonomy)?|POINTS|DIFFICULTY|REFERENCES|KEYWORDS): .*/gm;
 
 /** What an answer section says about question `number`. */
 export type Key = { number: number; text: string; explanation: string; lineRange: LineRange };

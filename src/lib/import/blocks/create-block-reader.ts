@@ -22,7 +22,7 @@ function listReaders(
   const readsReferences = readsVerses && features.hasVerseReference;
   return [
     readsNotes && features.hasCloze && readCloze,
-    readsNotes && answerKeyIndexes.size > 0 && readAnswerKey,
+    readsNotes && (answerKeyIndexes.size > 0 || !isTextLine) && readAnswerKey,
     readsNotes && readChoiceQuestion,
     readsVerses && readFootnoteSection,
     readsVerses && readNumberedVerses,

@@ -9,6 +9,8 @@ const LETTER_KEY =
 /** "Your answer: c", "Level: A": a letter that is no key. */
 const OTHER_FIELD =
   /^(?:your?|my|selected|chosen|level|grade|section|part|type|category|group|unit)\b/i;
+/** "Option B is correct." */
+const KEY_SENTENCE = /^(?:Option )?[A-H] is correct\b/;
 /** "B — owl" */
 const LETTER_BEFORE_DASH = /^[A-H] [-–—] ./;
 /** The "___" of "Answer: ___". */
@@ -37,6 +39,7 @@ export function startsKey(line: Line, optionList: OptionList): boolean {
     hasAnswerWordLabel(line) ||
     repeatsOption(line, optionList) ||
     hasBoldKey(line) ||
+    KEY_SENTENCE.test(line.text) ||
     matchLetterKey(line) !== undefined
   );
 }

@@ -31,6 +31,8 @@ test.each([
   '## Answer key\n| Question | 1 | 2 |\n|-|-|-|\n| Answer | B | A |',
   'Answers\n1–2: B, A',
   'Answers\n1-2 BA',
+  '1. B\n2. A',
+  '---\n1. b 2. a',
 ])('gives each question its key: %j', (section) => {
   expect(listBacks(QUIZ + section)).toEqual(['B) Owl', 'A) Wren']);
 });

@@ -5,7 +5,7 @@ import type { ReaderContext } from './block';
 import { formatKeyedAnswer, removeTestBankFields, type Key } from './choice-key';
 import { readCompactKeys } from './read-compact-keys';
 import { readKeys } from './read-keys';
-import { getTextWithoutLabel, type Line } from '../lines/line';
+import { getTextWithMarker, getTextWithoutLabel, type Line } from '../lines/line';
 import { isInstruction } from '../lines/text-patterns';
 import type { Block, OutlineNode } from '../outline/outline-node';
 
@@ -58,13 +58,21 @@ function applyKey(node: OutlineNode, key: Key): boolean {
   return true;
 }
 
+/** Returns whether `line` is a "1. B" without a heading, directly below the last question. */
+function startsBareKeys({ previousBlock }: ReaderContext, line: Line): boolean {
+  if (line.number !== 1 || previousBlock?.kind !== 'choice') return false;
+  return readCompactKeys(getTextWithMarker(line), line).length > 0;
+}
+
 /** Reads an answer section, and gives each answer to the question with its number. */
 export function readAnswerKey(context: ReaderContext, line: Line, index: number): Block | null {
-  if (!isAnswerKeyHeading(context, line)) return null;
-  const questions = takeQuestions(context, context.getLine(context.skipBlank(index + 1)));
+  const hasHeading = isAnswerKeyHeading(context, line);
+  if (!hasHeading && !startsBareKeys(context, line)) return null;
+  const keyIndex = hasHeading ? index + 1 : index;
+  const questions = takeQuestions(context, context.getLine(context.skipBlank(keyIndex)));
   if (questions.length === 0) return null;
-  const inlineKeys = readCompactKeys(removeAnswerKeyHeading(line.text), line);
-  const { keys, endIndex } = readKeys(context, index + 1, questions.length - inlineKeys.length);
+  const inlineKeys = hasHeading ? readCompactKeys(removeAnswerKeyHeading(line.text), line) : [];
+  const { keys, endIndex } = readKeys(context, keyIndex, questions.length - inlineKeys.length);
   keys.unshift(...inlineKeys);
   if (keys.length === 0) return null;
 
@@ -81,6 +89,6 @@ export function readAnswerKey(context: ReaderContext, line: Line, index: number)
       if (key && applyKey(node, key)) context.result.markUsed(key.lineRange);
     });
   }
-  context.result.markUsed(line);
+  if (hasHeading) context.result.markUsed(line);
   return { kind: 'answerKey', cards: [], endIndex };
 }

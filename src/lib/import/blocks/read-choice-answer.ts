@@ -1,5 +1,5 @@
 import { isAnswerKeyHeading } from './answer-key-heading';
-import { MAX_BLOCK_LINE_COUNT, type ReaderContext } from './block';
+import { listLines, MAX_BLOCK_LINE_COUNT, type ReaderContext } from './block';
 import {
   formatKeyedAnswer,
   formatOptions,
@@ -7,8 +7,9 @@ import {
   removeTestBankFields,
 } from './choice-key';
 import { findKeyLine, getKey, startsKey } from './find-key-line';
+import { isAboveOptions } from './option-list-start';
 import { formatAnswerLines, hasExplanationLabel } from './read-answer';
-import { isAboveOptions, type OptionList } from './read-options';
+import type { OptionList } from './read-options';
 import { hasAnswerWordLabel } from '../lines/classify-question';
 import {
   isBareLabel,
@@ -17,6 +18,8 @@ import {
   isNumberedOrLabelled,
   type Line,
 } from '../lines/line';
+
+const MAX_REMARK_LINE_COUNT = 8;
 
 /** "Why the others are wrong", "Why not A" */
 const OPTION_REVIEW = /^\W{0,3}why\b[^?]{0,30}\b(?:others?|wrong|incorrect|correct|not)\b[^?]*$/i;
@@ -71,6 +74,15 @@ function isKeyBelowLabel(context: ReaderContext, stem: Line, line: Line, index: 
   return !hasNextNumber && !line.isQuestion && !isAboveOptions(context, index);
 }
 
+/** Under the heading of one question, all text between its options and its key is about it. */
+function isRemarkAboveKey(context: ReaderContext, stem: Line, startIndex: number): boolean {
+  if (stem.kind !== 'heading' || stem.label === null) return false;
+  const nextLine = listLines(context, startIndex, startIndex + MAX_REMARK_LINE_COUNT).find(
+    (line) => line.kind !== 'text' || line.label !== null || line.isQuestion,
+  );
+  return nextLine !== undefined && hasAnswerWordLabel(nextLine);
+}
+
 /** Returns the index after the key and the explanation that start at `startIndex`. */
 export function findExplanationEnd(
   context: ReaderContext,
@@ -84,7 +96,7 @@ export function findExplanationEnd(
 
   function continuesAnswer(line: Line, index: number): boolean {
     if (isLabelled(context, line, index)) return true;
-    if (!hasKey) return startsKey(line, optionList);
+    if (!hasKey) return startsKey(line, optionList) || isRemarkAboveKey(context, stem, index);
     return isBareLabel(context.getLine(endIndex - 1))
       ? isKeyBelowLabel(context, stem, line, index)
       : !startsOtherText(context, stem, line, index);

@@ -36,20 +36,28 @@ test.each([
   ['Answer: B and C are correct', 'B) Owl\nC) Nightjar'],
   ['<details><summary>Answer · Birds</summary>\n\n**B — owl.**\n\n</details>', 'B) Owl'],
   ['Answer -B', 'B) Owl'],
+  ['Option B is correct.', 'B) Owl'],
+  ['Answer: B\nDiff: 1 Page Ref: 12\nSkill: Recall', 'B) Owl'],
+  ['ANSWER: b\nPOINTS: 1\nDIFFICULTY: Easy', 'B) Owl'],
   ['Answer: ___', ''],
   ['', ''],
 ])('reads the key %j', (key, back) => {
   expect(parseNotes(`${QUESTION}\n\n${key}`, 'auto').cards).toMatchObject([{ front: FRONT, back }]);
 });
 
-test.each(['B. Owl ✓', '*B. Owl', '**B. Owl**', 'B. Owl (correct)', '✅ B. Owl', '> B. Owl'])(
-  'reads the tick of %s',
-  (option) => {
-    const { cards } = parseNotes(QUESTION.replace('B. Owl', option), 'auto');
+test.each([
+  'B. Owl ✓',
+  '*B. Owl',
+  '**B. Owl**',
+  'B. Owl (correct)',
+  '✅ B. Owl',
+  '> B. Owl',
+  'B. Owl <-- correct',
+])('reads the tick of %s', (option) => {
+  const { cards } = parseNotes(QUESTION.replace('B. Owl', option), 'auto');
 
-    expect(cards).toMatchObject([{ front: FRONT, back: 'B) Owl' }]);
-  },
-);
+  expect(cards).toMatchObject([{ front: FRONT, back: 'B) Owl' }]);
+});
 
 test.each([
   ['on one line', 'Which bird hunts at night?\n(a) Lark (b) Owl (c) Nightjar'],
@@ -79,6 +87,8 @@ test.each([
     '### Q001 · Single choice\n\nWhich bird hunts at night?\nA. Lark\nB. Owl\nC. Nightjar',
   ],
   ['below their letters', '1)\nWhich bird hunts at night?\n(A)\nLark\n(B)\nOwl\n(C)\nNightjar'],
+  ['with hyphens', '1- Which bird hunts at night?\na- Lark\nb- Owl\nc- Nightjar'],
+  ['with spaced hyphens', '1 - Which bird hunts at night?\na - Lark\nb - Owl\nc - Nightjar'],
   ['with colons', 'Which bird hunts at night?\nA: Lark\nB: Owl\nC: Nightjar'],
   [
     'between blank lines',
@@ -119,6 +129,18 @@ test('keeps a review of the options below a labelled question in its explanation
   const text = `Q${QUESTION}\nAnswer: B\nThe others:\n(A) sings by day\n(B) hears well`;
 
   expect(listBacks(text)).toEqual(['B) Owl\nThe others:\n(A) sings by day\n(B) hears well']);
+});
+
+test('removes the crosses of the wrong options', () => {
+  const text = '1. Which bird hunts at night?\nA. Lark ❌\nB. Owl ✅\nC. Nightjar ❌';
+
+  expect(parseNotes(text, 'auto').cards[0].front).toBe(FRONT);
+});
+
+test.each(['.', '、'])('reads Chinese options after %j', (mark) => {
+  expect(listBacks(`1${mark}哪个会叫？\nA${mark}云雀\nB${mark}猫头鹰\n答案：B`)).toEqual([
+    'B) 猫头鹰',
+  ]);
 });
 
 test('takes no key from the answer that a student gave', () => {

@@ -7,8 +7,9 @@ import {
 } from './block';
 import { formatOptions } from './choice-key';
 import { formatStem, isStemText, listFieldLines, listLinesAboveStatements } from './choice-stem';
+import { startsOptionList } from './option-list-start';
 import { findExplanationEnd, formatChoiceBack, skipKeyDivider } from './read-choice-answer';
-import { readOptions, startsOptionList } from './read-options';
+import { readOptions } from './read-options';
 import { isBlockBoundary, isIndentedBelow, isNumberedOrLabelled, type Line } from '../lines/line';
 import { isTitleText, removeFinalColon, startsInLowerCase } from '../lines/text-patterns';
 import type { Block } from '../outline/outline-node';
@@ -78,7 +79,7 @@ function isOneStem(first: Line, otherLines: Line[]): boolean {
   });
 }
 
-/** Reads a question with lettered or checkbox options, its key and its explanation. */
+/** Reads a question with its options, its key and its explanation. */
 export function readChoiceQuestion(
   context: ReaderContext,
   line: Line,

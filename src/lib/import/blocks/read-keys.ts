@@ -1,9 +1,9 @@
 import { getSourceRange, listLines, MAX_BLOCK_LINE_COUNT, type ReaderContext } from './block';
 import { MAX_EXPLANATION_LENGTH, startsWithKeyLetters, type Key, type KeyList } from './choice-key';
+import { isAboveOptions } from './option-list-start';
 import { formatAnswerLines } from './read-answer';
 import { readCompactKeys } from './read-compact-keys';
 import { readKeyTable } from './read-key-table';
-import { isAboveOptions } from './read-options';
 import { hasAnswerWordLabel, removeAnswerLabel } from '../lines/classify-question';
 import {
   getTextWithMarker,

@@ -5,10 +5,13 @@ import { startsInLowerCase } from '../lines/text-patterns';
 
 const MAX_OPTION_COUNT = 8;
 const MAX_OPTION_LINE_COUNT = 30;
+const TRUTH_VALUES = ['True', 'False'];
 
 /** "✓ Whale", "Whale ✅", "Whale (correct)", "Whale *" */
 const TICK =
-  /^[✓✔✅]\uFE0F? *|(?:[✓✔✅]\uFE0F?|[([]correct(?: answer)?[)\]]| [-–—] correct|(?<=[a-z]{3}) \*)$/i;
+  /^[✓✔✅]\uFE0F? *|(?:[✓✔✅]\uFE0F?|[([]correct(?: answer)?[)\]]| (?:[-–—←]|<[-=]{1,3}) ?correct(?: answer)?|(?<=[a-z]{3}) \*)$/i;
+/** The mark of a wrong option, which would reveal the key as well: "Shark ❌". */
+const CROSS = /^[❌✗✘] *|[❌✗✘]$/;
 /** The " c. " of "Iron c. Neon", capturing the letter. */
 const SECOND_COLUMN_MARKER = / \(?([c-f])[.)] /i;
 /** The "B) " of "B) Owl", capturing the letter. */
@@ -17,7 +20,7 @@ const OPTION_LETTER = /^\(?([a-h])[.):] /i;
 const TICK_FRAGMENT = /[✓✔✅*]|rrect|RRECT/;
 /** A text with a `TICK` starts or ends with one of these. */
 const TICK_INITIALS = new Set('✓✔✅');
-const TICK_ENDS = new Set('✓✔✅\uFE0F)]*tT');
+const TICK_ENDS = new Set('✓✔✅\uFE0F)]*tTrR');
 /** "[x]", "*B.", "✓ B)" */
 const TICKED_MARKER = /^(?:[*✓✔✅☑☒]|\[[xX])/;
 
@@ -34,8 +37,9 @@ export function getOptionIndex({ kind, marker, pair }: Line): number {
 
 function isOptionContinuation(line: Line, option: Line): boolean {
   if (line.kind === 'code') return true;
-  if (line.kind !== 'text' || line.isAfterBlank || line.label) return false;
+  if (line.kind !== 'text' || line.label) return false;
   if (option.text === '') return true;
+  if (line.isAfterBlank) return false;
   if (isIndentedBelow(line, option)) return line.pair?.separator !== 'colon';
   return !line.pair && startsInLowerCase(line.text) && line.text.length > 1;
 }
@@ -79,21 +83,33 @@ function removeLetters(texts: string[]): string[] {
   return isLettered ? texts.map((text) => text.replace(OPTION_LETTER, '')) : texts;
 }
 
-/** Reads the lettered or checkbox options that start at `startIndex`. */
+export function isTruthValue({ kind, text }: Line, index: number): boolean {
+  return kind === 'text' && text === TRUTH_VALUES[index];
+}
+
+/** Returns whether `line` is option `index` of the list that starts with `first`. */
+function isOption(line: Line, index: number, first: Line): boolean {
+  if (first.kind === 'checkbox') return line.kind === 'checkbox';
+  if (getOptionIndex(first) === 0) return getOptionIndex(line) === index;
+  if (first.kind === 'bullet') return line.kind === 'bullet' && line.indent === first.indent;
+  return isTruthValue(line, index);
+}
+
+/** Reads the options that start at `startIndex`. */
 export function readOptions({ getLine, skipBlank }: LineStream, startIndex: number): OptionList {
-  const isCheckboxList = getLine(startIndex).kind === 'checkbox';
+  const first = getLine(startIndex);
+  const isCheckboxList = first.kind === 'checkbox';
+  const isPairList = !isCheckboxList && first.kind !== 'lettered' && getOptionIndex(first) === 0;
   const texts: string[] = [];
   const tickedIndexes: number[] = [];
   const emphasizedIndexes: number[] = [];
   let endIndex = startIndex;
   let nextIndex = startIndex;
-  let next = getLine(nextIndex);
+  let next = first;
   while (texts.length < MAX_OPTION_COUNT) {
     const option = next;
-    if (isCheckboxList ? option.kind !== 'checkbox' : getOptionIndex(option) !== texts.length)
-      break;
-    let text =
-      isCheckboxList || option.kind === 'lettered' ? option.text : (option.pair?.back ?? '');
+    if (!isOption(option, texts.length, first)) break;
+    let text = isPairList ? (option.pair?.back ?? '') : option.text;
     const maxNextIndex = nextIndex + MAX_OPTION_LINE_COUNT;
     do {
       if (next !== option)
@@ -112,24 +128,15 @@ export function readOptions({ getLine, skipBlank }: LineStream, startIndex: numb
 
   if (isCheckboxList) return { options: removeLetters(texts), tickedIndexes, endIndex };
   if (isDistinguishing(tickedIndexes, texts.length)) {
-    return { options: texts.map((text) => text.replace(TICK, '').trim()), tickedIndexes, endIndex };
+    return {
+      options: texts.map((text) => text.replace(TICK, '').replace(CROSS, '').trim()),
+      tickedIndexes,
+      endIndex,
+    };
   }
   return {
     options: splitColumns(texts),
     tickedIndexes: isDistinguishing(emphasizedIndexes, texts.length) ? emphasizedIndexes : [],
     endIndex,
   };
-}
-
-export function startsOptionList({ getLine }: LineStream, index: number): boolean {
-  const line = getLine(index);
-  if (line.kind === 'checkbox') return getLine(index - 1).kind !== 'checkbox';
-  if (line.kind === 'lettered') return getOptionIndex(line) === 0;
-  if (line.pair?.front.length !== 1) return false;
-  const next = getLine(index + 1);
-  return next.kind !== 'blank' && getOptionIndex(line) === 0 && getOptionIndex(next) === 1;
-}
-
-export function isAboveOptions(stream: LineStream, index: number): boolean {
-  return startsOptionList(stream, stream.skipBlank(index + 1));
 }

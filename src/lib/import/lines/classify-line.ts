@@ -7,6 +7,8 @@ import { isTitleText, removeFinalColon } from './text-patterns';
 
 /** No indentation, bullet or heading mark starts with one of these. Word has the bullet "o". */
 const PLAIN_INITIALS = new Set('0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnpqrstuvwxyz');
+/** The second character of a marker such as "a)". */
+const SHORT_MARKER_ENDS = new Set('.)-、．');
 /** The first characters of sequence markers that are longer than "a)": "12.", "(b)", "iv.". */
 const LONG_MARKER_INITIALS = new Set('0123456789(_*ivxIVX✓✔✅');
 /** Inline markup needs one of these, "==" or "%%": the "*" of "*term*". */
@@ -86,10 +88,7 @@ function removeHardLineBreak(content: string): string {
 }
 
 function mayHaveSequenceMarker({ mask }: Line): boolean {
-  const secondCharacter = mask[1];
-  return (
-    secondCharacter === '.' || secondCharacter === ')' || LONG_MARKER_INITIALS.has(mask.charAt(0))
-  );
+  return SHORT_MARKER_ENDS.has(mask.charAt(1)) || LONG_MARKER_INITIALS.has(mask.charAt(0));
 }
 
 function isBoldHeading(line: Line): boolean {

@@ -25,18 +25,18 @@ const BULLET =
 /** "[x] " */
 const CHECKBOX = /^(?:\[[ xX]\]|[☐☑☒])(?:\s+|$)/;
 const CHECKBOX_INITIALS = new Set('[☐☑☒');
-/** "1. ", "(2) ", "3.Mix", "４、" an exam's "___ 5. " or the "6 " of the key "6 (B) - ", but not "3.14". */
+/** "1. ", "(2) ", "3.Mix", "４、" the "7- " of a question, an exam's "___ 5. " or the "6 " of the key "6 (B) - ", but not "3.14". */
 const NUMBER_MARKER =
-  /^(?:_{2,20} {0,4})?\(?(\d{1,6})(?:[.)](?:\)?\s+|$|(?=\p{Lu}|\p{L}{2}|¿))|[．、）](?!\d)\s*| (?=\([A-H]\) [-–—] ))/u;
+  /^(?:_{2,20} {0,4})?\(?(\d{1,6})(?:[.)](?:\)?\s+|$|(?=\p{Lu}|\p{L}{2}|¿))|[．、）](?!\d)\s*| (?=\([A-H]\) [-–—] )|(?<!\d{4}) ?- (?=\p{Lu}\S* \S+ .*\?$))/u;
 const NUMBER_MARKER_INITIALS = new Set('0123456789(_');
-/** "a) ", "(B) ", "iv. ", "D.Neon", "d.neon", or "*C. " and "✓ C. " with the mark of a correct option. */
+/** "a) ", "(B) ", "iv. ", "D.Neon", "d.neon", "a- ", "A、", or "*C. " and "✓ C. " with the mark of a correct option. */
 const LETTER_MARKER =
-  /^(?:\*|[✓✔✅]\uFE0F? ?)?\(?(?:[a-pA-P]|[ivx]{1,5}|[IVX]{1,5})[.)](?:\s+|$|(?=[A-Z\d](?!\.)|[a-z]{3,}(?: |$))|(?<=^\w\)|^\([A-H]\))(?=\w))/y;
+  /^(?:\*|[✓✔✅]\uFE0F? ?)?\(?(?:[a-pA-P]|[ivx]{1,5}|[IVX]{1,5})[.)](?:\s+|$|(?=[A-Z\d](?!\.)|[a-z]{3,}(?: |$))|(?<=^\w\)|^\([A-H]\))(?=\w))|^(?:[a-h]- +|[A-H](?:[、．]|\.(?=[\u3040-\uD7A3])))/y;
 /** The "E" of "E. " or the "iv" of "(iv.". */
 const LETTERS_BEFORE_PERIOD = /[a-z]+(?=\.)/i;
 /** "B. " at the start of an input line, after any bullet or emphasis. */
 const SOURCE_LETTER_MARKER =
-  /^[-*>#\s✓✔✅]{0,20}([A-Za-z]{1,4})\.(?:[\s*]|[A-Z\d](?!\.)|[a-z]{3,}(?: |$))/;
+  /^[-*>#\s✓✔✅]{0,20}([A-Za-z]{1,4})(?:\.|-(?= ))(?:$|[\s*\u3040-\uD7A3]|[A-Z\d](?!\.)|[a-z]{3,}(?: |$))/;
 
 /** Word's default bullets, which are the only sign of a line's level when it is pasted. */
 const BULLET_LEVELS = new Map(
@@ -119,11 +119,13 @@ function hasAdjacentLetter(letter: string, sourceLines: string[], lineIndex: num
   return false;
 }
 
-/** Returns the letters of `marker` if it can also be text: "E. " or "E.", or all of `mask`. */
+/** Returns the letters of `marker` if it can also be text: "E. ", "E.", the prefix "a- ", or all of `mask`. */
 function getPossibleInitial(marker: string, mask: string): string | undefined {
   if (marker === mask) return LETTERS_BEFORE_PERIOD.exec(marker)?.[0];
   const punctuation = marker.slice(1);
-  return punctuation === '. ' || punctuation === '.' ? marker[0] : undefined;
+  return punctuation === '. ' || punctuation === '.' || punctuation === '- '
+    ? marker[0]
+    : undefined;
 }
 
 function moveTextToMarker(line: Line, length: number): void {

@@ -1,0 +1,43 @@
+import { getPreviousLine } from './block';
+import { isSameOption } from './choice-key';
+import { getOptionIndex, isTruthValue, readOptions } from './read-options';
+import { hasAnswerWordLabel } from '../lines/classify-question';
+import { getTextWithoutLabel, isNumberedOrLabelled, type Line } from '../lines/line';
+import type { LineStream } from '../lines/line-stream';
+import { endsInColon } from '../lines/text-patterns';
+
+const MIN_MARKED_OPTION_COUNT = 3;
+
+/** The "Which" of a question that offers a choice. */
+const CHOICE_WORD = /\bwhich\b/i;
+
+/** Bullets below a question are its answer, unless one of them is marked or named as the key. */
+function startsKeyedBullets(stream: LineStream, line: Line, index: number): boolean {
+  const question = getPreviousLine(stream, line, index);
+  if (!question.isQuestion || question.kind === 'bullet') return false;
+  const { options, tickedIndexes, endIndex } = readOptions(stream, index);
+  const next = stream.getLine(stream.skipBlank(endIndex));
+  if (hasAnswerWordLabel(next))
+    return options.some((option) => isSameOption(option, getTextWithoutLabel(next)));
+
+  const isPlainList = next.kind !== 'bullet' && !options.some(endsInColon);
+  const hasOneMark = tickedIndexes.length === 1 && options.length >= MIN_MARKED_OPTION_COUNT;
+  // Notes often start an answer with a bold summary.
+  const mayBeSummary = tickedIndexes[0] === 0 && !CHOICE_WORD.test(question.text);
+  return isPlainList && hasOneMark && isNumberedOrLabelled(question) && !mayBeSummary;
+}
+
+export function startsOptionList(stream: LineStream, index: number): boolean {
+  const { getLine } = stream;
+  const line = getLine(index);
+  if (line.kind === 'checkbox') return getLine(index - 1).kind !== 'checkbox';
+  if (line.kind === 'lettered') return getOptionIndex(line) === 0;
+  if (line.pair?.front.length === 1)
+    return getOptionIndex(line) === 0 && getOptionIndex(getLine(index + 1)) === 1;
+  if (line.kind === 'bullet') return startsKeyedBullets(stream, line, index);
+  return isTruthValue(line, 0) && isTruthValue(getLine(index + 1), 1);
+}
+
+export function isAboveOptions(stream: LineStream, index: number): boolean {
+  return startsOptionList(stream, stream.skipBlank(index + 1));
+}
