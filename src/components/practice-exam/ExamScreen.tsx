@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import type { CardScope } from '@/db/library/card-scope';
 import { useGoBack } from '@/hooks/navigation/use-go-back';
+import { deferRender } from '@/hooks/runtime/defer-render';
 import type { ExamOptions } from '@/lib/practice-exam/exam-options';
 
 import { ExamSession } from './ExamSession';
@@ -14,7 +15,8 @@ export function ExamScreen({ scope }: Props): ReactNode {
   const [options, setOptions] = useState<ExamOptions | null>(null);
   const goBack = useGoBack(scope.kind === 'set' ? `/sets/${scope.id}` : '/library');
 
-  if (!options) return <ExamSetup scope={scope} onStart={setOptions} onClose={goBack} />;
+  if (!options)
+    return <ExamSetup scope={scope} onStart={deferRender(setOptions)} onClose={goBack} />;
   return (
     <ExamSession
       scope={scope}
