@@ -131,6 +131,18 @@ test('keeps a review of the options below a labelled question in its explanation
   expect(listBacks(text)).toEqual(['B) Owl\nThe others:\n(A) sings by day\n(B) hears well']);
 });
 
+test('keeps the lettered parts of a worked solution off the front', () => {
+  const text = 'Q1. How far does it fly?\n(a)\n$$d = 2$$\n(b)\n$$d = 3$$';
+
+  expect(parseNotes(text, 'auto').cards[0].front).toBe('How far does it fly?');
+});
+
+test('ends an option below its letter at a blank line', () => {
+  const text = 'Which hoots?\na.\nLark\nb.\nOwl\n\nWhich is black?\nRook';
+
+  expect(parseNotes(text, 'auto').cards[0].front).toBe('Which hoots?\nA) Lark\nB) Owl');
+});
+
 test('removes the crosses of the wrong options', () => {
   const text = '1. Which bird hunts at night?\nA. Lark ❌\nB. Owl ✅\nC. Nightjar ❌';
 

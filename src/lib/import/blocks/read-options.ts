@@ -35,11 +35,12 @@ export function getOptionIndex({ kind, marker, pair }: Line): number {
   return isLetterPair ? getLetterIndex(pair.front) : -1;
 }
 
-function isOptionContinuation(line: Line, option: Line): boolean {
+function isOptionContinuation(line: Line, option: Line, optionText: string): boolean {
   if (line.kind === 'code') return true;
   if (line.kind !== 'text' || line.label) return false;
-  if (option.text === '') return true;
-  if (line.isAfterBlank) return false;
+  if (line.isAfterBlank && optionText !== '') return false;
+  // A display formula below "(a)" is a part of a worked solution.
+  if (option.text === '') return !line.text.startsWith('\\[');
   if (isIndentedBelow(line, option)) return line.pair?.separator !== 'colon';
   return !line.pair && startsInLowerCase(line.text) && line.text.length > 1;
 }
@@ -117,7 +118,7 @@ export function readOptions({ getLine, skipBlank }: LineStream, startIndex: numb
       endIndex = nextIndex + 1;
       nextIndex = skipBlank(endIndex);
       next = getLine(nextIndex);
-    } while (nextIndex < maxNextIndex && isOptionContinuation(next, option));
+    } while (nextIndex < maxNextIndex && isOptionContinuation(next, option, text));
 
     const isTicked = hasTickedMarker(option) || (!isCheckboxList && hasTick(text));
     if (isTicked) tickedIndexes.push(texts.length);

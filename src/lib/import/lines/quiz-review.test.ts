@@ -103,3 +103,14 @@ test('keeps the answer "Correct" of a question without a score', () => {
     ['What is 2 pts called?', 'Correct'],
   ]);
 });
+
+test.each([
+  'Mark 0.00 out of 1.00\nWhich hoots?\na. Lark\nb. Owl\nThe correct answer is: Owl',
+  'Mark 0.00 out of 1.00\nWhich hoots?\na. Lark\nb. Owl\nThe correct answer is:\n\nOwl',
+  '0 / 1 pts\nWhich hoots?\n  Lark\nCorrect Answer\n  Owl',
+])('keeps the notes below the question %j', (question) => {
+  expect(listCards(`Question 1\n${question}\n\nWhich is black?\nAnswer: Rook`)).toEqual([
+    [FRONT, 'B) Owl'],
+    ['Which is black?', 'Rook'],
+  ]);
+});

@@ -1,3 +1,5 @@
+import { endsInColon } from './text-patterns';
+
 /** The score of a question is at most this many lines below its number. */
 const MAX_SCORE_DISTANCE = 4;
 /** Replaces a line of the page itself. A comment is structure, and is no blank line either. */
@@ -98,6 +100,30 @@ function convertQuestion(sources: string[]): string[] {
   });
 }
 
+/** Returns the index of the blank line between a question's answer and other text, or -1. */
+function findEndIndex(sources: string[], isLastQuestion: boolean): number {
+  const keyIndex = sources.findIndex((source) => KEY_SENTENCE.test(source.trim()));
+  const responseIndex = isLastQuestion
+    ? sources.findIndex((source) => INDENTED_OPTION.test(source) || RESPONSE_FIELD.test(source))
+    : -1;
+  const answerIndex = keyIndex === -1 ? responseIndex : keyIndex;
+  if (answerIndex === -1) return -1;
+  return sources.findIndex((source, index) => {
+    const nextSource = sources[index + 1] ?? '';
+    const isParagraphEnd = source.trim() === '' && !endsInColon(sources[index - 1]?.trim() ?? '');
+    const isAboveText =
+      isContent(nextSource, index + 1, sources) && !INDENTED_OPTION.test(nextSource);
+    return index > answerIndex && isParagraphEnd && isAboveText;
+  });
+}
+
+/** Converts the question that `sources` start with. A rule separates it from any text below. */
+function convertSection(sources: string[], isLastQuestion: boolean): string[] {
+  const endIndex = findEndIndex(sources, isLastQuestion);
+  if (endIndex === -1) return convertQuestion(sources);
+  return [...convertQuestion(sources.slice(0, endIndex)), '***', ...sources.slice(endIndex + 1)];
+}
+
 function startsQuestion(source: string, index: number, sourceLines: string[]): boolean {
   return (
     QUESTION_NUMBER.test(source.trim()) &&
@@ -119,8 +145,12 @@ export function convertQuizReview(sourceLines: string[]): string[] {
   const summaryLines = sourceLines
     .slice(0, startIndexes[0])
     .map((source) => (SUMMARY_ROW.test(source) ? OMITTED_LINE : source));
-  const questionLines = startIndexes.flatMap((startIndex, position) =>
-    convertQuestion(sourceLines.slice(startIndex, startIndexes[position + 1])),
-  );
+  const questionLines = startIndexes.flatMap((startIndex, position) => {
+    const nextStartIndex = startIndexes[position + 1];
+    return convertSection(
+      sourceLines.slice(startIndex, nextStartIndex),
+      nextStartIndex === undefined,
+    );
+  });
   return [...summaryLines, ...questionLines];
 }
