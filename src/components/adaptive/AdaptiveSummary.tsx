@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MissedCardList } from '@/components/study/MissedCardList';
 import { SessionSummary } from '@/components/study/SessionSummary';
-import { getPracticeExamHref } from '@/components/study/study-hrefs';
+import { getPracticeExamHref } from '@/components/study/study-links';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import { EmptyState } from '@/components/ui/feedback/EmptyState';

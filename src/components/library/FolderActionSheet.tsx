@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFilteredStudyHref, getPracticeExamHref } from '@/components/study/study-hrefs';
+import { getFilteredStudyHref, getPracticeExamHref } from '@/components/study/study-links';
 import { ActionSheet, type MenuAction } from '@/components/ui/overlays/ActionSheet';
 import { icons } from '@/constants/icons';
 import type { FolderSummary } from '@/db/library/library-summary';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ActionBanner } from '@/components/study/ActionBanner';
 import { ContinueBanner } from '@/components/study/ContinueBanner';
-import { getExamTaskHref } from '@/components/study/study-hrefs';
+import { getExamTaskHref } from '@/components/study/study-links';
 import { icons } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 import type { Continuation } from '@/db/study/continuation';

@@ -26,7 +26,7 @@ export function RoutedHome(): ReactNode {
 
 /**
  * Shows Home before the router, Reanimated and the keyboard library are evaluated. `children` mount
- * the router, whose first route then replaces this Home. The last navigation until then follows.
+ * the router, whose first route then replaces this Home. The last `requestedHref` opens after that.
  */
 export function DeferredRouter({ children }: PropsWithChildren): ReactNode {
   const [hasLaunchLink] = useState(useRuntime().services.device.hasLaunchLink);

@@ -8,7 +8,7 @@ import { useNavigate } from '@/hooks/navigation/use-navigate';
 import { formatDailyWork, formatExamCountdown } from '@/i18n/exam-labels';
 
 import { ActionBanner } from './ActionBanner';
-import { getContinuationHref } from './study-hrefs';
+import { getContinuationHref } from './study-links';
 
 function describePosition(continuation: Continuation, t: TFunction): string {
   if (continuation.mode === 'examPlan') {

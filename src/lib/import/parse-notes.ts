@@ -51,9 +51,9 @@ function isMostlyUnnumbered(nodes: OutlineNode[]): boolean {
 }
 
 /** Rewrites the layouts that only the whole text reveals as ones that the stages know. */
-function convertPageLayout(lines: string[], features: TextFeatures): string[] {
+function* convertPageLayout(lines: string[], features: TextFeatures): Steps<string[]> {
   if (features.hasFrontWord && hasSideLabels(lines)) return lines.map(convertSideLabel);
-  return features.hasQuizScore ? convertQuizReview(lines) : lines;
+  return features.hasQuizScore ? yield* convertQuizReview(lines) : lines;
 }
 
 function* addNotesCards(
@@ -63,7 +63,7 @@ function* addNotesCards(
   const hasOneTable = options.table !== undefined && lines.filter(isAlignmentRow).length <= 1;
   const features = detectTextFeatures(chunks);
   const { getLine, skipBlank, wrapWidth } = createLineStream(
-    convertPageLayout(lines, features),
+    yield* convertPageLayout(lines, features),
     features,
     result,
   );

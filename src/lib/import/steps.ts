@@ -3,11 +3,12 @@ import type { Steps } from '@/lib/jobs/steps';
 /** Rows, nodes or cards per step. A step takes about 2 ms without a JIT compiler. */
 export const STEP_ITEM_COUNT = 100;
 
-/** The share of the progress bar of each stage. A text passes through `table` or the next five. */
+/** The share of the progress bar of each stage. A text passes through `table` or the next six. */
 const STAGE_SPANS = {
   normalize: { start: 0, end: 0.05 },
   table: { start: 0.05, end: 0.95 },
-  outline: { start: 0.05, end: 0.7 },
+  layout: { start: 0.05, end: 0.06 },
+  outline: { start: 0.06, end: 0.7 },
   drafts: { start: 0.7, end: 0.8 },
   ancestors: { start: 0.8, end: 0.83 },
   topics: { start: 0.83, end: 0.85 },

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getExamTaskHref } from '@/components/study/study-hrefs';
+import { getExamTaskHref } from '@/components/study/study-links';
 import { Button } from '@/components/ui/buttons/Button';
 import { IconBadge } from '@/components/ui/content/IconBadge';
 import { BlurSurface } from '@/components/ui/layout/BlurSurface';

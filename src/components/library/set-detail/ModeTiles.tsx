@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFilteredStudyHref, getPracticeExamHref } from '@/components/study/study-hrefs';
+import { getFilteredStudyHref, getPracticeExamHref } from '@/components/study/study-links';
 import { IconBadge } from '@/components/ui/content/IconBadge';
 import { icons } from '@/constants/icons';
 import { masteryColors, moduleColors } from '@/constants/theme';

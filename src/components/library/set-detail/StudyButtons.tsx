@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFilteredStudyHref } from '@/components/study/study-hrefs';
+import { getFilteredStudyHref } from '@/components/study/study-links';
 import { Button } from '@/components/ui/buttons/Button';
 import { ButtonRow } from '@/components/ui/buttons/ButtonRow';
 import { Text } from '@/components/ui/content/Text';

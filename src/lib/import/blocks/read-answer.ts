@@ -7,6 +7,7 @@ import {
   hasAnswerMarker,
   isBareLabel,
   isBlockBoundary,
+  isDisplayFormula,
   isIndentedBelow,
   isListLine,
   type Line,
@@ -121,7 +122,7 @@ function continuesAnswer(
   if (line.kind === 'numbered') return last.number !== null && line.number === last.number + 1;
   if (line.kind !== 'text' || (line.pair && !line.pair.isAmbiguous) || isInstruction(line.text))
     return false;
-  if (line.text.startsWith('\\[')) return true;
+  if (isDisplayFormula(line)) return true;
   const isSentence =
     endsSentence(line.text) ||
     (line.text.length >= MIN_WRAPPED_LINE_LENGTH && getLine(index + 1).kind === 'text');

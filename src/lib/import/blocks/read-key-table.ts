@@ -16,13 +16,15 @@ const LETTERS = /^\(?[A-H](?:[, &]{1,3}[A-H])*\)?$/i;
 /** "N/A", "–" */
 const EMPTY_CELL = /^(?:n\/a|[-–—])?$/i;
 
+type Row = { line: Line; cells: string[] };
+
 function matchNumber(cell: string): number | null {
   const digits = QUESTION_NUMBER.exec(cell)?.[1];
   return digits ? Number(digits) : null;
 }
 
 /** Reads "| 1 | B | 2 | A |", which has nothing but numbers and letters. */
-function readPairedKeys(cells: string[], line: Line): Key[] | null {
+function readPairedKeys({ line, cells }: Row): Key[] | null {
   const filledCells = cells.filter((cell) => cell !== '');
   const keys: Key[] = [];
   for (let index = 0; index < filledCells.length; index += 2) {
@@ -35,12 +37,11 @@ function readPairedKeys(cells: string[], line: Line): Key[] | null {
 }
 
 /** Reads "| Answer | B | A |" below "| Question | 1 | 2 |". The first cell of each is optional. */
-function readHorizontalKeys(numberRow: Line, letterRow: Line): Key[] {
-  const letters = readCellTexts(letterRow);
-  const lineRange = { startIndex: numberRow.startIndex, endIndex: letterRow.endIndex };
-  const keys = readCellTexts(numberRow).flatMap((cell, index) => {
+function readHorizontalKeys(numberRow: Row, letterRow: Row): Key[] {
+  const lineRange = { startIndex: numberRow.line.startIndex, endIndex: letterRow.line.endIndex };
+  const keys = numberRow.cells.flatMap((cell, index) => {
     const number = matchNumber(cell);
-    const text = letters[index] ?? '';
+    const text = letterRow.cells[index] ?? '';
     return number !== null && LETTERS.test(text)
       ? { number, text, explanation: '', lineRange }
       : [];
@@ -49,17 +50,17 @@ function readHorizontalKeys(numberRow: Line, letterRow: Line): Key[] {
 }
 
 /** Returns the column that `header` names as the answers, or else the only one that is all letters. */
-function findAnswerIndex([header = [], ...rows]: string[][]): number {
+function findAnswerIndex(header: string[], bodyRows: Row[]): number {
   const namedIndex = header.findIndex((label) => ANSWER_HEADER.test(label));
   if (namedIndex !== -1) return namedIndex;
   const letterIndexes = [...header.keys()].filter((index) =>
-    rows.every((cells) => LETTERS.test(cells[index] ?? '')),
+    bodyRows.every(({ cells }) => LETTERS.test(cells[index] ?? '')),
   );
   return letterIndexes.length === 1 ? (letterIndexes[0] ?? -1) : -1;
 }
 
 /** Reads a row with one number. Columns such as "Topic" or "Marks" are left out. */
-function readSingleKey(cells: string[], header: string[], answerIndex: number, line: Line): Key[] {
+function readSingleKey({ line, cells }: Row, header: string[], answerIndex: number): Key[] {
   const number = matchNumber(cells[0] ?? '');
   const text = cells[answerIndex];
   if (number === null || !text) return [];
@@ -71,17 +72,17 @@ function readSingleKey(cells: string[], header: string[], answerIndex: number, l
 
 /** Reads the keys of the Markdown table that starts at `startIndex`. */
 export function readKeyTable(stream: LineStream, startIndex: number): KeyList {
-  const { rows, endIndex } = readTableRows(stream, startIndex, MAX_BLOCK_LINE_COUNT);
-  const table = rows.map(readCellTexts);
-  const answerIndex = findAnswerIndex(table);
+  const { rows: lines, endIndex } = readTableRows(stream, startIndex, MAX_BLOCK_LINE_COUNT);
+  const rows = lines.map((line) => ({ line, cells: readCellTexts(line) }));
+  const header = rows[0]?.cells ?? [];
+  const answerIndex = findAnswerIndex(header, rows.slice(1));
   const keys = rows.flatMap((row, index) => {
-    const cells = table[index] ?? [];
     const nextRow = rows[index + 1];
     const horizontalKeys = nextRow ? readHorizontalKeys(row, nextRow) : [];
     if (horizontalKeys.length > 0) return horizontalKeys;
-    const compactKeys = readCompactKeys(row.text, row);
+    const compactKeys = readCompactKeys(row.line.text, row.line);
     if (compactKeys.length > 0) return compactKeys;
-    return readPairedKeys(cells, row) ?? readSingleKey(cells, table[0] ?? [], answerIndex, row);
+    return readPairedKeys(row) ?? readSingleKey(row, header, answerIndex);
   });
   return { keys, endIndex };
 }

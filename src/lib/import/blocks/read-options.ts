@@ -1,5 +1,5 @@
 import { getLetterIndex } from './choice-key';
-import { isFullyEmphasized, isIndentedBelow, type Line } from '../lines/line';
+import { isDisplayFormula, isFullyEmphasized, isIndentedBelow, type Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
 import { startsInLowerCase } from '../lines/text-patterns';
 
@@ -24,6 +24,9 @@ const TICK_ENDS = new Set('✓✔✅\uFE0F)]*tTrR');
 /** "[x]", "*B.", "✓ B)" */
 const TICKED_MARKER = /^(?:[*✓✔✅☑☒]|\[[xX])/;
 
+/** "[ ] Owl", "A. Owl", "A: Owl", "- Owl" or "True". */
+type OptionListKind = 'checkbox' | 'lettered' | 'pair' | 'bullet' | 'truthValue';
+
 export type OptionList = { options: string[]; tickedIndexes: number[]; endIndex: number };
 
 /** Returns 0 for the first lettered option, "A. Liver" or "A: Liver", 1 for the second, else -1. */
@@ -40,7 +43,7 @@ function isOptionContinuation(line: Line, option: Line, optionText: string): boo
   if (line.kind !== 'text' || line.label) return false;
   if (line.isAfterBlank && optionText !== '') return false;
   // A display formula below "(a)" is a part of a worked solution.
-  if (option.text === '') return !line.text.startsWith('\\[');
+  if (option.text === '') return !isDisplayFormula(line);
   if (isIndentedBelow(line, option)) return line.pair?.separator !== 'colon';
   return !line.pair && startsInLowerCase(line.text) && line.text.length > 1;
 }
@@ -88,19 +91,32 @@ export function isTruthValue({ kind, text }: Line, index: number): boolean {
   return kind === 'text' && text === TRUTH_VALUES[index];
 }
 
+function getListKind(first: Line): OptionListKind {
+  if (first.kind === 'checkbox') return 'checkbox';
+  if (getOptionIndex(first) === 0) return first.kind === 'lettered' ? 'lettered' : 'pair';
+  return first.kind === 'bullet' ? 'bullet' : 'truthValue';
+}
+
 /** Returns whether `line` is option `index` of the list that starts with `first`. */
-function isOption(line: Line, index: number, first: Line): boolean {
-  if (first.kind === 'checkbox') return line.kind === 'checkbox';
-  if (getOptionIndex(first) === 0) return getOptionIndex(line) === index;
-  if (first.kind === 'bullet') return line.kind === 'bullet' && line.indent === first.indent;
-  return isTruthValue(line, index);
+function isOption(line: Line, index: number, first: Line, listKind: OptionListKind): boolean {
+  switch (listKind) {
+    case 'checkbox':
+      return line.kind === 'checkbox';
+    case 'lettered':
+    case 'pair':
+      return getOptionIndex(line) === index;
+    case 'bullet':
+      return line.kind === 'bullet' && line.indent === first.indent;
+    case 'truthValue':
+      return isTruthValue(line, index);
+  }
 }
 
 /** Reads the options that start at `startIndex`. */
 export function readOptions({ getLine, skipBlank }: LineStream, startIndex: number): OptionList {
   const first = getLine(startIndex);
-  const isCheckboxList = first.kind === 'checkbox';
-  const isPairList = !isCheckboxList && first.kind !== 'lettered' && getOptionIndex(first) === 0;
+  const listKind = getListKind(first);
+  const isCheckboxList = listKind === 'checkbox';
   const texts: string[] = [];
   const tickedIndexes: number[] = [];
   const emphasizedIndexes: number[] = [];
@@ -109,8 +125,8 @@ export function readOptions({ getLine, skipBlank }: LineStream, startIndex: numb
   let next = first;
   while (texts.length < MAX_OPTION_COUNT) {
     const option = next;
-    if (!isOption(option, texts.length, first)) break;
-    let text = isPairList ? (option.pair?.back ?? '') : option.text;
+    if (!isOption(option, texts.length, first, listKind)) break;
+    let text = listKind === 'pair' ? (option.pair?.back ?? '') : option.text;
     const maxNextIndex = nextIndex + MAX_OPTION_LINE_COUNT;
     do {
       if (next !== option)

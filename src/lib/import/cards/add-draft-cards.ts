@@ -1,6 +1,6 @@
 import type { Steps } from '@/lib/jobs/steps';
 
-import type { Draft } from './card-draft';
+import { hasBackOrMedia, type Draft } from './card-draft';
 import { getProseCue, getSubjectCue } from './part-cue';
 import { hasFinalBack, splitBack, type BackPart } from './split-back';
 import { hasOnlyFiller, hasTooManyGaps, isNonStudyPart } from './weak-backs';
@@ -89,7 +89,7 @@ function addSplitCards(draft: Draft, isLongOutline: boolean, result: ResultBuild
 
 /** A parent whose children are all cards is only their topic. */
 function isCard({ node, role, card }: Draft): boolean {
-  if (card.back !== '' || card.backMedia || card.frontMedia) return true;
+  if (hasBackOrMedia(card)) return true;
   return role === 'block' || (role === 'question' && node.children.length === 0);
 }
 

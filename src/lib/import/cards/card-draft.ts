@@ -14,3 +14,7 @@ export type Draft = {
 };
 
 export type OutlineDraft = Draft & { role: NodeRole };
+
+export function hasBackOrMedia({ back, frontMedia, backMedia }: ParsedCard): boolean {
+  return back !== '' || frontMedia !== undefined || backMedia !== undefined;
+}

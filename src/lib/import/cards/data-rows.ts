@@ -1,3 +1,4 @@
+import { hasBackOrMedia } from './card-draft';
 import type { Scope } from './scope';
 import { isInPageHeader } from './study-material';
 import { isWorkedExampleHeading } from '../lines/heading-patterns';
@@ -38,8 +39,7 @@ export function isDataRow(node: OutlineNode, scope: Scope): boolean {
     (PLACEHOLDER_NAME.test(firstCell) || isWorkedExampleHeading(parent.line.text));
   if (isExampleRow || !scope.isInLongOutline) return isExampleRow;
   // A row with one filled cell is a caption, or the label of the rows below it.
-  if (card?.back === '' && !card.backMedia && !card.frontMedia && !card.front.endsWith('?'))
-    return true;
+  if (card && !hasBackOrMedia(card) && !card.front.endsWith('?')) return true;
   if (scope.isSkipped || CHECKBOX_CELL.test(line.text)) return true;
   if (!scope.isInExercise && !isUnderDataHeading(node)) return false;
   const cells = splitCells(line);

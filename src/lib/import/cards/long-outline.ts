@@ -8,6 +8,7 @@ import {
   isRhetoricalQuestion,
   namesNoSubject,
 } from './weak-fronts';
+import { isDisplayFormula } from '../lines/line';
 import { hasDependentStart } from '../lines/sentence-patterns';
 import { isTitleText } from '../lines/text-patterns';
 import { splitDefinition } from '../outline/classify-by-neighbours';
@@ -88,9 +89,7 @@ export function continuesPair(point: OutlineNode, { node, points }: Draft): bool
   const lastLine = points.at(-1) ?? node.line;
   const isAdjacent = line.startIndex - lastLine.endIndex <= (line.isAfterBlank ? 1 : 0);
   if (!isAdjacent) return false;
-  return (
-    line.text.startsWith('\\[') || (line.kind === node.line.kind && hasDependentStart(line.text))
-  );
+  return isDisplayFormula(line) || (line.kind === node.line.kind && hasDependentStart(line.text));
 }
 
 /** Returns whether the writer asks the question of `card` only to lead on to the next sentence. */

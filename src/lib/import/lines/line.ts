@@ -133,6 +133,10 @@ export function isNumberedOrLabelled({ number, label }: Line): boolean {
   return number !== null || label?.kind === 'question';
 }
 
+export function isDisplayFormula({ text }: Line): boolean {
+  return text.startsWith('\\[');
+}
+
 export function isIndentedBelow(line: Line, upperLine: Line): boolean {
   return line.indent >= upperLine.indent + MIN_NESTING_INDENT;
 }

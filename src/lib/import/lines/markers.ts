@@ -25,7 +25,10 @@ const BULLET =
 /** "[x] " */
 const CHECKBOX = /^(?:\[[ xX]\]|[☐☑☒])(?:\s+|$)/;
 const CHECKBOX_INITIALS = new Set('[☐☑☒');
-/** "1. ", "(2) ", "3.Mix", "４、" the "7- " of a question, an exam's "___ 5. " or the "6 " of the key "6 (B) - ", but not "3.14". */
+/**
+ * "1. ", "(2) ", "3.Mix", "４、", an exam's "___ 5. ", the "7- " of a question or the "6 " of the key
+ * "6 (B) - ", but not "3.14".
+ */
 const NUMBER_MARKER =
   /^(?:_{2,20} {0,4})?\(?(\d{1,6})(?:[.)](?:\)?\s+|$|(?=\p{Lu}|\p{L}{2}|¿))|[．、）](?!\d)\s*| (?=\([A-H]\) [-–—] )|(?<!\d{4}) ?- (?=\p{Lu}\S* \S+ .*\?$))/u;
 const NUMBER_MARKER_INITIALS = new Set('0123456789(_');

@@ -1,4 +1,7 @@
+import type { Steps } from '@/lib/jobs/steps';
+
 import { endsInColon } from './text-patterns';
+import { getProgress, isStepEnd } from '../steps';
 
 /** The score of a question is at most this many lines below its number. */
 const MAX_SCORE_DISTANCE = 4;
@@ -53,10 +56,8 @@ function hasLostPoints(sources: string[]): boolean {
 }
 
 /** Returns the indexes of Canvas's options, or of its only line below a stem: the student's answer. */
-function findChoiceIndexes(sources: string[]): number[] {
-  const [, stemIndex = 0, ...indexes] = sources.flatMap((source, index) =>
-    isContent(source, index, sources) ? index : [],
-  );
+function findChoiceIndexes(sources: string[], contentIndexes: number[]): number[] {
+  const [stemIndex = 0, ...indexes] = contentIndexes;
   const isIndented = (index: number): boolean => INDENTED_OPTION.test(sources[index] ?? '');
   const endPosition = indexes.findLastIndex(isIndented) + 1;
   // The text that fills a blank is not indented.
@@ -75,9 +76,12 @@ function convertOption(text: string, textAbove: string, isResponseCorrect: boole
 function convertQuestion(sources: string[]): string[] {
   const texts = sources.map((source) => source.trim());
   const hasWrittenKey = texts.some((text) => KEY_SENTENCE.test(text) || text === TYPED_KEY_CAPTION);
-  const choiceIndexes = new Set(hasWrittenKey ? [] : findChoiceIndexes(sources));
+  const contentIndexes = sources.flatMap((source, index) =>
+    index > 0 && isContent(source, index, sources) ? index : [],
+  );
+  const choiceIndexes = new Set(hasWrittenKey ? [] : findChoiceIndexes(sources, contentIndexes));
   const isResponseCorrect = !hasLostPoints(sources);
-  const hasOnlyStem = sources.slice(1).filter(isContent).length === 1;
+  const hasOnlyStem = contentIndexes.length === 1;
 
   function convertResponse(response: string): string {
     if (hasWrittenKey) return OMITTED_LINE;
@@ -124,33 +128,39 @@ function convertSection(sources: string[], isLastQuestion: boolean): string[] {
   return [...convertQuestion(sources.slice(0, endIndex)), '***', ...sources.slice(endIndex + 1)];
 }
 
-function startsQuestion(source: string, index: number, sourceLines: string[]): boolean {
+function startsQuestion(sourceLines: string[], index: number): boolean {
   return (
-    QUESTION_NUMBER.test(source.trim()) &&
+    QUESTION_NUMBER.test(sourceLines[index]?.trim() ?? '') &&
     sourceLines
       .slice(index + 1, index + 1 + MAX_SCORE_DISTANCE)
       .some((nextSource) => SCORE.test(nextSource.trim()))
   );
 }
 
+/** Returns the index of the first question from `startIndex` on, or the number of lines. */
+function findNextQuestion(sourceLines: string[], startIndex: number): number {
+  let index = startIndex;
+  while (index < sourceLines.length && !startsQuestion(sourceLines, index)) index++;
+  return index;
+}
+
 /**
  * Rewrites a graded quiz that is copied from Moodle or Canvas as a plain one, line for line. Its
  * scores, its buttons and the student's own answers are left out. Other text stays as it is.
  */
-export function convertQuizReview(sourceLines: string[]): string[] {
-  const startIndexes = sourceLines.flatMap((source, index) =>
-    startsQuestion(source, index, sourceLines) ? index : [],
-  );
-  if (startIndexes.length === 0) return sourceLines;
+export function* convertQuizReview(sourceLines: string[]): Steps<string[]> {
+  const sections: string[][] = [];
+  let startIndex = findNextQuestion(sourceLines, 0);
+  if (startIndex === sourceLines.length) return sourceLines;
   const summaryLines = sourceLines
-    .slice(0, startIndexes[0])
+    .slice(0, startIndex)
     .map((source) => (SUMMARY_ROW.test(source) ? OMITTED_LINE : source));
-  const questionLines = startIndexes.flatMap((startIndex, position) => {
-    const nextStartIndex = startIndexes[position + 1];
-    return convertSection(
-      sourceLines.slice(startIndex, nextStartIndex),
-      nextStartIndex === undefined,
-    );
-  });
-  return [...summaryLines, ...questionLines];
+  while (startIndex < sourceLines.length) {
+    const endIndex = findNextQuestion(sourceLines, startIndex + 1);
+    const isLastQuestion = endIndex === sourceLines.length;
+    sections.push(convertSection(sourceLines.slice(startIndex, endIndex), isLastQuestion));
+    if (isStepEnd(sections.length)) yield getProgress('layout', endIndex / sourceLines.length);
+    startIndex = endIndex;
+  }
+  return [summaryLines, ...sections].flat();
 }

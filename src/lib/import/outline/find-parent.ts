@@ -1,6 +1,12 @@
 import type { OutlineNode } from './outline-node';
 import { isGenericHeading, isWorkedExampleHeading } from '../lines/heading-patterns';
-import { HEADING_LEVELS, isIndentedBelow, isListLine, type Line } from '../lines/line';
+import {
+  HEADING_LEVELS,
+  isDisplayFormula,
+  isIndentedBelow,
+  isListLine,
+  type Line,
+} from '../lines/line';
 import { endsInColon, isTitleText, removeFinalColon } from '../lines/text-patterns';
 
 /** A longer line is a paragraph, which is no front for the lines below it. */
@@ -43,10 +49,6 @@ function findPreviousListItem(openNode: OutlineNode | null, line: Line): Outline
     if (level === 'equal' && hasSameMarkerStyle(node.line, line)) return node;
   }
   return null;
-}
-
-function isDisplayFormula({ text }: Line): boolean {
-  return text.startsWith('\\[');
 }
 
 /** At equal indentation, a list in another style nests: bullets under "1.", or "a." under "A.". */

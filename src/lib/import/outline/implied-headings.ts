@@ -1,6 +1,6 @@
 import { findBlockEnd, getPreviousLine, listLines, type ReaderContext } from '../blocks/block';
 import { isGenericHeading, removeContinuationMark } from '../lines/heading-patterns';
-import { HEADING_LEVELS, isListLine, type Line } from '../lines/line';
+import { HEADING_LEVELS, isDisplayFormula, isListLine, type Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
 import { hasDependentStart } from '../lines/sentence-patterns';
 import {
@@ -25,10 +25,11 @@ const MIN_POINT_TO_TITLE_RATIO = 1.5;
 /** "Slide 3: " */
 const SLIDE_LABEL = /^slide \d+ ?[:–—-] /i;
 
-export function isTermLine({ kind, pair, text }: Line): boolean {
+export function isTermLine(line: Line): boolean {
+  const { kind, pair, text } = line;
   if (kind !== 'text' || pair) return false;
   if (!isTitleText(text) || countWords(text) > MAX_TERM_WORD_COUNT) return isUpperCaseTitle(text);
-  return !text.startsWith('\\[');
+  return !isDisplayFormula(line);
 }
 
 /** Text that is copied from a slide loses its bullets. */
