@@ -1,15 +1,11 @@
-import { parseNotes } from '../parse-notes';
-
-function listCards(text) {
-  return parseNotes(text, 'auto').cards.map(({ front, back }) => [front, back]);
-}
+import { listSides } from '../../../../test/support/short-outline';
 
 test.each([
   '- Lark\n- Owl ✅\n- Wren',
   '- Lark\n- **Owl**\n- Wren',
   '- Lark\n- Owl\n- Wren\n\nAnswer: Owl',
 ])('reads the bullets %j as options', (bullets) => {
-  expect(listCards(`1. Which hoots?\n${bullets}`)).toEqual([
+  expect(listSides(`1. Which hoots?\n${bullets}`)).toEqual([
     ['Which hoots?\nA) Lark\nB) Owl\nC) Wren', 'B) Owl'],
   ]);
 });
@@ -19,18 +15,18 @@ test.each([
   ['a bold summary', '- **Small mammals**\n- Mostly voles\n- Some shrews'],
   ['several bold points', '- Voles\n- **Mice**\n- **Shrews**'],
   ['a bold lead-in', '- Voles\n- **In winter:**\n- Birds'],
-])('keeps bullets with %s as the answer', (_name, bullets) => {
-  expect(listCards(`1. What do owls eat?\n${bullets}`)[0][0]).toBe('What do owls eat?');
+])('keeps bullets with %s off the front', (_name, bullets) => {
+  expect(listSides(`1. What do owls eat?\n${bullets}`)[0][0]).toBe('What do owls eat?');
 });
 
 test('reads "True" above "False" as options', () => {
-  expect(listCards('1. Emus fly.\nTrue\nFalse\nAnswer: False')).toEqual([
+  expect(listSides('1. Emus fly.\nTrue\nFalse\nAnswer: False')).toEqual([
     ['Emus fly.\nA) True\nB) False', 'B) False'],
   ]);
 });
 
 test('reads prefixes with a hyphen as pairs', () => {
-  expect(listCards('a- without\nbi- two')).toEqual([
+  expect(listSides('a- without\nbi- two')).toEqual([
     ['a', 'without'],
     ['bi', 'two'],
   ]);

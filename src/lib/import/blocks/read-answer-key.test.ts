@@ -1,11 +1,8 @@
+import { QUESTION } from '../../../../test/support/choice-question';
+import { listBacks } from '../../../../test/support/short-outline';
 import { parseNotes } from '../parse-notes';
 
-const QUESTION = '1. Which bird hunts at night?\nA. Lark\nB. Owl\nC. Nightjar';
 const QUIZ = `${QUESTION}\n\n2. The smallest is the\nA. Wren\nB. Rook\n\n`;
-
-function listBacks(text) {
-  return parseNotes(text, 'auto').cards.map(({ back }) => back);
-}
 
 test.each([
   'Answers\n1. B\n2. A',

@@ -1,3 +1,4 @@
+import { listSides } from '../../../../test/support/short-outline';
 import { parseNotes } from '../parse-notes';
 
 function listFronts(text) {
@@ -73,10 +74,6 @@ test('splits a card at a lone question mark', () => {
     { front: 'Diet of owls', back: 'Voles' },
   ]);
 });
-
-function listSides(text) {
-  return parseNotes(text, 'auto').cards.map(({ front, back }) => [front, back]);
-}
 
 describe('an answer label under a heading', () => {
   test.each([

@@ -1,9 +1,5 @@
+import { listCards } from '../../../../test/support/short-outline';
 import { parseNotes } from '../parse-notes';
-
-function listCards(text, options) {
-  const { cards } = parseNotes(text, 'auto', options);
-  return cards.map(({ topic = '', front, back }) => [topic, front, back]);
-}
 
 describe('a numbered list in a longer outline', () => {
   const GLOSSARY = [...'BCDEFGHIJKLM']

@@ -43,7 +43,7 @@ describe('a line that is no study material', () => {
     expect(parseLongOutline('# Owls\nAnn Lee\n## Diet\nVoles').skippedTexts).toEqual(['Ann Lee']);
   });
 
-  test('is reported if it is the code of a course and a date', () => {
+  test('gives no card if it is a dated course code', () => {
     expect(parseLongOutline('**BIO 241 |** Feb 28, 2019').cards).toEqual([]);
   });
 

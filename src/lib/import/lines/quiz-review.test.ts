@@ -1,10 +1,7 @@
+import { listSides } from '../../../../test/support/short-outline';
 import { parseNotes } from '../parse-notes';
 
 const FRONT = 'Which hoots?\nA) Lark\nB) Owl';
-
-function listCards(text) {
-  return parseNotes(text, 'auto').cards.map(({ front, back }) => [front, back]);
-}
 
 describe('a review from Moodle', () => {
   const HEADER = 'Question 1\nIncorrect\nMark 0.00 out of 1.00\nFlag question\nQuestion text\n';
@@ -16,11 +13,11 @@ describe('a review from Moodle', () => {
     'Question 1 Select one:\na.\n\nLark\nb.\n\nOwl',
     '\nQuestion 1Answer\n\na.\nLark\n\nb.\nOwl',
   ])('gives the correct answer to the options %j', (options) => {
-    expect(listCards(`${HEADER}Which hoots?\n${options}${FEEDBACK}`)).toEqual([[FRONT, 'B) Owl']]);
+    expect(listSides(`${HEADER}Which hoots?\n${options}${FEEDBACK}`)).toEqual([[FRONT, 'B) Owl']]);
   });
 
   test('leaves out the answer that the student typed', () => {
-    expect(listCards(`${HEADER}Which hoots?\nAnswer: Lark${FEEDBACK}`)).toEqual([
+    expect(listSides(`${HEADER}Which hoots?\nAnswer: Lark${FEEDBACK}`)).toEqual([
       ['Which hoots?', 'Owl'],
     ]);
   });
@@ -28,19 +25,19 @@ describe('a review from Moodle', () => {
   test('gives the feedback of the teacher as the explanation', () => {
     const text = `${HEADER}Which hoots?\na. Lark\nb. Owl\nFeedback\nLarks sing.\nThe correct answer is: Owl`;
 
-    expect(listCards(text)).toEqual([[FRONT, 'B) Owl\nLarks sing.']]);
+    expect(listSides(text)).toEqual([[FRONT, 'B) Owl\nLarks sing.']]);
   });
 
   test('leaves out the summary of the attempt', () => {
     const text = `State\tFinished\nGrade\t8.00\n${HEADER}Which hoots?\na. Lark\nb. Owl${FEEDBACK}`;
 
-    expect(listCards(text)).toEqual([[FRONT, 'B) Owl']]);
+    expect(listSides(text)).toEqual([[FRONT, 'B) Owl']]);
   });
 
   test('reads a true-or-false question', () => {
     const text = `${HEADER}Emus fly.\nSelect one:\nTrue\nFalse\nThe correct answer is 'False'.`;
 
-    expect(listCards(text)).toEqual([['Emus fly.\nA) True\nB) False', 'B) False']]);
+    expect(listSides(text)).toEqual([['Emus fly.\nA) True\nB) False', 'B) False']]);
   });
 
   test('reports none of the text of the page as skipped', () => {
@@ -58,13 +55,13 @@ describe('a review from Canvas', () => {
     ['IncorrectQuestion 1\n0 / 1 pts', '  **a. Lark**\n  b. Owl ', ''],
     ['Question 1\n1 pts', '  Lark \n  Owl ', ''],
   ])('below %j, gives the options %j the back %j', (header, options, expectedBack) => {
-    expect(listCards(`${header}\nWhich hoots?\n${options}`)).toEqual([[FRONT, expectedBack]]);
+    expect(listSides(`${header}\nWhich hoots?\n${options}`)).toEqual([[FRONT, expectedBack]]);
   });
 
   test('gives the accepted text in place of the one that the student typed', () => {
     const text = 'Question 1\n0 / 1 pts\nThe ____ hoots.\nYou Answered\nlark\nCorrect Answers\nowl';
 
-    expect(listCards(text)).toEqual([['The ____ hoots.', 'owl']]);
+    expect(listSides(text)).toEqual([['The ____ hoots.', 'owl']]);
   });
 
   describe.each([
@@ -72,11 +69,11 @@ describe('a review from Canvas', () => {
     ['The ______ hoots.', 'owl'],
   ])('the only response to %j', (stem, response) => {
     test('is the back if it has the full score', () => {
-      expect(listCards(`Question 1\n1 / 1 pts\n${stem}\n${response}`)).toEqual([[stem, 'owl']]);
+      expect(listSides(`Question 1\n1 / 1 pts\n${stem}\n${response}`)).toEqual([[stem, 'owl']]);
     });
 
     test('is on no card if it is wrong', () => {
-      const cards = listCards(`IncorrectQuestion 1\n0 / 1 pts\n${stem}\n${response}`);
+      const cards = listSides(`IncorrectQuestion 1\n0 / 1 pts\n${stem}\n${response}`);
 
       expect(cards).toEqual([[stem, '']]);
     });
@@ -86,20 +83,20 @@ describe('a review from Canvas', () => {
 test.each(['a.\nDrift\nb.\nFeedback', '  Drift\n  Feedback'])(
   'keeps an option that is also a word of the page: %j',
   (options) => {
-    expect(listCards(`Question 1\n1 pts\nWhich is a loop?\n${options}`)[0][0]).toBe(
+    expect(listSides(`Question 1\n1 pts\nWhich is a loop?\n${options}`)[0][0]).toBe(
       'Which is a loop?\nA) Drift\nB) Feedback',
     );
   },
 );
 
 test('keeps the key of an ungraded question with points', () => {
-  expect(listCards('Question 1\n2 pts\nWhich hoots?\nA. Lark\nB. Owl\nAnswer: B')).toEqual([
+  expect(listSides('Question 1\n2 pts\nWhich hoots?\nA. Lark\nB. Owl\nAnswer: B')).toEqual([
     [FRONT, 'B) Owl'],
   ]);
 });
 
 test('keeps the answer "Correct" of a question without a score', () => {
-  expect(listCards('Question 1\nWhat is 2 pts called?\nCorrect')).toEqual([
+  expect(listSides('Question 1\nWhat is 2 pts called?\nCorrect')).toEqual([
     ['What is 2 pts called?', 'Correct'],
   ]);
 });
@@ -109,7 +106,7 @@ test.each([
   'Mark 0.00 out of 1.00\nWhich hoots?\na. Lark\nb. Owl\nThe correct answer is:\n\nOwl',
   '0 / 1 pts\nWhich hoots?\n  Lark\nCorrect Answer\n  Owl',
 ])('keeps the notes below the question %j', (question) => {
-  expect(listCards(`Question 1\n${question}\n\nWhich is black?\nAnswer: Rook`)).toEqual([
+  expect(listSides(`Question 1\n${question}\n\nWhich is black?\nAnswer: Rook`)).toEqual([
     [FRONT, 'B) Owl'],
     ['Which is black?', 'Rook'],
   ]);
