@@ -29,8 +29,9 @@ export function defineScreen(name, options, prepare?) {
   test(name, async ({ page, expectedConsoleErrors }, testInfo) => {
     if (options.expectedConsoleError) expectedConsoleErrors.push(options.expectedConsoleError);
     await emulateFontScale(page);
-    await openApp(page, options);
+    // An open app applies new insets later, which can move a control in the middle of a click.
     await emulateDevice(page);
+    await openApp(page, options);
     await prepare?.(page);
 
     if (testInfo.project.name === 'screenshots') await captureScreen(page, name);
