@@ -14,7 +14,7 @@ import { mergeRepeatedFronts } from './cards/merge-repeated-fronts';
 import { findOutlineTitle, findSkippedTitle } from './find-title';
 import { END_LINE } from './lines/line';
 import { createLineStream, isAlignmentRow } from './lines/line-stream';
-import { convertQuizReview } from './lines/quiz-review';
+import { convertQuizReview, isQuizReview } from './lines/quiz-review';
 import { convertSideLabel, hasSideLabels } from './lines/side-labels';
 import { normalizeLineEndings, normalizeText, splitLines } from './normalize-text';
 import { buildOutline } from './outline/build-outline';
@@ -67,11 +67,13 @@ function* addNotesCards(
     features,
     result,
   );
-  const answerKeyIndexes = findAnswerKeyIndexes(text, lines);
+  const readsNotes = format === 'auto' || format === 'qa';
+  const answerKeyIndexes = readsNotes ? findAnswerKeyIndexes(text, lines) : [];
   const context: ReaderContext = {
     getLine,
     skipBlank,
     wrapWidth,
+    sourceLineCount: lines.length,
     features,
     format,
     result,
@@ -89,7 +91,7 @@ function* addNotesCards(
     keyedChoices: [],
     optionSearchIndex: 0,
   };
-  yield* buildOutline(context, createBlockReader(context), lines.length);
+  yield* buildOutline(context, createBlockReader(context));
   const { nodes, rootNodes, markdownTables } = context;
   const title = findOutlineTitle(rootNodes);
   if (format === 'verse' && isMostlyUnnumbered(nodes)) {
@@ -107,7 +109,6 @@ function* addNotesCards(
   }
 
   const isNested = rootNodes.length < nodes.length;
-  const readsNotes = format === 'auto' || format === 'qa';
   const isLong = readsNotes && isNested && isLongOutline(nodes, text.length);
   const outline = { nodes, rootNodes: isLong ? attachDependentRoots(nodes) : rootNodes, isLong };
   const { drafts: allDrafts, ...listFlags } = yield* buildDrafts(outline, format, options);
@@ -129,7 +130,8 @@ function* addCards(source: Source, result: ResultBuilder): Steps<Description> {
   const canBeScript =
     (format === 'auto' || format === 'verse') && !table?.isDeclared && !options.shouldIgnoreScript;
   const scriptLayout = canBeScript ? detectScript(lines) : null;
-  if (scriptLayout) {
+  // The recurring "True" and "False" of a graded quiz look like the names of speakers.
+  if (scriptLayout && !isQuizReview(lines)) {
     const script = yield* addScriptCards(lines, scriptLayout, options, result);
     return { table: null, title: script.role, script, hasParts: script.role !== null };
   }

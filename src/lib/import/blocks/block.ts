@@ -2,6 +2,7 @@ import { END_LINE, getTextWithMarker, isBlockBoundary, type Line } from '../line
 import { isAlignmentRow, type LineStream } from '../lines/line-stream';
 import type { Block, OutlineNode } from '../outline/outline-node';
 import type { ResultBuilder } from '../result-builder';
+import { getProgress } from '../steps';
 import type { TextFeatures } from '../text-features';
 import type { DetectedTable, LineRange, NoteFormat, ParsedCard, TableOptions } from '../types';
 
@@ -18,6 +19,7 @@ export type MarkdownTable = {
 
 /** What the block readers know of the text above the current line. */
 export type ReaderContext = LineStream & {
+  sourceLineCount: number;
   features: TextFeatures;
   format: NoteFormat;
   result: ResultBuilder;
@@ -49,6 +51,11 @@ export type ReaderContext = LineStream & {
 
 /** Returns the block that starts with `line`, at `index`, or null if the line starts none. */
 export type BlockReader = (context: ReaderContext, line: Line, index: number) => Block | null;
+
+/** Returns the progress of the whole parse when the outline has reached `range`. */
+export function getOutlineProgress({ sourceLineCount }: ReaderContext, range: LineRange): number {
+  return getProgress('outline', range.startIndex / sourceLineCount);
+}
 
 /** Returns the index of the first line from `startIndex` on that is a boundary or matches `isEnd`. */
 export function findBlockEnd(

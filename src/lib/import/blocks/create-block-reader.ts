@@ -1,6 +1,5 @@
 import type { BlockReader, ReaderContext } from './block';
 import { readAlternatingLines } from './read-alternating-lines';
-import { readAnswerKey } from './read-answer-key';
 import { readChoiceQuestion } from './read-choice-question';
 import { readCloze } from './read-cloze';
 import { readQuestion } from './read-question';
@@ -13,16 +12,12 @@ import {
 } from '../verses/read-referenced-verse';
 
 /** Returns the readers that can match a text line, or else a line with a marker, in order of precedence. */
-function listReaders(
-  { features, format, answerKeyIndexes }: ReaderContext,
-  isTextLine: boolean,
-): BlockReader[] {
+function listReaders({ features, format }: ReaderContext, isTextLine: boolean): BlockReader[] {
   const readsNotes = format === 'auto' || format === 'qa';
   const readsVerses = format === 'auto' || format === 'verse';
   const readsReferences = readsVerses && features.hasVerseReference;
   return [
     readsNotes && features.hasCloze && readCloze,
-    readsNotes && (answerKeyIndexes.size > 0 || !isTextLine) && readAnswerKey,
     readsNotes && readChoiceQuestion,
     readsVerses && readFootnoteSection,
     readsVerses && readNumberedVerses,

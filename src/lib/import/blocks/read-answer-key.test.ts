@@ -1,6 +1,6 @@
 import { QUESTION } from '../../../../test/support/choice-question';
 import { listBacks } from '../../../../test/support/short-outline';
-import { parseNotes } from '../parse-notes';
+import { parseNotes, parseNotesInSteps } from '../parse-notes';
 
 const QUIZ = `${QUESTION}\n\n2. The smallest is the\nA. Wren\nB. Rook\n\n`;
 
@@ -115,4 +115,22 @@ test('keeps a question whose explanation is longer than a back can be', () => {
 
 test('reads "The answer sheet" as an answer', () => {
   expect(listBacks('1. What do you fill in?\nThe answer sheet')).toEqual(['The answer sheet']);
+});
+
+describe('a section of 1,000 keys', () => {
+  const numbers = Array.from({ length: 1000 }, (_, index) => index + 1);
+  const questions = numbers
+    .map((number) => `${number}. Which hoots?\nA. Lark\nB. Owl\n\n`)
+    .join('');
+  const text = `${questions}Answers\n${numbers.map((number) => `${number}. B`).join('\n')}`;
+
+  test('answers every question', () => {
+    expect(listBacks(text)).toEqual(Array(1000).fill('B) Owl'));
+  });
+
+  test('is read in several steps', () => {
+    const countSteps = (notes) => [...parseNotesInSteps(notes, 'auto')].length;
+
+    expect(countSteps(text)).toBeGreaterThan(countSteps(questions) + 10);
+  });
 });

@@ -1,13 +1,15 @@
 import { groupItems } from '@/lib/collection/group-items';
+import type { Steps } from '@/lib/jobs/steps';
 
 import { isAnswerKeyHeading, removeAnswerKeyHeading } from './answer-key-heading';
-import type { ReaderContext } from './block';
+import { getOutlineProgress, type ReaderContext } from './block';
 import { formatKeyedAnswer, removeTestBankFields, type Key } from './choice-key';
 import { readCompactKeys } from './read-compact-keys';
 import { readKeys } from './read-keys';
 import { getTextWithMarker, getTextWithoutLabel, type Line } from '../lines/line';
 import { isInstruction } from '../lines/text-patterns';
 import type { Block, OutlineNode } from '../outline/outline-node';
+import { isStepEnd } from '../steps';
 
 /** "True", "F", "False. Viruses have no cells." */
 const TRUTH_VALUE = /^(?:true|false)\b|^[TF]$/i;
@@ -58,36 +60,45 @@ function applyKey(node: OutlineNode, key: Key): boolean {
   return true;
 }
 
-/** Returns whether `line` is a "1. B" without a heading, directly below the last question. */
-function startsBareKeys({ previousBlock }: ReaderContext, line: Line): boolean {
-  if (line.number !== 1 || previousBlock?.kind !== 'choice') return false;
+/** Returns whether `line` is the heading of an answer section, or a "1. B" directly below a question. */
+export function startsAnswerKey(context: ReaderContext, line: Line): boolean {
+  if (isAnswerKeyHeading(context, line)) return true;
+  if (line.number !== 1 || context.previousBlock?.kind !== 'choice') return false;
   return readCompactKeys(getTextWithMarker(line), line).length > 0;
 }
 
-/** Reads an answer section, and gives each answer to the question with its number. */
-export function readAnswerKey(context: ReaderContext, line: Line, index: number): Block | null {
+/** Gives `keys` to `candidates`, all of which have one number. */
+function applyKeys(context: ReaderContext, keys: Key[], candidates: OutlineNode[]): void {
+  // The notes above a quiz can have numbered tasks of their own.
+  const questions =
+    candidates.length > keys.length ? candidates.filter(isNumberedChoice) : candidates;
+  // Where sections restart their numbering, unequal counts leave the pairing unknown.
+  if (questions.length !== keys.length) return;
+  questions.forEach((node, position) => {
+    const key = keys[position];
+    if (key && applyKey(node, key)) context.result.markUsed(key.lineRange);
+  });
+}
+
+/** Reads the answer section at `index`, and gives each answer to the question with its number. */
+export function* readAnswerKey(context: ReaderContext, index: number): Steps<Block | null> {
+  const line = context.getLine(index);
   const hasHeading = isAnswerKeyHeading(context, line);
-  if (!hasHeading && !startsBareKeys(context, line)) return null;
   const keyIndex = hasHeading ? index + 1 : index;
   const questions = takeQuestions(context, context.getLine(context.skipBlank(keyIndex)));
   if (questions.length === 0) return null;
   const inlineKeys = hasHeading ? readCompactKeys(removeAnswerKeyHeading(line.text), line) : [];
-  const { keys, endIndex } = readKeys(context, keyIndex, questions.length - inlineKeys.length);
+  const maxKeyCount = questions.length - inlineKeys.length;
+  const { keys, endIndex } = yield* readKeys(context, keyIndex, maxKeyCount);
   keys.unshift(...inlineKeys);
-  if (keys.length === 0) return null;
+  const lastKey = keys.at(-1);
+  if (!lastKey) return null;
 
   const questionsByNumber = groupItems(questions, (node) => node.line.number);
+  let numberCount = 0;
   for (const [number, numberKeys] of groupItems(keys, (key) => key.number)) {
-    const candidates = questionsByNumber.get(number) ?? [];
-    // The notes above a quiz can have numbered tasks of their own.
-    const numberQuestions =
-      candidates.length > numberKeys.length ? candidates.filter(isNumberedChoice) : candidates;
-    // Where sections restart their numbering, unequal counts leave the pairing unknown.
-    if (numberQuestions.length !== numberKeys.length) continue;
-    numberQuestions.forEach((node, position) => {
-      const key = numberKeys[position];
-      if (key && applyKey(node, key)) context.result.markUsed(key.lineRange);
-    });
+    applyKeys(context, numberKeys, questionsByNumber.get(number) ?? []);
+    if (isStepEnd(++numberCount)) yield getOutlineProgress(context, lastKey.lineRange);
   }
   if (hasHeading) context.result.markUsed(line);
   return { kind: 'answerKey', cards: [], endIndex };

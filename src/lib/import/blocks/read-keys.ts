@@ -1,4 +1,12 @@
-import { getSourceRange, listLines, MAX_BLOCK_LINE_COUNT, type ReaderContext } from './block';
+import type { Steps } from '@/lib/jobs/steps';
+
+import {
+  getOutlineProgress,
+  getSourceRange,
+  listLines,
+  MAX_BLOCK_LINE_COUNT,
+  type ReaderContext,
+} from './block';
 import { MAX_EXPLANATION_LENGTH, startsWithKeyLetters, type Key, type KeyList } from './choice-key';
 import { isAboveOptions } from './option-list-start';
 import { formatAnswerLines } from './read-answer';
@@ -14,6 +22,7 @@ import {
 } from '../lines/line';
 import { isAlignmentRow } from '../lines/line-stream';
 import { startsWithSectionLabel } from '../lines/text-patterns';
+import { isStepEnd } from '../steps';
 
 /** The subheadings, rules and remarks that can stand above a key. */
 const MAX_GAP_LINE_COUNT = 6;
@@ -102,10 +111,15 @@ function markStructure(context: ReaderContext, startIndex: number, endIndex: num
 }
 
 /** Reads the keys from `startIndex` on, until there are `maxKeyCount` or other text follows. */
-export function readKeys(context: ReaderContext, startIndex: number, maxKeyCount: number): KeyList {
+export function* readKeys(
+  context: ReaderContext,
+  startIndex: number,
+  maxKeyCount: number,
+): Steps<KeyList> {
   const keys: Key[] = [];
   let endIndex = startIndex;
   let nextIndex = startIndex;
+  let entryCount = 0;
   let gapLineCount = 0;
   let isAfterRemark = false;
   while (keys.length < maxKeyCount && gapLineCount <= MAX_GAP_LINE_COUNT) {
@@ -118,15 +132,16 @@ export function readKeys(context: ReaderContext, startIndex: number, maxKeyCount
     if (key) {
       if (isAfterRemark && previousKey && key.number !== previousKey.number + 1) break;
       keys.push(...entry.keys);
+      markStructure(context, endIndex, nextIndex);
       endIndex = nextIndex;
       gapLineCount = 0;
       isAfterRemark = false;
+      if (isStepEnd(++entryCount)) yield getOutlineProgress(context, line);
     } else {
       if (line.kind === 'end' || line.isQuestion) break;
       isAfterRemark ||= !isBlockBoundary(line) && !isSubheading(context, index);
       gapLineCount++;
     }
   }
-  markStructure(context, startIndex, endIndex);
   return { keys, endIndex };
 }

@@ -19,10 +19,13 @@ describe("an exam's directions", () => {
     expect(listBacks(`Paper: 2B\nTime: 10 minutes\nMarks: 5\n\n${EXAM}`)).toHaveLength(5);
   });
 
-  test.each(['Apgar score: a check of a newborn', 'A dive: lasts up to 5 minutes'])(
-    'do not include the fact %j',
-    (fact) => {
-      expect(listBacks(`${fact}\n\n${EXAM}`)).toHaveLength(6);
-    },
-  );
+  test.each([
+    'Apgar score: a check of a newborn',
+    'A dive: lasts up to 5 minutes',
+    'Half-life: 20 minutes',
+    'Scent marking: claims a territory',
+    'CPU: runs instructions',
+  ])('do not include the fact %j', (fact) => {
+    expect(listBacks(`${fact}\n\n${EXAM}`)).toHaveLength(6);
+  });
 });

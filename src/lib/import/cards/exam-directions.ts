@@ -7,12 +7,15 @@ const MIN_QUESTION_COUNT = 5;
 /** The input lines at the top of an exam that can hold its directions. */
 const MAX_PREAMBLE_LINE_COUNT = 40;
 
-/** "20 questions", "2 marks", "Choose one": words about sitting an exam. */
-const EXAM_TERM =
-  /\b(?:questions|mcqs?|quiz|exams?|mock|multiple[- ]choice|answers|answer (?:all|types)|instructions|mark(?:s|ing)|scoring|\d+ (?:points|pts)|(?:choose|select|circle|pick) (?:all|one|the)|good luck|(?:pass(?:ing)?|your|target|total) (?:mark|grade|score)|you have \d)/i;
-/** "Time: 10 minutes" or "10 minutes", but not a fact such as "A dive: lasts 5 minutes". */
+/** "20 questions", "2 marks", "Choose one": words that only an exam's directions have. */
+const EXAM_PHRASE =
+  /\b(?:\d+ (?:[\w-]+ )?(?:questions|marks?|points|pts)|mcqs?|quiz|(?:this|the|mock|practice) exams?|multiple[- ]choice|answer (?:all|types)|negative mark|(?:choose|select|circle|pick) (?:all|one|the)|good luck|(?:pass(?:ing)?|your|target|total) (?:mark|grade|score)|you have \d)/i;
+/** "answers", "10 minutes": words that a fact can have too, as in "Scent marking: claims land". */
+const EXAM_WORD =
+  /\b(?:questions|exams?|mock|answers|instructions|mark(?:s|ing)|scoring)\b|^\W{0,4}\d+ min/i;
+/** The "Time allowed" of "Time allowed: 10 minutes". */
 const EXAM_FIELD =
-  /^\W{0,4}(?:(?:(?:total |suggested )?time(?: \w+)?|duration|score|weight(?:ing)?)$|\d+ min)/i;
+  /^\W{0,4}(?:(?:total|suggested|max(?:imum)?|number of|exam) )?(?:time(?: \w+)?|duration|scor(?:e|ing)|weight(?:ing)?|questions|exam(?: \w+)?|answers|instructions|mark(?:s|ing(?: scheme)?))$/i;
 
 function isChoice({ block }: OutlineNode): boolean {
   return block?.kind === 'choice';
@@ -25,9 +28,10 @@ function isPreamble({ node, role }: Draft): boolean {
   return isAboveQuestions && !isQuestion;
 }
 
-function mentionsExam({ card, points }: Draft): boolean {
+function mentionsExam({ role, card, points }: Draft): boolean {
   const texts = [card.front, card.back, ...points.map(({ text }) => text)];
-  return texts.some((text) => EXAM_TERM.test(text) || EXAM_FIELD.test(text));
+  if (EXAM_FIELD.test(card.front) || texts.some((text) => EXAM_PHRASE.test(text))) return true;
+  return role === 'parent' && texts.some((text) => EXAM_WORD.test(text));
 }
 
 /** Where at least half of `siblings` are about the exam, the others are too: "Paper: 2B". */

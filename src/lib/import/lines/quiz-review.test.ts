@@ -111,3 +111,9 @@ test.each([
     ['Which is black?', 'Rook'],
   ]);
 });
+
+test('does not take a quiz of true-or-false questions for a script', () => {
+  const text = 'Question 1\n1 / 1 pts\nEmus fly.\nTrue\nCorrect!\nFalse\n\n'.repeat(3);
+
+  expect(listSides(text)).toEqual(Array(3).fill(['Emus fly.\nA) True\nB) False', 'B) False']));
+});

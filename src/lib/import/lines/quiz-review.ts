@@ -32,6 +32,8 @@ const RESPONSE_FIELD = /^Answer: */;
 const OPTION_WITH_STATUS = /^([A-Ha-h]\. .+) (?:Inc|C)orrect$/;
 /** Canvas indents an option by two spaces: "  Owl". */
 const INDENTED_OPTION = /^ {2}\S/;
+/** "  Owl", or a "True" that has lost its indentation in another app. */
+const CANVAS_OPTION = /^ {2}\S|^(?:True|False)$/;
 /** Moodle can put the letter of an option on a line of its own: "b.". */
 const BARE_LETTER = /^[a-h]\.$/i;
 /** "**Owl**" */
@@ -58,13 +60,13 @@ function hasLostPoints(sources: string[]): boolean {
 /** Returns the indexes of Canvas's options, or of its only line below a stem: the student's answer. */
 function findChoiceIndexes(sources: string[], contentIndexes: number[]): number[] {
   const [stemIndex = 0, ...indexes] = contentIndexes;
-  const isIndented = (index: number): boolean => INDENTED_OPTION.test(sources[index] ?? '');
-  const endPosition = indexes.findLastIndex(isIndented) + 1;
+  const isOption = (index: number): boolean => CANVAS_OPTION.test(sources[index] ?? '');
+  const endPosition = indexes.findLastIndex(isOption) + 1;
   // The text that fills a blank is not indented.
   if (endPosition === 0)
     return indexes.length === 1 && sources[stemIndex]?.includes('___') ? indexes : [];
   const leadingIndexes = indexes.slice(0, endPosition);
-  return leadingIndexes.slice(leadingIndexes.findLastIndex((index) => !isIndented(index)) + 1);
+  return leadingIndexes.slice(leadingIndexes.findLastIndex((index) => !isOption(index)) + 1);
 }
 
 /** A bold option is the student's choice, so it is the key only with a full score. */
@@ -142,6 +144,10 @@ function findNextQuestion(sourceLines: string[], startIndex: number): number {
   let index = startIndex;
   while (index < sourceLines.length && !startsQuestion(sourceLines, index)) index++;
   return index;
+}
+
+export function isQuizReview(sourceLines: string[]): boolean {
+  return findNextQuestion(sourceLines, 0) < sourceLines.length;
 }
 
 /**

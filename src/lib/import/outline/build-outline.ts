@@ -5,13 +5,14 @@ import { classifyByNeighbours } from './classify-by-neighbours';
 import { findParent } from './find-parent';
 import { joinWrappedLines } from './join-wrapped-lines';
 import type { Block, OutlineNode } from './outline-node';
-import type { BlockReader, ReaderContext } from '../blocks/block';
+import { getOutlineProgress, type BlockReader, type ReaderContext } from '../blocks/block';
+import { readAnswerKey, startsAnswerKey } from '../blocks/read-answer-key';
 import { TooManyCardsError } from '../import-limits';
 import { removeContinuationMark } from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
 import { splitSentences } from '../lines/split-sentences';
 import { endsInColon } from '../lines/text-patterns';
-import { getProgress, STEP_ITEM_COUNT } from '../steps';
+import { STEP_ITEM_COUNT } from '../steps';
 import type { ParsedCard } from '../types';
 
 /** A line of a diagram that is drawn with characters: "|  \___". */
@@ -126,13 +127,16 @@ function addBlock(context: ReaderContext, line: Line, block: Block): number {
   return block.endIndex;
 }
 
-/** Reads the blocks and lines of one step from `startIndex`, and returns the index of the next. */
+/**
+ * Reads the blocks and lines of one step from `startIndex`, and returns the index of the next. It
+ * ends above an answer section, which can take many steps.
+ */
 function readStep(context: ReaderContext, readBlock: BlockReader, startIndex: number): number {
   const { getLine, skipBlank } = context;
   let index = startIndex;
   for (let remainingCount = STEP_ITEM_COUNT; remainingCount > 0; remainingCount--) {
     const line = getLine(index);
-    if (line.kind === 'end') break;
+    if (line.kind === 'end' || (index > startIndex && startsAnswerKey(context, line))) break;
     if (line.kind === 'rule') closeSection(context);
     if (!hasContent(line)) {
       index = skipBlank(index + 1);
@@ -150,16 +154,13 @@ function readStep(context: ReaderContext, readBlock: BlockReader, startIndex: nu
 }
 
 /** Reads all lines into `context.nodes`. Throws as soon as they are certain to be too many cards. */
-export function* buildOutline(
-  context: ReaderContext,
-  readBlock: BlockReader,
-  sourceLineCount: number,
-): Steps<void> {
+export function* buildOutline(context: ReaderContext, readBlock: BlockReader): Steps<void> {
   let index = 0;
-  while (context.getLine(index).kind !== 'end') {
-    if (index > 0)
-      yield getProgress('outline', context.getLine(index).startIndex / sourceLineCount);
-    index = readStep(context, readBlock, index);
+  for (let line = context.getLine(index); line.kind !== 'end'; line = context.getLine(index)) {
+    if (index > 0) yield getOutlineProgress(context, line);
+    const answerKey = startsAnswerKey(context, line) ? yield* readAnswerKey(context, index) : null;
+    if (answerKey) context.previousBlock = answerKey;
+    index = answerKey ? context.skipBlank(answerKey.endIndex) : readStep(context, readBlock, index);
     if (context.minCardCount > MAX_IMPORT_CARD_COUNT) throw new TooManyCardsError();
   }
 }
