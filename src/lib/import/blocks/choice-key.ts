@@ -7,13 +7,17 @@ const LETTER_COUNT = 26;
 
 /** "B", "✓ (b)", "Option B", "B and C", "DE" or "A is correct", but not the article of "A cell wall". */
 const KEY_LETTERS =
-  /^(?:(?:[Oo]ptions?|[Mm]ultiple answers:|[✓✔✅]\uFE0F?) )?\(?([A-H]{2,5}$|[A-Ha-h](?:\)?(?:, ?|,? and | ?[&/] ?)\(?[A-Ha-h]\b)*)(?:\)\.?|[.:,](?= |$)|$| [-–—|]| (?:is|are) correct\b|(?= \()|(?<=[B-H]) (?=[A-Z]))/;
+  /^(?:(?:[Oo]ptions?|[Mm]ultiple answers:|[✓✔✅]\uFE0F?) )?[([]?([A-H]{2,5}$|[A-Ha-h](?:\)?(?:, ?|,? and | ?[&/] ?)\(?[A-Ha-h]\b)*)(?:[)\]]\.?|[.:,](?= |$)|$| [-–—|]| (?:is|are) correct\b|(?= [([\uD83C-\uD83E])|(?<=[B-H]) (?=[A-Z]))/;
 /** The "B" and the "C" of "B and C". */
 const KEY_LETTER = /[A-H]|\b[a-h]\b/g;
 /** The " - " before an explanation. */
 const LEADING_PUNCTUATION = /^[\s.,:;–—-]+/;
 /** The " - " between the letter and the text of "(B) - Owl". */
 const LEADING_DASH = /^ [-–—] /;
+/** The "[Owl]" of "B [Owl]", capturing its text. */
+const BRACKETED_TEXT = /^[([]([^()[\]]+)[)\]]$/;
+/** "2) Owl", capturing the number and the text. */
+const NUMBERED_KEY = /^\(?(\d)[.)] (.+)/;
 /** The " makes" of the key "B. Pancreas makes insulin", whose option is "Pancreas". */
 const CONTINUED_SENTENCE = /^ ?\w/;
 /** A test bank's "PTS: 1 DIF: Easy REF: p. 12" or "Skill: Recall" after a key. */
@@ -58,21 +62,30 @@ export function isSameOption(first: string, second: string): boolean {
   return simplifyText(first) === simplifyText(second);
 }
 
+/** Returns the index of the option that `key` repeats, as "Owl" or as "2) Owl", or -1. */
+export function findOptionByText(options: string[], key: string): number {
+  const [, number, text = ''] = NUMBERED_KEY.exec(key) ?? [];
+  return options.findIndex(
+    (option, index) =>
+      isSameOption(option, key) || (Number(number) === index + 1 && isSameOption(option, text)),
+  );
+}
+
 /** Returns the options that `key` names, in full, and then whatever else `key` says. */
 export function formatKeyedAnswer(options: string[], key: string): string {
   // A single letter is a key even if an option, such as the vitamin "C", has the same text.
   const letterIndex = key.length === 1 ? getLetterIndex(key) : -1;
   if (letterIndex >= 0 && letterIndex < options.length)
     return formatOption(options[letterIndex] ?? '', letterIndex);
-  const textIndex =
-    simplifyText(key).length > 1 ? options.findIndex((option) => isSameOption(option, key)) : -1;
+  const textIndex = simplifyText(key).length > 1 ? findOptionByText(options, key) : -1;
   if (textIndex !== -1) return formatOptions(options, [textIndex]);
 
   const match = KEY_LETTERS.exec(key);
   const indexes = match?.[1]?.match(KEY_LETTER)?.map(getLetterIndex) ?? [];
   if (!match || indexes.some((index) => index >= options.length)) return key;
   const firstOption = simplifyText(options[indexes[0] ?? 0] ?? '');
-  const remainder = key.slice(match[0].length).replace(LEADING_DASH, '').trim();
+  const afterLetters = key.slice(match[0].length).replace(LEADING_DASH, '').trim();
+  const remainder = afterLetters.replace(BRACKETED_TEXT, '$1');
   const afterOption = remainder.slice(firstOption.length);
   const repeatsOption =
     remainder.toLowerCase().startsWith(firstOption) && !CONTINUED_SENTENCE.test(afterOption);

@@ -31,3 +31,14 @@ test('reads prefixes with a hyphen as pairs', () => {
     ['bi', 'two'],
   ]);
 });
+
+test.each(['Correct answer: 2) Owl', '2. Owl'])(
+  'takes numbered bullets for options above the hidden key %j',
+  (key) => {
+    const hiddenKey = `<details>\n<summary>Show answer</summary>\n\n${key}\n</details>`;
+
+    expect(listSides(`### Q1) The hooter is:\n- 1\\) Lark\n- 2\\) Owl\n\n${hiddenKey}`)).toEqual([
+      ['The hooter is:\nA) Lark\nB) Owl', 'B) Owl'],
+    ]);
+  },
+);

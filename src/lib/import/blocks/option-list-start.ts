@@ -1,8 +1,8 @@
 import { getPreviousLine } from './block';
-import { isSameOption } from './choice-key';
+import { findOptionByText } from './choice-key';
 import { getOptionIndex, isTruthValue, readOptions } from './read-options';
 import { hasAnswerWordLabel } from '../lines/classify-question';
-import { getTextWithoutLabel, isNumberedOrLabelled, type Line } from '../lines/line';
+import { getTextWithoutLabel, isBareLabel, isNumberedOrLabelled, type Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
 import { endsInColon } from '../lines/text-patterns';
 
@@ -14,11 +14,16 @@ const CHOICE_WORD = /\bwhich\b/i;
 /** Bullets below a question are its answer, unless one of them is marked or named as the key. */
 function startsKeyedBullets(stream: LineStream, line: Line, index: number): boolean {
   const question = getPreviousLine(stream, line, index);
-  if (!question.isQuestion || question.kind === 'bullet') return false;
+  const mayEndStem = question.isQuestion || question.label !== null || question.kind === 'code';
+  if (!mayEndStem || question.kind === 'bullet') return false;
   const { options, tickedIndexes, endIndex } = readOptions(stream, index);
-  const next = stream.getLine(stream.skipBlank(endIndex));
-  if (hasAnswerWordLabel(next))
-    return options.some((option) => isSameOption(option, getTextWithoutLabel(next)));
+  const nextIndex = stream.skipBlank(endIndex);
+  const next = stream.getLine(nextIndex);
+  if (hasAnswerWordLabel(next)) {
+    const keyLine = isBareLabel(next) ? stream.getLine(stream.skipBlank(nextIndex + 1)) : next;
+    return findOptionByText(options, getTextWithoutLabel(keyLine)) !== -1;
+  }
+  if (!question.isQuestion) return false;
 
   const isPlainList = next.kind !== 'bullet' && !options.some(endsInColon);
   const hasOneMark = tickedIndexes.length === 1 && options.length >= MIN_MARKED_OPTION_COUNT;
@@ -32,7 +37,7 @@ export function startsOptionList(stream: LineStream, index: number): boolean {
   const line = getLine(index);
   if (line.kind === 'checkbox') return getLine(index - 1).kind !== 'checkbox';
   if (line.kind === 'lettered') return getOptionIndex(line) === 0;
-  if (line.pair?.front.length === 1)
+  if (line.pair?.front.length === 1 || line.text[0] === '[')
     return getOptionIndex(line) === 0 && getOptionIndex(getLine(index + 1)) === 1;
   if (line.kind === 'bullet') return startsKeyedBullets(stream, line, index);
   return isTruthValue(line, 0) && isTruthValue(getLine(index + 1), 1);

@@ -1,6 +1,7 @@
 import { isAnswerKeyHeading } from './answer-key-heading';
 import { MAX_BLOCK_LINE_COUNT, type ReaderContext } from './block';
 import { isClozeLine } from './read-cloze';
+import { hasAnswerWordLabel } from '../lines/classify-question';
 import {
   getTextWithMarker,
   getTextWithoutLabel,
@@ -151,6 +152,8 @@ export function findAnswerEnd(context: ReaderContext, question: Line, startIndex
     }
     if (line.kind === 'numbered' && !isIndentedBelow(line, question))
       innerNumber = line.number ?? 0;
+    // A key ends the numbered options above it.
+    else if (hasAnswerWordLabel(line)) innerNumber = 0;
     endIndex = index + 1;
   }
   return endIndex;

@@ -70,7 +70,8 @@ function startsOtherText(context: ReaderContext, stem: Line, line: Line, index: 
 /** Returns whether `line`, directly below a bare "Answer:", is the key and not the next question. */
 function isKeyBelowLabel(context: ReaderContext, stem: Line, line: Line, index: number): boolean {
   if (line.kind === 'lettered') return true;
-  const hasNextNumber = stem.number !== null && line.number === stem.number + 1;
+  const hasNextNumber =
+    stem.kind !== 'heading' && stem.number !== null && line.number === stem.number + 1;
   return !hasNextNumber && !line.isQuestion && !isAboveOptions(context, index);
 }
 

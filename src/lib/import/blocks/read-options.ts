@@ -6,6 +6,8 @@ import { startsInLowerCase } from '../lines/text-patterns';
 const MAX_OPTION_COUNT = 8;
 const MAX_OPTION_LINE_COUNT = 30;
 const TRUTH_VALUES = ['True', 'False'];
+/** A forum's mark on its readers' favourite option, which would hint at the key. */
+const VOTE_BADGE = ' Most Voted';
 
 /** "✓ Whale", "Whale ✅", "Whale (correct)", "Whale *" */
 const TICK =
@@ -16,6 +18,10 @@ const CROSS = /^[❌✗✘] *|[❌✗✘]$/;
 const SECOND_COLUMN_MARKER = / \(?([c-f])[.)] /i;
 /** The "B) " of "B) Owl", capturing the letter. */
 const OPTION_LETTER = /^\(?([a-h])[.):] /i;
+/** The "[B] " of "[B] Owl", but not of the concentration "[B] = 0.1 M". */
+const BRACKETED_LETTER = /^\[[A-H]\] +(?![=<> ])/;
+/** The "1 and 2" of an option that refers to others by their numbers. */
+const NUMBER_REFERENCE = /\d\)? (?:and|or|&) \(?\d/;
 /** Every `TICK` has one of these: "✓", "*", or the end of "correct". */
 const TICK_FRAGMENT = /[✓✔✅*]|rrect|RRECT/;
 /** A text with a `TICK` starts or ends with one of these. */
@@ -24,15 +30,16 @@ const TICK_ENDS = new Set('✓✔✅\uFE0F)]*tTrR');
 /** "[x]", "*B.", "✓ B)" */
 const TICKED_MARKER = /^(?:[*✓✔✅☑☒]|\[[xX])/;
 
-/** "[ ] Owl", "A. Owl", "A: Owl", "- Owl" or "True". */
-type OptionListKind = 'checkbox' | 'lettered' | 'pair' | 'bullet' | 'truthValue';
+/** "[ ] Owl", "A. Owl" or "A: Owl", "- Owl" or "True". */
+type OptionListKind = 'checkbox' | 'lettered' | 'bullet' | 'truthValue';
 
 export type OptionList = { options: string[]; tickedIndexes: number[]; endIndex: number };
 
 /** Returns 0 for the first lettered option, "A. Liver" or "A: Liver", 1 for the second, else -1. */
-export function getOptionIndex({ kind, marker, pair }: Line): number {
+export function getOptionIndex({ kind, marker, pair, text }: Line): number {
   // The letter of "b)", "(B)" and "*B." is their last character but one.
   if (kind === 'lettered') return getLetterIndex(marker.charAt(marker.length - 2));
+  if (text[0] === '[' && BRACKETED_LETTER.test(text)) return getLetterIndex(text.charAt(1));
   const isLetterPair =
     pair?.front.length === 1 && pair.separator !== 'equals' && pair.separator !== 'verb';
   return isLetterPair ? getLetterIndex(pair.front) : -1;
@@ -87,13 +94,20 @@ function removeLetters(texts: string[]): string[] {
   return isLettered ? texts.map((text) => text.replace(OPTION_LETTER, '')) : texts;
 }
 
+/** Removes the numbers of "- 1) Lark" and "- 2) Owl", since the front letters every option. */
+function removeNumbers(texts: string[]): string[] {
+  const isNumbered = texts.every((text, index) => text.startsWith(`${index + 1}) `));
+  if (!isNumbered || texts.some((text) => NUMBER_REFERENCE.test(text))) return texts;
+  return texts.map((text) => text.slice('1) '.length));
+}
+
 export function isTruthValue({ kind, text }: Line, index: number): boolean {
   return kind === 'text' && text === TRUTH_VALUES[index];
 }
 
 function getListKind(first: Line): OptionListKind {
   if (first.kind === 'checkbox') return 'checkbox';
-  if (getOptionIndex(first) === 0) return first.kind === 'lettered' ? 'lettered' : 'pair';
+  if (getOptionIndex(first) === 0) return 'lettered';
   return first.kind === 'bullet' ? 'bullet' : 'truthValue';
 }
 
@@ -103,13 +117,19 @@ function isOption(line: Line, index: number, first: Line, listKind: OptionListKi
     case 'checkbox':
       return line.kind === 'checkbox';
     case 'lettered':
-    case 'pair':
       return getOptionIndex(line) === index;
     case 'bullet':
       return line.kind === 'bullet' && line.indent === first.indent;
     case 'truthValue':
       return isTruthValue(line, index);
   }
+}
+
+function getOptionText({ kind, pair, text }: Line, listKind: OptionListKind): string {
+  if (listKind !== 'lettered') return text;
+  if (kind === 'lettered')
+    return text.endsWith(VOTE_BADGE) ? text.slice(0, -VOTE_BADGE.length) : text;
+  return BRACKETED_LETTER.test(text) ? text.replace(BRACKETED_LETTER, '') : (pair?.back ?? '');
 }
 
 /** Reads the options that start at `startIndex`. */
@@ -126,7 +146,7 @@ export function readOptions({ getLine, skipBlank }: LineStream, startIndex: numb
   while (texts.length < MAX_OPTION_COUNT) {
     const option = next;
     if (!isOption(option, texts.length, first, listKind)) break;
-    let text = listKind === 'pair' ? (option.pair?.back ?? '') : option.text;
+    let text = getOptionText(option, listKind);
     const maxNextIndex = nextIndex + MAX_OPTION_LINE_COUNT;
     do {
       if (next !== option)
@@ -152,7 +172,7 @@ export function readOptions({ getLine, skipBlank }: LineStream, startIndex: numb
     };
   }
   return {
-    options: splitColumns(texts),
+    options: listKind === 'bullet' ? removeNumbers(texts) : splitColumns(texts),
     tickedIndexes: isDistinguishing(emphasizedIndexes, texts.length) ? emphasizedIndexes : [],
     endIndex,
   };

@@ -174,3 +174,22 @@ test('reads a quartile with a remark as a term', () => {
     { front: 'Q2 (median)', back: 'the middle value' },
   ]);
 });
+
+test('reads the two-way separator of an Obsidian flashcard', () => {
+  expect(parseNotes('What do owls eat?\n??\nVoles', 'auto').cards).toMatchObject([
+    { front: 'What do owls eat?', back: 'Voles' },
+  ]);
+});
+
+test('reads the key at the end of a true-or-false statement', () => {
+  expect(parseNotes('1. Owls fly. (True)\n2. Emus fly. (F)', 'auto').cards).toMatchObject([
+    { front: 'Owls fly.', back: 'True' },
+    { front: 'Emus fly.', back: 'F' },
+  ]);
+});
+
+test('removes the fence of code that starts with a brace', () => {
+  expect(parseNotes('What is a block?\n```c\n{\n  fly();\n}\n```', 'auto').cards).toMatchObject([
+    { back: '{\n  fly();\n}' },
+  ]);
+});

@@ -1,7 +1,7 @@
 import { isAnswerKeyHeading } from './answer-key-heading';
 import { attachMedia, findBlockEnd, getSourceRange, listLines, type ReaderContext } from './block';
 import { findAnswerEnd, findWrappedQuestionEnd, formatAnswerLines } from './read-answer';
-import { splitNumberedOptions } from './split-numbered-options';
+import { isStemOfNumberedOptions, splitNumberedOptions } from './split-numbered-options';
 import { hasAnswerWordLabel } from '../lines/classify-question';
 import {
   getTextWithMarker,
@@ -84,7 +84,11 @@ function findHeadingAnswerLabel(context: ReaderContext, heading: Line, index: nu
 /** In an outline, a question's answer is its children and never the lines beside it. */
 function isInOutline(context: ReaderContext, line: Line, index: number): boolean {
   const next = context.nextLine;
-  if (line.kind === 'heading') return findHeadingAnswerLabel(context, line, index) === -1;
+  if (line.kind === 'heading')
+    return (
+      findHeadingAnswerLabel(context, line, index) === -1 &&
+      !isStemOfNumberedOptions(context, line, index)
+    );
   if (next.label?.kind === 'answer') return false;
   if (line.kind === 'bullet' || line.kind === 'checkbox') {
     if (isIndentedBelow(next, line)) return true;
@@ -146,6 +150,7 @@ function findFrontEnd(context: ReaderContext, line: Line, index: number, next: L
       : Math.max(index + 1, findWrappedQuestionEnd(context, index));
   }
   if (isAnsweredBelow(context, line, next)) return index + 1;
+  if (isStemOfNumberedOptions(context, line, index)) return index + 1;
   if (next.kind !== 'text' || next.isAfterBlank) return -1;
   const isAmongPairs = line.pair !== null && next.pair !== null;
   if (isAmongPairs) return -1;

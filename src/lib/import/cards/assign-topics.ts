@@ -49,6 +49,7 @@ function findTitleAncestor({ rootNodes: [first], isLong }: Outline): Ancestor | 
   const { line } = first;
   const isTitle = line.headingLevel !== null || (line.kind === 'text' && !line.pair);
   if (!isTitle || !isTitleText(line.text) || isSubjectlessHeading(line.text)) return null;
+  if (PAGE_HEADING.test(line.text)) return null;
   // A remark in brackets and the caption of a picture name no subject.
   if (line.text.startsWith('(') || (line.isAboveMissingMedia && line.headingLevel !== 1))
     return null;

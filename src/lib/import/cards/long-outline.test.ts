@@ -111,6 +111,7 @@ describe('a topic', () => {
     ['a title that contains no section', '# Owls\n# Diet\nVoles', 'Owls'],
     ['no remark above the sections', '(I missed the start)\n## Owls\n- Prey: voles', 'Owls'],
     ['no table of contents', '# Table of contents\n## Owls\n- Prey: voles', 'Owls'],
+    ['no title of a table of contents', 'Table of contents\n\n## Owls\n- Prey: voles', 'Owls'],
     ['no date of the page', '# 3 May 2024\n## Owls\n- Prey: voles', 'Owls'],
   ])('has %s', (_name, text, expectedTopic) => {
     expect(listCards(text)[0][0]).toBe(expectedTopic);

@@ -1,4 +1,4 @@
-import { classifyQuestion, matchLabel } from './classify-question';
+import { classifyQuestion, classifyTruthStatement, matchLabel } from './classify-question';
 import { convertInlineMarkup } from './convert-inline-markup';
 import { createLine, HEADING_LEVELS, isFullyEmphasized, type Line } from './line';
 import { readBlockMarkers, readSequenceMarker } from './markers';
@@ -117,6 +117,7 @@ export function classifyLine(source: string, index = 0, sourceLines: string[] = 
   if (line.kind === 'link') return line;
   if (features.hasSeparator || hasEmphasis) line.pair = splitPair(line);
   if (features.hasQuestionMark) classifyQuestion(line);
+  else if (line.text.endsWith(')')) classifyTruthStatement(line);
   return line;
 }
 

@@ -39,6 +39,8 @@ const QUOTED_QUESTION_MARK = /\?["”'’](?=$| \P{Ll})/u;
 /** "(2 marks)", "(Choose two)", "Select all that apply.", "Explain." */
 const QUESTION_SUFFIX =
   /^(?:[([]\d+ ?(?:marks?|points?|pts?)[)\]]|[([]?(?:choose|select|pick) (?:all|one|two|three|\d)\b.*|explain\.?)$/i;
+/** The " (False)" or " (T)" after a sentence, capturing the value. */
+const TRAILING_TRUTH_VALUE = / \((?<=\. \()(True|False|TRUE|FALSE|T|F)\)$/;
 
 export function hasAnswerWordLabel({ label }: Line): boolean {
   return label?.kind === 'answer' && !label.isShort;
@@ -120,4 +122,12 @@ export function classifyQuestion(line: Line): void {
     isAmbiguous:
       end > MAX_INLINE_QUESTION_LENGTH || (!isExplicit && isFragment && front.endsWith('?')),
   };
+}
+
+/** Sets `line.pair` if `line` is a statement with its key: "Emus fly. (False)". */
+export function classifyTruthStatement(line: Line): void {
+  const key = TRAILING_TRUTH_VALUE.exec(line.mask);
+  if (!key?.[1] || line.kind === 'lettered') return;
+  const front = line.text.slice(0, key.index);
+  line.pair = { front, back: key[1], separator: 'questionMark', isAmbiguous: false };
 }

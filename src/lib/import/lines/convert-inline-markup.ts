@@ -162,5 +162,5 @@ export function convertInlineMarkup(source: string): InlineText {
   const markedText = hasNestedEmphasis
     ? convertEmphasis(outerMarkedText).replace(UNPAIRED_BOLD_MARK, '')
     : outerMarkedText;
-  return resolvePlaceholders(markedText.trim(), content);
+  return resolvePlaceholders(markedText.replaceAll('&nbsp;', ' ').trim(), content);
 }

@@ -1,5 +1,5 @@
-/** "$$x^2$$" */
-const DISPLAY_FORMULA = /\$\$[^$]+\$\$/;
+/** "$$x^2$$", or "$$\text{if $x$ is odd}$$" with a formula inside its text. */
+const DISPLAY_FORMULA = /\$\$(?:[^$]|\$(?<=\\text\{[^{}$]{0,80}\$)[^$]+\$)+\$\$/;
 /** "$x^2$" or "$ \pi r $", but not "$5 and $12" or "$a+$b". */
 const INLINE_FORMULA =
   /\$(?! )(?:[^$\\]|\\.)+(?<! )(?:\$(?!\w)|(?<![-+*/=,.(:])\$(?!\d))|\$ [^$\\^]*[\\^][^$]*\$(?!\d)/;

@@ -26,9 +26,9 @@ const BLOCK_SYNTAX_INITIALS = new Set('`~|<>%\\#{:-*_=—');
 const HORIZONTAL_RULE = /^(?:[-*_=—][-*_=— ]{2,}|<hr ?\/?>)$/;
 /** The row under a Markdown table's header: "|:--|--:|". */
 const ALIGNMENT_ROW = /^[|:\-\s>]+$/;
-/** "<details>", "</div>", "<br>", GitBook's "{% endhint %}" or a closing ":::" alone on a line. */
+/** "<details>", "</div>", "<br>", GitBook's "{% endhint %}", a closing ":::" or the line break "\" alone on a line. */
 const WRAPPER_LINE =
-  /^(?:<\/?(?:aside|br|center|details|div|li|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$|^\{% (?:end)?(?:hint|tabs?|code)\b.*%\}$|^:{3,4}$/i;
+  /^(?:<\/?(?:aside|br|center|details|div|li|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$|^\{% (?:end)?(?:hint|tabs?|code)\b.*%\}$|^(?::{3,4}|\\)$/i;
 /** The second option of "A) x B) y", or the last of "C) x D) y". */
 const INLINE_OPTION_HINT = /\S\s+\(?[bdBD][.)] /;
 
@@ -160,7 +160,7 @@ export function createLineStream(
     return lastLine.isQuestion && !sourceLines[index + 1]?.trim();
   }
 
-  /** Obsidian's flashcards have a lone "?" between the front and the back. */
+  /** Obsidian's flashcards have a lone "?" or "??" between the front and the back. */
   function isSideSeparator(index: number): boolean {
     const isAfterFront = lastLine.kind === 'text' || lastLine.kind === 'heading';
     const nextSource = sourceLines[index + 1]?.trim() ?? '';
@@ -213,7 +213,8 @@ export function createLineStream(
     if (mayBeBlockSyntax(content, features) && addBlockSyntax(source, index)) return;
     const emphasis = features.hasBold && readWrappedEmphasis(sourceLines, index);
     if (emphasis) return addFencedBlock(emphasis, index);
-    if (content === '?' && isSideSeparator(index)) return addSideSeparator(index);
+    if ((content === '?' || content === '??') && isSideSeparator(index))
+      return addSideSeparator(index);
     if (isMetadata(source, index) && !isWholeAnswer(index)) return markStructure(index);
 
     const line = classifyLine(

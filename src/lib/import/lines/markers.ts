@@ -40,6 +40,8 @@ const LETTERS_BEFORE_PERIOD = /[a-z]+(?=\.)/i;
 /** "B. " at the start of an input line, after any bullet or emphasis. */
 const SOURCE_LETTER_MARKER =
   /^[-*>#\s✓✔✅]{0,20}([A-Za-z]{1,4})(?:\.|-(?= ))(?:$|[\s*\u3040-\uD7A3]|[A-Z\d](?!\.)|[a-z]{3,}(?: |$))/;
+/** The "B) " or "B: " below an "A. ". */
+const MISTYPED_SECOND_MARKER = /^\s*B[):] /;
 
 /** Word's default bullets, which are the only sign of a line's level when it is pasted. */
 const BULLET_LEVELS = new Map(
@@ -114,6 +116,7 @@ function startsWithAdjacentLetter(source: string | undefined, letter: string): b
 
 /** Distinguishes the marker of "E. Spleen", near "D." or "F.", from the initial of "E. coli". */
 function hasAdjacentLetter(letter: string, sourceLines: string[], lineIndex: number): boolean {
+  if (letter === 'A' && MISTYPED_SECOND_MARKER.test(sourceLines[lineIndex + 1] ?? '')) return true;
   for (let distance = 1; distance <= LETTER_SEARCH_LINE_COUNT; distance++) {
     if (startsWithAdjacentLetter(sourceLines[Math.max(0, lineIndex - distance)], letter))
       return true;

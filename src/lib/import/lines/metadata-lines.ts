@@ -5,7 +5,7 @@ export const PAGE_BREAK = '\f';
 
 /** "tags: #icu", "- related: [[Shock]]", "Created: 3 May 2021", "#biology #exam" */
 const METADATA_LINE =
-  /^ ?(?:- )?\*{0,2}(?:(?:tags?|(?:back)?links?|related|up|parent)\*{0,2}::?\*{0,2} *(?:#|\[\[|$)|(?:created|modified|last edited|updated)(?: time)?::? .{0,20}\d[-/:]\d\d)|^(?:#[a-z][\w/-]+(?: +|$))+$/i;
+  /^ ?(?:- )?\*{0,2}(?:(?:tags?|(?:back)?links?|related|up|parent)\*{0,2}::?\*{0,2} *(?:#|\[\[|$)|(?:created|modified|last edited|updated)(?: time)?::? .{0,20}\d[-/:]\d\d)|^(?:> ?)?(?:#[a-z][\w/-]+(?: +|$))+$/i;
 /** "Name: ________" at the top of an exam. */
 const FORM_FIELD =
   /^(?:(?:student )?name|date|class|period|score): *_{3,}(?:[a-z\s]{0,30}: *_{3,}){0,4} *$/i;
@@ -20,7 +20,7 @@ const LECTURE_DATE =
 /** Returns whether input line `index` describes the document instead of its subject. */
 export function isMetadata(source: string, index: number): boolean {
   if (index < HEADER_LINE_COUNT && LECTURE_DATE.test(source)) return true;
-  if (source[0] !== '#' && !source.includes(':'))
+  if (source[0] !== '#' && source[0] !== '>' && !source.includes(':'))
     return source[0] === 'P' && PAGE_FOOTER.test(source);
   return METADATA_LINE.test(source) || (source.includes('___') && FORM_FIELD.test(source));
 }

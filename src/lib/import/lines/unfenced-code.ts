@@ -10,8 +10,8 @@ const MAX_PREAMBLE_LINE_COUNT = 12;
 const DIRECTIVE = /^(?:# ?(?:include|define|pragma|ifn?def|endif)\b|\/\/|\/\*|@[A-Z]\w+$)/;
 /** The end of "int x = 1;" or "if (x) {", before any comment. */
 const STATEMENT_END = /[;{](?: *\/\/.*)?$/;
-/** "1. ", "b) ", "- ", "## ": a line that belongs to the notes, whatever it ends with. */
-const MARKER = /^(?:[-*•>]|#+|\(?(?:\d+|[A-Ha-h])[.)]|Q\d*[.:)])\s/;
+/** "1. ", "b) ", "- ", "## " or a fence: a line that belongs to the notes, whatever it ends with. */
+const MARKER = /^(?:[-*•>]|#+|\(?(?:\d+|[A-Ha-h])[.)]|Q\d*[.:)])\s|^(?:```|~~~)/;
 
 function isStatement(content: string, nextSource = ''): boolean {
   if (MARKER.test(content)) return false;

@@ -199,3 +199,20 @@ test('joins a pair that repeats its heading to the back of that heading', () => 
     ['', 'Clutch', '• Laid in May\n• Clutch: a set of eggs'],
   ]);
 });
+
+test.each(['&nbsp;', '\\', '> #birds'])('puts the line %j on no card', (line) => {
+  expect(parseNotes(`## Owls\n${line}\nHunt at night`, 'auto').cards).toMatchObject([
+    { front: 'Owls', back: 'Hunt at night' },
+  ]);
+});
+
+test('joins a bullet with the indented end of its sentence', () => {
+  const text =
+    '## Ears\n- Help the owl to find a vole under the\n  snow\n- Are set at heights that differ by one\n  inch';
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    {
+      back: '• Help the owl to find a vole under the snow\n• Are set at heights that differ by one inch',
+    },
+  ]);
+});

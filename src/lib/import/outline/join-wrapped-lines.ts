@@ -93,7 +93,11 @@ function continuesSentence(
   if (endsSentence(previous.text) || endsInColon(previous.text)) return false;
   if (first.kind === 'text' && !first.pair && line.indent !== first.indent) return false;
   if (isWrapped(context, previous, line)) return true;
-  return startsInLowerCase(line.text) && (first.pair !== null || length >= MIN_WRAPPED_LINE_LENGTH);
+  const isHangingIndent = first.kind === 'bullet' && isIndentedBelow(line, first);
+  return (
+    startsInLowerCase(line.text) &&
+    (first.pair !== null || isHangingIndent || length >= MIN_WRAPPED_LINE_LENGTH)
+  );
 }
 
 function joinText(text: string, separator: string, nextText: string): string {

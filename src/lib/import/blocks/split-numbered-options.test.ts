@@ -1,0 +1,32 @@
+import { listBacks, listSides } from '../../../../test/support/short-outline';
+
+const OPTIONS = '(1) Lark\n(2) Owl\n(3) Rook\n(4) Wren';
+
+test.each(['Ans: (2)', 'Answer: Owl', 'Correct answer: 2) Owl', 'Show answer\n2. Owl'])(
+  'reads the key %j',
+  (key) => {
+    expect(listSides(`### Q1. Which hoots?\n${OPTIONS}\n${key}`)).toEqual([
+      [`Which hoots?\n${OPTIONS}`, '(2) Owl'],
+    ]);
+  },
+);
+
+test.each(['7. ', '### Q7. '])('reads a stem without a question mark after %j', (label) => {
+  expect(listSides(`${label}The bird that hoots is the\n${OPTIONS}\nAns: 2`)).toEqual([
+    [`The bird that hoots is the\n${OPTIONS}`, '(2) Owl'],
+  ]);
+});
+
+test('reads two options below a question', () => {
+  expect(listBacks('1. Which hoots?\n(1) Lark\n(2) Owl\nAns: (2)')).toEqual(['(2) Owl']);
+});
+
+test('does not take question 5 for a fifth option', () => {
+  const text = `4. The hooter is the\n${OPTIONS}\nAns: 2\n5. The smallest is the\n${OPTIONS}\nAns: 4`;
+
+  expect(listBacks(text)).toEqual(['(2) Owl', '(4) Wren']);
+});
+
+test('does not take the steps of a calculation for options', () => {
+  expect(listBacks('### Q1. Halve 3 + 1\n1. Add\n2. Halve\nAnswer: 2')).not.toContain('2. Halve');
+});
