@@ -11,6 +11,7 @@ import { removeExamDirections } from './cards/exam-directions';
 import { isLongOutline } from './cards/long-outline';
 import { removeMatchingExercises } from './cards/matching-exercises';
 import { mergeRepeatedFronts } from './cards/merge-repeated-fronts';
+import { nameLabelledCards } from './cards/name-labelled-cards';
 import { findOutlineTitle, findSkippedTitle } from './find-title';
 import { END_LINE } from './lines/line';
 import { createLineStream, isAlignmentRow } from './lines/line-stream';
@@ -115,6 +116,7 @@ function* addNotesCards(
   const drafts = removeExamDirections(
     features.hasMatchingExercise ? removeMatchingExercises(allDrafts) : allDrafts,
   );
+  if (isLong) nameLabelledCards(drafts);
   if (isNested) {
     mergeRepeatedFronts(drafts);
     yield* assignTopics(drafts, outline);

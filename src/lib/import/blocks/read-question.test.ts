@@ -193,3 +193,11 @@ test('removes the fence of code that starts with a brace', () => {
     { back: '{\n  fly();\n}' },
   ]);
 });
+
+test('reads the answer below a heading inside a numbered task', () => {
+  const text = '1. Explain why owls hoot.\n\n   #### Answer:\n\n   To claim a territory.';
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: 'Explain why owls hoot.', back: 'To claim a territory.' },
+  ]);
+});

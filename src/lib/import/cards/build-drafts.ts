@@ -4,16 +4,19 @@ import { buildClozeCard } from './build-cloze-card';
 import type { Draft, OutlineDraft } from './card-draft';
 import { isDataRow } from './data-rows';
 import { getIncidentalItemRole, getListStyle, isInPlainList } from './incidental-lists';
-import { continuesPair, isQuestionInProse, reviseRole } from './long-outline';
+import { continuesCard, isQuestionInProse, reviseRole } from './long-outline';
 import { getNodeRole, type NodeRole } from './node-role';
 import { createPointScope, createRootScope, createScope, type Scope } from './scope';
 import { isNonStudyLine } from './study-material';
 import { attachMedia } from '../blocks/block';
+import { isGenericHeading } from '../lines/heading-patterns';
 import { getTextWithoutLabel, isListLine, type Line } from '../lines/line';
 import { removeFinalSeparator } from '../lines/split-pair';
 import type { Outline, OutlineNode } from '../outline/outline-node';
 import { visitInSteps } from '../steps';
 import type { NoteFormat, ParsedCard, ParseOptions, ParseResult } from '../types';
+
+const MAX_LISTED_LINE_LENGTH = 160;
 
 type ListFlags = Pick<ParseResult, 'canSplitListItems' | 'canJoinListItems'>;
 
@@ -38,6 +41,19 @@ function createDraft(node: OutlineNode, role: NodeRole): OutlineDraft {
   if (line.media.length > 0)
     attachMedia(card, role === 'question' ? 'frontMedia' : 'backMedia', [line]);
   return { node, role, card, points: [], topicLines: null };
+}
+
+/** Returns how a parent's back lists `draft`. "Goal" or the "v" of "v = d/t" names nothing. */
+function getListedText({ node: { line }, role, card }: Draft): string {
+  const isUnnamed = line.pair?.separator === 'equals' || isGenericHeading(card.front);
+  return role === 'pair' && isUnnamed && line.text.length <= MAX_LISTED_LINE_LENGTH
+    ? line.text
+    : card.front;
+}
+
+/** The headings "Pros" and "Cons" below a question are no answer to it. */
+function isGenericSection({ node, card }: Draft): boolean {
+  return node.line.kind === 'heading' && isGenericHeading(card.front);
 }
 
 /** Decides which `nodes` are cards, and gives each plain node to the card above it. */
@@ -78,11 +94,12 @@ export function* buildDrafts(
 
   /** An answer and a counted list are incomplete without the children that are cards too. */
   function repeatInParent(draft: Draft, scope: Scope): void {
-    const { node, role, card } = draft;
+    const { node, role } = draft;
     if (scope.parentRole === 'question' && node.children.length > 0) {
+      if (isGenericSection(draft)) return;
       scope.draft?.points.push({ ...node.line, media: [] });
     } else if ((scope.mustListEveryChild && role !== 'item') || isJoinedItem(draft, scope)) {
-      scope.draft?.points.push({ ...node.line, text: card.front, media: [] });
+      scope.draft?.points.push({ ...node.line, text: getListedText(draft), media: [] });
     }
   }
 
@@ -141,7 +158,7 @@ export function* buildDrafts(
 
     if (role === 'point') {
       const lastDraft = drafts[drafts.length - 1];
-      const isContinuation = isLong && lastDraft?.role === 'pair' && continuesPair(node, lastDraft);
+      const isContinuation = isLong && lastDraft !== undefined && continuesCard(node, lastDraft);
       const owner = isContinuation ? lastDraft : scope.draft;
       if (readsNotes || scope.parentRole === 'item') owner?.points.push(node.line);
       if (node.children.length > 0) scopesByDepth[childDepth] = createPointScope(node, scope);

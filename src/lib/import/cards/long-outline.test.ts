@@ -77,6 +77,49 @@ test('names the cards beside the only plain point of a list', () => {
   expect(listCards(text)[0][2]).toBe('• Egg\n• Chick\n• Both parents feed the young');
 });
 
+test('names no cards below a sentence that describes their parent', () => {
+  const description = 'A steep dive that a falcon makes to strike a bird in flight';
+
+  expect(listCards(`# Stoop\n- ${description}\n- Speed: high\n- Risk: low`)[0][2]).toBe(
+    description,
+  );
+});
+
+test.each(['v = 9 m/s', 'Purpose: to eat'])(
+  'lists %j in full on the back of its parent',
+  (pair) => {
+    expect(listCards(`# Stoop\n- Steep\n- ${pair}`)[0][2]).toBe(`• Steep\n• ${pair}`);
+  },
+);
+
+test.each(['This grows with height.', '(The bar means an average.)'])(
+  'gives a lead-in the line %j below its formula',
+  (line) => {
+    expect(listCards(`# Stoop\nThe speed is:\n$$v = d/t$$\n\n${line}`)).toEqual([
+      ['Stoop', 'The speed is', `\\[v = d/t\\]\n\n${line}`],
+    ]);
+  },
+);
+
+test('does not answer a question with the generic headings below it', () => {
+  const text = '# Is it wise to stoop?\n## Pros\n- Speed\n## Cons\n- Risk';
+
+  expect(listFronts(text)).toEqual(['Pros', 'Cons']);
+});
+
+test('does not split a bold lead-in at its dash', () => {
+  expect(listFronts('# Falcons\n- **Stoop - a dive**:\n  - Steep\n  - Fast')).toEqual([
+    'Stoop - a dive',
+  ]);
+});
+
+test.each([
+  ['a remark in brackets', '(not doing this one tonight)'],
+  ['the bold caption of a missing picture', '**Wings of two owls**\n![](wings.png)'],
+])('gives no card to a heading above only %s', (_name, text) => {
+  expect(listFronts(`# Wings\n${text}`)).toEqual([]);
+});
+
 test('names the explained members of a list on its back', () => {
   expect(listCards('# Prey\n- Voles\n- Shrews: often dropped')).toEqual([
     ['', 'Prey', '• Voles\n• Shrews'],

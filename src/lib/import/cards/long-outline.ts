@@ -10,7 +10,7 @@ import {
 } from './weak-fronts';
 import { isDisplayFormula } from '../lines/line';
 import { hasDependentStart } from '../lines/sentence-patterns';
-import { isTitleText } from '../lines/text-patterns';
+import { isRemark, isTitleText } from '../lines/text-patterns';
 import { splitDefinition } from '../outline/classify-by-neighbours';
 import type { OutlineNode } from '../outline/outline-node';
 import type { ParsedCard } from '../types';
@@ -82,14 +82,18 @@ export function reviseRole(node: OutlineNode, role: NodeRole, scope: Scope): Nod
   return scope.draft ? 'point' : role;
 }
 
-/** Returns whether `point`, such as "It is shed yearly", is about the pair directly above it. */
-export function continuesPair(point: OutlineNode, { node, points }: Draft): boolean {
+/** Returns whether `point`, such as "It is shed yearly", is about the card directly above it. */
+export function continuesCard(point: OutlineNode, { node, role, points }: Draft): boolean {
+  const isLeadIn =
+    role === 'parent' && node.line.kind === 'text' && node.line.headingLevel === null;
+  if (role !== 'pair' && !isLeadIn) return false;
   if (node.parent !== point.parent || point.children.length > 0) return false;
   const { line } = point;
   const lastLine = points.at(-1) ?? node.line;
   const isAdjacent = line.startIndex - lastLine.endIndex <= (line.isAfterBlank ? 1 : 0);
   if (!isAdjacent) return false;
-  return isDisplayFormula(line) || (line.kind === node.line.kind && hasDependentStart(line.text));
+  if (isDisplayFormula(line)) return true;
+  return line.kind === node.line.kind && (hasDependentStart(line.text) || isRemark(line.text));
 }
 
 /** Returns whether the writer asks the question of `card` only to lead on to the next sentence. */

@@ -1,4 +1,4 @@
-import { isListLine, type Line } from '../lines/line';
+import { isFullyEmphasized, isListLine, type Line } from '../lines/line';
 import { isAsideLabel } from '../lines/split-pair';
 import {
   endsInColon,
@@ -95,10 +95,16 @@ function getLeafRole(line: Line, { parentRole, hasPoint }: Siblings): NodeRole {
   return line.isQuestion && !hasPoint ? 'question' : 'point';
 }
 
+/** The dash of "**Stoop - a steep dive**:" is inside the title of the lines below it. */
+function isBoldLeadIn(line: Line): boolean {
+  return endsInColon(line.text) && isFullyEmphasized(line);
+}
+
 function getBranchRole({ line }: OutlineNode, { parentRole }: Siblings): NodeRole {
   if (isQuestion(line) || (line.isQuestion && line.headingLevel !== null)) return 'question';
   if (line.kind === 'heading') return 'parent';
-  if (line.pair && !line.pair.isAmbiguous && line.headingLevel === null) return 'pair';
+  if (line.pair?.isAmbiguous === false && line.headingLevel === null && !isBoldLeadIn(line))
+    return 'pair';
   // "For example:" and a whole paragraph are no fronts, so their children join the back above.
   const isPoorFront =
     line.text.length > MAX_PARENT_LENGTH || isAsideLabel(removeFinalColon(line.text));

@@ -33,7 +33,7 @@ export function getProseCue({ back, lines }: BackPart): string | null {
  */
 export function getSubjectCue({ back, lines }: BackPart): string | null {
   const firstLine = FIRST_LINE.exec(back)?.[1] ?? '';
-  if (lines[0]?.kind === 'code' || firstLine.startsWith('\\')) return null;
+  if (lines[0]?.kind === 'code' || firstLine.startsWith('\\') || lines[0]?.text === '') return null;
   const condition = CONDITION.exec(firstLine)?.[0];
   if (condition && !OPEN_FORMULA.test(condition)) return condition;
   const words = firstLine.match(WORD) ?? [];

@@ -1,4 +1,4 @@
-import type { Line } from '../lines/line';
+import { isFullyEmphasized, type Line } from '../lines/line';
 import { hasOpenEnd } from '../lines/sentence-patterns';
 import { countWords, endsInColon } from '../lines/text-patterns';
 
@@ -33,5 +33,5 @@ export function isPictureRemark(line: Line): boolean {
   if ((kind === 'text' || kind === 'bullet') && PICTURE_TEXT.test(text)) return true;
   if ((missingMediaCount === 0 && !isAboveMissingMedia) || kind === 'numbered') return false;
   if (countWords(text) > MAX_REMARK_WORD_COUNT || pair?.isAmbiguous === false) return false;
-  return endsInColon(text) || hasOpenEnd(text) || POINTER.test(text);
+  return isFullyEmphasized(line) || endsInColon(text) || hasOpenEnd(text) || POINTER.test(text);
 }

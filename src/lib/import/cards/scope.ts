@@ -2,13 +2,14 @@ import type { OutlineDraft } from './card-draft';
 import { MAX_POINT_COUNT } from './group-evenly';
 import { isNumberedOutline, isPlainPoint, type Siblings } from './node-role';
 import { isNonStudySection, isTaskList } from './study-material';
-import { isExerciseHeading, isWorkedExampleHeading } from '../lines/heading-patterns';
+import { isExerciseHeading, isProofLabel, isWorkedExampleHeading } from '../lines/heading-patterns';
 import { isListLine } from '../lines/line';
 import { hasDependentStart } from '../lines/sentence-patterns';
 import { countWords, endsInColon } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
 
 const MAX_NAME_WORD_COUNT = 4;
+const MIN_DESCRIPTION_WORD_COUNT = 10;
 
 /** The "three kinds" of "There are three kinds". */
 const COUNT = /\b(?:two|three|four|five|six|seven|eight|[2-9]) (?:[a-z]+ )?[a-z]+s\b/i;
@@ -48,9 +49,15 @@ function isListOfNames(children: OutlineNode[]): boolean {
   );
 }
 
+/** A sentence above the other children describes their parent, and is a whole answer. */
+function startsWithDescription([first]: OutlineNode[]): boolean {
+  if (!first || !isPlainPoint(first) || endsInColon(first.line.text)) return false;
+  return countWords(first.line.text) >= MIN_DESCRIPTION_WORD_COUNT;
+}
+
 /** The one plain point below "Three stages", beside three pairs, would be a wrong answer alone. */
 function hasOnePointAmongCards(children: OutlineNode[]): boolean {
-  if (children.length > MAX_POINT_COUNT) return false;
+  if (children.length > MAX_POINT_COUNT || startsWithDescription(children)) return false;
   const cardNodes = children.filter((child) => isListLine(child.line) && !isPlainPoint(child));
   return cardNodes.length > 1 && cardNodes.length === children.length - 1;
 }
@@ -86,7 +93,9 @@ export function createScope(draft: OutlineDraft, outerScope: Scope): Scope {
   const { children, line } = node;
   const { isInLongOutline } = outerScope;
   const isParent = role === 'parent';
-  const isWorkedExample = isParent && isWorkedExampleHeading(card.front);
+  const isWorkedExample =
+    (isParent && isWorkedExampleHeading(card.front)) ||
+    (role === 'pair' && isProofLabel(card.front));
   const isSection = isInLongOutline && line.headingLevel !== null;
   const hasPoint = children.some(isPlainPoint);
   return {

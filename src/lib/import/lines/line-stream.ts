@@ -187,12 +187,12 @@ export function createLineStream(
     return source[0] === ':' && source[1] === ' ' && !isBlockBoundary(lastLine) && !lastLine.pair;
   }
 
-  /** The heading "Answer" shortly below the heading of a question labels its answer. */
+  /** The heading "Answer" labels an answer inside a list item, or shortly below a question's heading. */
   function convertToAnswerLabel(line: Line): void {
     const heading = lines
       .slice(-MAX_QUESTION_LINE_COUNT)
       .findLast(({ kind }) => kind === 'heading');
-    if (!heading?.isQuestion && heading?.label?.kind !== 'question') return;
+    if (line.indent === 0 && !heading?.isQuestion && heading?.label?.kind !== 'question') return;
     line.kind = 'text';
     line.headingLevel = null;
     line.label = { kind: 'answer', text: line.text, number: null, isShort: false };

@@ -9,10 +9,10 @@ const LINE_PREFIX =
   /^(?:[ \t\u3000]*>(?!=|>(?![-_[$A-Z\t]| [A-Z$]|$)| ?\d+(?![.)] |\d)| [-–—=] [a-z]+ than) ?){0,8}\s*/;
 /** "[!note]- " with any emoji shortcode after it, or the "!!! note " and ":::tip " of site generators. */
 const CALLOUT_MARK =
-  /^(?:\[![\w-]+\][+-]? *(?::\w+: *)?|(?:!!!|\?\?\?\+?|:{3,4}) ?(?:note|info|tip|hint|warning|caution|danger|important|example|question|abstract|success)\b *)/i;
+  /^(?:\[![\w-]+\][+-]? *(?::\w+: *)?|\[!(?=[\w ]+\]$)|(?:!!!|\?\?\?\+?|:{3,4}) ?(?:note|info|tip|hint|warning|caution|danger|important|example|question|abstract|success)\b *)/i;
 const CALLOUT_INITIALS = new Set('[!?:');
-/** The title of `!!! note "Owls"`, capturing its text. */
-const QUOTED_TITLE = /^"([^"]*)"$/;
+/** The title of `!!! note "Owls"` or of "[!Barn owls]", capturing its text. */
+const ENCLOSED_TITLE = /^"([^"]*)"$|^([\w ]+)\]$/;
 /** "## ", or the marks of "##Owls" and "#Barn owls", but not of the tags "#Owls #exam". */
 const HEADING_MARK = /^(#{1,6})(?:[ \t]+|(?<=##)(?=[A-Z])|(?=[A-Z][a-z]\w* \w[^#:]*$))/;
 /** The " ##" of "## Owls ##", but not the end of "C#" or "Room #". */
@@ -78,7 +78,7 @@ export function readBlockMarkers(line: Line, source: string): string {
   }
   if (CALLOUT_INITIALS.has(content.charAt(0)) && CALLOUT_MARK.test(content)) {
     line.indent = Math.max(0, line.indent - MIN_NESTING_INDENT);
-    return content.replace(CALLOUT_MARK, '').replace(QUOTED_TITLE, '$1');
+    return content.replace(CALLOUT_MARK, '').replace(ENCLOSED_TITLE, '$1$2');
   }
 
   const bullet = matchPrefix(BULLET, content);

@@ -8,6 +8,8 @@ const CLOSING_MARKS = new Set(`"'”’»)]」 `);
 const LOWER_CASE_START = /^\p{Ll}/u;
 /** "USES OF A LIBRARY." */
 const UPPER_CASE_TITLE = /^\p{Lu}{2,20} [\p{Lu} ,&/'’-]{6,70}\.?$/u;
+/** "(not in the exam)", but not the tuple "(x, y)". */
+const BRACKETED_REMARK = /^\(\p{L}+ \p{L}+ .*\)\.?$/u;
 const INTERROGATIVE = String.raw`(?:wh(?:o|om|ose|at|ich|en|ere|y)|how|true or false)\b`;
 /** "What is", "In which play", "True or false" */
 const INTERROGATIVE_START = new RegExp(`^(?:(?:in|to|of|from) )?${INTERROGATIVE}`, 'i');
@@ -75,6 +77,10 @@ export function startsWithSectionLabel(text: string): boolean {
 /** Returns whether `text` asks for an answer without a question mark, or has a blank to fill. */
 export function isInstruction(text: string): boolean {
   return text.includes('___') || INSTRUCTION_START.test(text);
+}
+
+export function isRemark(text: string): boolean {
+  return text[0] === '(' && BRACKETED_REMARK.test(text);
 }
 
 export function isTitleText(text: string): boolean {
