@@ -9,6 +9,7 @@ import { attachDependentRoots } from './cards/attach-dependent-roots';
 import { buildDrafts } from './cards/build-drafts';
 import { removeExamDirections } from './cards/exam-directions';
 import { isLongOutline } from './cards/long-outline';
+import { markRepeatedFronts } from './cards/mark-repeated-fronts';
 import { removeMatchingExercises } from './cards/matching-exercises';
 import { mergeRepeatedFronts } from './cards/merge-repeated-fronts';
 import { nameLabelledCards } from './cards/name-labelled-cards';
@@ -116,11 +117,12 @@ function* addNotesCards(
   const drafts = removeExamDirections(
     features.hasMatchingExercise ? removeMatchingExercises(allDrafts) : allDrafts,
   );
-  if (isLong) nameLabelledCards(drafts);
+  if (isLong) yield* nameLabelledCards(drafts);
   if (isNested) {
     mergeRepeatedFronts(drafts);
     yield* assignTopics(drafts, outline);
   }
+  if (isLong) yield* markRepeatedFronts(drafts);
   yield* addDraftCards(drafts, isLong, result);
   const table = markdownTables.length === 1 ? (markdownTables[0]?.layout ?? null) : null;
   return { table, title, ...listFlags };

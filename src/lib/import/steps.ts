@@ -3,15 +3,17 @@ import type { Steps } from '@/lib/jobs/steps';
 /** Rows, nodes or cards per step. A step takes about 2 ms without a JIT compiler. */
 export const STEP_ITEM_COUNT = 100;
 
-/** The share of the progress bar of each stage. A text passes through `table` or the next six. */
+/** The share of the progress bar of each stage. A text passes through `table` or the stages after it. */
 const STAGE_SPANS = {
   normalize: { start: 0, end: 0.05 },
   table: { start: 0.05, end: 0.95 },
   layout: { start: 0.05, end: 0.06 },
   outline: { start: 0.06, end: 0.7 },
   drafts: { start: 0.7, end: 0.8 },
-  ancestors: { start: 0.8, end: 0.83 },
-  topics: { start: 0.83, end: 0.85 },
+  labels: { start: 0.8, end: 0.81 },
+  ancestors: { start: 0.81, end: 0.83 },
+  topics: { start: 0.83, end: 0.84 },
+  repeats: { start: 0.84, end: 0.85 },
   cards: { start: 0.85, end: 0.95 },
   report: { start: 0.95, end: 1 },
 };

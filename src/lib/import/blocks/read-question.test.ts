@@ -201,3 +201,11 @@ test('reads the answer below a heading inside a numbered task', () => {
     { front: 'Explain why owls hoot.', back: 'To claim a territory.' },
   ]);
 });
+
+test('reads the sides below the headings "Question" and "Answer"', () => {
+  const text = '### Question\n\nDefine a clutch.\n\n### Answer\n\nA set of eggs.';
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { front: 'Define a clutch.', back: 'A set of eggs.' },
+  ]);
+});

@@ -55,8 +55,10 @@ function hasNoSubject({ card, topicLines }: Draft): boolean {
 }
 
 /** Returns whether a front, such as "Theorem" or "Item 3" of a "Summary", fits any other back too. */
-function hasLabelFront({ role, card, points, node }: Draft, isLongOutline: boolean): boolean {
+function hasLabelFront(draft: Draft, isLongOutline: boolean): boolean {
+  const { role, card, points, node } = draft;
   if (!isLongOutline || role === 'block' || (card.back === '' && points.length === 0)) return false;
+  if (draft.isFrontRepeated) return true;
   if (role === 'item') return node.parent !== null && isSummaryHeading(node.parent.line.text);
   return isStatementLabel(card.front);
 }

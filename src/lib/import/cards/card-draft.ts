@@ -11,6 +11,8 @@ export type Draft = {
   points: Line[];
   /** The lines that `card.topic` shows. */
   topicLines: Line[] | null;
+  /** Whether another draft has the same topic and front, but another back. */
+  isFrontRepeated?: boolean;
 };
 
 export type OutlineDraft = Draft & { role: NodeRole };

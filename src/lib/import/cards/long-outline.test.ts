@@ -147,6 +147,19 @@ test('keeps a question without an answer, for the preview to flag', () => {
   expect(listCards('# Owls\n- Do owls migrate?')).toEqual([['Owls', 'Do owls migrate?', '']]);
 });
 
+test('makes a checklist of questions the back of its lead-in', () => {
+  expect(listCards('# Owls\nBefore ringing, check:\n- Is it dry?\n- Is it dark?')).toEqual([
+    ['Owls', 'Before ringing, check', '• Is it dry?\n• Is it dark?'],
+  ]);
+});
+
+test('keeps the questions of an exam apart', () => {
+  expect(listFronts('# Owls\nExam questions:\n- Is it dry?\n- Is it dark?')).toEqual([
+    'Is it dry?',
+    'Is it dark?',
+  ]);
+});
+
 describe('a topic', () => {
   test.each([
     ['the section of a short heading', '# Owls\n## Winter\n- Prey: voles', 'Owls › Winter'],

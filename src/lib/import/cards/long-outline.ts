@@ -10,7 +10,7 @@ import {
 } from './weak-fronts';
 import { isDisplayFormula } from '../lines/line';
 import { hasDependentStart } from '../lines/sentence-patterns';
-import { isRemark, isTitleText } from '../lines/text-patterns';
+import { endsInColon, isRemark, isTitleText } from '../lines/text-patterns';
 import { splitDefinition } from '../outline/classify-by-neighbours';
 import type { OutlineNode } from '../outline/outline-node';
 import type { ParsedCard } from '../types';
@@ -24,6 +24,8 @@ const MIN_DEFINITION_LENGTH = 30;
 const LEADING_ARTICLE = /^(?:an?|the) /i;
 /** "In flight", "When x": the start of a clause, not of a term. */
 const PREPOSITION_START = /^(?:in|on|at|for|to|with|as|by|from|after|before|while|once|note) /i;
+/** "Exam questions:", "Quiz:": the title of questions that still need their answers. */
+const QUESTION_LIST_TITLE = /question|quiz|exercise|exam|test|review|answer/i;
 
 /**
  * Returns whether `nodes` are a page of notes. A short paste or a plain list is written to become
@@ -66,6 +68,12 @@ function isExerciseStep(node: OutlineNode, role: NodeRole, scope: Scope): boolea
   return siblingCount < MIN_WORD_LIST_LINE_COUNT || !isInGlossary(node, scope);
 }
 
+/** The questions below "Before a dive, check:" are its answer, and have none of their own. */
+function isChecklistQuestion({ parent, children }: OutlineNode): boolean {
+  if (!parent || parent.line.headingLevel !== null || children.length > 0) return false;
+  return endsInColon(parent.line.text) && !QUESTION_LIST_TITLE.test(parent.line.text);
+}
+
 /** Returns the role in a long outline of a node that has `role` in a short paste. */
 export function reviseRole(node: OutlineNode, role: NodeRole, scope: Scope): NodeRole {
   if (role === 'item' && scope.isWorkedExample) return 'point';
@@ -77,6 +85,7 @@ export function reviseRole(node: OutlineNode, role: NodeRole, scope: Scope): Nod
     return isUnderHeading && promoteDefinedTerm(node) ? 'pair' : role;
   }
   if (role === 'parent' && isAnswerLabel(node, scope)) return 'point';
+  if (role === 'question' && isChecklistQuestion(node)) return 'point';
   if (!hasWeakFront(node, role, scope)) return role;
   if (role === 'parent' && promoteDefinedTerm(node)) return 'pair';
   return scope.draft ? 'point' : role;

@@ -1,7 +1,10 @@
+import type { Steps } from '@/lib/jobs/steps';
+
 import type { Draft } from './card-draft';
 import { isDefinitionLabel, isProofLabel, isStatementLabel } from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
 import { countWords } from '../lines/text-patterns';
+import { visitInSteps } from '../steps';
 
 const MAX_TERM_WORD_COUNT = 5;
 const MAX_CLAIM_LENGTH = 300;
@@ -30,15 +33,20 @@ function getClaim({ card, points }: Draft): string | null {
   return claim !== '' && claim.length <= MAX_CLAIM_LENGTH ? claim : null;
 }
 
-/** Gives the subject to each front that is only "Definition" or "Proof". */
-export function nameLabelledCards(drafts: Draft[]): void {
-  drafts.forEach((draft, index) => {
-    const { role, card } = draft;
-    if (role !== 'pair' && role !== 'parent') return;
-    const term = isDefinitionLabel(card.front) && findDefinedTerm(draft);
-    if (term) card.front = `Definition: ${term}`;
-    const previous = drafts[index - 1];
-    const claim = previous && isProofLabel(card.front) && getClaim(previous);
-    if (claim) card.front = `Proof: ${claim}`;
+function nameCard(draft: Draft, previousDraft: Draft | null): void {
+  const { role, card } = draft;
+  if (role !== 'pair' && role !== 'parent') return;
+  const term = isDefinitionLabel(card.front) && findDefinedTerm(draft);
+  if (term) card.front = `Definition: ${term}`;
+  const claim = previousDraft && isProofLabel(card.front) && getClaim(previousDraft);
+  if (claim) card.front = `Proof: ${claim}`;
+}
+
+/** Adds the subject to each front that is only "Definition" or "Proof". */
+export function nameLabelledCards(drafts: Draft[]): Steps<void> {
+  let previousDraft: Draft | null = null;
+  return visitInSteps('labels', drafts, (draft) => {
+    nameCard(draft, previousDraft);
+    previousDraft = draft;
   });
 }

@@ -21,6 +21,7 @@ test.each([
   ['$$x^2$$', '\\[x^2\\]'],
   ['$$1 \\text{ if $x$ is odd}$$', '\\[1 \\text{ if $x$ is odd}\\]'],
   ['> [!Barn owls]', 'Barn owls'],
+  ['* > [!note] Barn owls', 'Barn owls'],
   ['four toes[cite: 1, 2].', 'four toes.'],
   ['<ol><li>Listen</li> <li>Dive</li></ol>', 'Listen\nDive'],
   ['~~five~~ four toes[^1]', 'four toes'],

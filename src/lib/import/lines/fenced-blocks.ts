@@ -21,6 +21,8 @@ const BOX_DRAWING = /[┌╔][─═]{3}|\+-{3,200}\+/;
 const UNFINISHED_TAG = /^<(?:iframe|img|video|div)\b[^<>]*$/i;
 /** `<svg width="5">`, an element whose content is no text, capturing its name. */
 const NON_TEXT_ELEMENT = /^<(svg|style|script)(?: [^<>]*>?|>$)/;
+/** "## Owls" */
+const SECTION_HEADING = /^#{1,6} /;
 /** "tags: [biology]" */
 const FRONT_MATTER_PROPERTY = /^[\w -]{1,40}:(?: |$)/;
 /** `title: "Cells"`, capturing the value. */
@@ -107,8 +109,10 @@ function readFormulaBlock(
 ): FencedBlock | null {
   const endIndex = findFenceEnd(sourceLines, startIndex, fence, MAX_OTHER_LINE_COUNT);
   if (endIndex === -1) return null;
-  const source = sourceLines
-    .slice(startIndex, endIndex)
+  const parts = sourceLines.slice(startIndex, endIndex);
+  // A stray "$$" would otherwise pair with that of a later section.
+  if (parts.slice(1).some((part) => SECTION_HEADING.test(part))) return null;
+  const source = parts
     .map((part, index) => (index === 0 ? part : part.slice(getLinePrefix(part).length)))
     .join(' ');
   return { endIndex, line: { ...classifyLine(source, startIndex), endIndex }, isStructure: false };

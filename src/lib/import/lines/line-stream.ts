@@ -32,6 +32,8 @@ const WRAPPER_LINE =
 /** The second option of "A) x B) y", or the last of "C) x D) y". */
 const INLINE_OPTION_HINT = /\S\s+\(?[bdBD][.)] /;
 
+/** "Question", which is a label without a colon or a number only as a heading. */
+const QUESTION_HEADING = /^question$/i;
 /** "Answer 3:" or "Solution", but not the "Answers" above an answer section. */
 const ANSWER_HEADING = /^(?:(?:model |sample )?answer|solution)(?: \d{1,4})?[.:]?$/i;
 
@@ -223,6 +225,8 @@ export function createLineStream(
       sourceLines,
     );
     if (line.kind === 'heading' && ANSWER_HEADING.test(line.text)) convertToAnswerLabel(line);
+    if (line.kind === 'heading' && QUESTION_HEADING.test(line.text))
+      line.label = { kind: 'question', text: line.text, number: null, isShort: false };
     const parts = mayHaveInlineOptions(line) && splitInlineOptions(source);
     if (parts) addInlineOptions(parts, index);
     else addClassifiedLine(line);

@@ -90,6 +90,7 @@ export function readBlockMarkers(line: Line, source: string): string {
     // A private-use character of Word's symbol fonts has no glyph on a phone.
     if (line.marker >= FIRST_SYMBOL_FONT_CHARACTER) line.marker = '•';
     content = content.slice(bullet.length);
+    if (content.startsWith('> [!')) content = content.slice('> '.length).replace(CALLOUT_MARK, '');
   }
   const heading = content[0] === '#' ? HEADING_MARK.exec(content) : null;
   if (heading?.[1] && !(bullet && NUMBER_SIGN.test(content))) {

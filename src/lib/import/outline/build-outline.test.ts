@@ -216,3 +216,18 @@ test('joins a bullet with the indented end of its sentence', () => {
     },
   ]);
 });
+
+test('joins a bullet with the remark that is indented below it', () => {
+  const text =
+    '## Ears\n- Are set at heights that differ a little\n  (by an inch or so)\n- Are large';
+
+  expect(parseNotes(text, 'auto').cards).toMatchObject([
+    { back: '• Are set at heights that differ a little (by an inch or so)\n• Are large' },
+  ]);
+});
+
+test('ends no formula in the next section', () => {
+  const { cards } = parseNotes('## Speed\nIt is $$v\n## Lift\n$$\nL\n$$', 'auto');
+
+  expect(cards[1]).toMatchObject({ front: 'Lift', back: '\\[L\\]' });
+});

@@ -1,0 +1,29 @@
+import type { Steps } from '@/lib/jobs/steps';
+
+import type { Draft } from './card-draft';
+import { visitInSteps } from '../steps';
+
+function getBackStart({ card, points }: Draft): string | undefined {
+  return card.back || points[0]?.text;
+}
+
+/** A pair is left out, because the opening words of its short back would be most of the answer. */
+function canShowCue(draft: Draft): boolean {
+  return (draft.role === 'parent' || draft.role === 'item') && getBackStart(draft) !== undefined;
+}
+
+/** Marks the drafts that neither their front nor their topic distinguishes. */
+export function markRepeatedFronts(drafts: Draft[]): Steps<void> {
+  const firstDrafts = new Map<string, Draft>();
+  return visitInSteps('repeats', drafts, (draft) => {
+    if (!canShowCue(draft)) return;
+    const key = `${draft.card.topic ?? ''}\n${draft.card.front}`;
+    const firstDraft = firstDrafts.get(key);
+    if (!firstDraft) {
+      firstDrafts.set(key, draft);
+    } else if (getBackStart(firstDraft) !== getBackStart(draft)) {
+      firstDraft.isFrontRepeated = true;
+      draft.isFrontRepeated = true;
+    }
+  });
+}
