@@ -14,13 +14,15 @@ function canShowCue(draft: Draft): boolean {
 
 /** Marks the drafts that neither their front nor their topic distinguishes. */
 export function markRepeatedFronts(drafts: Draft[]): Steps<void> {
-  const firstDrafts = new Map<string, Draft>();
+  const firstDraftsByTopic = new Map<string | undefined, Map<string, Draft>>();
   return visitInSteps('repeats', drafts, (draft) => {
     if (!canShowCue(draft)) return;
-    const key = `${draft.card.topic ?? ''}\n${draft.card.front}`;
-    const firstDraft = firstDrafts.get(key);
+    const { topic, front } = draft.card;
+    const firstDrafts = firstDraftsByTopic.get(topic) ?? new Map<string, Draft>();
+    firstDraftsByTopic.set(topic, firstDrafts);
+    const firstDraft = firstDrafts.get(front);
     if (!firstDraft) {
-      firstDrafts.set(key, draft);
+      firstDrafts.set(front, draft);
     } else if (getBackStart(firstDraft) !== getBackStart(draft)) {
       firstDraft.isFrontRepeated = true;
       draft.isFrontRepeated = true;

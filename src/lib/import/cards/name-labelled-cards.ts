@@ -6,6 +6,7 @@ import type { Line } from '../lines/line';
 import { countWords } from '../lines/text-patterns';
 import { visitInSteps } from '../steps';
 
+const MAX_LABEL_LENGTH = 20;
 const MAX_TERM_WORD_COUNT = 5;
 const MAX_CLAIM_LENGTH = 300;
 
@@ -35,7 +36,7 @@ function getClaim({ card, points }: Draft): string | null {
 
 function nameCard(draft: Draft, previousDraft: Draft | null): void {
   const { role, card } = draft;
-  if (role !== 'pair' && role !== 'parent') return;
+  if ((role !== 'pair' && role !== 'parent') || card.front.length > MAX_LABEL_LENGTH) return;
   const term = isDefinitionLabel(card.front) && findDefinedTerm(draft);
   if (term) card.front = `Definition: ${term}`;
   const claim = previousDraft && isProofLabel(card.front) && getClaim(previousDraft);
