@@ -134,3 +134,10 @@ describe('a section of 1,000 keys', () => {
     expect(countSteps(text)).toBeGreaterThan(countSteps(questions) + 10);
   });
 });
+
+test('gives no key to a numbered pair', () => {
+  const text =
+    '1. Which hoots?\nA. Lark\nB. Owl\n\n## Terms\n2. Clutch: eggs\n\n## Answers\n1. B\n2. A';
+
+  expect(listBacks(text)[1]).toBe('Clutch: eggs');
+});

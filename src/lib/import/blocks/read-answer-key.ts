@@ -27,7 +27,9 @@ function listQuestions(nodes: OutlineNode[], firstKey: Line): OutlineNode[] {
   const candidates = nodes.filter(isUnanswered);
   const questionNumbers = new Set(candidates.filter(isQuestion).map(({ line }) => line.number));
   if (questionNumbers.size === 0 && !TRUTH_VALUE.test(firstKey.text)) return [];
-  return candidates.filter((node) => isQuestion(node) || !questionNumbers.has(node.line.number));
+  return candidates.filter(
+    (node) => isQuestion(node) || (!node.line.pair && !questionNumbers.has(node.line.number)),
+  );
 }
 
 function isNumberedChoice({ line, block }: OutlineNode): boolean {

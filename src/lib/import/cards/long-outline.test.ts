@@ -60,6 +60,12 @@ describe('a definition in prose', () => {
     ]);
   });
 
+  test('has no term that ends in a modal verb', () => {
+    expect(listFronts('# Nests\nA clutch can refer to any set of eggs that a bird lays.')).toEqual([
+      'Nests',
+    ]);
+  });
+
   test('stays the back of the heading that it defines', () => {
     expect(listCards(`# Clutch\n${DEFINITION}`)).toEqual([['', 'Clutch', DEFINITION]]);
   });
@@ -114,6 +120,7 @@ test('does not split a bold lead-in at its dash', () => {
 });
 
 test.each([
+  ['the credit of a picture', 'Image credit: Ann Lee'],
   ['a remark in brackets', '(not doing this one tonight)'],
   ['the bold caption of a missing picture', '**Wings of two owls**\n![](wings.png)'],
 ])('gives no card to a heading above only %s', (_name, text) => {

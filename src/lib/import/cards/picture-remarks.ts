@@ -5,8 +5,9 @@ import { countWords, endsInColon } from '../lines/text-patterns';
 /** A longer line says something of its own besides pointing to its picture. */
 const MAX_REMARK_WORD_COUNT = 8;
 
-/** "Figure 3: A wing" */
-const CAPTION = /(?:fig(?:ure|\.)?|image|diagram|screenshot) \d[\d.-]*(?:[:.] | [-–—] |$)/;
+/** "Figure 3: A wing", "Image credit: Ann Lee" */
+const CAPTION =
+  /(?:fig(?:ure|\.)?|image|photo|diagram|screenshot) (?:\d[\d.-]*|credits?(?=:))(?:[:.] | [-–—] |$)/;
 /** "See the diagram below.", "(see slide 4)" */
 const INSTRUCTION_TO_LOOK =
   /\(?(?:see|refer to|look at|insert) (?:the )?(?:above |below |lecture )?(?:diagram|figure|image|picture|graph|screenshot|slide)s?\b.{0,30}$/;

@@ -1,4 +1,5 @@
 import { classifyImpliedHeading } from './implied-headings';
+import { indentUnindentedChildren } from './unindented-children';
 import { findBlockEnd, getPreviousLine, listLines, type ReaderContext } from '../blocks/block';
 import type { Line, Pair } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
@@ -11,9 +12,9 @@ const BLOCK_SEPARATOR =
 /** "Preload is the volume", capturing the subject, the verb and any article. */
 const DEFINITION =
   /^([^\s,;:]{1,40}(?: [^\s,;:]{1,40}){0,3}?) (is defined as|is|are|means|refers? to) (?=(an? |the )?)/;
-/** "It", "There", "My help": a subject that names nothing by itself. */
+/** "It", "There", "My help", or the "A tag can" of "A tag can refer to": a subject that names nothing by itself. */
 const PRONOUN =
-  /\b(?:i|you|he|she|it|we|they|this|that|these|those|there|here|what|which|who|where|when|how|why|if|so|but|and|my|your|his|her|its|our|their|some|all|both|each|one|another|others?|below|above|following|examples?)\b/i;
+  /\b(?:i|you|he|she|it|we|they|this|that|these|those|there|here|what|which|who|where|when|how|why|if|so|but|and|my|your|his|her|its|our|their|some|all|both|each|one|another|others?|below|above|following|examples?)\b| (?:can|may|will|could|would|must|should)$/i;
 
 function splitAtBlockSeparator({ text, mask, isQuestion }: Line): Pair | null {
   const match = BLOCK_SEPARATOR.exec(mask.slice(0, MAX_TERM_LENGTH));
@@ -91,6 +92,8 @@ export function classifyByNeighbours(context: ReaderContext, line: Line, index: 
   const { kind } = line;
   if ((kind !== 'text' && kind !== 'bullet' && kind !== 'numbered') || line.headingLevel !== null)
     return;
+  if (kind === 'bullet' && !line.pair && context.nextLine.kind === 'text')
+    indentUnindentedChildren(context, line, index);
   if (!line.pair) classifyImpliedPair(context, line, index);
   if (kind === 'text' && line.indent === 0) classifyImpliedHeading(context, line, index);
 }
