@@ -1,3 +1,4 @@
+import { isCourseFieldName } from './cards/study-material';
 import { classifyLine } from './lines/classify-line';
 import { isTitleText, removeFinalColon } from './lines/text-patterns';
 import type { OutlineNode } from './outline/outline-node';
@@ -31,7 +32,7 @@ export function findSkippedTitle(
     return null;
   if (sourceLines.findIndex((source) => source.trim() !== '') !== skippedLine.lineNumber - 1)
     return null;
-  const { kind, text } = classifyLine(skippedLine.text.replace(TRAILING_DELIMITERS, ''));
-  const isField = text.includes('::');
+  const { kind, text, pair } = classifyLine(skippedLine.text.replace(TRAILING_DELIMITERS, ''));
+  const isField = text.includes('::') || (pair !== null && isCourseFieldName(pair.front));
   return (kind === 'text' || kind === 'heading') && !isField && isTitleText(text) ? text : null;
 }

@@ -139,6 +139,12 @@ describe('title', () => {
     expect(parseNotes(text, 'auto').title).toBe(expectedTitle);
   });
 
+  test('is no field of the course', () => {
+    const text = `Office: Room 12\n# Owls\n${'- Barn owl: a pale night bird\n'.repeat(40)}`;
+
+    expect(parseNotes(text, 'auto').title).toBeNull();
+  });
+
   test('is not reported as skipped', () => {
     expect(parseNotes('Garden birds\n\nMolt - to swap feathers', 'auto').skippedLines).toEqual([]);
   });

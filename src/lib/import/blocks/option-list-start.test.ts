@@ -42,3 +42,9 @@ test.each(['Correct answer: 2) Owl', '2. Owl'])(
     ]);
   },
 );
+
+test('takes bullets that start with a bracket for options', () => {
+  expect(listSides('Which is empty?\n- [1]\n- []\nAnswer: []')).toEqual([
+    ['Which is empty?\nA) [1]\nB) []', 'B) []'],
+  ]);
+});

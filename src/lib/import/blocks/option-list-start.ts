@@ -37,8 +37,7 @@ export function startsOptionList(stream: LineStream, index: number): boolean {
   const line = getLine(index);
   if (line.kind === 'checkbox') return getLine(index - 1).kind !== 'checkbox';
   if (line.kind === 'lettered') return getOptionIndex(line) === 0;
-  if (line.pair?.front.length === 1 || line.text[0] === '[')
-    return getOptionIndex(line) === 0 && getOptionIndex(getLine(index + 1)) === 1;
+  if (getOptionIndex(line) === 0) return getOptionIndex(getLine(index + 1)) === 1;
   if (line.kind === 'bullet') return startsKeyedBullets(stream, line, index);
   return isTruthValue(line, 0) && isTruthValue(getLine(index + 1), 1);
 }

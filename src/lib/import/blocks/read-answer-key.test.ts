@@ -135,9 +135,15 @@ describe('a section of 1,000 keys', () => {
   });
 });
 
-test('gives no key to a numbered pair', () => {
+test('gives no letter to a numbered pair', () => {
   const text =
     '1. Which hoots?\nA. Lark\nB. Owl\n\n## Terms\n2. Clutch: eggs\n\n## Answers\n1. B\n2. A';
 
-  expect(listBacks(text)[1]).toBe('Clutch: eggs');
+  expect(listBacks(text)).toEqual(['B) Owl', 'Clutch: eggs']);
+});
+
+test('gives its truth value to a statement with a dash', () => {
+  const text = '1. Owls are silent - in flight.\n2. Emus fly - at night.\n\nAnswers\n1. T\n2. F';
+
+  expect(listBacks(text)).toEqual(['T', 'F']);
 });

@@ -3,7 +3,12 @@ import type { Steps } from '@/lib/jobs/steps';
 
 import { isAnswerKeyHeading, removeAnswerKeyHeading } from './answer-key-heading';
 import { getOutlineProgress, type ReaderContext } from './block';
-import { formatKeyedAnswer, removeTestBankFields, type Key } from './choice-key';
+import {
+  formatKeyedAnswer,
+  removeTestBankFields,
+  startsWithKeyLetters,
+  type Key,
+} from './choice-key';
 import { readCompactKeys } from './read-compact-keys';
 import { readKeys } from './read-keys';
 import { getTextWithMarker, getTextWithoutLabel, type Line } from '../lines/line';
@@ -27,9 +32,7 @@ function listQuestions(nodes: OutlineNode[], firstKey: Line): OutlineNode[] {
   const candidates = nodes.filter(isUnanswered);
   const questionNumbers = new Set(candidates.filter(isQuestion).map(({ line }) => line.number));
   if (questionNumbers.size === 0 && !TRUTH_VALUE.test(firstKey.text)) return [];
-  return candidates.filter(
-    (node) => isQuestion(node) || (!node.line.pair && !questionNumbers.has(node.line.number)),
-  );
+  return candidates.filter((node) => isQuestion(node) || !questionNumbers.has(node.line.number));
 }
 
 function isNumberedChoice({ line, block }: OutlineNode): boolean {
@@ -53,6 +56,9 @@ function takeQuestions(context: ReaderContext, firstKey: Line): OutlineNode[] {
 function applyKey(node: OutlineNode, key: Key): boolean {
   const text = removeTestBankFields(key.text);
   const { line, block } = node;
+  // The letter of an option is no answer to a numbered line of the notes around a quiz.
+  if (line.pair && !isQuestion(node) && startsWithKeyLetters(text) && !TRUTH_VALUE.test(text))
+    return false;
   const answer = block?.options ? formatKeyedAnswer(block.options, text) : text;
   const back = `${answer}\n${removeTestBankFields(key.explanation)}`.trim();
   const lineRange = { startIndex: line.startIndex, endIndex: line.endIndex };

@@ -10,6 +10,7 @@ import { formatStem, isStemText, listFieldLines, listLinesAboveStatements } from
 import { startsOptionList } from './option-list-start';
 import { findExplanationEnd, formatChoiceBack, skipKeyDivider } from './read-choice-answer';
 import { readOptions } from './read-options';
+import { readCombinedOptions } from './split-numbered-options';
 import { isBlockBoundary, isIndentedBelow, isNumberedOrLabelled, type Line } from '../lines/line';
 import { isTitleText, removeFinalColon, startsInLowerCase } from '../lines/text-patterns';
 import type { Block } from '../outline/outline-node';
@@ -97,9 +98,11 @@ export function readChoiceQuestion(
   if (!isOneStem(line, listLinesAboveStatements(line, otherStemLines, options))) return null;
 
   const stem = formatStem(line, otherStemLines);
+  const front = `${stem}\n${formatOptions(options)}`.trimStart();
   const isTicked = tickedIndexes.length > 0;
+  const combination = isTicked ? null : readCombinedOptions(context, line, optionEndIndex);
   const keyIndex = skipKeyDivider(context, optionList);
-  const endIndex = findExplanationEnd(context, line, optionList, keyIndex);
+  const endIndex = combination?.endIndex ?? findExplanationEnd(context, line, optionList, keyIndex);
   const answerLines = listLines(context, keyIndex, endIndex);
   // Outlines have lettered points, and to-do lists have checkboxes.
   const isAmongQuestions =
@@ -114,8 +117,8 @@ export function readChoiceQuestion(
   if (!isQuiz) return null;
 
   const card = {
-    front: `${stem}\n${formatOptions(options)}`.trimStart(),
-    back: formatChoiceBack(optionList, answerLines),
+    front: combination ? `${front}\n${combination.options}` : front,
+    back: combination?.back ?? formatChoiceBack(optionList, answerLines),
     lineRange: getSourceRange(context, index, endIndex),
   };
   if (context.features.hasImage) {

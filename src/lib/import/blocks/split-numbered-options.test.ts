@@ -30,3 +30,20 @@ test('does not take question 5 for a fifth option', () => {
 test('does not take the steps of a calculation for options', () => {
   expect(listBacks('### Q1. Halve 3 + 1\n1. Add\n2. Halve\nAnswer: 2')).not.toContain('2. Halve');
 });
+
+describe('options that combine lettered statements', () => {
+  const STEM = 'Which are owls?\nA) Tawny\nB) Lark\nC) Barn';
+  const COMBINATIONS = '(1) A and B\n(2) A and C';
+
+  test.each(['', 'Choose the correct answer:\n'])('follow the prompt %j', (prompt) => {
+    expect(listSides(`1. ${STEM}\n${prompt}${COMBINATIONS}\nAns: (2)`)).toEqual([
+      [`${STEM}\n${prompt}${COMBINATIONS}`, '(2) A and C'],
+    ]);
+  });
+
+  test('end above the next question', () => {
+    const text = `2. ${STEM}\n${COMBINATIONS}\nAns: 2\n3. ${STEM}\n${COMBINATIONS}\nAns: 1`;
+
+    expect(listBacks(text)).toEqual(['(2) A and C', '(1) A and B']);
+  });
+});

@@ -1,6 +1,6 @@
-import { listLines } from './block';
+import { listLines, type ReaderContext } from './block';
 import { findOptionByText } from './choice-key';
-import { formatAnswerLines } from './read-answer';
+import { findAnswerEnd, formatAnswerLines } from './read-answer';
 import { hasAnswerWordLabel } from '../lines/classify-question';
 import { getTextWithMarker, getTextWithoutLabel, isBareLabel, type Line } from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
@@ -13,6 +13,8 @@ const MIN_OPTION_COUNT = 4;
 /** "2", "(2)" or "Option 2", capturing the number. */
 const OPTION_NUMBER = /^(?:option )?\(?(\d)\)?\.?$/i;
 
+type NumberedChoice = { options: string; back: string };
+
 /** Returns the index of the option that `key` names by its number or its text, or -1. */
 function findKeyedIndex(options: string[], key: string): number {
   const number = OPTION_NUMBER.exec(key)?.[1];
@@ -22,7 +24,7 @@ function findKeyedIndex(options: string[], key: string): number {
 }
 
 /** Splits "(1) Iron", "(2) Neon", "Ans: 2" below a question into options and a back, or returns null. */
-export function splitNumberedOptions(lines: Line[]): { options: string; back: string } | null {
+export function splitNumberedOptions(lines: Line[]): NumberedChoice | null {
   const labelIndex = lines.findIndex(
     ({ kind, number }, index) => kind !== 'numbered' || number !== index + 1,
   );
@@ -48,4 +50,25 @@ export function isStemOfNumberedOptions(stream: LineStream, line: Line, index: n
   return (
     lines.findIndex(hasAnswerWordLabel) >= MIN_OPTION_COUNT && splitNumberedOptions(lines) !== null
   );
+}
+
+/**
+ * Reads the numbered options that combine the lettered statements of `stem`, such as "(2) A and C",
+ * with any prompt above them and their key. They start at `startIndex`.
+ */
+export function readCombinedOptions(
+  context: ReaderContext,
+  stem: Line,
+  startIndex: number,
+): (NumberedChoice & { endIndex: number }) | null {
+  const firstIndex = context.skipBlank(startIndex);
+  const first = context.getLine(firstIndex);
+  const hasPrompt = first.kind === 'text' && first.label === null;
+  const optionIndex = hasPrompt ? context.skipBlank(firstIndex + 1) : firstIndex;
+  if (context.getLine(optionIndex).number !== 1) return null;
+  const endIndex = findAnswerEnd(context, stem, optionIndex);
+  const choice = splitNumberedOptions(listLines(context, optionIndex, endIndex));
+  if (!choice) return null;
+  const options = hasPrompt ? `${first.text}\n${choice.options}` : choice.options;
+  return { options, back: choice.back, endIndex };
 }

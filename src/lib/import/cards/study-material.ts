@@ -101,6 +101,10 @@ export function isInPageHeader({ startIndex }: Line): boolean {
   return startIndex < HEADER_LINE_COUNT;
 }
 
+export function isCourseFieldName(name: string): boolean {
+  return COURSE_FIELD.test(name);
+}
+
 function isCourseField({ line: { pair } }: OutlineNode): boolean {
   if (pair?.separator !== 'colon' && pair?.separator !== 'bold') return false;
   return (
