@@ -98,7 +98,6 @@ export function readChoiceQuestion(
   if (!isOneStem(line, listLinesAboveStatements(line, otherStemLines, options))) return null;
 
   const stem = formatStem(line, otherStemLines);
-  const front = `${stem}\n${formatOptions(options)}`.trimStart();
   const isTicked = tickedIndexes.length > 0;
   const combination = isTicked ? null : readCombinedOptions(context, line, optionEndIndex);
   const keyIndex = skipKeyDivider(context, optionList);
@@ -116,6 +115,7 @@ export function readChoiceQuestion(
     (isTicked && (isAmongQuestions || !isTitleText(removeFinalColon(stem))));
   if (!isQuiz) return null;
 
+  const front = `${stem}\n${formatOptions(options)}`.trimStart();
   const card = {
     front: combination ? `${front}\n${combination.options}` : front,
     back: combination?.back ?? formatChoiceBack(optionList, answerLines),

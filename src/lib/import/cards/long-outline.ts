@@ -10,7 +10,7 @@ import {
 } from './weak-fronts';
 import { isDisplayFormula } from '../lines/line';
 import { hasDependentStart } from '../lines/sentence-patterns';
-import { endsInColon, isRemark, isTitleText } from '../lines/text-patterns';
+import { endsInColon, isBracketedRemark, isTitleText } from '../lines/text-patterns';
 import { splitDefinition } from '../outline/classify-by-neighbours';
 import type { OutlineNode } from '../outline/outline-node';
 import type { ParsedCard } from '../types';
@@ -102,7 +102,9 @@ export function continuesCard(point: OutlineNode, { node, role, points }: Draft)
   const isAdjacent = line.startIndex - lastLine.endIndex <= (line.isAfterBlank ? 1 : 0);
   if (!isAdjacent) return false;
   if (isDisplayFormula(line)) return true;
-  return line.kind === node.line.kind && (hasDependentStart(line.text) || isRemark(line.text));
+  return (
+    line.kind === node.line.kind && (hasDependentStart(line.text) || isBracketedRemark(line.text))
+  );
 }
 
 /** Returns whether the writer asks the question of `card` only to lead on to the next sentence. */

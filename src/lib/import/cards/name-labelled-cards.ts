@@ -6,6 +6,7 @@ import type { Line } from '../lines/line';
 import { countWords } from '../lines/text-patterns';
 import { visitInSteps } from '../steps';
 
+/** The longest definition or proof label. A longer front skips both patterns. */
 const MAX_LABEL_LENGTH = 20;
 const MAX_TERM_WORD_COUNT = 5;
 const MAX_CLAIM_LENGTH = 300;

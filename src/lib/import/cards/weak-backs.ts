@@ -5,7 +5,7 @@ import { MAX_WRITTEN_BACK_LENGTH, type BackPart } from './split-back';
 import { isDateHeading } from '../lines/heading-patterns';
 import type { Line } from '../lines/line';
 import { findVerbEnd } from '../lines/sentence-patterns';
-import { countWords, endsSentence, isRemark, isSameName } from '../lines/text-patterns';
+import { countWords, endsSentence, isBracketedRemark, isSameName } from '../lines/text-patterns';
 import type { OutlineNode } from '../outline/outline-node';
 
 const MAX_FRAGMENT_WORD_COUNT = 5;
@@ -44,7 +44,8 @@ function isFiller(line: Line, heading: OutlineNode): boolean {
   if (kind === 'code' || media.length > 0 || text.length > MAX_FILLER_LENGTH) return false;
   if (PLACEHOLDER.test(text) || isSameName(text, heading.line.text)) return true;
   if (heading.line.isQuestion) return false;
-  if (isQuestion || isRemark(text) || SELF_REFERENCE.test(text) || isDateHeading(text)) return true;
+  if (isQuestion || isBracketedRemark(text) || SELF_REFERENCE.test(text) || isDateHeading(text))
+    return true;
   const hasOtherContent =
     heading.line.isAboveMissingMedia ||
     line.isAboveMissingMedia ||

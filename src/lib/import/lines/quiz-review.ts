@@ -33,7 +33,7 @@ const OPTION_WITH_STATUS = /^([A-Ha-h]\. .+) (?:Inc|C)orrect$/;
 /** Canvas indents an option by two spaces: "  Owl". */
 const INDENTED_OPTION = /^ {2}\S/;
 /** "  Owl", or a "True" that has lost its indentation in another app. */
-const CANVAS_OPTION = /^ {2}\S|^(?:True|False)$/;
+const CANVAS_OPTION = new RegExp(`${INDENTED_OPTION.source}|^(?:True|False)$`);
 /** Moodle can put the letter of an option on a line of its own: "b.". */
 const BARE_LETTER = /^[a-h]\.$/i;
 /** "**Owl**" */

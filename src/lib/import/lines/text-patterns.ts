@@ -79,7 +79,7 @@ export function isInstruction(text: string): boolean {
   return text.includes('___') || INSTRUCTION_START.test(text);
 }
 
-export function isRemark(text: string): boolean {
+export function isBracketedRemark(text: string): boolean {
   return text[0] === '(' && BRACKETED_REMARK.test(text);
 }
 

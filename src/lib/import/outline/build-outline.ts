@@ -159,8 +159,12 @@ export function* buildOutline(context: ReaderContext, readBlock: BlockReader): S
   for (let line = context.getLine(index); line.kind !== 'end'; line = context.getLine(index)) {
     if (index > 0) yield getOutlineProgress(context, line);
     const answerKey = startsAnswerKey(context, line) ? yield* readAnswerKey(context, index) : null;
-    if (answerKey) context.previousBlock = answerKey;
-    index = answerKey ? context.skipBlank(answerKey.endIndex) : readStep(context, readBlock, index);
+    if (answerKey) {
+      context.previousBlock = answerKey;
+      index = context.skipBlank(answerKey.endIndex);
+    } else {
+      index = readStep(context, readBlock, index);
+    }
     if (context.minCardCount > MAX_IMPORT_CARD_COUNT) throw new TooManyCardsError();
   }
 }

@@ -12,9 +12,11 @@ const BLOCK_SEPARATOR =
 /** "Preload is the volume", capturing the subject, the verb and any article. */
 const DEFINITION =
   /^([^\s,;:]{1,40}(?: [^\s,;:]{1,40}){0,3}?) (is defined as|is|are|means|refers? to) (?=(an? |the )?)/;
-/** "It", "There", "My help", or the "A tag can" of "A tag can refer to": a subject that names nothing by itself. */
+/** "It", "There", "My help": a subject that names nothing by itself. */
 const PRONOUN =
-  /\b(?:i|you|he|she|it|we|they|this|that|these|those|there|here|what|which|who|where|when|how|why|if|so|but|and|my|your|his|her|its|our|their|some|all|both|each|one|another|others?|below|above|following|examples?)\b| (?:can|may|will|could|would|must|should)$/i;
+  /\b(?:i|you|he|she|it|we|they|this|that|these|those|there|here|what|which|who|where|when|how|why|if|so|but|and|my|your|his|her|its|our|their|some|all|both|each|one|another|others?|below|above|following|examples?)\b/i;
+/** The " can" of "A tag can", which `DEFINITION` takes for the subject of "refer to". */
+const FINAL_MODAL_VERB = / (?:can|may|will|could|would|must|should)$/i;
 
 function splitAtBlockSeparator({ text, mask, isQuestion }: Line): Pair | null {
   const match = BLOCK_SEPARATOR.exec(mask.slice(0, MAX_TERM_LENGTH));
@@ -59,7 +61,8 @@ export function splitDefinition(line: Line): Pair | null {
   if (line.isAfterBlank && (text.includes(' → ') || text.includes(' -> ')))
     return splitAtBlockSeparator(line);
   const match = DEFINITION.exec(text);
-  if (!match?.[1] || PRONOUN.test(match[1]) || ',;:'.includes(text.slice(-1))) return null;
+  if (!match?.[1] || ',;:'.includes(text.slice(-1))) return null;
+  if (PRONOUN.test(match[1]) || FINAL_MODAL_VERB.test(match[1])) return null;
   const isStatement = (match[2] === 'is' || match[2] === 'are') && !match[3];
   return {
     front: match[1],

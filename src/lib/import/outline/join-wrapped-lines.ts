@@ -13,7 +13,7 @@ import { MAX_LINE_LENGTH } from '../lines/line-stream';
 import {
   endsInColon,
   endsSentence,
-  isRemark,
+  isBracketedRemark,
   isTitleText,
   isUpperCaseTitle,
   removeFinalColon,
@@ -90,12 +90,12 @@ function continuesSentence(
   const { length } = previous.text;
   const isSeparatePair = line.pair !== null && !line.pair.isAmbiguous;
   if (isSeparatePair && first.pair) return false;
-  const isHangingIndent = first.kind === 'bullet' && isIndentedBelow(line, first);
   if (length < MIN_WRAPPED_PAIR_LENGTH || previous.isQuestion) return false;
   if (endsSentence(previous.text) || endsInColon(previous.text)) return false;
   if (first.kind === 'text' && !first.pair && line.indent !== first.indent) return false;
   if (isWrapped(context, previous, line)) return true;
-  if (isHangingIndent && isRemark(line.text)) return true;
+  const isHangingIndent = first.kind === 'bullet' && isIndentedBelow(line, first);
+  if (isHangingIndent && isBracketedRemark(line.text)) return true;
   return (
     startsInLowerCase(line.text) &&
     (first.pair !== null || isHangingIndent || length >= MIN_WRAPPED_LINE_LENGTH)

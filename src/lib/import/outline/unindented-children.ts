@@ -13,7 +13,7 @@ function isUnindentedText(line: Line, bullet: Line): boolean {
 /** Returns whether `bullet`, at `index`, is the first of its list and has no title directly above. */
 function startsUntitledList({ getLine }: LineStream, bullet: Line, index: number): boolean {
   const previous = getLine(index - 1);
-  // An earlier bullet of the list has been searched from, and its text is indented if that succeeded.
+  // Unindented text below the previous bullet means that the list has already failed the check.
   if (previous.kind === 'blank')
     return getLine(index - 3).kind !== 'bullet' || !isUnindentedText(getLine(index - 2), bullet);
   return !isListLine(previous) && !isUnindentedText(previous, bullet);
