@@ -22,6 +22,8 @@ test.each([
   '\\ce{2H2 + O2 -> 2H2O}',
   '\\begin{pmatrix}1&2\\\\3&4\\end{pmatrix}',
   'x \\in \\R \\tag{1}',
+  'x^2 = 1 \\rArr x = \\plusmn 1',
+  'y \\coloneqq \\argmax_x f(x)',
 ])('typesets %s', (tex) => {
   expect(typesetInline(tex).widthEm).toBeGreaterThan(2);
 });

@@ -76,3 +76,10 @@ test.each([
     { front: secondLabel, back: '• Frost\n• Roads' },
   ]);
 });
+
+test('unescapes a pipe in the code of a cell', () => {
+  expect(getLastCard('| Term | Meaning |\n|-|-|\n| Union | `a \\| b` |')).toEqual([
+    'Union',
+    'a | b',
+  ]);
+});

@@ -1,9 +1,11 @@
 import { classifyLine } from './classify-line';
 import { createLine, HEADING_LEVELS, type Line } from './line';
 import { getLinePrefix, measureIndent } from './markers';
+import { countOccurrences } from './text-patterns';
 
 const MAX_CODE_LINE_COUNT = 2000;
-const MAX_OTHER_LINE_COUNT = 60;
+const MAX_FORMULA_LINE_COUNT = 120;
+const MAX_FRONT_MATTER_LINE_COUNT = 60;
 const MAX_SKIPPED_LINE_COUNT = 400;
 
 /** "```ts" or "> ~~~", capturing the fence and the language. */
@@ -23,6 +25,10 @@ const UNFINISHED_TAG = /^<(?:iframe|img|video|div)\b[^<>]*$/i;
 const NON_TEXT_ELEMENT = /^<(svg|style|script)(?: [^<>]*>?|>$)/;
 /** "## Owls" */
 const SECTION_HEADING = /^#{1,6} /;
+/** "$$x^2$$" alone on a line. */
+const WHOLE_FORMULA_LINE = /^\s*\$\$[^$]+\$\$\s*$/;
+/** "$$x^2" or "- $$v = d/t" without any closing mark, but not "$$ is short". */
+const UNCLOSED_FORMULA = /^(?:[-*] )?\$\$(?=[^$]*$).*[\\=^]/;
 /** "tags: [biology]" */
 const FRONT_MATTER_PROPERTY = /^[\w -]{1,40}:(?: |$)/;
 /** `title: "Cells"`, capturing the value. */
@@ -31,16 +37,16 @@ const TITLE_PROPERTY = /^title: *["']?([^"' ].{0,200}?)["']? *$/i;
 /** The input lines up to `endIndex`. Without a `line`, they are structure or are skipped. */
 export type FencedBlock = { endIndex: number; line: Line | null; isStructure: boolean };
 
-/** Returns the index after the first line below `startIndex` that contains `fence`, or -1. */
+/** Returns the index after the first line below `startIndex` that is a closing one, or -1. */
 function findFenceEnd(
   sourceLines: string[],
   startIndex: number,
-  fence: string,
+  isClosingLine: (source: string) => boolean,
   maxLineCount: number,
 ): number {
   const limit = Math.min(sourceLines.length, startIndex + maxLineCount);
   for (let index = startIndex + 1; index < limit; index++) {
-    if (sourceLines[index]?.includes(fence)) return index + 1;
+    if (isClosingLine(sourceLines[index] ?? '')) return index + 1;
   }
   return -1;
 }
@@ -49,7 +55,7 @@ function findFenceEnd(
 export function readFrontMatter(sourceLines: string[]): FencedBlock | null {
   if (sourceLines[0]?.trim() !== '---') return null;
   const closingIndex = sourceLines
-    .slice(0, MAX_OTHER_LINE_COUNT)
+    .slice(0, MAX_FRONT_MATTER_LINE_COUNT)
     .findIndex((source, index) => index > 0 && source.trim() === '---');
   if (closingIndex === -1) return null;
   const properties = sourceLines.slice(1, closingIndex).filter((source) => source.trim() !== '');
@@ -72,11 +78,19 @@ function hasNotes(language: string, firstSource: string): boolean {
   return NOTES_LANGUAGE.test(language) || (isPlain && QUESTION_START.test(firstSource));
 }
 
+/** A fence with a language opens the next block, so the writer forgot to close the one above it. */
+function findCodeEnd(sourceLines: string[], startIndex: number, fence: string): number {
+  const hasFence = (source: string): boolean => source.includes(fence);
+  const endIndex = findFenceEnd(sourceLines, startIndex, hasFence, MAX_CODE_LINE_COUNT);
+  const language = CODE_FENCE.exec(sourceLines[endIndex - 1]?.trimEnd() ?? '')?.[2];
+  return language ? endIndex - 1 : endIndex;
+}
+
 function readCodeBlock(sourceLines: string[], startIndex: number): FencedBlock | null {
   const source = sourceLines[startIndex] ?? '';
   const [, fence, language = ''] = CODE_FENCE.exec(source.trimEnd()) ?? [];
   if (!fence) return null;
-  const endIndex = findFenceEnd(sourceLines, startIndex, fence, MAX_CODE_LINE_COUNT);
+  const endIndex = findCodeEnd(sourceLines, startIndex, fence);
   if (
     endIndex === -1 ||
     (startIndex === 0 && !DIAGRAM_LANGUAGE.test(language)) ||
@@ -101,21 +115,40 @@ function readCodeBlock(sourceLines: string[], startIndex: number): FencedBlock |
   return { endIndex, line: code ? line : null, isStructure: code === '' };
 }
 
+/** A line with two marks, "x$$ and so $$y", closes one formula and opens the next. */
+function hasUnpairedDisplayMark(source: string): boolean {
+  return countOccurrences(source, '$$') % 2 === 1;
+}
+
+function hasClosingBracket(source: string): boolean {
+  return source.includes('\\]');
+}
+
+/** A stray "$$" above such a line must not pair with one below it. */
+function isOutsideFormula(source: string): boolean {
+  return SECTION_HEADING.test(source) || WHOLE_FORMULA_LINE.test(source);
+}
+
 /** Joins the lines of a display formula, so that it is classified as one line. */
 function readFormulaBlock(
   sourceLines: string[],
   startIndex: number,
-  fence: string,
+  isClosingLine: (source: string) => boolean,
 ): FencedBlock | null {
-  const endIndex = findFenceEnd(sourceLines, startIndex, fence, MAX_OTHER_LINE_COUNT);
+  const endIndex = findFenceEnd(sourceLines, startIndex, isClosingLine, MAX_FORMULA_LINE_COUNT);
   if (endIndex === -1) return null;
   const parts = sourceLines.slice(startIndex, endIndex);
-  // A stray "$$" would otherwise pair with that of a later section.
-  if (parts.slice(1).some((part) => SECTION_HEADING.test(part))) return null;
+  if (parts.slice(1).some(isOutsideFormula)) return null;
   const source = parts
     .map((part, index) => (index === 0 ? part : part.slice(getLinePrefix(part).length)))
     .join(' ');
   return { endIndex, line: { ...classifyLine(source, startIndex), endIndex }, isStructure: false };
+}
+
+/** Reads a formula whose closing mark was forgotten as if its line ended with one. */
+function readUnclosedFormula(source: string, index: number): FencedBlock | null {
+  if (!UNCLOSED_FORMULA.test(source.trim())) return null;
+  return { endIndex: index + 1, line: classifyLine(`${source}$$`, index), isStructure: false };
 }
 
 function readSkippedBlock(
@@ -123,18 +156,22 @@ function readSkippedBlock(
   startIndex: number,
   fence: string,
 ): FencedBlock | null {
-  const endIndex = findFenceEnd(sourceLines, startIndex, fence, MAX_SKIPPED_LINE_COUNT);
+  const hasFence = (source: string): boolean => source.includes(fence);
+  const endIndex = findFenceEnd(sourceLines, startIndex, hasFence, MAX_SKIPPED_LINE_COUNT);
   return endIndex === -1 ? null : { endIndex, line: null, isStructure: false };
 }
 
 /** Reads the code block, display formula or comment that opens on line `startIndex`. */
 export function readFencedBlock(sourceLines: string[], startIndex: number): FencedBlock | null {
-  const content = sourceLines[startIndex]?.trim() ?? '';
+  const source = sourceLines[startIndex] ?? '';
+  const content = source.trim();
   if (content.includes('```') || content.includes('~~~'))
     return readCodeBlock(sourceLines, startIndex);
-  if (content.includes('$$') && content.split('$$').length % 2 === 0)
-    return readFormulaBlock(sourceLines, startIndex, '$$');
-  if (content === '\\[') return readFormulaBlock(sourceLines, startIndex, '\\]');
+  if (hasUnpairedDisplayMark(content)) {
+    const block = readFormulaBlock(sourceLines, startIndex, hasUnpairedDisplayMark);
+    return block ?? readUnclosedFormula(source, startIndex);
+  }
+  if (content === '\\[') return readFormulaBlock(sourceLines, startIndex, hasClosingBracket);
   if (content === '%%') return readSkippedBlock(sourceLines, startIndex, '%%');
   if (!content.startsWith('<')) return null;
   const tagName = NON_TEXT_ELEMENT.exec(content)?.[1];

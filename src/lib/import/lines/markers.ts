@@ -15,8 +15,8 @@ const CALLOUT_INITIALS = new Set('[!?:');
 const ENCLOSED_TITLE = /^"([^"]*)"$|^([\w ]+)\]$/;
 /** "## ", or the marks of "##Owls" and "#Barn owls", but not of the tags "#Owls #exam". */
 const HEADING_MARK = /^(#{1,6})(?:[ \t]+|(?<=##)(?=[A-Z])|(?=[A-Z][a-z]\w* \w[^#:]*$))/;
-/** The " ##" of "## Owls ##", but not the end of "C#" or "Room #". */
-const CLOSING_HEADING_MARK = / #{2,6}$/;
+/** The " ##" of "## Owls ##" or the emoji shortcode of "Owls :owl:", but not the end of "Room #". */
+const HEADING_DECORATION = / (?:#{2,6}|:[a-z_]{3,30}:)$/;
 /** The "# of" of "- # of cases", whose number sign is text. */
 const NUMBER_SIGN = /^#(?!#| [A-Z[*])/;
 /** "- ", "•", Word's "o" before a tab, or the hyphen of "-Makes ATP" but not of "-ing". */
@@ -68,6 +68,10 @@ export function getLinePrefix(source: string): string {
   return LINE_PREFIX.exec(source)?.[0] ?? '';
 }
 
+function getCalloutTitle(content: string): string {
+  return content.replace(CALLOUT_MARK, '').replace(ENCLOSED_TITLE, '$1$2');
+}
+
 /** Reads the indentation and any heading mark or bullet into `line`, and returns the rest. */
 export function readBlockMarkers(line: Line, source: string): string {
   const prefix = getLinePrefix(source);
@@ -78,7 +82,7 @@ export function readBlockMarkers(line: Line, source: string): string {
   }
   if (CALLOUT_INITIALS.has(content.charAt(0)) && CALLOUT_MARK.test(content)) {
     line.indent = Math.max(0, line.indent - MIN_NESTING_INDENT);
-    return content.replace(CALLOUT_MARK, '').replace(ENCLOSED_TITLE, '$1$2');
+    return getCalloutTitle(content);
   }
 
   const bullet = matchPrefix(BULLET, content);
@@ -90,15 +94,14 @@ export function readBlockMarkers(line: Line, source: string): string {
     // A private-use character of Word's symbol fonts has no glyph on a phone.
     if (line.marker >= FIRST_SYMBOL_FONT_CHARACTER) line.marker = '•';
     content = content.slice(bullet.length);
-    if (content.startsWith('> [!')) content = content.slice('> '.length).replace(CALLOUT_MARK, '');
+    if (content.startsWith('> [!')) content = getCalloutTitle(content.slice('> '.length));
   }
   const heading = content[0] === '#' ? HEADING_MARK.exec(content) : null;
   if (heading?.[1] && !(bullet && NUMBER_SIGN.test(content))) {
     line.kind = 'heading';
     line.marker = '';
     line.headingLevel = heading[1].length;
-    const title = content.slice(heading[0].length);
-    return title.endsWith('#') ? title.replace(CLOSING_HEADING_MARK, '') : title;
+    return content.slice(heading[0].length).replace(HEADING_DECORATION, '');
   }
   const checkbox = CHECKBOX_INITIALS.has(content.charAt(0)) && CHECKBOX.exec(content)?.[0];
   if (!checkbox) return content;
