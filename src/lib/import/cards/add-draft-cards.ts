@@ -6,6 +6,7 @@ import { hasFinalBack, splitBack, type BackPart } from './split-back';
 import { hasOnlyFiller, hasTooManyGaps, isNonStudyPart } from './weak-backs';
 import { attachMedia } from '../blocks/block';
 import {
+  isSlideLabel,
   isStatementLabel,
   isSubjectlessHeading,
   isSummaryHeading,
@@ -60,7 +61,7 @@ function hasLabelFront(draft: Draft, isLongOutline: boolean): boolean {
   if (!isLongOutline || role === 'block' || (card.back === '' && points.length === 0)) return false;
   if (draft.isFrontRepeated) return true;
   if (role === 'item') return node.parent !== null && isSummaryHeading(node.parent.line.text);
-  return isStatementLabel(card.front);
+  return isStatementLabel(card.front) || isSlideLabel(card.front);
 }
 
 function addSplitCards(draft: Draft, isLongOutline: boolean, result: ResultBuilder): void {

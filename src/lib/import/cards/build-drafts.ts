@@ -4,19 +4,17 @@ import { buildClozeCard } from './build-cloze-card';
 import type { Draft, OutlineDraft } from './card-draft';
 import { isDataRow } from './data-rows';
 import { getIncidentalItemRole, getListStyle, isInPlainList } from './incidental-lists';
+import { createAnswerPoints, createListPoint } from './listed-children';
 import { continuesCard, isQuestionInProse, reviseRole } from './long-outline';
 import { getNodeRole, type NodeRole } from './node-role';
 import { createPointScope, createRootScope, createScope, type Scope } from './scope';
 import { isNonStudyLine } from './study-material';
 import { attachMedia } from '../blocks/block';
-import { isGenericHeading } from '../lines/heading-patterns';
 import { getTextWithoutLabel, isListLine, type Line } from '../lines/line';
 import { removeFinalSeparator } from '../lines/split-pair';
 import type { Outline, OutlineNode } from '../outline/outline-node';
 import { visitInSteps } from '../steps';
 import type { NoteFormat, ParsedCard, ParseOptions, ParseResult } from '../types';
-
-const MAX_LISTED_LINE_LENGTH = 160;
 
 type ListFlags = Pick<ParseResult, 'canSplitListItems' | 'canJoinListItems'>;
 
@@ -41,19 +39,6 @@ function createDraft(node: OutlineNode, role: NodeRole): OutlineDraft {
   if (line.media.length > 0)
     attachMedia(card, role === 'question' ? 'frontMedia' : 'backMedia', [line]);
   return { node, role, card, points: [], topicLines: null };
-}
-
-/** Returns how a parent's back lists `draft`. "Goal" or the "v" of "v = d/t" names nothing. */
-function getListedText({ node: { line }, role, card }: Draft): string {
-  const isUnnamed = line.pair?.separator === 'equals' || isGenericHeading(card.front);
-  return role === 'pair' && isUnnamed && line.text.length <= MAX_LISTED_LINE_LENGTH
-    ? line.text
-    : card.front;
-}
-
-/** The headings "Pros" and "Cons" below a question are no answer to it. */
-function isGenericSection({ node, card }: Draft): boolean {
-  return node.line.kind === 'heading' && isGenericHeading(card.front);
 }
 
 /** Decides which `nodes` are cards, and gives each plain node to the card above it. */
@@ -96,10 +81,9 @@ export function* buildDrafts(
   function repeatInParent(draft: Draft, scope: Scope): void {
     const { node, role } = draft;
     if (scope.parentRole === 'question' && node.children.length > 0) {
-      if (isGenericSection(draft)) return;
-      scope.draft?.points.push({ ...node.line, media: [] });
+      scope.draft?.points.push(...createAnswerPoints(draft));
     } else if ((scope.mustListEveryChild && role !== 'item') || isJoinedItem(draft, scope)) {
-      scope.draft?.points.push({ ...node.line, text: getListedText(draft), media: [] });
+      scope.draft?.points.push(createListPoint(draft));
     }
   }
 

@@ -14,6 +14,8 @@ const NUMERIC_ROW = /^\|?([^|]{0,40})\|[\d\s|.,%=+*/-]+$/;
 const PLACEHOLDER_NAME = /^\s*[PJX]\d\s*$/;
 /** "0", "-1.25", "$3$", "7 / 5 = 1": a cell that names nothing. */
 const NUMERIC_CELL = /^[\s$*]*-?\d[\d\s.,=+*/$-]*$/;
+/** "| 0.687 | 0.805 | 5 |": a row of a statistical table, which starts with a measurement. */
+const DECIMAL_ROW = /^\|? *-?\d+\.\d+ *(?:\|[\d .%-]*){3,}$/;
 /** "Results", "Raw data", "Additional problems" */
 const DATA_HEADING = /\b(?:results?|data(?:set)?|measurements|readings|problems)(?: table)?$/i;
 /** "| ☐ | Glaciers |" */
@@ -40,7 +42,7 @@ export function isDataRow(node: OutlineNode, scope: Scope): boolean {
   if (isExampleRow || !scope.isInLongOutline) return isExampleRow;
   // A row with one filled cell is a caption, or the label of the rows below it.
   if (card && !hasBackOrMedia(card) && !card.front.endsWith('?')) return true;
-  if (scope.isSkipped || CHECKBOX_CELL.test(line.text)) return true;
+  if (scope.isSkipped || CHECKBOX_CELL.test(line.text) || DECIMAL_ROW.test(line.text)) return true;
   if (!scope.isInExercise && !isUnderDataHeading(node)) return false;
   const cells = splitCells(line);
   return cells.length >= MIN_DATA_COLUMN_COUNT && NUMERIC_CELL.test(cells[0] ?? '');

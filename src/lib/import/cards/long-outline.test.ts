@@ -234,3 +234,19 @@ test('reads a term that ends in an abbreviation in brackets as a front', () => {
     'volō, volāre, volāvī (1st conj.)',
   ]);
 });
+
+test.each(['Reminder', 'In general'])('keeps the remark after "%s:" with its heading', (label) => {
+  expect(listFronts(`# Owls\n- Hunt at night\n- ${label}: they hear well`)).toEqual(['Owls']);
+});
+
+test('shows how the notes on a slide start', () => {
+  expect(
+    listFronts('# Owls\n## Slide 12\nYoung owls can climb trees before they learn to fly.'),
+  ).toEqual(['Slide 12\nYoung owls can …']);
+});
+
+test('takes no topic from the rules around a title', () => {
+  expect(listCards('# ═══════\n# Owls\n# ═══════\n- Talon: a claw')).toEqual([
+    ['Owls', 'Talon', 'a claw'],
+  ]);
+});

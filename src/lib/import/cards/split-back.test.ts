@@ -16,6 +16,18 @@ describe('a long back', () => {
     expect(listFronts(text)).toEqual(['Calls (1/2)', 'Calls (2/2)']);
   });
 
+  test('shows the words of a later part up to its display formula', () => {
+    const text = `# Calls\nOwls hoot ${ENDING}\n\nPitch follows $$f = 1/T$$ ${ENDING}`;
+
+    expect(listFronts(text)).toEqual(['Calls (1/2)', 'Calls (2/2)\nPitch follows …']);
+  });
+
+  test('does not show most of a later part in a script without spaces', () => {
+    const text = `# Calls\nOwls hoot ${ENDING} ${ENDING}\n\n${'猫头鹰在夜间叫。'.repeat(30)} a b c d`;
+
+    expect(listFronts(text)).toEqual(['Calls (1/2)', 'Calls (2/2)']);
+  });
+
   test('is split before a point instead of among its nested points', () => {
     const text =
       '# Calls\n- Hoot\n- Hiss\n- Snap\n- Young owls can beg\n  - At dusk\n  - At dawn\n- Bark';

@@ -7,6 +7,8 @@ describe('a line that is no study material', () => {
     ['a link to another page', '← [Back to the index](../index.md)'],
     ['a placeholder', '- Wingspan: TODO'],
     ['a definition that is left open', '- Wingspan: ...'],
+    ['only the marks of a question', 'Wingspan: (2 marks)'],
+    ['the footer of an editor', 'Written with StackEdit.'],
     ['a caption', 'Figure 2: A wing'],
     ['a remark about a picture', 'See the diagram below.'],
     ['a description of a table', 'The table below summarizes their prey.'],
@@ -30,6 +32,8 @@ describe('a line that is no study material', () => {
     ['the contents of the page', '# Contents', '1. Wings\n2. Talons'],
     ['contents with a subtitle', '# Contents', '- Wings\n- Case study: Owls'],
     ['the score bands of a quiz', '# Score yourself', '- 18–20: ready\n- Below 18: read again'],
+    ['the weights of a course', '# Grading', '- 40% for two projects\n- 60% for the final'],
+    ['an invitation to read on', '# Owls', 'Let’s take a look at how owls fly.'],
     ['a list of sources', '# Sources', '1. Owls\n- Author: Ann Lee'],
     ['the directions of an exam', '# Instructions', '- Answer all questions\n- Timing: one hour'],
   ])('gives no card if it is %s', (_name, heading, text) => {
@@ -67,6 +71,17 @@ describe('a line that is no study material', () => {
 
   test('is reported if it is a Dataview field', () => {
     expect(parseLongOutline('progress:: started').skippedTexts).toEqual(['progress:: started']);
+  });
+
+  test('is not the grading of a tumour', () => {
+    expect(listFronts('# Grading\n- Low grade: under 5% of cells divide')).toEqual(['Low grade']);
+  });
+
+  test('is reported if it is a row of a statistical table', () => {
+    const row = '| 0.800 | 0.900 | 0.950 | 4 |';
+    const text = `# Critical values\n| 0.1 | 0.05 | 0.025 | n |\n|-|-|-|-|\n${row}`;
+
+    expect(parseLongOutline(text)).toEqual({ cards: [], skippedTexts: [row] });
   });
 
   test('is not the author of a work', () => {

@@ -18,6 +18,11 @@ const NON_STUDY_HEADING = new RegExp(
   `^[^a-z]{0,8}(?:${NAVIGATION_HEADING.source}|${ADMINISTRATION_HEADING.source})$`,
   'i',
 );
+/** "Grading" or "Marks", which can also be a subject: the grading of a tumour. */
+const GRADING_HEADING = /^(?:grading|grades?|marks|marking scheme|assessments?|evaluation)$/i;
+/** "20% Midterm" or "Labs: 10%": the weight of a part of a course. */
+const COURSE_WEIGHT =
+  /^(?=.*\d ?(?:%|marks)).*\b(?:midterm|finals?|exams?|quiz(?:zes)?|assignments?|homework|projects?|labs?|participation|coursework)\b/i;
 /** "Learning objectives", which some students go on to answer. */
 const OBJECTIVES_HEADING = /^(?:learning|lesson|course|unit) (?:objectives|outcomes|goals)$/i;
 /** "Contents" or "Outline", which can also be a subject: the contents of a cell. */
@@ -42,8 +47,11 @@ const DOT_LEADER = /(?:(?: \.){6} *\d*|\.{5} *\d+)$/;
 const LONE_NUMBER = /^\d{1,3}(?:\.\d{1,2}){0,2}$/;
 /** "[4]" alone on a line. */
 const CITATION_MARK = /^\[\d{1,3}\]$/;
-/** "https://example.org", "N/A", "TODO" */
-const PLACEHOLDER_BACK = /^(?:https?:\/\/\S+|N\/A|TODO|TB[ACD]|\?{2,}|\.{2,}|…)$/;
+/** "https://example.org", "N/A", "TODO", or the "(2 marks)" of a question without its answer. */
+const PLACEHOLDER_BACK =
+  /^(?:https?:\/\/\S+|N\/A|TODO|TB[ACD]|\?{2,}|\.{2,}|…|[([]\d+ (?:marks?|points?|pts)[)\]])$/;
+/** "Written with StackEdit.", which that editor appends to a page. */
+const EDITOR_FOOTER = /^Written with StackEdit\.$/;
 /** "Lecturer", "Due date" */
 const COURSE_FIELD =
   /^(?:professor|instructor|lecturer|teacher|semester|course(?: code| name)?|credits|ects.*|e-?mail|office(?: hours)?|due(?: date)?|student(?: name| id| number)?|journal|doi|pmid|tags)$/i;
@@ -72,6 +80,10 @@ function hasCitation(node: OutlineNode): boolean {
   return isCitation(node) || node.children.some(isCitation);
 }
 
+function hasCourseWeight({ line, children }: OutlineNode): boolean {
+  return COURSE_WEIGHT.test(line.text) || children.some(hasCourseWeight);
+}
+
 function isPageContents(children: OutlineNode[]): boolean {
   const pairCount = children.filter(({ line }) => line.pair).length;
   return (
@@ -85,6 +97,7 @@ export function isNonStudySection(heading: string, { line, children }: OutlineNo
   if (NON_STUDY_HEADING.test(heading)) return true;
   if (CONTENTS_HEADING.test(heading))
     return line.headingLevel !== null && isInPageHeader(line) && isPageContents(children);
+  if (GRADING_HEADING.test(heading)) return children.some(hasCourseWeight);
   if (OBJECTIVES_HEADING.test(heading)) return children.every(isPlainPoint);
   if (DIRECTIONS_HEADING.test(heading))
     return children.some((child) => EXAM_DIRECTION.test(child.line.text));
@@ -135,6 +148,7 @@ export function isNonStudyLine(node: OutlineNode): boolean {
   if (pair && SOURCES_HEADING.test(pair.front) && CITATION.test(pair.back)) return true;
   if (node.line.headingLevel === null && isPictureRemark(node.line)) return true;
   if (kind !== 'text') return false;
+  if (EDITOR_FOOTER.test(text)) return true;
   if (CITATION_MARK.test(text) || EXAM_DIRECTION.test(text) || DOT_LEADER.test(text.slice(-20)))
     return true;
   return isAfterBlank && node.parent?.children[0] !== node && LONE_NUMBER.test(text);

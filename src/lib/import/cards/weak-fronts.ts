@@ -23,6 +23,9 @@ const MIN_GLOSSARY_SHARE = 0.8;
 /** "Output", "Step 2", "The final answer is": a label for a part of the text around it. */
 const BARE_LABEL =
   /^(?:the )?(?:(?:sample|expected|final|general|key|main) )?(?:(?:in|out)put|result|answer|task|caveat|idea|code|explanation|reason|comment|remark|observation|conclusion|simplify|given|notes?|step|case|option|part|diagram|figure|source code|yes|no|it|this|these|they)(?: is| are| \d+| [a-z])?$/i;
+/** "Reminder", "In short": the opening of a remark. */
+const REMARK_LABEL =
+  /^(?:reminder|aside|spoiler|demo|(?:fun|cool) fact|for clarity|in (?:general|short|summary|practice|particular|fact))$/i;
 /** "three kinds", "the following": the subject of the list below. */
 const LIST_ANNOUNCEMENT =
   /\b(?:(?:two|three|four|five|six|seven|eight|[2-9]|several) (?:[a-z]+ )?[a-z]+s|types|kinds|ways|steps|reasons|following [a-z]+s)\b/i;
@@ -56,7 +59,8 @@ function isStatement(text: string): boolean {
 }
 
 export function namesNoSubject(text: string): boolean {
-  return text.endsWith(',') || BARE_LABEL.test(text) || hasDependentStart(text);
+  const isLabel = BARE_LABEL.test(text) || REMARK_LABEL.test(text);
+  return isLabel || text.endsWith(',') || hasDependentStart(text);
 }
 
 function isWeakParent({ line: { text }, children }: OutlineNode): boolean {

@@ -16,6 +16,8 @@ const WORKED_EXAMPLE_HEADING =
 /** "Theorem", "Lemma 2.1", "Thm.": the label of a statement, which does not name its subject. */
 const STATEMENT_LABEL =
   /^(?:theorem|thm|lemma|corollary|proposition|prop|claim|fact|remark|property|special case)\.?(?: [\d.]{1,8})?$/i;
+/** "Slide 12", "Slides 3-5" */
+const SLIDE_LABEL = /^slides? [\d-]{1,7}$/i;
 /** "Proof", "Pf." */
 const PROOF_LABEL = /^(?:proof|pf)\.?$/i;
 /** "Definition 2.1", "Def." */
@@ -44,6 +46,10 @@ export function isExerciseHeading(text: string): boolean {
 
 export function isStatementLabel(text: string): boolean {
   return STATEMENT_LABEL.test(text);
+}
+
+export function isSlideLabel(text: string): boolean {
+  return SLIDE_LABEL.test(text);
 }
 
 export function isProofLabel(text: string): boolean {

@@ -19,11 +19,11 @@ export const MAX_QUESTION_LINE_COUNT = 16;
 const LOOKAHEAD_LINE_COUNT = 100;
 
 /** The start of a fence, a rule, a table row, a tag or a quote: "```", "---", "|", "<", ">". */
-const BLOCK_SYNTAX_START = /^(?:[`~|<>%\\]|#\S|\{%|:::|[-*_=—] ?[-*_=—`])/;
+const BLOCK_SYNTAX_START = /^(?:[`~|<>%\\═─━]|#\S|# [-=═─━]|\{%|:::|[-*_=—] ?[-*_=—`])/;
 /** The first characters of `BLOCK_SYNTAX_START`. */
-const BLOCK_SYNTAX_INITIALS = new Set('`~|<>%\\#{:-*_=—');
-/** "---", "* * *" */
-const HORIZONTAL_RULE = /^(?:[-*_=—][-*_=— ]{2,}|<hr ?\/?>)$/;
+const BLOCK_SYNTAX_INITIALS = new Set('`~|<>%\\#{:-*_=—═─━');
+/** "---", "* * *", or the "# ═════" around a title. */
+const HORIZONTAL_RULE = /^(?:[-*_=—][-*_=— ]{2,}|#{0,6} ?[-=═─━]{5,}|<hr ?\/?>)$/;
 /** The row under a Markdown table's header: "|:--|--:|". */
 const ALIGNMENT_ROW = /^[|:\-\s>]+$/;
 /** "<details>", "</div>", "<br>", GitBook's "{% endhint %}", a closing ":::" or the line break "\" alone on a line. */
