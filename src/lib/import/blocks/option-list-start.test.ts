@@ -1,4 +1,4 @@
-import { listSides } from '../../../../test/support/short-outline';
+import { listBacks, listSides } from '../../../../test/support/short-outline';
 
 test.each([
   '- Lark\n- Owl ✅\n- Wren',
@@ -47,4 +47,11 @@ test('takes bullets that start with a bracket for options', () => {
   expect(listSides('Which is empty?\n- [1]\n- []\nAnswer: []')).toEqual([
     ['Which is empty?\nA) [1]\nB) []', 'B) []'],
   ]);
+});
+
+test('reads several marked bullets below a prompt to choose all', () => {
+  const text =
+    '### Question 1: Name the owls (choose all that apply):\n* **Tawny**\n* Lark\n* **Barn**';
+
+  expect(listBacks(text)).toEqual(['A) Tawny\nC) Barn']);
 });

@@ -10,8 +10,11 @@ const MIN_MARKED_OPTION_COUNT = 3;
 
 /** The "Which" of a question that offers a choice. */
 const CHOICE_WORD = /\bwhich\b/i;
+/** "(choose all that apply)", "Select two", "Which of the following": several options can be marked. */
+const MULTIPLE_CHOICE_PROMPT =
+  /\b(?:(?:choose|select|pick|check) (?:all|two|three|[2-4])|which of the following)\b/i;
 
-/** Bullets below a question are its answer, unless one of them is marked or named as the key. */
+/** Bullets below a question are its answer, unless they are marked or named as the key. */
 function startsKeyedBullets(stream: LineStream, line: Line, index: number): boolean {
   const question = getPreviousLine(stream, line, index);
   const mayEndStem = question.isQuestion || question.label !== null || question.kind === 'code';
@@ -23,13 +26,14 @@ function startsKeyedBullets(stream: LineStream, line: Line, index: number): bool
     const keyLine = isBareLabel(next) ? stream.getLine(stream.skipBlank(nextIndex + 1)) : next;
     return findOptionByText(options, getTextWithoutLabel(keyLine)) !== -1;
   }
-  if (!question.isQuestion) return false;
-
   const isPlainList = next.kind !== 'bullet' && !options.some(endsInColon);
-  const hasOneMark = tickedIndexes.length === 1 && options.length >= MIN_MARKED_OPTION_COUNT;
+  if (!isPlainList || tickedIndexes.length === 0 || options.length < MIN_MARKED_OPTION_COUNT)
+    return false;
+  if (MULTIPLE_CHOICE_PROMPT.test(question.text)) return true;
+  const hasOneMark = question.isQuestion && tickedIndexes.length === 1;
   // Notes often start an answer with a bold summary.
   const mayBeSummary = tickedIndexes[0] === 0 && !CHOICE_WORD.test(question.text);
-  return isPlainList && hasOneMark && isNumberedOrLabelled(question) && !mayBeSummary;
+  return hasOneMark && isNumberedOrLabelled(question) && !mayBeSummary;
 }
 
 export function startsOptionList(stream: LineStream, index: number): boolean {

@@ -104,3 +104,12 @@ test('starts the next question at a number such as "A2."', () => {
 
   expect(listBacks(text)).toEqual(['B) Owl', 'A) Rook']);
 });
+
+test('reads a key that follows its explanation behind a summary', () => {
+  const hiddenText =
+    '<summary>Response:</summary>\n\n**Explanation:**\n\nIt calls at night.\n\n**Answer:** B';
+
+  expect(listBacks(`## Question 1\nWhich hoots?\nA. Lark\nB. Owl\n\n${hiddenText}`)).toEqual([
+    'B) Owl\nExplanation:\n\nIt calls at night.',
+  ]);
+});

@@ -24,7 +24,7 @@ const MAX_REMARK_LINE_COUNT = 8;
 /** "Why the others are wrong", "Why not A" */
 const OPTION_REVIEW = /^\W{0,3}why\b[^?]{0,30}\b(?:others?|wrong|incorrect|correct|not)\b[^?]*$/i;
 /** "Click for the solution", "Spoiler": the summary that hides a key. */
-const KEY_SUMMARY = /^.{0,30}\b(?:answer|solution|spoiler|reveal|feedback)\b[^.?]{0,20}$/i;
+const KEY_SUMMARY = /^.{0,30}\b(?:answer|solution|spoiler|reveal|feedback|response)\b[^.?]{0,20}$/i;
 
 function startsExplanation(line: Line): boolean {
   return hasExplanationLabel(line) || OPTION_REVIEW.test(line.text);
@@ -37,7 +37,9 @@ export function skipKeyDivider(context: ReaderContext, optionList: OptionList): 
   const line = context.getLine(index);
   if (line.label || (line.kind !== 'rule' && !KEY_SUMMARY.test(line.text))) return endIndex;
   const next = context.getLine(context.skipBlank(index + 1));
-  const isAboveKey = startsKey(next, optionList) && !isAnswerKeyHeading(context, next);
+  const startsAnswer =
+    startsKey(next, optionList) || (line.kind !== 'rule' && startsExplanation(next));
+  const isAboveKey = startsAnswer && !isAnswerKeyHeading(context, next);
   return isAboveKey && !isAnswerKeyHeading(context, line) ? index + 1 : endIndex;
 }
 

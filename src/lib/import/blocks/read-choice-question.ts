@@ -7,20 +7,19 @@ import {
 } from './block';
 import { formatOptions } from './choice-key';
 import { formatStem, isStemText, listFieldLines, listLinesAboveStatements } from './choice-stem';
+import { hasQuizWording, isAboveAnswerKey, isQuiz } from './detect-quiz';
 import { startsOptionList } from './option-list-start';
 import { findExplanationEnd, formatChoiceBack, skipKeyDivider } from './read-choice-answer';
 import { readOptions } from './read-options';
 import { readCombinedOptions } from './split-numbered-options';
+import { isKeyAboveOptions, splitStemKey } from './stem-key';
 import { isBlockBoundary, isIndentedBelow, isNumberedOrLabelled, type Line } from '../lines/line';
-import { isTitleText, removeFinalColon, startsInLowerCase } from '../lines/text-patterns';
+import { isTitleText, startsInLowerCase } from '../lines/text-patterns';
 import type { Block } from '../outline/outline-node';
 
 const MAX_STEM_LINE_COUNT = 12;
 /** Below a label such as "Question 3" or "3)", a stem can have a passage or a table. */
 const MAX_LABELLED_STEM_LINE_COUNT = 30;
-
-/** "Which of the following…", "All are bones except", "Water boils at ___" */
-const QUIZ_WORDING = /[?？؟]|___|\b(?:which|all|none|one) of the(?:se| following)\b|\bexcept\b/i;
 
 /** Returns the index of the first option shortly below line `index`, or -1. */
 function findFirstOption(context: ReaderContext, line: Line, index: number): number {
@@ -43,7 +42,7 @@ function skipStatements(context: ReaderContext, listIndex: number): number {
 
 /** An exam can number the questions of its section A as "A1.", which elsewhere labels an answer. */
 function hasAnswerLabel({ label, text }: Line): boolean {
-  return label?.kind === 'answer' && !(label.isShort && QUIZ_WORDING.test(text));
+  return label?.kind === 'answer' && !(label.isShort && hasQuizWording(text));
 }
 
 /** Returns whether the lines above a list of options are all one question. */
@@ -91,29 +90,27 @@ export function readChoiceQuestion(
   const optionIndex = skipStatements(context, listIndex);
   const linesAboveOptions = listLines(context, index + 1, optionIndex);
   const fieldLines = listFieldLines(linesAboveOptions);
+  const keyLine = isKeyAboveOptions(linesAboveOptions.at(-1), context.getLine(optionIndex))
+    ? linesAboveOptions.pop()
+    : undefined;
   const otherStemLines = linesAboveOptions.slice(fieldLines.length).filter(isStemText);
   const optionList = readOptions(context, optionIndex);
   const { options, tickedIndexes, endIndex: optionEndIndex } = optionList;
   if (options.length < 2) return null;
   if (!isOneStem(line, listLinesAboveStatements(line, otherStemLines, options))) return null;
 
-  const stem = formatStem(line, otherStemLines);
+  const fullStem = formatStem(line, otherStemLines);
   const isTicked = tickedIndexes.length > 0;
   const combination = isTicked ? null : readCombinedOptions(context, line, optionEndIndex);
   const keyIndex = skipKeyDivider(context, optionList);
   const endIndex = combination?.endIndex ?? findExplanationEnd(context, line, optionList, keyIndex);
   const answerLines = listLines(context, keyIndex, endIndex);
-  // Outlines have lettered points, and to-do lists have checkboxes.
-  const isAmongQuestions =
-    context.previousBlock?.kind === 'choice' || context.lastAnswerKeyIndex > line.startIndex;
-  const isQuiz =
-    answerLines.some(({ label }) => label !== null) ||
-    (line.number !== null && answerLines.length > 0) ||
-    line.label !== null ||
-    QUIZ_WORDING.test(stem) ||
-    (line.number !== null && (isTicked || isAmongQuestions)) ||
-    (isTicked && (isAmongQuestions || !isTitleText(removeFinalColon(stem))));
-  if (!isQuiz) return null;
+  if (keyLine) answerLines.unshift(keyLine);
+  const hasKey = isTicked || answerLines.length > 0 || isAboveAnswerKey(context, line);
+  const keyedStem = hasKey ? null : splitStemKey(line, fullStem, options.length);
+  const stem = keyedStem?.stem ?? fullStem;
+  if (keyedStem) optionList.tickedIndexes = keyedStem.keyIndexes;
+  else if (!isQuiz(context, { first: line, stem, optionList, answerLines })) return null;
 
   const front = `${stem}\n${formatOptions(options)}`.trimStart();
   const card = {

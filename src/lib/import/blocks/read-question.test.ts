@@ -209,3 +209,15 @@ test('reads the sides below the headings "Question" and "Answer"', () => {
     { front: 'Define a clutch.', back: 'A set of eggs.' },
   ]);
 });
+
+test('keeps a hint after the question mark on the front', () => {
+  expect(listSides('How far does it fly? (Use metres.)\nAbout 900')).toEqual([
+    ['How far does it fly? (Use metres.)', 'About 900'],
+  ]);
+});
+
+test('joins a numbered setup to the question below it', () => {
+  expect(listSides('1. An owl flies at night.\n\nWhat guides it?\n> Its hearing')).toEqual([
+    ['An owl flies at night. What guides it?', 'Its hearing'],
+  ]);
+});

@@ -16,6 +16,7 @@ import { MAX_QUESTION_LINE_COUNT } from '../lines/line-stream';
 import {
   countWords,
   endsInColon,
+  endsSentence,
   isInstruction,
   startsWithInterrogative,
 } from '../lines/text-patterns';
@@ -129,6 +130,16 @@ function isAnsweredBelow(context: ReaderContext, line: Line, next: Line): boolea
   return isTask && !isAnswerKeyHeading(context, next);
 }
 
+/** "3. An owl flies 2 km." belongs to the question below it, if a quotation or a label answers that. */
+function isSetupOfQuestion(context: ReaderContext, line: Line, index: number): boolean {
+  const question = context.nextLine;
+  if (line.kind !== 'numbered' || question.kind !== 'text' || !question.isQuestion) return false;
+  const answer = context.getLine(context.skipBlank(context.skipBlank(index + 1) + 1));
+  const isQuoted = (answer.isQuoted || answer.text.startsWith('> ')) && !question.isQuoted;
+  const isAnswered = isQuoted || hasAnswerWordLabel(answer);
+  return isAnswered && question.label === null && endsSentence(line.text);
+}
+
 /** Returns the index after the front that starts with `line`, or -1 if `line` asks nothing. */
 function findFrontEnd(context: ReaderContext, line: Line, index: number, next: Line): number {
   if (line.label?.kind === 'front') return next.label?.kind === 'answer' ? index + 1 : -1;
@@ -151,6 +162,7 @@ function findFrontEnd(context: ReaderContext, line: Line, index: number, next: L
   }
   if (isAnsweredBelow(context, line, next)) return index + 1;
   if (isStemOfNumberedOptions(context, line, index)) return index + 1;
+  if (isSetupOfQuestion(context, line, index)) return context.skipBlank(index + 1) + 1;
   if (next.kind !== 'text' || next.isAfterBlank) return -1;
   const isAmongPairs = line.pair !== null && next.pair !== null;
   if (isAmongPairs) return -1;
@@ -205,7 +217,7 @@ export function readQuestion(context: ReaderContext, line: Line, index: number):
     back: inlineCard ? `${inlineCard.back}\n${answer}`.trim() : answer,
     lineRange: getSourceRange(context, index, endIndex),
   };
-  const choice = answerLines[0]?.number === 1 && !inlineCard && splitNumberedOptions(answerLines);
+  const choice = !inlineCard && splitNumberedOptions(answerLines);
   if (choice) {
     card.front += `\n${choice.options}`;
     card.back = choice.back;

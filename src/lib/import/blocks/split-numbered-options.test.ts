@@ -31,6 +31,23 @@ test('does not take the steps of a calculation for options', () => {
   expect(listBacks('### Q1. Halve 3 + 1\n1. Add\n2. Halve\nAnswer: 2')).not.toContain('2. Halve');
 });
 
+test.each([
+  ['① Lark\n② Owl\n③ Rook\n④ Wren', '정답: ②', '② Owl'],
+  ['а) Lark\nб) Owl\nв) Rook\nг) Wren', 'Ответ: б) Owl', 'б) Owl'],
+  ['А. Lark\nБ. Owl\nВ. Rook\nГ. Wren', 'Ответ: Б', 'Б. Owl'],
+  ['α) Lark\nβ) Owl\nγ) Rook\nδ) Wren', 'Απάντηση: β', 'β) Owl'],
+])('reads the options %j', (options, key, expectedBack) => {
+  expect(listSides(`1. The hooter is the\n${options}\n${key}`)).toEqual([
+    [`The hooter is the\n${options}`, expectedBack],
+  ]);
+});
+
+test('takes no number after an unknown label for a key', () => {
+  expect(listBacks(`Which birds are there?\n${OPTIONS}\nTotal: 4`)).toEqual([
+    `${OPTIONS}\nTotal: 4`,
+  ]);
+});
+
 describe('options that combine lettered statements', () => {
   const STEM = 'Which are owls?\nA) Tawny\nB) Lark\nC) Barn';
   const COMBINATIONS = '(1) A and B\n(2) A and C';
@@ -38,6 +55,12 @@ describe('options that combine lettered statements', () => {
   test.each(['', 'Choose the correct answer:\n'])('follow the prompt %j', (prompt) => {
     expect(listSides(`1. ${STEM}\n${prompt}${COMBINATIONS}\nAns: (2)`)).toEqual([
       [`${STEM}\n${prompt}${COMBINATIONS}`, '(2) A and C'],
+    ]);
+  });
+
+  test('can be bullets with escaped numbers', () => {
+    expect(listBacks(`### Q1. ${STEM}\n\n- 1\\) A and B\n- 2\\) A and C\n\nAnswer: 2`)).toEqual([
+      '2) A and C',
     ]);
   });
 

@@ -2,7 +2,13 @@ import { listLines, type ReaderContext } from './block';
 import { findOptionByText } from './choice-key';
 import { findAnswerEnd, formatAnswerLines } from './read-answer';
 import { hasAnswerWordLabel } from '../lines/classify-question';
-import { getTextWithMarker, getTextWithoutLabel, isBareLabel, type Line } from '../lines/line';
+import {
+  createLine,
+  getTextWithMarker,
+  getTextWithoutLabel,
+  isBareLabel,
+  type Line,
+} from '../lines/line';
 import type { LineStream } from '../lines/line-stream';
 
 /** Eight options, a label and a key, each below a blank line. */
@@ -13,10 +19,50 @@ const MIN_OPTION_COUNT = 4;
 /** "2", "(2)" or "Option 2", capturing the number. */
 const OPTION_NUMBER = /^(?:option )?\(?(\d)\)?\.?$/i;
 
+/** The symbols that count options besides digits and Latin letters, each in order. */
+const OPTION_ALPHABETS = ['①②③④⑤⑥⑦⑧', 'абвгдежз', 'αβγδεζηθ'];
+/** The "②" of "② Owl" or the "Б" of "Б) Сова", also alone, capturing the symbol. */
+const OPTION_SYMBOL = /^([①-⑧]|[а-зα-θ](?=[.)]|$))/i;
+/** The "Ответ: " of an answer line in any language. */
+const ANY_LABEL = /^\p{L}[\p{L} ]{1,24}[:：] ?/u;
+/** The "2" of the bullet "- 2\) Owl", whose escape keeps Markdown from numbering it. */
+const BULLET_NUMBER = /^(\d)\) /;
+
 type NumberedChoice = { options: string; back: string };
+
+/** Returns 2 for a `text` that starts with "②" or "б)", or null. */
+function getSymbolNumber(text: string): number | null {
+  const symbol = OPTION_SYMBOL.exec(text)?.[1]?.toLowerCase();
+  if (!symbol) return null;
+  return Math.max(...OPTION_ALPHABETS.map((alphabet) => alphabet.indexOf(symbol))) + 1;
+}
+
+/** Returns 1 for the first option of a list that has no Latin letters, 2 for the second, or null. */
+function getOptionNumber({ kind, number, text }: Line): number | null {
+  if (kind === 'text') return getSymbolNumber(text);
+  if (kind === 'bullet') return Number(BULLET_NUMBER.exec(text)?.[1]) || getSymbolNumber(text);
+  return kind === 'numbered' ? number : null;
+}
+
+function formatOption(line: Line): string {
+  return line.kind === 'bullet' ? line.text : getTextWithMarker(line);
+}
+
+/** Returns the text of the key line `line` without its label. */
+function getKey(line: Line): string {
+  return line.label ? getTextWithoutLabel(line) : line.text.replace(ANY_LABEL, '');
+}
+
+/** A label in another language needs a symbol after it, since "Total: 2" is no key. */
+function isKeyLine(line: Line): boolean {
+  if (hasAnswerWordLabel(line)) return true;
+  return line.pair !== null && ANY_LABEL.test(line.text) && getSymbolNumber(getKey(line)) !== null;
+}
 
 /** Returns the index of the option that `key` names by its number or its text, or -1. */
 function findKeyedIndex(options: string[], key: string): number {
+  const symbolNumber = getSymbolNumber(key);
+  if (symbolNumber !== null) return symbolNumber - 1;
   const number = OPTION_NUMBER.exec(key)?.[1];
   if (!number) return findOptionByText(options, key);
   // The key "2" is ambiguous if it is also the text of an option.
@@ -25,31 +71,30 @@ function findKeyedIndex(options: string[], key: string): number {
 
 /** Splits "(1) Iron", "(2) Neon", "Ans: 2" below a question into options and a back, or returns null. */
 export function splitNumberedOptions(lines: Line[]): NumberedChoice | null {
-  const labelIndex = lines.findIndex(
-    ({ kind, number }, index) => kind !== 'numbered' || number !== index + 1,
-  );
+  const labelIndex = lines.findIndex((line, index) => getOptionNumber(line) !== index + 1);
   const labelLine = lines[labelIndex];
-  if (labelIndex < 2 || !labelLine || !hasAnswerWordLabel(labelLine)) return null;
+  if (labelIndex < 2 || !labelLine || !isKeyLine(labelLine)) return null;
   const [keyLine, ...explanationLines] = lines.slice(labelIndex + (isBareLabel(labelLine) ? 1 : 0));
   if (!keyLine) return null;
   const options = lines.slice(0, labelIndex);
   const texts = options.map(({ text }) => text);
-  const correctOption = options[findKeyedIndex(texts, getTextWithoutLabel(keyLine))];
+  const correctOption = options[findKeyedIndex(texts, getKey(keyLine))];
   if (!correctOption) return null;
   return {
-    options: options.map(getTextWithMarker).join('\n'),
-    back: formatAnswerLines([correctOption, ...explanationLines]),
+    options: options.map(formatOption).join('\n'),
+    back: formatAnswerLines([
+      createLine('text', formatOption(correctOption), 0),
+      ...explanationLines,
+    ]),
   };
 }
 
 /** Returns whether `line`, at `index`, is a numbered stem above numbered options and their key. */
 export function isStemOfNumberedOptions(stream: LineStream, line: Line, index: number): boolean {
-  if (line.number === null || stream.getLine(stream.skipBlank(index + 1)).number !== 1)
+  if (line.number === null || getOptionNumber(stream.getLine(stream.skipBlank(index + 1))) !== 1)
     return false;
   const lines = listLines(stream, index + 1, index + 1 + MAX_LINE_COUNT);
-  return (
-    lines.findIndex(hasAnswerWordLabel) >= MIN_OPTION_COUNT && splitNumberedOptions(lines) !== null
-  );
+  return lines.findIndex(isKeyLine) >= MIN_OPTION_COUNT && splitNumberedOptions(lines) !== null;
 }
 
 /**
@@ -63,9 +108,10 @@ export function readCombinedOptions(
 ): (NumberedChoice & { endIndex: number }) | null {
   const firstIndex = context.skipBlank(startIndex);
   const first = context.getLine(firstIndex);
-  const hasPrompt = first.kind === 'text' && first.label === null;
+  const hasPrompt =
+    first.kind === 'text' && first.label === null && getOptionNumber(first) === null;
   const optionIndex = hasPrompt ? context.skipBlank(firstIndex + 1) : firstIndex;
-  if (context.getLine(optionIndex).number !== 1) return null;
+  if (getOptionNumber(context.getLine(optionIndex)) !== 1) return null;
   const endIndex = findAnswerEnd(context, stem, optionIndex);
   const choice = splitNumberedOptions(listLines(context, optionIndex, endIndex));
   if (!choice) return null;

@@ -17,6 +17,8 @@ const QUESTION_LABEL = new RegExp(
   String.raw`^q(?:uestion|ues)?(?:\.? ?#?(\d{1,4})${QUESTION_NUMBER_END}| ?(?:[:：](?!:)|[.)](?![a-z]\.)))\s*`,
   'i',
 );
+/** "T1A01 (C) [97.1]" above a question of an amateur radio exam, capturing its key. */
+const POOL_LABEL = /^[TGE]\d[A-Z]\d\d ?\(([A-D])\)(?: ?\[.*\])?$/;
 /** "Front: " */
 const FRONT_LABEL = /^(?:front|term): +/i;
 /** "A2:", "A.", "Back:" */
@@ -31,19 +33,23 @@ const LETTER_ANSWER_LABEL =
 const LEADING_ICON = /^(?:[\u2190-\u2BFF\u{1F300}-\u{1FAFF}]\uFE0F?|[-=]{1,2}>) */u;
 /** The first letters of the labels above, or the first code unit of an icon. */
 const LABEL_HINT =
-  /^(?:q|a(?:ns|\b|\d)|front|term|back|defin|correct|the [ca]|option|[-=\u2190-\u2BFF\uD83C-\uD83E]|show|click|tap |reveal|see |view|model a|sample a|suggested)/i;
+  /^(?:q|a(?:ns|\b|\d)|[tge]\d|front|term|back|defin|correct|the [ca]|option|[-=\u2190-\u2BFF\uD83C-\uD83E]|show|click|tap |reveal|see |view|model a|sample a|suggested)/i;
 /** A question mark that ends the line or precedes an answer. "?q=1" and "a ? b : c" do not match. */
 const QUESTION_MARK = /[?؟](?=$|::|: | (?![^?]{1,40} : ))|？(?![」』”）])/g;
 /** The end of `Who said "Et tu?"`. */
 const QUOTED_QUESTION_MARK = /\?["”'’](?=$| \P{Ll})/u;
-/** "(2 marks)", "(Choose two)", "Select all that apply.", "Explain." */
+/** "(2 marks)", "(Choose two)", "(Hint: it flies.)", "Select all that apply.", "Explain." */
 const QUESTION_SUFFIX =
-  /^(?:[([]\d+ ?(?:marks?|points?|pts?)[)\]]|[([]?(?:choose|select|pick) (?:all|one|two|three|\d)\b.*|explain\.?)$/i;
+  /^(?:[([]\d+ ?(?:marks?|points?|pts?)[)\]]|[([]?(?:choose|select|pick) (?:all|one|two|three|\d)\b.*|explain\.?|\((?:hint|use|you may|assume|round|show|ignore)\b.*\))$/i;
 /** The " (False)" or " (T)" after a sentence, capturing the value. */
 const TRAILING_TRUTH_VALUE = / \((?<=\. \()(True|False|TRUE|FALSE|T|F)\)$/;
 
 export function hasAnswerWordLabel({ label }: Line): boolean {
   return label?.kind === 'answer' && !label.isShort;
+}
+
+export function matchPoolKey(text: string): string | undefined {
+  return POOL_LABEL.exec(text)?.[1];
 }
 
 function matchWordLabel(text: string): Label | null {
@@ -68,6 +74,7 @@ export function matchLabel(text: string): Label | null {
   if (answer) return { kind: 'answer', text: answer[0], number: null, isShort: true };
   const label = matchWordLabel(text) ?? matchIconLabel(text);
   if (label) return label;
+  if (POOL_LABEL.test(text)) return { kind: 'question', text, number: null, isShort: false };
   const front = FRONT_LABEL.exec(text);
   return front && { kind: 'front', text: front[0], number: null, isShort: false };
 }

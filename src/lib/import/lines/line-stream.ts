@@ -22,15 +22,15 @@ const LOOKAHEAD_LINE_COUNT = 100;
 const BLOCK_SYNTAX_START = /^(?:[`~|<>%\\═─━]|#\S|# [-=═─━]|\{%|:::|[-*_=—] ?[-*_=—`])/;
 /** The first characters of `BLOCK_SYNTAX_START`. */
 const BLOCK_SYNTAX_INITIALS = new Set('`~|<>%\\#{:-*_=—═─━');
-/** "---", "* * *", or the "# ═════" around a title. */
-const HORIZONTAL_RULE = /^(?:[-*_=—][-*_=— ]{2,}|#{0,6} ?[-=═─━]{5,}|<hr ?\/?>)$/;
+/** "---", "* * *", the "~~" between the questions of a pool, or the "# ═════" around a title. */
+const HORIZONTAL_RULE = /^(?:[-*_=—][-*_=— ]{2,}|#{0,6} ?[-=═─━]{5,}|~~|<hr ?\/?>)$/;
 /** The row under a Markdown table's header: "|:--|--:|". */
 const ALIGNMENT_ROW = /^[|:\-\s>]+$/;
 /** "<details>", "</div>", "<br>", GitBook's "{% endhint %}", a closing ":::" or the line break "\" alone on a line. */
 const WRAPPER_LINE =
   /^(?:<\/?(?:aside|br|center|details|div|li|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$|^\{% (?:end)?(?:hint|tabs?|code)\b.*%\}$|^(?::{3,4}|\\)$/i;
 /** The second option of "A) x B) y", or the last of "C) x D) y". */
-const INLINE_OPTION_HINT = /\S\s+\(?[bdBD][.)] /;
+const INLINE_OPTION_HINT = /\S\s+\(?[bdBD](?:[.)] |[．、]|\.[\u3040-\uD7A3])/;
 
 /** "Question", which is a label without a colon or a number only as a heading. */
 const QUESTION_HEADING = /^question$/i;
@@ -62,10 +62,10 @@ function mayBeBlockSyntax(content: string, features: TextFeatures): boolean {
 function mayHaveInlineOptions({ kind, pair, mask }: Line): boolean {
   const canHaveOptions =
     kind === 'lettered' ||
+    // Without a line "B." nearby, "A." has been taken for a label or an initial.
+    mask.startsWith('A.') ||
     (pair !== null && (kind === 'numbered' || pair.separator === 'questionMark'));
-  return (
-    canHaveOptions && (mask.includes(') ') || mask.includes('. ')) && INLINE_OPTION_HINT.test(mask)
-  );
+  return canHaveOptions && INLINE_OPTION_HINT.test(mask);
 }
 
 export function createLineStream(
