@@ -55,3 +55,7 @@ test('reads several marked bullets below a prompt to choose all', () => {
 
   expect(listBacks(text)).toEqual(['A) Tawny\nC) Barn']);
 });
+
+test('reads a marked first bullet as the key above "None of the above"', () => {
+  expect(listBacks('What hoots?\n- **Owl**\n- Lark\n- None of the above')).toEqual(['A) Owl']);
+});
