@@ -70,7 +70,7 @@ function* addNotesCards(
     result,
   );
   const readsNotes = format === 'auto' || format === 'qa';
-  const answerKeyIndexes = readsNotes ? findAnswerKeyIndexes(text, lines) : [];
+  const answerKeyIndexes = readsNotes ? yield* findAnswerKeyIndexes(text, lines) : [];
   const context: ReaderContext = {
     getLine,
     skipBlank,

@@ -1,5 +1,8 @@
+import type { Steps } from '@/lib/jobs/steps';
+
 import type { ReaderContext } from './block';
 import type { Line } from '../lines/line';
+import { getProgress, isStepEnd } from '../steps';
 
 /** "Part 2 " or "Section A: " */
 const SECTION_PREFIX = String.raw`(?:(?:section|part|unit|chapter|module|quiz|test|exam|week) \w{1,4}[ :–—-]{1,3})?`;
@@ -46,11 +49,14 @@ function isHeadingSource(source: string, index: number, sourceLines: string[]): 
 }
 
 /** Returns the indexes of the headings of answer sections in `sourceLines`, in ascending order. */
-export function findAnswerKeyIndexes(text: string, sourceLines: string[]): number[] {
-  if (!mayHaveAnswerKey(text)) return [];
-  return sourceLines.flatMap((source, index) =>
-    isHeadingSource(source, index, sourceLines) ? index : [],
-  );
+export function* findAnswerKeyIndexes(text: string, sourceLines: string[]): Steps<number[]> {
+  const indexes: number[] = [];
+  if (!mayHaveAnswerKey(text)) return indexes;
+  for (let index = 0; index < sourceLines.length; index++) {
+    if (isHeadingSource(sourceLines[index] ?? '', index, sourceLines)) indexes.push(index);
+    if (isStepEnd(index + 1)) yield getProgress('answerKeys', index / sourceLines.length);
+  }
+  return indexes;
 }
 
 export function isAnswerKeyHeading({ answerKeyIndexes }: ReaderContext, line: Line): boolean {

@@ -30,7 +30,7 @@ const ALIGNMENT_ROW = /^[|:\-\s>]+$/;
 const WRAPPER_LINE =
   /^(?:<\/?(?:aside|br|center|details|div|li|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$|^\{% (?:end)?(?:hint|tabs?|code)\b.*%\}$|^(?::{3,4}|\\)$/i;
 /** The second option of "A) x B) y", or the last of "C) x D) y". */
-const INLINE_OPTION_HINT = /\S\s+\(?[bdBD](?:[.)] |[．、]|\.[\u3040-\uD7A3])/;
+const INLINE_OPTION_HINT = /[bdBD](?<=\s\(?.)(?:[.)] |[．、]|\.[\u3040-\uD7A3])/;
 
 /** "Question", which is a label without a colon or a number only as a heading. */
 const QUESTION_HEADING = /^question$/i;
