@@ -22,7 +22,9 @@ test('names two back columns inside notes', () => {
 
 test('names both sides of compared statements', () => {
   expect(
-    getLastCard(`${NOTES}| Hawk | Kite |\n|-|-|\n| Hunts from a hidden perch | Soars |`),
+    getLastCard(
+      `${NOTES}| Hawk | Kite |\n|-|-|\n| Has short and rounded wings | Has long ones |\n| Hunts from a hidden perch | Soars |`,
+    ),
   ).toEqual(['Hawk: Hunts from a hidden perch', 'Kite: Soars']);
 });
 
@@ -82,4 +84,10 @@ test('unescapes a pipe in the code of a cell', () => {
     'Union',
     'a | b',
   ]);
+});
+
+test('makes one card per column of a single row of statements', () => {
+  const table = '| Owl | Lark |\n|-|-|\n| Hunts by ear at night | Sings in flight at dawn |';
+
+  expect(getLastCard(NOTES + table)).toEqual(['Lark', 'Sings in flight at dawn']);
 });

@@ -1,6 +1,13 @@
-import { attachMedia, getSourceRange, readTableRows, type ReaderContext } from './block';
+import {
+  attachMedia,
+  getSourceRange,
+  readTableRows,
+  type MarkdownTable,
+  type ReaderContext,
+} from './block';
 import { convertCellMarkup } from '../lines/classify-line';
 import { splitCells } from '../lines/split-cells';
+import { isDigit } from '../lines/text-patterns';
 import type { Block } from '../outline/outline-node';
 import type { ParsedCard } from '../types';
 
@@ -39,13 +46,19 @@ function areSeparateLists(labels: string[], rows: string[][]): boolean {
   return rows.length > 2 && !hasCell(rows.length - 2, 0) && labels.every(isList);
 }
 
+/** A single row of two statements describes each of `labels`. A row of two numbers does not. */
+function isOneRowOfText(labels: string[], rows: string[][]): boolean {
+  const firstCell = rows[0]?.[0]?.trim() ?? '';
+  return rows.length === 1 && labels.length === 2 && !isDigit(firstCell.charAt(0));
+}
+
 /**
  * Reads the rows of a table such as "Pros | Cons", from `startIndex`, as one card per column. A
  * card per row would teach that its right cell explains its left one.
  */
 export function readContrastTable(
   context: ReaderContext,
-  labels: string[],
+  { layout: { columnLabels: labels }, shouldLabelFront }: MarkdownTable,
   startIndex: number,
 ): Block | null {
   if (context.tableOptions) return null;
@@ -54,7 +67,9 @@ export function readContrastTable(
 
   const rows = rowLines.map(splitCells);
   if (rows.length === 0 || rows.some((cells) => cells.length > labels.length)) return null;
-  if (!areContrasted(context, labels) && !areSeparateLists(labels, rows)) return null;
+  const describesLabels = shouldLabelFront && isOneRowOfText(labels, rows);
+  if (!describesLabels && !areContrasted(context, labels) && !areSeparateLists(labels, rows))
+    return null;
   const cards = labels.map((front, columnIndex) => {
     const cells = rows.map((row) => convertCellMarkup(row[columnIndex] ?? ''));
     const points = cells

@@ -74,7 +74,7 @@ export function readTableRow(context: ReaderContext, line: Line, index: number):
     context.markdownTables.push(table);
     if (table.layout.hasHeader) {
       const header = readHeader(context, index);
-      return readContrastTable(context, table.layout.columnLabels, header.endIndex) ?? header;
+      return readContrastTable(context, table, header.endIndex) ?? header;
     }
   }
   const cells = splitCells(line);

@@ -11,6 +11,8 @@ const LINE_PREFIX =
 const CALLOUT_MARK =
   /^(?:\[![\w-]+\][+-]? *(?::\w+: *)?|\[!(?=[\w ]+\]$)|(?:!!!|\?\?\?\+?|:{3,4}) ?(?:note|info|tip|hint|warning|caution|danger|important|example|question|abstract|success)\b *)/i;
 const CALLOUT_INITIALS = new Set('[!?:');
+/** The "> " of "- > Owls hunt" or "- > [!note]", but not of "- > 5 eggs" or "- > A means". */
+const BULLETED_QUOTE = /^> (?:\[!|\*\*|[A-Z][a-z])/;
 /** The title of `!!! note "Owls"` or of "[!Barn owls]", capturing its text. */
 const ENCLOSED_TITLE = /^"([^"]*)"$|^([\w ]+)\]$/;
 /** "## ", or the marks of "##Owls" and "#Barn owls", but not of the tags "#Owls #exam". */
@@ -94,7 +96,8 @@ export function readBlockMarkers(line: Line, source: string): string {
     // A private-use character of Word's symbol fonts has no glyph on a phone.
     if (line.marker >= FIRST_SYMBOL_FONT_CHARACTER) line.marker = '•';
     content = content.slice(bullet.length);
-    if (content.startsWith('> [!')) content = getCalloutTitle(content.slice('> '.length));
+    if (content[0] === '>' && BULLETED_QUOTE.test(content))
+      content = getCalloutTitle(content.slice('> '.length));
   }
   const heading = content[0] === '#' ? HEADING_MARK.exec(content) : null;
   if (heading?.[1] && !(bullet && NUMBER_SIGN.test(content))) {

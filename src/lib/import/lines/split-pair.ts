@@ -8,7 +8,7 @@ const MAX_SUBTITLE_LENGTH = 20;
 
 /** " - ", " = ", ": ", ":- ", "::" or a tab. Also matches "(a: b)" and `"a - b"`, to pass over them. */
 const SEPARATOR_OR_ENCLOSURE =
-  /[ \t](?:--?|[–—=])[ \t]|::(?<!\bstd::):?|:-?[ \t]|：|\t|\([^()]*\)|（[^（）]*）|\[[^[\]]*\]|"[^"]*"|“[^“”]*”/g;
+  /[ \t](?:--?|[–—=])[ \t]|::(?<!\b[sS]td::):?|:-?[ \t]|：|\t|\([^()]*\)|（[^（）]*）|\[[^[\]]*\]|"[^"]*"|“[^“”]*”/g;
 /** "-", "–" or "—" */
 const DASH = /[-–—]/;
 /** The ": " of ": definition". */
