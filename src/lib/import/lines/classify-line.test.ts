@@ -25,6 +25,8 @@ test.each([
   ['* > [!Barn owls]', 'Barn owls'],
   ['- > Owls hunt', 'Owls hunt'],
   ['- > 5 eggs', '> 5 eggs'],
+  ['## • Barn owls', 'Barn owls'],
+  ['$O($height$) = h$', '\\(O(\\)height\\() = h\\)'],
   ['## Barn owls :owl:', 'Barn owls'],
   ['$$1 \\text{ if $x$ or $y$ is odd}$$', '\\[1 \\text{ if $x$ or $y$ is odd}\\]'],
   ['$$\\Huge x^2$$ and $\\large y$', '\\[x^2\\] and \\(y\\)'],

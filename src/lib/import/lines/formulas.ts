@@ -7,6 +7,9 @@ const INLINE_FORMULA =
 /** "$\pi r $", whose command shows that the space before its end is a typing error. */
 const PADDED_FORMULA = /\$[^$\\]*\\[a-zA-Z][^$]* \$(?![\w({])/;
 
+/** The "$O($" of "$O($height$)$", which is closed only to set the words after it as text. */
+const INTERRUPTED_FORMULA = /\$[^$]{1,80}\(\$(?=[a-z ]{1,60}\$\))/;
+
 /** GitLab's "$`x^2`$", capturing the formula. */
 const BACKTICK_FORMULA = /^\$`(.+)`\$$/;
 
@@ -14,7 +17,9 @@ const BACKTICK_FORMULA = /^\$`(.+)`\$$/;
 const LEADING_SIZE_COMMAND = /^\\(?:[hH]uge|[lL]arge|LARGE)(?![a-zA-Z]) *(?=\S)/;
 
 export const DOLLAR_FORMULA = new RegExp(
-  [DISPLAY_FORMULA, INLINE_FORMULA, PADDED_FORMULA].map(({ source }) => source).join('|'),
+  [DISPLAY_FORMULA, INLINE_FORMULA, PADDED_FORMULA, INTERRUPTED_FORMULA]
+    .map(({ source }) => source)
+    .join('|'),
   'g',
 );
 

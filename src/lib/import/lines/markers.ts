@@ -17,8 +17,8 @@ const BULLETED_QUOTE = /^> (?:\[!|\*\*|[A-Z][a-z])/;
 const ENCLOSED_TITLE = /^"([^"]*)"$|^([\w ]+)\]$/;
 /** "## ", or the marks of "##Owls" and "#Barn owls", but not of the tags "#Owls #exam". */
 const HEADING_MARK = /^(#{1,6})(?:[ \t]+|(?<=##)(?=[A-Z])|(?=[A-Z][a-z]\w* \w[^#:]*$))/;
-/** The " ##" of "## Owls ##" or the emoji shortcode of "Owls :owl:", but not the end of "Room #". */
-const HEADING_DECORATION = / (?:#{2,6}|:[a-z_]{3,30}:)$/;
+/** The "• " of "## • Owls", the " ##" of "## Owls ##" or the " :owl:" of "Owls :owl:", but not the end of "Room #". */
+const HEADING_DECORATION = /^• | (?:#{2,6}|:[a-z_]{3,30}:)$/g;
 /** The "# of" of "- # of cases", whose number sign is text. */
 const NUMBER_SIGN = /^#(?!#| [A-Z[*])/;
 /** "- ", "•", Word's "o" before a tab, or the hyphen of "-Makes ATP" but not of "-ing". */
