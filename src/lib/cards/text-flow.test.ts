@@ -28,3 +28,9 @@ test('condenses text to one short paragraph', () => {
 
   expect(listWords(runs)).toEqual([['one', 'two', 'three']]);
 });
+
+test('separates a condensed display formula from the words that touch it', () => {
+  const runs = condenseRuns(buildRuns('So:\\[x\\]That holds'), 40);
+
+  expect(listWords(runs)).toEqual([['So:', '\\[x\\]', 'That', 'holds']]);
+});

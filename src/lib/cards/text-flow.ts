@@ -132,7 +132,11 @@ export function condenseRuns(runs: StyledRun[], maxLength: number): StyledRun[] 
   for (const run of runs) {
     if (remainingLength <= 0) break;
     if (run.kind === 'formula') {
+      // A display formula needs no spaces in its source, and would form one word with its neighbours.
+      const space: StyledRun = { kind: 'plain', style: 'text', text: ' ' };
+      if (run.isDisplay && condensedRuns.length > 0) condensedRuns.push(space);
       condensedRuns.push({ ...run, isDisplay: false });
+      if (run.isDisplay) condensedRuns.push(space);
       // TeX source is several times as long as its drawing.
       remainingLength -= Math.ceil(run.text.length / 4);
     } else {
