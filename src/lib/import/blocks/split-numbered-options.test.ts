@@ -42,6 +42,10 @@ test.each([
   ]);
 });
 
+test('does not cut a key with two symbols to the first', () => {
+  expect(listBacks('Which hoot?\n① Owl\n② Lark\n③ Dove\n정답: ①, ③')[0]).toContain('①, ③');
+});
+
 test('takes no number after an unknown label for a key', () => {
   expect(listBacks(`Which birds are there?\n${OPTIONS}\nTotal: 4`)).toEqual([
     `${OPTIONS}\nTotal: 4`,

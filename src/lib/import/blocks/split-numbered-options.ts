@@ -62,7 +62,8 @@ function isKeyLine(line: Line): boolean {
 /** Returns the index of the option that `key` names by its number or its text, or -1. */
 function findKeyedIndex(options: string[], key: string): number {
   const symbolNumber = getSymbolNumber(key);
-  if (symbolNumber !== null) return symbolNumber - 1;
+  // A longer key must repeat its option, since it can name several: "②, ④".
+  if (symbolNumber !== null && key.length <= 'б)'.length) return symbolNumber - 1;
   const number = OPTION_NUMBER.exec(key)?.[1];
   if (!number) return findOptionByText(options, key);
   // The key "2" is ambiguous if it is also the text of an option.

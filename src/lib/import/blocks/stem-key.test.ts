@@ -5,7 +5,6 @@ const OPTIONS = 'A) Lark\nB) Owl\nC) Rook';
 
 test.each([
   ['after the question mark', '1. Which hoots? (B)'],
-  ['before the number', '__B__ 1. Which hoots?'],
   ['on an answer line above the options', '1. Which hoots?\nAnswer: B'],
   ['in the label of a question pool', 'T1A01 (B) [97.1]\nWhich hoots?'],
 ])('moves a key %s to the back', (_name, stem) => {
@@ -27,6 +26,7 @@ test.each([
   ['a name', '1. Which of these is bird (B)'],
   ['a unit', '1. 电流（A）是多少？'],
   ['the parts of a figure', '1. Which is neither ( A ) nor ( B )?'],
+  ['a section of the exam', 'A 1. Which hoots?'],
   ['no option', '1. Which hoots? (E)'],
   ['an abbreviation', '1. Which hoots? (CA)'],
 ])('takes no key from letters that are %s', (_name, stem) => {

@@ -8,15 +8,12 @@ const KEY_AFTER_PUNCTUATION = / ?[(（](?<=[?？:] ?.)([A-H]{1,5})[)）]$/;
 const KEY_AFTER_IDEOGRAPH = /[(（](?<=[\u4E00-\u9FFF] ?.)([A-H]{1,5})[)）](?=[。；.]?$)/;
 /** A blank that is filled in, capturing the key: "The ( B ) hoots". */
 const KEY_IN_BLANK = /[(（](?=\s|[A-H]{1,5}\s)\s{0,9}([A-H]{1,5})\s{0,9}[)）]/;
-/** The "B 1. " or "_B_ 1. " of an exam with the key in its margin, capturing the key. */
-const KEY_BEFORE_NUMBER = /^[_ ]{0,9}([A-H])[_ ]{1,9}\d{1,3}[.)] ?(?=\D)/;
 /** "B" or "B, C" */
 const BARE_KEY = /^[A-H](?:, ?[A-H])*$/;
 
 const EMPTY_BLANK = '( )';
 const STEM_KEY_RULES = [
   { pattern: KEY_AFTER_PUNCTUATION, replacement: '' },
-  { pattern: KEY_BEFORE_NUMBER, replacement: '' },
   { pattern: KEY_AFTER_IDEOGRAPH, replacement: EMPTY_BLANK },
   { pattern: KEY_IN_BLANK, replacement: EMPTY_BLANK },
 ];
