@@ -10,6 +10,8 @@ const CJK_WORD_START = new RegExp(`^(?![ーゃゅょっャュョッ々])[${CJK_R
 /** A longer pill wraps between its words. */
 const MAX_UNBROKEN_PILL_LENGTH = 16;
 
+const SPACE_RUN: StyledRun = { kind: 'plain', style: 'text', text: ' ' };
+
 /** A pill that wraps has several fragments, of which only the outer ones are rounded. */
 export type Fragment = StyledRun & { isPillStart: boolean; isPillEnd: boolean };
 
@@ -133,10 +135,9 @@ export function condenseRuns(runs: StyledRun[], maxLength: number): StyledRun[] 
     if (remainingLength <= 0) break;
     if (run.kind === 'formula') {
       // A display formula needs no spaces in its source, and would form one word with its neighbours.
-      const space: StyledRun = { kind: 'plain', style: 'text', text: ' ' };
-      if (run.isDisplay && condensedRuns.length > 0) condensedRuns.push(space);
+      if (run.isDisplay && condensedRuns.length > 0) condensedRuns.push(SPACE_RUN);
       condensedRuns.push({ ...run, isDisplay: false });
-      if (run.isDisplay) condensedRuns.push(space);
+      if (run.isDisplay) condensedRuns.push(SPACE_RUN);
       // TeX source is several times as long as its drawing.
       remainingLength -= Math.ceil(run.text.length / 4);
     } else {

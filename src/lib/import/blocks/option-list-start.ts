@@ -14,7 +14,7 @@ const CHOICE_WORD = /\bwhich\b/i;
 const MULTIPLE_CHOICE_PROMPT =
   /\b(?:(?:choose|select|pick|check) (?:all|two|three|[2-4])|which of the following)\b/i;
 /** "None of the above" */
-const LAST_OPTION = /^(?:none|all) of (?:the above|these)\b/i;
+const CATCH_ALL_OPTION = /^(?:none|all) of (?:the above|these)\b/i;
 
 /** Bullets below a question are its answer, unless they are marked or named as the key. */
 function startsKeyedBullets(stream: LineStream, line: Line, index: number): boolean {
@@ -31,7 +31,7 @@ function startsKeyedBullets(stream: LineStream, line: Line, index: number): bool
   const isPlainList = next.kind !== 'bullet' && !options.some(endsInColon);
   if (!isPlainList || tickedIndexes.length === 0 || options.length < MIN_MARKED_OPTION_COUNT)
     return false;
-  if (MULTIPLE_CHOICE_PROMPT.test(question.text) || LAST_OPTION.test(options.at(-1) ?? ''))
+  if (MULTIPLE_CHOICE_PROMPT.test(question.text) || CATCH_ALL_OPTION.test(options.at(-1) ?? ''))
     return true;
   const hasOneMark = question.isQuestion && tickedIndexes.length === 1;
   // Notes often start an answer with a bold summary.

@@ -37,9 +37,9 @@ export function skipKeyDivider(context: ReaderContext, optionList: OptionList): 
   const line = context.getLine(index);
   if (line.label || (line.kind !== 'rule' && !KEY_SUMMARY.test(line.text))) return endIndex;
   const next = context.getLine(context.skipBlank(index + 1));
-  const startsAnswer =
+  const isAnswerStart =
     startsKey(next, optionList) || (line.kind !== 'rule' && startsExplanation(next));
-  const isAboveKey = startsAnswer && !isAnswerKeyHeading(context, next);
+  const isAboveKey = isAnswerStart && !isAnswerKeyHeading(context, next);
   return isAboveKey && !isAnswerKeyHeading(context, line) ? index + 1 : endIndex;
 }
 

@@ -67,8 +67,8 @@ export function readContrastTable(
 
   const rows = rowLines.map(splitCells);
   if (rows.length === 0 || rows.some((cells) => cells.length > labels.length)) return null;
-  const describesLabels = shouldLabelFront && isOneRowOfText(labels, rows);
-  if (!describesLabels && !areContrasted(context, labels) && !areSeparateLists(labels, rows))
+  const isDescriptionRow = shouldLabelFront && isOneRowOfText(labels, rows);
+  if (!isDescriptionRow && !areContrasted(context, labels) && !areSeparateLists(labels, rows))
     return null;
   const cards = labels.map((front, columnIndex) => {
     const cells = rows.map((row) => convertCellMarkup(row[columnIndex] ?? ''));

@@ -1,5 +1,6 @@
 import { listLines, type ReaderContext } from './block';
 import { findOptionByText } from './choice-key';
+import { getOptionNumber, getSymbolNumber } from './option-number';
 import { findAnswerEnd, formatAnswerLines } from './read-answer';
 import { hasAnswerWordLabel } from '../lines/classify-question';
 import {
@@ -18,45 +19,28 @@ const MIN_OPTION_COUNT = 4;
 
 /** "2", "(2)" or "Option 2", capturing the number. */
 const OPTION_NUMBER = /^(?:option )?\(?(\d)\)?\.?$/i;
-
-/** The symbols that count options besides digits and Latin letters, each in order. */
-const OPTION_ALPHABETS = ['①②③④⑤⑥⑦⑧', 'абвгдежз', 'αβγδεζηθ'];
-/** The "②" of "② Owl" or the "Б" of "Б) Сова", also alone, capturing the symbol. */
-const OPTION_SYMBOL = /^([①-⑧]|[а-зα-θ](?=[.)]|$))/i;
 /** The "Ответ: " of an answer line in any language. */
 const ANY_LABEL = /^\p{L}[\p{L} ]{1,24}[:：] ?/u;
-/** The "2" of the bullet "- 2\) Owl", whose escape keeps Markdown from numbering it. */
-const BULLET_NUMBER = /^(\d)\) /;
 
 type NumberedChoice = { options: string; back: string };
 
-/** Returns 2 for a `text` that starts with "②" or "б)", or null. */
-function getSymbolNumber(text: string): number | null {
-  const symbol = OPTION_SYMBOL.exec(text)?.[1]?.toLowerCase();
-  if (!symbol) return null;
-  return Math.max(...OPTION_ALPHABETS.map((alphabet) => alphabet.indexOf(symbol))) + 1;
-}
-
-/** Returns 1 for the first option of a list that has no Latin letters, 2 for the second, or null. */
-function getOptionNumber({ kind, number, text }: Line): number | null {
-  if (kind === 'text') return getSymbolNumber(text);
-  if (kind === 'bullet') return Number(BULLET_NUMBER.exec(text)?.[1]) || getSymbolNumber(text);
-  return kind === 'numbered' ? number : null;
-}
-
-function formatOption(line: Line): string {
+function getTextWithNumber(line: Line): string {
   return line.kind === 'bullet' ? line.text : getTextWithMarker(line);
 }
 
 /** Returns the text of the key line `line` without its label. */
-function getKey(line: Line): string {
+function removeKeyLabel(line: Line): string {
   return line.label ? getTextWithoutLabel(line) : line.text.replace(ANY_LABEL, '');
 }
 
 /** A label in another language needs a symbol after it, since "Total: 2" is no key. */
 function isKeyLine(line: Line): boolean {
   if (hasAnswerWordLabel(line)) return true;
-  return line.pair !== null && ANY_LABEL.test(line.text) && getSymbolNumber(getKey(line)) !== null;
+  return (
+    line.pair !== null &&
+    ANY_LABEL.test(line.text) &&
+    getSymbolNumber(removeKeyLabel(line)) !== null
+  );
 }
 
 /** Returns the index of the option that `key` names by its number or its text, or -1. */
@@ -79,12 +63,12 @@ export function splitNumberedOptions(lines: Line[]): NumberedChoice | null {
   if (!keyLine) return null;
   const options = lines.slice(0, labelIndex);
   const texts = options.map(({ text }) => text);
-  const correctOption = options[findKeyedIndex(texts, getKey(keyLine))];
+  const correctOption = options[findKeyedIndex(texts, removeKeyLabel(keyLine))];
   if (!correctOption) return null;
   return {
-    options: options.map(formatOption).join('\n'),
+    options: options.map(getTextWithNumber).join('\n'),
     back: formatAnswerLines([
-      createLine('text', formatOption(correctOption), 0),
+      createLine('text', getTextWithNumber(correctOption), 0),
       ...explanationLines,
     ]),
   };

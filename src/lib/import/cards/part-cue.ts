@@ -29,7 +29,10 @@ export function getProseCue({ back, lines }: BackPart): string | null {
   return isProse ? (OPENING_WORDS.exec(back)?.[1]?.trimEnd() ?? null) : null;
 }
 
-/** A cue leaves most of `back` to be recalled. One of its `words` can be a formula, or a sentence in Chinese. */
+/**
+ * Limits a cue to half of the words of `back` and to `MAX_CUE_SHARE` of its characters, since one of
+ * `words` can be a formula or a sentence in Chinese.
+ */
 function getMaxCueWordCount(words: string[], back: string): number {
   let wordCount = Math.min(MAX_CUE_WORD_COUNT, Math.floor(countWords(back) / 2));
   while (words.slice(0, wordCount).join('').length > back.length * MAX_CUE_SHARE) wordCount--;

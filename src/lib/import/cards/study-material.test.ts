@@ -33,7 +33,7 @@ describe('a line that is no study material', () => {
     ['contents with a subtitle', '# Contents', '- Wings\n- Case study: Owls'],
     ['the score bands of a quiz', '# Score yourself', '- 18–20: ready\n- Below 18: read again'],
     ['the weights of a course', '# Grading', '- 40% for two projects\n- 60% for the final'],
-    ['an invitation to read on', '# Owls', 'Let’s take a look at how owls fly.'],
+    ['a transition sentence', '# Owls', 'Let’s take a look at how owls fly.'],
     ['a list of sources', '# Sources', '1. Owls\n- Author: Ann Lee'],
     ['the directions of an exam', '# Instructions', '- Answer all questions\n- Timing: one hour'],
   ])('gives no card if it is %s', (_name, heading, text) => {

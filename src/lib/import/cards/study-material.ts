@@ -50,8 +50,8 @@ const CITATION_MARK = /^\[\d{1,3}\]$/;
 /** "https://example.org", "N/A", "TODO", or the "(2 marks)" of a question without its answer. */
 const PLACEHOLDER_BACK =
   /^(?:https?:\/\/\S+|N\/A|TODO|TB[ACD]|\?{2,}|\.{2,}|…|[([]\d+ (?:marks?|points?|pts)[)\]])$/;
-/** "Written with StackEdit.", which that editor appends to a page. */
-const EDITOR_FOOTER = /^Written with StackEdit\.$/;
+/** The line that the StackEdit editor appends to a page. */
+const EDITOR_FOOTER = 'Written with StackEdit.';
 /** "Lecturer", "Due date" */
 const COURSE_FIELD =
   /^(?:professor|instructor|lecturer|teacher|semester|course(?: code| name)?|credits|ects.*|e-?mail|office(?: hours)?|due(?: date)?|student(?: name| id| number)?|journal|doi|pmid|tags)$/i;
@@ -148,7 +148,7 @@ export function isNonStudyLine(node: OutlineNode): boolean {
   if (pair && SOURCES_HEADING.test(pair.front) && CITATION.test(pair.back)) return true;
   if (node.line.headingLevel === null && isPictureRemark(node.line)) return true;
   if (kind !== 'text') return false;
-  if (EDITOR_FOOTER.test(text)) return true;
+  if (text === EDITOR_FOOTER) return true;
   if (CITATION_MARK.test(text) || EXAM_DIRECTION.test(text) || DOT_LEADER.test(text.slice(-20)))
     return true;
   return isAfterBlank && node.parent?.children[0] !== node && LONE_NUMBER.test(text);

@@ -25,7 +25,7 @@ const SELF_REFERENCE =
 const VAGUE_ANNOUNCEMENT =
   /^(?:there|here|below) are (?:also )?(?:several|many|some|various|multiple|different|a (?:few|number|couple|lot|variety)|lots|\d|two|three|four|five)\b[^:,(]*$/i;
 /** "Let's take a look at how owls fly." */
-const INVITATION =
+const TRANSITION_SENTENCE =
   /^let(?:['’]?s| us) (?:now |first )?(?:take a|have a|look|see|highlight|discuss|explore|examine|review|talk|go (?:over|through))\b[^:]*$/i;
 /** "TODO", "E.g.", "and more!", or a line without a letter or a digit: "…". */
 const PLACEHOLDER = /^(?:todo|tb[acd]|n\/a|e\.?g\.?|etc\.?|and more|[ -/:-@[-`{-~…]+)[.!]?$/i;
@@ -47,7 +47,7 @@ function isFiller(line: Line, heading: OutlineNode): boolean {
   if (kind === 'code' || media.length > 0 || text.length > MAX_FILLER_LENGTH) return false;
   if (PLACEHOLDER.test(text) || isSameName(text, heading.line.text)) return true;
   if (heading.line.isQuestion) return false;
-  if (INVITATION.test(text)) return true;
+  if (TRANSITION_SENTENCE.test(text)) return true;
   if (isQuestion || isBracketedRemark(text) || SELF_REFERENCE.test(text) || isDateHeading(text))
     return true;
   const hasOtherContent =

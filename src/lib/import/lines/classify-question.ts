@@ -74,7 +74,7 @@ export function matchLabel(text: string): Label | null {
   if (answer) return { kind: 'answer', text: answer[0], number: null, isShort: true };
   const label = matchWordLabel(text) ?? matchIconLabel(text);
   if (label) return label;
-  if (POOL_LABEL.test(text)) return { kind: 'question', text, number: null, isShort: false };
+  if (matchPoolKey(text)) return { kind: 'question', text, number: null, isShort: false };
   const front = FRONT_LABEL.exec(text);
   return front && { kind: 'front', text: front[0], number: null, isShort: false };
 }

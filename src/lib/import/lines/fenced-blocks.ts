@@ -37,7 +37,11 @@ const TITLE_PROPERTY = /^title: *["']?([^"' ].{0,200}?)["']? *$/i;
 /** The input lines up to `endIndex`. Without a `line`, they are structure or are skipped. */
 export type FencedBlock = { endIndex: number; line: Line | null; isStructure: boolean };
 
-/** Returns the index after the first line below `startIndex` that is a closing one, or -1. */
+function createFenceMatcher(fence: string): (source: string) => boolean {
+  return (source) => source.includes(fence);
+}
+
+/** Returns the index after the first line below `startIndex` for which `isClosingLine` holds, or -1. */
 function findFenceEnd(
   sourceLines: string[],
   startIndex: number,
@@ -80,8 +84,12 @@ function hasNotes(language: string, firstSource: string): boolean {
 
 /** A fence with a language opens the next block, so the writer forgot to close the one above it. */
 function findCodeEnd(sourceLines: string[], startIndex: number, fence: string): number {
-  const hasFence = (source: string): boolean => source.includes(fence);
-  const endIndex = findFenceEnd(sourceLines, startIndex, hasFence, MAX_CODE_LINE_COUNT);
+  const endIndex = findFenceEnd(
+    sourceLines,
+    startIndex,
+    createFenceMatcher(fence),
+    MAX_CODE_LINE_COUNT,
+  );
   const language = CODE_FENCE.exec(sourceLines[endIndex - 1]?.trimEnd() ?? '')?.[2];
   return language ? endIndex - 1 : endIndex;
 }
@@ -120,10 +128,6 @@ function hasUnpairedDisplayMark(source: string): boolean {
   return countOccurrences(source, '$$') % 2 === 1;
 }
 
-function hasClosingBracket(source: string): boolean {
-  return source.includes('\\]');
-}
-
 /** A stray "$$" above such a line must not pair with one below it. */
 function isOutsideFormula(source: string): boolean {
   return SECTION_HEADING.test(source) || WHOLE_FORMULA_LINE.test(source);
@@ -156,8 +160,12 @@ function readSkippedBlock(
   startIndex: number,
   fence: string,
 ): FencedBlock | null {
-  const hasFence = (source: string): boolean => source.includes(fence);
-  const endIndex = findFenceEnd(sourceLines, startIndex, hasFence, MAX_SKIPPED_LINE_COUNT);
+  const endIndex = findFenceEnd(
+    sourceLines,
+    startIndex,
+    createFenceMatcher(fence),
+    MAX_SKIPPED_LINE_COUNT,
+  );
   return endIndex === -1 ? null : { endIndex, line: null, isStructure: false };
 }
 
@@ -171,7 +179,8 @@ export function readFencedBlock(sourceLines: string[], startIndex: number): Fenc
     const block = readFormulaBlock(sourceLines, startIndex, hasUnpairedDisplayMark);
     return block ?? readUnclosedFormula(source, startIndex);
   }
-  if (content === '\\[') return readFormulaBlock(sourceLines, startIndex, hasClosingBracket);
+  if (content === '\\[')
+    return readFormulaBlock(sourceLines, startIndex, createFenceMatcher('\\]'));
   if (content === '%%') return readSkippedBlock(sourceLines, startIndex, '%%');
   if (!content.startsWith('<')) return null;
   const tagName = NON_TEXT_ELEMENT.exec(content)?.[1];

@@ -4,7 +4,7 @@ import { readFencedBlock, readFrontMatter, type FencedBlock } from './fenced-blo
 import { BLANK_LINE, createLine, END_LINE, isBlockBoundary, type Line } from './line';
 import { getLinePrefix } from './markers';
 import { findPageMarginIndexes, isMetadata } from './metadata-lines';
-import { splitInlineOptions } from './split-inline-options';
+import { mayHaveInlineOptions, splitInlineOptions } from './split-inline-options';
 import { isTitleText } from './text-patterns';
 import { readUnfencedCode } from './unfenced-code';
 import { readWrappedEmphasis } from './wrapped-emphasis';
@@ -29,8 +29,6 @@ const ALIGNMENT_ROW = /^[|:\-\s>]+$/;
 /** "<details>", "</div>", "<br>", GitBook's "{% endhint %}", a closing ":::" or the line break "\" alone on a line. */
 const WRAPPER_LINE =
   /^(?:<\/?(?:aside|br|center|details|div|li|ol|p|summary|table|tbody|thead|tr|ul)\b[^<>]*> *)+$|^\{% (?:end)?(?:hint|tabs?|code)\b.*%\}$|^(?::{3,4}|\\)$/i;
-/** The second option of "A) x B) y", or the last of "C) x D) y". */
-const INLINE_OPTION_HINT = /[bdBD](?<=\s\(?.)(?:[.)] |[．、]|\.[\u3040-\uD7A3])/;
 
 /** "Question", which is a label without a colon or a number only as a heading. */
 const QUESTION_HEADING = /^question$/i;
@@ -57,15 +55,6 @@ function mayBeBlockSyntax(content: string, features: TextFeatures): boolean {
     (features.hasDisplayFormula && content.includes('$$')) ||
     (BLOCK_SYNTAX_INITIALS.has(content.charAt(0)) && BLOCK_SYNTAX_START.test(content))
   );
-}
-
-function mayHaveInlineOptions({ kind, pair, mask }: Line): boolean {
-  const canHaveOptions =
-    kind === 'lettered' ||
-    // Without a line "B." nearby, "A." has been taken for a label or an initial.
-    mask.startsWith('A.') ||
-    (pair !== null && (kind === 'numbered' || pair.separator === 'questionMark'));
-  return canHaveOptions && INLINE_OPTION_HINT.test(mask);
 }
 
 export function createLineStream(
